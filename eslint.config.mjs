@@ -1,0 +1,39 @@
+import js from "@eslint/js";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+import tseslint from "typescript-eslint";
+
+function forbidImports(files, group) {
+  const message = "Imports run one way; see docs/architecture.md.";
+  return { files, rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] } };
+}
+
+export default defineConfig(
+  globalIgnores(["**/dist/", "**/.expo/", "**/ios/", "**/android/", "**/test-results/"]),
+  js.configs.recommended,
+  tseslint.configs.recommendedTypeChecked,
+  {
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      eqeqeq: "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ["{mobile,dashboard,ui}/src/**", "dev/{phone,wall}/**/*.tsx"],
+    extends: [reactHooks.configs.flat.recommended],
+    ignores: ["**/*.json"],
+  },
+  forbidImports(["backend/src/services/**/*.ts"], ["**/routes/**", "**/middleware/**", "**/features/**"]),
+  forbidImports(["backend/src/{models,adapters}/**/*.ts"], ["**/routes/**", "**/services/**"]),
+  forbidImports(["backend/src/reading/**/*.ts"], ["**/routes/**", "**/services/**", "**/models/**"]),
+  forbidImports(["mobile/src/{offline,api,device,hooks}/**/*.{ts,tsx}"], ["**/screens/**"]),
+  {
+    files: ["**/tests/**/*.{ts,tsx}", "**/__mocks__/**/*.{ts,tsx}", "e2e/**/*.ts", "**/*.{js,cjs,mjs}"],
+    extends: [tseslint.configs.disableTypeChecked],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+);
