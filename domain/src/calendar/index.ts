@@ -1,0 +1,5 @@
+import { eventCollection } from "./event";
+
+export * from "./event";
+
+export const calendarCollections = [eventCollection];

@@ -1,0 +1,5 @@
+import { taskCollection } from "./task";
+
+export * from "./task";
+
+export const choreCollections = [taskCollection];

@@ -1,0 +1,3 @@
+import type { Collection } from "../records";
+
+export const connectionCollections: Collection[] = [];

@@ -1,0 +1,5 @@
+export * from "./account";
+export * from "./family";
+export * from "./invite";
+export * from "./member";
+export * from "./permissions";

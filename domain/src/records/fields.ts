@@ -1,0 +1,55 @@
+import { z } from "zod";
+
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 4000;
+export const MAX_FAMILY_SIZE = 50;
+
+export const idSchema = z.guid("Expected a UUID").toLowerCase();
+
+export const daySchema = z.string("Choose a date").trim().pipe(z.iso.date("Use a date such as 2027-03-12"));
+
+/** Normalized to UTC with milliseconds, so that instants compare correctly as strings. */
+export const instantSchema = z
+  .string("Choose a date and time")
+  .trim()
+  .pipe(z.iso.datetime({ offset: true, error: "Use a time such as 2027-03-12T15:00:00Z" }))
+  .transform((text) => new Date(text).toISOString());
+
+export const dayOrInstantSchema = z.union(
+  [daySchema, instantSchema],
+  "Use a date such as 2027-03-12, or a time such as 2027-03-12T15:00:00Z",
+);
+
+function describeMaxLength(maxLength: number): string {
+  return `Use ${maxLength} characters or fewer`;
+}
+
+function createLineSchema(maxLength: number, typeMessage?: string) {
+  return z
+    .string(typeMessage)
+    .overwrite((text) => text.replace(/\s+/g, " ").trim())
+    .max(maxLength, describeMaxLength(maxLength));
+}
+
+/** One line of text, with runs of whitespace collapsed. */
+export function createRequiredLineSchema(emptyMessage: string, maxLength = MAX_TITLE_LENGTH) {
+  return createLineSchema(maxLength, emptyMessage).min(1, emptyMessage);
+}
+
+/** One line of text; blank and missing values become null. */
+export function createOptionalLineSchema(maxLength = MAX_TITLE_LENGTH) {
+  return createLineSchema(maxLength)
+    .transform((text) => text || null)
+    .nullable()
+    .default(null);
+}
+
+export const titleSchema = createRequiredLineSchema("Enter a title");
+
+export const longTextSchema = z.string().trim().max(MAX_NOTES_LENGTH, describeMaxLength(MAX_NOTES_LENGTH));
+
+export const memberIdsSchema = z
+  .array(idSchema)
+  .max(MAX_FAMILY_SIZE)
+  .overwrite((ids) => [...new Set(ids)])
+  .default([]);

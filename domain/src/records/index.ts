@@ -1,0 +1,6 @@
+export * from "./collection";
+export * from "./derivedId";
+export * from "./fieldClocks";
+export * from "./fields";
+export * from "./protocol";
+export * from "./validation";
