@@ -1,0 +1,104 @@
+import path from "node:path";
+import { pool as createProcessPool, type Pool } from "workerpool";
+import { FairQueue } from "./fairQueue";
+
+const IDLE_TIMEOUT_MS = 120_000;
+const MAX_WORKER_HEAP_MB = 768;
+
+/** Where the scripts of src/workers are: built JavaScript in production, TypeScript under a loader elsewhere. */
+export interface WorkerScripts {
+  directory: string;
+  extension: string;
+  execArgv: string[];
+}
+
+export interface WorkerTask {
+  /** A file in src/workers, such as "feedWorker". That file calls `worker({ ... })` from workerpool. */
+  script: string;
+  method: string;
+  /** Counted from when the task starts running. On timeout the process is killed. */
+  timeoutMs: number;
+}
+
+type WorkerMethod = (input: never) => unknown;
+
+export interface WorkerPool {
+  run<Method extends WorkerMethod>(
+    task: WorkerTask,
+    familyId: string,
+    input: Parameters<Method>[0],
+  ): Promise<Awaited<ReturnType<Method>>>;
+  close(): Promise<void>;
+}
+
+interface ScriptRunner {
+  processPool: Pool;
+  queue: FairQueue;
+  idleTimer?: NodeJS.Timeout;
+}
+
+async function executeTask(processPool: Pool, task: WorkerTask, input: unknown): Promise<unknown> {
+  try {
+    return (await processPool.exec(task.method, [input]).timeout(task.timeoutMs)) as unknown;
+  } catch (error) {
+    // workerpool would hand the next task to the timed-out process, and kill both a moment later.
+    if ((error as Error).name === "TimeoutError") await processPool.terminate(true);
+    throw error;
+  }
+}
+
+/**
+ * Runs heavy work in one child process per script. Processes rather than threads, so that a crash in native
+ * code costs one task and an idle worker returns all of its memory.
+ */
+export function createWorkerPool(scripts: WorkerScripts): WorkerPool {
+  const runners = new Map<string, ScriptRunner>();
+
+  function startRunner(script: string): ScriptRunner {
+    const processPool = createProcessPool(path.join(scripts.directory, script + scripts.extension), {
+      workerType: "process",
+      maxWorkers: 1,
+      forkOpts: {
+        execArgv: [...scripts.execArgv, `--max-old-space-size=${MAX_WORKER_HEAP_MB}`],
+        serialization: "advanced",
+      },
+    });
+    const runner = { processPool, queue: new FairQueue(1) };
+    runners.set(script, runner);
+    return runner;
+  }
+
+  async function stopRunner(script: string): Promise<void> {
+    const runner = runners.get(script);
+    runners.delete(script);
+    clearTimeout(runner?.idleTimer);
+    await runner?.processPool.terminate(true);
+  }
+
+  return {
+    async run<Method extends WorkerMethod>(
+      task: WorkerTask,
+      familyId: string,
+      input: Parameters<Method>[0],
+    ): Promise<Awaited<ReturnType<Method>>> {
+      const runner = runners.get(task.script) ?? startRunner(task.script);
+      const isCurrent = () => runners.get(task.script) === runner;
+      clearTimeout(runner.idleTimer);
+      try {
+        const result = await runner.queue.run<unknown>(familyId, async () => {
+          if (!isCurrent())
+            throw new Error(`Worker pool closed before ${task.script}.${task.method} started`);
+          return executeTask(runner.processPool, task, input);
+        });
+        return result as Awaited<ReturnType<Method>>;
+      } finally {
+        if (isCurrent() && runner.queue.isIdle) {
+          runner.idleTimer = setTimeout(() => void stopRunner(task.script), IDLE_TIMEOUT_MS).unref();
+        }
+      }
+    },
+    async close() {
+      await Promise.all([...runners.keys()].map(stopRunner));
+    },
+  };
+}

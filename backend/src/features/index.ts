@@ -1,0 +1,27 @@
+import { assistantFeature } from "./assistant";
+import { calendarFeature } from "./calendar";
+import { choresFeature } from "./chores";
+import { connectionsFeature } from "./connections";
+import { coreFeature } from "./core";
+import { dashboardsFeature } from "./dashboards";
+import { inboxFeature } from "./inbox";
+import { mealsFeature } from "./meals";
+import { mediaFeature } from "./media";
+import { notesFeature } from "./notes";
+import { plansFeature } from "./plans";
+import { remindersFeature } from "./reminders";
+
+export const FEATURES = [
+  coreFeature,
+  dashboardsFeature,
+  calendarFeature,
+  connectionsFeature,
+  choresFeature,
+  remindersFeature,
+  mealsFeature,
+  notesFeature,
+  assistantFeature,
+  plansFeature,
+  mediaFeature,
+  inboxFeature,
+];

@@ -1,0 +1,48 @@
+import type { ErrorResponse } from "@wrenhouse/domain";
+import type { ErrorRequestHandler, RequestHandler } from "express";
+import type { Logger } from "pino";
+import { HttpError } from "../errors";
+
+export const rejectUnknownRoute: RequestHandler = (request) => {
+  throw new HttpError(404, "unknown_route", `No route matches ${request.method} ${request.path}`);
+};
+
+/** Maps the errors of Express, its body parser and the file system that a client can act on. */
+function toHttpError(error: unknown): HttpError | undefined {
+  if (error instanceof HttpError) return error;
+  const { type, status, code, message } = Object(error) as {
+    type?: string;
+    status?: number;
+    code?: string;
+    message?: string;
+  };
+  if (type === "entity.too.large")
+    return new HttpError(413, "body_too_large", "The request body is larger than 1 MB.");
+  if (type === "entity.parse.failed")
+    return new HttpError(400, "invalid_json", "The request body is not valid JSON.");
+  if (code === "SQLITE_FULL" || code === "ENOSPC") {
+    return new HttpError(507, "storage_full", "The server is out of storage space, so this wasn't saved.");
+  }
+  const isMalformedRequest = status === 400 || status === 415 || status === 416;
+  return isMalformedRequest
+    ? new HttpError(status, "bad_request", message ?? "The request is malformed.")
+    : undefined;
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, request, response, _next) => {
+    const knownError = toHttpError(error);
+    if (!knownError) {
+      // Only the stack is logged: an error's other properties can hold a request body.
+      logger.error({ method: request.method, stack: (error as Error | undefined)?.stack }, "Request failed");
+    }
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    const { status, code, message, details } =
+      knownError ?? new HttpError(500, "internal_error", "Something went wrong on our side.");
+    const body: ErrorResponse = { error: { code, message, fields: details.fields }, limit: details.limit };
+    response.status(status).json(body);
+  };
+}

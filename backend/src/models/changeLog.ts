@@ -1,0 +1,64 @@
+import type { Database } from "./database";
+
+export function getDatabaseEpoch(database: Database): string {
+  return database.prepare<string>("SELECT epoch FROM database_epoch").pluck().get() ?? "";
+}
+
+export function getLatestChangeNumber(database: Database, familyId: string): number {
+  return (
+    database
+      .prepare<number>("SELECT change_number FROM change_counters WHERE family_id = ?")
+      .pluck()
+      .get(familyId) ?? 0
+  );
+}
+
+export function allocateChangeNumber(database: Database, familyId: string): number {
+  const sql = `INSERT INTO change_counters (family_id, change_number) VALUES (?, 1)
+    ON CONFLICT DO UPDATE SET change_number = change_number + 1`;
+  database.prepare(sql).run(familyId);
+  return getLatestChangeNumber(database, familyId);
+}
+
+export function insertTombstone(
+  database: Database,
+  familyId: string,
+  collection: string,
+  recordId: string,
+): void {
+  database
+    .prepare("INSERT INTO tombstones (family_id, collection, record_id, change_number) VALUES (?, ?, ?, ?)")
+    .run(familyId, collection, recordId, allocateChangeNumber(database, familyId));
+}
+
+export function deleteTombstone(
+  database: Database,
+  familyId: string,
+  collection: string,
+  recordId: string,
+): void {
+  database
+    .prepare("DELETE FROM tombstones WHERE family_id = ? AND collection = ? AND record_id = ?")
+    .run(familyId, collection, recordId);
+}
+
+export function hasTombstone(
+  database: Database,
+  familyId: string,
+  collection: string,
+  recordId: string,
+): boolean {
+  const sql = "SELECT 1 FROM tombstones WHERE family_id = ? AND collection = ? AND record_id = ?";
+  return database.prepare(sql).get(familyId, collection, recordId) !== undefined;
+}
+
+export function listDeletedIds(
+  database: Database,
+  familyId: string,
+  collection: string,
+  changeRange: { after: number; upTo: number },
+): string[] {
+  const sql = `SELECT record_id FROM tombstones
+    WHERE family_id = ? AND collection = ? AND change_number > ? AND change_number <= ?`;
+  return database.prepare<string>(sql).pluck().all(familyId, collection, changeRange.after, changeRange.upTo);
+}

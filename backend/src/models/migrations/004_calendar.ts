@@ -1,0 +1,22 @@
+import { RECORD_COLUMNS } from "./recordColumns";
+
+export default `
+CREATE TABLE events (${RECORD_COLUMNS},
+  title TEXT NOT NULL,
+  start TEXT NOT NULL,
+  end TEXT NOT NULL,
+  all_day INTEGER NOT NULL,
+  location TEXT,
+  member_ids TEXT NOT NULL,
+  reminder_minutes INTEGER,
+  notes TEXT NOT NULL,
+  rrule TEXT,
+  source TEXT NOT NULL,
+  connection_id TEXT,
+  external_id TEXT,
+  source_name TEXT,
+  created_by TEXT
+) STRICT;
+CREATE INDEX events_by_change ON events (family_id, change_number);
+CREATE INDEX events_by_connection ON events (family_id, connection_id) WHERE connection_id IS NOT NULL;
+`;

@@ -1,0 +1,4 @@
+import { eventRules } from "../services/calendar/eventRules";
+import { defineCollectionRoutes } from "./collectionRoutes";
+
+export const eventEndpoints = defineCollectionRoutes(eventRules);

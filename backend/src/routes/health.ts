@@ -1,0 +1,5 @@
+import { defineRoute } from "./route";
+
+export const healthEndpoints = [
+  defineRoute({ method: "get", path: "/health", access: "public", handle: () => ({ status: "ok" }) }),
+];

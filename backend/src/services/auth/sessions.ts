@@ -1,0 +1,39 @@
+import { randomUUID } from "node:crypto";
+import { DAY_MS } from "@wrenhouse/domain";
+import type { AppContext } from "../../context";
+import {
+  deleteSession,
+  findSession,
+  insertSession,
+  setSessionExpiry,
+  type Session,
+} from "../../models/sessions";
+import { generateToken, hashToken } from "./secrets";
+
+const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
+
+/** Returns the new session's token. Only its hash is stored. */
+export function startSession({ database, clock }: AppContext, userId: string): string {
+  const token = generateToken();
+  insertSession(database, {
+    id: randomUUID(),
+    tokenHash: hashToken(token),
+    userId,
+    expiresAtMs: clock.now() + SESSION_IDLE_TIMEOUT_MS,
+  });
+  return token;
+}
+
+export function resumeSession({ database, clock }: AppContext, token: string): Session | undefined {
+  const session = findSession(database, hashToken(token), clock.now());
+  const expiresAtMs = clock.now() + SESSION_IDLE_TIMEOUT_MS;
+  // Extended at most once a day, so that reads do not each cost a disk write.
+  if (session && expiresAtMs - session.expiresAtMs > DAY_MS)
+    setSessionExpiry(database, session.id, expiresAtMs);
+  return session;
+}
+
+export function revokeSession({ database, realtime }: AppContext, sessionId: string): void {
+  deleteSession(database, sessionId);
+  database.afterCommit(`disconnect ${sessionId}`, () => realtime.disconnectDevice(sessionId));
+}

@@ -1,0 +1,51 @@
+import { canManageRole, isLastParent, MAX_FAMILY_SIZE, memberCollection } from "@wrenhouse/domain";
+import type { Member, Role } from "@wrenhouse/domain";
+import type { Caller, FamilyScope } from "../../context";
+import { ConflictError, ForbiddenError } from "../../errors";
+import { deleteInvitesOfMember } from "../../models/invites";
+import { memberTable } from "../../models/members";
+import { listSessionIdsOfMember } from "../../models/sessions";
+import { revokeSession } from "../auth/sessions";
+import type { CollectionRules } from "../records/collectionRules";
+import { updateRecord } from "../records/recordStore";
+
+export function listMembers(scope: FamilyScope): Member[] {
+  return memberTable.list(scope.database, scope.family.id);
+}
+
+export function assertCanManageRole(caller: Caller, role: Role): void {
+  if (!canManageRole(caller.member, role))
+    throw new ForbiddenError("Only a parent can add, change or remove a parent.");
+}
+
+export function assertFamilyHasRoom(scope: FamilyScope): void {
+  if (listMembers(scope).length >= MAX_FAMILY_SIZE) {
+    throw new ConflictError("family_full", `A family can have up to ${MAX_FAMILY_SIZE} members.`);
+  }
+}
+
+export const memberRules: CollectionRules<typeof memberCollection> = {
+  collection: memberCollection,
+  table: memberTable,
+
+  assertWriteAllowed(caller, { before, after }) {
+    if (before?.role === after?.role) return;
+    if (after) assertCanManageRole(caller, after.role);
+    if (!before) return assertFamilyHasRoom(caller);
+    assertCanManageRole(caller, before.role);
+    if (isLastParent(before, listMembers(caller))) {
+      throw new ConflictError("last_parent", "A family needs a parent. Make someone else a parent first.");
+    }
+  },
+
+  afterSave(scope, after, before) {
+    if (!before || before.role === after.role) return;
+    // An invite carries the authority that its maker, or its profile, had when it was made.
+    deleteInvitesOfMember(scope.database, after.id);
+    updateRecord(scope, memberRules, after, { roleVersion: after.roleVersion + 1 });
+  },
+
+  beforeDelete(scope, member) {
+    for (const sessionId of listSessionIdsOfMember(scope.database, member)) revokeSession(scope, sessionId);
+  },
+};
