@@ -1,0 +1,42 @@
+import { MEMBER_COLORS } from "@wrenhouse/domain";
+import { createContext, useContext } from "react";
+import { StyleSheet, useColorScheme } from "react-native";
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./tokens";
+
+export interface Theme {
+  isDark: boolean;
+  colors: Palette;
+  /** Maps a member's stored colour to the one that this theme draws. */
+  getMemberColor: (storedColor: string) => string;
+}
+
+const LIGHT_THEME: Theme = {
+  isDark: false,
+  colors: LIGHT_PALETTE,
+  getMemberColor: (storedColor) => storedColor,
+};
+const DARK_THEME: Theme = {
+  isDark: true,
+  colors: DARK_PALETTE,
+  getMemberColor: (storedColor) =>
+    MEMBER_COLORS.find(({ light }) => light === storedColor)?.dark ?? storedColor,
+};
+
+export function useTheme(): Theme {
+  const systemScheme = useColorScheme();
+  return (useContext(ColorSchemeOverride) ?? systemScheme) === "dark" ? DARK_THEME : LIGHT_THEME;
+}
+
+/** Fixes the scheme for a subtree, whatever the system's setting. */
+export const ColorSchemeOverride = createContext<"light" | "dark" | null>(null);
+
+/** Returns a hook that gives the style sheet for the current theme. Both sheets are built once. */
+export function createThemedStyles<T extends StyleSheet.NamedStyles<T>>(
+  buildStyles: (colors: Palette) => T,
+): () => T {
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_PALETTE));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_PALETTE));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
