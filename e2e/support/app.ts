@@ -1,0 +1,46 @@
+import path from "node:path";
+
+export const WEB_ROOTS = {
+  phone: path.join(__dirname, "../../mobile/dist"),
+  dashboard: path.join(__dirname, "../../dashboard/dist"),
+};
+
+/** Starts the page's clock at the server's time. It keeps running, and `page.clock` can move it. */
+export function matchServerClock(page, server) {
+  return page.clock.install({ time: server.clock.now() });
+}
+
+/** Opens the phone app, signed in as `client` if one is given. */
+export async function openApp(page, server, client = undefined) {
+  await matchServerClock(page, server);
+  if (client) {
+    const { user, member, isChildMode } = await client.get("/me");
+    const session = {
+      token: client.token,
+      email: user.email,
+      membership: { memberId: member.id, familyId: member.familyId },
+      isChildMode,
+    };
+    await page.goto(`${server.url}/health`);
+    await page.evaluate((json) => localStorage.setItem("wrenhouse.session", json), JSON.stringify(session));
+  }
+  await page.goto(server.url);
+  await page.getByRole("heading").first().waitFor();
+}
+
+export function pressButton(scope, name) {
+  return scope.getByRole("button", { name, exact: typeof name === "string" }).click();
+}
+
+export function fillField(scope, name, text) {
+  return scope.getByRole("textbox", { name, exact: true }).fill(text);
+}
+
+export function openTab(page, name) {
+  return page.getByRole("tab", { name }).click();
+}
+
+export async function openSettings(page) {
+  await openTab(page, "More");
+  await pressButton(page, /Family & Settings/);
+}

@@ -1,0 +1,8 @@
+import { useFormState, type Control, type FieldValues } from "react-hook-form";
+import { Notice } from "../Notice";
+
+/** Shows a failed submission that belongs to no single field. */
+export function FormError<Values extends FieldValues>({ control }: { control: Control<Values> }) {
+  const message = useFormState({ control }).errors.root?.message;
+  return message ? <Notice tone="danger" message={message} /> : null;
+}

@@ -1,0 +1,69 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useEffect, type ReactNode } from "react";
+import { useFormState, type FieldValues } from "react-hook-form";
+import { useDevice } from "../../hooks/useDevice";
+import { Button } from "../Button";
+import { OnlineButton } from "../OnlineButton";
+import { Screen } from "../Screen";
+import { FormError } from "./FormError";
+import type { SchemaForm } from "./useSchemaForm";
+
+/** What differs between the uses of one form: adding, editing, and correcting a draft. */
+export interface FormFrame {
+  title: string;
+  submitLabel: string;
+  needsConnection?: boolean;
+  headerActions?: ReactNode;
+  /** Shown above the fields. */
+  introduction?: ReactNode;
+}
+
+/** The props of a record's form. Draft payloads may be incomplete, so the form supplies its own defaults. */
+export interface RecordFormProps<Fields> {
+  frame: FormFrame;
+  /** Has an `id` when an existing record is edited. */
+  initialValues: Partial<Fields> & { id?: string };
+  onSubmit: (fields: Fields) => Promise<unknown>;
+}
+
+interface Props<Values extends FieldValues> {
+  frame: FormFrame;
+  form: SchemaForm<Values>;
+  children: ReactNode;
+}
+
+/** Goes back after a successful submit, and asks before leaving with unsaved input. */
+export function FormScreen<Values extends FieldValues>({ frame, form, children }: Props<Values>) {
+  const navigation = useNavigation();
+  const { dialogs } = useDevice();
+  const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
+
+  usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) => {
+    void dialogs
+      .confirm({
+        title: "Discard your changes?",
+        message: "What you entered hasn't been saved.",
+        confirmLabel: "Discard",
+        cancelLabel: "Keep editing",
+      })
+      .then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  useEffect(() => {
+    if (isSubmitSuccessful && navigation.isFocused()) navigation.goBack();
+  }, [isSubmitSuccessful, navigation]);
+
+  const SubmitButton = frame.needsConnection ? OnlineButton : Button;
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <SubmitButton label={frame.submitLabel} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Screen title={frame.title} headerActions={frame.headerActions} footer={footer}>
+      {frame.introduction}
+      {children}
+    </Screen>
+  );
+}

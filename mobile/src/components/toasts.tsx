@@ -1,0 +1,53 @@
+import { useTheme } from "@wrenhouse/ui";
+import { toast, Toaster } from "sonner-native";
+import { describeError } from "../api/errors";
+import { UNDO_WINDOW_MS } from "../offline/recordWriter";
+
+/** Clears the tab bar and the floating buttons. */
+const TOAST_BOTTOM_OFFSET = 150;
+/** The toast leaves this long before the held command is sent, so that a last-moment Undo still works. */
+const UNDO_MARGIN_MS = 500;
+
+export function ToastHost() {
+  const { colors } = useTheme();
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={TOAST_BOTTOM_OFFSET}
+      visibleToasts={2}
+      toastOptions={{
+        style: { backgroundColor: colors.card, borderColor: colors.outline, borderWidth: 1 },
+        titleStyle: { color: colors.text },
+        textContainerStyle: {
+          flexDirection: "row",
+          flexWrap: "wrap",
+          alignItems: "center",
+          justifyContent: "space-between",
+        },
+        toastContentStyle: { alignItems: "center" },
+        buttonsStyle: { marginTop: 0 },
+        actionButtonStyle: { backgroundColor: colors.accentTint, borderWidth: 0, paddingVertical: 12 },
+        actionButtonTextStyle: { color: colors.accent },
+      }}
+    />
+  );
+}
+
+export function showToast(message: string): void {
+  toast.success(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  toast.error(describeError(error));
+}
+
+export function showUndoToast(message: string, undo: () => Promise<boolean>): void {
+  async function handleUndo() {
+    toast.dismiss(toastId);
+    if (!(await undo())) toast.error("It's too late to undo that.");
+  }
+  const toastId = toast.success(message, {
+    duration: UNDO_WINDOW_MS - UNDO_MARGIN_MS,
+    action: { label: "Undo", onClick: () => void handleUndo().catch(showErrorToast) },
+  });
+}

@@ -1,0 +1,3 @@
+export function createChoreAdapters(_isBrowser: boolean) {
+  return {};
+}

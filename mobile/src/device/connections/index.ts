@@ -1,0 +1,3 @@
+export function createConnectionAdapters(_isBrowser: boolean) {
+  return {};
+}

@@ -1,0 +1,54 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import type { Clock } from "@wrenhouse/domain";
+import { getRandomBytes } from "expo-crypto";
+import type { ComponentType } from "react";
+import { Platform, TextInput, type TextInputProps } from "react-native";
+import { v4 as formatRandomUuid } from "uuid";
+import { createAxiosTransport } from "./axiosTransport";
+import { createCaptureAdapters } from "./capture";
+import { createChoreAdapters } from "./chores";
+import { createConnectionAdapters } from "./connections";
+import { BrowserDateTimeInput } from "./dateTimeInput/BrowserDateTimeInput";
+import { NativeDateTimeInput } from "./dateTimeInput/NativeDateTimeInput";
+import { createBrowserDialogs } from "./dialogs/browserDialogs";
+import { nativeDialogs } from "./dialogs/dialogs";
+import { browserInstanceLock, nativeInstanceLock } from "./instanceLock";
+import { createLifecycle } from "./lifecycle";
+import { getDeviceRegionalSettings } from "./regionalSettings";
+import { createSocketConnector } from "./socketConnector";
+import { createBrowserStorage } from "./storage/browserStorage";
+import { nativeStorage } from "./storage/nativeStorage";
+import { browserSecretStorage, nativeSecretStorage } from "./storage/secretStorage";
+import { createTextSharing } from "./textSharing";
+import { createVoiceAdapters } from "./voice";
+
+/** Creates the real adapters for this platform. The dev entry and the tests spread their stand-ins over them. */
+export function createDevice(serverUrl: string) {
+  const isBrowser = Platform.OS === "web";
+  const clock: Clock = Date;
+  // The sheet's own input, which keeps the sheet above the keyboard, throws on blur in a browser.
+  const SheetTextInput: ComponentType<TextInputProps> = isBrowser ? TextInput : BottomSheetTextInput;
+  return {
+    serverUrl,
+    clock,
+    // Built from random bytes, because randomUUID is missing in a browser on plain HTTP.
+    createId: (): string => formatRandomUuid({ random: getRandomBytes(16) }),
+    getRegionalSettings: getDeviceRegionalSettings,
+    transport: createAxiosTransport(serverUrl),
+    connectSocket: createSocketConnector(serverUrl),
+    lifecycle: createLifecycle(serverUrl, isBrowser),
+    storage: isBrowser ? createBrowserStorage() : nativeStorage,
+    secretStorage: isBrowser ? browserSecretStorage : nativeSecretStorage,
+    instanceLock: isBrowser ? browserInstanceLock : nativeInstanceLock,
+    dialogs: isBrowser ? createBrowserDialogs() : nativeDialogs,
+    textSharing: createTextSharing(isBrowser),
+    DateTimeInput: isBrowser ? BrowserDateTimeInput : NativeDateTimeInput,
+    SheetTextInput,
+    ...createVoiceAdapters(isBrowser),
+    ...createChoreAdapters(isBrowser),
+    ...createConnectionAdapters(isBrowser),
+    ...createCaptureAdapters(isBrowser),
+  };
+}
+
+export type Device = ReturnType<typeof createDevice>;

@@ -1,0 +1,3 @@
+export function createVoiceAdapters(_isBrowser: boolean) {
+  return {};
+}

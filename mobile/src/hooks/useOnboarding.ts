@@ -1,0 +1,34 @@
+import type { JoinRequest, NewFamily } from "@wrenhouse/domain";
+import { hasStatus, ResponseError } from "../api/errors";
+import { ServerConnection } from "../api/serverConnection";
+import { useDevice } from "./useDevice";
+import { useSession } from "./useSession";
+
+/** The requests made before the user has a family, and so before there is a sync engine. */
+export function useOnboarding() {
+  const { transport, clock } = useDevice();
+  const { session, openSession, clearSession } = useSession();
+  const connection = new ServerConnection({ transport, clock, token: session?.token });
+
+  async function enterFamily(path: string, body: object): Promise<void> {
+    try {
+      await connection.post(path, body);
+    } catch (error) {
+      if (hasStatus(error, 401)) return clearSession();
+      // The account has a family if an earlier response was lost, or if another device set one up.
+      if (!(error instanceof ResponseError && error.code === "already_in_family")) throw error;
+    }
+    if (session) await openSession(session.token);
+  }
+
+  return {
+    requestCode: (email: string) => connection.post("/auth/code/request", { email }),
+    verifyCode: async (verification: { email: string; code: string }) => {
+      const { token } = await connection.post<{ token: string }>("/auth/code/verify", verification);
+      await openSession(token);
+    },
+    createFamily: (newFamily: NewFamily) => enterFamily("/families", newFamily),
+    joinFamily: (joinRequest: JoinRequest) => enterFamily("/families/join", joinRequest),
+    cancelSetup: () => Promise.allSettled([connection.post("/auth/sign-out"), clearSession()]),
+  };
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { HouseholdProvider } from "../auth/HouseholdProvider";
+import { useSession } from "../hooks/useSession";
+import { FamilySetupScreen } from "../screens/welcome/FamilySetupScreen";
+import { WelcomeScreen } from "../screens/welcome/WelcomeScreen";
+import { StackNavigator } from "./StackNavigator";
+
+export function SessionRouter({ welcomeFooter }: { welcomeFooter: ReactNode }) {
+  const { session } = useSession();
+  if (!session) return <WelcomeScreen footer={welcomeFooter} />;
+  if (!session.membership) return <FamilySetupScreen session={session} />;
+  return (
+    <HouseholdProvider
+      key={session.token + session.membership.memberId}
+      identity={{ token: session.token, ...session.membership }}
+    >
+      <StackNavigator />
+    </HouseholdProvider>
+  );
+}

@@ -1,0 +1,52 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import { isAdult } from "@wrenhouse/domain";
+import { useTheme } from "@wrenhouse/ui";
+import { useHousehold } from "../hooks/useHousehold";
+import { SCREENS, type RouteParams } from "./routes";
+import type { ScreenRegistration } from "./screenRegistry";
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = { presentation: "transparentModal", animation: "fade" };
+const DOCUMENT_TITLE = { formatter: () => "Wrenhouse" };
+
+type RouteName = keyof RouteParams;
+
+export function StackNavigator() {
+  const { colors, isDark } = useTheme();
+  const { currentMember } = useHousehold();
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.card,
+      text: colors.text,
+      border: colors.edge,
+      notification: colors.danger,
+    },
+  };
+  const registrations = Object.entries(SCREENS) as [RouteName, ScreenRegistration<RouteName>][];
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+        {registrations
+          .filter(([, { isAdultsOnly }]) => !isAdultsOnly || isAdult(currentMember))
+          .map(([name, { component, isSheet }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={isSheet ? SHEET_OPTIONS : undefined}
+            />
+          ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { Day } from "@wrenhouse/domain";
+import { Icon, TYPOGRAPHY, useTheme } from "@wrenhouse/ui";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CalendarScreen } from "../screens/calendar/CalendarScreen";
+import { MealsScreen } from "../screens/meals/MealsScreen";
+import { MoreScreen } from "../screens/more/MoreScreen";
+import { TasksScreen } from "../screens/tasks/TasksScreen";
+import { TodayScreen } from "../screens/today/TodayScreen";
+
+export type TabParams = {
+  Today: undefined;
+  Calendar: { day: Day } | undefined;
+  Tasks: undefined;
+  Meals: undefined;
+  More: undefined;
+};
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_BAR_HEIGHT = 56;
+const TAB_ICONS = {
+  Today: "sunny",
+  Calendar: "calendar",
+  Tasks: "checkbox",
+  Meals: "restaurant",
+  More: "grid",
+} as const;
+
+export function TabNavigator() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: TYPOGRAPHY.grid,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={focused ? TAB_ICONS[route.name] : `${TAB_ICONS[route.name]}-outline`}
+            size={24}
+            color={focused ? "accent" : "secondary"}
+          />
+        ),
+      })}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Tasks" component={TasksScreen} />
+      <Tab.Screen name="Meals" component={MealsScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from "./screenRegistry";
+
+export type CalendarRouteParams = Record<never, never>;
+
+export const calendarScreens: ScreenRegistry<CalendarRouteParams> = {};

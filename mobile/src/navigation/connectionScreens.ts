@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from "./screenRegistry";
+
+export type ConnectionRouteParams = Record<never, never>;
+
+export const connectionScreens: ScreenRegistry<ConnectionRouteParams> = {};

@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import { DraftEditorScreen } from "../screens/drafts/DraftEditorScreen";
+import { FamilyEditorScreen } from "../screens/settings/FamilyEditorScreen";
+import { InviteScreen } from "../screens/settings/InviteScreen";
+import { MemberEditorScreen } from "../screens/settings/MemberEditorScreen";
+import { ProfileSheet } from "../screens/settings/ProfileSheet";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { RefusedChangesScreen } from "../screens/sync/RefusedChangesScreen";
+import { NeedsYouScreen } from "../screens/today/NeedsYouScreen";
+import type { ScreenRegistry } from "./screenRegistry";
+import { TabNavigator, type TabParams } from "./TabNavigator";
+
+export type CoreRouteParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  NeedsYou: undefined;
+  DraftEditor: { draftId: string };
+  RefusedChanges: undefined;
+  Profile: undefined;
+  Settings: undefined;
+  FamilyEditor: undefined;
+  MemberEditor: { memberId?: string };
+  Invite: { memberId?: string };
+};
+
+export const coreScreens: ScreenRegistry<CoreRouteParams> = {
+  Tabs: { component: TabNavigator },
+  NeedsYou: { component: NeedsYouScreen },
+  DraftEditor: { component: DraftEditorScreen },
+  RefusedChanges: { component: RefusedChangesScreen },
+  Profile: { component: ProfileSheet, isSheet: true },
+  Settings: { component: SettingsScreen, isAdultsOnly: true },
+  FamilyEditor: { component: FamilyEditorScreen, isAdultsOnly: true },
+  MemberEditor: { component: MemberEditorScreen, isAdultsOnly: true },
+  Invite: { component: InviteScreen, isAdultsOnly: true },
+};

@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from "./screenRegistry";
+
+export type DashboardRouteParams = Record<never, never>;
+
+export const dashboardScreens: ScreenRegistry<DashboardRouteParams> = {};

@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from "./screenRegistry";
+
+export type InboxRouteParams = Record<never, never>;
+
+export const inboxScreens: ScreenRegistry<InboxRouteParams> = {};

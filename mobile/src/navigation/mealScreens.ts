@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from "./screenRegistry";
+
+export type MealRouteParams = Record<never, never>;
+
+export const mealScreens: ScreenRegistry<MealRouteParams> = {};

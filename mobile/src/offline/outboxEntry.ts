@@ -1,0 +1,65 @@
+import type { Collection, RecordBase, RecordOf } from "@wrenhouse/domain";
+import type { HttpRequest } from "../api/transport";
+
+/** What an entry is expected to do to one record. Screens see it until the server's own result has been pulled. */
+export type Effect = { collectionName: string; recordId: string } & (
+  { type: "create"; record: RecordBase } | { type: "update"; changes: object } | { type: "delete" }
+);
+
+export interface Command {
+  method: Exclude<HttpRequest["method"], "GET">;
+  path: string;
+  body?: object;
+  /** Names the edit if it is refused, such as "Change Dentist". */
+  label: string;
+  effects: Effect[];
+  /** The device time before which the entry is not sent, so that it can be undone. */
+  holdUntilMs?: number;
+}
+
+/** Stored on users' devices until it is sent, so later releases must keep reading this shape. */
+export interface OutboxEntry extends Command {
+  /** Also the request's idempotency key. */
+  id: string;
+  sequence: number;
+  editedAt: string;
+  status: "waiting" | "acknowledged" | "refused";
+  /** Why the entry was refused, in words for the user. */
+  refusalReason?: string;
+}
+
+export function buildCreateEffect<C extends Collection>(collection: C, record: RecordOf<C>): Effect {
+  return { type: "create", collectionName: collection.name, recordId: record.id, record };
+}
+
+export function buildUpdateEffect<C extends Collection>(
+  collection: C,
+  recordId: string,
+  changes: Partial<RecordOf<C>>,
+): Effect {
+  return { type: "update", collectionName: collection.name, recordId, changes };
+}
+
+export function buildDeleteEffect(collection: Collection, recordId: string): Effect {
+  return { type: "delete", collectionName: collection.name, recordId };
+}
+
+const TEXT_FIELDS = [
+  "title",
+  "name",
+  "displayName",
+  "text",
+  "location",
+  "note",
+  "notes",
+  "ingredients",
+  "steps",
+];
+
+/** Returns the words that a user typed into a request body or a record, with its title first. */
+export function collectTypedText(value: unknown): string[] {
+  if (typeof value === "string") return value ? [value] : [];
+  if (Array.isArray(value)) return value.flatMap(collectTypedText);
+  if (typeof value !== "object" || value === null) return [];
+  return TEXT_FIELDS.flatMap((field) => collectTypedText((value as Record<string, unknown>)[field]));
+}

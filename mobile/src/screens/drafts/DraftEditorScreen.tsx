@@ -1,0 +1,88 @@
+import {
+  canConfirmDraft,
+  collectFieldErrors,
+  diffFields,
+  draftCollection,
+  findDraftTarget,
+  MAX_TITLE_LENGTH,
+  pickFields,
+} from "@wrenhouse/domain";
+import type { Collection, Draft, DraftKind, DraftPayload } from "@wrenhouse/domain";
+import { Card, Text } from "@wrenhouse/ui";
+import { useState } from "react";
+import { MissingRecordScreen } from "../../components/MissingRecordScreen";
+import { SegmentedControl, type Option } from "../../components/SegmentedControl";
+import { useDraftActions } from "../../hooks/useDrafts";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useRecord } from "../../hooks/useRecords";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+import { convertPayload } from "./convertPayload";
+import { DRAFT_PRESENTERS } from "./presenters";
+import { useDraftTarget } from "./useDraftTarget";
+
+const INTERCHANGEABLE_KINDS: Option<DraftKind>[] = [
+  { value: "event", label: "Event" },
+  { value: "task", label: "Task" },
+  { value: "reminder", label: "Reminder" },
+  { value: "memory", label: "Note" },
+];
+
+/** Leaves out values that the schema rejects, so that the form shows its own defaults for them. */
+function omitInvalidFields(collection: Collection, values: DraftPayload): DraftPayload {
+  const { error } = collection.fieldsSchema.safeParse(values);
+  const fieldErrors = error ? collectFieldErrors(error) : {};
+  return pickFields(values, (field) => values[field] !== undefined && !(field in fieldErrors));
+}
+
+function DraftEditor({ draft }: { draft: Draft }) {
+  const { currentMember } = useHousehold();
+  const { confirmDraft } = useDraftActions();
+  const [target] = useState(useDraftTarget(draft));
+  const [kind, setKind] = useState(draft.kind);
+  const presenter = DRAFT_PRESENTERS[kind];
+  const collection = findDraftTarget(kind);
+  if (!presenter || !collection) return <MissingRecordScreen noun="draft" />;
+
+  const kindOptions = INTERCHANGEABLE_KINDS.filter((option) => canConfirmDraft(currentMember, option.value));
+  const canChangeKind =
+    !target && kindOptions.length > 1 && kindOptions.some((option) => option.value === draft.kind);
+  const introduction = (
+    <>
+      {draft.rawText !== "" && (
+        <Card>
+          <Text variant="caption" color="secondary" selectable numberOfLines={draft.valid ? 4 : undefined}>
+            “{draft.rawText}”
+          </Text>
+        </Card>
+      )}
+      {canChangeKind && (
+        <SegmentedControl label="Save as" options={kindOptions} value={kind} onChange={setKind} />
+      )}
+    </>
+  );
+  const payload = kind === draft.kind ? draft.payload : convertPayload(draft.payload);
+
+  return (
+    <presenter.Form
+      key={kind}
+      frame={{ title: "Edit draft", submitLabel: "Confirm", needsConnection: true, introduction }}
+      initialValues={omitInvalidFields(collection, {
+        title: draft.rawText.slice(0, MAX_TITLE_LENGTH),
+        text: draft.rawText,
+        ...target,
+        ...pickFields(payload, (field) => payload[field] !== undefined),
+      })}
+      onSubmit={(fields) =>
+        confirmDraft(draft, {
+          kind,
+          payload: target ? diffFields(collection, { ...target, ...payload }, fields) : fields,
+        })
+      }
+    />
+  );
+}
+
+export function DraftEditorScreen({ route }: ScreenProps<"DraftEditor">) {
+  const [draft] = useState(useRecord(draftCollection, route.params.draftId));
+  return draft ? <DraftEditor draft={draft} /> : <MissingRecordScreen noun="draft" />;
+}

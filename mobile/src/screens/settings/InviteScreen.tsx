@@ -1,0 +1,75 @@
+import { INVITE_LIFETIME_DAYS, type Invite, type Role } from "@wrenhouse/domain";
+import { Card, Text } from "@wrenhouse/ui";
+import { useState } from "react";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/layout";
+import { OnlineButton } from "../../components/OnlineButton";
+import { Screen } from "../../components/Screen";
+import { SegmentedControl } from "../../components/SegmentedControl";
+import { showToast } from "../../components/toasts";
+import { useDevice } from "../../hooks/useDevice";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useSyncEngine } from "../../hooks/useSyncEngine";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+import { listAssignableRoles, ROLE_DESCRIPTIONS } from "./roles";
+
+function InviteCard({ code }: { code: string }) {
+  const { textSharing, serverUrl } = useDevice();
+  const { copyText, shareText } = textSharing;
+  const { family } = useHousehold();
+  const invitation = `Join ${family.name} on Wrenhouse: sign in at ${serverUrl} and enter the code ${code}.`;
+  return (
+    <Card>
+      <Text variant="largeTitle" align="center" selectable style={{ letterSpacing: 6 }}>
+        {code}
+      </Text>
+      <Text color="secondary" align="center">
+        They sign in with their own email, choose “Join with a code” and enter this. It works once, for{" "}
+        {INVITE_LIFETIME_DAYS} days.
+      </Text>
+      <Row>
+        <Button
+          label="Copy"
+          icon="copy-outline"
+          variant="secondary"
+          isFlexible
+          onPress={() => copyText(code).then(() => showToast("Code copied"))}
+        />
+        {shareText && (
+          <Button label="Share" icon="share-outline" isFlexible onPress={() => shareText(invitation)} />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+export function InviteScreen({ route }: ScreenProps<"Invite">) {
+  const { connection } = useSyncEngine();
+  const { members, currentMember } = useHousehold();
+  const profile = members.find((member) => member.id === route.params.memberId);
+  const [role, setRole] = useState<Role>(profile?.role ?? "adult");
+  const [codesByRole, setCodesByRole] = useState<Partial<Record<Role, string>>>({});
+  const code = codesByRole[role];
+
+  async function createInvite() {
+    const invite = await connection.post<Invite>("/families/invite", { role, memberId: profile?.id });
+    setCodesByRole((codes) => ({ ...codes, [role]: invite.code }));
+  }
+
+  return (
+    <Screen title={profile ? `Invite ${profile.displayName}` : "Invite someone"}>
+      {profile ? (
+        <Text>{profile.displayName} gets their own sign-in, and keeps their tasks and points.</Text>
+      ) : (
+        <SegmentedControl
+          label="Role"
+          options={listAssignableRoles(currentMember)}
+          value={role}
+          onChange={setRole}
+        />
+      )}
+      <Text color="secondary">{ROLE_DESCRIPTIONS[role]}</Text>
+      {code ? <InviteCard code={code} /> : <OnlineButton label="Create invite code" onPress={createInvite} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { memberCollection } from "@wrenhouse/domain";
+import { RecordEditor } from "../../components/form/RecordEditor";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+import { MemberForm } from "./MemberForm";
+
+export function MemberEditorScreen({ route }: ScreenProps<"MemberEditor">) {
+  return (
+    <RecordEditor
+      collection={memberCollection}
+      recordId={route.params.memberId}
+      noun="member"
+      Form={MemberForm}
+    />
+  );
+}

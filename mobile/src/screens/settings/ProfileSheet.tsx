@@ -1,0 +1,33 @@
+import { isAdult } from "@wrenhouse/domain";
+import { Avatar } from "@wrenhouse/ui";
+import { IconTile } from "../../components/IconTile";
+import { ListCard, ListRow } from "../../components/ListCard";
+import { SheetScreen } from "../../components/SheetScreen";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useSignOut } from "../../hooks/useSignOut";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+import { ROLE_LABELS } from "./roles";
+
+export function ProfileSheet({ navigation }: ScreenProps<"Profile">) {
+  const { family, currentMember } = useHousehold();
+  const signOut = useSignOut();
+  return (
+    <SheetScreen title={family.name} height={440}>
+      <ListRow
+        title={currentMember.displayName}
+        detail={ROLE_LABELS[currentMember.role]}
+        leading={<Avatar member={currentMember} size={40} />}
+      />
+      <ListCard>
+        {isAdult(currentMember) && (
+          <ListRow
+            title="Family & Settings"
+            leading={<IconTile icon="settings" />}
+            onPress={() => navigation.replace("Settings")}
+          />
+        )}
+        <ListRow title="Sign out" leading={<IconTile icon="log-out" tone="neutral" />} onPress={signOut} />
+      </ListCard>
+    </SheetScreen>
+  );
+}

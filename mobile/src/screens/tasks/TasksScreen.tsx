@@ -1,0 +1,9 @@
+import { Screen } from "../../components/Screen";
+
+export function TasksScreen() {
+  return (
+    <Screen title="Tasks" isTab>
+      {null}
+    </Screen>
+  );
+}

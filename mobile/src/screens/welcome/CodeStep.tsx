@@ -1,0 +1,43 @@
+import { codeVerificationSchema, SIGN_IN_CODE_LENGTH } from "@wrenhouse/domain";
+import { Button } from "../../components/Button";
+import { FormError } from "../../components/form/FormError";
+import { TextField } from "../../components/form/TextField";
+import { useSchemaForm } from "../../components/form/useSchemaForm";
+import { Row } from "../../components/layout";
+import { showToast } from "../../components/toasts";
+import { useOnboarding } from "../../hooks/useOnboarding";
+import { OnboardingLayout } from "./OnboardingLayout";
+
+export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
+  const { requestCode, verifyCode } = useOnboarding();
+  const { control, submit, reset } = useSchemaForm(codeVerificationSchema, { email, code: "" }, verifyCode);
+
+  async function resendCode() {
+    await requestCode(email);
+    reset();
+    showToast("We sent a new code");
+  }
+
+  return (
+    <OnboardingLayout
+      title="Check your email"
+      message={`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${email}.`}
+    >
+      <TextField
+        control={control}
+        name="code"
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={() => void submit()}
+      />
+      <FormError control={control} />
+      <Button label="Sign in" onPress={submit} />
+      <Row>
+        <Button label="Change email" variant="link" isFlexible onPress={onChangeEmail} />
+        <Button label="Send a new code" variant="link" isFlexible onPress={resendCode} />
+      </Row>
+    </OnboardingLayout>
+  );
+}

@@ -1,0 +1,52 @@
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { Alert } from "react-native";
+import { createFamily, joinFamily, renderApp } from "../support/renderApp";
+
+async function openSettings(user) {
+  await renderApp(user);
+  await userEvent.press(screen.getByText("More"));
+  await userEvent.press(await screen.findByText("Family & Settings"));
+}
+
+async function startNewMember(parent) {
+  await openSettings(parent);
+  await userEvent.press(await screen.findByText("Add member"));
+  await userEvent.paste(await screen.findByLabelText("Name"), "Sam");
+}
+
+test("a birthday chosen in the native picker reaches the server as that day", async () => {
+  const parent = await createFamily();
+  await startNewMember(parent);
+  await userEvent.press(screen.getByText("Add a date"));
+  fireEvent(screen.getByLabelText("Birthday date"), "change", {
+    nativeEvent: { timestamp: Date.parse("2018-05-04T12:00:00Z") },
+  });
+  await userEvent.press(screen.getByText("Save"));
+  await waitFor(async () =>
+    expect((await parent.get("/members")).items[1]).toMatchObject({
+      displayName: "Sam",
+      birthday: "2018-05-04",
+    }),
+  );
+});
+
+test("leaving a form with typed text asks first", async () => {
+  const alertSpy = jest.spyOn(Alert, "alert");
+  await startNewMember(await createFamily());
+  await userEvent.press(screen.getByLabelText("Back"));
+  expect(alertSpy.mock.lastCall[0]).toBe("Discard your changes?");
+  expect(screen.getByDisplayValue("Sam")).toBeOnTheScreen();
+});
+
+test("an adult is not offered the parent role", async () => {
+  await startNewMember(await joinFamily(await createFamily(), "adult", "Alex"));
+  expect(screen.getByRole("radio", { name: "Adult" })).toBeOnTheScreen();
+  expect(screen.queryByRole("radio", { name: "Parent" })).toBeNull();
+});
+
+test("a child is not offered Family & Settings", async () => {
+  await renderApp(await joinFamily(await createFamily(), "child", "Sam"));
+  await userEvent.press(screen.getByText("More"));
+  await screen.findByRole("heading", { name: "More" });
+  expect(screen.queryByText("Family & Settings")).toBeNull();
+});

@@ -1,0 +1,18 @@
+// The server cannot run inside jest-expo's React Native environment, so screen tests share this process.
+import express from "express";
+import { createTestClock, startTestServer, TEST_NOW } from "../../../backend/tests/support/testServer";
+
+async function main() {
+  const server = await startTestServer({ clock: createTestClock(TEST_NOW, true) });
+  const control = express()
+    .post("/sessions", (_request, response) => response.json({ token: server.signIn().token }))
+    .get("/codes/:email", (request, response) =>
+      response.json({ code: server.getEmailedCode(request.params.email) }),
+    )
+    .listen(0, "127.0.0.1", () =>
+      process.send({ serverUrl: server.url, controlUrl: `http://127.0.0.1:${control.address().port}` }),
+    );
+  process.once("disconnect", () => server.stop().then(() => process.exit()));
+}
+
+main();

@@ -1,0 +1,3 @@
+module.exports = function stopSharedServer() {
+  globalThis.sharedServerProcess.disconnect();
+};
