@@ -1,0 +1,3 @@
+import type { DemoFamily } from "./demoFamily";
+
+export async function seedInbox(_demo: DemoFamily): Promise<void> {}

@@ -1,0 +1,24 @@
+import type { AppContext } from "@wrenhouse/backend/src/context";
+import { findUserByEmail } from "@wrenhouse/backend/src/models/users";
+import { TEST_LOGINS } from "../testLogins";
+import { createDemoFamily } from "./demoFamily";
+import { seedCalendar } from "./calendar";
+import { seedChores } from "./chores";
+import { seedConnections } from "./connections";
+import { seedInbox } from "./inbox";
+import { seedMeals } from "./meals";
+import { seedNotes } from "./notes";
+import { seedReminders } from "./reminders";
+
+const SEEDERS = [seedCalendar, seedConnections, seedChores, seedReminders, seedMeals, seedNotes, seedInbox];
+
+/** Fills a new database through the server's own API, with dates counted from today. */
+export async function seedDemoFamilies(
+  context: AppContext,
+  serverUrl: string,
+  timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
+): Promise<void> {
+  if (Object.values(TEST_LOGINS).some(({ email }) => findUserByEmail(context.database, email))) return;
+  const demo = await createDemoFamily(context, serverUrl, timeZone);
+  for (const seedArea of SEEDERS) await seedArea(demo);
+}
