@@ -1,4 +1,4 @@
-import { collectFieldErrors, type FieldErrors } from "@wrenhouse/domain";
+import { collectFieldErrors, type FieldErrors, type PlanLimit } from "@wrenhouse/domain";
 import type { z } from "zod";
 
 /** An expected refusal. Its message is sent to the client, and the app may show it to the user. */
@@ -7,7 +7,7 @@ export class HttpError extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
-    readonly details: { fields?: FieldErrors; limit?: string } = {},
+    readonly details: { fields?: FieldErrors; limit?: PlanLimit } = {},
   ) {
     super(message);
   }

@@ -3,8 +3,10 @@ import { createDevice, type Device } from "@wrenhouse/mobile/src/device";
 import { registerRootComponent } from "expo";
 import { DEV_PORTS } from "../ports";
 import { getDevUrl } from "./devHost";
+import { createInMemoryBilling } from "./inMemoryBilling";
 import { TestLoginButtons } from "./TestLoginButtons";
 
-const device: Device = createDevice(getDevUrl(DEV_PORTS.server));
+const realDevice = createDevice(getDevUrl(DEV_PORTS.server));
+const device: Device = { ...realDevice, billing: createInMemoryBilling(realDevice.createId) };
 
 registerRootComponent(() => <App device={device} welcomeFooter={<TestLoginButtons />} />);

@@ -9,6 +9,7 @@ import { inboxCollections } from "./inbox";
 import { mealCollections } from "./meals";
 import { mediaCollections } from "./media";
 import { noteCollection } from "./notes";
+import { usageCollection } from "./plans";
 import type { Collection } from "./records";
 import { reminderCollection } from "./reminders";
 
@@ -18,6 +19,7 @@ export const ALL_COLLECTIONS: readonly Collection[] = [
   draftCollection,
   reminderCollection,
   noteCollection,
+  usageCollection,
   ...calendarCollections,
   ...choreCollections,
   ...mealCollections,

@@ -3,6 +3,7 @@ import { createCalendarAdapters } from "./calendars";
 import { createInboxAdapters } from "./inbox";
 import { createSmtpMailer } from "./mailer";
 import { createMediaAdapters } from "./media";
+import type { PurchaseVerifier } from "./purchaseVerifier";
 import { createWorkerPool, type WorkerScripts } from "./workerPool";
 
 /** Creates the real adapters. The dev entry and the tests spread their stand-ins over the result. */
@@ -16,4 +17,4 @@ export function createAdapters(settings: Settings, workerScripts: WorkerScripts)
   };
 }
 
-export type Adapters = ReturnType<typeof createAdapters>;
+export type Adapters = ReturnType<typeof createAdapters> & { purchaseVerifier?: PurchaseVerifier };

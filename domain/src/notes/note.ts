@@ -4,10 +4,7 @@ import { defineCollection, longTextSchema, type RecordOf, type RecordSource } fr
 const MAX_TAG_COUNT = 20;
 const MAX_TAG_LENGTH = 30;
 
-const tagSchema = z
-  .string()
-  .overwrite((tag) => tag.trim().replace(/^#+/, "").toLowerCase())
-  .max(MAX_TAG_LENGTH, `Keep each tag to ${MAX_TAG_LENGTH} characters`);
+const tagSchema = z.string().overwrite((tag) => tag.trim().replace(/^#+/, "").toLowerCase());
 
 interface NoteState {
   /** The author; null once that member has been removed. */
@@ -27,6 +24,10 @@ export const noteCollection = defineCollection({
       .array(tagSchema)
       .overwrite((tags) => [...new Set(tags.filter(Boolean))])
       .max(MAX_TAG_COUNT, `Use ${MAX_TAG_COUNT} tags or fewer`)
+      .refine(
+        (tags) => tags.every((tag) => tag.length <= MAX_TAG_LENGTH),
+        `Keep each tag to ${MAX_TAG_LENGTH} characters`,
+      )
       .default([]),
   }),
   getInitialState: ({ source, memberId }): NoteState => ({ memberId, imagePath: null, source }),

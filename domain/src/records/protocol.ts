@@ -1,3 +1,4 @@
+import type { PlanLimit } from "../plans";
 import type { RecordBase } from "./collection";
 import type { FieldErrors } from "./validation";
 
@@ -14,7 +15,7 @@ export interface PullPage<R extends RecordBase = RecordBase> {
 
 export interface ErrorResponse {
   error: { code: string; message: string; fields?: FieldErrors };
-  limit?: string;
+  limit?: PlanLimit;
 }
 
 /** The error code for a write to a record that has a tombstone. */

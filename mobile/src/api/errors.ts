@@ -1,4 +1,4 @@
-import type { ErrorResponse, FieldErrors } from "@wrenhouse/domain";
+import type { ErrorResponse, FieldErrors, PlanLimit } from "@wrenhouse/domain";
 
 export const NEEDS_CONNECTION = "Needs connection";
 
@@ -9,7 +9,7 @@ export class ConnectionError extends Error {}
 export class ResponseError extends Error {
   readonly code: string | undefined;
   readonly fields: FieldErrors | undefined;
-  readonly limit: string | undefined;
+  readonly limit: PlanLimit | undefined;
 
   constructor(
     readonly status: number,

@@ -1,4 +1,4 @@
-import type { Clock, ErrorResponse } from "@wrenhouse/domain";
+import type { Clock, ErrorResponse, PlanLimit } from "@wrenhouse/domain";
 import { createStore } from "zustand/vanilla";
 import { ConnectionError, ResponseError } from "./errors";
 import type { HttpRequest, Transport } from "./transport";
@@ -16,8 +16,14 @@ interface Options {
 /** Sends requests with one token, and learns from them whether the server is reachable and what time it has. */
 export class ServerConnection {
   readonly store = createStore(() => ({ isOnline: true, clockOffsetMs: 0 }));
+  private readonly planLimitListeners = new Set<(limit: PlanLimit) => void>();
 
   constructor(private readonly options: Options) {}
+
+  onPlanLimit(listener: (limit: PlanLimit) => void): () => void {
+    this.planLimitListeners.add(listener);
+    return () => this.planLimitListeners.delete(listener);
+  }
 
   getServerTime(): number {
     return this.options.clock.now() + this.store.getState().clockOffsetMs;
@@ -35,9 +41,12 @@ export class ServerConnection {
       throw new ConnectionError(`No response from the server to ${request.method} ${request.path}`);
     }
     this.store.setState({ isOnline: true, clockOffsetMs: response.serverTimeMs - clock.now() });
-    if (response.status === 401) onUnauthorized?.();
-    if (response.status >= 400) throw new ResponseError(response.status, response.body as ErrorResponse);
-    return response.body as T;
+    if (response.status < 400) return response.body as T;
+
+    const error = new ResponseError(response.status, response.body as ErrorResponse);
+    if (error.status === 401) onUnauthorized?.();
+    if (error.limit) for (const listener of this.planLimitListeners) listener(error.limit);
+    throw error;
   }
 
   get<T>(path: string): Promise<T> {

@@ -1,6 +1,6 @@
 import { useTheme } from "@wrenhouse/ui";
 import { toast, Toaster } from "sonner-native";
-import { describeError } from "../api/errors";
+import { describeError, hasStatus } from "../api/errors";
 import { UNDO_WINDOW_MS } from "../offline/recordWriter";
 
 /** Clears the tab bar and the floating buttons. */
@@ -38,7 +38,8 @@ export function showToast(message: string): void {
 }
 
 export function showErrorToast(error: unknown): void {
-  toast.error(describeError(error));
+  // The upgrade sheet explains a 402.
+  if (!hasStatus(error, 402)) toast.error(describeError(error));
 }
 
 export function showUndoToast(message: string, undo: () => Promise<boolean>): void {

@@ -5,6 +5,7 @@ import type { ComponentType } from "react";
 import { Platform, TextInput, type TextInputProps } from "react-native";
 import { v4 as formatRandomUuid } from "uuid";
 import { createAxiosTransport } from "./axiosTransport";
+import type { Billing } from "./billing";
 import { createCaptureAdapters } from "./capture";
 import { createChoreAdapters } from "./chores";
 import { createConnectionAdapters } from "./connections";
@@ -51,4 +52,4 @@ export function createDevice(serverUrl: string) {
   };
 }
 
-export type Device = ReturnType<typeof createDevice>;
+export type Device = ReturnType<typeof createDevice> & { billing?: Billing };

@@ -6,6 +6,7 @@ import {
 import { isAdult } from "@wrenhouse/domain";
 import { useTheme } from "@wrenhouse/ui";
 import { useHousehold } from "../hooks/useHousehold";
+import { UpgradePrompt } from "../screens/plans/UpgradePrompt";
 import { SCREENS, type RouteParams } from "./routes";
 import type { ScreenRegistration } from "./screenRegistry";
 
@@ -47,6 +48,7 @@ export function StackNavigator() {
             />
           ))}
       </Stack.Navigator>
+      <UpgradePrompt />
     </NavigationContainer>
   );
 }

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { PlanLimit } from "@wrenhouse/domain";
 import { DraftEditorScreen } from "../screens/drafts/DraftEditorScreen";
+import { UpgradeSheet } from "../screens/plans/UpgradeSheet";
 import { FamilyEditorScreen } from "../screens/settings/FamilyEditorScreen";
 import { InviteScreen } from "../screens/settings/InviteScreen";
 import { MemberEditorScreen } from "../screens/settings/MemberEditorScreen";
@@ -20,6 +22,7 @@ export type CoreRouteParams = {
   FamilyEditor: undefined;
   MemberEditor: { memberId?: string };
   Invite: { memberId?: string };
+  Upgrade: { limit: PlanLimit };
 };
 
 export const coreScreens: ScreenRegistry<CoreRouteParams> = {
@@ -31,5 +34,6 @@ export const coreScreens: ScreenRegistry<CoreRouteParams> = {
   Settings: { component: SettingsScreen, isAdultsOnly: true },
   FamilyEditor: { component: FamilyEditorScreen, isAdultsOnly: true },
   MemberEditor: { component: MemberEditorScreen, isAdultsOnly: true },
+  Upgrade: { component: UpgradeSheet, isSheet: true },
   Invite: { component: InviteScreen, isAdultsOnly: true },
 };

@@ -1,5 +1,10 @@
+import { NoteEditorScreen } from "../screens/memory/NoteEditorScreen";
 import type { ScreenRegistry } from "./screenRegistry";
 
-export type NoteRouteParams = Record<never, never>;
+export type NoteRouteParams = {
+  NoteEditor: { noteId?: string };
+};
 
-export const noteScreens: ScreenRegistry<NoteRouteParams> = {};
+export const noteScreens: ScreenRegistry<NoteRouteParams> = {
+  NoteEditor: { component: NoteEditorScreen },
+};

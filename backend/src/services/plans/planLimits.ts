@@ -1,13 +1,26 @@
 import {
+  buildNewRecord,
+  deriveUsageId,
   describeReachedLimit,
   getDayAt,
+  getMonthOf,
   PLAN_LIMITS,
-  type MonthlyLimit,
-  type PlanLimit,
+  usageCollection,
 } from "@wrenhouse/domain";
+import type { Day, MonthlyLimit, PlanLimit } from "@wrenhouse/domain";
 import type { FamilyScope } from "../../context";
 import { HttpError } from "../../errors";
-import { addToUseCount, getUseCount, type UsageKey } from "../../models/monthlyUsage";
+import { usageTable } from "../../models/monthlyUsage";
+import type { CollectionRules } from "../records/collectionRules";
+import { insertRecord, updateRecord } from "../records/recordStore";
+
+export const usageRules: CollectionRules<typeof usageCollection> = {
+  collection: usageCollection,
+  table: usageTable,
+};
+
+/** The metered actions now running. Kept in memory, so that a crash charges nobody. */
+const reservations = new Set<{ familyId: string; limit: MonthlyLimit }>();
 
 /** Throws 402 if the family's plan does not allow a total of `requestedTotal`. */
 export function assertWithinPlan({ family }: FamilyScope, limit: PlanLimit, requestedTotal: number): void {
@@ -16,17 +29,34 @@ export function assertWithinPlan({ family }: FamilyScope, limit: PlanLimit, requ
   }
 }
 
-function getUsageKey({ family, clock }: FamilyScope, limit: MonthlyLimit): UsageKey {
-  return {
-    familyId: family.id,
-    month: getDayAt(clock.now(), family.timeZone).slice(0, "YYYY-MM".length),
-    limit,
-  };
+function findUsage({ database, family }: FamilyScope, today: Day) {
+  return usageTable.find(database, family.id, deriveUsageId(family.id, today));
+}
+
+function recordUse(scope: FamilyScope, limit: MonthlyLimit, today: Day): void {
+  const { family, clock } = scope;
+  const usage = findUsage(scope, today);
+  if (usage) {
+    updateRecord(scope, usageRules, usage, { [limit]: usage[limit] + 1 });
+    return;
+  }
+  const newUsage = buildNewRecord(
+    usageCollection,
+    {},
+    {
+      id: deriveUsageId(family.id, today),
+      familyId: family.id,
+      memberId: "",
+      source: "app",
+      nowMs: clock.now(),
+    },
+  );
+  insertRecord(scope, usageRules, { ...newUsage, month: getMonthOf(today), [limit]: 1 });
 }
 
 /**
- * Counts one use of a monthly limit. The use is reserved before `action` runs, so that simultaneous calls cannot
- * pass the limit, and is refunded if `action` throws or `isChargeable` rejects its result.
+ * Counts one use of a monthly limit, unless `action` throws or `isChargeable` rejects its result. Running actions
+ * count against the limit too, so that simultaneous calls cannot pass it.
  */
 export async function runMeteredAction<T>(
   scope: FamilyScope,
@@ -34,15 +64,20 @@ export async function runMeteredAction<T>(
   action: () => T | Promise<T>,
   isChargeable: (result: T) => boolean = () => true,
 ): Promise<T> {
-  const key = getUsageKey(scope, limit);
-  assertWithinPlan(scope, limit, getUseCount(scope.database, key) + 1);
-  addToUseCount(scope.database, key, 1);
-  let isCharged = false;
+  const { family, clock } = scope;
+  const today = getDayAt(clock.now(), family.timeZone);
+  const runningCount = [...reservations].filter(
+    (other) => other.familyId === family.id && other.limit === limit,
+  ).length;
+  assertWithinPlan(scope, limit, (findUsage(scope, today)?.[limit] ?? 0) + runningCount + 1);
+
+  const reservation = { familyId: family.id, limit };
+  reservations.add(reservation);
   try {
     const result = await action();
-    isCharged = isChargeable(result);
+    if (isChargeable(result)) recordUse(scope, limit, today);
     return result;
   } finally {
-    if (!isCharged) addToUseCount(scope.database, key, -1);
+    reservations.delete(reservation);
   }
 }

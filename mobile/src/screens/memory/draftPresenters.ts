@@ -1,3 +1,11 @@
-import type { DraftPresenters } from "../drafts/draftPresenter";
+import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
+import { NoteForm, type NoteFields } from "./NoteForm";
 
-export const noteDraftPresenters: DraftPresenters = {};
+export const noteDraftPresenters: DraftPresenters = {
+  memory: defineDraftPresenter<NoteFields>({
+    noun: "note",
+    icon: "bookmark",
+    summarize: ({ text, tags }) => ({ title: text, detail: ["Memory note", ...tags].join(" · ") }),
+    Form: NoteForm,
+  }),
+};

@@ -1,0 +1,16 @@
+import { noteCollection } from "@wrenhouse/domain";
+import { RecordEditor } from "../../components/form/RecordEditor";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+import { NoteForm } from "./NoteForm";
+
+export function NoteEditorScreen({ route }: ScreenProps<"NoteEditor">) {
+  return (
+    <RecordEditor
+      collection={noteCollection}
+      recordId={route.params.noteId}
+      noun="note"
+      Form={NoteForm}
+      isDeletable
+    />
+  );
+}
