@@ -1,4 +1,4 @@
-import type { CalendarEvent } from "@wrenhouse/domain";
+import { addDays, type CalendarEvent, type DayRange } from "@wrenhouse/domain";
 import type { Database } from "./database";
 import { RecordTable } from "./recordTable";
 
@@ -17,8 +17,23 @@ export const eventTable = new RecordTable<CalendarEvent>("events", {
   externalId: "scalar",
   sourceName: "scalar",
   createdBy: "scalar",
+  seriesId: "scalar",
+  originalDay: "scalar",
+  isCancelled: "boolean",
 });
 
 export function listEventsStartingAt(database: Database, familyId: string, start: string): CalendarEvent[] {
   return eventTable.select(database, "WHERE family_id = ? AND start = ?", familyId, start);
+}
+
+/** Lists every series record, and the single events within a day of `range`, which covers every zone's offset. */
+export function listEventsNearRange(database: Database, familyId: string, range: DayRange): CalendarEvent[] {
+  const seriesClauses =
+    "INDEXED BY events_by_series WHERE family_id = ? AND (rrule IS NOT NULL OR series_id IS NOT NULL)";
+  const singleClauses =
+    "WHERE family_id = ? AND end >= ? AND start < ? AND rrule IS NULL AND series_id IS NULL";
+  return [
+    ...eventTable.select(database, seriesClauses, familyId),
+    ...eventTable.select(database, singleClauses, familyId, addDays(range.from, -1), addDays(range.to, 1)),
+  ];
 }

@@ -9,13 +9,31 @@ import {
   type RecordOf,
   type RecordSource,
 } from "../records";
-import { addDays, isDay, MINUTE_MS, toInstant } from "../time";
+import { formatRrule, parseRrule } from "../recurrence";
+import { addDays, DAY_MS, isDay, MINUTE_MS, toInstant, type Day } from "../time";
 
 export const DEFAULT_EVENT_MINUTES = 60;
 const MAX_REMINDER_MINUTES = 4 * 7 * 24 * 60;
+/** Bounds how many occurrences of one series can overlap a day. */
+const MAX_REPEATING_EVENT_DAYS = 100;
 
 export function getDefaultEnd(start: string): string {
   return isDay(start) ? addDays(start, 1) : toInstant(Date.parse(start) + DEFAULT_EVENT_MINUTES * MINUTE_MS);
+}
+
+const rruleSchema = createOptionalLineSchema().transform((rrule, context) => {
+  const rule = parseRrule(rrule);
+  if (rrule !== null && !rule) {
+    context.addIssue("Use a daily, weekly, monthly or yearly rule, such as FREQ=WEEKLY;BYDAY=TU");
+  }
+  return rule && formatRrule(rule);
+});
+
+/** The schema knows no zone, so an instant gets the 12 hours by which a local day can end after the UTC day. */
+function isRuleOverBefore(rrule: string | null, start: string): boolean {
+  const until = parseRrule(rrule)?.until;
+  if (!until) return false;
+  return isDay(start) ? until < start : `${addDays(until, 1)}T12` < start;
 }
 
 const eventFieldsSchema = z
@@ -28,21 +46,31 @@ const eventFieldsSchema = z
     memberIds: memberIdsSchema,
     reminderMinutes: z.int().min(0).max(MAX_REMINDER_MINUTES).nullable().default(null),
     notes: longTextSchema.default(""),
-    rrule: createOptionalLineSchema(),
+    rrule: rruleSchema,
   })
   .transform((event) => ({
     ...event,
     end: event.end ?? getDefaultEnd(event.start),
     allDay: event.allDay ?? isDay(event.start),
   }))
-  .superRefine(({ start, end, allDay }, context) => {
+  .superRefine(({ start, end, allDay, rrule }, context) => {
     if (isDay(start) !== allDay || isDay(end) !== allDay) {
       const message = allDay ? "An all-day event takes dates without times" : "Choose a start and end time";
       context.addIssue({ code: "custom", path: ["start"], message });
     } else if (end <= start) {
       context.addIssue({ code: "custom", path: ["end"], message: "The end must be after the start" });
+    } else if (rrule !== null && Date.parse(end) - Date.parse(start) > MAX_REPEATING_EVENT_DAYS * DAY_MS) {
+      const message = `An event that repeats can last up to ${MAX_REPEATING_EVENT_DAYS} days each time`;
+      context.addIssue({ code: "custom", path: ["end"], message });
+    } else if (isRuleOverBefore(rrule, start)) {
+      context.addIssue({
+        code: "custom",
+        path: ["rrule"],
+        message: "The repeat must end after the event starts",
+      });
     }
   });
+export type EventFields = z.output<typeof eventFieldsSchema>;
 
 interface EventState {
   source: RecordSource;
@@ -51,6 +79,12 @@ interface EventState {
   /** The connected calendar's name, kept on the event because children cannot read connections. */
   sourceName: string | null;
   createdBy: string | null;
+  /** The series that this record overrides one occurrence of or, if it has an rrule, continues. */
+  seriesId: string | null;
+  /** The day on which the series had the occurrence that this record overrides or continues from. */
+  originalDay: Day | null;
+  /** Marks an override that removes its occurrence. */
+  isCancelled: boolean;
 }
 
 export const eventCollection = defineCollection({
@@ -65,6 +99,9 @@ export const eventCollection = defineCollection({
     externalId: null,
     sourceName: null,
     createdBy: memberId,
+    seriesId: null,
+    originalDay: null,
+    isCancelled: false,
   }),
 });
 export type CalendarEvent = RecordOf<typeof eventCollection>;

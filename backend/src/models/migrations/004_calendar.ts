@@ -15,8 +15,13 @@ CREATE TABLE events (${RECORD_COLUMNS},
   connection_id TEXT,
   external_id TEXT,
   source_name TEXT,
-  created_by TEXT
+  created_by TEXT,
+  series_id TEXT,
+  original_day TEXT,
+  is_cancelled INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX events_by_change ON events (family_id, change_number);
 CREATE INDEX events_by_connection ON events (family_id, connection_id) WHERE connection_id IS NOT NULL;
+CREATE INDEX events_by_end ON events (family_id, end, start);
+CREATE INDEX events_by_series ON events (family_id, series_id) WHERE rrule IS NOT NULL OR series_id IS NOT NULL;
 `;

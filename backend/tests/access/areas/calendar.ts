@@ -1,5 +1,6 @@
 export const access = {
   "GET /events": "member",
+  "GET /events/occurrences": "member",
   "POST /events": "adult",
   "PATCH /events/:id": "adult",
   "DELETE /events/:id": "adult",

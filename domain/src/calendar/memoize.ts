@@ -1,0 +1,18 @@
+const MAX_CACHE_SIZE = 50_000;
+
+/** Caches the results of a pure function of strings. The cache is emptied when it reaches MAX_CACHE_SIZE. */
+export function memoize<Arguments extends string[], Result>(
+  compute: (...values: Arguments) => Result,
+): (...values: Arguments) => Result {
+  const cache = new Map<string, Result>();
+  return (...values) => {
+    const cacheKey = values.join("|");
+    let result = cache.get(cacheKey);
+    if (result === undefined) {
+      if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+      result = compute(...values);
+      cache.set(cacheKey, result);
+    }
+    return result;
+  };
+}

@@ -1,0 +1,87 @@
+import { compareStrings } from "../records";
+import type { DayRange } from "../recurrence";
+import { addDays, countDaysBetween, type Day } from "../time";
+import type { CalendarEvent } from "./event";
+import { groupBySeries, isSeriesSegment, listSegmentDays, type Series, type SeriesSegment } from "./series";
+import { createRangeFilter, getSpanDays, getWallClock, moveSpanToDay } from "./timeSpan";
+
+/** An event at one time. In a series, `seriesId` and `originalDay` identify it, and `id` is shared. */
+export interface Occurrence extends CalendarEvent {
+  /** Unique among occurrences. */
+  key: string;
+  /** Set only on a birthday, whose `id` is the member's. */
+  birthdayAge?: number;
+}
+
+export function buildSegmentOccurrence(segment: SeriesSegment, day: Day, timeZone: string): Occurrence {
+  const { start, end } = moveSpanToDay(segment, day, timeZone);
+  return {
+    ...segment,
+    start,
+    end,
+    seriesId: segment.seriesId ?? segment.id,
+    originalDay: day,
+    key: `${segment.id}/${day}`,
+  };
+}
+
+function expandSeries(series: Series, range: DayRange, timeZone: string): Occurrence[] {
+  const overriddenDays = new Set(
+    series.filter((event) => !isSeriesSegment(event)).map((event) => event.originalDay),
+  );
+  return series.filter(isSeriesSegment).flatMap((segment) => {
+    // An occurrence of several days can start before the range and reach into it.
+    const { firstDay, lastDay } = getSpanDays(segment, timeZone);
+    const from = addDays(range.from, -countDaysBetween(firstDay, lastDay));
+    return listSegmentDays(series, segment, { from, to: range.to }, timeZone)
+      .filter((day) => !overriddenDays.has(day))
+      .map((day) => buildSegmentOccurrence(segment, day, timeZone));
+  });
+}
+
+/** Providers give one event different ids in different calendars, so copies are matched by their content. */
+function mergeExternalCopies(occurrences: Occurrence[]): Occurrence[] {
+  const occurrencesByContent = new Map<string, Occurrence>();
+  for (const occurrence of occurrences) {
+    const { source, title, start, end, location, key } = occurrence;
+    const contentKey = source === "external" ? [start, end, title, location].join("|").toLowerCase() : key;
+    const firstCopy = occurrencesByContent.get(contentKey);
+    occurrencesByContent.set(
+      contentKey,
+      firstCopy
+        ? { ...firstCopy, memberIds: [...new Set([...firstCopy.memberIds, ...occurrence.memberIds])] }
+        : occurrence,
+    );
+  }
+  return [...occurrencesByContent.values()];
+}
+
+/** Sorts by day, with all-day occurrences before timed ones. */
+export function sortOccurrences(occurrences: readonly Occurrence[], timeZone: string): Occurrence[] {
+  return occurrences
+    .map((occurrence) => ({ occurrence, day: getWallClock(occurrence.start, timeZone).day }))
+    .sort(
+      (left, right) =>
+        compareStrings(left.day, right.day) ||
+        Number(right.occurrence.allDay) - Number(left.occurrence.allDay) ||
+        compareStrings(left.occurrence.start, right.occurrence.start) ||
+        compareStrings(left.occurrence.key, right.occurrence.key),
+    )
+    .map(({ occurrence }) => occurrence);
+}
+
+/** Lists, in order, the occurrences of `events` that touch `range` in `timeZone`. */
+export function listOccurrences(
+  events: readonly CalendarEvent[],
+  range: DayRange,
+  timeZone: string,
+): Occurrence[] {
+  const isInRange = createRangeFilter(range, timeZone);
+  const storedOccurrences = events
+    .filter((event) => isInRange(event) && !isSeriesSegment(event) && !event.isCancelled)
+    .map((event) => ({ ...event, key: event.id }));
+  const expandedOccurrences = [...groupBySeries(events).values()]
+    .flatMap((series) => expandSeries(series, range, timeZone))
+    .filter(isInRange);
+  return mergeExternalCopies(sortOccurrences([...storedOccurrences, ...expandedOccurrences], timeZone));
+}

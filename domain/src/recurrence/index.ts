@@ -1,0 +1,4 @@
+export * from "./describeRecurrence";
+export * from "./recurrenceDays";
+export * from "./rrule";
+export * from "./rule";
