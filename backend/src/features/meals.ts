@@ -1,3 +1,12 @@
+import { mealSlotEndpoints } from "../routes/mealSlots";
+import { recipeEndpoints } from "../routes/recipes";
+import { shoppingItemEndpoints } from "../routes/shoppingItems";
+import { mealSlotRules } from "../services/meals/mealSlotRules";
+import { recipeRules } from "../services/meals/recipeRules";
+import { shoppingItemRules } from "../services/meals/shoppingItemRules";
 import type { Feature } from "./feature";
 
-export const mealsFeature: Feature = {};
+export const mealsFeature: Feature = {
+  collections: [recipeRules, mealSlotRules, shoppingItemRules],
+  routes: [...recipeEndpoints, ...mealSlotEndpoints, ...shoppingItemEndpoints],
+};

@@ -1,3 +1,13 @@
-import type { Collection } from "../records";
+import { mealSlotCollection } from "./mealSlot";
+import { recipeCollection } from "./recipe";
+import { shoppingItemCollection } from "./shopping/shoppingItem";
 
-export const mealCollections: Collection[] = [];
+export * from "./ingredients/formatAmount";
+export * from "./ingredients/parseIngredient";
+export * from "./matchRecipes";
+export * from "./mealSlot";
+export * from "./recipe";
+export * from "./shopping/shoppingItem";
+export { toFoodKey } from "./words";
+
+export const mealCollections = [recipeCollection, mealSlotCollection, shoppingItemCollection];

@@ -1,0 +1,4 @@
+import { recipeRules } from "../services/meals/recipeRules";
+import { defineCollectionRoutes } from "./collectionRoutes";
+
+export const recipeEndpoints = defineCollectionRoutes(recipeRules);

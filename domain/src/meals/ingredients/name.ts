@@ -1,0 +1,54 @@
+import { toFoodKey } from "../words";
+import {
+  CONJUNCTIONS,
+  LISTED_ADJECTIVES,
+  PREPARATION_ADVERBS,
+  PREPARATION_WORDS,
+  PREPARED_PRODUCTS,
+  REMARK_OPENERS,
+  SIZE_WORDS,
+} from "./vocabulary";
+
+const toBareWord = (word = "") => word.toLowerCase().replace(/[,;:.]$/, "");
+
+function removeParentheses(text: string): string {
+  const result = text.replace(/\s*(?:\([^()]*\)|\[[^[\]]*\])/g, "");
+  return result === text ? text : removeParentheses(result);
+}
+
+function startsWithPreparedProduct(words: string[]): boolean {
+  return [2, 3].some((length) => PREPARED_PRODUCTS.has(toFoodKey(words.slice(0, length).join(" "))));
+}
+
+function isLeadingModifier(words: string[], index: number): boolean {
+  const word = toBareWord(words[index]);
+  if (PREPARATION_WORDS.has(word) || SIZE_WORDS.has(word))
+    return !startsWithPreparedProduct(words.slice(index));
+  const followsAdverb = PREPARATION_ADVERBS.has(toBareWord(words[index - 1]));
+  return (
+    followsAdverb || PREPARATION_ADVERBS.has(word) || CONJUNCTIONS.has(word) || word === "a" || word === "of"
+  );
+}
+
+function startsRemark(words: string[], index: number): boolean {
+  const previousWord = words[index - 1];
+  if (previousWord === undefined) return false;
+  if (/[,;:]$/.test(previousWord)) return !LISTED_ADJECTIVES.has(toBareWord(previousWord));
+  const word = toBareWord(words[index]);
+  return REMARK_OPENERS.has(word) || /^[-–—(+]/.test(word);
+}
+
+function isTrailingModifier(word: string): boolean {
+  return [PREPARATION_WORDS, PREPARATION_ADVERBS, CONJUNCTIONS].some((set) => set.has(toBareWord(word)));
+}
+
+/** Returns what the shopper buys: `description` without size, preparation and remarks. */
+export function extractName(description: string): string {
+  const words = removeParentheses(description).split(" ").filter(Boolean);
+  const startIndex = words.findIndex((_, index) => !isLeadingModifier(words, index));
+  const candidates = words.slice(Math.max(startIndex, 0));
+  const remarkIndex = candidates.findIndex((_, index) => startsRemark(candidates, index));
+  const nameWords = remarkIndex === -1 ? candidates : candidates.slice(0, remarkIndex);
+  const name = nameWords.slice(0, nameWords.findLastIndex((word) => !isTrailingModifier(word)) + 1).join(" ");
+  return name.replace(/[,;:.*]+$/, "") || description;
+}

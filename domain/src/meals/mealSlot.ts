@@ -1,0 +1,53 @@
+import { z } from "zod";
+import {
+  createOptionalLineSchema,
+  daySchema,
+  defineCollection,
+  deriveUuid,
+  idSchema,
+  type RecordOf,
+} from "../records";
+import type { Day } from "../time";
+import { servingsSchema } from "./recipe";
+
+export const MEALS = ["breakfast", "lunch", "dinner", "snack"] as const;
+export type Meal = (typeof MEALS)[number];
+
+export function deriveMealSlotId(familyId: string, date: Day, meal: Meal): string {
+  return deriveUuid(familyId, "meal-slot", date, meal);
+}
+
+/** A slot is made by its first write, and emptied by setting `recipeId` and `note` to null. */
+export const mealSlotCollection = defineCollection({
+  name: "meal-slots",
+  entity: "meal-slot",
+  draftKind: "meal",
+  fieldsSchema: z.object({
+    date: daySchema,
+    meal: z.enum(MEALS, "Choose a meal").default("dinner"),
+    recipeId: idSchema.nullable().default(null),
+    note: createOptionalLineSchema(),
+    /** Null means as many as the recipe serves. */
+    servings: servingsSchema.nullable().default(null),
+  }),
+  getInitialState: () => ({}),
+  fieldGroups: [["recipeId", "note"]],
+  deriveId: ({ date, meal }, familyId) => deriveMealSlotId(familyId, date, meal),
+});
+export type MealSlot = RecordOf<typeof mealSlotCollection>;
+
+export type Dish = Pick<MealSlot, "recipeId" | "note" | "servings">;
+
+export const EMPTY_DISH: Dish = { recipeId: null, note: null, servings: null };
+
+export function hasDish<Slot extends Dish>(slot: Slot | undefined): slot is Slot {
+  return slot !== undefined && (slot.recipeId !== null || slot.note !== null);
+}
+
+/** Returns null for an empty slot. `recipe` is the one that `slot.recipeId` names. */
+export function getDishTitle(
+  slot: Pick<Dish, "note"> | undefined,
+  recipe: { title: string } | undefined,
+): string | null {
+  return recipe?.title ?? slot?.note ?? null;
+}

@@ -1,0 +1,44 @@
+import { z } from "zod";
+import {
+  createOptionalLineSchema,
+  defineCollection,
+  longTextSchema,
+  titleSchema,
+  type FieldsOf,
+  type RecordOf,
+} from "../records";
+import { ingredientSchema } from "./ingredients/schemas";
+
+export const DEFAULT_SERVINGS = 4;
+export const MAX_SERVINGS = 500;
+const MAX_LINE_COUNT = 150;
+const SERVINGS_MESSAGE = `Use a whole number from 1 to ${MAX_SERVINGS}`;
+const LINE_COUNT_MESSAGE = `Use ${MAX_LINE_COUNT} lines or fewer`;
+
+export const servingsSchema = z
+  .int(SERVINGS_MESSAGE)
+  .min(1, SERVINGS_MESSAGE)
+  .max(MAX_SERVINGS, SERVINGS_MESSAGE);
+
+export const recipeCollection = defineCollection({
+  name: "recipes",
+  entity: "recipe",
+  draftKind: "recipe",
+  fieldsSchema: z.object({
+    title: titleSchema,
+    servings: servingsSchema.default(DEFAULT_SERVINGS),
+    ingredients: z.array(ingredientSchema).max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE).default([]),
+    steps: z
+      .array(longTextSchema)
+      .overwrite((steps) => steps.filter(Boolean))
+      .max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE)
+      .default([]),
+    sourceUrl: createOptionalLineSchema(2000).pipe(
+      z.url({ protocol: /^https?$/, error: "Enter a web address that starts with https://" }).nullable(),
+    ),
+    origin: z.enum(["manual", "photo", "url", "ai"]).default("manual"),
+  }),
+  getInitialState: (): { photoPath: string | null } => ({ photoPath: null }),
+});
+export type Recipe = RecordOf<typeof recipeCollection>;
+export type RecipeFields = FieldsOf<typeof recipeCollection>;
