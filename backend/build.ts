@@ -5,7 +5,7 @@ import manifest from "./package.json";
 rmSync("dist", { recursive: true, force: true });
 
 buildSync({
-  entryPoints: ["src/main.ts", "src/**/*Worker.ts"],
+  entryPoints: ["src/main.ts", "src/admin.ts", "src/**/*Worker.ts"],
   outbase: "src",
   outdir: "dist",
   bundle: true,

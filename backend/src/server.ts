@@ -10,7 +10,9 @@ import { startScheduler } from "./jobs/scheduler";
 import type { WebRoots } from "./middleware/serveWebBuilds";
 import { authenticateSocket } from "./services/auth/principal";
 
-export interface ServerOptions extends Omit<AppContext, "realtime" | "collections"> {
+export type ServerDependencies = Omit<AppContext, "realtime" | "collections">;
+
+interface ServerOptions extends ServerDependencies {
   webRoots?: WebRoots;
 }
 
@@ -31,12 +33,20 @@ async function listen(httpServer: Server, { HOST, PORT }: Settings): Promise<num
   return (httpServer.address() as AddressInfo).port;
 }
 
+export function createContext(dependencies: ServerDependencies): AppContext {
+  const context: AppContext = {
+    ...dependencies,
+    realtime: createRealtime(dependencies.settings.CORS_ORIGINS, (token) =>
+      authenticateSocket(context, token),
+    ),
+    collections: FEATURES.flatMap((feature) => feature.collections ?? []),
+  };
+  return context;
+}
+
 export async function startServer({ webRoots, ...dependencies }: ServerOptions): Promise<RunningServer> {
-  const realtime = createRealtime(dependencies.settings.CORS_ORIGINS, (token) =>
-    authenticateSocket(context, token),
-  );
-  const collections = FEATURES.flatMap((feature) => feature.collections ?? []);
-  const context: AppContext = { ...dependencies, realtime, collections };
+  const context = createContext(dependencies);
+  const { realtime } = context;
 
   const stopFunctions: (() => Promise<void>)[] = [];
   for (const feature of FEATURES) {

@@ -1,0 +1,48 @@
+// The operator's command line: `npm run admin -- <command>`. It reads the same settings as the server.
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { emailSchema, planSchema } from "@wrenhouse/domain";
+import { loadSettings, type Settings } from "./config/settings";
+import { parseOrThrow } from "./errors";
+import { DATABASE_FILE_NAME } from "./models/database";
+import { findMemberByUserId } from "./models/members";
+import { findUserByEmail } from "./models/users";
+import { createProductionDependencies, exitWithError } from "./production";
+import { createContext } from "./server";
+import { createBackup, restoreBackup } from "./services/operations/backup";
+import { setBasePlan } from "./services/plans/subscriptions";
+
+const USAGE = `Usage: npm run admin -- <command>
+
+  set-plan EMAIL free|premium   Set the plan of the family that EMAIL belongs to
+  backup DIRECTORY              Copy the database and media, also while the server runs
+  restore DIRECTORY             Fill an empty DATA_DIR from a backup, with the server stopped`;
+
+function setPlan(settings: Settings, email: string, plan: string): string {
+  if (!existsSync(path.join(settings.DATA_DIR, DATABASE_FILE_NAME)))
+    throw new Error(`DATA_DIR: no database in ${settings.DATA_DIR}`);
+  const context = createContext(createProductionDependencies(settings));
+  const user = findUserByEmail(context.database, parseOrThrow(emailSchema, email));
+  const member = user && findMemberByUserId(context.database, user.id);
+  if (!member) throw new Error(`No family has a member with the address ${email}`);
+  const resultingPlan = setBasePlan(context, member.familyId, parseOrThrow(planSchema, plan.toLowerCase()));
+  context.database.close();
+  return `The family of ${email} is on the ${resultingPlan} plan.`;
+}
+
+async function runCommand([command, argument, secondArgument]: string[]): Promise<string> {
+  const getSettings = () => loadSettings(process.env);
+  if (command === "set-plan" && argument && secondArgument)
+    return setPlan(getSettings(), argument, secondArgument);
+  if (command === "backup" && argument) {
+    await createBackup(getSettings().DATA_DIR, path.resolve(argument));
+    return `Backed up to ${path.resolve(argument)}.`;
+  }
+  if (command === "restore" && argument) {
+    await restoreBackup(path.resolve(argument), getSettings().DATA_DIR);
+    return `Restored ${path.resolve(argument)}.`;
+  }
+  throw new Error(USAGE);
+}
+
+runCommand(process.argv.slice(2)).then(console.log, exitWithError);
