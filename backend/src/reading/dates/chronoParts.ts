@@ -1,0 +1,77 @@
+import { getDateFormatter, type Day } from "@wrenhouse/domain";
+import { Chrono, en, type ParsedComponents, type ParsedResult } from "chrono-node";
+import { DateTime } from "luxon";
+import { pattern } from "../text";
+import { findNextDate, MONTH } from "./calendarDays";
+import type { DateContext, DatePart, PartFinder } from "./dateParts";
+import { joinDayRange } from "./dayRanges";
+import type { When } from "./when";
+
+// The refiners are left out: they merge results in the server's zone, and discard what was and was not stated.
+const monthFirstChrono = new Chrono({ parsers: en.casual.parsers, refiners: [] });
+const dayFirstChrono = new Chrono({ parsers: en.GB.parsers, refiners: [] });
+
+const CALENDAR_DATE = pattern`${MONTH}|\d[/.-]\d`;
+const RELATIVE_DATE = pattern`^(?:today|tomorrow|tmrw?|yesterday|(?:in|within) .+|.+ from now)$`;
+/** chrono-node reads the "20" of "March 3 20 points" as a year. */
+const TWO_DIGIT_YEAR = pattern`(?<=\d(?:st|nd|rd|th)?|\d.*${MONTH}\.?),? \d\d$`;
+const FRACTION_UNIT = pattern`^ ?(?:cups?|tsp|tbsp|teaspoons?|tablespoons?|lbs?|pounds?|oz|inch|gallon|day|hour|mile|price|off)\b`;
+
+function isDayFirstLocale(locale: string): boolean {
+  return getDateFormatter(locale, { month: "numeric", day: "numeric" }).formatToParts(0)[0]?.type === "day";
+}
+
+function toDay(components: ParsedComponents): Day | undefined {
+  const [year, month, day] = (["year", "month", "day"] as const).map(
+    (unit) => components.get(unit) ?? undefined,
+  );
+  return DateTime.fromObject({ year, month, day }, { zone: "utc" }).toISODate() ?? undefined;
+}
+
+function readCalendarDate(components: ParsedComponents, hasYear: boolean, today: Day): When {
+  const day = hasYear
+    ? toDay(components)
+    : findNextDate(today, components.get("day") ?? 0, components.get("month") ?? 0);
+  return { day, daySource: "date", hasYear };
+}
+
+function readRelativeDate({ start }: ParsedResult, { timeZone }: DateContext): When {
+  if (!start.isCertain("hour")) return { day: toDay(start), daySource: "relative" };
+  const local = DateTime.fromJSDate(start.date(), { zone: timeZone });
+  const time = { hour: local.hour, minute: local.minute, isExact: true };
+  return { day: local.toISODate() ?? undefined, daySource: "relative", time };
+}
+
+function readResult(result: ParsedResult, text: string, context: DateContext): DatePart {
+  const { start, end, index } = result;
+  const dateText = result.text.replace(/[\s,]+$/, "").replace(TWO_DIGIT_YEAR, "");
+  const part = { startIndex: index, endIndex: index + dateText.length, isAmbiguous: false };
+  if (RELATIVE_DATE.test(dateText)) return { ...part, when: readRelativeDate(result, context) };
+
+  const isFraction = /^\d\/\d$/.test(dateText) && FRACTION_UNIT.test(text.slice(part.endIndex));
+  if (!CALENDAR_DATE.test(dateText) || !start.isCertain("day") || isFraction) return { ...part, when: {} };
+  const hasYear = start.isCertain("year") && /\d{4}|\d[/.-]\w+[/.-]\d/.test(dateText);
+  const first = readCalendarDate(start, hasYear, context.today);
+  return {
+    ...part,
+    when: (end && joinDayRange(first, readCalendarDate(end, hasYear, context.today))) ?? first,
+  };
+}
+
+/** Finds calendar dates ("Mar. 13th", "3/13", "22-26 March") and offsets from now ("in 20 minutes"). */
+export const findChronoDates: PartFinder = (text, context) => {
+  const chrono = isDayFirstLocale(context.locale) ? dayFirstChrono : monthFirstChrono;
+  const { offset } = DateTime.fromMillis(context.referenceMs, { zone: context.timeZone });
+  const getLength = (part: DatePart) => part.endIndex - part.startIndex;
+  const longestFirst = chrono
+    .parse(text, { instant: new Date(context.referenceMs), timezone: offset })
+    .map((result) => readResult(result, text, context))
+    .filter(({ when }) => when.day)
+    .sort((left, right) => getLength(right) - getLength(left) || right.startIndex - left.startIndex);
+  return longestFirst.reduce<DatePart[]>((kept, part) => {
+    const overlaps = kept.some(
+      (other) => other.startIndex < part.endIndex && part.startIndex < other.endIndex,
+    );
+    return overlaps ? kept : [...kept, part];
+  }, []);
+};

@@ -1,0 +1,76 @@
+import {
+  getReferenceDay,
+  maskSpans,
+  pattern,
+  removeSpans,
+  type ReadingContext,
+  type TextSpan,
+} from "../text";
+import { findChronoDates } from "./chronoParts";
+import type { DatePart } from "./dateParts";
+import { DESCRIBED_DAY_FINDERS, NAMED_DAY_FINDERS } from "./dayParts";
+import { joinParts } from "./joinParts";
+import { REPEAT_FINDERS } from "./repeatParts";
+import {
+  BARE_HOUR_FINDERS,
+  CLOCK_TIME_FINDERS,
+  DAY_PERIOD_FINDERS,
+  findDurations,
+  TIME_ZONE_FINDERS,
+} from "./timeParts";
+
+export interface DatePhrase extends DatePart {
+  text: string;
+}
+
+/** In order of precedence: each finder sees only the text that the earlier ones left. */
+const PART_FINDERS = [
+  ...TIME_ZONE_FINDERS,
+  ...CLOCK_TIME_FINDERS,
+  findDurations,
+  ...DAY_PERIOD_FINDERS,
+  ...REPEAT_FINDERS,
+  ...DESCRIBED_DAY_FINDERS,
+  findChronoDates,
+  ...NAMED_DAY_FINDERS,
+  ...BARE_HOUR_FINDERS,
+];
+
+/** Not a space, so that no later finder matches across a part that has been taken. */
+const MASK_CHARACTER = "¤";
+const LEADING_PREPOSITIONS = pattern`(?:(?:\b(?:the|on|at|by|from|for|before|between|around|about|due|until|till|starting|starts|beginning|no later than)|@)\s*){1,3}$`;
+
+/** Like `findDatePhrases`, but also returns lone parts that may not be dates at all, such as "4" or "weekly". */
+export function findDateCandidates(text: string, context: ReadingContext): DatePhrase[] {
+  const dateContext = { ...context, today: getReferenceDay(context) };
+  const normalized = text.replace(/\p{Pd}/gu, "-").replace(/\s/g, " ");
+  const parts: DatePart[] = [];
+  let remaining = normalized;
+  for (const findParts of PART_FINDERS) {
+    const found = findParts(remaining, dateContext);
+    parts.push(...found);
+    remaining = maskSpans(remaining, found, MASK_CHARACTER);
+  }
+  parts.sort((left, right) => left.startIndex - right.startIndex);
+  return joinParts(parts, normalized).map((part) => ({
+    ...part,
+    text: text.slice(part.startIndex, part.endIndex),
+  }));
+}
+
+/** Finds the phrases of one line that state a day, a time, a duration or a repeat, in text order. */
+export function findDatePhrases(text: string, context: ReadingContext): DatePhrase[] {
+  return findDateCandidates(text, context).filter(({ isAmbiguous }) => !isAmbiguous);
+}
+
+/** Widens the span of a date phrase over the prepositions that lead into it, such as "due by". */
+export function includePrepositions(text: string, { startIndex, endIndex }: TextSpan): TextSpan {
+  return { startIndex: LEADING_PREPOSITIONS.exec(text.slice(0, startIndex))?.index ?? startIndex, endIndex };
+}
+
+export function removeDatePhrases(text: string, phrases: readonly TextSpan[]): string {
+  return removeSpans(
+    text,
+    phrases.map((phrase) => includePrepositions(text, phrase)),
+  );
+}

@@ -1,0 +1,136 @@
+import { addDays, getMonthStart, getWeekday, type Day } from "@wrenhouse/domain";
+import { pattern } from "../text";
+import {
+  findInComingMonths,
+  findNextDate,
+  findNextWeekday,
+  getMonth,
+  getMonthEnd,
+  getWeekdayOfMonth,
+  MONTH,
+  parseMonth,
+  parseWeekday,
+  parseWeekOrdinal,
+  SHORT_WEEKDAY,
+  WEEK_ORDINAL,
+  WEEKDAY,
+} from "./calendarDays";
+import { createPartFinder, type DateContext } from "./dateParts";
+import type { When } from "./when";
+
+const FRIDAY = 5;
+const SATURDAY = 6;
+const SUNDAY = 7;
+const WEEK_OFFSETS: Partial<Record<string, number>> = { last: -1, next: 1 };
+const MONTH_REFERENCE = `(?:(?<month>${MONTH})|(?:the |this |(?<next>next ))?month)`;
+/** Nouns after which an ordinal is a rank and not a day of the month. */
+const RANKED_NOUN =
+  "(?:grade|graders?|birthday|anniversary|annual|floor|street|st|avenue|ave|place|period|time|one|aid|half|round|dose)";
+
+function getDayInWeek(today: Day, weekOffset: number, weekday: number): Day {
+  return addDays(today, weekOffset * 7 + weekday - getWeekday(today));
+}
+
+function readDayInMonth(
+  { month, next }: Partial<Record<string, string>>,
+  today: Day,
+  pickDay: (monthStart: Day) => Day,
+): When | null {
+  const day = findInComingMonths(
+    next ? getMonthStart(today, 1) : today,
+    (monthStart) => (!month || parseMonth(month) === getMonth(monthStart)) && pickDay(monthStart),
+  );
+  return day ? { day, daySource: "date" } : null;
+}
+
+function readWeekday(
+  { name = "", before, after }: Partial<Record<string, string>>,
+  { today }: DateContext,
+): When {
+  const weekday = parseWeekday(name);
+  const modifier = before ?? after;
+  if (modifier === "last")
+    return { day: findNextWeekday(addDays(today, -7), weekday), daySource: "relative", weekday };
+  const day = modifier === "next" ? getDayInWeek(today, 1, weekday) : findNextWeekday(today, weekday);
+  return { day, daySource: "weekday", weekday };
+}
+
+/** Days that chrono-node does not read, or would read in part. They are found before it runs. */
+export const DESCRIBED_DAY_FINDERS = [
+  createPartFinder(
+    pattern`\b(?:the )?(?<ordinal>${WEEK_ORDINAL}) (?<name>${WEEKDAY}) (?:of|in) ${MONTH_REFERENCE}\b`,
+    ({ ordinal = "", name = "", ...groups }, { today }) =>
+      readDayInMonth(groups, today, (start) =>
+        getWeekdayOfMonth(start, parseWeekday(name), parseWeekOrdinal(ordinal)),
+      ),
+  ),
+  createPartFinder(pattern`\b(?:the )?(?:end|last day) of ${MONTH_REFERENCE}\b`, (groups, { today }) =>
+    readDayInMonth(groups, today, getMonthEnd),
+  ),
+  createPartFinder(
+    pattern`\b(?:the )?(?<date>\d\d?)(?:st|nd|rd|th) of (?:the|this|(?<next>next)) month\b`,
+    (groups, { today }) => readDayInMonth(groups, today, (start) => addDays(start, Number(groups.date) - 1)),
+  ),
+  createPartFinder(
+    pattern`\b(?:the )?end of (?:the |this |(?<next>next ))?week\b`,
+    ({ next }, { today }) => ({
+      day: next ? getDayInWeek(today, 1, FRIDAY) : findNextWeekday(today, FRIDAY),
+      daySource: "relative",
+    }),
+  ),
+  createPartFinder(pattern`\b(?:the )?end of (?:the )?day\b`, (_, { today }) => ({
+    day: today,
+    daySource: "period",
+  })),
+  createPartFinder(
+    pattern`\b(?:(?<count>\d{1,3}|a) (?<unit>day|week)s? (?:from|after|(?<=week )on)|(?:the )?day after)
+      \s(?:this )?(?<origin>today|tomorrow|${WEEKDAY})\b`,
+    ({ count, unit, origin = "" }, { today }) => {
+      const originDay =
+        { today, tomorrow: addDays(today, 1) }[origin] ?? findNextWeekday(today, parseWeekday(origin));
+      return {
+        day: addDays(originDay, (Number(count) || 1) * (unit === "week" ? 7 : 1)),
+        daySource: "relative",
+      };
+    },
+  ),
+  createPartFinder(pattern`\b(?:the )?(?<name>${WEEKDAY}) after next\b`, ({ name = "" }, { today }) => ({
+    day: addDays(findNextWeekday(addDays(today, 1), parseWeekday(name)), 7),
+    daySource: "relative",
+  })),
+];
+
+export const NAMED_DAY_FINDERS = [
+  createPartFinder(
+    pattern`\b(?:(?<before>this|next|last) (?:coming |week,? (?:on )?)?)?(?<name>${WEEKDAY}|tues?|thu(?:rs?)?|fri)\b(?:['’]s)?
+      (?: (?:of )?(?<after>this|next) week\b)?`,
+    readWeekday,
+  ),
+  createPartFinder(
+    pattern`\b(?:(?<before>this|next) |(?<=\b(?:on|by|due) ))(?<name>${SHORT_WEEKDAY})\b`,
+    readWeekday,
+  ),
+  createPartFinder(pattern`\b(?<name>${SHORT_WEEKDAY})\b`, readWeekday, { isAmbiguous: true }),
+  createPartFinder(
+    pattern`\b(?<modifier>this|next|last|(?:over )?the(?= weekend)) (?:coming )?(?<unit>weekend|week|month)\b(?:['’]s)?`,
+    ({ modifier = "", unit }, { today }) => {
+      const offset = WEEK_OFFSETS[modifier] ?? 0;
+      const firstDay =
+        unit === "month"
+          ? getMonthStart(today, offset)
+          : getDayInWeek(today, offset, unit === "week" ? 1 : SATURDAY);
+      const lastDay = unit === "month" ? getMonthEnd(firstDay) : getDayInWeek(today, offset, SUNDAY);
+      return { day: offset === 0 && firstDay < today ? today : firstDay, lastDay, daySource: "period" };
+    },
+  ),
+  ...[String.raw`\bthe `, String.raw`\b`].map((prefix, index) =>
+    createPartFinder(
+      pattern`${prefix}(?<date>\d\d?)(?:st|nd|rd|th)\b(?![ -]${RANKED_NOUN}\b)`,
+      ({ date }, { today }) => {
+        const day = findNextDate(today, Number(date));
+        return day ? { day, daySource: "dayOfMonth" } : null;
+      },
+      { isAmbiguous: index > 0 },
+    ),
+  ),
+];

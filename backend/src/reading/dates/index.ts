@@ -1,0 +1,4 @@
+export * from "./datePhrases";
+export * from "./payloads";
+export * from "./resolveWhen";
+export * from "./when";

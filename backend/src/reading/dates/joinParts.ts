@@ -1,0 +1,78 @@
+import { pattern } from "../text";
+import type { DatePart } from "./dateParts";
+import { joinDayRange } from "./dayRanges";
+import { mergeWhens, type When } from "./when";
+
+const RANGE_GAP = pattern`^[.,]? *(?:-+|to|till?|until|through|thru) *(?:the )?$`;
+const ADJACENT_GAP = pattern`^(?:[\s,.·•|@:()/-]|\b(?:at|on|the|from|between|by|before|around|about|like|starting|starts|beginning)\b){0,12}$`;
+
+/** Returns the joined value of two neighbouring parts, or null if they are separate. */
+type JoinRule = (left: DatePart, right: DatePart, text: string) => When | null;
+
+function getGap(left: DatePart, right: DatePart, text: string): string {
+  return text.slice(left.endIndex, right.startIndex);
+}
+
+function isPrecededBy(part: DatePart, word: string, text: string): boolean {
+  return text.slice(0, part.startIndex).toLowerCase().endsWith(`${word} `);
+}
+
+function isRange(left: DatePart, right: DatePart, text: string): boolean {
+  const gap = getGap(left, right, text);
+  return RANGE_GAP.test(gap) || (/^ (?:and|&) $/i.test(gap) && isPrecededBy(left, "between", text));
+}
+
+const joinTimes: JoinRule = (left, right, text) => {
+  const areTimes =
+    left.when.time && right.when.time && !left.when.endTime && !left.when.day && !right.when.day;
+  return areTimes && isRange(left, right, text) ? { ...left.when, endTime: right.when.time } : null;
+};
+
+const joinDays: JoinRule = (left, right, text) =>
+  !left.when.lastDay && isRange(left, right, text) ? joinDayRange(left.when, right.when) : null;
+
+const joinWeekdays: JoinRule = (left, right, text) =>
+  left.when.weekday && right.when.weekday ? joinDays(left, right, text) : null;
+
+const joinComplements: JoinRule = (left, right, text) => {
+  const gap = getGap(left, right, text);
+  if (!ADJACENT_GAP.test(gap) || (left.when.time && right.when.time)) return null;
+  // A lone number is an hour in "8 in the morning" or "8 tonight", but not in "bus 8 Friday" or "Friday 8 eggs".
+  const isLoneNumber = ({ isAmbiguous, when }: DatePart) => isAmbiguous && when.time && !when.endTime;
+  if (isLoneNumber(left) && !right.when.dayPeriod) return null;
+  if (isLoneNumber(right) && !left.when.dayPeriod && /\w/.test(text.slice(right.endIndex))) return null;
+
+  if (left.when.day && right.when.day) {
+    const isDate = ({ daySource }: When) => daySource === "date" || daySource === "dayOfMonth";
+    const namesSameDay = isDate(left.when)
+      ? !left.when.weekday && right.when.weekday && !RANGE_GAP.test(gap)
+      : isDate(right.when) || left.when.day === right.when.day;
+    if (!namesSameDay) return null;
+  }
+  return mergeWhens([left.when, right.when]);
+};
+
+function applyRule(parts: DatePart[], rule: JoinRule, text: string): DatePart[] {
+  const joined: DatePart[] = [];
+  for (const right of parts) {
+    const left = joined.at(-1);
+    const when = left && rule(left, right, text);
+    if (!when) {
+      joined.push(right);
+      continue;
+    }
+    const isConfirmed =
+      when.day !== undefined || ["from", "between"].some((word) => isPrecededBy(left, word, text));
+    const isAmbiguous = left.isAmbiguous && right.isAmbiguous && !isConfirmed;
+    joined[joined.length - 1] = { startIndex: left.startIndex, endIndex: right.endIndex, when, isAmbiguous };
+  }
+  return joined;
+}
+
+/** Joins `parts`, which are in text order, from the tightest bond ("5-7 pm") to the loosest ("Fri 6 pm - Sun 2 pm"). */
+export function joinParts(parts: DatePart[], text: string): DatePart[] {
+  return [joinTimes, joinWeekdays, joinComplements, joinDays].reduce(
+    (joined, rule) => applyRule(joined, rule, text),
+    parts,
+  );
+}

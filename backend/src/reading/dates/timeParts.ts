@@ -1,0 +1,109 @@
+import { pattern, toAlternation } from "../text";
+import { MONTH } from "./calendarDays";
+import { createPartFinder } from "./dateParts";
+import type { DayPeriod, When } from "./when";
+
+const STREET_TYPE = toAlternation(
+  "street, st, avenue, ave, road, rd, lane, ln, drive, boulevard, blvd, court, way, terrace, close, crescent",
+);
+/** Words after which a number is a quantity and not an hour. */
+const COUNTED_NOUN = toAlternation(`
+  points?, pts, stars?, dollars?, bucks, pounds?, euros?, percent, years?, months?, weeks?, days?, hours?, minutes?,
+  people, kids, guests, times, things, miles?`);
+const NOT_A_QUANTITY = String.raw`(?![\w%/]|[.,:]\d|-[a-z]| ${COUNTED_NOUN}\b| (?!(?:at|on|in|for|to) )(?:\w+ ){1,2}${STREET_TYPE}\b)`;
+const NUMBER_START = String.raw`(?<![\w$£€#/]|\d[.:])`;
+
+const ZONES_BY_NAME: Record<string, string> = {
+  "e[sd]?t|eastern": "America/New_York",
+  "c[sd]?t|central time": "America/Chicago",
+  "m[sd]t|mountain time": "America/Denver",
+  "p[sd]?t|pacific": "America/Los_Angeles",
+  "gmt|utc": "UTC",
+  bst: "Europe/London",
+  "ces?t": "Europe/Paris",
+};
+
+function readClockTime({ hour = "", minute = "0", meridiem }: Partial<Record<string, string>>): When | null {
+  const [statedHour, statedMinute] = [Number(hour), Number(minute)];
+  if (statedHour > 23 || statedMinute > 59) return null;
+  const is24Hour = statedHour > 12 || (!meridiem && hour.startsWith("0"));
+  const resolvedHour =
+    meridiem && !is24Hour ? (statedHour % 12) + (meridiem.includes("p") ? 12 : 0) : statedHour;
+  return { time: { hour: resolvedHour, minute: statedMinute, isExact: is24Hour || meridiem !== undefined } };
+}
+
+/**
+ * Times that cannot be anything else. They are found before dates, because chrono-node otherwise reads the day of
+ * "March 13 - 5 pm" as the start of a time range.
+ */
+export const CLOCK_TIME_FINDERS = [
+  createPartFinder(
+    pattern`${NUMBER_START}(?<hour>\d{1,2})(?:[:.]?(?<minute>\d\d))?(?::00)?(?<meridiem> ?[ap](?:\. ?m\b\.?|m\b)|(?<=:\d\d)[ap]\b)`,
+    readClockTime,
+  ),
+  createPartFinder(pattern`${NUMBER_START}(?<hour>\d{1,2})[:h](?<minute>\d\d)(?::\d\d)?\b`, readClockTime),
+  createPartFinder(pattern`${NUMBER_START}(?<hour>\d{1,2}) ?o['’ ]?clock\b`, readClockTime),
+  createPartFinder(pattern`\b(?:12 ?)?(?:noon|midday|(?<midnight>midnight))\b`, ({ midnight }) => ({
+    // "Friday at midnight" means the end of Friday.
+    time: midnight ? { hour: 24, minute: 0, isExact: true } : { hour: 12, minute: 0, isExact: true },
+  })),
+  createPartFinder(
+    pattern`(?<=(?:\bat|@) ?)(?<hour>\d{1,2})(?:[. ]?(?<minute>[0-5][05]))?${NOT_A_QUANTITY}`,
+    readClockTime,
+  ),
+];
+
+const BARE_HOUR = String.raw`(?<hour>\d{1,2})(?:\.(?<minute>\d\d))?${NOT_A_QUANTITY}`;
+
+/** Numbers that are hours only if no date has claimed them. */
+export const BARE_HOUR_FINDERS = [
+  createPartFinder(
+    pattern`(?<=\b(?:by|before|after|until|till?|around|at about) )${BARE_HOUR}`,
+    readClockTime,
+  ),
+  createPartFinder(
+    pattern`${NUMBER_START}(?<!\b(?:${MONTH}|room|field|grades?|ages?|gate) )${BARE_HOUR}`,
+    readClockTime,
+    {
+      isAmbiguous: true,
+    },
+  ),
+];
+
+export const findDurations = createPartFinder(
+  pattern`\b(?:for|lasts?|lasting) (?:about )?(?<count>\d+(?:\.\d+)?|an?) ?(?<unit>h(?:ou)?rs?|min(?:ute)?s?)\b`,
+  ({ count, unit }) => ({
+    durationMinutes: Math.round((Number(count) || 1) * (unit?.startsWith("h") ? 60 : 1)),
+  }),
+);
+
+const DAY_PERIOD = "(?<period>morning|afternoon|evening|night)";
+
+export const DAY_PERIOD_FINDERS = [
+  createPartFinder(pattern`\b(?:this ${DAY_PERIOD}|tonight|tonite)\b`, ({ period = "night" }, { today }) => ({
+    day: today,
+    daySource: "relative",
+    dayPeriod: period as DayPeriod,
+  })),
+  createPartFinder(pattern`\b(?:in the|at) ${DAY_PERIOD}s?\b`, ({ period }) => ({
+    dayPeriod: period as DayPeriod,
+  })),
+  // Only directly after a day, since the "night" of "movie night Friday" belongs to the title.
+  createPartFinder(
+    pattern`(?<=(?:days?|tomorrow) )${DAY_PERIOD}s?\b`,
+    ({ period }) => ({
+      dayPeriod: period as DayPeriod,
+    }),
+    { isAmbiguous: true },
+  ),
+];
+
+export const TIME_ZONE_FINDERS = Object.entries(ZONES_BY_NAME).map(([names, timeZone]) =>
+  createPartFinder(
+    pattern`(?<=(?:\d|\d ?[ap]\.?m\.?|noon) \(?)(?:${names})(?: time)?\b`,
+    () => ({ timeZone }),
+    {
+      isAmbiguous: true,
+    },
+  ),
+);

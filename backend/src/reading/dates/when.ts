@@ -1,0 +1,43 @@
+import type { Day, RecurrenceRule } from "@wrenhouse/domain";
+
+export interface ClockTime {
+  hour: number;
+  minute: number;
+  /** False for "at 3" or "7:30", where `hour` may mean morning or afternoon. */
+  isExact: boolean;
+}
+
+export type DayPeriod = "morning" | "afternoon" | "evening" | "night";
+
+/** What a text states about when something happens. A field is absent if the text does not state it. */
+export interface When {
+  day?: Day;
+  /** How `day` was stated: "March 13", "the 13th", "Saturday", "tomorrow" or "next week". */
+  daySource?: "date" | "dayOfMonth" | "weekday" | "relative" | "period";
+  /** The inclusive end of a range of days, or of a repeat. */
+  lastDay?: Day;
+  hasYear?: boolean;
+  /** The stated ISO weekday, which may disagree with a stated date. */
+  weekday?: number;
+  time?: ClockTime;
+  endTime?: ClockTime;
+  dayPeriod?: DayPeriod;
+  durationMinutes?: number;
+  /** The IANA zone of a time such as "3 pm ET". */
+  timeZone?: string;
+  repeat?: RecurrenceRule;
+}
+
+function rankDaySource({ daySource }: When): number {
+  return ["period", "weekday", "relative", "dayOfMonth", "date"].indexOf(daySource ?? "");
+}
+
+/** Combines separate phrases about one thing. The earliest value of a field wins, except that a date beats a weekday. */
+export function mergeWhens(whens: readonly When[]): When {
+  return whens.reduce<When>((merged, when) => {
+    const combined = { ...when, ...merged };
+    if (!merged.day || !when.day) return combined;
+    const { day, daySource, lastDay } = rankDaySource(when) > rankDaySource(merged) ? when : merged;
+    return { ...combined, day, daySource, lastDay };
+  }, {});
+}

@@ -1,0 +1,91 @@
+import { createWordSet, splitWords, type ReadingMember, type TextSpan, type Word } from "../text";
+
+export interface MemberMention extends TextSpan {
+  memberId: string;
+  /** Whether the span ends in "'s". */
+  isPossessive: boolean;
+}
+
+/** Given names that are also ordinary words. They name a member only where the grammar calls for a person. */
+const AMBIGUOUS_NAMES = createWordSet(`
+  amber, april, art, ash, august, autumn, basil, bear, bill, bob, brook, buck, carol, cash, chance, chase, cherry,
+  chip, chuck, clay, cliff, daisy, dawn, dean, dot, drew, eve, faith, fern, frank, ginger, grace, grant, guy, hazel,
+  heather, holly, honey, hope, hunter, iris, ivy, jack, jade, jan, jasmine, jean, joy, june, kit, lane, lily, mac,
+  mark, mat, max, may, miles, nick, olive, page, pat, pearl, penny, pepper, poppy, rain, ray, reed, rich, river, rob,
+  robin, rose, rosemary, ruby, sage, scout, skip, sky, star, sue, summer, sunny, van, violet, wade, will, winter`);
+const WORDS_BEFORE_PERSON = createWordSet(
+  "for, with, remind, tell, ask, give, assign, take, have, does, is, can, should, mean, not",
+);
+const WORDS_AFTER_PERSON = createWordSet(
+  "has, have, had, is, needs, need, gets, got, should, must, will, can, wants, goes, does, to, and",
+);
+const DETERMINERS = createWordSet("the, a, an, my, our, your, his, their, some, this, in, of");
+
+function stripPossessive(word: string): string {
+  return word.replace(/'s$/, "");
+}
+
+function isUsedAsName(words: Word[], index: number, isAfterMention: boolean): boolean {
+  const [previous, word, next] = [words[index - 1], words[index], words[index + 1]];
+  if (!word || DETERMINERS.has(previous?.folded ?? "") || /^\d/.test(next?.text ?? "")) return false;
+  const isOnlyCapital =
+    /^\p{Lu}\p{Ll}/u.test(word.text) &&
+    /^\p{Ll}/u.test(previous?.text ?? "") &&
+    !/^\p{Lu}/u.test(next?.text ?? "");
+  return (
+    words.length === 1 ||
+    isOnlyCapital ||
+    isAfterMention ||
+    word.folded.endsWith("'s") ||
+    WORDS_BEFORE_PERSON.has(previous?.folded ?? "") ||
+    (WORDS_AFTER_PERSON.has(next?.folded ?? "") &&
+      (!previous || ["has", "needs"].includes(next?.folded ?? "")))
+  );
+}
+
+/** Lists each member's full name before any first name, so that "Sam Lee" wins over another member's "Sam". */
+function listNameForms(members: readonly ReadingMember[]): { memberId: string; nameWords: string[] }[] {
+  const fullNames = members
+    .map(({ id, displayName }) => ({
+      memberId: id,
+      nameWords: splitWords(displayName).map(({ folded }) => folded),
+    }))
+    .filter(({ nameWords }) => nameWords.length > 0)
+    .sort((left, right) => right.nameWords.length - left.nameWords.length);
+  return [...fullNames, ...fullNames.map((form) => ({ ...form, nameWords: form.nameWords.slice(0, 1) }))];
+}
+
+/** Finds members by full or first name, in text order, ignoring letter case and accents. */
+export function findMemberMentions(text: string, members: readonly ReadingMember[]): MemberMention[] {
+  const words = splitWords(text);
+  const nameForms = listNameForms(members);
+  const mentions: MemberMention[] = [];
+  for (const [index, word] of words.entries()) {
+    const previousEndIndex = mentions.at(-1)?.endIndex;
+    if (word.startIndex < (previousEndIndex ?? 0)) continue;
+    const form = nameForms.find(({ nameWords }) =>
+      nameWords.every(
+        (nameWord, offset) => stripPossessive(words[index + offset]?.folded ?? "") === nameWord,
+      ),
+    );
+    const lastWord = form && words[index + form.nameWords.length - 1];
+    if (!lastWord) continue;
+
+    const isAmbiguous = lastWord === word && AMBIGUOUS_NAMES.has(stripPossessive(word.folded));
+    const isAfterMention =
+      previousEndIndex !== undefined &&
+      /^\s*(?:,|&|and)\s*$/i.test(text.slice(previousEndIndex, word.startIndex));
+    if (isAmbiguous && !isUsedAsName(words, index, isAfterMention)) continue;
+    mentions.push({
+      memberId: form.memberId,
+      startIndex: word.startIndex,
+      endIndex: lastWord.endIndex,
+      isPossessive: lastWord.folded.endsWith("'s"),
+    });
+  }
+  return mentions;
+}
+
+export function findMemberIds(text: string, members: readonly ReadingMember[]): string[] {
+  return [...new Set(findMemberMentions(text, members).map(({ memberId }) => memberId))];
+}

@@ -1,0 +1,4 @@
+export * from "./readingContext";
+export * from "./spans";
+export * from "./titles";
+export * from "./words";

@@ -1,0 +1,53 @@
+import { collapseSpaces } from "./spans";
+import { createWordSet } from "./words";
+
+const MAX_READ_TITLE_LENGTH = 80;
+
+/** Words that are left at the edge of a title once its date, place or member has been removed. */
+const LEADING_CONNECTORS = createWordSet("and, or, at, on, from, for, by, to, is, are, of, as, that");
+const TRAILING_CONNECTORS = createWordSet(`
+  and, or, at, on, from, for, by, to, is, are, of, as, the, a, an, with, until, till, before, between, will, be,
+  starting, starts, begins, beginning, this, due, around, about, my, our, but, so`);
+const MINOR_WORDS = createWordSet("a, an, and, at, by, for, in, of, on, or, the, to, vs, with");
+const ACRONYMS = createWordSet("pta, pto, ptsa, rsvp, bbq, dmv, hoa, iep, ymca, agm, mri, tv, gp, hvac");
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function isDangling(word: string, connectors: ReadonlySet<string>): boolean {
+  const letters = word.replace(/[^\p{L}\p{N}]/gu, "").toLowerCase();
+  return letters === "" || connectors.has(letters);
+}
+
+function trimConnectors(words: string[]): string[] {
+  const firstIndex = words.findIndex((word) => !isDangling(word, LEADING_CONNECTORS));
+  const lastIndex = words.findLastIndex((word) => !isDangling(word, TRAILING_CONNECTORS));
+  return firstIndex < 0 ? [] : words.slice(firstIndex, lastIndex + 1);
+}
+
+function truncateAtWord(text: string): string {
+  if (text.length <= MAX_READ_TITLE_LENGTH) return text;
+  const spaceIndex = text.lastIndexOf(" ", MAX_READ_TITLE_LENGTH);
+  return text.slice(0, spaceIndex > 0 ? spaceIndex : MAX_READ_TITLE_LENGTH);
+}
+
+function restoreCase(word: string, isAllCapitals: boolean): string {
+  const lowerCased = word.toLowerCase();
+  if (ACRONYMS.has(lowerCased)) return word.toUpperCase();
+  if (!isAllCapitals || /\d/.test(word)) return word;
+  return MINOR_WORDS.has(lowerCased) ? lowerCased : capitalize(lowerCased);
+}
+
+/**
+ * Makes a title of at most 80 characters: no dangling connectors or punctuation, a capital first letter, and title
+ * case in place of all capitals. Returns "" if no word is left.
+ */
+export function cleanTitle(text: string): string {
+  const line = collapseSpaces(text.replace(/\(\s*\)/g, " ")).replace(/(?: ?,)+/g, ",");
+  const isAllCapitals = line === line.toUpperCase();
+  const title = trimConnectors(truncateAtWord(line).split(" "))
+    .map((word) => restoreCase(word, isAllCapitals))
+    .join(" ");
+  return capitalize(title.replace(/^[-–—•*·|:;,.]+|[-–—•*·|:;,.!?]+$/g, ""));
+}

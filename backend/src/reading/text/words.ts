@@ -1,0 +1,49 @@
+import { getMatchSpan, type TextSpan } from "./spans";
+
+export interface Word extends TextSpan {
+  text: string;
+  /** `text` after `foldText`. */
+  folded: string;
+}
+
+/** Lower-cases `text`, strips accents and straightens apostrophes, for comparison only. */
+export function foldText(text: string): string {
+  return text.normalize("NFKD").replace(/\p{M}/gu, "").replaceAll("’", "'").toLowerCase();
+}
+
+export function splitWords(text: string): Word[] {
+  return [...text.matchAll(/[\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)*/gu)].map((match) => ({
+    ...getMatchSpan(match),
+    text: match[0],
+    folded: foldText(match[0]),
+  }));
+}
+
+/** Parses a comma-separated word list. An entry may be several words. */
+export function parseWordList(list: string): string[] {
+  return list.split(",").map((entry) => entry.trim().replace(/\s+/g, " "));
+}
+
+export function createWordSet(list: string): ReadonlySet<string> {
+  return new Set(parseWordList(list));
+}
+
+/** Returns the source of a regex group that matches any entry of a comma-separated list, longest first. */
+export function toAlternation(list: string): string {
+  const entries = parseWordList(list).sort((left, right) => right.length - left.length);
+  return `(?:${entries.join("|")})`;
+}
+
+/** A template tag for a case-insensitive regex built from other regex sources. Line breaks are ignored. */
+export function pattern(strings: TemplateStringsArray, ...sources: string[]): RegExp {
+  return new RegExp(String.raw(strings, ...sources).replace(/\n\s*/g, ""), "i");
+}
+
+const globalPatterns = new WeakMap<RegExp, RegExp>();
+
+/** Returns `regex` with the global flag, which `matchAll` and `replaceAll` require. */
+export function toGlobal(regex: RegExp): RegExp {
+  const globalRegex = globalPatterns.get(regex) ?? new RegExp(regex, `${regex.flags}g`);
+  globalPatterns.set(regex, globalRegex);
+  return globalRegex;
+}
