@@ -31,7 +31,12 @@ export default defineConfig(
   forbidImports(["backend/src/reading/**/*.ts"], ["**/routes/**", "**/services/**", "**/models/**"]),
   forbidImports(["mobile/src/{offline,api,device,hooks}/**/*.{ts,tsx}"], ["**/screens/**"]),
   {
-    files: ["**/tests/**/*.{ts,tsx}", "**/__mocks__/**/*.{ts,tsx}", "e2e/**/*.ts", "**/*.{js,cjs,mjs}"],
+    files: [
+      "**/tests/**/*.{ts,tsx}",
+      "**/__mocks__/**/*.{ts,tsx}",
+      "{e2e,backend/interop}/**/*.ts",
+      "**/*.{js,cjs,mjs}",
+    ],
     extends: [tseslint.configs.disableTypeChecked],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { "@typescript-eslint/no-require-imports": "off" },

@@ -13,5 +13,6 @@ export * from "./media";
 export * from "./notes";
 export * from "./plans";
 export * from "./records";
+export * from "./recurrence";
 export * from "./reminders";
 export * from "./time";

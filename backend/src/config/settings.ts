@@ -59,8 +59,6 @@ const settingsSchema = z
     INBOX_SMTP_PORT: portSchema.optional(),
     INBOX_TLS_KEY_FILE: optionalSchema,
     INBOX_TLS_CERT_FILE: optionalSchema,
-
-    OCR_MODEL_DIR: optionalSchema,
   })
   .superRefine((settings, context) => {
     const pairs = [

@@ -6,6 +6,7 @@ type ColumnEncoding = "scalar" | "boolean" | "json";
 
 interface Column {
   field: string;
+  /** Quoted, because a field such as `from` is an SQL keyword. */
   name: string;
   encoding: ColumnEncoding;
 }
@@ -17,7 +18,7 @@ const BASE_ENCODINGS: Record<keyof RecordBase, ColumnEncoding> = {
   editedAt: "scalar",
 };
 
-function toSnakeCase(field: string): string {
+export function toSnakeCase(field: string): string {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
@@ -44,7 +45,7 @@ export class RecordTable<R extends RecordBase> {
     encodings: Record<Exclude<keyof R, keyof RecordBase>, ColumnEncoding>,
   ) {
     this.columns = Object.entries<ColumnEncoding>({ ...BASE_ENCODINGS, ...encodings }).map(
-      ([field, encoding]) => ({ field, name: toSnakeCase(field), encoding }),
+      ([field, encoding]) => ({ field, name: `"${toSnakeCase(field)}"`, encoding }),
     );
     this.mutableColumns = this.columns.filter(
       ({ field }) => !["id", "familyId", "createdAt"].includes(field),

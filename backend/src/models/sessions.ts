@@ -12,10 +12,16 @@ export interface Session {
 
 export function insertSession(
   database: Database,
-  session: { id: string; tokenHash: string; userId: string; expiresAtMs: number },
+  session: {
+    id: string;
+    tokenHash: string;
+    userId: string;
+    actingMemberId: string | null;
+    expiresAtMs: number;
+  },
 ): void {
-  const sql = `INSERT INTO sessions (id, token_hash, user_id, expires_at_ms)
-    VALUES (@id, @tokenHash, @userId, @expiresAtMs)`;
+  const sql = `INSERT INTO sessions (id, token_hash, user_id, acting_member_id, expires_at_ms)
+    VALUES (@id, @tokenHash, @userId, @actingMemberId, @expiresAtMs)`;
   database.prepare(sql).run(session);
 }
 
@@ -37,6 +43,13 @@ export function listSessionIdsOfMember(database: Database, member: Member): stri
     .prepare<string>("SELECT id FROM sessions WHERE user_id = ? OR acting_member_id = ?")
     .pluck()
     .all(member.userId, member.id);
+}
+
+/** Lists the child-mode sessions in which the member is either the adult or the child. */
+export function listChildModeSessionIds(database: Database, member: Member): string[] {
+  const sql = `SELECT id FROM sessions
+    WHERE acting_member_id IS NOT NULL AND (user_id = ? OR acting_member_id = ?)`;
+  return database.prepare<string>(sql).pluck().all(member.userId, member.id);
 }
 
 export function deleteSession(database: Database, id: string): void {

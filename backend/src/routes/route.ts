@@ -32,6 +32,12 @@ export function defineRoute<A extends Access, Body, Query>(route: Route<A, Body,
   return route;
 }
 
+/** A key counts only for the method and path that it was sent with. */
+export function getIdempotencyKey(request: Request): string | undefined {
+  const header = request.get(IDEMPOTENCY_KEY_HEADER);
+  return header && `${request.method} ${request.path} ${header}`;
+}
+
 export type MemberAccess = "member" | "adult" | "parent";
 
 interface Command<C extends Collection, Body, Query> extends Omit<
@@ -51,9 +57,7 @@ export function defineCommand<C extends Collection, Body, Query>({
   return defineRoute({
     ...route,
     handle(caller, input) {
-      const header = input.request.get(IDEMPOTENCY_KEY_HEADER);
-      const idempotencyKey = header && `${route.method} ${input.request.path} ${header}`;
-      return runCommandOnce(caller, rules, idempotencyKey, () => execute(caller, input));
+      return runCommandOnce(caller, rules, getIdempotencyKey(input.request), () => execute(caller, input));
     },
   });
 }

@@ -26,7 +26,13 @@ export function Avatar({ member, size = DEFAULT_SIZE }: { member: AvatarMember; 
   );
 }
 
-export function AvatarGroup({ members, size = DEFAULT_SIZE }: { members: readonly Member[]; size?: number }) {
+export function AvatarGroup({
+  members,
+  size = DEFAULT_SIZE,
+}: {
+  members: readonly (AvatarMember & { id: string })[];
+  size?: number;
+}) {
   if (members.length === 0) return null;
   const shownMembers = members.length > MAX_GROUP_SIZE ? members.slice(0, MAX_GROUP_SIZE - 1) : members;
   const hiddenCount = members.length - shownMembers.length;

@@ -13,12 +13,17 @@ import { generateToken, hashToken } from "./secrets";
 const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 
 /** Returns the new session's token. Only its hash is stored. */
-export function startSession({ database, clock }: AppContext, userId: string): string {
+export function startSession(
+  { database, clock }: AppContext,
+  userId: string,
+  actingMemberId: string | null = null,
+): string {
   const token = generateToken();
   insertSession(database, {
     id: randomUUID(),
     tokenHash: hashToken(token),
     userId,
+    actingMemberId,
     expiresAtMs: clock.now() + SESSION_IDLE_TIMEOUT_MS,
   });
   return token;

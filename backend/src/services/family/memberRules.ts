@@ -1,10 +1,10 @@
-import { canManageRole, isLastParent, MAX_FAMILY_SIZE, memberCollection } from "@wrenhouse/domain";
+import { canManageRole, isAdult, isLastParent, MAX_FAMILY_SIZE, memberCollection } from "@wrenhouse/domain";
 import type { Member, Role } from "@wrenhouse/domain";
 import type { Caller, FamilyScope } from "../../context";
 import { ConflictError, ForbiddenError } from "../../errors";
 import { deleteInvitesOfMember } from "../../models/invites";
 import { memberTable } from "../../models/members";
-import { listSessionIdsOfMember } from "../../models/sessions";
+import { listChildModeSessionIds, listSessionIdsOfMember } from "../../models/sessions";
 import { revokeSession } from "../auth/sessions";
 import type { CollectionRules } from "../records/collectionRules";
 import { updateRecord } from "../records/recordStore";
@@ -27,6 +27,8 @@ export function assertFamilyHasRoom(scope: FamilyScope): void {
 export const memberRules: CollectionRules<typeof memberCollection> = {
   collection: memberCollection,
   table: memberTable,
+  redact: (reader, member) =>
+    isAdult(reader) || reader.id === member.id ? member : { ...member, pointsBalance: 0 },
 
   assertWriteAllowed(caller, { before, after }) {
     if (before?.role === after?.role) return;
@@ -40,8 +42,9 @@ export const memberRules: CollectionRules<typeof memberCollection> = {
 
   afterSave(scope, after, before) {
     if (!before || before.role === after.role) return;
-    // An invite carries the authority that its maker, or its profile, had when it was made.
+    // Invites and child-mode sessions rest on the roles that their members had when they were made.
     deleteInvitesOfMember(scope.database, after.id);
+    for (const sessionId of listChildModeSessionIds(scope.database, after)) revokeSession(scope, sessionId);
     updateRecord(scope, memberRules, after, { roleVersion: after.roleVersion + 1 });
   },
 

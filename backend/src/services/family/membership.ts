@@ -16,14 +16,15 @@ const MAX_DERIVED_NAME_LENGTH = 20;
 
 export function getAccount(account: AccountScope): Account {
   const { session } = account;
+  const isChildMode = session.actingMemberId !== null;
   const member = findSessionMember(account, session);
   const family =
     member && presentRecord(member, familyRules, createFamilyScope(account, member.familyId).family);
   return {
-    user: { id: session.userId, email: session.email },
+    user: { id: session.userId, email: isChildMode ? "" : session.email },
     family: family ?? null,
     member: member ?? null,
-    isChildMode: session.actingMemberId !== null,
+    isChildMode,
   };
 }
 

@@ -23,6 +23,8 @@ export interface CollectionRules<C extends Collection = Collection> {
   table: RecordTable<RecordOf<C>>;
   /** Checked against the caller's family on each write, and followed when a target is deleted. */
   references?: Reference[];
+  /** A server-written field with the path of a stored image. The record's readers may fetch that image. */
+  imageField?: string;
   /** Defaults to every member who may read the collection. */
   canRead?(member: Member, record: RecordOf<C>): boolean;
   /** Removes the fields that `member` may not see. */

@@ -6,13 +6,10 @@ import { IconTile } from "../../components/IconTile";
 import { Column, Row } from "../../components/layout";
 import { MemberAvatars } from "../../components/MemberAvatars";
 import { Notice } from "../../components/Notice";
-import { useHousehold } from "../../hooks/useHousehold";
-import { useToday } from "../../hooks/useNow";
-import { useSyncEngine } from "../../hooks/useSyncEngine";
 import { DraftActions } from "./DraftActions";
 import type { DraftSummary } from "./draftPresenter";
 import { DRAFT_PRESENTERS } from "./presenters";
-import { useDraftTarget } from "./useDraftTarget";
+import { useDraftTarget, useSummaryContext } from "./useDraftTarget";
 
 const CONFIRMED_LABELS = { create: "Added", change: "Changed", cancel: "Removed" };
 
@@ -48,7 +45,7 @@ interface Props {
 /** The one card for every draft, whatever its kind and origin. */
 export function DraftCard({ draft, isHighlighted, children }: Props) {
   const { colors } = useTheme();
-  const context = { ...useHousehold(), today: useToday(), views: useSyncEngine().views };
+  const context = useSummaryContext();
   const target = useDraftTarget(draft);
   const presenter = DRAFT_PRESENTERS[draft.kind];
   if (!presenter) return null;

@@ -22,6 +22,12 @@ interface DraftPresenter<Fields> {
   noun: string;
   icon: IconName;
   summarize: (fields: Fields, context: SummaryContext) => DraftSummary;
+  /** Narrows the target of a change or cancellation, as from a series to the occurrence that the draft names. */
+  resolveTarget?: (
+    target: Fields & { id: string },
+    draft: Draft,
+    context: SummaryContext,
+  ) => Fields | undefined;
   /** The same form that adds the record by hand. */
   Form: ComponentType<RecordFormProps<Fields>>;
   /** Further content for the card, such as a clash with another event. */
