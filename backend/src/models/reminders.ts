@@ -7,6 +7,7 @@ export const reminderTable = new RecordTable<Reminder>("reminders", {
   memberIds: "json",
   repeat: "scalar",
   weekdays: "json",
+  snoozedUntil: "scalar",
   doneAt: "scalar",
   source: "scalar",
   createdBy: "scalar",

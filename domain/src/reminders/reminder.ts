@@ -25,6 +25,7 @@ export const reminderCollection = defineCollection({
     memberIds: memberIdsSchema,
     repeat: repeatSchema.default("none"),
     weekdays: weekdaysSchema,
+    snoozedUntil: instantSchema.nullable().default(null),
     doneAt: instantSchema.nullable().default(null),
   }),
   getInitialState: ({ source, memberId }): ReminderState => ({ source, createdBy: memberId }),

@@ -7,6 +7,7 @@ CREATE TABLE reminders (${RECORD_COLUMNS},
   member_ids TEXT NOT NULL,
   repeat TEXT NOT NULL,
   weekdays TEXT NOT NULL,
+  snoozed_until TEXT,
   done_at TEXT,
   source TEXT NOT NULL,
   created_by TEXT

@@ -16,6 +16,7 @@ const BLANK_REMINDER: ReminderFields = {
   memberIds: [],
   repeat: "none",
   weekdays: [],
+  snoozedUntil: null,
   doneAt: null,
 };
 
@@ -23,7 +24,11 @@ export function ReminderForm({ frame, initialValues, onSubmit }: RecordFormProps
   const form = useSchemaForm(
     reminderCollection.fieldsSchema,
     { ...BLANK_REMINDER, ...initialValues },
-    onSubmit,
+    // A new time makes an earlier snooze or tick obsolete.
+    (fields) =>
+      onSubmit(
+        fields.remindAt === initialValues.remindAt ? fields : { ...fields, snoozedUntil: null, doneAt: null },
+      ),
   );
   const { control } = form;
   const [remindAt, repeat] = useWatch({ control, name: ["remindAt", "repeat"] });
