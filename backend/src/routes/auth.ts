@@ -22,8 +22,8 @@ export const authEndpoints = [
   defineRoute({
     method: "post",
     path: "/auth/sign-out",
-    access: "account",
+    access: "session",
     handle: (account) => revokeSession(account, account.session.id),
   }),
-  defineRoute({ method: "get", path: "/me", access: "account", handle: getAccount }),
+  defineRoute({ method: "get", path: "/me", access: "session", handle: getAccount }),
 ];

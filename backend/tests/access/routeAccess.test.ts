@@ -7,6 +7,7 @@ import { readdirSync } from "node:fs";
 import path from "node:path";
 import { createApp } from "../../src/app";
 import { FEATURES } from "../../src/features";
+import { pairDashboard } from "../support/dashboards";
 import { startTestServer } from "../support/testServer";
 
 const AREA_DIRECTORY = path.join(__dirname, "areas");
@@ -24,10 +25,12 @@ const routes = FEATURES.flatMap((feature) => feature.routes ?? []).map((route) =
 
 const REFUSED_CALLERS = {
   public: [],
-  account: [],
-  member: ["userWithoutFamily"],
-  adult: ["userWithoutFamily", "child"],
-  parent: ["userWithoutFamily", "child", "adult"],
+  dashboard: ["userWithoutFamily", "child", "parent"],
+  session: ["dashboard"],
+  account: ["dashboard"],
+  member: ["dashboard", "userWithoutFamily"],
+  adult: ["dashboard", "userWithoutFamily", "child"],
+  parent: ["dashboard", "userWithoutFamily", "child", "adult"],
 };
 
 let server;
@@ -44,6 +47,7 @@ beforeAll(async () => {
     adult: await server.joinFamily(parent, "adult", "Alex"),
     child: await server.joinFamily(parent, "child", "Sam"),
     userWithoutFamily: server.signIn(),
+    dashboard: await pairDashboard(parent),
   };
   otherParent = await server.createFamily({ name: "Next Door" });
 });

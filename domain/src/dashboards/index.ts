@@ -1,3 +1,6 @@
 import type { Collection } from "../records";
+import { dashboardCollection } from "./dashboard";
 
-export const dashboardCollections: Collection[] = [];
+export * from "./dashboard";
+
+export const dashboardCollections: Collection[] = [dashboardCollection];

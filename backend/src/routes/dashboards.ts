@@ -1,0 +1,25 @@
+import { pairingRequestSchema } from "@wrenhouse/domain";
+import { dashboardRules } from "../services/dashboards/dashboardRules";
+import { pairDashboard, startPairing } from "../services/dashboards/pairing";
+import { defineDeleteRoute, defineEditRoute, definePullRoute } from "./collectionRoutes";
+import { defineRoute } from "./route";
+
+export const dashboardEndpoints = [
+  definePullRoute(dashboardRules),
+  defineEditRoute(dashboardRules),
+  defineDeleteRoute(dashboardRules),
+  defineRoute({
+    method: "post",
+    path: "/dashboards/pairing",
+    access: "public",
+    handle: (context, { clientAddress }) => startPairing(context, clientAddress),
+  }),
+  // Not a command, because a command's transaction would roll back the count of wrong guesses.
+  defineRoute({
+    method: "post",
+    path: "/dashboards",
+    access: "adult",
+    bodySchema: pairingRequestSchema,
+    handle: (caller, { body, clientAddress }) => pairDashboard(caller, body, clientAddress),
+  }),
+];

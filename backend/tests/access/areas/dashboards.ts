@@ -1,0 +1,11 @@
+import { pairDashboard } from "../../support/dashboards";
+
+export const access = {
+  "GET /dashboards": "adult",
+  "POST /dashboards": "adult",
+  "PATCH /dashboards/:id": "adult",
+  "DELETE /dashboards/:id": "adult",
+  "POST /dashboards/pairing": "public",
+};
+
+export const records = { dashboards: async (parent) => (await pairDashboard(parent)).dashboard.id };
