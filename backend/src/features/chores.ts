@@ -1,5 +1,14 @@
+import { MINUTE_MS } from "@wrenhouse/domain";
+import { rewardEndpoints } from "../routes/rewards";
 import { taskEndpoints } from "../routes/tasks";
+import { advanceRepeatingTasks } from "../services/chores/advanceRepeats";
 import { choreRules } from "../services/chores/choreRules";
+import { pointEntryRules } from "../services/chores/ledger";
+import { redemptionRules, rewardRules } from "../services/chores/redemptions";
 import type { Feature } from "./feature";
 
-export const choresFeature: Feature = { collections: [choreRules], routes: taskEndpoints };
+export const choresFeature: Feature = {
+  collections: [choreRules, rewardRules, redemptionRules, pointEntryRules],
+  routes: [...taskEndpoints, ...rewardEndpoints],
+  jobs: [{ name: "task repeats", intervalMs: MINUTE_MS, run: advanceRepeatingTasks }],
+};

@@ -1,9 +1,89 @@
+import { useNavigation } from "@react-navigation/native";
+import { isAdult, taskCollection } from "@wrenhouse/domain";
+import { useMemo, useState } from "react";
+import { Button } from "../../components/Button";
+import { EmptyView, LoadingView } from "../../components/EmptyView";
+import { FloatingButton } from "../../components/FloatingButton";
 import { Screen } from "../../components/Screen";
+import { SegmentedControl, type Option } from "../../components/SegmentedControl";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useToday } from "../../hooks/useNow";
+import { useIsLoaded, useRecords } from "../../hooks/useRecords";
+import { TaskSectionList } from "./TaskSectionList";
+import { buildSectionsByDate, buildSectionsByPerson } from "./taskSections";
+
+type Grouping = "person" | "date";
+
+const GROUPING_OPTIONS: Option<Grouping>[] = [
+  { value: "person", label: "By person" },
+  { value: "date", label: "By date" },
+];
+const SECTION_BUILDERS = { person: buildSectionsByPerson, date: buildSectionsByDate };
+
+function GroupedTasks({ canManage }: { canManage: boolean }) {
+  const household = useHousehold();
+  const today = useToday();
+  const tasks = useRecords(taskCollection);
+  const isLoaded = useIsLoaded(taskCollection);
+  const [grouping, setGrouping] = useState<Grouping>(canManage ? "person" : "date");
+  const sections = useMemo(
+    () => SECTION_BUILDERS[grouping](tasks, household, today),
+    [grouping, tasks, household, today],
+  );
+
+  if (tasks.length === 0) {
+    const message = canManage
+      ? "Tap + to add a to-do, or a chore that repeats and earns points."
+      : "When a grown-up gives you a job, it shows up here.";
+    return isLoaded ? <EmptyView icon="checkbox" title="No tasks yet" message={message} /> : <LoadingView />;
+  }
+  return (
+    <>
+      {canManage && (
+        <SegmentedControl
+          label="Group tasks"
+          options={GROUPING_OPTIONS}
+          value={grouping}
+          onChange={setGrouping}
+        />
+      )}
+      {sections.length === 0 ? (
+        <EmptyView
+          icon="checkmark-done"
+          title="Nothing left to do"
+          message="Finished tasks are under By date."
+        />
+      ) : (
+        <TaskSectionList key={grouping} sections={sections} />
+      )}
+    </>
+  );
+}
 
 export function TasksScreen() {
+  const navigation = useNavigation();
+  const canManage = isAdult(useHousehold().currentMember);
   return (
-    <Screen title="Tasks" isTab>
-      {null}
+    <Screen
+      title="Tasks"
+      isTab
+      isScrollable={false}
+      headerActions={
+        <Button
+          label="Rewards"
+          icon="gift-outline"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate("Rewards")}
+        />
+      }
+      floatingButtons={
+        canManage && (
+          <FloatingButton icon="add" label="Add task" onPress={() => navigation.navigate("TaskEditor", {})} />
+        )
+      }
+    >
+      <GroupedTasks canManage={canManage} />
     </Screen>
   );
 }

@@ -1,3 +1,22 @@
-import type { DraftPresenters } from "../drafts/draftPresenter";
+import { formatCount, formatDayOrInstant, type TaskFields } from "@wrenhouse/domain";
+import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
+import { describeTaskRepeat, joinDetails } from "./describeTask";
+import { TaskForm } from "./TaskForm";
 
-export const taskDraftPresenters: DraftPresenters = {};
+export const taskDraftPresenters: DraftPresenters = {
+  task: defineDraftPresenter<TaskFields>({
+    noun: "task",
+    icon: "checkbox",
+    summarize: (task, { today, family }) => ({
+      title: task.title,
+      detail:
+        joinDetails(
+          task.dueAt !== null && `Due ${formatDayOrInstant(task.dueAt, today, family)}`,
+          describeTaskRepeat(task, family),
+          task.points > 0 && formatCount(task.points, "point"),
+        ) || "No date",
+      memberIds: [task.assigneeId, ...task.rotation],
+    }),
+    Form: TaskForm,
+  }),
+};

@@ -1,0 +1,61 @@
+import {
+  canCompleteTask,
+  canReopenTask,
+  getDayAt,
+  getProgressAfterCompletion,
+  getProgressAfterReopening,
+  isTaskFinished,
+  toInstant,
+  type Task,
+} from "@wrenhouse/domain";
+import type { Caller } from "../../context";
+import { ConflictError, ForbiddenError } from "../../errors";
+import { isLatestEdit, storeEdit } from "../records/recordCommands";
+import { getRecord } from "../records/recordQueries";
+import { updateRecord } from "../records/recordStore";
+import { choreRules } from "./choreRules";
+
+/** A missed task can be completed too, because the completion may have waited in an outbox. */
+export function completeTask(caller: Caller, id: string): Task {
+  const { member, family, clock, editedAtMs } = caller;
+  const task = getRecord(caller, choreRules, id);
+  if (!isLatestEdit(caller, choreRules, id, "status")) return task;
+  if (!canCompleteTask(member, task, getDayAt(clock.now(), family.timeZone))) {
+    throw new ConflictError("task_not_available", "It isn't time for this job yet.");
+  }
+  return storeEdit(caller, choreRules, task, getProgressAfterCompletion(task, member, toInstant(editedAtMs)));
+}
+
+export function reopenTask(caller: Caller, id: string): Task {
+  const task = getRecord(caller, choreRules, id);
+  if (!isLatestEdit(caller, choreRules, id, "status")) return task;
+  if (!canReopenTask(caller.member, task)) throw new ForbiddenError("Only a grown-up can undo this now.");
+  return storeEdit(caller, choreRules, task, getProgressAfterReopening(task));
+}
+
+/** A skip advances no edit time and leaves a finished task alone, so a completion wins in either order. */
+export function skipTask(caller: Caller, id: string): Task {
+  const task = getRecord(caller, choreRules, id);
+  if (task.repeat === "none")
+    throw new ConflictError("task_not_repeating", "Only a repeating task can be skipped.");
+  if (isTaskFinished(task) || !isLatestEdit(caller, choreRules, id, "status")) return task;
+  return updateRecord(caller, choreRules, task, { status: "skipped", rejectionReason: null });
+}
+
+/** The same decision again changes nothing, so that two adults who both approve cause one credit. */
+function decideTask(caller: Caller, id: string, decision: Partial<Task>): Task {
+  const task = getRecord(caller, choreRules, id);
+  if (task.status === decision.status) return task;
+  if (task.status !== "awaiting_approval") {
+    throw new ConflictError("task_not_awaiting_approval", "This task isn't waiting for approval.");
+  }
+  return storeEdit(caller, choreRules, task, decision);
+}
+
+export function approveTask(caller: Caller, id: string): Task {
+  return decideTask(caller, id, { status: "done" });
+}
+
+export function rejectTask(caller: Caller, id: string, rejectionReason: string | null): Task {
+  return decideTask(caller, id, { status: "rejected", completedAt: null, rejectionReason });
+}

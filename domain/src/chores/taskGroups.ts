@@ -1,0 +1,57 @@
+import { compareStrings } from "../records";
+import { addDays, type Day } from "../time";
+import type { Task } from "./task";
+import { isTaskCurrent, isTaskDueBy, sortTasksByDeadline } from "./taskDeadlines";
+
+/** `lastDayOffset` is the period's last day, counted from today. */
+const DATED_PERIODS = [
+  { period: "overdue", lastDayOffset: -1 },
+  { period: "today", lastDayOffset: 0 },
+  { period: "tomorrow", lastDayOffset: 1 },
+  { period: "week", lastDayOffset: 7 },
+] as const;
+
+export type TaskPeriod = (typeof DATED_PERIODS)[number]["period"] | "later" | "undated" | "history";
+
+// Hermes has no Map.groupBy.
+function groupTasks<Key>(tasks: readonly Task[], getKey: (task: Task) => Key): Map<Key, Task[]> {
+  const groups = new Map<Key, Task[]>();
+  for (const task of tasks) {
+    const key = getKey(task);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key)?.push(task);
+  }
+  return groups;
+}
+
+function listCurrentTasks(tasks: readonly Task[], today: Day, timeZone: string): Task[] {
+  const currentTasks = tasks.filter((task) => isTaskCurrent(task, today, timeZone));
+  return sortTasksByDeadline(currentTasks, timeZone);
+}
+
+/** Leaves out an upcoming instance while the one before it is listed, so that a tick does not add a row. */
+export function groupTasksByAssignee(tasks: readonly Task[], today: Day, timeZone: string) {
+  const currentTasks = listCurrentTasks(tasks, today, timeZone);
+  const successorIds = new Set(currentTasks.map((task) => task.nextInstanceId));
+  const isListed = (task: Task) =>
+    !successorIds.has(task.id) || task.status !== "open" || isTaskDueBy(task, today, timeZone);
+  return groupTasks(currentTasks.filter(isListed), (task) => task.assigneeId);
+}
+
+/** Returns the non-empty periods in display order. History is last, and its most recent task is first. */
+export function groupTasksByPeriod(tasks: readonly Task[], today: Day, timeZone: string) {
+  const periodEnds = DATED_PERIODS.map(({ period, lastDayOffset }) => ({
+    period,
+    lastDay: addDays(today, lastDayOffset),
+  }));
+  const groups = groupTasks(listCurrentTasks(tasks, today, timeZone), (task): TaskPeriod => {
+    if (task.dueAt === null) return "undated";
+    return periodEnds.find(({ lastDay }) => isTaskDueBy(task, lastDay, timeZone))?.period ?? "later";
+  });
+
+  const getEndTime = (task: Task) => task.completedAt ?? task.dueAt ?? task.createdAt;
+  const history = tasks
+    .filter((task) => !isTaskCurrent(task, today, timeZone))
+    .sort((left, right) => compareStrings(getEndTime(right), getEndTime(left)));
+  return history.length === 0 ? groups : groups.set("history", history);
+}

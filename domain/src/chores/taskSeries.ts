@@ -1,0 +1,99 @@
+// A repeating task is a chain of instances. Each is an ordinary task, built from the one before it.
+import { deriveUuid, NEVER_EDITED } from "../records";
+import { findNextRecurrenceDay, getRepeatRule, isRecurrenceDay, type RecurrenceRule } from "../recurrence";
+import { addDays, combineDayAndTime, getDayAt, getDayOf, getWallTime, isDay, toInstant } from "../time";
+import type { Day } from "../time";
+import type { Task } from "./task";
+import { isTaskOverdue } from "./taskDeadlines";
+import { isTaskOutstanding } from "./taskTransitions";
+
+interface Series {
+  rule: RecurrenceRule;
+  start: string;
+  dueDay: Day;
+  timeZone: string;
+}
+
+function getDueAtOn({ start, timeZone }: Series, day: Day): string {
+  return isDay(start) ? day : combineDayAndTime(day, getWallTime(start, timeZone), timeZone);
+}
+
+function findDayAfter({ rule, start, timeZone }: Series, day: Day): Day | null {
+  return findNextRecurrenceDay(rule, getDayOf(start, timeZone), day);
+}
+
+/** An instance that was edited off its schedule starts a new schedule from its own `dueAt`. */
+function findSeries(task: Task, timeZone: string): Series | undefined {
+  const rule = getRepeatRule(task);
+  if (rule === null || task.dueAt === null) return undefined;
+  const series = {
+    rule,
+    start: task.seriesStart ?? task.dueAt,
+    dueDay: getDayOf(task.dueAt, timeZone),
+    timeZone,
+  };
+  const isOnSchedule =
+    isRecurrenceDay(rule, getDayOf(series.start, timeZone), series.dueDay) &&
+    getDueAtOn(series, series.dueDay) === task.dueAt;
+  return isOnSchedule ? series : { ...series, start: task.dueAt };
+}
+
+function findNextDueAt(series: Series, nowMs: number): string | null {
+  const yesterday = addDays(getDayAt(nowMs, series.timeZone), -1);
+  const day = findDayAfter(series, series.dueDay > yesterday ? series.dueDay : yesterday);
+  if (day === null) return null;
+  const dueAt = getDueAtOn(series, day);
+  const hasPassed = isTaskOverdue({ dueAt, status: "open" }, nowMs, series.timeZone);
+  return hasPassed ? findNextDueAt({ ...series, dueDay: day }, nowMs) : dueAt;
+}
+
+function getNextAssigneeId({ assigneeId, rotation }: Task): string | null {
+  const currentIndex = rotation.findIndex((memberId) => memberId === assigneeId);
+  return rotation[currentIndex + 1] ?? rotation[0] ?? assigneeId;
+}
+
+/** Returns the day on which a repeating task with no date starts, or null if the task does not repeat. */
+export function findFirstDueDay(task: Task, today: Day): Day | null {
+  const rule = getRepeatRule(task);
+  return rule && findNextRecurrenceDay(rule, today, addDays(today, -1));
+}
+
+/** Returns the instance that should follow `task` at `nowMs`: none while `task` is outstanding and on time. */
+export function buildNextInstance(task: Task, nowMs: number, timeZone: string): Task | undefined {
+  if (isTaskOutstanding(task) && !isTaskOverdue(task, nowMs, timeZone)) return undefined;
+  const series = findSeries(task, timeZone);
+  const dueAt = series && findNextDueAt(series, nowMs);
+  if (!series || !dueAt) return undefined;
+  return {
+    ...task,
+    id: deriveUuid(task.id, "next instance"),
+    createdAt: toInstant(nowMs),
+    editedAt: NEVER_EDITED,
+    assigneeId: getNextAssigneeId(task),
+    dueAt,
+    status: "open",
+    completedAt: null,
+    rejectionReason: null,
+    seriesStart: series.start,
+    availableFrom: addDays(series.dueDay, 1),
+    nextInstanceId: null,
+  };
+}
+
+/** Whether an outstanding instance has reached the day of the next one. */
+export function isInstanceMissed(task: Task, today: Day, timeZone: string): boolean {
+  // The child keeps the rest of the day of a rejection to read the reason and try again.
+  if (task.status === "rejected" && getDayOf(task.editedAt, timeZone) === today) return false;
+  const series = findSeries(task, timeZone);
+  const nextDay = series ? findDayAfter(series, series.dueDay) : null;
+  return nextDay !== null && nextDay <= today;
+}
+
+/** Lists the later instances that are deleted together with `task`. */
+export function listOutstandingSuccessors(task: Task, findTask: (id: string) => Task | undefined): Task[] {
+  const findNext = ({ nextInstanceId }: Task) =>
+    nextInstanceId === null ? undefined : findTask(nextInstanceId);
+  const successors: Task[] = [];
+  for (let next = findNext(task); next; next = findNext(next)) successors.push(next);
+  return successors.filter(isTaskOutstanding);
+}

@@ -1,0 +1,33 @@
+import { useState } from "react";
+import { Button } from "../../components/Button";
+import { Column } from "../../components/layout";
+import { usePendingApprovals } from "../../hooks/useApprovals";
+import { RedemptionApprovalCard, TaskApprovalCard } from "./ApprovalCards";
+
+/** Finished tasks and reward requests that wait for an adult. Past `collapsedCount`, a button shows the rest. */
+export function ApprovalQueue({ collapsedCount = Infinity }: { collapsedCount?: number }) {
+  const { tasks, redemptions, count } = usePendingApprovals();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (count === 0) return null;
+
+  const cards = [
+    ...tasks.map((task) => <TaskApprovalCard key={task.id} task={task} />),
+    ...redemptions.map((redemption) => (
+      <RedemptionApprovalCard key={redemption.id} redemption={redemption} />
+    )),
+  ];
+  return (
+    <Column gap="sm">
+      {isExpanded ? cards : cards.slice(0, collapsedCount)}
+      {count > collapsedCount && (
+        <Button
+          label={isExpanded ? "Show fewer" : `${count - collapsedCount} more to approve`}
+          icon={isExpanded ? "chevron-up" : "chevron-down"}
+          variant="link"
+          isCompact
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </Column>
+  );
+}
