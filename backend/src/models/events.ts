@@ -22,8 +22,11 @@ export const eventTable = new RecordTable<CalendarEvent>("events", {
   isCancelled: "boolean",
 });
 
-export function listEventsStartingAt(database: Database, familyId: string, start: string): CalendarEvent[] {
-  return eventTable.select(database, "WHERE family_id = ? AND start = ?", familyId, start);
+export function listSeriesRecords(database: Database, familyId: string, seriesId: string): CalendarEvent[] {
+  return [
+    ...eventTable.select(database, "WHERE family_id = ? AND id = ?", familyId, seriesId),
+    ...eventTable.listReferencing(database, familyId, "seriesId", seriesId),
+  ];
 }
 
 /** Lists every series record, and the single events within a day of `range`, which covers every zone's offset. */

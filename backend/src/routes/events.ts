@@ -1,9 +1,10 @@
-import { countDaysBetween, daySchema } from "@wrenhouse/domain";
+import { countDaysBetween, daySchema, occurrenceSelectionSchema } from "@wrenhouse/domain";
 import { z } from "zod";
 import { eventRules } from "../services/calendar/eventRules";
 import { listFamilyOccurrences } from "../services/calendar/occurrences";
+import { cancelSeries, changeSeries } from "../services/calendar/seriesCommands";
 import { defineCollectionRoutes } from "./collectionRoutes";
-import { defineRoute } from "./route";
+import { defineCommand, defineRoute } from "./route";
 
 const MAX_RANGE_DAYS = 400;
 
@@ -23,5 +24,22 @@ export const eventEndpoints = [
     access: "member",
     querySchema: dayRangeSchema,
     handle: (caller, { query }) => ({ items: listFamilyOccurrences(caller, query) }),
+  }),
+  defineCommand({
+    method: "post",
+    path: "/events/:id/change",
+    access: "adult",
+    bodySchema: occurrenceSelectionSchema.loose(),
+    rules: eventRules,
+    execute: (caller, { id, body: { originalDay, scope, ...changes } }) =>
+      changeSeries(caller, id, { originalDay, scope }, changes),
+  }),
+  defineCommand({
+    method: "post",
+    path: "/events/:id/cancel",
+    access: "adult",
+    bodySchema: occurrenceSelectionSchema,
+    rules: eventRules,
+    execute: (caller, { id, body }) => cancelSeries(caller, id, body),
   }),
 ];

@@ -1,11 +1,13 @@
 import { eventCollection } from "./event";
 
-export * from "../recurrence";
 export * from "./birthdays";
 export * from "./clashes";
 export * from "./event";
+export * from "./findOccurrence";
 export * from "./occurrences";
 export * from "./series";
+export * from "./seriesDiff";
+export * from "./seriesEdits";
 export * from "./spanFormatting";
 export * from "./timeSpan";
 

@@ -29,6 +29,15 @@ function formatWeekdays(weekdays: readonly number[], locale: string): string {
   return weekdays.map((weekday) => formatDay(addDays(REFERENCE_SUNDAY, weekday), locale, style)).join(", ");
 }
 
+/** Returns "the second Tuesday". */
+export function describeMonthlyWeekday(
+  weekOfMonth: number,
+  weekdays: readonly number[],
+  locale: string,
+): string {
+  return `the ${WEEK_ORDINALS[weekOfMonth]} ${formatWeekdays(weekdays, locale)}`;
+}
+
 function describePattern(
   { frequency, interval, weekdays, weekOfMonth }: RecurrenceRule,
   locale: string,
@@ -36,8 +45,9 @@ function describePattern(
   const { adverb, unit } = FREQUENCY_WORDS[frequency];
   const periodText = interval === 1 ? adverb : `Every ${formatCount(interval, unit)}`;
   if (weekdays.length === 0) return periodText;
+  if (weekOfMonth !== null)
+    return `${periodText} on ${describeMonthlyWeekday(weekOfMonth, weekdays, locale)}`;
   const weekdaysText = formatWeekdays(weekdays, locale);
-  if (weekOfMonth !== null) return `${periodText} on the ${WEEK_ORDINALS[weekOfMonth]} ${weekdaysText}`;
   if (interval > 1) return `${periodText} on ${weekdaysText}`;
   return WEEKDAY_SET_NAMES[weekdays.join("")] ?? `Every ${weekdaysText}`;
 }

@@ -1,5 +1,19 @@
+import type { Day } from "@wrenhouse/domain";
+import { DeleteSeriesSheet } from "../screens/calendar/DeleteSeriesSheet";
+import { EventDetailScreen } from "../screens/calendar/EventDetailScreen";
+import { EventEditorScreen } from "../screens/calendar/EventEditorScreen";
+import type { OccurrenceParams } from "../screens/calendar/useOccurrences";
 import type { ScreenRegistry } from "./screenRegistry";
 
-export type CalendarRouteParams = Record<never, never>;
+export type CalendarRouteParams = {
+  EventDetail: OccurrenceParams;
+  /** Without `eventId`, adds an event at `start` (a day or an instant), or at a suggested time on `day`. */
+  EventEditor: Partial<OccurrenceParams> & { day?: Day; start?: string; memberIds?: string[] };
+  DeleteSeries: OccurrenceParams;
+};
 
-export const calendarScreens: ScreenRegistry<CalendarRouteParams> = {};
+export const calendarScreens: ScreenRegistry<CalendarRouteParams> = {
+  EventDetail: { component: EventDetailScreen },
+  EventEditor: { component: EventEditorScreen, isAdultsOnly: true },
+  DeleteSeries: { component: DeleteSeriesSheet, isSheet: true, isAdultsOnly: true },
+};

@@ -1,7 +1,8 @@
 import { eventCollection, memberCollection } from "@wrenhouse/domain";
 import { ConflictError } from "../../errors";
-import { eventTable, listEventsStartingAt } from "../../models/events";
+import { eventTable } from "../../models/events";
 import type { CollectionRules } from "../records/collectionRules";
+import { applyEventDraft, findDuplicateEventId } from "./eventDrafts";
 
 export const eventRules: CollectionRules<typeof eventCollection> = {
   collection: eventCollection,
@@ -9,6 +10,7 @@ export const eventRules: CollectionRules<typeof eventCollection> = {
   references: [
     { field: "memberIds", target: memberCollection },
     { field: "createdBy", target: memberCollection },
+    { field: "seriesId", target: eventCollection, onDelete: "cascade" },
   ],
 
   assertWriteAllowed(_caller, { before }) {
@@ -20,9 +22,6 @@ export const eventRules: CollectionRules<typeof eventCollection> = {
     }
   },
 
-  findDuplicateId({ database, family }, { title, start }) {
-    return listEventsStartingAt(database, family.id, start).find(
-      (event) => event.title.toLowerCase() === title.toLowerCase(),
-    )?.id;
-  },
+  findDuplicateId: findDuplicateEventId,
+  applyDraft: applyEventDraft,
 };

@@ -1,3 +1,44 @@
-import type { DraftPresenters } from "../drafts/draftPresenter";
+import {
+  describeRecurrence,
+  eventCollection,
+  findSeriesOccurrence,
+  formatTimeSpan,
+  occurrenceSelectionSchema,
+  parseRrule,
+  selectSeries,
+} from "@wrenhouse/domain";
+import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
+import { EventDraftDetails } from "./EventDraftDetails";
+import { EventForm, type EventFormValues } from "./form/EventForm";
 
-export const calendarDraftPresenters: DraftPresenters = {};
+export const calendarDraftPresenters: DraftPresenters = {
+  event: defineDraftPresenter<EventFormValues>({
+    noun: "event",
+    icon: "calendar",
+
+    summarize(fields, { today, family }) {
+      const rule = fields.scope === "this" ? null : parseRrule(fields.rrule);
+      const details = [
+        formatTimeSpan(fields, today, family),
+        rule && describeRecurrence(rule, family.locale),
+        fields.location,
+      ];
+      return {
+        title: fields.title,
+        detail: details.filter(Boolean).join(" · "),
+        memberIds: fields.memberIds,
+      };
+    },
+
+    resolveTarget(target, draft, { views, family }) {
+      const { data: selection } = occurrenceSelectionSchema.safeParse(draft.payload);
+      if (!selection) return target;
+      const series = selectSeries(views.getView(eventCollection).records, target.seriesId ?? target.id);
+      const occurrence = findSeriesOccurrence(series, selection.originalDay, family.timeZone);
+      return occurrence && { ...occurrence, scope: selection.scope };
+    },
+
+    Form: EventForm,
+    CardDetails: EventDraftDetails,
+  }),
+};

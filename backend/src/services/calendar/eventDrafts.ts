@@ -1,0 +1,50 @@
+import { createDayRange, getDayOf, occurrenceSelectionSchema } from "@wrenhouse/domain";
+import type { Draft, DraftPayload, EventFields, Occurrence } from "@wrenhouse/domain";
+import type { Caller } from "../../context";
+import { parseOrThrow } from "../../errors";
+import { applyDraftToCollection } from "../drafts/decideDraft";
+import { eventRules } from "./eventRules";
+import { listFamilyOccurrences } from "./occurrences";
+import { cancelSeries, changeSeries } from "./seriesCommands";
+
+function listWords(title: string): string[] {
+  return title.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [title];
+}
+
+/** "Soccer" matches "Soccer practice", but "Soccer match" does not. */
+function haveMatchingTitles(left: string, right: string): boolean {
+  const [leftWords, rightWords] = [listWords(left), listWords(right)];
+  return (
+    leftWords.every((word) => rightWords.includes(word)) ||
+    rightWords.every((word) => leftWords.includes(word))
+  );
+}
+
+function isCoveredBy(fields: EventFields, occurrence: Occurrence): boolean {
+  const hasSameTime = fields.allDay
+    ? fields.end <= occurrence.end || !occurrence.allDay
+    : fields.start === occurrence.start;
+  const hasSameMembers =
+    occurrence.memberIds.length === 0 || fields.memberIds.every((id) => occurrence.memberIds.includes(id));
+  const hasSameRepetition = fields.rrule === null || occurrence.seriesId !== null;
+  return (
+    hasSameTime && hasSameMembers && hasSameRepetition && haveMatchingTitles(fields.title, occurrence.title)
+  );
+}
+
+/** A draft with no time also matches a timed occurrence on its day. */
+export function findDuplicateEventId(caller: Caller, fields: EventFields): string | undefined {
+  const range = createDayRange(getDayOf(fields.start, caller.family.timeZone));
+  return listFamilyOccurrences(caller, range).find((occurrence) => isCoveredBy(fields, occurrence))?.id;
+}
+
+/** A payload with `originalDay`, and optionally `scope`, selects occurrences of the target's series. */
+export function applyEventDraft(caller: Caller, draft: Draft, payload: DraftPayload): string {
+  const { targetId, action } = draft;
+  if (targetId === null || !payload.originalDay)
+    return applyDraftToCollection(caller, eventRules, draft, payload);
+  const selection = parseOrThrow(occurrenceSelectionSchema, payload);
+  if (action === "cancel") cancelSeries(caller, targetId, selection);
+  else changeSeries(caller, targetId, selection, payload);
+  return targetId;
+}

@@ -1,0 +1,78 @@
+import { findNextRecurrenceDay, formatRrule, listRecurrenceDays } from "../recurrence";
+import { addDays, type Day } from "../time";
+import type { CalendarEvent } from "./event";
+import { buildSegmentOccurrence, type Occurrence } from "./occurrences";
+import { getSegmentRule, isSeriesSegment, listSegmentDays, type Series, type SeriesSegment } from "./series";
+import { createDayRange, getWallClock } from "./timeSpan";
+
+/** One occurrence of a series, with the rule that repeats it from there on. */
+export interface SeriesOccurrence extends Occurrence {
+  seriesId: string;
+  originalDay: Day;
+  rrule: string;
+  segment: SeriesSegment;
+}
+
+export function isSeriesOccurrence(occurrence: CalendarEvent): occurrence is SeriesOccurrence {
+  return "segment" in occurrence;
+}
+
+/** Returns the rrule of `segment` with its count reduced by the occurrences before `day`. */
+function getRemainingRrule(segment: SeriesSegment, day: Day, timeZone: string): string {
+  const rule = getSegmentRule(segment);
+  if (rule.count === null) return segment.rrule;
+  const firstDay = getWallClock(segment.start, timeZone).day;
+  const elapsedCount = listRecurrenceDays(rule, firstDay, { from: firstDay, to: day }).length;
+  return formatRrule({ ...rule, count: rule.count - elapsedCount });
+}
+
+/** Returns undefined if the series has no occurrence on `originalDay`, or a cancelled one. */
+export function findSeriesOccurrence(
+  series: Series,
+  originalDay: Day,
+  timeZone: string,
+): SeriesOccurrence | undefined {
+  const segment = series
+    .filter(isSeriesSegment)
+    .find(
+      (candidate) => listSegmentDays(series, candidate, createDayRange(originalDay), timeZone).length > 0,
+    );
+  const override = series.find((event) => !isSeriesSegment(event) && event.originalDay === originalDay);
+  if (!segment || override?.isCancelled) return undefined;
+  return {
+    ...(override
+      ? { ...override, key: override.id }
+      : buildSegmentOccurrence(segment, originalDay, timeZone)),
+    seriesId: segment.seriesId ?? segment.id,
+    originalDay,
+    rrule: getRemainingRrule(segment, originalDay, timeZone),
+    segment,
+  };
+}
+
+/** Returns the first day on or after `fromDay` that fits the rule of `segment`, ignoring later segments. */
+export function findSegmentDay(segment: SeriesSegment, timeZone: string, fromDay?: Day): Day | null {
+  const firstDay = getWallClock(segment.start, timeZone).day;
+  return findNextRecurrenceDay(getSegmentRule(segment), firstDay, addDays(fromDay ?? firstDay, -1));
+}
+
+/** Returns the first occurrence on or after `fromDay` or, without `fromDay`, the first of the series. */
+export function findFirstOccurrence(
+  series: Series,
+  timeZone: string,
+  fromDay?: Day,
+): SeriesOccurrence | undefined {
+  const [day] = series
+    .filter(isSeriesSegment)
+    .flatMap((segment) => {
+      const candidateDay = findSegmentDay(segment, timeZone, fromDay);
+      return candidateDay === null
+        ? []
+        : listSegmentDays(series, segment, createDayRange(candidateDay), timeZone);
+    })
+    .sort();
+  if (day === undefined) return undefined;
+  return (
+    findSeriesOccurrence(series, day, timeZone) ?? findFirstOccurrence(series, timeZone, addDays(day, 1))
+  );
+}

@@ -1,0 +1,47 @@
+import {
+  eventCollection,
+  findFirstOccurrence,
+  findSeriesOccurrence,
+  getSeriesId,
+  listSchedule,
+  selectSeries,
+} from "@wrenhouse/domain";
+import type { Day, DayRange, Occurrence } from "@wrenhouse/domain";
+import { useMemo } from "react";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useToday } from "../../hooks/useNow";
+import { useRecord, useRecords } from "../../hooks/useRecords";
+
+/** Without `originalDay`, a series stands for its next occurrence. */
+export type OccurrenceParams = { eventId: string; originalDay?: Day };
+
+export function getOccurrenceParams({ id, seriesId, originalDay }: Occurrence): OccurrenceParams {
+  return { eventId: seriesId ?? id, originalDay: originalDay ?? undefined };
+}
+
+/** Returns, in order, the occurrences and birthdays that touch `range`. */
+export function useOccurrences({ from, to }: DayRange): Occurrence[] {
+  const events = useRecords(eventCollection);
+  const { family, members } = useHousehold();
+  return useMemo(
+    () => listSchedule(events, members, { from, to }, family.timeZone),
+    [events, members, from, to, family.timeZone],
+  );
+}
+
+export function useOccurrence({ eventId, originalDay }: Partial<OccurrenceParams>): Occurrence | undefined {
+  const events = useRecords(eventCollection);
+  const event = useRecord(eventCollection, eventId);
+  const { timeZone } = useHousehold().family;
+  const today = useToday();
+  return useMemo(() => {
+    if (!event) return undefined;
+    const seriesId = getSeriesId(event);
+    if (seriesId === null) return { ...event, key: event.id };
+
+    const series = selectSeries(events, seriesId);
+    const day = originalDay ?? (event.rrule === null ? event.originalDay : null);
+    if (day !== null) return findSeriesOccurrence(series, day, timeZone);
+    return findFirstOccurrence(series, timeZone, today) ?? findFirstOccurrence(series, timeZone);
+  }, [events, event, originalDay, timeZone, today]);
+}
