@@ -1,3 +1,7 @@
 import type { Collection } from "../records";
+import { captureCollection } from "./capture";
 
-export const mediaCollections: Collection[] = [];
+export * from "./capture";
+export * from "./images";
+
+export const mediaCollections: Collection[] = [captureCollection];

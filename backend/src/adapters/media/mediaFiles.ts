@@ -1,0 +1,41 @@
+import { mkdir, readdir, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { idSchema } from "@wrenhouse/domain";
+
+const IMAGE_VARIANTS = ["full", "thumbnail"] as const;
+export type ImageVariant = (typeof IMAGE_VARIANTS)[number];
+
+/** The image files under `rootDirectory`, in one subdirectory for each family. */
+export function createMediaFiles(rootDirectory: string) {
+  const createDirectory = (directory: string) => mkdir(directory, { recursive: true, mode: 0o700 });
+
+  function getFilePath(familyId: string, imageId: string, variant: ImageVariant): string {
+    return path.join(rootDirectory, familyId, `${imageId}.${variant}.jpg`);
+  }
+
+  return {
+    getFilePath,
+
+    async writeImage(familyId: string, imageId: string, image: Record<ImageVariant, Uint8Array>) {
+      await createDirectory(path.join(rootDirectory, familyId));
+      // Flushed, because the phone deletes its copy once the upload is acknowledged.
+      for (const variant of IMAGE_VARIANTS) {
+        await writeFile(getFilePath(familyId, imageId, variant), image[variant], { flush: true });
+      }
+    },
+
+    async deleteImage(familyId: string, imageId: string) {
+      for (const variant of IMAGE_VARIANTS)
+        await rm(getFilePath(familyId, imageId, variant), { force: true });
+    },
+
+    async listFamilyIds(): Promise<string[]> {
+      await createDirectory(rootDirectory);
+      return (await readdir(rootDirectory)).filter((name) => idSchema.safeParse(name).success);
+    },
+
+    async deleteFamilyImages(familyId: string) {
+      await rm(path.join(rootDirectory, familyId), { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import { captureRules } from "../services/capture/captureRules";
+import { definePullRoute } from "./collectionRoutes";
+
+export const captureEndpoints = [definePullRoute(captureRules)];

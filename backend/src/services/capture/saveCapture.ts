@@ -1,0 +1,27 @@
+import { buildNewRecord, captureCollection } from "@wrenhouse/domain";
+import type { Capture, Draft, Proposal } from "@wrenhouse/domain";
+import type { EncodedImage } from "../../adapters/media/imageCodec";
+import type { Caller } from "../../context";
+import { proposeDrafts } from "../drafts/proposeDrafts";
+import { storeImage } from "../media/imageStore";
+import { insertRecord } from "../records/recordStore";
+import { captureRules } from "./captureRules";
+
+interface ReadPhoto extends Pick<Capture, "id" | "intent" | "isTruncated"> {
+  image: EncodedImage;
+  proposals: Proposal[];
+}
+
+/** Stores the photo, its capture and its drafts, or none of them. */
+export function saveCapture(caller: Caller, { image, proposals, ...fields }: ReadPhoto): Promise<Draft[]> {
+  const { family, member, clock } = caller;
+  return storeImage(caller, image, ({ path, width, height }) => {
+    const defaults = buildNewRecord(
+      captureCollection,
+      {},
+      { id: fields.id, familyId: family.id, memberId: member.id, source: "photo", nowMs: clock.now() },
+    );
+    insertRecord(caller, captureRules, { ...defaults, ...fields, imagePath: path, width, height });
+    return proposeDrafts(caller, { origin: "photo", batchId: fields.id }, proposals);
+  });
+}

@@ -1,0 +1,4 @@
+import { worker } from "workerpool";
+import { encodeImage } from "../adapters/media/imageCodec";
+
+worker({ encodeImage });

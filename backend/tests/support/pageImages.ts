@@ -1,0 +1,35 @@
+import sharp from "sharp";
+
+const PAGE_WIDTH = 900;
+const PAGE_HEIGHT = 700;
+
+/** `x` is the left edge of the text, which is centered if there is none. `y` is its baseline. */
+function drawText({ text, x, y, size = 34, isCrossedOut = false }) {
+  const position = x === undefined ? `x="${PAGE_WIDTH / 2}" text-anchor="middle"` : `x="${x}"`;
+  const decoration = isCrossedOut ? "line-through" : "none";
+  return `<text ${position} y="${y}" font-size="${size}" text-decoration="${decoration}">${text}</text>`;
+}
+
+/** Returns a JPEG of `texts` on a sheet of paper, turned clockwise by `degrees` on a table. */
+export function drawPage(texts, degrees = 0) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${PAGE_WIDTH}" height="${PAGE_HEIGHT}">
+    <rect width="100%" height="100%" fill="#FFF3CF"/>
+    <g font-family="sans-serif" fill="#2B2118">${texts.map(drawText).join("")}</g>
+  </svg>`;
+  return sharp(Buffer.from(svg)).rotate(degrees, { background: "#8A7660" }).jpeg().toBuffer();
+}
+
+export const FLYER_TEXTS = [
+  { text: "Oakwood Elementary PTA", y: 110 },
+  { text: "Spring Book Fair", y: 230, size: 76 },
+  { text: "Thursday, March 25, 5 to 7:30 pm", y: 330 },
+  { text: "in the school library", y: 410 },
+  { text: "Order forms due March 19", y: 560 },
+];
+
+export function buildImageForm(imageBytes, fields = {}) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  form.append("image", new Blob([imageBytes]), "photo.jpg");
+  return form;
+}
