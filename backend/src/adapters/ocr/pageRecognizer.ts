@@ -1,0 +1,69 @@
+import type { SourceBox } from "@wrenhouse/domain";
+import type { Bounds, PositionedLine } from "../../reading/page/positionedLine";
+import { detectText } from "./detectText";
+import { getBoundingBox, getCorners, rotatePoint, type RotatedRect } from "./geometry";
+import { createLineRecognizer } from "./lineRecognizer";
+import { loadOcrNetworks } from "./networks";
+import { findPageRotation } from "./orientation";
+import { rotateRaster, type Raster } from "./raster";
+import { recognizeWithRetry } from "./recognizeWithRetry";
+
+const MAX_LINE_COUNT = 200;
+const MIN_LINE_CONFIDENCE = 0.5;
+/** Leaves time to respond before the app's 30 second timeout. */
+const TIME_BUDGET_MS = 22_000;
+/** Shorter lines are too square for their angle to be reliable. */
+const MIN_TILT_ASPECT_RATIO = 3;
+
+export interface RecognizedPage {
+  lines: PositionedLine[];
+  /** The clockwise turn, in degrees, that made the text upright. Source boxes refer to the turned image. */
+  rotation: number;
+  /** Whether the line or time limit left some text unread. */
+  isTruncated: boolean;
+}
+
+export type PageRecognizer = (image: Raster, knownNames: string[]) => Promise<RecognizedPage>;
+
+function findMedianTilt(rects: RotatedRect[]): number {
+  const angles = rects
+    .filter((rect) => rect.width > MIN_TILT_ASPECT_RATIO * rect.height)
+    .map((rect) => rect.angle)
+    .sort((left, right) => left - right);
+  return angles[Math.floor(angles.length / 2)] ?? 0;
+}
+
+function toLevelBounds({ center, width, height }: RotatedRect, tilt: number): Bounds {
+  const { x, y } = rotatePoint(center, -tilt);
+  return { x: x - width / 2, y: y - height / 2, width, height };
+}
+
+function toSourceBox(rect: RotatedRect, page: Raster): SourceBox {
+  const toFraction = (position: number, size: number) => Math.max(0, Math.min(1, position / size));
+  return getBoundingBox(
+    getCorners(rect).map(({ x, y }) => ({ x: toFraction(x, page.width), y: toFraction(y, page.height) })),
+  );
+}
+
+export async function loadPageRecognizer(): Promise<PageRecognizer> {
+  const networks = await loadOcrNetworks();
+  const recognizeLine = createLineRecognizer(networks);
+
+  return async (image, knownNames) => {
+    const deadline = performance.now() + TIME_BUDGET_MS;
+    const imageRects = await detectText(networks.detector, image);
+    const rotation = await findPageRotation(imageRects, (rect) => recognizeLine(image, rect, knownNames));
+    const page = rotation === 0 ? image : await rotateRaster(image, rotation);
+    const rects = rotation === 0 ? imageRects : await detectText(networks.detector, page);
+    const tilt = findMedianTilt(rects);
+
+    const lines: PositionedLine[] = [];
+    for (const rect of rects.slice(0, MAX_LINE_COUNT).sort((left, right) => left.center.y - right.center.y)) {
+      if (performance.now() > deadline) return { lines, rotation, isTruncated: true };
+      const line = await recognizeWithRetry(rect, (cropRect) => recognizeLine(page, cropRect, knownNames));
+      if (line.confidence < MIN_LINE_CONFIDENCE) continue;
+      lines.push({ ...line, ...toLevelBounds(rect, tilt), sourceBox: toSourceBox(rect, page) });
+    }
+    return { lines, rotation, isTruncated: rects.length > MAX_LINE_COUNT };
+  };
+}
