@@ -1,0 +1,53 @@
+import { createThemedStyles, Icon } from "@wrenhouse/ui";
+import { Image, type ImageContentFit } from "expo-image";
+import { useMemo, useState } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { useDevice } from "../hooks/useDevice";
+import { useIsOnline, useSyncEngine } from "../hooks/useSyncEngine";
+
+interface Props {
+  /** A record's image path, or its thumbnail path. */
+  path: string;
+  label: string;
+  contentFit?: ImageContentFit;
+  style: StyleProp<ViewStyle>;
+}
+
+/** An image from the family's server, fetched with the member's token. */
+export function StoredImage({ path, label, contentFit = "cover", style }: Props) {
+  const styles = useStyles();
+  const { serverUrl } = useDevice();
+  const { token } = useSyncEngine().identity;
+  const source = useMemo(
+    () => ({ uri: serverUrl + path, headers: { authorization: `Bearer ${token}` } }),
+    [serverUrl, path, token],
+  );
+  // A failed image is requested again when the path or the connection changes.
+  const attemptKey = `${path} ${useIsOnline()}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+  if (failedAttemptKey !== undefined && failedAttemptKey !== attemptKey) setFailedAttemptKey(undefined);
+
+  return (
+    <View style={[styles.frame, style]}>
+      {failedAttemptKey === attemptKey ? (
+        <View accessible role="img" aria-label={`${label}, not loaded`}>
+          <Icon name="cloud-offline-outline" color="secondary" />
+        </View>
+      ) : (
+        <Image
+          source={source}
+          recyclingKey={path}
+          accessible
+          accessibilityLabel={label}
+          contentFit={contentFit}
+          onError={() => setFailedAttemptKey(attemptKey)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { alignItems: "center", justifyContent: "center", overflow: "hidden", backgroundColor: colors.fill },
+}));

@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from "expo-file-system";
+import type { UploadFiles } from "../../uploads/uploadFiles";
+
+const FILE_EXTENSION = ".jpg";
+
+/** URIs are built on each use, because iOS moves the app's directories when the app is updated. */
+export function openNativeUploadFiles(memberId: string): UploadFiles {
+  const directory = new Directory(Paths.document, "uploads", memberId);
+  const getFile = (id: string) => new File(directory, id + FILE_EXTENSION);
+
+  return {
+    async saveFile(id, sourceUri) {
+      directory.create({ intermediates: true, idempotent: true });
+      await new File(sourceUri).move(getFile(id));
+    },
+    listIds() {
+      const files = directory.exists ? directory.list() : [];
+      return Promise.resolve(files.map((file) => Paths.basename(file.uri, FILE_EXTENSION)));
+    },
+    getUri: (id) => Promise.resolve(getFile(id).uri),
+    getFormPart(id) {
+      const { uri, name } = getFile(id);
+      // React Native's FormData takes this description in place of a Blob, and streams the file.
+      return Promise.resolve({ uri, name, type: "image/jpeg" } as unknown as Blob);
+    },
+    deleteFile(id) {
+      const file = getFile(id);
+      if (file.exists) file.delete();
+      return Promise.resolve();
+    },
+  };
+}
