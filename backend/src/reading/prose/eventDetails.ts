@@ -1,0 +1,84 @@
+import { MAX_TITLE_LENGTH } from "@wrenhouse/domain";
+import { mergeWhens, type When } from "../dates";
+import { pattern } from "../text";
+import { isPlaceLine, listNounPhrases, listPlaces } from "./nounPhrases";
+import type { Passage } from "./passage";
+import { hasDay, isFragment, isRangeEnd, type Statement } from "./statements";
+import { getPrecedingWords, type Token } from "./tokens";
+
+const CUE_WORD_COUNT = 6;
+const PRELIMINARY_TIME_CUE = pattern`\b(?:arriv\w+|doors|gates|check-?in|warm-?ups?|call time|be there|set-?up|report)\b`;
+const START_TIME_CUE = pattern`\b(?:starts?|begins?|kick-?off|for an?|for the)(?: \w+){0,2}$`;
+const END_TIME_CUE = pattern`\b(?:until|till|ends?|ending|finish\w*|return\w*|back|pick-? ?up|wraps? up|over by|done)\b`;
+const EVENING_CUE = pattern`\b(?:dinner|evening|night|concert|dance|gala|sleepover|banquet|performance|musical)\b`;
+
+function getWhen(tokens: Token[], token: Token): When {
+  const when = token.date?.when ?? {};
+  const isLastDay = hasDay(token) && isRangeEnd(tokens, token) && token !== tokens.find(({ date }) => date);
+  return isLastDay ? { lastDay: when.day, endTime: when.time } : when;
+}
+
+/** Combines the date tokens of `statements`. An arrival time counts only if no start time is given. */
+export function combineDates(
+  statements: Pick<Statement, "tokens">[],
+  isIncluded: (token: Token) => boolean,
+): When {
+  const main: When[] = [];
+  const preliminary: When[] = [];
+  for (const { tokens } of statements) {
+    for (const token of tokens.filter((each) => each.date && isIncluded(each))) {
+      const when = getWhen(tokens, token);
+      const { time, ...untimed } = when;
+      const cue = getPrecedingWords(tokens, token, CUE_WORD_COUNT);
+      const hasStartTime = [...main, ...preliminary].some((earlier) => earlier.time);
+      if (!time || START_TIME_CUE.test(cue)) main.push(when);
+      else if (when.endTime) main.push(main.some((earlier) => earlier.time) ? {} : when);
+      else if (hasStartTime && END_TIME_CUE.test(cue)) main.push({ ...untimed, endTime: time });
+      else (PRELIMINARY_TIME_CUE.test(cue) ? preliminary : main).push(when);
+    }
+  }
+  return mergeWhens([...main, ...preliminary]);
+}
+
+/** Lists the undated statements that still describe the same event. */
+function listDetailStatements({ statement, before, after }: Passage): Statement[] {
+  const getDistance = ({ paragraphIndex }: Statement) => Math.abs(paragraphIndex - statement.paragraphIndex);
+  const isRecord = ({ fields }: Statement) => Object.keys(fields).length > 0;
+  return [
+    ...after.filter((each) => getDistance(each) <= (isFragment(each) ? 2 : 1) || isRecord(each)),
+    ...before.filter((each) => getDistance(each) === 0 && isFragment(each) && each.isHeading),
+  ];
+}
+
+/** Adds the time and repeat that the sentences after a date give. */
+export function completeWhen(ownWhen: When, title: string, passage: Passage): When {
+  const { time, endTime, timeZone, repeat } = combineDates(listDetailStatements(passage), () => true);
+  const isDayRange = ownWhen.lastDay !== undefined && !ownWhen.repeat && !repeat?.weekdays.length;
+  const details = time && !ownWhen.time && !isDayRange ? { time, endTime, timeZone, repeat } : {};
+  return { ...(EVENING_CUE.test(title) && { dayPeriod: "evening" }), ...details, ...ownWhen };
+}
+
+function readOwnLocation({ tokens, fields }: Statement): string {
+  const places = listPlaces(listNounPhrases(tokens)).filter(({ governor }) => governor !== "from");
+  return fields.location ?? places.map(({ text }) => text).join(", ");
+}
+
+export function findLocation(passage: Passage): string | null {
+  const details = listDetailStatements(passage);
+  const candidates = [
+    readOwnLocation(passage.statement),
+    ...[...details, ...passage.before.slice(0, 1)].map(({ fields }) => fields.location),
+    ...details.map((each) =>
+      readOwnLocation(each) && !isFragment(each)
+        ? readOwnLocation(each)
+        : isPlaceLine(each.tokens)
+          ? each.text
+          : readOwnLocation(each),
+    ),
+    ...passage.before
+      .slice(0, 2)
+      .filter((each) => !isFragment(each))
+      .map(readOwnLocation),
+  ];
+  return candidates.find(Boolean)?.slice(0, MAX_TITLE_LENGTH) ?? null;
+}

@@ -1,0 +1,75 @@
+import { buildEventPayload, listDateWarnings, type When } from "../dates";
+import { getReferenceDay, pattern } from "../text";
+import { isCancellation, isChange, listOldDates } from "./changes";
+import { combineDates, completeWhen, findLocation } from "./eventDetails";
+import { completeTitle, listContextTitles, readOwnTitle } from "./eventTitles";
+import { namesEvent } from "./nounPhrases";
+import { findPassageMemberIds, type Finding, type Passage } from "./passage";
+import { isFragment } from "./statements";
+
+const NOT_AN_EVENT = pattern`^(?:if|unless|in case)\b|\bbye\b|\b(?:can't|cannot|doesn't work|won't work|unavailable)\b(?! wait)`;
+const INVITATION_CUE = pattern`\b(?:join us|save the date|mark your calendars?|see you|(?:it|this) (?:is|will)|it's|date is)\b`;
+const CANCELLATION_WORDS = /^no |\b(is |are )?(cancell?ed|postponed|moved|rescheduled)\b.*/gi;
+
+/** A date alone does not make an event: the vaguer the date, the more the statement itself must say. */
+function describesEvent({ statement, document }: Passage, when: When, ownTitle: string): boolean {
+  const isToday = when.day === getReferenceDay(document.context);
+  const hasEventNoun = ownTitle !== "" && (namesEvent(statement.tokens) || /school|closed/i.test(ownTitle));
+  if (NOT_AN_EVENT.test(statement.text) || NOT_AN_EVENT.test(ownTitle)) return false;
+  if (!when.day || when.daySource === "period") return when.repeat !== undefined && when.time !== undefined;
+  if (isToday) return when.time !== undefined && (hasEventNoun || when.daySource === "relative");
+  if (when.time || hasEventNoun) return true;
+  return (
+    when.daySource === "date" &&
+    (ownTitle !== "" || isFragment(statement) || INVITATION_CUE.test(statement.text))
+  );
+}
+
+/** Separates what a statement says about an event's new date from what it says about the old one. */
+function readSchedule({ statement }: Passage): { when: When; action?: "change" | "cancel"; previous?: When } {
+  const { text, tokens } = statement;
+  const oldDates = isChange(text) ? listOldDates(tokens) : [];
+  const when = combineDates([statement], (token) => !oldDates.includes(token));
+  const previous = combineDates([statement], (token) => oldDates.includes(token));
+  if (oldDates.length > 0 && !when.day && !when.time) return { when: previous, action: "cancel", previous };
+  if (oldDates.length > 0) {
+    const unchanged = when.day
+      ? { time: previous.time }
+      : { day: previous.day, daySource: previous.daySource };
+    return { when: { ...unchanged, ...when }, action: "change", previous };
+  }
+  const isPostponedIndefinitely = /\bpostponed\b(?! (to|until))/i.test(text);
+  if (isCancellation(text) || isPostponedIndefinitely) return { when, action: "cancel", previous: when };
+  return { when, action: isChange(text) ? "change" : undefined };
+}
+
+/** `previousEvent` is the event read just before this one; "It will now be on Friday" takes its title from there. */
+export function readEvent(passage: Passage, previousEvent: Finding | undefined): Finding | undefined {
+  const { statement, before, document } = passage;
+  const { context } = document;
+  const schedule = readSchedule(passage);
+  const statedTitle = readOwnTitle(statement, document);
+  const ownTitle = schedule.action ? statedTitle.replace(CANCELLATION_WORDS, "").trim() : statedTitle;
+
+  const continuesPrevious =
+    previousEvent && (previousEvent.update ?? (ownTitle === "" && before.length === 0));
+  const inheritedTitles = continuesPrevious ? [String(previousEvent.payload.title)] : [];
+  const title = completeTitle(ownTitle, [...inheritedTitles, ...listContextTitles(passage)], document);
+  const when = completeWhen(schedule.when, title, passage);
+  if (title === "" || (schedule.action !== "cancel" && !describesEvent(passage, when, ownTitle)))
+    return undefined;
+
+  const fields = { title, when, location: findLocation(passage), memberIds: findPassageMemberIds(passage) };
+  return {
+    kind: "event",
+    payload: buildEventPayload(fields, context),
+    rawText: statement.rawText,
+    sourceBoxes: statement.sourceBoxes,
+    warnings: listDateWarnings(when, "start", context),
+    update: schedule.action && {
+      action: schedule.action,
+      previousDay: schedule.previous?.day,
+      hasStatedEnd: (when.endTime ?? when.lastDay) !== undefined,
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import type { Proposal } from "@wrenhouse/domain";
+import type { ReadingContext } from "../text";
+import { mergeFindings } from "./duplicates";
+import { readEvent } from "./events";
+import type { Finding, Passage, ProseDocument, ProseSource } from "./passage";
+import { isAdvertisement, isRelevant } from "./relevance";
+import { hasDay, splitStatements, type Statement } from "./statements";
+import { isRequest, isTask, readTask } from "./tasks";
+import type { TextBlock } from "./textBlock";
+import { extractTopic } from "./topics";
+
+export type { Finding, ProseSource, TextBlock };
+
+/** How many statements on each side of a date can add to it. */
+const PASSAGE_RADIUS = 8;
+
+function isDated({ tokens }: Statement): boolean {
+  return tokens.some(hasDay);
+}
+
+/** "We meet on Mondays at 4" is a schedule of its own, unless it follows the date that the series starts on. */
+function startsSeries({ tokens, paragraphIndex }: Statement, previous: Statement | undefined): boolean {
+  const followsDate =
+    previous !== undefined && isDated(previous) && previous.paragraphIndex === paragraphIndex;
+  return !followsDate && tokens.some(({ date }) => date?.when.repeat?.weekdays.length);
+}
+
+function takeUntil(statements: Statement[], isBoundary: (statement: Statement) => boolean): Statement[] {
+  const boundaryIndex = statements.findIndex(isBoundary);
+  return boundaryIndex < 0 ? statements : statements.slice(0, boundaryIndex);
+}
+
+function listPassages(document: ProseDocument): Passage[] {
+  const { statements } = document;
+  const startsSection = ({ isHeading, tokens }: Statement) => isHeading && !tokens.some(({ date }) => date);
+  return statements.map((statement, index) => ({
+    statement,
+    document,
+    before: takeUntil(statements.slice(Math.max(0, index - PASSAGE_RADIUS), index).reverse(), isDated),
+    after: takeUntil(
+      statements.slice(index + 1, index + 1 + PASSAGE_RADIUS),
+      (each) => isDated(each) || startsSection(each),
+    ),
+  }));
+}
+
+function readPassages(passages: Passage[]): Finding[] {
+  const findings: Finding[] = [];
+  for (const [index, passage] of passages.entries()) {
+    const { statement } = passage;
+    if (!isDated(statement) && !startsSeries(statement, passages[index - 1]?.statement)) continue;
+    const lastEvent = findings.findLast(({ kind }) => kind === "event");
+    const finding =
+      isDated(statement) && isTask(statement)
+        ? readTask(passage, lastEvent && String(lastEvent.payload.title))
+        : readEvent(passage, lastEvent);
+    if (finding) findings.push(finding);
+  }
+  return findings;
+}
+
+/** A request with no date counts only in a text that has nothing else, since most letters have incidental ones. */
+function readUndatedRequest(passages: Passage[]): Finding[] {
+  const passage = passages.find(({ statement }) => isRequest(statement));
+  const task = passage && readTask(passage, undefined);
+  return task ? [task] : [];
+}
+
+/** Finds the events, deadlines, changes and cancellations in a letter, each with its source sentence. */
+export function listProseFindings(
+  blocks: TextBlock[],
+  context: ReadingContext,
+  source: ProseSource = {},
+): Finding[] {
+  const { topic = "", senderName = "", memberIds = [] } = source;
+  const text = [topic, ...blocks.map((block) => block.text)].join("\n");
+  if (isAdvertisement(text)) return [];
+
+  const statements = splitStatements(blocks, context).filter((statement) => isRelevant(statement, context));
+  const passages = listPassages({
+    text,
+    statements,
+    context,
+    senderName,
+    memberIds,
+    topic: extractTopic(topic, context),
+  });
+  const findings = mergeFindings(readPassages(passages), context.timeZone);
+  return findings.length > 0 ? findings : readUndatedRequest(passages);
+}
+
+/** For callers that do not compare with the calendar: a moved event is proposed as new, and a cancelled one is not. */
+export function readProse(blocks: TextBlock[], context: ReadingContext, source?: ProseSource): Proposal[] {
+  return listProseFindings(blocks, context, source).flatMap(({ update, ...proposal }) =>
+    update?.action === "cancel" ? [] : proposal,
+  );
+}

@@ -1,0 +1,71 @@
+import { createWordSet, pattern } from "../text";
+import { getPrecedingWords, isCapitalized, joinTokens, splitRuns, type Token } from "./tokens";
+import { EVENT_NOUNS, hasWord, PLACE_NOUNS } from "./vocabulary";
+
+export interface NounPhrase {
+  text: string;
+  tokens: Token[];
+  /** The word that governs the phrase, such as a preposition or verb; "" at the start of a clause. */
+  governor: string;
+}
+
+const ARTICLES = createWordSet("a, an, the, my, our, your, his, her, their, this, next, upcoming");
+const PLACE_PREPOSITIONS = createWordSet("at, in, @, inside, outside, behind");
+const DIRECTION_PREPOSITIONS = createWordSet("to, on, via, from, visit, visiting");
+const INVITATION = pattern`\b(?:(?:invit\w+|welcome)(?: \w+){0,2} to|(?:join \w+(?: \w+){0,2}|register\w*|signed up) for|enrolled in|attend|host\w*|holding|having)$`;
+/** Stands for "invited to", "join us for" and the like, whose object is the event itself. */
+export const INVITATION_GOVERNOR = "invited to";
+const STREET_ADDRESS = /^\d+\w? \p{Lu}/u;
+
+function findGovernor(tokens: Token[], phraseIndex: number): string {
+  const token = tokens.slice(0, phraseIndex).findLast((each) => each.endsPhrase || !ARTICLES.has(each.word));
+  if (!token || token.endsPhrase || token.date) return "";
+  const governingWords = `${getPrecedingWords(
+    tokens.filter(({ date }) => !date),
+    token,
+    4,
+  )} ${token.word}`;
+  return INVITATION.test(governingWords) ? INVITATION_GOVERNOR : token.word;
+}
+
+export function listNounPhrases(tokens: Token[]): NounPhrase[] {
+  return splitRuns(tokens, ({ role }) => role === "content").map((phraseTokens) => ({
+    text: joinTokens(phraseTokens),
+    tokens: phraseTokens,
+    governor: findGovernor(
+      tokens,
+      tokens.findIndex((token) => token === phraseTokens[0]),
+    ),
+  }));
+}
+
+export function namesEvent(tokens: Token[]): boolean {
+  return tokens.some(({ word }) => hasWord(EVENT_NOUNS, word) || word.endsWith("thon"));
+}
+
+/** The last noun decides: "Book Fair Room" is a place, and "Library Night" is not. */
+function namesPlace({ text, tokens }: NounPhrase): boolean {
+  const placeIndex = tokens.findLastIndex(({ word }) => hasWord(PLACE_NOUNS, word));
+  if (/^(dr|no)\b/i.test(text) && tokens.length <= 2) return false;
+  return STREET_ADDRESS.test(text) || (placeIndex >= 0 && !namesEvent(tokens.slice(placeIndex + 1)));
+}
+
+function isPlace(phrase: NounPhrase, isFirstPhrase: boolean): boolean {
+  const { tokens, governor } = phrase;
+  if (PLACE_PREPOSITIONS.has(governor)) {
+    const isProperName = governor !== "in" && tokens.some(isCapitalized) && !namesEvent(tokens.slice(-1));
+    return namesPlace(phrase) || isProperName;
+  }
+  return (DIRECTION_PREPOSITIONS.has(governor) || (governor === "" && !isFirstPhrase)) && namesPlace(phrase);
+}
+
+export function listPlaces(phrases: NounPhrase[]): NounPhrase[] {
+  return phrases.filter((phrase, index) => isPlace(phrase, index === 0));
+}
+
+/** Whether a line of its own, such as "Galaxy Hall" or "12 Elm St", is a place. */
+export function isPlaceLine(tokens: Token[]): boolean {
+  return (
+    listNounPhrases(tokens).some(namesPlace) && tokens.every(({ role }) => role !== "verb" && role !== "date")
+  );
+}

@@ -1,0 +1,51 @@
+import type { Day, Proposal } from "@wrenhouse/domain";
+import { findMemberIds } from "../names";
+import type { ReadingContext } from "../text";
+import type { Statement } from "./statements";
+
+/** What is known about a text from outside it. */
+export interface ProseSource {
+  /** An email's subject, or a letter's heading. */
+  topic?: string;
+  senderName?: string;
+  /** Who the text is about, where it does not say so itself. */
+  memberIds?: string[];
+}
+
+/** A dated statement with the undated ones around it, which can supply its title, time and place. */
+export interface Passage {
+  statement: Statement;
+  /** Back to the previous dated statement, nearest first. */
+  before: Statement[];
+  /** Up to the next dated statement or heading. */
+  after: Statement[];
+  document: ProseDocument;
+}
+
+export interface ProseDocument extends Required<ProseSource> {
+  text: string;
+  statements: Statement[];
+  context: ReadingContext;
+}
+
+/** A proposal, which may describe a change to an event that the calendar already has. */
+export interface Finding extends Proposal {
+  update?: { action: "change" | "cancel"; previousDay: Day | undefined; hasStatedEnd: boolean };
+}
+
+/** Only children are looked for, because a letter names adults in its greeting whoever it is about. */
+export function findPassageMemberIds({ statement, before, document }: Passage): string[] {
+  const children = document.context.members.filter(({ role }) => role === "child");
+  const nearbyStatements = before.filter(
+    ({ paragraphIndex }) => paragraphIndex >= statement.paragraphIndex - 1,
+  );
+  const candidates = [
+    findMemberIds(
+      `${statement.fields.people ?? ""} ${statement.fields.title ?? ""} ${statement.text}`,
+      children,
+    ),
+    document.memberIds,
+    ...nearbyStatements.map(({ rawText }) => findMemberIds(rawText, children)),
+  ];
+  return candidates.find((ids) => ids.length > 0) ?? findMemberIds(document.text, children);
+}

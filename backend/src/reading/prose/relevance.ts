@@ -1,0 +1,77 @@
+import { countDaysBetween } from "@wrenhouse/domain";
+import { getReferenceDay, pattern, toAlternation, toGlobal, type ReadingContext } from "../text";
+import { hasDay, type Statement } from "./statements";
+import { joinTokens, type Token } from "./tokens";
+import { SCHEDULING_VERBS } from "./vocabulary";
+
+/** A date with no year that is further ahead than this is taken to be the one just past. */
+const MAX_DAYS_AHEAD = 305;
+const MAX_DAYS_AHEAD_IN_PAST_TENSE = 150;
+
+const OPENING_HOURS = toAlternation(`
+  hours:, (?:office|business|opening|store|our|regular|desk|library|clinic) hours, hours are, hours of operation,
+  open daily, (?:we're|we are|is|are) open, open (?:mon|tue|weekdays)\\w*, in the office mon\\w*, customer (?:care|service)`);
+const FOOTER = toAlternation(`
+  unsubscribe, all rights reserved, privacy policy, copyright, sent from my, get outlook for, you are receiving,
+  you received this, view (?:this email )?in (?:your )?browser, do not reply, this (?:email|message) was sent`);
+const RECORD_DATE = toAlternation(`
+  (?:order|statement|invoice|bill|billing|issue|purchase|transaction|birth|rain|notice|read) date, date of birth, dob,
+  (?:billing|service|statement) (?:period|cycle), last (?:updated|payment|visit), issued, printed, dated, posted on,
+  as of, week of, volume \\d+, issue \\d+, estimated delivery, has shipped, effective`);
+const PROMOTION = toAlternation(`
+  \\d+% off, \\d+ off, shop now, shop the, buy now, free shipping, promo code, use code, coupon, sale ends, flash sale,
+  offer (?:valid|ends|expires), limited time, while supplies last, clearance, deals?, save up to, new arrivals`);
+
+const OPENING_HOURS_CUE = pattern`\b${OPENING_HOURS}(?!\w)`;
+const BOILERPLATE = pattern`©|\b(?:${FOOTER}|${RECORD_DATE}|${PROMOTION})(?!\w)`;
+const PROMOTION_CUE = pattern`\b${PROMOTION}\b`;
+const MIN_ADVERTISEMENT_CUES = 3;
+const PRESENT_AUXILIARY = pattern`^(?:is|are|am|be|been|being|has|have|will|\w+'(?:s|re|ve|ll))$`;
+
+export function isAdvertisement(text: string): boolean {
+  return new Set(text.toLowerCase().match(toGlobal(PROMOTION_CUE))).size >= MIN_ADVERTISEMENT_CUES;
+}
+
+function isWeekdayRange({ date }: Token): boolean {
+  return (
+    date?.when.daySource === "weekday" && date.when.lastDay !== undefined && !/this|next/i.test(date.text)
+  );
+}
+
+/** Opening hours name weekdays and no calendar date. "Mon–Fri 9–5" counts even without a label. */
+function statesOpeningHours(sentence: Token[]): boolean {
+  if (sentence.some(({ date }) => date?.when.daySource === "date")) return false;
+  return sentence.some(isWeekdayRange) || OPENING_HOURS_CUE.test(joinTokens(sentence));
+}
+
+/** Judges by the verb nearest before `dayToken`, or else the first one after it. */
+function isPastTense(tokens: Token[], dayToken: Token): boolean {
+  const isVerb = ({ role }: Token) => role === "verb";
+  const verb = tokens.slice(0, tokens.indexOf(dayToken)).findLast(isVerb) ?? tokens.find(isVerb);
+  if (
+    !verb?.tags.has("PastTense") ||
+    SCHEDULING_VERBS.has(verb.word) ||
+    /^(cancel|postpon|mov|resched)/.test(verb.word)
+  ) {
+    return false;
+  }
+  return !tokens
+    .slice(0, tokens.indexOf(verb))
+    .slice(-3)
+    .some(({ word }) => PRESENT_AUXILIARY.test(word));
+}
+
+function isPastDay(tokens: Token[], dayToken: Token, context: ReadingContext): boolean {
+  const { day = "", lastDay = day, daySource, hasYear } = dayToken.date?.when ?? {};
+  const daysAhead = countDaysBetween(getReferenceDay(context), lastDay);
+  if (daysAhead < 0 || hasYear) return daysAhead < 0;
+  if (!isPastTense(tokens, dayToken)) return daysAhead > MAX_DAYS_AHEAD;
+  return daySource !== "date" || daysAhead === 0 || daysAhead > MAX_DAYS_AHEAD_IN_PAST_TENSE;
+}
+
+/** False for footers, opening hours, the dates of records, and anything that was over when the text was written. */
+export function isRelevant({ text, tokens, sentence }: Statement, context: ReadingContext): boolean {
+  const dayTokens = tokens.filter(hasDay);
+  const isPast = dayTokens.length > 0 && dayTokens.every((token) => isPastDay(tokens, token, context));
+  return !isPast && !BOILERPLATE.test(text) && !statesOpeningHours(sentence);
+}

@@ -1,0 +1,115 @@
+import type { SourceBox } from "@wrenhouse/domain";
+import { pattern, type ReadingContext } from "../text";
+import { isChange } from "./changes";
+import { groupFields, type FieldBlock, type Fields } from "./labelledFields";
+import type { TextBlock } from "./textBlock";
+import { getPrecedingWords, joinTokens, tokenizeSentences, type Token } from "./tokens";
+import { EVENT_NOUNS, hasWord } from "./vocabulary";
+
+/** A clause, list line or record that is about at most one date. */
+export interface Statement {
+  text: string;
+  tokens: Token[];
+  /** The tokens of the whole sentence, of which `tokens` may be one clause. */
+  sentence: Token[];
+  fields: Fields;
+  /** The whole sentence or record, as written. */
+  rawText: string;
+  sourceBoxes: SourceBox[];
+  isHeading: boolean;
+  paragraphIndex: number;
+}
+
+const CLAUSE_CONJUNCTION = pattern`^(?:and|but|then|while|so|followed|with)$`;
+const RANGE_END_CUE = pattern`\b(?:until|till|through|thru|ends?|ending|returning)(?: on)?$`;
+
+export function hasDay({ date }: Token): boolean {
+  return date?.when.day !== undefined && date.when.daySource !== "period";
+}
+
+export function isRangeEnd(tokens: Token[], token: Token): boolean {
+  return RANGE_END_CUE.test(getPrecedingWords(tokens, token, 2));
+}
+
+/** Whether `statement` is a line such as "May 3 – Bake sale", as opposed to a sentence. */
+export function isFragment({ tokens }: Pick<Statement, "tokens">): boolean {
+  const startsWithDate = tokens[0]?.date !== undefined && /[-–:|]/.test(tokens[0].separator);
+  const hasPronoun = tokens.some(({ tags }) => tags.has("Pronoun") && !tags.has("Possessive"));
+  return !hasPronoun && (startsWithDate || tokens.every(({ role }) => role !== "verb"));
+}
+
+/** Returns the index at which the clause of the day at `dayIndex` starts, given the index of the previous day. */
+function findClauseStart(tokens: Token[], previousDayIndex: number, dayIndex: number): number {
+  const between = tokens.slice(previousDayIndex, dayIndex);
+  const isConjunction = (token: Token | undefined) => CLAUSE_CONJUNCTION.test(token?.word ?? "");
+  const offsetsByStrength = [
+    between.findIndex(
+      (token, index) =>
+        /[;|•]/.test(token.separator) || (token.endsPhrase && isConjunction(between[index + 1])),
+    ),
+    between.findIndex((_, index) => between[index + 1]?.word === "and"),
+    between.findLastIndex((token) => token.endsPhrase),
+  ];
+  return previousDayIndex + 1 + (offsetsByStrength.find((offset) => offset >= 0) ?? 0);
+}
+
+function splitClauses(tokens: Token[]): Token[][] {
+  if (isChange(joinTokens(tokens))) return [tokens];
+  const dayIndexes = tokens.flatMap((token, index) =>
+    hasDay(token) && !isRangeEnd(tokens, token) ? index : [],
+  );
+  const startIndexes = dayIndexes
+    .slice(1)
+    .map((dayIndex, index) => findClauseStart(tokens, dayIndexes[index] ?? 0, dayIndex));
+  return [0, ...startIndexes].map((startIndex, index) => tokens.slice(startIndex, startIndexes[index]));
+}
+
+function getReadableText({ text, cells, fields }: FieldBlock): string {
+  if (!fields) return cells?.filter(Boolean).join(" – ") ?? text;
+  const { weekday, date, time, endTime, due } = fields;
+  if (due) return `Due ${due}`;
+  return [weekday, date, time, endTime && `until ${endTime}`].filter(Boolean).join(", ");
+}
+
+/** In an agenda, a day stands alone above its entries. This copies the day into each of them. */
+function applyDayHeadings(statements: Statement[]): Statement[] {
+  const usedHeadings = new Set<Statement>();
+  let heading: Statement | undefined;
+  const dated = statements.map((statement, index) => {
+    const { tokens, paragraphIndex } = statement;
+    const isEntry =
+      isFragment(statement) &&
+      !tokens.some(hasDay) &&
+      (tokens.some(({ word }) => hasWord(EVENT_NOUNS, word)) ||
+        (tokens[0]?.date && tokens[1]?.role === "content"));
+    if (heading && isEntry && (heading.isHeading || heading.paragraphIndex === paragraphIndex)) {
+      usedHeadings.add(heading);
+      return {
+        ...statement,
+        tokens: [...heading.tokens, ...tokens],
+        rawText: `${heading.rawText}\n${statement.rawText}`,
+      };
+    }
+    const isLoneDay = tokens.length === 1 && tokens.every((token) => hasDay(token) && !token.date?.when.time);
+    heading = isLoneDay && statements[index - 1]?.paragraphIndex !== paragraphIndex ? statement : undefined;
+    return statement;
+  });
+  return dated.filter((statement) => !usedHeadings.has(statement));
+}
+
+export function splitStatements(blocks: TextBlock[], context: ReadingContext): Statement[] {
+  let paragraphIndex = 0;
+  const statements = groupFields(blocks).flatMap((block) => {
+    const { fields, sourceBoxes = [], isHeading = false } = block;
+    if (!block.isAttached) paragraphIndex += 1;
+    const sentences = tokenizeSentences(getReadableText(block), context);
+    return (fields ? [sentences.flat()] : sentences).flatMap((sentence) => {
+      const finalPunctuation = sentence.at(-1)?.separator.trim() ?? "";
+      const sentenceText = joinTokens(sentence).replace(/\.$/, "") + finalPunctuation;
+      const rawText = fields || sentences.length === 1 ? block.text : sentenceText;
+      const shared = { sentence, fields: fields ?? {}, rawText, sourceBoxes, isHeading, paragraphIndex };
+      return splitClauses(sentence).map((tokens) => ({ ...shared, tokens, text: joinTokens(tokens) }));
+    });
+  });
+  return applyDayHeadings(statements);
+}

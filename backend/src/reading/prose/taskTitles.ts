@@ -1,0 +1,114 @@
+import { cleanTitle, createWordSet, foldText, pattern, splitWords } from "../text";
+import { listContextTitles } from "./eventTitles";
+import { listNounPhrases } from "./nounPhrases";
+import type { Passage, ProseDocument } from "./passage";
+import { joinTokens, splitRuns, type Token } from "./tokens";
+import { ACTION_VERBS, hasWord, MESSAGE_WORDS, PAYMENT_NOUNS } from "./vocabulary";
+
+const MAX_ACTION_WORDS = 10;
+const REPLY_CUE = pattern`\b(?:rsvps?|r\.s\.v\.p|regrets|respond|reply|let \w+(?: \w+)? know|head ?count)\b`;
+const MONEY = String.raw`[$£€]\d[\d,]*(?:\.\d\d)?`;
+const AMOUNT_DUE = pattern`\b(?:amount due|total due|balance due|new balance|total|bill of|payment of)\W{0,4}(?:is )?(${MONEY})`;
+const WORDS_BEFORE_ACTION = createWordSet("please, kindly, to, you, must, should, can, and, also, just, so");
+const ACTION_END_WORDS = createWordSet(
+  "by, before, no, so, if, when, because, as, is, are, will, using, via, through, within, until",
+);
+const SUBJECT_END_WORDS = createWordSet(
+  "due, deadline, by, before, that, closes, close, expires, expire, ends",
+);
+/** Words that do not say what a task is about. */
+const VAGUE_WORDS = createWordSet(`
+  it, them, they, these, those, one, yours, following, item, form, online, here, back, in, out, off, early, today, and,
+  or, remaining, current, full, child, spot, order, last, day`);
+
+/** Finds a verb that is addressed to the reader. */
+export function findActionVerb(tokens: Token[]): Token | undefined {
+  return tokens.find((token, index) => {
+    if (!ACTION_VERBS.has(token.word)) return false;
+    const previous = tokens[index - 1];
+    if (previous && !previous.endsPhrase) return WORDS_BEFORE_ACTION.has(previous.word);
+    // "Order forms are due" and "Book Fair" start with a noun.
+    const followingTokens = tokens.slice(index + 1);
+    const boundary = followingTokens.find(({ role, word }) => role !== "content" && word !== "up");
+    return boundary !== undefined && boundary.role !== "verb" && boundary.word !== "due" && !token.endsPhrase;
+  });
+}
+
+function isVague(text: string, ...extraWordLists: ReadonlySet<string>[]): boolean {
+  const wordLists = [VAGUE_WORDS, MESSAGE_WORDS, ...extraWordLists];
+  return splitWords(text).every(
+    ({ folded }) => /^\d/.test(folded) || wordLists.some((list) => hasWord(list, folded)),
+  );
+}
+
+function mentionsPayment(text: string): boolean {
+  return splitWords(text).some(({ folded }) => hasWord(PAYMENT_NOUNS, folded));
+}
+
+/** The verb and its object: "return the signed slip". */
+function readAction(tokens: Token[], verb: Token): string {
+  const rest = tokens.slice(tokens.indexOf(verb)).slice(0, MAX_ACTION_WORDS);
+  return joinTokens(splitRuns(rest, ({ date, word }) => !date && !ACTION_END_WORDS.has(word))[0] ?? []);
+}
+
+/** What is due: the "Health forms" of "Health forms must be in by Friday". */
+function readSubject(tokens: Token[]): string {
+  const runs = splitRuns(
+    tokens,
+    ({ role, word }) => role !== "verb" && role !== "date" && !SUBJECT_END_WORDS.has(word),
+  )
+    .map((run) =>
+      run.slice(
+        Math.max(
+          0,
+          run.findIndex(({ role }) => role === "content"),
+        ),
+      ),
+    )
+    .filter((run) =>
+      listNounPhrases(run).some(
+        ({ text }) =>
+          !splitWords(text).every(({ folded }) => hasWord(MESSAGE_WORDS, folded)) ||
+          /^regis|^enrol/i.test(text),
+      ),
+    );
+  const cueIndex = tokens.findIndex(({ word }) => word !== "that" && SUBJECT_END_WORDS.has(word));
+  const isBeforeCue = (run: Token[]) => tokens.findIndex((token) => token === run[0]) < cueIndex;
+  return joinTokens(runs.findLast(isBeforeCue) ?? runs[0] ?? []);
+}
+
+function describeBill({ senderName, topic, text }: ProseDocument): string {
+  const amount = AMOUNT_DUE.exec(text)?.[1];
+  const payee = senderName || topic;
+  return `Pay ${payee}${mentionsPayment(payee) ? "" : " bill"}${amount ? ` (${amount})` : ""}`;
+}
+
+function appendTopic(title: string, topic: string): string {
+  return foldText(topic).includes(foldText(title)) ? topic : `${cleanTitle(title)} for ${topic}`;
+}
+
+function describeTask(passage: Passage, eventTitle: string | undefined): string {
+  const { statement, document } = passage;
+  const { tokens, text, fields } = statement;
+  const [topic = eventTitle ?? document.senderName] = listContextTitles(passage);
+  if (REPLY_CUE.test(text)) return `RSVP for ${eventTitle ?? topic}`;
+
+  const verb = findActionVerb(tokens);
+  if (verb) {
+    const action = readAction(tokens, verb);
+    if (!isVague(action, ACTION_VERBS)) return action;
+    if (verb.word === "pay" && !eventTitle) return describeBill(document);
+    const pronoun = /\b(it|them|these|yours)\b/i;
+    return pronoun.test(action) ? action.replace(pronoun, () => topic) : appendTopic(action, topic);
+  }
+
+  const subject = fields.title ?? readSubject(tokens);
+  const isPayment = subject === "" ? mentionsPayment(document.text) : mentionsPayment(subject);
+  if (isPayment && !isVague(subject, PAYMENT_NOUNS)) return `Pay ${subject}`;
+  if (isPayment) return eventTitle ? `Pay ${subject} for ${eventTitle}` : describeBill(document);
+  return isVague(subject) ? appendTopic(subject, topic) : subject;
+}
+
+export function readTaskTitle(passage: Passage, eventTitle: string | undefined): string {
+  return cleanTitle(describeTask(passage, eventTitle));
+}
