@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@wrenhouse/domain";
+import { childModeEndpoints } from "../routes/childMode";
 import { rewardEndpoints } from "../routes/rewards";
 import { taskEndpoints } from "../routes/tasks";
 import { advanceRepeatingTasks } from "../services/chores/advanceRepeats";
@@ -9,6 +10,6 @@ import type { Feature } from "./feature";
 
 export const choresFeature: Feature = {
   collections: [choreRules, rewardRules, redemptionRules, pointEntryRules],
-  routes: [...taskEndpoints, ...rewardEndpoints],
+  routes: [...taskEndpoints, ...rewardEndpoints, ...childModeEndpoints],
   jobs: [{ name: "task repeats", intervalMs: MINUTE_MS, run: advanceRepeatingTasks }],
 };

@@ -1,3 +1,6 @@
+import { HandOverScreen } from "../screens/child/HandOverScreen";
+import { LeaveChildModeScreen } from "../screens/child/LeaveChildModeScreen";
+import { PinEditorScreen } from "../screens/child/PinEditorScreen";
 import { PointAdjustmentScreen } from "../screens/rewards/PointAdjustmentScreen";
 import { PointHistoryScreen } from "../screens/rewards/PointHistoryScreen";
 import { RewardEditorScreen } from "../screens/rewards/RewardEditorScreen";
@@ -16,6 +19,9 @@ export type ChoreRouteParams = {
   RewardEditor: { rewardId?: string };
   PointHistory: { memberId: string };
   PointAdjustment: { memberId: string };
+  PinEditor: { memberId: string };
+  HandOver: { memberId: string };
+  LeaveChildMode: undefined;
 };
 
 export const choreScreens: ScreenRegistry<ChoreRouteParams> = {
@@ -26,4 +32,7 @@ export const choreScreens: ScreenRegistry<ChoreRouteParams> = {
   RewardEditor: { component: RewardEditorScreen, isAdultsOnly: true },
   PointHistory: { component: PointHistoryScreen },
   PointAdjustment: { component: PointAdjustmentScreen, isAdultsOnly: true },
+  PinEditor: { component: PinEditorScreen, isAdultsOnly: true },
+  HandOver: { component: HandOverScreen, isAdultsOnly: true },
+  LeaveChildMode: { component: LeaveChildModeScreen },
 };

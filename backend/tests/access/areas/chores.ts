@@ -18,11 +18,16 @@ export const access = {
   "POST /redemptions": "member",
   "POST /redemptions/:id/approve": "adult",
   "POST /redemptions/:id/decline": "adult",
+  "PUT /members/:id/pin": "adult",
+  "DELETE /members/:id/pin": "adult",
+  "POST /child-mode/enter": "adult",
+  "POST /child-mode/leave": "session",
 };
 
 export const bodies = {
   "POST /tasks": { title: "Dishes" },
   "POST /rewards": { name: "Ice cream", cost: 20 },
+  "PUT /members/:id/pin": { pin: "4417" },
 };
 
 export const records = {

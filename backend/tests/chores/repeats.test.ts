@@ -1,0 +1,142 @@
+import { sendAction, setUpChores } from "./setUpChores";
+
+const home = setUpChores();
+
+const addDailyTask = (fields = {}) => home.addTask({ repeat: "daily", dueAt: "2027-03-10", ...fields });
+
+async function completeOpenInstance() {
+  await sendAction(home.parent, (await home.listTasks("open"))[0], "complete");
+  return (await home.listTasks("open"))[0];
+}
+
+describe("completion", () => {
+  test("weekly, due Monday 4 January and done on the 20th, leaves one open, due the 25th", async () => {
+    home.server.clock.set("2027-01-04T15:00:00Z");
+    const task = await home.addTask({ repeat: "weekly", dueAt: "2027-01-04" });
+    await home.runJobsAt("2027-01-20T15:00:00Z");
+    await sendAction(home.sam, task, "complete");
+    expect(await home.listDueDates("open")).toEqual(["2027-01-25"]);
+  });
+
+  test("monthly from 31 January gives 28 February, then 31 March", async () => {
+    home.server.clock.set("2027-01-31T15:00:00Z");
+    await home.addTask({ repeat: "monthly", dueAt: "2027-01-31" });
+    expect((await completeOpenInstance()).dueAt).toBe("2027-02-28");
+    expect((await completeOpenInstance()).dueAt).toBe("2027-03-31");
+  });
+
+  test("done, undone leaves only the original", async () => {
+    const task = await addDailyTask();
+    for (const action of ["complete", "reopen"]) await sendAction(home.sam, task, action);
+    expect(await home.listDueDates("open")).toEqual(["2027-03-10"]);
+  });
+
+  test("done, undone, done leaves one next instance", async () => {
+    const task = await addDailyTask();
+    for (const action of ["complete", "reopen", "complete"]) await sendAction(home.sam, task, action);
+    expect(await home.listDueDates("open")).toEqual(["2027-03-11"]);
+  });
+
+  test("a rotation starts with its first member and wraps around", async () => {
+    const rotation = [home.mia.member.id, home.sam.member.id];
+    const instances = [
+      await addDailyTask({ assigneeId: null, rotation }),
+      await completeOpenInstance(),
+      await completeOpenInstance(),
+    ];
+    expect(instances.map((task) => task.assigneeId)).toEqual([...rotation, rotation[0]]);
+  });
+
+  test("a child cannot complete tomorrow's instance today", async () => {
+    await addDailyTask();
+    expect((await sendAction(home.sam, await completeOpenInstance(), "complete")).status).toBe(409);
+  });
+});
+
+describe("the passing of time", () => {
+  test("five days with the server off leave one open daily chore", async () => {
+    await addDailyTask();
+    await home.runJobsAt("2027-03-15T15:00:00Z");
+    await home.server.runJobs();
+    expect(await home.listDueDates("open")).toEqual(["2027-03-15"]);
+    expect(await home.listDueDates("missed")).toEqual(["2027-03-10"]);
+  });
+
+  test("an instance stays overdue until the next one's day begins in the family's zone", async () => {
+    await home.addTask({ repeat: "weekly", dueAt: "2027-03-10" });
+    await home.runJobsAt("2027-03-16T23:59:00-05:00");
+    expect(await home.listDueDates("open")).toEqual(["2027-03-10", "2027-03-17"]);
+    await home.runJobsAt("2027-03-17T00:00:00-05:00");
+    expect(await home.listDueDates("open")).toEqual(["2027-03-17"]);
+  });
+
+  test("a completion made offline pays once after the instance was missed", async () => {
+    const task = await addDailyTask();
+    await home.runJobsAt("2027-03-12T15:00:00Z");
+    await sendAction(home.sam, task, "complete", "2027-03-10T20:00:00Z");
+    expect(await home.getBalance()).toBe(10);
+    expect(await home.listDueDates("open")).toEqual(["2027-03-12"]);
+  });
+
+  test("an instance that awaits approval is never missed", async () => {
+    await sendAction(home.sam, await addDailyTask({ requiresApproval: true }), "complete");
+    await home.runJobsAt("2027-03-20T15:00:00Z");
+    expect(await home.listDueDates("awaiting_approval")).toEqual(["2027-03-10"]);
+  });
+
+  test("an instance rejected a day late stays with the child for that day", async () => {
+    const task = await addDailyTask({ requiresApproval: true });
+    await sendAction(home.sam, task, "complete");
+    await home.runJobsAt("2027-03-11T15:00:00Z");
+    await sendAction(home.parent, task, "reject");
+    await home.runJobsAt("2027-03-11T23:00:00Z");
+    expect(await home.listDueDates("rejected")).toEqual(["2027-03-10"]);
+  });
+
+  test("a one-off stays overdue", async () => {
+    await home.addTask({ dueAt: "2027-03-10" });
+    await home.runJobsAt("2027-04-10T15:00:00Z");
+    expect(await home.listDueDates("open")).toEqual(["2027-03-10"]);
+  });
+});
+
+describe("an adult's changes", () => {
+  test("a series with no date starts on its first weekday from today", async () => {
+    expect((await home.addTask({ repeat: "weekly", weekdays: [1, 5] })).dueAt).toBe("2027-03-12");
+  });
+
+  test("a skip brings the next instance and pays nothing", async () => {
+    await sendAction(home.parent, await addDailyTask(), "skip");
+    expect(await home.listDueDates("open")).toEqual(["2027-03-11"]);
+    expect(await home.getBalance()).toBe(0);
+  });
+
+  test("a completion made offline before a skip still pays", async () => {
+    const task = await addDailyTask();
+    await sendAction(home.parent, task, "skip");
+    await sendAction(home.sam, task, "complete", "2027-03-10T14:00:00Z");
+    expect(await home.getBalance()).toBe(10);
+  });
+
+  test("an edit of a completed instance reaches the next one", async () => {
+    const { id } = await addDailyTask();
+    await completeOpenInstance();
+    await home.parent.patch(`/tasks/${id}`, { title: "Feed the cat" });
+    expect(await home.listTasks("open")).toMatchObject([{ title: "Feed the cat" }]);
+  });
+
+  test("a delete that arrives days late still ends the series", async () => {
+    const { id } = await addDailyTask();
+    await home.runJobsAt("2027-03-11T15:00:00Z");
+    await home.runJobsAt("2027-03-12T15:00:00Z");
+    await home.parent.delete(`/tasks/${id}`);
+    expect(await home.listTasks("open")).toEqual([]);
+  });
+
+  test("a deleted next instance does not come back", async () => {
+    const task = await addDailyTask();
+    await home.parent.delete(`/tasks/${(await completeOpenInstance()).id}`);
+    for (const action of ["reopen", "complete"]) await sendAction(home.parent, task, action);
+    expect(await home.listTasks("open")).toEqual([]);
+  });
+});

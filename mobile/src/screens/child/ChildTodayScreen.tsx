@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { createDayRange, formatDay } from "@wrenhouse/domain";
+import type { ReactNode } from "react";
+import { Button } from "../../components/Button";
+import { Screen } from "../../components/Screen";
+import { Section } from "../../components/Section";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useToday } from "../../hooks/useNow";
+import { useRewards } from "../../hooks/useRewards";
+import { OccurrenceList } from "../calendar/OccurrenceList";
+import { useOccurrences } from "../calendar/useOccurrences";
+import { PointsBanner } from "../rewards/PointsBanner";
+import { RewardList } from "../rewards/RewardList";
+import { NeedsYouCard } from "../today/NeedsYouCard";
+import { ProfileButton } from "../today/ProfileButton";
+import { ChildTasksSection } from "./ChildTasksSection";
+
+const PREVIEWED_REWARD_COUNT = 3;
+
+function RewardsPreview() {
+  const navigation = useNavigation();
+  const { currentMember } = useHousehold();
+  const rewards = useRewards().filter((reward) => reward.stock !== 0);
+  if (rewards.length === 0) return null;
+  return (
+    <Section
+      title="Rewards"
+      trailing={
+        rewards.length > PREVIEWED_REWARD_COUNT && (
+          <Button label="See all" variant="link" isCompact onPress={() => navigation.navigate("Rewards")} />
+        )
+      }
+    >
+      <RewardList rewards={rewards.slice(0, PREVIEWED_REWARD_COUNT)} member={currentMember} />
+    </Section>
+  );
+}
+
+function OwnSchedule() {
+  const { currentMember } = useHousehold();
+  const today = useToday();
+  const occurrences = useOccurrences(createDayRange(today)).filter(
+    ({ memberIds }) => memberIds.length === 0 || memberIds.includes(currentMember.id),
+  );
+  if (occurrences.length === 0) return null;
+  return (
+    <Section title="My day">
+      <OccurrenceList occurrences={occurrences} day={today} />
+    </Section>
+  );
+}
+
+interface Props {
+  floatingButtons?: ReactNode;
+  /** Sections that the adults' Today has too. They follow the child's own. */
+  children?: ReactNode;
+}
+
+export function ChildTodayScreen({ floatingButtons, children }: Props) {
+  const navigation = useNavigation();
+  const { family, currentMember } = useHousehold();
+  return (
+    <Screen
+      title={`Hi, ${currentMember.displayName}`}
+      overline={formatDay(useToday(), family.locale, "long")}
+      isTab
+      headerActions={<ProfileButton />}
+      floatingButtons={floatingButtons}
+    >
+      <PointsBanner
+        member={currentMember}
+        onPress={() => navigation.navigate("PointHistory", { memberId: currentMember.id })}
+      />
+      <NeedsYouCard />
+      <ChildTasksSection />
+      <RewardsPreview />
+      <OwnSchedule />
+      {children}
+    </Screen>
+  );
+}
