@@ -1,0 +1,166 @@
+import { createDayRange, eventCollection, formatTimeSpan, listOccurrences } from "../calendar";
+import { isTaskOutstanding, redemptionCollection, taskCollection } from "../chores";
+import { isAdult } from "../family";
+import { findNextRepeat, reminderCollection, scheduleReminders } from "../reminders";
+import {
+  addDays,
+  combineDayAndTime,
+  formatTime,
+  getDayAt,
+  getDayOf,
+  isDay,
+  MINUTE_MS,
+  type Day,
+} from "../time";
+import type { NotificationSources, PlannedNotification } from "./notification";
+
+/** Android keeps 50 pending notifications for an app, and iOS 64. */
+const MAX_SCHEDULED_COUNT = 45;
+/** Long enough for an event's four-week offset. */
+const HORIZON_DAYS = 45;
+/** When something that has a day but no time is announced. */
+const ALL_DAY_ALERT_TIME = "09:00";
+
+type Planning = NotificationSources & { today: Day };
+type Candidate = Omit<PlannedNotification, "id">;
+
+function getAlertTime(dayOrInstant: string, timeZone: string): number {
+  return Date.parse(
+    isDay(dayOrInstant) ? combineDayAndTime(dayOrInstant, ALL_DAY_ALERT_TIME, timeZone) : dayOrInstant,
+  );
+}
+
+/** What is for nobody, or for someone who cannot sign in to a device, goes to the adults. */
+function isAddressedToMember({ currentMember, members }: Planning, memberIds: (string | null)[]): boolean {
+  const addressees = members.filter((member) => memberIds.includes(member.id));
+  const needsAdult = addressees.length === 0 || addressees.some((member) => member.userId === null);
+  return memberIds.includes(currentMember.id) || (needsAdult && isAdult(currentMember));
+}
+
+function buildBody(
+  { currentMember, members }: Planning,
+  memberIds: (string | null)[],
+  ...details: (string | null)[]
+): string {
+  const others = members.filter((member) => member.id !== currentMember.id && memberIds.includes(member.id));
+  return [...details, others.map((member) => member.displayName).join(", ")].filter(Boolean).join(" · ");
+}
+
+function planReminders(planning: Planning): Candidate[] {
+  const { today, family } = planning;
+  const ownReminders = planning.reminders.filter((reminder) =>
+    isAddressedToMember(planning, reminder.memberIds),
+  );
+  return scheduleReminders(ownReminders, today, family.timeZone).flatMap((reminder) => {
+    const dueTimes = new Set(reminder.isDone || reminder.dueAt === null ? [] : [reminder.dueAt]);
+    let repeat = findNextRepeat(reminder, today, family.timeZone);
+    while (repeat !== null && repeat < addDays(today, HORIZON_DAYS)) {
+      dueTimes.add(repeat);
+      repeat = findNextRepeat(reminder, getDayOf(repeat, family.timeZone), family.timeZone);
+    }
+    return [...dueTimes].map((dueAt) => ({
+      kind: "reminders",
+      fireAtMs: getAlertTime(dueAt, family.timeZone),
+      title: reminder.title,
+      body: buildBody(planning, reminder.memberIds, "Reminder"),
+      link: { collectionName: reminderCollection.name, recordId: reminder.id },
+    }));
+  });
+}
+
+function planEvents(planning: Planning): Candidate[] {
+  const { today, family } = planning;
+  return listOccurrences(planning.events, createDayRange(today, HORIZON_DAYS), family.timeZone).flatMap(
+    (occurrence) => {
+      if (occurrence.reminderMinutes === null || !isAddressedToMember(planning, occurrence.memberIds))
+        return [];
+      const fireAtMs =
+        getAlertTime(occurrence.start, family.timeZone) - occurrence.reminderMinutes * MINUTE_MS;
+      const timeText = formatTimeSpan(occurrence, getDayAt(fireAtMs, family.timeZone), family);
+      return {
+        kind: "events",
+        fireAtMs,
+        title: occurrence.title,
+        body: buildBody(planning, occurrence.memberIds, timeText, occurrence.location),
+        link: {
+          collectionName: eventCollection.name,
+          recordId: occurrence.id,
+          originalDay: occurrence.originalDay,
+        },
+      };
+    },
+  );
+}
+
+function planTasks(planning: Planning): Candidate[] {
+  const { today, family } = planning;
+  // Compared as strings with a day of slack, which is much cheaper than converting thousands of times to the zone.
+  const [earliestDay, latestDay] = [addDays(today, -1), addDays(today, HORIZON_DAYS)];
+  return planning.tasks.flatMap((task) => {
+    const { dueAt, assigneeId } = task;
+    if (dueAt === null || dueAt < earliestDay || dueAt > latestDay) return [];
+    if (!isTaskOutstanding(task) || !isAddressedToMember(planning, [assigneeId])) return [];
+    return {
+      kind: "tasks",
+      fireAtMs: getAlertTime(dueAt, family.timeZone),
+      title: task.title,
+      body: buildBody(
+        planning,
+        [assigneeId],
+        isDay(dueAt) ? "Due today" : `Due at ${formatTime(dueAt, family)}`,
+      ),
+      link: { collectionName: taskCollection.name, recordId: task.id },
+    };
+  });
+}
+
+function planApprovals({ currentMember, members, tasks, rewards, redemptions }: Planning): Candidate[] {
+  if (!isAdult(currentMember)) return [];
+  const getName = (memberId: string | null) =>
+    members.find(({ id }) => id === memberId)?.displayName ?? "Someone";
+  const finishedTasks = tasks
+    .filter((task) => task.status === "awaiting_approval")
+    .map((task) => ({
+      fireAtMs: Date.parse(task.completedAt ?? task.createdAt),
+      title: `${getName(task.assigneeId)} finished ${task.title}`,
+      link: { collectionName: taskCollection.name, recordId: task.id },
+    }));
+  const requests = redemptions
+    .filter((redemption) => redemption.status === "requested")
+    .map((redemption) => ({
+      // Not the creation time, which differs between the phone's copy of a new record and the server's.
+      fireAtMs: 0,
+      title: `${getName(redemption.memberId)} would like ${rewards.find(({ id }) => id === redemption.rewardId)?.name ?? "a reward"}`,
+      link: { collectionName: redemptionCollection.name, recordId: redemption.id },
+    }));
+  return [...finishedTasks, ...requests].map((approval) => ({
+    ...approval,
+    kind: "approvals",
+    body: "Waiting for your approval",
+  }));
+}
+
+/**
+ * Works out, from the cached records alone, what one member's device should announce: the nearest timed
+ * notifications, and the approvals that wait now.
+ */
+export function planNotifications(sources: NotificationSources): {
+  scheduled: PlannedNotification[];
+  approvals: PlannedNotification[];
+} {
+  const planning = { ...sources, today: getDayAt(sources.nowMs, sources.family.timeZone) };
+  const isEnabled = ({ kind }: Candidate) => !sources.disabledKinds.includes(kind);
+  const assignId = (candidate: Candidate) => ({
+    ...candidate,
+    id: `${candidate.kind}.${candidate.link.recordId}.${candidate.fireAtMs}`,
+  });
+
+  const scheduled = [...planReminders(planning), ...planEvents(planning), ...planTasks(planning)]
+    .filter((candidate) => isEnabled(candidate) && candidate.fireAtMs > sources.nowMs)
+    .sort((left, right) => left.fireAtMs - right.fireAtMs)
+    .slice(0, MAX_SCHEDULED_COUNT);
+  return {
+    scheduled: scheduled.map(assignId),
+    approvals: planApprovals(planning).filter(isEnabled).map(assignId),
+  };
+}
