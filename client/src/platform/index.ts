@@ -1,0 +1,3 @@
+export * from "./secretStorage";
+export * from "./serverUrl";
+export * from "./serviceWorkerRegistration";
