@@ -1,5 +1,6 @@
 import { pairingRequestSchema } from "@wrenhouse/domain";
 import { dashboardRules } from "../services/dashboards/dashboardRules";
+import { getDashboardView } from "../services/dashboards/dashboardView";
 import { pairDashboard, startPairing } from "../services/dashboards/pairing";
 import { defineDeleteRoute, defineEditRoute, definePullRoute } from "./collectionRoutes";
 import { defineRoute } from "./route";
@@ -21,5 +22,11 @@ export const dashboardEndpoints = [
     access: "adult",
     bodySchema: pairingRequestSchema,
     handle: (caller, { body, clientAddress }) => pairDashboard(caller, body, clientAddress),
+  }),
+  defineRoute({
+    method: "get",
+    path: "/dashboards/view",
+    access: "dashboard",
+    handle: (scope) => getDashboardView(scope, scope.dashboard),
   }),
 ];

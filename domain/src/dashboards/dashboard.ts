@@ -23,6 +23,11 @@ export const dashboardCollection = defineCollection({
 });
 export type Dashboard = RecordOf<typeof dashboardCollection>;
 
+/** A screen that is on has a `lastSeenAt` of up to one interval and one poll ago. */
+export function isRecentlySeen({ lastSeenAt }: Dashboard, nowMs: number): boolean {
+  return lastSeenAt !== null && nowMs - Date.parse(lastSeenAt) < LAST_SEEN_INTERVAL_MS + MINUTE_MS;
+}
+
 /** With an `id`, a request whose response was lost can be repeated although its code is used up. */
 export const pairingRequestSchema = dashboardFieldsSchema.extend({
   id: idSchema.optional(),

@@ -6,6 +6,7 @@ export const access = {
   "PATCH /dashboards/:id": "adult",
   "DELETE /dashboards/:id": "adult",
   "POST /dashboards/pairing": "public",
+  "GET /dashboards/view": "dashboard",
 };
 
 export const records = { dashboards: async (parent) => (await pairDashboard(parent)).dashboard.id };

@@ -1,0 +1,33 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import {
+  createAxiosTransport,
+  createSocketConnector,
+  type SocketConnector,
+  type Transport,
+} from "@wrenhouse/client";
+import {
+  browserSecretStorage,
+  nativeSecretStorage,
+  type SecretStorage,
+} from "@wrenhouse/client/src/platform";
+import type { Clock } from "@wrenhouse/domain";
+import { Platform } from "react-native";
+
+export interface Device {
+  clock: Clock;
+  transport: Transport;
+  connectSocket: SocketConnector;
+  secretStorage: SecretStorage;
+  cacheStorage: Pick<typeof AsyncStorage, "getItem" | "setItem" | "removeItem">;
+}
+
+/** Creates the real adapters for this platform. */
+export function createDevice(serverUrl: string): Device {
+  return {
+    clock: Date,
+    transport: createAxiosTransport(serverUrl),
+    connectSocket: createSocketConnector(serverUrl),
+    secretStorage: Platform.OS === "web" ? browserSecretStorage : nativeSecretStorage,
+    cacheStorage: AsyncStorage,
+  };
+}

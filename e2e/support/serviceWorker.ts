@@ -1,0 +1,4 @@
+/** Resolves once the page's release is stored and its worker is active. */
+export function waitForServiceWorker(page) {
+  return page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+}
