@@ -2,6 +2,7 @@ import { lookup as lookupWithSystemResolver } from "node:dns/promises";
 import type { Dispatcher, RequestInit, Response } from "undici";
 import { FetchError } from "./fetchError";
 import type { AddressLookup } from "./publicAddressAgent";
+import { createTimeoutSignal } from "./timeoutSignal";
 
 const DEFAULT_MAX_BYTES = 10 * 1024 * 1024;
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -15,6 +16,8 @@ export interface GuardedRequest extends Pick<RequestInit, "method" | "redirect">
   maxBytes?: number;
   /** Limit on the whole exchange, including redirects and the body. */
   timeoutMs?: number;
+  /** Aborting it ends the request like a timeout. */
+  signal?: AbortSignal;
 }
 
 export interface GuardedResponse extends Pick<Response, "url" | "ok" | "status" | "headers"> {
@@ -69,7 +72,7 @@ export function createGuardedFetch(
     const { createPublicAddressAgent } = await import("./publicAddressAgent");
     dispatcher ??= createPublicAddressAgent(allowedHosts, lookupAddresses);
 
-    const signal = AbortSignal.timeout(timeoutMs);
+    const { signal, clearTimer } = createTimeoutSignal(timeoutMs, request.signal);
     try {
       const response = await fetch(resolveRequestUrl(url, allowedHosts).href, {
         ...request,
@@ -81,6 +84,8 @@ export function createGuardedFetch(
       return { url: response.url, ok, status, headers, body: await readBody(response, maxBytes) };
     } catch (error) {
       throw convertToFetchError(error, signal);
+    } finally {
+      clearTimer();
     }
   };
 }

@@ -1,3 +1,6 @@
-import type { Collection } from "../records";
+import { connectionCollection } from "./connection";
 
-export const connectionCollections: Collection[] = [];
+export * from "./connection";
+export * from "./signIn";
+
+export const connectionCollections = [connectionCollection];

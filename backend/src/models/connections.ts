@@ -1,0 +1,41 @@
+import type { CalendarConnection, CalendarEvent } from "@wrenhouse/domain";
+import type { Database } from "./database";
+import { eventTable } from "./events";
+import { RecordTable } from "./recordTable";
+
+export const connectionTable = new RecordTable<CalendarConnection>("connections", {
+  displayName: "scalar",
+  memberIds: "json",
+  detail: "scalar",
+  calendarIds: "json",
+  memberId: "scalar",
+  provider: "scalar",
+  state: "scalar",
+  error: "scalar",
+  lastSyncAt: "scalar",
+  calendars: "json",
+  eventCount: "scalar",
+  skippedCount: "scalar",
+});
+
+/** A null `nextSyncAtMs` suspends the periodic sync. */
+export function setNextSyncTime(database: Database, connectionId: string, nextSyncAtMs: number | null): void {
+  database.prepare("UPDATE connections SET next_sync_at_ms = ? WHERE id = ?").run(nextSyncAtMs, connectionId);
+}
+
+/** Looks in every family. */
+export function listDueConnections(database: Database, nowMs: number): CalendarConnection[] {
+  return connectionTable.select(database, "WHERE next_sync_at_ms <= ? ORDER BY next_sync_at_ms", nowMs);
+}
+
+/** Lists up to `limit` events of `connection` that were inserted after the event `afterEventId`. */
+export function listConnectionEvents(
+  database: Database,
+  connection: CalendarConnection,
+  afterEventId: string | null,
+  limit: number,
+): CalendarEvent[] {
+  const clauses = `WHERE family_id = ? AND connection_id = ?
+    AND rowid > coalesce((SELECT rowid FROM events WHERE id = ?), 0) ORDER BY rowid LIMIT ?`;
+  return eventTable.select(database, clauses, connection.familyId, connection.id, afterEventId, limit);
+}

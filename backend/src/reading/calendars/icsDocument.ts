@@ -1,0 +1,93 @@
+import ICAL from "ical.js";
+import { CalendarContentError } from "./calendarContentError";
+
+const TEXT_PROPERTIES = ["uid", "summary", "location", "description", "tzid"];
+const RAW_PROPERTIES = [
+  ...["dtstart", "dtend", "duration", "status", "class", "sequence"],
+  ...["rrule", "rdate", "exrule", "exdate", "recurrence-id", "tzoffsetfrom", "tzoffsetto"],
+];
+const USED_PROPERTY_PATTERN = new RegExp(`^(${[...TEXT_PROPERTIES, ...RAW_PROPERTIES].join("|")})[;:]`, "i");
+const BOUNDARY_PATTERN = /^\s*(BEGIN|END):\s*([\w-]+)/i;
+
+// Makes ical.js unescape text and leave other values raw. Its own date decoding garbles a date without VALUE=DATE.
+const DESIGN_SET = {
+  ...ICAL.design.icalendar,
+  value: { text: (ICAL.design.icalendar.value as Record<string, unknown>).text },
+  property: Object.fromEntries(TEXT_PROPERTIES.map((name) => [name, { defaultType: "text" }])),
+};
+
+export interface IcsProperty {
+  name: string;
+  parameters: { tzid?: string; range?: string };
+  value: string;
+}
+
+export interface IcsComponent {
+  name: string;
+  properties: IcsProperty[];
+  children: IcsComponent[];
+}
+
+type JcalProperty = [name: string, parameters: IcsProperty["parameters"], type: string, value: string];
+
+export function findProperty(component: IcsComponent, name: string): IcsProperty | undefined {
+  return component.properties.find((property) => property.name === name);
+}
+
+export function listProperties(component: IcsComponent, name: string): IcsProperty[] {
+  return component.properties.filter((property) => property.name === name);
+}
+
+export function getValue(component: IcsComponent, name: string): string {
+  return findProperty(component, name)?.value ?? "";
+}
+
+/** Returns undefined for a malformed line or an empty value. */
+function parseProperty(line: string): IcsProperty | undefined {
+  try {
+    const [name, parameters, , value] = ICAL.parse.property(line, DESIGN_SET) as JcalProperty;
+    return value.trim() === "" ? undefined : { name, parameters, value: value.trim() };
+  } catch {
+    return undefined;
+  }
+}
+
+/** Unfolds before decoding, because a fold may split a multi-byte character (RFC 5545, section 3.1). */
+function unfoldLines(bytes: Uint8Array): string[] {
+  const unfolded = Buffer.from(bytes)
+    .toString("latin1")
+    .replace(/[\r\n]+/g, "\n")
+    .replace(/\n[ \t]/g, "");
+  return new TextDecoder().decode(Buffer.from(unfolded, "latin1")).split("\n");
+}
+
+/**
+ * Returns every component of one or more complete VCALENDARs, at any depth. It parses line by line, because
+ * ICAL.parse rejects a whole document for one malformed line.
+ */
+export function parseComponents(bytes: Uint8Array): IcsComponent[] {
+  const components: IcsComponent[] = [];
+  const openComponents: IcsComponent[] = [];
+
+  for (const line of unfoldLines(bytes)) {
+    const parent = openComponents.at(-1);
+    const [, keyword, name = ""] = BOUNDARY_PATTERN.exec(line)?.map((text) => text.toLowerCase()) ?? [];
+    if (keyword === "begin") {
+      const component = { name, properties: [], children: [] };
+      parent?.children.push(component);
+      components.push(component);
+      openComponents.push(component);
+    } else if (keyword === "end") {
+      const openIndex = openComponents.findLastIndex((component) => component.name === name);
+      if (openIndex >= 0) openComponents.splice(openIndex);
+    } else if (USED_PROPERTY_PATTERN.test(line)) {
+      const property = parseProperty(line);
+      if (property) parent?.properties.push(property);
+    }
+  }
+
+  const isCalendar = (component: IcsComponent) => component.name === "vcalendar";
+  if (!components.some(isCalendar)) throw new CalendarContentError("not_a_calendar");
+  if (openComponents.some(isCalendar)) throw new CalendarContentError("truncated");
+  return components;
+}

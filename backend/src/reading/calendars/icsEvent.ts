@@ -1,0 +1,107 @@
+import { DAY_MS } from "@wrenhouse/domain";
+import ICAL from "ical.js";
+import type { ProviderEvent } from "./externalEvent";
+import { findProperty, getValue, listProperties, type IcsComponent, type IcsProperty } from "./icsDocument";
+import { parseRecurrenceRule, type RecurrenceRule } from "./recurrenceRule";
+import { getEpochMs, parseIcsTime, type IcsTime, type Zone } from "./wallClock";
+import type { ZoneResolver } from "./zoneResolver";
+
+/** Days keep the wall time across a clock change, and `exactMs` is elapsed time (RFC 5545, section 3.3.6). */
+export interface EventDuration {
+  dayCount: number;
+  exactMs: number;
+}
+
+/** A time, with a duration if it was written as a PERIOD. */
+export interface ListedTime extends IcsTime {
+  duration?: EventDuration;
+}
+
+/** One VEVENT: a single event, a series, or the override of the instance that `recurrenceId` names. */
+export interface IcsEvent {
+  uid: string;
+  sequence: number;
+  isCancelled: boolean;
+  details: Pick<ProviderEvent, "title" | "location" | "notes" | "isPrivate">;
+  start: IcsTime;
+  duration: EventDuration;
+  rules: RecurrenceRule[];
+  addedTimes: ListedTime[];
+  exclusionRules: RecurrenceRule[];
+  excludedTimes: IcsTime[];
+  recurrenceId: IcsTime | undefined;
+  overridesLaterInstances: boolean;
+}
+
+const ZERO_DURATION: EventDuration = { dayCount: 0, exactMs: 0 };
+const PRIVATE_CLASSES = ["PRIVATE", "CONFIDENTIAL"];
+
+function parseDuration(text: string): EventDuration | undefined {
+  if (text === "") return undefined;
+  try {
+    const duration = ICAL.Duration.fromString(text.toUpperCase());
+    if (duration.isNegative) return undefined;
+    const dayCount = duration.weeks * 7 + duration.days;
+    return { dayCount, exactMs: duration.toSeconds() * 1000 - dayCount * DAY_MS };
+  } catch {
+    return undefined;
+  }
+}
+
+function measureDuration(start: IcsTime, end: IcsTime | undefined): EventDuration | undefined {
+  if (!end) return undefined;
+  const exactMs = start.isDate ? end.wallMs - start.wallMs : getEpochMs(end) - getEpochMs(start);
+  return exactMs > 0 ? { dayCount: 0, exactMs } : undefined;
+}
+
+/** An unquoted TZID such as "(UTC+01:00) Oslo" ends at its own colon, which leaves its remainder in the value. */
+function splitTzidFromValue({ parameters: { tzid }, value }: IcsProperty) {
+  const [, tzidRemainder, times] = /^(.+):(\d{8}.*)$/.exec(value) ?? [];
+  return tzid && times ? { tzid: `${tzid}:${tzidRemainder}`, value: times } : { tzid, value };
+}
+
+function parseTimeList(property: IcsProperty, zones: ZoneResolver, fallbackZone: Zone): ListedTime[] {
+  const { tzid, value } = splitTzidFromValue(property);
+  const zone = (tzid ? zones.findZone(tzid) : undefined) ?? fallbackZone;
+  return value.split(",").flatMap((text) => {
+    const [startText = "", periodText] = text.split("/");
+    const time = parseIcsTime(startText, zone);
+    if (!time || periodText === undefined) return time ?? [];
+    return {
+      ...time,
+      duration: measureDuration(time, parseIcsTime(periodText, zone)) ?? parseDuration(periodText),
+    };
+  });
+}
+
+/** Returns undefined if `component` has no valid DTSTART. Its other floating times take the zone of DTSTART. */
+export function parseEvent(component: IcsComponent, zones: ZoneResolver): IcsEvent | undefined {
+  const listTimes = (name: string, fallbackZone: Zone) =>
+    listProperties(component, name).flatMap((property) => parseTimeList(property, zones, fallbackZone));
+  const [start] = listTimes("dtstart", zones.defaultZone);
+  if (!start) return undefined;
+  const [end] = listTimes("dtend", start.zone);
+  const listRules = (name: string) =>
+    listProperties(component, name).flatMap(({ value }) => parseRecurrenceRule(value, start) ?? []);
+
+  return {
+    uid: getValue(component, "uid"),
+    sequence: Number(getValue(component, "sequence")) || 0,
+    isCancelled: /^CANCELL?ED$/i.test(getValue(component, "status")),
+    details: {
+      title: getValue(component, "summary"),
+      location: getValue(component, "location"),
+      notes: getValue(component, "description"),
+      isPrivate: PRIVATE_CLASSES.includes(getValue(component, "class").toUpperCase()),
+    },
+    start,
+    duration: measureDuration(start, end) ?? parseDuration(getValue(component, "duration")) ?? ZERO_DURATION,
+    rules: listRules("rrule"),
+    addedTimes: listTimes("rdate", start.zone),
+    exclusionRules: listRules("exrule"),
+    excludedTimes: listTimes("exdate", start.zone),
+    recurrenceId: listTimes("recurrence-id", start.zone)[0],
+    overridesLaterInstances:
+      findProperty(component, "recurrence-id")?.parameters.range?.toUpperCase() === "THISANDFUTURE",
+  };
+}

@@ -1,0 +1,68 @@
+import { addDays, DAY_MS, getDayStart, isDay, toInstant } from "@wrenhouse/domain";
+import { assertEventCount } from "./calendarContentError";
+import { expandSeries, type Instance } from "./expandSeries";
+import type { ProviderEvent, SyncWindow } from "./externalEvent";
+import { getValue, parseComponents, type IcsComponent } from "./icsDocument";
+import { parseEvent } from "./icsEvent";
+import { getEpochMs } from "./wallClock";
+import { createZoneResolver } from "./zoneResolver";
+
+function groupEventsByUid(components: IcsComponent[]): IcsComponent[][] {
+  const groups = new Map<string | IcsComponent, IcsComponent[]>();
+  for (const component of components.filter(({ name }) => name === "vevent")) {
+    const groupKey = getValue(component, "uid") || component;
+    const group = groups.get(groupKey) ?? [];
+    group.push(component);
+    groups.set(groupKey, group);
+  }
+  return [...groups.values()];
+}
+
+function formatTimes({ event, start }: Instance): Pick<ProviderEvent, "start" | "end"> {
+  const { dayCount, exactMs } = start.duration ?? event.duration;
+  if (start.isDate) {
+    const day = toInstant(start.wallMs).slice(0, "YYYY-MM-DD".length);
+    return { start: day, end: addDays(day, Math.max(1, dayCount + Math.ceil(exactMs / DAY_MS))) };
+  }
+  const endMs = start.zone.toEpochMs(start.wallMs + dayCount * DAY_MS) + exactMs;
+  return { start: toInstant(getEpochMs(start)), end: toInstant(endMs) };
+}
+
+function convertInstance(instance: Instance): ProviderEvent {
+  const { event, key } = instance;
+  const externalId = key === undefined ? event.uid : `${event.uid}/${key}`;
+  return { externalId, ...event.details, ...formatTimes(instance) };
+}
+
+function createWindowFilter({ from, to, timeZone }: SyncWindow): (event: ProviderEvent) => boolean {
+  const [windowStart, windowEnd] = [getDayStart(from, timeZone), getDayStart(to, timeZone)];
+  return ({ start, end }) =>
+    isDay(start) ? start < to && end > from : start < windowEnd && end >= windowStart;
+}
+
+/** Lists the occurrences that overlap `window`. An invalid event is counted in `skippedCount` and costs no other. */
+export function readIcs(
+  bytes: Uint8Array,
+  window: SyncWindow,
+): { events: ProviderEvent[]; skippedCount: number } {
+  const components = parseComponents(bytes);
+  const zones = createZoneResolver(components, window);
+  const isInWindow = createWindowFilter(window);
+  const events: ProviderEvent[] = [];
+  let skippedCount = 0;
+
+  for (const group of groupEventsByUid(components)) {
+    try {
+      const series = group.flatMap((component) => parseEvent(component, zones) ?? []);
+      const occurrences = expandSeries(series, window).map(convertInstance).filter(isInWindow);
+      for (const occurrence of occurrences) events.push(occurrence);
+      skippedCount += group.length - series.length;
+    } catch (error) {
+      // Thrown for a rule that exceeds the expansion limits, and by Date for a time that it cannot represent.
+      if (!(error instanceof RangeError)) throw error;
+      skippedCount += 1;
+    }
+    assertEventCount(events.length);
+  }
+  return { events, skippedCount };
+}

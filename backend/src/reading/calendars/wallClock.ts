@@ -1,0 +1,82 @@
+// A wall time is a local date and time, held as the epoch milliseconds of the same fields in UTC ("wallMs").
+// Arithmetic on it is independent of clock changes and of the server's zone.
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@wrenhouse/domain";
+
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+const DATE_TIME_PATTERN =
+  /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/i;
+
+export interface Zone {
+  toEpochMs: (wallMs: number) => number;
+}
+
+export const UTC_ZONE: Zone = { toEpochMs: (wallMs) => wallMs };
+
+/** A DATE or DATE-TIME value. */
+export interface IcsTime {
+  wallMs: number;
+  isDate: boolean;
+  zone: Zone;
+}
+
+export function getEpochMs({ wallMs, zone }: IcsTime): number {
+  return zone.toEpochMs(wallMs);
+}
+
+export function floorToUnit(wallMs: number, unitMs: number): number {
+  return Math.floor(wallMs / unitMs) * unitMs;
+}
+
+/** Finds an offset such as "+0530", "-05:00" or "+2" in `text`. */
+export function parseOffsetMs(text: string): number | undefined {
+  const [, sign, hours, minutes = "0"] = /([+-])(\d\d?)[:.]?(\d\d)?/.exec(text) ?? [];
+  if (!sign) return undefined;
+  return (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS) * (sign === "-" ? -1 : 1);
+}
+
+/** A skipped or repeated wall time takes the offset from before the transition (RFC 5545, section 3.3.5). */
+export function createZone(getOffsetMs: (epochMs: number) => number): Zone {
+  const offsetsByMidnight = new Map<number, number>();
+
+  function getMidnightOffsetMs(epochMs: number): number {
+    const midnightMs = floorToUnit(epochMs, DAY_MS);
+    const offsetMs = offsetsByMidnight.get(midnightMs) ?? getOffsetMs(midnightMs);
+    offsetsByMidnight.set(midnightMs, offsetMs);
+    return offsetMs;
+  }
+
+  return {
+    toEpochMs(wallMs) {
+      const earlierOffsetMs = getMidnightOffsetMs(wallMs - DAY_MS);
+      const laterOffsetMs = getMidnightOffsetMs(wallMs + 2 * DAY_MS);
+      const isInEffect = (offsetMs: number) => getOffsetMs(wallMs - offsetMs) === offsetMs;
+      const isAfterTransition =
+        earlierOffsetMs !== laterOffsetMs && !isInEffect(earlierOffsetMs) && isInEffect(laterOffsetMs);
+      return wallMs - (isAfterTransition ? laterOffsetMs : earlierOffsetMs);
+    },
+  };
+}
+
+function createSuffixZone(suffix: string): Zone {
+  const offsetMs = parseOffsetMs(suffix);
+  return offsetMs ? createZone(() => offsetMs) : UTC_ZONE;
+}
+
+/** The form of `text` decides whether it is a date. `zone` applies unless a time ends in "Z" or an offset. */
+export function parseIcsTime(text: string, zone: Zone): IcsTime | undefined {
+  const [, year, month, day, hour, minute = "00", second = "00", suffix] =
+    DATE_TIME_PATTERN.exec(text.trim()) ?? [];
+  const wallMs = Date.parse(`${year}-${month}-${day}T${hour ?? "00"}:${minute}:${second}Z`);
+  if (Number.isNaN(wallMs)) return undefined;
+  const isDate = hour === undefined;
+  return { wallMs, isDate, zone: suffix && !isDate ? createSuffixZone(suffix) : zone };
+}
+
+/**
+ * Returns the midnight of the date that `time` names in an all-day series. Exchange and others write that date
+ * as their local midnight converted to UTC, so a UTC time on a quarter hour goes to the nearest midnight.
+ */
+export function getDateWallMs({ wallMs, zone }: IcsTime): number {
+  const isConvertedMidnight = zone === UTC_ZONE && wallMs % QUARTER_HOUR_MS === 0;
+  return floorToUnit(isConvertedMidnight ? wallMs + DAY_MS / 2 - 1 : wallMs, DAY_MS);
+}

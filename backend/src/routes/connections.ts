@@ -1,0 +1,86 @@
+import { calendarSignInSchema, oauthProviderSchema } from "@wrenhouse/domain";
+import { z } from "zod";
+import { parseOrThrow } from "../errors";
+import {
+  buildReturnUrl,
+  OAUTH_CALLBACK_PATH,
+  startAuthorization,
+} from "../services/connections/authorizations";
+import {
+  assertCanAddConnection,
+  createConnection,
+  editConnection,
+  reconnectConnection,
+  resyncConnection,
+} from "../services/connections/connectionCommands";
+import { connectionRules } from "../services/connections/connectionRules";
+import { clientIdSchema } from "../services/records/recordCommands";
+import { defineDeleteRoute, definePullRoute } from "./collectionRoutes";
+import { defineCommand, defineRoute, getIdempotencyKey } from "./route";
+
+const oauthEndpoints = [
+  defineRoute({
+    method: "get",
+    path: "/connections/providers",
+    access: "adult",
+    handle: ({ adapters }) => ({ oauthProviders: Object.keys(adapters.calendarOAuthClients) }),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/connections/authorizations",
+    access: "adult",
+    bodySchema: z.object({
+      provider: oauthProviderSchema,
+      returnUrl: z.string(),
+      isReconnect: z.boolean().default(false),
+    }),
+    handle(caller, { body }) {
+      // The create checks the plan too. Checking here spares the user a sign-in that would be refused afterwards.
+      if (!body.isReconnect) assertCanAddConnection(caller);
+      return startAuthorization(caller, body.provider, body.returnUrl);
+    },
+  }),
+  defineRoute({
+    method: "get",
+    path: OAUTH_CALLBACK_PATH,
+    access: "public",
+    querySchema: z.object({ state: z.string(), code: z.string().optional(), error: z.string().optional() }),
+    handle: (context, { query, response }) => response.redirect(buildReturnUrl(context, query)),
+  }),
+];
+
+export const connectionEndpoints = [
+  ...oauthEndpoints,
+  definePullRoute(connectionRules),
+  defineRoute({
+    method: "post",
+    path: "/connections",
+    access: "adult",
+    bodySchema: clientIdSchema,
+    handle: (caller, { body, request }) =>
+      createConnection(caller, parseOrThrow(calendarSignInSchema, body), body, getIdempotencyKey(request)),
+  }),
+  defineCommand({
+    method: "patch",
+    path: "/connections/:id",
+    access: "adult",
+    bodySchema: z.looseObject({}),
+    rules: connectionRules,
+    execute: (caller, { id, body }) => editConnection(caller, id, body),
+  }),
+  defineCommand({
+    method: "post",
+    path: "/connections/:id/resync",
+    access: "adult",
+    rules: connectionRules,
+    execute: (caller, { id }) => resyncConnection(caller, id),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/connections/:id/reconnect",
+    access: "adult",
+    bodySchema: calendarSignInSchema,
+    handle: (caller, { id, body }) => reconnectConnection(caller, id, body),
+  }),
+  defineDeleteRoute(connectionRules),
+];

@@ -1,0 +1,48 @@
+import { isDeepStrictEqual } from "node:util";
+import { connectionCollection, isConnectionOwner, memberCollection } from "@wrenhouse/domain";
+import type { CalendarConnection } from "@wrenhouse/domain";
+import type { Caller } from "../../context";
+import { ForbiddenError } from "../../errors";
+import { connectionTable } from "../../models/connections";
+import { eventTable } from "../../models/events";
+import { eventRules } from "../calendar/eventRules";
+import type { CollectionRules } from "../records/collectionRules";
+import { removeRecord } from "../records/recordStore";
+
+export function assertConnectionOwner({ member }: Caller, connection: CalendarConnection): void {
+  if (!isConnectionOwner(member, connection)) {
+    throw new ForbiddenError("Only the person who connected this calendar can change what it shares.");
+  }
+}
+
+export const connectionRules: CollectionRules<typeof connectionCollection> = {
+  collection: connectionCollection,
+  table: connectionTable,
+  references: [
+    { field: "memberId", target: memberCollection, onDelete: "cascade" },
+    { field: "memberIds", target: memberCollection },
+  ],
+
+  redact(member, connection) {
+    if (isConnectionOwner(member, connection)) return connection;
+    return {
+      ...connection,
+      calendars: connection.calendars.filter(({ id }) => connection.calendarIds.includes(id)),
+    };
+  },
+
+  assertWriteAllowed(caller, { before, after }) {
+    if (!before || !after) return;
+    const isSharingChanged =
+      before.detail !== after.detail || !isDeepStrictEqual(before.calendarIds, after.calendarIds);
+    if (isSharingChanged) assertConnectionOwner(caller, before);
+  },
+
+  beforeDelete(scope, { id }) {
+    const { database, family, adapters } = scope;
+    void adapters.calendarSyncQueue.abort(id);
+    for (const event of eventTable.listReferencing(database, family.id, "connectionId", id)) {
+      removeRecord(scope, eventRules, event);
+    }
+  },
+};

@@ -1,0 +1,4 @@
+import { worker } from "workerpool";
+import { readCalendars } from "../reading/calendars/readCalendars";
+
+worker({ readCalendars });
