@@ -74,11 +74,13 @@ function parseTimeList(property: IcsProperty, zones: ZoneResolver, fallbackZone:
   });
 }
 
-/** Returns undefined if `component` has no valid DTSTART. Its other floating times take the zone of DTSTART. */
+/** Returns undefined if `component` has no valid start. Its other floating times take the zone of its start. */
 export function parseEvent(component: IcsComponent, zones: ZoneResolver): IcsEvent | undefined {
   const listTimes = (name: string, fallbackZone: Zone) =>
     listProperties(component, name).flatMap((property) => parseTimeList(property, zones, fallbackZone));
-  const [start] = listTimes("dtstart", zones.defaultZone);
+  // An override that only cancels or renames its instance may have no DTSTART.
+  const start =
+    listTimes("dtstart", zones.defaultZone)[0] ?? listTimes("recurrence-id", zones.defaultZone)[0];
   if (!start) return undefined;
   const [end] = listTimes("dtend", start.zone);
   const listRules = (name: string) =>

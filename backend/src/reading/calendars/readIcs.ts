@@ -7,6 +7,9 @@ import { parseEvent } from "./icsEvent";
 import { getEpochMs } from "./wallClock";
 import { createZoneResolver } from "./zoneResolver";
 
+/** Days and instants compare as strings only while years have four digits. */
+const MAX_END_MS = Date.UTC(9999, 11, 31);
+
 function groupEventsByUid(components: IcsComponent[]): IcsComponent[][] {
   const groups = new Map<string | IcsComponent, IcsComponent[]>();
   for (const component of components.filter(({ name }) => name === "vevent")) {
@@ -20,6 +23,8 @@ function groupEventsByUid(components: IcsComponent[]): IcsComponent[][] {
 
 function formatTimes({ event, start }: Instance): Pick<ProviderEvent, "start" | "end"> {
   const { dayCount, exactMs } = start.duration ?? event.duration;
+  if (start.wallMs + dayCount * DAY_MS + exactMs > MAX_END_MS)
+    throw new RangeError("Event ends after the year 9999");
   if (start.isDate) {
     const day = toInstant(start.wallMs).slice(0, "YYYY-MM-DD".length);
     return { start: day, end: addDays(day, Math.max(1, dayCount + Math.ceil(exactMs / DAY_MS))) };
@@ -58,7 +63,7 @@ export function readIcs(
       for (const occurrence of occurrences) events.push(occurrence);
       skippedCount += group.length - series.length;
     } catch (error) {
-      // Thrown for a rule that exceeds the expansion limits, and by Date for a time that it cannot represent.
+      // Thrown for a rule that exceeds the expansion limits, and for a time that cannot be represented.
       if (!(error instanceof RangeError)) throw error;
       skippedCount += 1;
     }

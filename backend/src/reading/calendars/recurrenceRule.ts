@@ -67,7 +67,7 @@ export function parseRecurrenceRule(text: string, start: IcsTime): RecurrenceRul
   const { BYMONTH, BYWEEKNO, BYYEARDAY, BYMONTHDAY, BYDAY, BYHOUR, BYMINUTE, BYSECOND, BYSETPOS } =
     recur.parts;
   const rule: RecurrenceRule = {
-    frequency: recur.freq,
+    frequency: recur.freq as Frequency,
     interval: recur.interval,
     count: recur.count !== null && recur.count > 0 ? recur.count : Infinity,
     untilEpochMs: getUntilEpochMs(untilPart?.slice("UNTIL=".length) ?? "", start),
