@@ -1,4 +1,4 @@
-import type { Day, MealSlot, Recipe, ShoppingItem } from "@wrenhouse/domain";
+import type { AisleCorrection, Day, MealSlot, Recipe, ShoppingItem } from "@wrenhouse/domain";
 import type { Database } from "./database";
 import { RecordTable } from "./recordTable";
 
@@ -30,6 +30,20 @@ export const shoppingItemTable = new RecordTable<ShoppingItem>("shopping_items",
   fromRecipeIds: "json",
   plan: "json",
 });
+
+export const aisleCorrectionTable = new RecordTable<AisleCorrection>("aisle_corrections", {
+  foodKey: "scalar",
+  aisle: "scalar",
+});
+
+export function listItemsByMergeKey(database: Database, familyId: string, mergeKey: string): ShoppingItem[] {
+  return shoppingItemTable.select(
+    database,
+    "WHERE family_id = ? AND plan ->> 'mergeKey' = ?",
+    familyId,
+    mergeKey,
+  );
+}
 
 /** `to` is exclusive. Emptied slots are included. */
 export function listMealSlotsBetween(database: Database, familyId: string, from: Day, to: Day): MealSlot[] {

@@ -1,4 +1,6 @@
-import { splitList, toFoodTerms } from "./words";
+import { compareStrings } from "../records";
+import type { RecipeFields } from "./recipe";
+import { splitList, toFoodKey, toFoodTerms } from "./words";
 
 /** Words that do not change which dish a title names. */
 const FILLER_WORDS = new Set(
@@ -27,4 +29,30 @@ export function findRecipesForDish<R extends { title: string }>(
     .filter(({ recipe }) => dishTerms.includes(getHeadTerm(recipe.title) ?? ""))
     .sort((left, right) => left.titleTerms.length - right.titleTerms.length)
     .map(({ recipe }) => recipe);
+}
+
+const searchTextCache = new WeakMap<RecipeFields, { title: string; all: string }>();
+
+function getSearchText(recipe: RecipeFields) {
+  const toSearchText = (text: string) => ` ${text.toLowerCase()} ${toFoodKey(text)}`;
+  const searchText = searchTextCache.get(recipe) ?? {
+    title: toSearchText(recipe.title),
+    all: toSearchText([recipe.title, ...recipe.ingredients.map(({ name }) => name)].join(" ")),
+  };
+  searchTextCache.set(recipe, searchText);
+  return searchText;
+}
+
+/** Returns the recipes in which every word of `query` starts a word: title matches first, then by ingredients. */
+export function filterRecipes<R extends RecipeFields>(recipes: readonly R[], query: string): R[] {
+  const sortedRecipes = [...recipes].sort((left, right) =>
+    compareStrings(left.title.toLowerCase(), right.title.toLowerCase()),
+  );
+  const terms = toFoodTerms(query);
+  if (terms.length === 0) return sortedRecipes;
+  const findMatches = (scope: "title" | "all") =>
+    sortedRecipes.filter((recipe) =>
+      terms.every((term) => getSearchText(recipe)[scope].includes(` ${term}`)),
+    );
+  return [...new Set([...findMatches("title"), ...findMatches("all")])];
 }

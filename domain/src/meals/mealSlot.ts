@@ -7,8 +7,10 @@ import {
   idSchema,
   type RecordOf,
 } from "../records";
-import type { Day } from "../time";
+import { addDays, type Day } from "../time";
 import { servingsSchema } from "./recipe";
+
+export const WEEK_DAY_COUNT = 7;
 
 export const MEALS = ["breakfast", "lunch", "dinner", "snack"] as const;
 export type Meal = (typeof MEALS)[number];
@@ -36,12 +38,19 @@ export const mealSlotCollection = defineCollection({
 });
 export type MealSlot = RecordOf<typeof mealSlotCollection>;
 
+export type SlotKey = Pick<MealSlot, "date" | "meal">;
 export type Dish = Pick<MealSlot, "recipeId" | "note" | "servings">;
 
 export const EMPTY_DISH: Dish = { recipeId: null, note: null, servings: null };
 
 export function hasDish<Slot extends Dish>(slot: Slot | undefined): slot is Slot {
   return slot !== undefined && (slot.recipeId !== null || slot.note !== null);
+}
+
+/** Lists the filled slots of the seven days from `weekStart`. */
+export function listWeekSlots(slots: readonly MealSlot[], weekStart: Day): MealSlot[] {
+  const weekEnd = addDays(weekStart, WEEK_DAY_COUNT);
+  return slots.filter((slot) => slot.date >= weekStart && slot.date < weekEnd && hasDish(slot));
 }
 
 /** Returns null for an empty slot. `recipe` is the one that `slot.recipeId` names. */

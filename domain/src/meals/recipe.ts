@@ -20,6 +20,12 @@ export const servingsSchema = z
   .min(1, SERVINGS_MESSAGE)
   .max(MAX_SERVINGS, SERVINGS_MESSAGE);
 
+function omitBlankLines(lines: z.input<typeof ingredientSchema>[]) {
+  return Array.isArray(lines)
+    ? lines.filter((line) => typeof line !== "string" || line.trim() !== "")
+    : lines;
+}
+
 export const recipeCollection = defineCollection({
   name: "recipes",
   entity: "recipe",
@@ -27,7 +33,9 @@ export const recipeCollection = defineCollection({
   fieldsSchema: z.object({
     title: titleSchema,
     servings: servingsSchema.default(DEFAULT_SERVINGS),
-    ingredients: z.array(ingredientSchema).max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE).default([]),
+    ingredients: z
+      .preprocess(omitBlankLines, z.array(ingredientSchema).max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE))
+      .default([]),
     steps: z
       .array(longTextSchema)
       .overwrite((steps) => steps.filter(Boolean))

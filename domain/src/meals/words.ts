@@ -30,3 +30,20 @@ export function toFoodTerms(text: string): string[] {
 export function toFoodKey(name: string): string {
   return toFoodTerms(name).join(" ") || name;
 }
+
+const MAX_PHRASE_LENGTH = 3;
+
+/** Lists every run of up to MAX_PHRASE_LENGTH `terms`, ordered by last term and then by length. */
+export function listPhrases(terms: string[]): string[] {
+  return terms.flatMap((_, endIndex) =>
+    Array.from({ length: Math.min(MAX_PHRASE_LENGTH, endIndex + 1) }, (_, extraLength) =>
+      terms.slice(endIndex - extraLength, endIndex + 1).join(" "),
+    ),
+  );
+}
+
+/** Defers building an index of a long word list from start-up to its first use. */
+export function computeOnce<T>(compute: () => T): () => T {
+  let result: T | undefined;
+  return () => (result ??= compute());
+}

@@ -33,4 +33,10 @@ CREATE TABLE shopping_items (${RECORD_COLUMNS},
   plan TEXT
 ) STRICT;
 CREATE INDEX shopping_items_by_change ON shopping_items (family_id, change_number);
+
+CREATE TABLE aisle_corrections (${RECORD_COLUMNS},
+  food_key TEXT NOT NULL,
+  aisle TEXT NOT NULL
+) STRICT;
+CREATE INDEX aisle_corrections_by_change ON aisle_corrections (family_id, change_number);
 `;

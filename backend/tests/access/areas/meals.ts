@@ -11,6 +11,9 @@ export const access = {
   "POST /shopping-items": "adult",
   "PATCH /shopping-items/:id": "adult",
   "DELETE /shopping-items/:id": "adult",
+  "POST /shopping-items/from-week": "adult",
+  "POST /shopping-items/clear": "adult",
+  "GET /aisle-corrections": "member",
 };
 
 export const bodies = {
@@ -25,4 +28,8 @@ export const records = {
   recipes: createRecordAt("/recipes"),
   "meal-slots": createRecordAt("/meal-slots"),
   "shopping-items": createRecordAt("/shopping-items"),
+  async "aisle-corrections"(parent) {
+    await parent.patch(`/shopping-items/${await records["shopping-items"](parent)}`, { aisle: "Pantry" });
+    return (await parent.list("/aisle-corrections"))[0].id;
+  },
 };

@@ -1,4 +1,4 @@
-import { splitLine } from "./amount";
+import { splitLine } from "./splitLine";
 import type { Ingredient, NamedAmount } from "./parseIngredient";
 import { formatUnit, isMetricUnit } from "./units";
 

@@ -42,6 +42,11 @@ function isTrailingModifier(word: string): boolean {
   return [PREPARATION_WORDS, PREPARATION_ADVERBS, CONJUNCTIONS].some((set) => set.has(toBareWord(word)));
 }
 
+/** Whether `text` says only how to prepare something: "peeled and finely chopped". */
+export function isPreparationRemark(text: string): boolean {
+  return text.split(" ").every(isTrailingModifier);
+}
+
 /** Returns what the shopper buys: `description` without size, preparation and remarks. */
 export function extractName(description: string): string {
   const words = removeParentheses(description).split(" ").filter(Boolean);

@@ -53,7 +53,7 @@ function parseDigits(text: string): ParseResult<number> | undefined {
 }
 
 function parseNumberPhrase(text: string): ParseResult<number> | undefined {
-  const lowerCase = text.toLowerCase();
+  const lowerCase = `${text.toLowerCase()} `;
   const entry = NUMBER_PHRASES.find(([phrase]) => lowerCase.startsWith(`${phrase} `));
   return entry && { value: entry[1], rest: text.slice(entry[0].length).trimStart() };
 }

@@ -1,6 +1,7 @@
-import { splitLine } from "./amount";
-import { extractName } from "./name";
-import { findUnit } from "./units";
+import { extractName, isPreparationRemark } from "./name";
+import { parseQuantity } from "./numbers";
+import { normalizeLine, splitLine } from "./splitLine";
+import { findUnit, normalizeUnit } from "./units";
 import { POSTFIX_UNITS } from "./vocabulary";
 
 export interface NamedAmount {
@@ -13,6 +14,9 @@ export interface Ingredient extends NamedAmount {
   /** The line as written. */
   text: string;
 }
+
+/** A line break, a semicolon, or a comma that is neither inside a number nor inside parentheses. */
+const ITEM_SEPARATOR = /[\n;]|(?:(?<!\d),|,(?!\d))(?![^()]*\))/;
 
 /** Makes "garlic cloves" the same as "cloves garlic". */
 function splitPostfixUnit(name: string): Pick<NamedAmount, "name" | "unit"> {
@@ -37,6 +41,21 @@ export function parseShoppingLine(line: string): NamedAmount {
   const { qty, size, unit, description } = splitLine(line);
   const name = size ? `${description} (${size.replace(/[()]/g, "")})` : description;
   return { name: name || line.trim(), qty, unit };
+}
+
+/** Reads "milk, 6 eggs, 1,5 kg flour" as three items. */
+export function parseShoppingLines(text: string): NamedAmount[] {
+  const lines = text.split(ITEM_SEPARATOR).flatMap((line) => line.trim() || []);
+  return lines.filter((line, index) => index === 0 || !isPreparationRemark(line)).map(parseShoppingLine);
+}
+
+/** Reads an amount on its own, such as "1½ lb", "2 trays" or "". Returns undefined for anything else. */
+export function parseAmount(text: string): Omit<NamedAmount, "name"> | undefined {
+  const line = normalizeLine(text);
+  const quantity = parseQuantity(line);
+  const unit = quantity?.rest ?? line;
+  if (!/^[\p{L}. ]{0,20}$/u.test(unit)) return undefined;
+  return { qty: quantity?.value.qty ?? null, unit: unit ? normalizeUnit(unit) : null };
 }
 
 /** Whether a line of the ingredients only names a part of the recipe, such as "For the sauce:". */

@@ -54,6 +54,14 @@ const METRIC_SYMBOLS = new Map([
   ["kilogram", "kg"],
 ]);
 
+/** Units that cooks add together ("1 lb 4 oz"), each as a multiple of the smallest in its group. */
+const CONVERTIBLE_UNITS: Partial<Record<string, number>>[] = [
+  { teaspoon: 1, tablespoon: 3, cup: 48 },
+  { ounce: 1, pound: 16 },
+  { gram: 1, kilogram: 1000 },
+  { milliliter: 1, liter: 1000 },
+];
+
 const UNITS_BY_SPELLING = new Map([
   ...PORTION_UNITS.map((unit) => [unit, unit] as const),
   ...Object.entries({ ...MEASURE_SPELLINGS, ...CONTAINER_SPELLINGS }).flatMap(([unit, spellings]) =>
@@ -77,6 +85,13 @@ export function findUnit(spelling: string): string | undefined {
 
 export function normalizeUnit(spelling: string): string {
   return findUnit(spelling) ?? pluralize.singular(spelling.toLowerCase());
+}
+
+export function convertQuantity(qty: number, fromUnit: string, toUnit: string): number | undefined {
+  for (const { [fromUnit]: fromSize, [toUnit]: toSize } of CONVERTIBLE_UNITS) {
+    if (fromSize && toSize) return (qty * fromSize) / toSize;
+  }
+  return undefined;
 }
 
 export function isMeasureUnit(unit: string): boolean {

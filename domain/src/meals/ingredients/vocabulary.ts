@@ -40,6 +40,9 @@ export const REMARK_OPENERS =
 /** Units that may follow the name, as in "2 garlic cloves". */
 export const POSTFIX_UNITS = createWordSet("clove, stalk, sprig, rasher, slice");
 
+/** Units that recipes write with no number: "pinch salt". */
+export const UNCOUNTED_UNITS = createWordSet("pinch, dash, splash, handful, bunch, knob, sprig");
+
 export const CONJUNCTIONS = createWordSet("and, or, &");
 
 /** Adjectives that are often followed by a comma inside a name: "boneless, skinless chicken". */

@@ -1,30 +1,23 @@
-import { parseQuantity, skipPrefix, type ParseResult } from "./numbers";
-import { findUnit, isContainerUnit, isMeasureUnit } from "./units";
-import { SIZE_WORDS, UNIT_ADJECTIVES } from "./vocabulary";
+import { parseQuantity } from "./numbers";
+import { splitUnit, type UnitParts } from "./splitUnit";
+import { convertQuantity, isContainerUnit } from "./units";
+import { UNCOUNTED_UNITS } from "./vocabulary";
 
-/** An ingredient line cut into its amount and the rest: "2 (14 oz) cans beans, drained". */
-export interface LineParts {
+/** An ingredient line cut into its amount and the rest. */
+interface LineParts extends UnitParts {
   qty: number | null;
   /** Less than `qty` only for a range. */
   minQty: number | null;
-  /** The words between the quantity and the unit: "(14 oz)". */
-  size: string;
-  unit: string | null;
-  /** "beans, drained". */
-  description: string;
 }
 
 const LIST_MARKER = /^[-–*•·▢☐□✓>\s]+/;
 const APPROXIMATION =
   /^(?:~|(?:about|approx\.?|approximately|around|roughly|scant|heaping|generous|up to|optional:) )/i;
 const FRUIT_PART = /^((?:\w+ ){0,4}(?:juice|zest|rind|peel|seeds))(?: only)? (?:of|from) (.+)/i;
-const LEADING_WORD = /^\p{L}+(?:\(s\)|\.)?(?![\p{L}'’-])/u;
-const LENGTH_UNIT = /^(?:"|(?:inch(?:es)?|in|cm|mm)\b\.?(?:[- ](?:thick|long|wide))?)/i;
-const PARENTHESES = /^\([^()]*\)/;
 const TRAILING_AMOUNT = /^(\D+?)[\s:,(–-]+x? ?(\d[^()]*)\)?$/i;
 
 /** Spells "1½" as "1 1/2", and drops a list marker. */
-function normalizeLine(line: string): string {
+export function normalizeLine(line: string): string {
   return line
     .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize("NFKD")}`)
     .replaceAll("⁄", "/")
@@ -33,50 +26,15 @@ function normalizeLine(line: string): string {
     .trim();
 }
 
-function parseUnit(text: string): ParseResult<string> | undefined {
-  const afterFirstWord = skipPrefix(text, LEADING_WORD);
-  if (afterFirstWord === undefined) return undefined;
-  for (const rest of [skipPrefix(afterFirstWord, LEADING_WORD) ?? afterFirstWord, afterFirstWord]) {
-    const value = findUnit(text.slice(0, text.length - rest.length).trim());
-    if (value) return { value, rest };
-  }
-  return undefined;
-}
-
-/** Skips a weight, volume or length, such as "14-oz" or "2 inch". */
-function skipMeasurement(text: string): string | undefined {
-  const afterQuantity = parseQuantity(text)?.rest.replace(/^- ?/, "");
-  if (afterQuantity === undefined) return undefined;
-  const unit = parseUnit(afterQuantity);
-  return unit && isMeasureUnit(unit.value) ? unit.rest : skipPrefix(afterQuantity, LENGTH_UNIT);
-}
-
-/** Skips the same amount in other units: "/7oz", "/2lb 4oz", "(250 ml)". */
-function skipRestatements(text: string): string {
-  const afterSlash = skipMeasurement(skipPrefix(text, /^[/|]/) ?? "");
-  const rest =
-    afterSlash === undefined ? skipPrefix(text, PARENTHESES) : (skipMeasurement(afterSlash) ?? afterSlash);
-  return rest === undefined ? text : skipRestatements(rest);
-}
-
-function skipSize(text: string): string | undefined {
-  const [word = ""] = text.toLowerCase().split(" ");
-  if (SIZE_WORDS.has(word) || UNIT_ADJECTIVES.has(word)) return text.slice(word.length).trimStart();
-  const rest = skipRestatements(skipMeasurement(text) ?? text);
-  return rest === text ? undefined : rest;
-}
-
-type UnitParts = Pick<LineParts, "size" | "unit" | "description">;
-
-function splitUnit(text: string): UnitParts {
-  for (let rest: string | undefined = text; rest; rest = skipSize(rest)) {
-    const unit = parseUnit(rest);
-    if (unit) {
-      const size = text.slice(0, text.length - rest.length).trim();
-      return { size, unit: unit.value, description: skipRestatements(unit.rest).replace(/^of /i, "") };
-    }
-  }
-  return { size: "", unit: null, description: text };
+/** Adds the second part of "1 lb 4 oz" or "1 cup plus 2 tbsp" to the first. */
+function addSecondAmount(parts: LineParts): LineParts {
+  const quantity = parseQuantity(parts.description.replace(/^(?:plus|and|\+) ?/i, ""));
+  if (!quantity || parts.qty === null || parts.unit === null) return parts;
+  const { unit, description } = splitUnit(quantity.rest);
+  const addedQty = unit && convertQuantity(quantity.value.qty, unit, parts.unit);
+  return addedQty
+    ? { ...parts, qty: parts.qty + addedQty, minQty: parts.qty + addedQty, description }
+    : parts;
 }
 
 function splitLeadingAmount(text: string): LineParts | undefined {
@@ -89,7 +47,7 @@ function splitLeadingAmount(text: string): LineParts | undefined {
   const parts = splitUnit(quantity.rest.replace(/^(?:[x×](?: |(?=\d))|of an? |of |- )/i, ""));
   // Digits that touch a word other than a unit are part of a name: "7up", "5-spice".
   const isPartOfName = !parts.unit && parts.description !== "" && !text.endsWith(` ${parts.description}`);
-  return isPartOfName ? undefined : { ...quantity.value, ...parts };
+  return isPartOfName ? undefined : addSecondAmount({ ...quantity.value, ...parts });
 }
 
 /** Reads "Juice of 2 limes". */
@@ -110,7 +68,7 @@ function splitTrailingAmount(text: string): LineParts | undefined {
 function splitBareUnit(text: string): LineParts | undefined {
   const parts = splitUnit(text.replace(/^an? /i, ""));
   const isAmount =
-    ["pinch", "dash", "splash", "handful", "bunch", "knob", "sprig"].includes(parts.unit ?? "") ||
+    UNCOUNTED_UNITS.has(parts.unit ?? "") ||
     (parts.unit !== null && (parts.size !== "" || text.endsWith(` of ${parts.description}`)));
   return isAmount ? { qty: null, minQty: null, ...parts } : undefined;
 }

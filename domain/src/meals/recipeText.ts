@@ -1,0 +1,120 @@
+import { parseIngredient } from "./ingredients/parseIngredient";
+import { parseQuantity } from "./ingredients/numbers";
+import { MAX_SERVINGS } from "./recipe";
+import { splitList } from "./words";
+
+/** A recipe as a reader finds it. The recipe schema reads the ingredient lines. */
+export interface RecipeText {
+  title: string;
+  servings?: number;
+  ingredients: string[];
+  steps: string[];
+}
+
+export type RecipeSection = "ingredients" | "steps" | "other";
+
+const SECTION_HEADINGS: [RecipeSection, string[]][] = [
+  [
+    "ingredients",
+    splitList("ingredients, ingredient list, what you need, what youll need, you will need, youll need"),
+  ],
+  [
+    "steps",
+    splitList(`instructions, directions, method, steps, preparation, procedure, how to make, how to cook, what to do,
+      cooking instructions`),
+  ],
+  [
+    "other",
+    splitList(`notes, note, tips, nutrition, nutritional information, equipment, comments, reviews, video, related,
+      you may also like, you might also like`),
+  ],
+];
+
+const MAX_HEADING_WORD_COUNT = 7;
+const MAX_INGREDIENT_WORD_COUNT = 7;
+const SERVINGS_BEFORE_COUNT =
+  /\b(?:serves|servings?|yields?|makes|feeds|portions)\b[\s:]*(?:about |up to )?(.*)/i;
+const SERVINGS_AFTER_COUNT = /(\d+)(?: ?(?:-|–|to) ?\d+)? (?:servings?|portions?|people|persons)\b/i;
+const STEP_NUMBER = /^(?:step ?\d+[.):]?|\d+[.)](?!\d)|\d+$)\s*/i;
+const BULLET = /^[-–*•·▢☐□]+\s*/;
+
+/** Recognizes a heading such as "Ingredients", "The method:" or "Ingredients (serves 4)". */
+export function findRecipeSection(line: string): RecipeSection | undefined {
+  const words =
+    line
+      .toLowerCase()
+      .replace(/['’]/g, "")
+      .match(/\p{L}+/gu) ?? [];
+  // A sentence, or a label with a value, such as "Preparation time: 10 minutes".
+  if (words.length > MAX_HEADING_WORD_COUNT || /\.$|\btime\b|: ?\d/i.test(line)) return undefined;
+  const heading = `${words.join(" ").replace(/^(?:the|recipe) /, "")} `;
+  return SECTION_HEADINGS.find(([, phrases]) =>
+    phrases.some((phrase) => heading.startsWith(`${phrase} `)),
+  )?.[0];
+}
+
+export function toServings(count: number | undefined): number | undefined {
+  return count !== undefined && count >= 1 && count <= MAX_SERVINGS ? Math.round(count) : undefined;
+}
+
+/** Reads "Serves 4", "Makes twelve" or "4-6 servings". A range gives its lower end. */
+export function findServings(line: string): number | undefined {
+  const countText = SERVINGS_AFTER_COUNT.exec(line)?.[1] ?? SERVINGS_BEFORE_COUNT.exec(line)?.[1];
+  return toServings(parseQuantity(countText ?? "")?.value.minQty);
+}
+
+export function removeListMarker(line: string): string {
+  return line.replace(BULLET, "").replace(STEP_NUMBER, "");
+}
+
+function isLikelyStep(line: string): boolean {
+  const text = removeListMarker(line);
+  const { qty, unit } = parseIngredient(text);
+  const isSentence = /[.!]$/.test(text);
+  if (unit !== null || (qty !== null && !isSentence)) return false;
+  return isSentence || STEP_NUMBER.test(line) || text.split(" ").length > MAX_INGREDIENT_WORD_COUNT;
+}
+
+/** Joins the lines of numbered steps that were wrapped. Without numbers, each line is a step. */
+function joinWrappedSteps(lines: string[]): string[] {
+  if (!lines.some((line) => STEP_NUMBER.test(line))) return lines.map(removeListMarker);
+  const steps: string[] = [];
+  for (const line of lines) {
+    const earlierText = STEP_NUMBER.test(line) ? "" : (steps.pop() ?? "");
+    steps.push(`${earlierText} ${removeListMarker(line)}`.trim());
+  }
+  return steps;
+}
+
+/** Sorts pasted text into a recipe: by its headings, or where it has none, by what each line looks like. */
+export function parseRecipeText(text: string): RecipeText {
+  const lines = text.split(/[\r\n]+/).flatMap((line) => line.replace(/^#+|\s+/g, " ").trim() || []);
+  const headedSections = new Set(lines.map(findRecipeSection));
+  const [firstLine = ""] = lines;
+  const title = findRecipeSection(firstLine) || parseIngredient(firstLine).unit ? "" : firstLine;
+
+  const sections = {
+    introduction: [] as string[],
+    ingredients: [] as string[],
+    steps: [] as string[],
+    other: [] as string[],
+  };
+  let section: keyof typeof sections = headedSections.has("ingredients") ? "introduction" : "ingredients";
+  for (const line of lines.slice(title ? 1 : 0)) {
+    const heading = findRecipeSection(line);
+    const isServingsLine =
+      line.split(" ").length <= MAX_HEADING_WORD_COUNT && findServings(line) !== undefined;
+    section = heading ?? section;
+    if (isServingsLine || (heading && heading !== "other")) continue;
+    if (section === "ingredients" && !headedSections.has("steps") && isLikelyStep(line)) section = "steps";
+    sections[section].push(line);
+  }
+
+  return {
+    title,
+    servings: lines.map(findServings).find(Boolean),
+    ingredients: sections.ingredients.map(removeListMarker).filter(Boolean),
+    // Notes and tips become a last step, so that they are kept.
+    steps: [...joinWrappedSteps(sections.steps), sections.other.join(" ")].filter(Boolean),
+  };
+}
