@@ -54,6 +54,6 @@ export function extractName(description: string): string {
   const candidates = words.slice(Math.max(startIndex, 0));
   const remarkIndex = candidates.findIndex((_, index) => startsRemark(candidates, index));
   const nameWords = remarkIndex === -1 ? candidates : candidates.slice(0, remarkIndex);
-  const name = nameWords.slice(0, nameWords.findLastIndex((word) => !isTrailingModifier(word)) + 1).join(" ");
-  return name.replace(/[,;:.*]+$/, "") || description;
+  while (isTrailingModifier(nameWords.at(-1) ?? "")) nameWords.pop();
+  return nameWords.join(" ").replace(/[,;:.*]+$/, "") || description;
 }

@@ -42,7 +42,7 @@ function guessAisle({ name, unit }: NamedAmount): KnownAisle | undefined {
   if (hasTerm("frozen")) return "Frozen";
 
   // The last noun says what a product is: "chicken stock" is stock.
-  const aisle = getAislesByFoodKey().get(listPhrases(terms).findLast(isKnownProduct) ?? "");
+  const aisle = getAislesByFoodKey().get(listPhrases(terms).reverse().find(isKnownProduct) ?? "");
   if (aisle === "Produce" && hasTerm("dried", "ground")) return "Baking and spices";
   return aisle !== "Snacks and drinks" && hasTerm("can", "canned", "tin", "tinned", "jar") ? "Pantry" : aisle;
 }

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import { EMPTY_DISH, formatCount, type Day } from "@wrenhouse/domain";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/layout";
+import { showUndoToast } from "../../components/toasts";
+import { useShoppingActions } from "../shopping/useShoppingActions";
+import { useCopiesOfLastWeek, useMealPlanActions } from "./useMealPlan";
+
+export function WeekActions({ weekStart }: { weekStart: Day }) {
+  const navigation = useNavigation();
+  const { makeListFromWeek } = useShoppingActions();
+
+  async function makeAndOpenList() {
+    await makeListFromWeek(weekStart);
+    navigation.navigate("ShoppingList");
+  }
+
+  return (
+    <Row>
+      <Button label="Make shopping list" icon="cart" isFlexible onPress={makeAndOpenList} />
+    </Row>
+  );
+}
+
+export function CopyLastWeekButton({ weekStart }: { weekStart: Day }) {
+  const { setDish } = useMealPlanActions();
+  const copies = useCopiesOfLastWeek(weekStart);
+  if (copies.length === 0) return null;
+
+  async function copyLastWeek() {
+    await Promise.all(copies.map((copy) => setDish(copy, copy)));
+    showUndoToast(`Copied ${formatCount(copies.length, "meal")}`, async () => {
+      await Promise.all(copies.map((copy) => setDish(copy, EMPTY_DISH)));
+      return true;
+    });
+  }
+
+  return <Button label="Copy last week" icon="copy-outline" variant="link" onPress={copyLastWeek} />;
+}

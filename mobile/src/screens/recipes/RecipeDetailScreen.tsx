@@ -1,0 +1,92 @@
+import { isAdult, recipeCollection } from "@wrenhouse/domain";
+import { Card } from "@wrenhouse/ui";
+import { useState } from "react";
+import { Linking } from "react-native";
+import { Button } from "../../components/Button";
+import { EmptyView } from "../../components/EmptyView";
+import { IconButton } from "../../components/IconButton";
+import { MissingRecordScreen } from "../../components/MissingRecordScreen";
+import { Screen } from "../../components/Screen";
+import { Section } from "../../components/Section";
+import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useRecord } from "../../hooks/useRecords";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+import { ServingsStepper } from "../meals/ServingsStepper";
+import { IngredientChecklist } from "./IngredientChecklist";
+import { RecipeSteps } from "./RecipeSteps";
+
+export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDetail">) {
+  const { recipeId } = route.params;
+  const canEdit = isAdult(useHousehold().currentMember);
+  const deleteWithUndo = useDeleteWithUndo();
+  const recipe = useRecord(recipeCollection, recipeId);
+  const [selectedServings, setSelectedServings] = useState(route.params.servings);
+  if (!recipe) return <MissingRecordScreen noun="recipe" />;
+
+  const { title, ingredients, steps, sourceUrl } = recipe;
+  const servings = selectedServings ?? recipe.servings;
+
+  async function deleteRecipe() {
+    navigation.goBack();
+    await deleteWithUndo(recipeCollection, recipeId, `Deleted ${title}`);
+  }
+
+  return (
+    <Screen
+      title={title}
+      headerActions={
+        canEdit && (
+          <IconButton
+            icon="create-outline"
+            label="Edit recipe"
+            onPress={() => navigation.navigate("RecipeEditor", { recipeId })}
+          />
+        )
+      }
+      footer={
+        canEdit && (
+          <Button
+            label="Add to plan"
+            icon="calendar"
+            onPress={() => navigation.navigate("PlanRecipe", { recipeId, servings })}
+          />
+        )
+      }
+    >
+      {ingredients.length > 0 && (
+        <Section
+          title="Ingredients"
+          trailing={<ServingsStepper value={servings} onChange={setSelectedServings} />}
+        >
+          <IngredientChecklist ingredients={ingredients} factor={servings / recipe.servings} />
+        </Section>
+      )}
+      {steps.length > 0 && (
+        <Section title="Steps">
+          <Card>
+            <RecipeSteps steps={steps} />
+          </Card>
+        </Section>
+      )}
+      {ingredients.length + steps.length === 0 && (
+        <EmptyView
+          icon="book-outline"
+          title="Only a name so far"
+          message="With ingredients, it can fill the shopping list."
+        />
+      )}
+      {sourceUrl !== null && (
+        <Button
+          label="Open the original page"
+          icon="open-outline"
+          variant="secondary"
+          onPress={() => Linking.openURL(sourceUrl)}
+        />
+      )}
+      {canEdit && (
+        <Button label="Delete recipe" icon="trash-outline" variant="plain" onPress={deleteRecipe} />
+      )}
+    </Screen>
+  );
+}

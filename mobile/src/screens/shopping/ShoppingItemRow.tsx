@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  formatDay,
+  formatShoppingItem,
+  isAdult,
+  recipeCollection,
+  type Day,
+  type ShoppingItem,
+} from "@wrenhouse/domain";
+import { SPACING, Text } from "@wrenhouse/ui";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { Checkbox } from "../../components/Checkbox";
+import { Touchable } from "../../components/Touchable";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useRecords } from "../../hooks/useRecords";
+import { useShoppingActions } from "./useShoppingActions";
+
+interface Props {
+  item: ShoppingItem;
+  currentWeekStart: Day;
+}
+
+/** Names the recipes that need `item`, and its week unless that is the current one. */
+function ItemSource({ item: { plan, fromRecipeIds }, currentWeekStart }: Props) {
+  const { locale } = useHousehold().family;
+  const recipes = useRecords(recipeCollection);
+  const titles = fromRecipeIds.flatMap((id) => recipes.find((recipe) => recipe.id === id)?.title ?? []);
+  const week =
+    plan &&
+    plan.weekStart !== currentWeekStart &&
+    `Week of ${formatDay(plan.weekStart, locale, "monthAndDay")}`;
+  const source = [week, titles.join(", ")].filter(Boolean).join(" · ");
+  return source === "" ? null : (
+    <Text variant="caption" color="secondary" numberOfLines={2}>
+      {source}
+    </Text>
+  );
+}
+
+export const ShoppingItemRow = memo(function ShoppingItemRow({ item, currentWeekStart }: Props) {
+  const navigation = useNavigation();
+  const { toggleTick } = useShoppingActions();
+  const canEdit = isAdult(useHousehold().currentMember);
+  const label = formatShoppingItem(item);
+  const text = (
+    <>
+      <Text
+        variant="label"
+        color={item.checked ? "secondary" : "text"}
+        style={item.checked && styles.checked}
+      >
+        {label}
+      </Text>
+      {!item.checked && <ItemSource item={item} currentWeekStart={currentWeekStart} />}
+    </>
+  );
+  if (!canEdit) return <View style={[styles.text, styles.readOnly]}>{text}</View>;
+
+  return (
+    <View style={styles.row}>
+      <Checkbox label={label} isChecked={item.checked} onPress={() => toggleTick(item)} />
+      <Touchable
+        accessibilityHint="Edits the item"
+        onPress={() => navigation.navigate("ShoppingItemEditor", { itemId: item.id })}
+        style={[styles.text, styles.flexible]}
+      >
+        {text}
+      </Touchable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingLeft: SPACING.xs },
+  text: { minHeight: 48, justifyContent: "center", paddingVertical: SPACING.sm, paddingRight: SPACING.lg },
+  flexible: { flex: 1 },
+  readOnly: { paddingLeft: SPACING.lg },
+  checked: { textDecorationLine: "line-through" },
+});
