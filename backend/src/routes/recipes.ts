@@ -1,4 +1,24 @@
+import { ideaRequestSchema, recipeImportSchema } from "@wrenhouse/domain";
+import { importRecipe } from "../services/meals/importRecipe";
 import { recipeRules } from "../services/meals/recipeRules";
+import { suggestIdeas } from "../services/meals/suggestIdeas";
 import { defineCollectionRoutes } from "./collectionRoutes";
+import { defineRoute } from "./route";
 
-export const recipeEndpoints = defineCollectionRoutes(recipeRules);
+export const recipeEndpoints = [
+  ...defineCollectionRoutes(recipeRules),
+  defineRoute({
+    method: "post",
+    path: "/recipes/import",
+    access: "adult",
+    bodySchema: recipeImportSchema,
+    handle: async (caller, { body }) => ({ drafts: await importRecipe(caller, body.url) }),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/recipes/ideas",
+    access: "adult",
+    bodySchema: ideaRequestSchema,
+    handle: (caller, { body }) => suggestIdeas(caller, body),
+  }),
+];

@@ -3,19 +3,21 @@ import { recipeCollection } from "./recipe";
 import { aisleCorrectionCollection } from "./shopping/aisles";
 import { shoppingItemCollection } from "./shopping/shoppingItem";
 
+export * from "./groupBy";
 export * from "./ingredients/formatAmount";
 export * from "./ingredients/parseIngredient";
 export { foodNameSchema, MAX_INGREDIENT_LENGTH } from "./ingredients/schemas";
 export * from "./matchRecipes";
 export * from "./mealSlot";
 export * from "./recipe";
+export * from "./recipeRequests";
 export * from "./recipeText";
 export * from "./shopping/aisles";
 export * from "./shopping/listChanges";
 export * from "./shopping/listText";
 export * from "./shopping/requirements";
 export * from "./shopping/shoppingItem";
-export { toFoodKey } from "./words";
+export * from "./words";
 
 export const mealCollections = [
   recipeCollection,

@@ -11,6 +11,7 @@ import { ingredientSchema } from "./ingredients/schemas";
 
 export const DEFAULT_SERVINGS = 4;
 export const MAX_SERVINGS = 500;
+const MAX_URL_LENGTH = 2000;
 const MAX_LINE_COUNT = 150;
 const SERVINGS_MESSAGE = `Use a whole number from 1 to ${MAX_SERVINGS}`;
 const LINE_COUNT_MESSAGE = `Use ${MAX_LINE_COUNT} lines or fewer`;
@@ -19,6 +20,10 @@ export const servingsSchema = z
   .int(SERVINGS_MESSAGE)
   .min(1, SERVINGS_MESSAGE)
   .max(MAX_SERVINGS, SERVINGS_MESSAGE);
+
+export const recipeUrlSchema = z
+  .url({ protocol: /^https?$/, error: "Enter a web address that starts with https://" })
+  .max(MAX_URL_LENGTH, "That address is too long");
 
 function omitBlankLines(lines: z.input<typeof ingredientSchema>[]) {
   return Array.isArray(lines)
@@ -41,9 +46,7 @@ export const recipeCollection = defineCollection({
       .overwrite((steps) => steps.filter(Boolean))
       .max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE)
       .default([]),
-    sourceUrl: createOptionalLineSchema(2000).pipe(
-      z.url({ protocol: /^https?$/, error: "Enter a web address that starts with https://" }).nullable(),
-    ),
+    sourceUrl: createOptionalLineSchema(MAX_URL_LENGTH).pipe(recipeUrlSchema.nullable()),
     origin: z.enum(["manual", "photo", "url", "ai"]).default("manual"),
   }),
   getInitialState: (): { photoPath: string | null } => ({ photoPath: null }),

@@ -2,8 +2,10 @@ import type { SlotKey } from "@wrenhouse/domain";
 import { MealSlotSheet } from "../screens/meals/MealSlotSheet";
 import { MoveMealScreen, PlanRecipeScreen } from "../screens/meals/SlotPickerScreens";
 import { AddRecipeSheet } from "../screens/recipes/AddRecipeSheet";
+import { MealIdeasScreen } from "../screens/recipes/MealIdeasScreen";
 import { RecipeDetailScreen } from "../screens/recipes/RecipeDetailScreen";
 import { RecipeEditorScreen } from "../screens/recipes/RecipeEditorScreen";
+import { RecipeImportScreen } from "../screens/recipes/RecipeImportScreen";
 import { RecipesScreen } from "../screens/recipes/RecipesScreen";
 import { GroceryItemsSheet } from "../screens/shopping/GroceryItemsSheet";
 import { GroceryServiceScreen } from "../screens/shopping/GroceryServiceScreen";
@@ -19,6 +21,8 @@ export type MealRouteParams = {
   RecipeDetail: { recipeId: string; servings?: number | null };
   AddRecipe: undefined;
   RecipeEditor: { recipeId?: string; isPasting?: boolean; sourceUrl?: string };
+  RecipeImport: undefined;
+  MealIdeas: undefined;
   ShoppingList: undefined;
   ShoppingItemEditor: { itemId: string };
   GroceryService: undefined;
@@ -33,6 +37,8 @@ export const mealScreens: ScreenRegistry<MealRouteParams> = {
   RecipeDetail: { component: RecipeDetailScreen },
   AddRecipe: { component: AddRecipeSheet, isSheet: true, isAdultsOnly: true },
   RecipeEditor: { component: RecipeEditorScreen, isAdultsOnly: true },
+  RecipeImport: { component: RecipeImportScreen, isAdultsOnly: true },
+  MealIdeas: { component: MealIdeasScreen, isAdultsOnly: true },
   ShoppingList: { component: ShoppingScreen },
   ShoppingItemEditor: { component: ShoppingItemEditorScreen, isAdultsOnly: true },
   GroceryService: { component: GroceryServiceScreen, isAdultsOnly: true },

@@ -1,6 +1,6 @@
 import { recipeCollection, type RecipeFields } from "@wrenhouse/domain";
 import { listRecipesByTitle, mealSlotTable, recipeTable } from "../../models/meals";
-import { applyDraftToCollection } from "../drafts/decideDraft";
+import { applyDraftWithPhoto } from "../capture/applyDraftWithPhoto";
 import type { CollectionRules } from "../records/collectionRules";
 import { updateRecord } from "../records/recordStore";
 import { mealSlotRules } from "./mealSlotRules";
@@ -10,6 +10,7 @@ const joinIngredientLines = ({ ingredients }: RecipeFields) => ingredients.map((
 export const recipeRules: CollectionRules<typeof recipeCollection> = {
   collection: recipeCollection,
   table: recipeTable,
+  imageField: "photoPath",
 
   // The plan keeps the dish's name when its recipe goes.
   beforeDelete(scope, recipe) {
@@ -29,7 +30,7 @@ export const recipeRules: CollectionRules<typeof recipeCollection> = {
     )?.id,
 
   applyDraft: (caller, draft, payload) =>
-    applyDraftToCollection(
+    applyDraftWithPhoto(
       caller,
       recipeRules,
       draft,

@@ -3,6 +3,8 @@ export const access = {
   "POST /recipes": "adult",
   "PATCH /recipes/:id": "adult",
   "DELETE /recipes/:id": "adult",
+  "POST /recipes/import": "adult",
+  "POST /recipes/ideas": "adult",
   "GET /meal-slots": "member",
   "POST /meal-slots": "adult",
   "PATCH /meal-slots/:id": "adult",

@@ -17,6 +17,12 @@ export function WeekActions({ weekStart }: { weekStart: Day }) {
 
   return (
     <Row>
+      <Button
+        label="Ideas"
+        icon="sparkles"
+        variant="secondary"
+        onPress={() => navigation.navigate("MealIdeas")}
+      />
       <Button label="Make shopping list" icon="cart" isFlexible onPress={makeAndOpenList} />
     </Row>
   );

@@ -10,6 +10,12 @@ export function AddRecipeSheet({ navigation }: ScreenProps<"AddRecipe">) {
     <SheetScreen title="Add a recipe" height={SHEET_HEIGHT}>
       <ListCard>
         <ListRow
+          title="From a web page"
+          detail="Paste a link to any recipe"
+          leading={<IconTile icon="globe-outline" />}
+          onPress={() => navigation.replace("RecipeImport")}
+        />
+        <ListRow
           title="Paste the text"
           detail="From a message, a note or a page"
           leading={<IconTile icon="clipboard" />}
@@ -20,6 +26,12 @@ export function AddRecipeSheet({ navigation }: ScreenProps<"AddRecipe">) {
           detail="One ingredient to a line"
           leading={<IconTile icon="create" />}
           onPress={() => navigation.replace("RecipeEditor", {})}
+        />
+        <ListRow
+          title="Suggest ideas"
+          detail="For your diet and what's in the house"
+          leading={<IconTile icon="sparkles" />}
+          onPress={() => navigation.replace("MealIdeas")}
         />
       </ListCard>
     </SheetScreen>

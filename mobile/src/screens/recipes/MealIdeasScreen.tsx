@@ -1,0 +1,69 @@
+import { ideaRequestSchema, type IdeaRequest, type IdeaResponse } from "@wrenhouse/domain";
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
+import { FormError } from "../../components/form/FormError";
+import { TextField } from "../../components/form/TextField";
+import { useSchemaForm } from "../../components/form/useSchemaForm";
+import { OnlineButton } from "../../components/OnlineButton";
+import { Screen } from "../../components/Screen";
+import { useSyncEngine } from "../../hooks/useSyncEngine";
+import { AiAllowancePill } from "../plans/AiAllowancePill";
+import { IdeaResults } from "./IdeaResults";
+import { useDraftRequest } from "./useDraftRequest";
+
+const DIETARY_NOTES_KEY = "dietaryNotes";
+const BLANK_REQUEST: IdeaRequest = { dietaryNotes: "", pantry: "", excludedTitles: [] };
+
+function listTitles({ familyRecipes, drafts }: IdeaResponse): string[] {
+  return [...familyRecipes, ...drafts.map(({ payload }) => payload)].map(({ title }) => String(title));
+}
+
+export function MealIdeasScreen() {
+  const { storage } = useSyncEngine();
+  const requestIdeas = useDraftRequest<IdeaResponse>("/recipes/ideas");
+  const [result, setResult] = useState<{ response: IdeaResponse; nextRequest: IdeaRequest }>();
+
+  async function loadIdeas(request: IdeaRequest) {
+    Keyboard.dismiss();
+    await storage.setMany([[DIETARY_NOTES_KEY, request.dietaryNotes]]);
+    const response = await requestIdeas(request);
+    setResult({
+      response,
+      nextRequest: { ...request, excludedTitles: [...request.excludedTitles, ...listTitles(response)] },
+    });
+  }
+
+  const { control, submit, setValue } = useSchemaForm(ideaRequestSchema, BLANK_REQUEST, loadIdeas);
+  // An allergy must not depend on being typed again each time.
+  useEffect(() => {
+    void storage.getMany([DIETARY_NOTES_KEY]).then(([notes]) => notes && setValue("dietaryNotes", notes));
+  }, [storage, setValue]);
+
+  return (
+    <Screen title="Meal ideas" headerActions={<AiAllowancePill />}>
+      <TextField
+        control={control}
+        name="dietaryNotes"
+        label="Dietary notes"
+        placeholder="No nuts, vegetarian"
+      />
+      <TextField
+        control={control}
+        name="pantry"
+        label="What's in the house"
+        placeholder="Chicken, rice, broccoli"
+      />
+      <OnlineButton
+        label="Suggest ideas"
+        icon="sparkles"
+        variant={result ? "secondary" : "primary"}
+        onPress={submit}
+      />
+      <FormError control={control} />
+      {result && <IdeaResults {...result.response} />}
+      {result && listTitles(result.response).length > 0 && (
+        <OnlineButton label="Show other ideas" variant="link" onPress={() => loadIdeas(result.nextRequest)} />
+      )}
+    </Screen>
+  );
+}
