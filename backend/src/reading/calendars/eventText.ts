@@ -19,7 +19,11 @@ function cleanNotes(notes: string): string {
 }
 
 /** Returns plain text within the limits of the event schema. */
-export function cleanEventText({ title, location, notes }: ExternalEvent) {
+export function cleanEventText({
+  title,
+  location,
+  notes,
+}: Pick<ExternalEvent, "title" | "location" | "notes">) {
   return {
     title: cleanLine(title) || "Untitled event",
     location: cleanLine(location ?? "") || null,

@@ -21,7 +21,7 @@ function groupEventsByUid(components: IcsComponent[]): IcsComponent[][] {
   return [...groups.values()];
 }
 
-function formatTimes({ event, start }: Instance): Pick<ProviderEvent, "start" | "end"> {
+export function formatTimes({ event, start }: Instance): Pick<ProviderEvent, "start" | "end"> {
   const { dayCount, exactMs } = start.duration ?? event.duration;
   if (start.wallMs + dayCount * DAY_MS + exactMs > MAX_END_MS)
     throw new RangeError("Event ends after the year 9999");
