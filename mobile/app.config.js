@@ -25,6 +25,7 @@ module.exports = {
   ios: { bundleIdentifier: "app.wrenhouse.phone", supportsTablet: true },
   android: {
     package: "app.wrenhouse.phone",
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     adaptiveIcon: { foregroundImage: `${ASSET_DIRECTORY}/adaptive-icon.png`, backgroundColor: "#4642D0" },
   },
   web: { favicon: `${ASSET_DIRECTORY}/favicon.png` },

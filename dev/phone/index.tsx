@@ -1,5 +1,6 @@
 import { App } from "@wrenhouse/mobile/src/App";
 import { createDevice, type Device } from "@wrenhouse/mobile/src/device";
+import { registerBackgroundSync } from "@wrenhouse/mobile/src/notifications/backgroundSync";
 import { registerRootComponent } from "expo";
 import { DEV_PORTS } from "../ports";
 import { getDevUrl } from "./devHost";
@@ -9,4 +10,5 @@ import { TestLoginButtons } from "./TestLoginButtons";
 const realDevice = createDevice(getDevUrl(DEV_PORTS.server));
 const device: Device = { ...realDevice, billing: createInMemoryBilling(realDevice.createId) };
 
+registerBackgroundSync(device);
 registerRootComponent(() => <App device={device} welcomeFooter={<TestLoginButtons />} />);

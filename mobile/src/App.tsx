@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { SessionProvider } from "./auth/SessionProvider";
-import { ToastHost } from "./components/toasts";
+import { BannerHost, ToastHost } from "./components/toasts";
 import type { Device } from "./device";
 import { DeviceContext } from "./hooks/useDevice";
 import { SessionRouter } from "./navigation/SessionRouter";
@@ -29,6 +29,7 @@ export function App({ device, welcomeFooter }: Props) {
           </InstanceGate>
           <device.dialogs.Host />
           <ToastHost />
+          <BannerHost />
           <StatusBar style="auto" />
         </DeviceContext>
       </SafeAreaProvider>

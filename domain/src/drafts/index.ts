@@ -1,1 +1,2 @@
+export * from "./convertPayload";
 export * from "./draft";

@@ -15,6 +15,8 @@ import { createBrowserDialogs } from "./dialogs/browserDialogs";
 import { nativeDialogs } from "./dialogs/dialogs";
 import { browserInstanceLock, nativeInstanceLock } from "./instanceLock";
 import { createLifecycle } from "./lifecycle";
+import { createBrowserNotifications } from "./notifications/browserNotifications";
+import { createNativeNotifications } from "./notifications/nativeNotifications";
 import { getDeviceRegionalSettings } from "./regionalSettings";
 import { createSocketConnector } from "./socketConnector";
 import { createBrowserStorage } from "./storage/browserStorage";
@@ -42,6 +44,7 @@ export function createDevice(serverUrl: string) {
     secretStorage: isBrowser ? browserSecretStorage : nativeSecretStorage,
     instanceLock: isBrowser ? browserInstanceLock : nativeInstanceLock,
     dialogs: isBrowser ? createBrowserDialogs() : nativeDialogs,
+    notifications: isBrowser ? createBrowserNotifications(clock) : createNativeNotifications(clock),
     textSharing: createTextSharing(isBrowser),
     DateTimeInput: isBrowser ? BrowserDateTimeInput : NativeDateTimeInput,
     SheetTextInput,

@@ -3,6 +3,7 @@ import { HouseholdProvider } from "../auth/HouseholdProvider";
 import { useSession } from "../hooks/useSession";
 import { FamilySetupScreen } from "../screens/welcome/FamilySetupScreen";
 import { WelcomeScreen } from "../screens/welcome/WelcomeScreen";
+import { UploadQueueProvider } from "../uploads/UploadQueueProvider";
 import { StackNavigator } from "./StackNavigator";
 
 export function SessionRouter({ welcomeFooter }: { welcomeFooter: ReactNode }) {
@@ -14,7 +15,9 @@ export function SessionRouter({ welcomeFooter }: { welcomeFooter: ReactNode }) {
       key={session.token + session.membership.memberId}
       identity={{ token: session.token, ...session.membership }}
     >
-      <StackNavigator />
+      <UploadQueueProvider>
+        <StackNavigator />
+      </UploadQueueProvider>
     </HouseholdProvider>
   );
 }

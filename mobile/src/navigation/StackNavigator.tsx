@@ -5,7 +5,9 @@ import {
 } from "@react-navigation/native-stack";
 import { isAdult } from "@wrenhouse/domain";
 import { useTheme } from "@wrenhouse/ui";
+import { useState } from "react";
 import { useHousehold } from "../hooks/useHousehold";
+import { NotificationHost } from "../notifications/NotificationHost";
 import { UpgradePrompt } from "../screens/plans/UpgradePrompt";
 import { SCREENS, type RouteParams } from "./routes";
 import type { ScreenRegistration } from "./screenRegistry";
@@ -20,6 +22,8 @@ type RouteName = keyof RouteParams;
 export function StackNavigator() {
   const { colors, isDark } = useTheme();
   const { currentMember } = useHousehold();
+  // A tap that launched the app can open its record only once the navigator is ready.
+  const [isReady, setIsReady] = useState(false);
   const theme = {
     ...DefaultTheme,
     dark: isDark,
@@ -35,7 +39,7 @@ export function StackNavigator() {
   const registrations = Object.entries(SCREENS) as [RouteName, ScreenRegistration<RouteName>][];
 
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE} onReady={() => setIsReady(true)}>
       <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
         {registrations
           .filter(([, { isAdultsOnly }]) => !isAdultsOnly || isAdult(currentMember))
@@ -49,6 +53,7 @@ export function StackNavigator() {
           ))}
       </Stack.Navigator>
       <UpgradePrompt />
+      {isReady && <NotificationHost />}
     </NavigationContainer>
   );
 }

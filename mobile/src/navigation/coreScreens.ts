@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { PlanLimit } from "@wrenhouse/domain";
 import { DraftEditorScreen } from "../screens/drafts/DraftEditorScreen";
+import { SubscriptionScreen } from "../screens/plans/SubscriptionScreen";
 import { UpgradeSheet } from "../screens/plans/UpgradeSheet";
 import { FamilyEditorScreen } from "../screens/settings/FamilyEditorScreen";
 import { InviteScreen } from "../screens/settings/InviteScreen";
@@ -22,6 +23,7 @@ export type CoreRouteParams = {
   FamilyEditor: undefined;
   MemberEditor: { memberId?: string };
   Invite: { memberId?: string };
+  Subscription: undefined;
   Upgrade: { limit: PlanLimit };
 };
 
@@ -34,6 +36,7 @@ export const coreScreens: ScreenRegistry<CoreRouteParams> = {
   Settings: { component: SettingsScreen, isAdultsOnly: true },
   FamilyEditor: { component: FamilyEditorScreen, isAdultsOnly: true },
   MemberEditor: { component: MemberEditorScreen, isAdultsOnly: true },
+  Subscription: { component: SubscriptionScreen, isAdultsOnly: true },
   Upgrade: { component: UpgradeSheet, isSheet: true },
   Invite: { component: InviteScreen, isAdultsOnly: true },
 };

@@ -1,10 +1,16 @@
+import { MemoryScreen } from "../screens/memory/MemoryScreen";
 import { NoteEditorScreen } from "../screens/memory/NoteEditorScreen";
+import { FindScreen } from "../screens/search/FindScreen";
 import type { ScreenRegistry } from "./screenRegistry";
 
 export type NoteRouteParams = {
+  Find: undefined;
+  Memory: undefined;
   NoteEditor: { noteId?: string };
 };
 
 export const noteScreens: ScreenRegistry<NoteRouteParams> = {
+  Find: { component: FindScreen },
+  Memory: { component: MemoryScreen },
   NoteEditor: { component: NoteEditorScreen },
 };

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
 import { buildNewRecord, draftCollection } from "@wrenhouse/domain";
 import type { Draft, DraftOrigin, DraftPayload, Proposal } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
@@ -60,5 +61,11 @@ export function proposeDrafts(
 
 /** Replaces a pending draft's payload, as when the user says "make that 4". */
 export function reviseDraft(caller: Caller, draft: Draft, payload: DraftPayload): Draft {
-  return updateRecord(caller, draftRules, draft, assessProposal(caller, { ...draft, payload }));
+  const warnings = draft.warnings.filter(({ field }) =>
+    isDeepStrictEqual(draft.payload[field], payload[field]),
+  );
+  return updateRecord(caller, draftRules, draft, {
+    ...assessProposal(caller, { ...draft, payload }),
+    warnings,
+  });
 }

@@ -1,3 +1,4 @@
+import { createTextMatcher, normalizeForSearch } from "@wrenhouse/domain";
 import { Icon } from "@wrenhouse/ui";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
@@ -5,7 +6,7 @@ import { ListCard, ListRow } from "../ListCard";
 import { TextBox } from "../TextBox";
 import { Field, useField, type FieldProps } from "./Field";
 
-const MAX_MATCH_COUNT = 6;
+const MAX_MATCH_COUNT = 12;
 
 export interface SearchOption {
   value: string;
@@ -21,21 +22,13 @@ interface Props<Values extends FieldValues> extends FieldProps<Values> {
   describeValue: (value: string) => SearchOption;
 }
 
-function normalizeForSearch(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/[_/,]/g, " ")
-    .toLowerCase();
-}
-
 function findMatches(options: readonly SearchOption[], query: string): SearchOption[] {
-  const words = normalizeForSearch(query).split(" ").filter(Boolean);
-  const isMatch = ({ label, detail, keywords = "" }: SearchOption) => {
-    const text = normalizeForSearch(` ${label} ${detail} ${keywords}`);
-    return words.every((word) => text.includes(` ${word}`));
-  };
-  return options.filter(isMatch).slice(0, MAX_MATCH_COUNT);
+  const isMatch = createTextMatcher(query);
+  const shownMatches = options.filter(({ label, detail }) =>
+    isMatch(normalizeForSearch(`${label} ${detail}`)),
+  );
+  const keywordMatches = options.filter(({ keywords = "" }) => isMatch(normalizeForSearch(keywords)));
+  return [...new Set([...shownMatches, ...keywordMatches])].slice(0, MAX_MATCH_COUNT);
 }
 
 /** Picks one of many options by typing part of its name. */

@@ -1,6 +1,7 @@
 import {
   canConfirmDraft,
   collectFieldErrors,
+  convertPayload,
   diffFields,
   draftCollection,
   findDraftTarget,
@@ -16,7 +17,6 @@ import { useDraftActions } from "../../hooks/useDrafts";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
 import type { ScreenProps } from "../../navigation/screenRegistry";
-import { convertPayload } from "./convertPayload";
 import { DRAFT_PRESENTERS } from "./presenters";
 import { useDraftTarget } from "./useDraftTarget";
 

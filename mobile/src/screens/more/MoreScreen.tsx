@@ -1,36 +1,34 @@
-import { useNavigation } from "@react-navigation/native";
 import { isAdult } from "@wrenhouse/domain";
-import { IconTile } from "../../components/IconTile";
-import { ListCard, ListRow } from "../../components/ListCard";
+import { LinkRow } from "../../components/LinkRow";
+import { ListCard } from "../../components/ListCard";
 import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
 
-const DESTINATIONS = [
-  {
-    route: "Settings",
-    title: "Family & Settings",
-    detail: "Members, invites and your account",
-    icon: "settings",
-    isAdultsOnly: true,
-  },
-] as const;
-
 export function MoreScreen() {
-  const navigation = useNavigation();
-  const { currentMember } = useHousehold();
+  const isAdultMember = isAdult(useHousehold().currentMember);
   return (
     <Screen title="More" isTab>
       <ListCard>
-        {DESTINATIONS.filter(({ isAdultsOnly }) => !isAdultsOnly || isAdult(currentMember)).map(
-          ({ route, title, detail, icon }) => (
-            <ListRow
-              key={route}
-              title={title}
-              detail={detail}
-              leading={<IconTile icon={icon} />}
-              onPress={() => navigation.navigate(route)}
-            />
-          ),
+        <LinkRow route="ShoppingList" icon="cart" title="Shopping list" detail="Sorted by aisle" />
+        <LinkRow route="Rewards" icon="gift" title="Rewards" detail="Points, and what they buy" />
+        <LinkRow
+          route="Reminders"
+          icon="notifications"
+          title="Reminders"
+          detail="Everything that's coming up"
+        />
+        <LinkRow route="Memory" icon="bookmark" title="Memory" detail="Codes, sizes and other details" />
+      </ListCard>
+      <ListCard>
+        {isAdultMember ? (
+          <LinkRow
+            route="Settings"
+            icon="settings"
+            title="Family & Settings"
+            detail="Members, calendars and your account"
+          />
+        ) : (
+          <LinkRow route="Notifications" icon="alarm" title="Notifications" />
         )}
       </ListCard>
     </Screen>

@@ -10,7 +10,6 @@ export function ReminderEditorScreen({ route }: ScreenProps<"ReminderEditor">) {
       recordId={route.params.reminderId}
       noun="reminder"
       Form={ReminderForm}
-      isDeletable
     />
   );
 }

@@ -1,15 +1,15 @@
-import { formatDayOrInstant } from "@wrenhouse/domain";
 import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
+import { describeReminder } from "./describeReminder";
 import { ReminderForm, type ReminderFields } from "./ReminderForm";
 
 export const reminderDraftPresenters: DraftPresenters = {
   reminder: defineDraftPresenter<ReminderFields>({
     noun: "reminder",
     icon: "notifications",
-    summarize: ({ title, remindAt, memberIds }, { today, family }) => ({
-      title,
-      detail: remindAt === null ? "No date" : formatDayOrInstant(remindAt, today, family),
-      memberIds,
+    summarize: (reminder, { today, family }) => ({
+      title: reminder.title,
+      detail: describeReminder(reminder, reminder.remindAt, today, family),
+      memberIds: reminder.memberIds,
     }),
     Form: ReminderForm,
   }),

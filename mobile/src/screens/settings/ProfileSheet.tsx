@@ -6,18 +6,20 @@ import { SheetScreen } from "../../components/SheetScreen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSignOut } from "../../hooks/useSignOut";
 import type { ScreenProps } from "../../navigation/screenRegistry";
+import { ChildModeCard } from "../child/ChildModeCard";
 import { ROLE_LABELS } from "./roles";
 
 export function ProfileSheet({ navigation }: ScreenProps<"Profile">) {
   const { family, currentMember } = useHousehold();
   const signOut = useSignOut();
   return (
-    <SheetScreen title={family.name} height={440}>
+    <SheetScreen title={family.name} height={520}>
       <ListRow
         title={currentMember.displayName}
         detail={ROLE_LABELS[currentMember.role]}
         leading={<Avatar member={currentMember} size={40} />}
       />
+      <ChildModeCard />
       <ListCard>
         {isAdult(currentMember) && (
           <ListRow

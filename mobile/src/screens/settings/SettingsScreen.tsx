@@ -3,6 +3,7 @@ import { Avatar } from "@wrenhouse/ui";
 import { Button } from "../../components/Button";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/layout";
+import { LinkRow } from "../../components/LinkRow";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
@@ -10,6 +11,7 @@ import { useHousehold } from "../../hooks/useHousehold";
 import { useSession } from "../../hooks/useSession";
 import { useSignOut } from "../../hooks/useSignOut";
 import type { ScreenProps } from "../../navigation/screenRegistry";
+import { PinSection } from "../child/PinSection";
 import { ROLE_LABELS } from "./roles";
 
 function describeMember(member: Member, currentMember: Member): string {
@@ -25,11 +27,11 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   return (
     <Screen title="Family & Settings">
       <ListCard>
-        <ListRow
+        <LinkRow
+          route="FamilyEditor"
+          icon="home"
           title={family.name}
           detail="Name, time zone and date format"
-          leading={<IconTile icon="home" />}
-          onPress={() => navigation.navigate("FamilyEditor")}
         />
       </ListCard>
       <Section title="Members">
@@ -61,8 +63,22 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           />
         </Row>
       </Section>
+      <Section title="Around the house">
+        <ListCard>
+          <LinkRow route="Dashboards" icon="tv" title="Wall screens" />
+          <LinkRow route="GroceryService" icon="cart" title="Grocery service" />
+        </ListCard>
+      </Section>
+      <PinSection />
       <Section title="Account">
         <ListCard>
+          <LinkRow route="Notifications" icon="notifications" title="Notifications" />
+          <LinkRow
+            route="Subscription"
+            icon="sparkles"
+            title="Subscription"
+            detail={family.plan === "premium" ? "Premium" : "Free plan"}
+          />
           <ListRow
             title="Sign out"
             detail={session?.email}

@@ -3,18 +3,26 @@ import { Text } from "@wrenhouse/ui";
 import { EmptyView } from "../../components/EmptyView";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
+import { usePendingApprovals } from "../../hooks/useApprovals";
 import { usePendingDrafts } from "../../hooks/useDrafts";
 import { DraftCard } from "../drafts/DraftCard";
+import { ApprovalQueue } from "../tasks/ApprovalQueue";
 
 export function NeedsYouScreen() {
   const drafts = usePendingDrafts();
+  const approvalCount = usePendingApprovals().count;
   return (
     <Screen title="Needs you">
-      {drafts.length === 0 && (
+      {approvalCount > 0 && (
+        <Section title="To approve">
+          <ApprovalQueue />
+        </Section>
+      )}
+      {drafts.length + approvalCount === 0 && (
         <EmptyView
           icon="checkmark-done"
           title="You're all caught up"
-          message="New drafts will wait for you here."
+          message="Drafts and approvals will wait for you here."
         />
       )}
       {drafts.length > 0 && (

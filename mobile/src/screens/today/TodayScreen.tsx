@@ -1,20 +1,52 @@
-import { formatDay } from "@wrenhouse/domain";
+import { useNavigation } from "@react-navigation/native";
+import { formatDay, isAdult } from "@wrenhouse/domain";
+import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
+import { ChildTodayScreen } from "../child/ChildTodayScreen";
+import { DinnerSection } from "../meals/DinnerSection";
+import { ChildReminders } from "./ChildReminders";
+import { HomeTimeNotice } from "./HomeTimeNotice";
 import { NeedsYouCard } from "./NeedsYouCard";
 import { ProfileButton } from "./ProfileButton";
+import { TodayAgenda } from "./TodayAgenda";
 
 export function TodayScreen() {
-  const { family } = useHousehold();
+  const navigation = useNavigation();
+  const { family, currentMember } = useHousehold();
+  const today = useToday();
+
+  if (!isAdult(currentMember)) {
+    return (
+      <ChildTodayScreen>
+        <ChildReminders />
+        <DinnerSection />
+      </ChildTodayScreen>
+    );
+  }
+  const headerActions = (
+    <>
+      <IconButton
+        icon="search-outline"
+        label="Search"
+        color="secondary"
+        onPress={() => navigation.navigate("Find")}
+      />
+      <ProfileButton />
+    </>
+  );
   return (
     <Screen
       title="Today"
-      overline={formatDay(useToday(), family.locale, "long")}
+      overline={formatDay(today, family.locale, "long")}
       isTab
-      headerActions={<ProfileButton />}
+      headerActions={headerActions}
     >
+      <HomeTimeNotice />
       <NeedsYouCard />
+      <TodayAgenda />
+      <DinnerSection />
     </Screen>
   );
 }

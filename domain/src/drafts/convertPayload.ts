@@ -1,4 +1,4 @@
-import type { DraftPayload } from "@wrenhouse/domain";
+import type { DraftPayload } from "./draft";
 
 /** Repeats a payload's title, time and members under each kind's field names, for saving it as another kind. */
 export function convertPayload(payload: DraftPayload): DraftPayload {

@@ -1,0 +1,111 @@
+import {
+  eventCollection,
+  familyCollection,
+  memberCollection,
+  planNotifications,
+  redemptionCollection,
+  reminderCollection,
+  rewardCollection,
+  taskCollection,
+} from "@wrenhouse/domain";
+import type { PlannedNotification } from "@wrenhouse/domain";
+import type { Device } from "../device";
+import type { NotificationChannel } from "../device/notifications/notifications";
+import { coalesceRuns } from "../offline/concurrency";
+import type { SyncEngine } from "../offline/syncEngine";
+import { readNotificationSetting, writeNotificationSetting } from "./notificationSettings";
+
+const SOURCE_COLLECTIONS = [
+  eventCollection,
+  taskCollection,
+  reminderCollection,
+  rewardCollection,
+  redemptionCollection,
+];
+
+/** Keeps the device's notifications equal to what the member's cached records call for. */
+export class NotificationScheduler {
+  private scheduledFingerprint = "";
+  private isCancelled = false;
+
+  /** `bannerChannel` takes over while the system's permission is denied. A background run has none. */
+  constructor(
+    private readonly device: Device,
+    readonly engine: SyncEngine,
+    private readonly bannerChannel?: NotificationChannel,
+  ) {}
+
+  readonly refresh = coalesceRuns(async () => {
+    const plan = this.isCancelled ? { scheduled: [], approvals: [] } : await this.buildPlan();
+    if (!plan) return;
+    const { notifications } = this.device;
+    const permission = await notifications.getPermission();
+
+    const fingerprint = JSON.stringify([permission, plan.scheduled]);
+    if (fingerprint !== this.scheduledFingerprint) {
+      await notifications.replaceSchedule(permission.isGranted ? plan.scheduled : []);
+      await this.bannerChannel?.replaceSchedule(permission.isGranted ? [] : plan.scheduled);
+      this.scheduledFingerprint = fingerprint;
+    }
+    if (this.isCancelled) return;
+
+    const channel = permission.isGranted ? notifications : this.bannerChannel;
+    if (channel) await this.announceNewApprovals(plan.approvals, channel);
+    if (!permission.isGranted && this.bannerChannel && plan.scheduled.length > 0)
+      await this.askPermissionOnce();
+  });
+
+  /** Removes everything scheduled, so that the next person on this device gets none of this member's alerts. */
+  cancel(): Promise<void> {
+    this.isCancelled = true;
+    return this.refresh();
+  }
+
+  /** Returns undefined until the records have loaded, because an empty plan would cancel real notifications. */
+  private async buildPlan() {
+    const { views, identity, storage } = this.engine;
+    const disabledKinds = await readNotificationSetting(storage, "disabledKinds");
+    const family = views.getView(familyCollection).recordsById.get(identity.familyId);
+    const currentMember = views.getView(memberCollection).recordsById.get(identity.memberId);
+    if (
+      !family ||
+      !currentMember ||
+      !SOURCE_COLLECTIONS.every((collection) => views.getView(collection).isLoaded)
+    )
+      return undefined;
+    return planNotifications({
+      nowMs: this.device.clock.now(),
+      family,
+      currentMember,
+      disabledKinds,
+      members: views.getView(memberCollection).records,
+      events: views.getView(eventCollection).records,
+      tasks: views.getView(taskCollection).records,
+      reminders: views.getView(reminderCollection).records,
+      rewards: views.getView(rewardCollection).records,
+      redemptions: views.getView(redemptionCollection).records,
+    });
+  }
+
+  private async announceNewApprovals(
+    approvals: PlannedNotification[],
+    channel: NotificationChannel,
+  ): Promise<void> {
+    const { storage } = this.engine;
+    const announcedIds = await readNotificationSetting(storage, "announcedApprovalIds");
+    const waitingIds = approvals.map((approval) => approval.id);
+    if (announcedIds?.join() === waitingIds.join()) return;
+    await writeNotificationSetting(storage, "announcedApprovalIds", waitingIds);
+    for (const approval of approvals) {
+      if (announcedIds && !announcedIds.includes(approval.id)) await channel.showNow(approval);
+    }
+  }
+
+  /** Asks when there is first something to announce, which is when the user can see why. */
+  private async askPermissionOnce(): Promise<void> {
+    if (await readNotificationSetting(this.engine.storage, "hasAskedPermission")) return;
+    await writeNotificationSetting(this.engine.storage, "hasAskedPermission", true);
+    // Not awaited: a prompt that the user ignores must not hold up later refreshes.
+    void this.device.notifications.requestPermission().then(this.refresh);
+  }
+}

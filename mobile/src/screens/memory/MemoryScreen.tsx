@@ -1,0 +1,55 @@
+import { FlashList } from "@shopify/flash-list";
+import { compareByCreation, noteCollection } from "@wrenhouse/domain";
+import { useState } from "react";
+import { EmptyView, LoadingView } from "../../components/EmptyView";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/FloatingButton";
+import { Screen } from "../../components/Screen";
+import { TextBox } from "../../components/TextBox";
+import { useIsLoaded, useRecords } from "../../hooks/useRecords";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+import { searchNotes } from "../search/recordSearches";
+import { NoteCard } from "./NoteCard";
+
+function NoNotesView({ isSearching }: { isSearching: boolean }) {
+  if (!useIsLoaded(noteCollection)) return <LoadingView />;
+  if (isSearching)
+    return <EmptyView icon="search" title="No note matches" message="Try another word or a tag." />;
+  return (
+    <EmptyView
+      icon="bookmark"
+      title="Nothing to remember yet"
+      message="Keep locker codes, shoe sizes and wifi passwords here, then ask the assistant for them."
+    />
+  );
+}
+
+export function MemoryScreen({ navigation }: ScreenProps<"Memory">) {
+  const [query, setQuery] = useState("");
+  const notes = searchNotes(useRecords(noteCollection), query).sort(compareByCreation).reverse();
+  const floatingButtons = (
+    <>
+      <FloatingButton icon="add" label="Add note" onPress={() => navigation.navigate("NoteEditor", {})} />
+    </>
+  );
+  return (
+    <Screen title="Memory" isScrollable={false} floatingButtons={floatingButtons}>
+      <TextBox
+        label="Search notes"
+        placeholder="Search notes and tags"
+        value={query}
+        onChangeText={setQuery}
+        inputMode="search"
+        autoCorrect={false}
+      />
+      <FlashList
+        data={notes}
+        keyExtractor={(note) => note.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
+        ListEmptyComponent={<NoNotesView isSearching={query.trim() !== ""} />}
+        renderItem={({ item }) => <NoteCard note={item} />}
+      />
+    </Screen>
+  );
+}

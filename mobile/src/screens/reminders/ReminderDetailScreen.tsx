@@ -1,0 +1,102 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  isAdult,
+  isReminderForToday,
+  MINUTE_MS,
+  reminderCollection,
+  type ScheduledReminder,
+} from "@wrenhouse/domain";
+import { Card, Pill, Text } from "@wrenhouse/ui";
+import { Button } from "../../components/Button";
+import { Chip } from "../../components/Chip";
+import { IconButton } from "../../components/IconButton";
+import { Column, Row } from "../../components/layout";
+import { MemberAvatars } from "../../components/MemberAvatars";
+import { MissingRecordScreen } from "../../components/MissingRecordScreen";
+import { Screen } from "../../components/Screen";
+import { Section } from "../../components/Section";
+import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useToday } from "../../hooks/useNow";
+import { useReminderActions, useScheduledReminders } from "../../hooks/useReminders";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+import { describeReminder } from "./describeReminder";
+
+const SNOOZE_OPTIONS = [
+  { label: "10 minutes", durationMs: 10 * MINUTE_MS },
+  { label: "1 hour", durationMs: HOUR_MS },
+  { label: "1 day", durationMs: DAY_MS },
+];
+
+function ReminderButtons({ reminder, canSnooze }: { reminder: ScheduledReminder; canSnooze: boolean }) {
+  const { toggleDone, snoozeFor } = useReminderActions(reminder);
+  if (reminder.isDone) return <Button label="Mark as not done" variant="secondary" onPress={toggleDone} />;
+  return (
+    <>
+      <Button label="Mark as done" icon="checkmark" onPress={toggleDone} />
+      {canSnooze && (
+        <Section title="Snooze for">
+          <Row isWrapping>
+            {SNOOZE_OPTIONS.map(({ label, durationMs }) => (
+              <Chip key={label} role="button" label={label} onPress={() => snoozeFor(durationMs)} />
+            ))}
+          </Row>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function ReminderDetailScreen({ navigation, route }: ScreenProps<"ReminderDetail">) {
+  const { reminderId } = route.params;
+  const { family, members, currentMember } = useHousehold();
+  const today = useToday();
+  const deleteWithUndo = useDeleteWithUndo();
+  const reminder = useScheduledReminders().find(({ id }) => id === reminderId);
+  if (!reminder) return <MissingRecordScreen noun="reminder" />;
+
+  async function deleteReminder() {
+    navigation.goBack();
+    await deleteWithUndo(reminderCollection, reminderId, "Deleted the reminder");
+  }
+
+  const canEdit = isAdult(currentMember);
+  const isCurrent = isReminderForToday(reminder, today, family.timeZone);
+  const memberNames = members
+    .filter(({ id }) => reminder.memberIds.includes(id))
+    .map((member) => member.displayName);
+  const headerActions = canEdit && (
+    <>
+      <IconButton icon="trash-outline" color="danger" label="Delete reminder" onPress={deleteReminder} />
+      <Button
+        label="Edit"
+        variant="secondary"
+        isCompact
+        onPress={() => navigation.navigate("ReminderEditor", { reminderId })}
+      />
+    </>
+  );
+  return (
+    <Screen title="Reminder" headerActions={headerActions}>
+      <Card>
+        <Text variant="title" selectable>
+          {reminder.title}
+        </Text>
+        <Row isWrapping>
+          <Text color="secondary">{describeReminder(reminder, reminder.dueAt, today, family)}</Text>
+          {reminder.isDone && <Pill tone="success" icon="checkmark" label="Done" />}
+        </Row>
+        <Row>
+          <MemberAvatars memberIds={reminder.memberIds} />
+          <Column isFlexible>
+            <Text>For {memberNames.join(", ") || "the grown-ups"}</Text>
+          </Column>
+        </Row>
+      </Card>
+      {canEdit && (isCurrent || reminder.repeat === "none") && (
+        <ReminderButtons reminder={reminder} canSnooze={isCurrent} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  createDayRange,
+  eventCollection,
+  listTasksDueToday,
+  reminderCollection,
+  taskCollection,
+} from "@wrenhouse/domain";
+import { useMemo } from "react";
+import { Button } from "../../components/Button";
+import { EmptyView, LoadingView } from "../../components/EmptyView";
+import { ListCard, ListRow } from "../../components/ListCard";
+import { Section } from "../../components/Section";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useToday } from "../../hooks/useNow";
+import { useIsLoaded, useRecords } from "../../hooks/useRecords";
+import { useRemindersForToday } from "../../hooks/useReminders";
+import { OccurrenceList } from "../calendar/OccurrenceList";
+import { useOccurrences } from "../calendar/useOccurrences";
+import { ReminderRow } from "../reminders/ReminderRow";
+import { TaskRow } from "../tasks/TaskRow";
+
+const MAX_TASK_ROWS = 12;
+
+export function TodayAgenda() {
+  const navigation = useNavigation();
+  const { timeZone } = useHousehold().family;
+  const today = useToday();
+  const isLoaded = useIsLoaded(eventCollection, taskCollection, reminderCollection);
+  const occurrences = useOccurrences(createDayRange(today));
+  const allTasks = useRecords(taskCollection);
+  const tasks = useMemo(() => listTasksDueToday(allTasks, today, timeZone), [allTasks, today, timeZone]);
+  const reminders = useRemindersForToday();
+  const hasThingsToDo = tasks.length + reminders.length > 0;
+
+  if (occurrences.length === 0 && !hasThingsToDo) {
+    if (!isLoaded) return <LoadingView />;
+    return (
+      <EmptyView
+        icon="sunny"
+        title="Nothing planned today"
+        message="Tap the mic and say what's coming up, or add it by hand."
+      >
+        <Button
+          label="Add event"
+          icon="calendar-outline"
+          variant="secondary"
+          onPress={() => navigation.navigate("EventEditor", { day: today })}
+        />
+        <Button
+          label="Add task"
+          icon="checkbox-outline"
+          variant="secondary"
+          onPress={() => navigation.navigate("TaskEditor", { dueAt: today })}
+        />
+      </EmptyView>
+    );
+  }
+  return (
+    <>
+      {occurrences.length > 0 && (
+        <Section title="Schedule">
+          <OccurrenceList occurrences={occurrences} day={today} />
+        </Section>
+      )}
+      {hasThingsToDo && (
+        <Section title="To do">
+          <ListCard>
+            {tasks.slice(0, MAX_TASK_ROWS).map((task) => (
+              <TaskRow key={task.id} task={task} hidesDay />
+            ))}
+            {tasks.length > MAX_TASK_ROWS && (
+              <ListRow
+                title={`${tasks.length - MAX_TASK_ROWS} more in Tasks`}
+                onPress={() => navigation.navigate("Tabs", { screen: "Tasks" })}
+              />
+            )}
+            {reminders.map((reminder) => (
+              <ReminderRow key={reminder.id} reminder={reminder} />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </>
+  );
+}
