@@ -11,6 +11,10 @@ export const oauthProviderSchema = z.enum(["oauth_a", "oauth_b"]);
 export type OAuthProvider = z.infer<typeof oauthProviderSchema>;
 export type CalendarProvider = OAuthProvider | "caldav" | "ics_feed";
 
+export function isOAuthProvider(provider: CalendarProvider): provider is OAuthProvider {
+  return oauthProviderSchema.safeParse(provider).success;
+}
+
 export const PROVIDER_NAMES: Record<CalendarProvider, string> = {
   oauth_a: "Google Calendar",
   oauth_b: "Outlook",

@@ -1,5 +1,23 @@
+import type { CalendarProvider } from "@wrenhouse/domain";
+import { ConnectCalendarScreen } from "../screens/connections/ConnectCalendarScreen";
+import { ConnectionDetailScreen } from "../screens/connections/ConnectionDetailScreen";
+import { ConnectionEditorScreen } from "../screens/connections/ConnectionEditorScreen";
+import { ConnectionsScreen } from "../screens/connections/ConnectionsScreen";
+import { ReconnectCalendarScreen } from "../screens/connections/ReconnectCalendarScreen";
 import type { ScreenRegistry } from "./screenRegistry";
 
-export type ConnectionRouteParams = Record<never, never>;
+export type ConnectionRouteParams = {
+  Connections: undefined;
+  ConnectCalendar: { provider: CalendarProvider };
+  ConnectionDetail: { connectionId: string };
+  ConnectionEditor: { connectionId: string };
+  ReconnectCalendar: { connectionId: string; provider: "caldav" | "ics_feed" };
+};
 
-export const connectionScreens: ScreenRegistry<ConnectionRouteParams> = {};
+export const connectionScreens: ScreenRegistry<ConnectionRouteParams> = {
+  Connections: { component: ConnectionsScreen, isAdultsOnly: true },
+  ConnectCalendar: { component: ConnectCalendarScreen, isAdultsOnly: true },
+  ConnectionDetail: { component: ConnectionDetailScreen, isAdultsOnly: true },
+  ConnectionEditor: { component: ConnectionEditorScreen, isAdultsOnly: true },
+  ReconnectCalendar: { component: ReconnectCalendarScreen, isAdultsOnly: true },
+};

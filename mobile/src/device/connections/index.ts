@@ -1,3 +1,21 @@
-export function createConnectionAdapters(_isBrowser: boolean) {
-  return {};
+import { maybeCompleteAuthSession } from "expo-web-browser";
+import type { InstanceLock } from "../instanceLock";
+import { createOAuthBrowser } from "./oauthBrowser";
+
+/** Never granted, so a sign-in popup stays on the splash view and its opener keeps running until it closes the popup. */
+const popupInstanceLock: InstanceLock = { acquire: () => new Promise(() => {}) };
+
+/** Hands the result of a sign-in to the window that opened this one, and returns whether there was one. */
+function completeSignInPopup(): boolean {
+  // An abandoned sign-in leaves its marker in localStorage, where it would also match an ordinary page load.
+  const hasResult = new URLSearchParams(window.location.search).has("state");
+  return hasResult && maybeCompleteAuthSession().type === "success";
+}
+
+export function createConnectionAdapters(isBrowser: boolean) {
+  const isSignInPopup = isBrowser && completeSignInPopup();
+  return {
+    oauthBrowser: createOAuthBrowser(isBrowser),
+    ...(isSignInPopup && { instanceLock: popupInstanceLock }),
+  };
 }
