@@ -1,3 +1,4 @@
+import { assistantEndpoints } from "../routes/assistant";
 import type { Feature } from "./feature";
 
-export const assistantFeature: Feature = {};
+export const assistantFeature: Feature = { routes: assistantEndpoints };

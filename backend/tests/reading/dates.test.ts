@@ -96,3 +96,9 @@ test.each([
 ])("builds the rule for %s", (text, expected) => {
   expect(buildEventPayload({ title: "Club", when: readWhen(text) }, READING_CONTEXT).rrule).toBe(expected);
 });
+
+test("a list of days gives a phrase for each, and consecutive days give a range", () => {
+  const days = findDatePhrases("April 6, 13 and 20", READING_CONTEXT).map(({ when }) => when.day);
+  expect(days).toEqual(["2027-04-06", "2027-04-13", "2027-04-20"]);
+  expect(readSchedule("March 18 & 19")).toBe("2027-03-18 / 2027-03-20");
+});

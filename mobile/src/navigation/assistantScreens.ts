@@ -1,5 +1,11 @@
+import { AssistantSheet } from "../screens/assistant/AssistantSheet";
 import type { ScreenRegistry } from "./screenRegistry";
 
-export type AssistantRouteParams = Record<never, never>;
+export type AssistantRouteParams = {
+  /** `initialText` starts the text box, and leads whatever is then typed or said. */
+  Assistant: { initialText?: string } | undefined;
+};
 
-export const assistantScreens: ScreenRegistry<AssistantRouteParams> = {};
+export const assistantScreens: ScreenRegistry<AssistantRouteParams> = {
+  Assistant: { component: AssistantSheet, isSheet: true },
+};

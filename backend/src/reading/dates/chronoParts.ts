@@ -5,7 +5,7 @@ import { pattern } from "../text";
 import { findNextDate, MONTH } from "./calendarDays";
 import type { DateContext, DatePart, PartFinder } from "./dateParts";
 import { joinDayRange } from "./dayRanges";
-import type { When } from "./when";
+import { toWhen, type When } from "./when";
 
 // The refiners are left out: they merge results in the server's zone, and discard what was and was not stated.
 const monthFirstChrono = new Chrono({ parsers: en.casual.parsers, refiners: [] });
@@ -15,6 +15,7 @@ const CALENDAR_DATE = pattern`${MONTH}|\d[/.-]\d`;
 const RELATIVE_DATE = pattern`^(?:today|tomorrow|tmrw?|yesterday|(?:in|within) .+|.+ from now)$`;
 /** chrono-node reads the "20" of "March 3 20 points" as a year. */
 const TWO_DIGIT_YEAR = pattern`(?<=\d(?:st|nd|rd|th)?|\d.*${MONTH}\.?),? \d\d$`;
+const ALWAYS_OPEN_IDIOM = "24/7";
 const FRACTION_UNIT = pattern`^ ?(?:cups?|tsp|tbsp|teaspoons?|tablespoons?|lbs?|pounds?|oz|inch|gallon|day|hour|mile|price|off)\b`;
 
 function isDayFirstLocale(locale: string): boolean {
@@ -37,9 +38,7 @@ function readCalendarDate(components: ParsedComponents, hasYear: boolean, today:
 
 function readRelativeDate({ start }: ParsedResult, { timeZone }: DateContext): When {
   if (!start.isCertain("hour")) return { day: toDay(start), daySource: "relative" };
-  const local = DateTime.fromJSDate(start.date(), { zone: timeZone });
-  const time = { hour: local.hour, minute: local.minute, isExact: true };
-  return { day: local.toISODate() ?? undefined, daySource: "relative", time };
+  return { ...toWhen(start.date().toISOString(), timeZone), daySource: "relative" };
 }
 
 function readResult(result: ParsedResult, text: string, context: DateContext): DatePart {
@@ -49,7 +48,13 @@ function readResult(result: ParsedResult, text: string, context: DateContext): D
   if (RELATIVE_DATE.test(dateText)) return { ...part, when: readRelativeDate(result, context) };
 
   const isFraction = /^\d\/\d$/.test(dateText) && FRACTION_UNIT.test(text.slice(part.endIndex));
-  if (!CALENDAR_DATE.test(dateText) || !start.isCertain("day") || isFraction) return { ...part, when: {} };
+  if (
+    !CALENDAR_DATE.test(dateText) ||
+    !start.isCertain("day") ||
+    isFraction ||
+    dateText === ALWAYS_OPEN_IDIOM
+  )
+    return { ...part, when: {} };
   const hasYear = start.isCertain("year") && /\d{4}|\d[/.-]\w+[/.-]\d/.test(dateText);
   const first = readCalendarDate(start, hasYear, context.today);
   return {

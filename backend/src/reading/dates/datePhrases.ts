@@ -9,6 +9,7 @@ import {
 import { findChronoDates } from "./chronoParts";
 import type { DatePart } from "./dateParts";
 import { DESCRIBED_DAY_FINDERS, NAMED_DAY_FINDERS } from "./dayParts";
+import { includeListedDays } from "./dayLists";
 import { joinParts } from "./joinParts";
 import { REPEAT_FINDERS } from "./repeatParts";
 import {
@@ -31,28 +32,36 @@ const PART_FINDERS = [
   ...DAY_PERIOD_FINDERS,
   ...REPEAT_FINDERS,
   ...DESCRIBED_DAY_FINDERS,
-  findChronoDates,
+  includeListedDays(findChronoDates),
   ...NAMED_DAY_FINDERS,
   ...BARE_HOUR_FINDERS,
 ];
 
 /** Not a space, so that no later finder matches across a part that has been taken. */
 const MASK_CHARACTER = "¤";
-const LEADING_PREPOSITIONS = pattern`(?:(?:\b(?:the|on|at|by|from|for|before|between|around|about|due|until|till|starting|starts|beginning|no later than)|@)\s*){1,3}$`;
+const LEADING_PREPOSITIONS = pattern`(?:(?:\b(?:the|on|at|by|from|for|before|after|between|around|about|due|until|till|starting|starts|beginning|no later than)|@)\s*){1,3}$`;
 
-/** Like `findDatePhrases`, but also returns lone parts that may not be dates at all, such as "4" or "weekly". */
-export function findDateCandidates(text: string, context: ReadingContext): DatePhrase[] {
+/** Keeps every index, so that spans in the result are spans in `text`. */
+function normalizeSeparators(text: string): string {
+  return text.replace(/[‐-―−]/g, "-").replace(/\s/g, " ");
+}
+
+/** Finds each day, time, duration and repeat separately, in text order. */
+export function findDateParts(text: string, context: ReadingContext): DatePart[] {
   const dateContext = { ...context, today: getReferenceDay(context) };
-  const normalized = text.replace(/\p{Pd}/gu, "-").replace(/\s/g, " ");
   const parts: DatePart[] = [];
-  let remaining = normalized;
+  let remaining = normalizeSeparators(text);
   for (const findParts of PART_FINDERS) {
     const found = findParts(remaining, dateContext);
     parts.push(...found);
     remaining = maskSpans(remaining, found, MASK_CHARACTER);
   }
-  parts.sort((left, right) => left.startIndex - right.startIndex);
-  return joinParts(parts, normalized).map((part) => ({
+  return parts.sort((left, right) => left.startIndex - right.startIndex);
+}
+
+/** Like `findDatePhrases`, but also returns lone parts that may not be dates at all, such as "4" or "weekly". */
+export function findDateCandidates(text: string, context: ReadingContext): DatePhrase[] {
+  return joinParts(findDateParts(text, context), normalizeSeparators(text)).map((part) => ({
     ...part,
     text: text.slice(part.startIndex, part.endIndex),
   }));

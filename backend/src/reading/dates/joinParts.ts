@@ -4,7 +4,7 @@ import { joinDayRange } from "./dayRanges";
 import { mergeWhens, type When } from "./when";
 
 const RANGE_GAP = pattern`^[.,]? *(?:-+|to|till?|until|through|thru) *(?:the )?$`;
-const ADJACENT_GAP = pattern`^(?:[\s,.·•|@:()/-]|\b(?:at|on|the|from|between|by|before|around|about|like|starting|starts|beginning)\b){0,12}$`;
+const ADJACENT_GAP = pattern`^(?:[\s,.·•|@:()/-]|\b(?:at|on|the|from|between|by|before|after|around|about|like|starting|starts|beginning)\b){0,12}$`;
 
 /** Returns the joined value of two neighbouring parts, or null if they are separate. */
 type JoinRule = (left: DatePart, right: DatePart, text: string) => When | null;

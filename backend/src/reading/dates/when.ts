@@ -1,4 +1,4 @@
-import type { Day, RecurrenceRule } from "@wrenhouse/domain";
+import { getWallClock, isDay, type Day, type RecurrenceRule } from "@wrenhouse/domain";
 
 export interface ClockTime {
   hour: number;
@@ -26,6 +26,13 @@ export interface When {
   /** The IANA zone of a time such as "3 pm ET". */
   timeZone?: string;
   repeat?: RecurrenceRule;
+}
+
+/** The inverse of `resolveWhen` for a start. */
+export function toWhen(dayOrInstant: string, timeZone: string): When & { day: Day } {
+  const { day, time } = getWallClock(dayOrInstant, timeZone);
+  const [hour = 0, minute = 0] = time.split(":").map(Number);
+  return isDay(dayOrInstant) ? { day } : { day, time: { hour, minute, isExact: true } };
 }
 
 function rankDaySource({ daySource }: When): number {

@@ -19,9 +19,9 @@ export function splitWords(text: string): Word[] {
   }));
 }
 
-/** Parses a comma-separated word list. An entry may be several words. */
+/** Parses a comma-separated word list. An entry may be several words, and may hold a comma that no space follows. */
 export function parseWordList(list: string): string[] {
-  return list.split(",").map((entry) => entry.trim().replace(/\s+/g, " "));
+  return list.split(/,\s/).map((entry) => entry.trim().replace(/\s+/g, " "));
 }
 
 export function createWordSet(list: string): ReadonlySet<string> {

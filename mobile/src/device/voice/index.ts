@@ -1,3 +1,6 @@
-export function createVoiceAdapters(_isBrowser: boolean) {
-  return {};
+import { createSpeechRecognizer } from "./speechRecognizer";
+import { speechSynthesizer } from "./speechSynthesizer";
+
+export function createVoiceAdapters(isBrowser: boolean) {
+  return { speechRecognizer: createSpeechRecognizer(isBrowser), speechSynthesizer };
 }

@@ -1,0 +1,99 @@
+import { MONTH } from "../../dates/calendarDays";
+import { collapseSpaces, pattern, toAlternation, toGlobal } from "../../text";
+import { convertNumberWords } from "./numberWords";
+
+type Rewrite = [regex: RegExp, replacement: string | ((match: string, ...groups: string[]) => string)];
+
+const FILLER = toAlternation(
+  "um+, uh+, uhm, erm, (?<!the )er, eh, ah, hmm+, ugh, (?<!do )you know, let me think, basically",
+);
+const INTERRUPTION = toAlternation(
+  "hang on, hold on, one sec, one second, just a sec, just a second, wait a sec",
+);
+const RESUMPTION = toAlternation("sorry, okay, ok, anyway, where was i");
+
+const WORDING_REWRITES: Rewrite[] = [
+  [/[’‘]/, "'"],
+  [pattern`(?:, )?\b${FILLER}\b(?!-),?`, " "],
+  [/\s+/, " "],
+  [pattern`\b${INTERRUPTION}\b.{0,60}?(?:[ ,]+${RESUMPTION}\b,?)+`, ""],
+  [pattern`\b(the|to|a|an|for|and|at|on|i|we|add|remind me(?: to)?|can you)(?: \1\b)+`, "$1"],
+  [pattern`\b(what|where|when|who|how|there|that)'?s\b`, "$1 is"],
+  [pattern`\b(?:it's|(?<=^|no |actually )its)\b`, "it is"],
+  [pattern`\bi'?m\b`, "I am"],
+  [pattern`\b(we|they|you|what)'re\b`, "$1 are"],
+  [pattern`\b(i|we|they)'ve\b`, "$1 have"],
+  [pattern`\b(i|we)'ll\b`, "$1 will"],
+  [pattern`\b(i|we)'d\b`, "$1 would"],
+  [pattern`\b(?:dont|do not)\b`, "don't"],
+  [pattern`\blets\b`, "let's"],
+  [pattern`\b(?:(?:have )?gotta|have got to)\b`, "have to"],
+  [pattern`\bgonna\b`, "going to"],
+  [pattern`\bwanna\b`, "want to"],
+  [pattern`(?:'s| has) got\b`, " has"],
+  [pattern`\bhave got\b`, "have"],
+];
+
+const HOUR = "(1[0-2]|[1-9])";
+const NOT_IN_A_CODE = String.raw`(?<!\b(?:code|combination|combo|number|pin|password|size)\b.{0,16}|\b(?:${MONTH}|room|flight) |[\d:.$-])`;
+
+function formatMinutesBefore(minutes: string, hour: string): string {
+  return `${Number(hour) - 1 || 12}:${60 - Number(minutes)}`;
+}
+
+/** These expect digits, and produce the written forms that the date reader knows. */
+const TIME_REWRITES: Rewrite[] = [
+  [
+    pattern`(?<![\d:.])\d(?: (?:\d|oh)\b){2,}(?<! oh \d)(?![:.]\d)`,
+    (digits) => digits.replace(/oh/gi, "0").replaceAll(" ", ""),
+  ],
+  [pattern`(?<=\d|noon)[ -]?ish\b`, ""],
+  [pattern`\ba couple (?:of )?(?=minutes|hours|days|weeks)`, "2 "],
+  [pattern`(?<!once )\ba fortnight\b`, "2 weeks"],
+  [
+    pattern`\b(an|\d+) (?:hours? and a half|and a half hours)\b`,
+    (_, hours) => `${(Number(hours) || 1) * 60 + 30} minutes`,
+  ],
+  [
+    pattern`\b(an|\d+) hours? (?:and )?(\d+) min(?:ute)?s\b`,
+    (_, hours, minutes) => `${(Number(hours) || 1) * 60 + Number(minutes)} minutes`,
+  ],
+  [pattern`\b(?:half an|a half) hour\b`, "30 minutes"],
+  [pattern`\b(?:a )?quarter of an hour\b`, "15 minutes"],
+  [pattern`\bhalf (?:past )?${HOUR}\b`, "$1:30"],
+  [pattern`\b(?:a )?quarter (?:past|after) ${HOUR}\b`, "$1:15"],
+  [pattern`\b(?:a )?quarter (?:to|till?|of) ${HOUR}\b`, (_, hour) => formatMinutesBefore("15", hour)],
+  [
+    pattern`\b(5|10|20|25) (?:minutes )?(?:past|after) ${HOUR}\b`,
+    (_, minutes, hour) => `${hour}:${minutes.padStart(2, "0")}`,
+  ],
+  // Without "at", "10 to 2" is a range.
+  [
+    pattern`(?<=\bat )(5|10|20|25) (?:minutes )?to ${HOUR}\b(?![: ]\d)`,
+    (_, minutes, hour) => formatMinutesBefore(minutes, hour),
+  ],
+  [pattern`${NOT_IN_A_CODE}\b${HOUR} oh? (\d)\b`, "$1:0$2"],
+  [
+    pattern`${NOT_IN_A_CODE}\b${HOUR} ([1-5]\d)\b(?![ :-]\d| (?:points|stars|minutes?|ounces?|oz|packs?|inch|percent|pounds?)\b)`,
+    "$1:$2",
+  ],
+  [pattern`\b(?:block(?: off| out)?|set aside) ((?:\d+|an) (?:hours?|minutes))\b`, "schedule for $1"],
+  [pattern`\ban? (\d+)[ -](hour|minute) (?=\w)`, "for $1 $2s a "],
+  [pattern`\bfirst thing (tomorrow|\w+day)(?: morning)?`, "$1 morning"],
+];
+
+function applyRewrites(text: string, rewrites: Rewrite[]): string {
+  return rewrites.reduce(
+    (result, [regex, replacement]) =>
+      typeof replacement === "string"
+        ? result.replace(toGlobal(regex), replacement)
+        : result.replace(toGlobal(regex), replacement),
+    text,
+  );
+}
+
+/** Removes fillers, expands contractions, and writes spoken numbers and times in digits. Letter case is kept. */
+export function normalizeTranscript(transcript: string): string {
+  const worded = collapseSpaces(applyRewrites(transcript, WORDING_REWRITES));
+  return collapseSpaces(applyRewrites(convertNumberWords(worded), TIME_REWRITES));
+}

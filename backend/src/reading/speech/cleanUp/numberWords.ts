@@ -1,0 +1,60 @@
+import { MONTH, WEEKDAY } from "../../dates/calendarDays";
+import { parseWordList, pattern, toGlobal } from "../../text";
+
+const SMALL_CARDINALS =
+  parseWordList(`zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve,
+  thirteen, fourteen, fifteen, sixteen, seventeen, eighteen, nineteen`);
+const TENS = parseWordList("twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety");
+const SMALL_ORDINALS =
+  parseWordList(`first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth,
+  eleventh, twelfth, thirteenth, fourteenth, fifteenth, sixteenth, seventeenth, eighteenth, nineteenth, twentieth`);
+
+const VALUES_BY_WORD = new Map([
+  ...SMALL_CARDINALS.map((word, index) => [word, index] as const),
+  ...TENS.map((word, index) => [word, (index + 2) * 10] as const),
+  ...SMALL_ORDINALS.map((word, index) => [word, index + 1] as const),
+  ["thirtieth", 30],
+]);
+
+// One match is one number, so "four thirty" stays two numbers and can become a clock time.
+const BELOW_HUNDRED = `(?:(?:${TENS.join("|")})(?:[ -](?:${SMALL_CARDINALS.slice(1, 10).join("|")}))?|${SMALL_CARDINALS.join("|")})`;
+const CARDINAL = pattern`\b(?:(?:a|${BELOW_HUNDRED}) hundred(?: (?:and )?${BELOW_HUNDRED})?|${BELOW_HUNDRED})\b`;
+const ORDINAL = pattern`\b(?:(?:(?:twenty|thirty)[ -])?(?:${SMALL_ORDINALS.join("|")})|thirtieth)\b`;
+
+/** In these patterns "#" stands for the number word. */
+const ONE_AS_PRONOUN = pattern`\b(?:no|this|(?<!make )that|which|the|any|other|another|first|second|third|last|next|new|little|one on) #|# (?:of|more|on one|sec|second|moment)\b|\bthe \w+ #$`;
+const ORDINAL_AS_DATE = pattern`\b${MONTH} (?:the )?#(?! thing| aid| grade)|# (?:of )?${MONTH}\b|# of (?:the|every|each|next|this) month
+  |\b(?:on|by|until|till|through|before|due|${WEEKDAY}) the #(?! (?:${WEEKDAY}|day|week))
+  |\bthe #(?:$|[,.?]| (?:at|to|from|through|and|for|in|is|no|i|we|\d+)\b)`;
+const ORDINAL_SUFFIXES: Partial<Record<Intl.LDMLPluralRule, string>> = { one: "st", two: "nd", few: "rd" };
+const ordinalRules = new Intl.PluralRules("en", { type: "ordinal" });
+const SURROUNDING_LENGTH = 24;
+
+function parseNumberWords(words: string): number {
+  return words
+    .toLowerCase()
+    .split(/[ -]/)
+    .reduce(
+      (total, word) => (word === "hundred" ? (total || 1) * 100 : total + (VALUES_BY_WORD.get(word) ?? 0)),
+      0,
+    );
+}
+
+function getSurroundings(words: string, index: number, text: string): string {
+  const endIndex = index + words.length;
+  return `${text.slice(Math.max(0, index - SURROUNDING_LENGTH), index)}#${text.slice(endIndex, endIndex + SURROUNDING_LENGTH)}`;
+}
+
+/** Writes numbers as digits. An ordinal is converted only where it is a date, so "first aid" keeps its words. */
+export function convertNumberWords(transcript: string): string {
+  return transcript
+    .replace(toGlobal(ORDINAL), (words, index: number, text: string) => {
+      const value = parseNumberWords(words);
+      const isDate = value > 12 || ORDINAL_AS_DATE.test(getSurroundings(words, index, text));
+      return isDate ? `${value}${ORDINAL_SUFFIXES[ordinalRules.select(value)] ?? "th"}` : words;
+    })
+    .replace(toGlobal(CARDINAL), (words, index: number, text: string) => {
+      const value = parseNumberWords(words);
+      return value === 1 && ONE_AS_PRONOUN.test(getSurroundings(words, index, text)) ? words : String(value);
+    });
+}

@@ -1,0 +1,80 @@
+import type { Meal } from "@wrenhouse/domain";
+import { capitalize, cleanTitle, pattern } from "../../text";
+import { getPoints, getWhen, MEMBER, removeMatches, restoreText, type Clause } from "../clause";
+import { tagWords } from "../grammar";
+import type { SpokenItem, SpokenKind } from "../intents";
+import { TASK_VERB } from "../vocabulary/activities";
+import { MEAL_NAME, PEOPLE } from "./cues";
+import { extractSubject } from "./itemSubject";
+import { extractLocation } from "./locations";
+import { listAssignees, listAttendees, listRemindedPeople, TRAILING_ASSIGNEE } from "./people";
+import { splitShoppingItems } from "./shoppingItems";
+
+type ItemFields = Partial<SpokenItem> & { title: string };
+
+const WHOLE_TASK_VERB = pattern`^${TASK_VERB}\b`;
+const ASSIGNED_TO = pattern`\bto ${PEOPLE}$`;
+const WHEREABOUTS = pattern`^(?:in|away|out|off|home)\b`;
+const TRAILING_NAME = pattern`(?<!\b(?:with|and|up|off|to|take|see|visit|meet))(?: ${MEMBER})+$`;
+
+function toTitle(clause: Clause, text: string): string {
+  return cleanTitle(restoreText({ ...clause, text })).replace(/\bi\b/g, "I");
+}
+
+/** Turns "sweeps the porch" and "sweeping the porch" into "sweep the porch". */
+function toImperative(subject: string): string {
+  const [firstWord = "", ...rest] = subject.split(" ");
+  if (rest.length === 0 || !/(?:s|ing)$/i.test(firstWord)) return subject;
+  const imperative = [tagWords(`she ${firstWord} the`)[1]?.root, ...rest].join(" ");
+  return WHOLE_TASK_VERB.test(imperative) ? imperative : subject;
+}
+
+export function findMeal(text: string): Meal | undefined {
+  const name = MEAL_NAME.exec(text)?.[0].toLowerCase();
+  return name === "supper" || name === "tea" ? "dinner" : (name as Meal | undefined);
+}
+
+function readEvent(clause: Clause): ItemFields[] {
+  const { location, remainder } = extractLocation(clause);
+  const subject = removeMatches(extractSubject(remainder, "event"), TRAILING_NAME);
+  // "In Denver" says little without the name.
+  const traveller = WHEREABOUTS.test(subject) ? (pattern`${MEMBER}`.exec(clause.text)?.[0] ?? "") : "";
+  const title = toTitle(clause, `${traveller} ${subject}`) || (location ?? "");
+  return [{ title, location, memberIds: listAttendees(clause) }];
+}
+
+/** A task has one assignee, so several names give one task each. */
+function readTasks(clause: Clause): ItemFields[] {
+  const subject = extractSubject(clause, "task");
+  const namings = /^(?:assign|give)\b/i.test(clause.text)
+    ? [ASSIGNED_TO, TRAILING_ASSIGNEE]
+    : [TRAILING_ASSIGNEE];
+  const task = {
+    title: toTitle(clause, toImperative(removeMatches(subject, ...namings))),
+    points: getPoints(clause),
+  };
+  const assigneeIds = listAssignees(clause, subject);
+  return assigneeIds.length === 0 ? [task] : assigneeIds.map((id) => ({ ...task, memberIds: [id] }));
+}
+
+const FIELD_READERS: Record<SpokenKind, (clause: Clause) => ItemFields[]> = {
+  event: readEvent,
+  task: readTasks,
+  reminder: (clause) => [
+    { title: toTitle(clause, extractSubject(clause, "reminder")), memberIds: listRemindedPeople(clause) },
+  ],
+  memory: (clause) => [
+    { title: capitalize(restoreText({ ...clause, text: extractSubject(clause, "memory") })) },
+  ],
+  meal: (clause) => [{ title: toTitle(clause, extractSubject(clause, "meal")), meal: findMeal(clause.text) }],
+  shopping: (clause) =>
+    splitShoppingItems(restoreText({ ...clause, text: extractSubject(clause, "shopping") })).map((title) => ({
+      title,
+    })),
+};
+
+/** Reads `clause` as a request for `kind`. An item's title is "" if the clause names nothing. */
+export function readItems(clause: Clause, kind: SpokenKind): SpokenItem[] {
+  const defaults = { kind, when: getWhen(clause), memberIds: [], rawText: restoreText(clause) };
+  return FIELD_READERS[kind](clause).map((fields) => ({ ...defaults, ...fields }));
+}

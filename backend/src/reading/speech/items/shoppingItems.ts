@@ -1,0 +1,49 @@
+import { parseShoppingLine } from "@wrenhouse/domain";
+import { createWordSet, foldText, pattern, splitWords } from "../../text";
+import {
+  COMPOUND_PRODUCTS,
+  COUNTED_PRODUCTS,
+  DISHES,
+  PRODUCT_FORMS,
+  UNCOUNTED_PRODUCTS,
+} from "../vocabulary/groceries";
+
+const SEPARATORS = createWordSet("and, also, plus, then, oh, &");
+const LINKING_WORDS = createWordSet("of, for, with, in, on, size, number, double, triple, half, kids, the");
+const AMOUNT_START = /^(?:\d+|an?|some|more)$/;
+const VAGUE_AMOUNT = pattern`^(?:(?:some|more|the|any|new|another|maybe|like|a few|an?(?= new)|get|buy|grab) )+`;
+
+function isProduct(word: string): boolean {
+  return UNCOUNTED_PRODUCTS.has(word) || COUNTED_PRODUCTS.has(word);
+}
+
+export function namesProduct(text: string): boolean {
+  return splitWords(text).some(({ folded }) => isProduct(folded));
+}
+
+export function namesDish(text: string): boolean {
+  const lastWord = splitWords(text).at(-1)?.folded ?? "";
+  return DISHES.has(lastWord) || isProduct(lastWord) || (PRODUCT_FORMS.has(lastWord) && namesProduct(text));
+}
+
+function endsItem(word: string, nextWord: string): boolean {
+  if (LINKING_WORDS.has(word) || COMPOUND_PRODUCTS.has(`${word} ${nextWord}`)) return false;
+  if (LINKING_WORDS.has(nextWord) && !["half", "double", "triple"].includes(nextWord)) return false;
+  const isUnit = parseShoppingLine(`2 ${word} ${nextWord}`).unit !== null && !isProduct(word);
+  if (/[^su']s$/.test(word)) return !isUnit;
+  return UNCOUNTED_PRODUCTS.has(word) && (AMOUNT_START.test(nextWord) || !PRODUCT_FORMS.has(nextWord));
+}
+
+/** Splits "milk eggs and 2 pounds of ground beef" into its items. Speech has no commas, so word lists decide. */
+export function splitShoppingItems(text: string): string[] {
+  const words = text.replace(/[,;]\s*/g, " and ").split(/\s+/);
+  const folded = words.map(foldText);
+  const items: string[][] = [[]];
+  for (const [index, word] of words.entries()) {
+    const [previous = "", current = "", next = ""] = [folded[index - 1], folded[index], folded[index + 1]];
+    const isSeparator = SEPARATORS.has(current) && !COMPOUND_PRODUCTS.has(`${previous} and ${next}`);
+    if (!isSeparator) items.at(-1)?.push(word);
+    if (isSeparator || (!SEPARATORS.has(next) && endsItem(current, next))) items.push([]);
+  }
+  return items.map((item) => item.join(" ").replace(VAGUE_AMOUNT, "")).filter(Boolean);
+}

@@ -1,0 +1,86 @@
+import { stemmer } from "stemmer";
+import { parseWordList, splitWords } from "../../text";
+import { tagWords } from "../grammar";
+import type { SearchTerm } from "../intents";
+import { EVENT_NOUN } from "../vocabulary/activities";
+import {
+  GENERIC_EVENT_WORDS,
+  PROPERTY_FORMS,
+  QUESTION_WORDS,
+  RELATED_WORDS,
+  SYNONYM_GROUPS,
+} from "../vocabulary/searchWords";
+
+const MAX_TERM_COUNT = 12;
+
+function parseStems(list: string): string[] {
+  return parseWordList(list).map(stemmer);
+}
+
+const GENERIC_STEMS = new Set(parseStems(GENERIC_EVENT_WORDS));
+const FORMS_BY_STEM = new Map(
+  Object.entries(PROPERTY_FORMS).flatMap(([words, form]) =>
+    parseStems(words).map((stem) => [stem, form] as const),
+  ),
+);
+const ALTERNATIVES_BY_STEM = new Map<string, string[]>();
+for (const [words, alternatives] of [
+  ...SYNONYM_GROUPS.map((group) => [group, group] as const),
+  ...Object.entries(RELATED_WORDS),
+]) {
+  for (const stem of parseStems(words)) {
+    ALTERNATIVES_BY_STEM.set(stem, [...(ALTERNATIVES_BY_STEM.get(stem) ?? []), ...parseStems(alternatives)]);
+  }
+}
+
+function listSearchWords(text: string): string[] {
+  const respelled = text.replace(/\bwi[ -]fi\b/gi, "wifi").replace(/\b(?:house|door) key/gi, "key");
+  return splitWords(respelled).map(({ folded }) => folded.replace(/'s$/, ""));
+}
+
+/** Returns the words of a question or an edit that identify a record. */
+export function extractSearchTerms(text: string): SearchTerm[] {
+  const taggedWords = tagWords(text);
+  // After "the" or "my" a word names the thing, whatever its tag: "the alarm code".
+  const verbs = taggedWords.filter(
+    ({ text: word, tags }, index) =>
+      (tags.has("Verb") || tags.has("Adverb")) &&
+      (!EVENT_NOUN.test(word) || taggedWords[index - 1]?.tags.has("Pronoun")) &&
+      !/^(?:the|my|our|an?|.*'s)$/.test(taggedWords[index - 1]?.text ?? ""),
+  );
+  return [...new Set(listSearchWords(text))]
+    .filter((word) => !QUESTION_WORDS.has(word) && !GENERIC_STEMS.has(stemmer(word)))
+    .slice(0, MAX_TERM_COUNT)
+    .map((word) => ({ stem: stemmer(word), isRequired: !verbs.some((verb) => verb.text === word) }));
+}
+
+/**
+ * Scores how well `text` fits `terms`; an exact word counts more than a synonym. Returns 0 if a required term is
+ * missing or only the form of a value matches, because a wrong record is worse than none.
+ */
+function scoreText(terms: readonly SearchTerm[], text: string): number {
+  const stems = new Set(listSearchWords(text).map(stemmer));
+  let score = 0;
+  for (const { stem, isRequired } of terms) {
+    if (stems.has(stem)) score += 3;
+    else if (ALTERNATIVES_BY_STEM.get(stem)?.some((alternative) => stems.has(alternative))) score += 2;
+    else if (isRequired && !FORMS_BY_STEM.get(stem)?.test(text)) return 0;
+  }
+  return score;
+}
+
+/** Returns `scoreText` for `terms`, cached by text. With no terms, every text fits. */
+export function createTextScorer(terms: readonly SearchTerm[]): (text: string) => number {
+  const scoresByText = new Map<string, number>();
+  return (text) => {
+    const score = scoresByText.get(text) ?? (terms.length === 0 ? 1 : scoreText(terms, text));
+    scoresByText.set(text, score);
+    return score;
+  };
+}
+
+/** Returns the `candidates` that share the highest score above 0, in their order. */
+export function findBestMatches<T>(candidates: readonly T[], getScore: (candidate: T) => number): T[] {
+  const bestScore = candidates.reduce((best, candidate) => Math.max(best, getScore(candidate)), 1);
+  return candidates.filter((candidate) => getScore(candidate) === bestScore);
+}

@@ -1,0 +1,46 @@
+import type { ReadingContext } from "../text";
+import { annotateTranscript, type Clause } from "./clause";
+import { normalizeTranscript } from "./cleanUp/normalizeTranscript";
+import { applySelfCorrections } from "./cleanUp/selfCorrections";
+import { readEdit } from "./edits/readEdit";
+import type { SpeechIntent, SpeechReading, SpokenItem } from "./intents";
+import { readItemsAfter, shareTrailingDetails } from "./items/shareDetails";
+import { isQuestion, readQuestion } from "./questions/readQuestion";
+import { CONVERSATIONAL_TOPICS, ENDS_IN_WITHDRAWAL, findPleasantry } from "./smallTalk";
+import { splitClauses } from "./splitClauses";
+
+/** A longer title usually still holds words that the reader did not understand. */
+const MAX_CONFIDENT_WORD_COUNT = 8;
+
+/** Reads a clause that adds nothing new: small talk, a question or an edit. */
+function readCommand(clause: Clause): SpeechIntent | undefined {
+  const topic = CONVERSATIONAL_TOPICS.find(([, regex]) => regex.test(clause.text))?.[0];
+  if (topic) return { type: "smallTalk", topic };
+  return isQuestion(clause) ? { type: "question", question: readQuestion(clause) } : readEdit(clause);
+}
+
+function isDoubtful({ kind, title, when }: SpokenItem): boolean {
+  if (kind === "event" && !when.day && !when.time && !when.repeat) return true;
+  return title === "" || (kind !== "memory" && title.split(" ").length > MAX_CONFIDENT_WORD_COUNT);
+}
+
+/** The built-in SpeechReader: clean up, split, classify, fill in. */
+export function readSpeech(transcript: string, context: ReadingContext): SpeechReading {
+  const normalized = normalizeTranscript(transcript);
+  if (ENDS_IN_WITHDRAWAL.test(normalized))
+    return { intents: [{ type: "withdraw", isExplicit: false }], isUnsure: false };
+
+  const intents: SpeechIntent[] = [];
+  const items: SpokenItem[] = [];
+  for (const clause of splitClauses(annotateTranscript(applySelfCorrections(normalized, context), context))) {
+    const command = readCommand(clause);
+    const continuesItem = command?.type === "amend" && items.length > 0;
+    if (command && !continuesItem) intents.push(command);
+    else items.push(...readItemsAfter(clause, items.at(-1)));
+  }
+  if (items.length > 0) intents.unshift({ type: "create", items: shareTrailingDetails(items) });
+  if (intents.length > 0) return { intents, isUnsure: items.some(isDoubtful) };
+
+  const topic = findPleasantry(normalized);
+  return { intents: [{ type: "smallTalk", topic }], isUnsure: topic === "other" };
+}

@@ -1,0 +1,41 @@
+import { pattern, toAlternation } from "../text";
+import type { SmallTalkTopic } from "./intents";
+
+const WITHDRAWAL = toAlternation(
+  "never ?mind(?: that)?, forget (?:about )?(?:it|that), scratch that, scrap that, don't bother, no thanks, leave it",
+);
+
+/** Ends a transcript that the speaker gave up on. */
+export const ENDS_IN_WITHDRAWAL = pattern`(?<!(?:don't|not|me|i|we|will|always) )\b${WITHDRAWAL}(?:[ ,]+(?:thanks|then|sorry|i will do it \w+))?[.!]*$`;
+
+/** These are never requests, even where they look like a question or an order. */
+export const CONVERSATIONAL_TOPICS: [SmallTalkTopic, RegExp][] = [
+  [
+    "help",
+    pattern`^(?:help|what (?:else )?(?:can|do) (?:you|i) (?:do|say|ask|help)(?: \w+){0,2}|how (?:does this|do you) work|(?:who|what) are you|what is your name)$`,
+  ],
+  [
+    "greeting",
+    pattern`^(?:what is (?:up|new)|how (?:are|is|was) (?:you|your|it going|things)\b.*|(?:are you|you) (?:there|listening|still there)|hear me|there|testing\b.*|is this (?:thing )?(?:on|working))$`,
+  ],
+  [
+    "confirmation",
+    pattern`^(?:yep|sure|correct|confirm(?: it| that)?|(?:save|do|add) (?:it|that)|that is (?:right|correct)|(?:sounds|looks) (?:good|right))$`,
+  ],
+  [
+    "completion",
+    pattern`^(?:(?:mark|tick|check|cross)\b.* (?:done|off|complete|completed|finished)|(?:tick|check|cross) off .*)$`,
+  ],
+];
+
+const PLEASANTRIES: [SmallTalkTopic, RegExp][] = [
+  ["thanks", pattern`\b(?:thanks|thank you|cheers|appreciate)\b`],
+  ["farewell", pattern`\b(?:bye|goodbye|good ?night|see you|that is all)\b`],
+  ["greeting", pattern`^(?:hi|hey|hello|good (?:morning|afternoon|evening))\b`],
+  ["confirmation", pattern`^(?:yes|yeah|ok|okay)(?: please)?[.!]?$`],
+];
+
+/** Names the topic of a transcript in which no request was found. */
+export function findPleasantry(transcript: string): SmallTalkTopic {
+  return PLEASANTRIES.find(([, regex]) => regex.test(transcript))?.[0] ?? "other";
+}

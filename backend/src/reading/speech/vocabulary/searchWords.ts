@@ -1,0 +1,67 @@
+import { createWordSet } from "../../text";
+
+/** Words that shape a question without saying which record it is about. */
+export const QUESTION_WORDS =
+  createWordSet(`a, about, after, again, agenda, ahead, all, already, am, an, and, any,
+  anybody, anyone, anything, anywhere, are, around, as, at, available, be, been, before, begin, begins, between, booked,
+  both, busy, by, calendar, calender, called, can, can't, cannot, check, children, chore, chores, clear, coming, could,
+  current, currently, date, day, days, details, diary, did, do, does, doesn't, doing, don't, done, due, earned, else,
+  end, ends, event, events, ever, everybody, everyone, everything, exactly, family, find, finish, finished, finishes,
+  first, for, forget, forgot, free, from, get, gets, give, go, goes, going, got, had, happen, happening, happens, has,
+  have, having, he, hear, her, him, his, how, i, if, in, info, information, is, isn't, it, item, items, its, jobs, just,
+  keep, kept, kid, kid's, kids, kind, know, later, left, let, like, lined, list, lists, long, look, looking, looks, many,
+  me, mine, much, must, my, need, needed, needs, next, not, note, notes, now, of, off, on, one, ones, open, or, our, out,
+  outstanding, over, overdue, pending, plan, planned, plans, plate, please, point, points, pull, put, read, remaining,
+  remember, remind, reminder, reminders, rest, right, run, rundown, said, saved, say, schedule, scheduled, see, set,
+  she, should, show, so, some, something, stars, start, starts, still, stuff, supposed, task, tasks, tell, that, the,
+  their, them, there, these, they, thing, things, this, those, through, time, to, todo, todos, dos, type, up, upcoming,
+  us, use, want, was, we, were, what, when, where, whether, which, who, whose, why, will, with, wonder, worth, would,
+  yet, you, your, far, turn, anyway, whole`);
+
+/** Nouns that fit almost any event, so that a title need not contain them. */
+export const GENERIC_EVENT_WORDS = "appointment, appt, visit, session, activity, commitment, engagement";
+
+/** In each group, every word finds the others. */
+export const SYNONYM_GROUPS = [
+  "code, passcode, pin, combination, combo, keypad, password, punch, login",
+  "wifi, internet, wireless, network, router",
+  "doctor, dr, pediatrician, paediatrician, physician, gp",
+  "dentist, dental, teeth",
+  "vet, veterinarian",
+  "babysitter, sitter, nanny, babysit, childminder",
+  "teacher, teach, classroom",
+  "room, classroom",
+  "allergic, allergy, intolerant, reaction",
+  "medicine, medication, meds, drug, prescription, antibiotic",
+  "spare, extra, backup, hidden",
+  "car, auto, vehicle, van",
+  "shoe, sneaker, trainer, boot, cleat, feet",
+  "trash, garbage, rubbish, bin",
+  "grandma, grandmother, granny, gran, nana",
+  "grandpa, grandfather, grandad",
+  "mom, mum, mother",
+  "dad, father",
+  "bike, bicycle",
+  "flight, fly, flies, plane",
+  "game, match",
+  "soccer, football",
+  "lesson, class, practice",
+  "haircut, hair, hairdresser, barber, salon",
+  "conference, meeting",
+  "vacation, holiday, trip",
+];
+
+/** A question's word, and the words of a note that answer it without being its synonyms. */
+export const RELATED_WORDS: Record<string, string> = {
+  "medicine, medication, meds, drug, antibiotic, food, eat, avoid": "allergic, allergy, intolerant",
+  class: "teacher",
+  trip: "flight",
+};
+
+/** Properties that a note gives by their form: "555-0142" is a number although the note never says so. */
+export const PROPERTY_FORMS: Record<string, RegExp> = {
+  "number, phone, telephone, cell, mobile, contact, reach, call, code, pin, combination, combo":
+    /\d{3}|\d+-\d+/,
+  "cost, charge, rate, price, pay, fee, hourly": /[$£€]|\b(?:dollars|pounds|euros|bucks)\b/i,
+  name: /\p{L}/u,
+};

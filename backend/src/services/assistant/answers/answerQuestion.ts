@@ -1,0 +1,53 @@
+import type { Question } from "../../../reading/speech/intents";
+import type { Outcome, Turn } from "../turn";
+import { answerBalances, answerMeals, answerSchedule, answerShoppingList, answerToDos } from "./listAnswers";
+import { answerBySearch } from "./searchAnswers";
+
+const NOT_FOUND_REPLIES: Partial<Record<string, string>> = {
+  event: "I can't find that on the calendar.",
+  shopping: "That isn't on the shopping list.",
+  recipe: "I can't find that in your recipes.",
+};
+
+/** "What about Sunday?" keeps whatever it does not restate. */
+function completeFollowUp(question: Question, previous: Question | undefined): Question {
+  if (!question.isFollowUp || !previous) return question;
+  const { terms, memberIds, when, kind = previous.kind, meal = previous.meal } = question;
+  return {
+    ...previous,
+    kind,
+    meal,
+    ...(terms.length > 0 && !question.meal && { terms }),
+    ...(memberIds.length > 0 && { memberIds }),
+    ...(Object.keys(when).length > 0 && { when }),
+  };
+}
+
+function answerByListing(turn: Turn, question: Question): Outcome {
+  const { kind, aspect } = question;
+  if (aspect === "points") return answerBalances(turn, question);
+  if (kind === "task" || kind === "reminder") return answerToDos(turn, question, kind);
+  if (kind === "shopping") return answerShoppingList(turn);
+  if (kind === "memory" || kind === "recipe") return { reply: "What should I look for?" };
+  return kind === "meal" ? answerMeals(turn, question) : answerSchedule(turn, question);
+}
+
+function findAnswer(turn: Turn, question: Question): Outcome {
+  const { terms, kind, aspect, when } = question;
+  if (terms.length === 0) return answerByListing(turn, question);
+  // Unknown verbs alone do not make it a search: "how is Saturday shaping up".
+  const isListing =
+    terms.every(({ isRequired }) => !isRequired) &&
+    (kind !== undefined || when.day !== undefined || aspect === "points");
+  const notFound = {
+    reply: NOT_FOUND_REPLIES[kind ?? ""] ?? "I can't find anything about that in your plans or notes.",
+  };
+  return answerBySearch(turn, question) ?? (isListing ? answerByListing(turn, question) : notFound);
+}
+
+export function answerQuestion(turn: Turn, spokenQuestion: Question): Outcome {
+  const question = completeFollowUp(spokenQuestion, turn.state.question);
+  const { reply, links = [] } = findAnswer(turn, question);
+  const subject = links.length === 1 ? links[0] : undefined;
+  return { reply, links, state: { question, subject }, isChargeable: true };
+}

@@ -1,0 +1,113 @@
+import { addDays, createDayRange, getDayOf, getSpanDays, toInstant, type DayRange } from "@wrenhouse/domain";
+import type { EntryLink } from "../../../models/conversations";
+import type { When } from "../../../reading/dates";
+import { findMemberIds } from "../../../reading/names";
+import type { RecordReference } from "../../../reading/speech/intents";
+import { createTextScorer, findBestMatches } from "../../../reading/speech/questions/searchTerms";
+import { getTimeWindow } from "../../../reading/speech/questions/timeWindow";
+import type { Turn } from "../turn";
+import { listEntries, type Entry, type EntryKind } from "./listEntries";
+
+/** Most searches end in the first window, which is far cheaper to list. */
+const SEARCH_WINDOW_DAY_COUNTS = [45, 400];
+
+/** Returns the days that `when` names, or undefined if it names none. A time alone means today. */
+export function getStatedRange(
+  { today }: Turn,
+  { day, lastDay, time, dayPeriod }: When,
+): DayRange | undefined {
+  if (day) return { from: day, to: addDays(lastDay ?? day, 1) };
+  return time || dayPeriod ? createDayRange(today) : undefined;
+}
+
+function createTimeFilter(turn: Turn, reference: RecordReference): (entry: Entry) => boolean {
+  const { context, today } = turn;
+  const range = getStatedRange(turn, reference.when);
+  if (!range) return () => true;
+  const timeWindow = getTimeWindow(reference, range.from, context);
+  return ({ link, start, end = start }) => {
+    if (start === null || end === null) return false;
+    const isOverdue =
+      link.kind !== "event" && range.from === today && getDayOf(start, context.timeZone) < today;
+    const { firstDay, lastDay } = getSpanDays({ start, end }, context.timeZone);
+    if (!isOverdue && (firstDay >= range.to || lastDay < range.from)) return false;
+    const isTimedEvent = link.kind === "event" && start !== firstDay;
+    return !timeWindow || !isTimedEvent || (start < timeWindow.end && end > timeWindow.start);
+  };
+}
+
+/** Keeps the entries of the named members. An entry that names nobody may be anyone's. */
+function filterByMembers(
+  { context }: Turn,
+  entries: Entry[],
+  { memberIds, terms }: RecordReference,
+): Entry[] {
+  if (memberIds.length === 0) return entries;
+  const ownerLists = entries.map((entry) => [
+    ...entry.memberIds,
+    ...findMemberIds(entry.searchText, context.members),
+  ]);
+  const ownEntries = entries.filter((_, index) => ownerLists[index]?.some((id) => memberIds.includes(id)));
+  if (terms.length > 0 && ownEntries.length > 0) return ownEntries;
+  const isShared = (entry: Entry, index: number) =>
+    ownerLists[index]?.length === 0 && (terms.length > 0 || entry.link.kind !== "task");
+  return entries.filter((entry, index) => ownEntries.includes(entry) || isShared(entry, index));
+}
+
+export function filterEntries(turn: Turn, entries: Entry[], reference: RecordReference): Entry[] {
+  const scoreText = createTextScorer(reference.terms);
+  const candidates = entries
+    .filter(({ searchText }) => scoreText(searchText) > 0)
+    .filter(createTimeFilter(turn, reference));
+  return findBestMatches(filterByMembers(turn, candidates, reference), ({ searchText }) =>
+    scoreText(searchText),
+  );
+}
+
+export function hasEnded({ context }: Turn, { end }: Entry): boolean {
+  return end !== undefined && end.includes("T") && end <= toInstant(context.referenceMs);
+}
+
+/** Keeps one occurrence of each series, and drops what has ended unless nothing else is left. */
+function keepNextOccurrences(turn: Turn, entries: Entry[]): Entry[] {
+  const upcoming = entries.filter((entry) => !hasEnded(turn, entry));
+  const firstBySeries = new Map(
+    (upcoming.length > 0 ? upcoming : entries)
+      .toReversed()
+      .map((entry) => [entry.seriesId ?? entry.link.id, entry]),
+  );
+  return entries.filter((entry) => firstBySeries.get(entry.seriesId ?? entry.link.id) === entry);
+}
+
+/** Finds the entries of `kinds` that fit `reference` best. With no stated day it looks ahead, nearest first. */
+export function findEntries(turn: Turn, reference: RecordReference, kinds: readonly EntryKind[]): Entry[] {
+  const scoreText = createTextScorer(reference.terms);
+  const mayMatch = (searchText: string) => scoreText(searchText) > 0;
+  const search = (range: DayRange, searchedKinds: readonly EntryKind[]) =>
+    filterEntries(
+      turn,
+      searchedKinds.flatMap((kind) => listEntries(turn, kind, { range, mayMatch })),
+      reference,
+    );
+
+  const statedRange = getStatedRange(turn, reference.when);
+  if (statedRange) return search(statedRange, kinds);
+  for (const [index, dayCount] of SEARCH_WINDOW_DAY_COUNTS.entries()) {
+    const entries = search(
+      createDayRange(turn.today, dayCount),
+      kinds.filter((kind) => index === 0 || kind === "event"),
+    );
+    if (entries.length > 0) return keepNextOccurrences(turn, entries);
+  }
+  return [];
+}
+
+export function findLinkedEntry(
+  turn: Turn,
+  { kind, id, originalDay }: Omit<EntryLink, "label">,
+): Entry | undefined {
+  const range = createDayRange(turn.today, Math.max(...SEARCH_WINDOW_DAY_COUNTS));
+  return listEntries(turn, kind, { range, mayMatch: () => true }).find(
+    ({ link }) => link.id === id && (!originalDay || link.originalDay === originalDay),
+  );
+}

@@ -1,0 +1,48 @@
+import { draftCollection, type Draft } from "@wrenhouse/domain";
+import { Fragment } from "react";
+import { Button } from "../../components/Button";
+import { useRecord } from "../../hooks/useRecords";
+import type { Exchange } from "../../voice/useConversation";
+import { DraftCard } from "../drafts/DraftCard";
+import { AnswerLinks } from "./AnswerLinks";
+import { ReplyBubble, SpeakerBubble } from "./MessageBubbles";
+
+interface Props {
+  exchanges: Exchange[];
+  /** Sends an answer to "which one?". When undefined, no choices are offered. */
+  onChoose?: (choice: string) => Promise<void>;
+}
+
+/** Shows the response's copy of a draft until the cache has one, so that the card needs no second request. */
+function SyncedDraftCard({ draft }: { draft: Draft }) {
+  return <DraftCard draft={useRecord(draftCollection, draft.id) ?? draft} />;
+}
+
+export function ExchangeList({ exchanges, onChoose }: Props) {
+  // An amended draft moves down to the exchange that changed it last.
+  const exchangeIndexesByDraftId = new Map(
+    exchanges.flatMap(({ response }, index) => response.drafts.map(({ id }) => [id, index] as const)),
+  );
+  return (
+    <>
+      {exchanges.map(({ transcript, response }, index) => (
+        <Fragment key={index}>
+          <SpeakerBubble text={transcript} />
+          <ReplyBubble text={response.reply} />
+          {response.links.length > 0 && <AnswerLinks links={response.links} />}
+          {response.drafts
+            .filter(({ id }) => exchangeIndexesByDraftId.get(id) === index)
+            .map((draft) => (
+              <SyncedDraftCard key={draft.id} draft={draft} />
+            ))}
+        </Fragment>
+      ))}
+      {onChoose &&
+        exchanges
+          .at(-1)
+          ?.response.choices.map((choice, index) => (
+            <Button key={index} label={choice} variant="secondary" onPress={() => onChoose(choice)} />
+          ))}
+    </>
+  );
+}
