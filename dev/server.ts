@@ -15,7 +15,7 @@ import { DEV_PORTS } from "./ports";
 import { SOURCE_WORKERS } from "./sourceWorkers";
 import { startCalendarStandIn } from "./standIns/calendars";
 import { startInboxStandIn } from "./standIns/inbox";
-import { purchaseStandIn } from "./standIns/purchases";
+import { createPurchaseStandIn } from "./standIns/purchases";
 import type { StandIn } from "./standIns/standIn";
 import { createTestLoginRouter } from "./testLoginRouter";
 
@@ -26,7 +26,11 @@ async function main(): Promise<void> {
     `http://127.0.0.1:${port}`,
   ]);
   const smtpSink = await startSmtpSink(({ to, subject }) => console.log(`Mail to ${to}: ${subject}`));
-  const standIns: StandIn[] = [await startCalendarStandIn(), await startInboxStandIn(), purchaseStandIn];
+  const standIns: StandIn[] = [
+    await startCalendarStandIn(),
+    await startInboxStandIn(),
+    createPurchaseStandIn(Date),
+  ];
 
   const settings = loadSettings({
     ...process.env,

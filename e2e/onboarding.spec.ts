@@ -17,6 +17,8 @@ test("acceptance 1: a new family has an empty Today and one parent", async ({ pa
   await fillField(page, "Family name", "Test Home");
   await expectAccessibleScreen(page, "setup");
   await pressButton(page, "Create family");
+  await expect(page.getByText("Nothing planned today")).toBeVisible();
+  await expectAccessibleScreen(page, "today-empty");
 
   await openSettings(page);
   await expect(page.getByRole("button", { name: /Parent|Adult|Child/ })).toHaveText([/Dana.*Parent/]);

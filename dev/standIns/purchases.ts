@@ -1,12 +1,9 @@
-import { DAY_MS } from "@wrenhouse/domain";
+import { DAY_MS, type Clock } from "@wrenhouse/domain";
 import type { StandIn } from "./standIn";
 
 /** Accepts any proof as a subscription that keeps renewing. */
-export const purchaseStandIn: StandIn = {
-  createAdapters: () => ({
-    purchaseVerifier: {
-      verifyProof: (proof) =>
-        Promise.resolve({ transactionId: proof, paidUntilMs: Date.now() + 30 * DAY_MS }),
-    },
-  }),
-};
+export function createPurchaseStandIn(clock: Clock): StandIn {
+  const verifyProof = (proof: string) =>
+    Promise.resolve({ transactionId: proof, paidUntilMs: clock.now() + 30 * DAY_MS });
+  return { createAdapters: () => ({ purchaseVerifier: { verifyProof } }) };
+}

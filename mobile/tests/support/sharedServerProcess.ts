@@ -1,9 +1,14 @@
 // The server cannot run inside jest-expo's React Native environment, so screen tests share this process.
 import express from "express";
 import { createTestClock, startTestServer, TEST_NOW } from "../../../backend/tests/support/testServer";
+import { createPurchaseStandIn } from "../../../dev/standIns/purchases";
 
 async function main() {
-  const server = await startTestServer({ clock: createTestClock(TEST_NOW, true) });
+  const clock = createTestClock(TEST_NOW, true);
+  const server = await startTestServer({
+    clock,
+    adapters: createPurchaseStandIn(clock).createAdapters(),
+  });
   const control = express()
     .post("/sessions", (_request, response) => response.json({ token: server.signIn().token }))
     .get("/codes/:email", (request, response) =>

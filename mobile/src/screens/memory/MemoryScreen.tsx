@@ -28,6 +28,12 @@ export function MemoryScreen({ navigation }: ScreenProps<"Memory">) {
   const notes = searchNotes(useRecords(noteCollection), query).sort(compareByCreation).reverse();
   const floatingButtons = (
     <>
+      <FloatingButton
+        icon="mic"
+        label="Add a note by voice"
+        isSecondary
+        onPress={() => navigation.navigate("Assistant", { initialText: "Remember that " })}
+      />
       <FloatingButton icon="add" label="Add note" onPress={() => navigation.navigate("NoteEditor", {})} />
     </>
   );

@@ -65,6 +65,12 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
       </Section>
       <Section title="Around the house">
         <ListCard>
+          <LinkRow
+            route="Connections"
+            icon="calendar"
+            title="Connected Calendars"
+            detail="Work, school and team calendars"
+          />
           <LinkRow route="Dashboards" icon="tv" title="Wall screens" />
           <LinkRow route="GroceryService" icon="cart" title="Grocery service" />
         </ListCard>

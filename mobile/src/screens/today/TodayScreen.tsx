@@ -5,7 +5,9 @@ import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { ChildTodayScreen } from "../child/ChildTodayScreen";
+import { ReconnectNotices } from "../connections/ReconnectNotices";
 import { DinnerSection } from "../meals/DinnerSection";
+import { CaptureButtons } from "./CaptureButtons";
 import { ChildReminders } from "./ChildReminders";
 import { HomeTimeNotice } from "./HomeTimeNotice";
 import { NeedsYouCard } from "./NeedsYouCard";
@@ -19,7 +21,7 @@ export function TodayScreen() {
 
   if (!isAdult(currentMember)) {
     return (
-      <ChildTodayScreen>
+      <ChildTodayScreen floatingButtons={<CaptureButtons />}>
         <ChildReminders />
         <DinnerSection />
       </ChildTodayScreen>
@@ -42,8 +44,10 @@ export function TodayScreen() {
       overline={formatDay(today, family.locale, "long")}
       isTab
       headerActions={headerActions}
+      floatingButtons={<CaptureButtons />}
     >
       <HomeTimeNotice />
+      <ReconnectNotices />
       <NeedsYouCard />
       <TodayAgenda />
       <DinnerSection />
