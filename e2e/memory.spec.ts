@@ -43,7 +43,7 @@ test("one search finds every kind of record while offline", async ({ page, conte
   await context.setOffline(true);
 
   await pressButton(page, "Search");
-  await page.getByLabel("Search", { exact: true }).last().fill("pizza");
+  await fillField(page, "Search", "pizza");
   await expect(page.getByRole("button", { name: /pizza/i })).toHaveText([
     /Pizza night.*Fri, Mar 12/,
     /stone/,

@@ -33,7 +33,8 @@ export function pressButton(scope, name) {
 }
 
 export function fillField(scope, name, text) {
-  return scope.getByRole("textbox", { name, exact: true }).fill(text);
+  const options = { name, exact: true };
+  return scope.getByRole("textbox", options).or(scope.getByRole("searchbox", options)).fill(text);
 }
 
 export function openTab(page, name) {

@@ -15,7 +15,7 @@ export function Section({ title, leading, trailing, children }: Props) {
       <Row>
         {leading}
         <Column isFlexible>
-          <Text variant="heading" role="heading" aria-level={2}>
+          <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
             {title}
           </Text>
         </Column>

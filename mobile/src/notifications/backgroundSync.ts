@@ -1,6 +1,6 @@
 import * as BackgroundTask from "expo-background-task";
 import * as TaskManager from "expo-task-manager";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { readStoredSession } from "../auth/storedSession";
 import type { Device } from "../device";
 import { SyncEngine } from "../offline/syncEngine";
@@ -29,10 +29,15 @@ async function runBackgroundSync(device: Device): Promise<void> {
     () => void scheduler.cancel(),
   );
   const scheduler: NotificationScheduler = new NotificationScheduler(device, engine);
+  // Opening the app starts its own engine on the same storage.
+  const subscription = AppState.addEventListener("change", (state) => {
+    if (state === "active") engine.stop();
+  });
   try {
     await engine.restore();
     await synchronizeAndSchedule(scheduler);
   } finally {
+    subscription.remove();
     engine.stop();
   }
 }
