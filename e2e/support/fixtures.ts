@@ -45,7 +45,10 @@ export async function expectAccessibleScreen(page, name) {
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
   for (const colorScheme of ["dark", "light"]) {
     await page.emulateMedia({ colorScheme });
-    await page.screenshot({ path: test.info().outputPath(`${name}-${colorScheme}.png`) });
+    await page.screenshot({
+      path: test.info().outputPath(`${name}-${colorScheme}.png`),
+      animations: "disabled",
+    });
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()
       .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])

@@ -27,7 +27,7 @@ export function BrowserDateTimeInput({ mode, value, onChange, label }: DateTimeI
       style={{
         minHeight: MIN_TOUCH_SIZE,
         minWidth: 0,
-        padding: `0 ${SPACING.md}px`,
+        padding: `0 ${SPACING.sm}px`,
         border: "none",
         borderRadius: RADIUS.control,
         backgroundColor: colors.fill,
