@@ -9,8 +9,8 @@ import {
   type RecordOf,
   type RecordSource,
 } from "../records";
-import { formatRrule, parseRrule } from "../recurrence";
-import { addDays, DAY_MS, isDay, MINUTE_MS, toInstant, type Day } from "../time";
+import { findNextRecurrenceDay, formatRrule, parseRrule } from "../recurrence";
+import { addDays, DAY_MS, getDayOf, isDay, MINUTE_MS, toInstant, type Day } from "../time";
 
 export const DEFAULT_EVENT_MINUTES = 60;
 const MAX_REMINDER_MINUTES = 4 * 7 * 24 * 60;
@@ -28,13 +28,6 @@ const rruleSchema = createOptionalLineSchema().transform((rrule, context) => {
   }
   return rule && formatRrule(rule);
 });
-
-/** The schema knows no zone, so an instant gets the 12 hours by which a local day can end after the UTC day. */
-function isRuleOverBefore(rrule: string | null, start: string): boolean {
-  const until = parseRrule(rrule)?.until;
-  if (!until) return false;
-  return isDay(start) ? until < start : `${addDays(until, 1)}T12` < start;
-}
 
 const eventFieldsSchema = z
   .object({
@@ -62,15 +55,24 @@ const eventFieldsSchema = z
     } else if (rrule !== null && Date.parse(end) - Date.parse(start) > MAX_REPEATING_EVENT_DAYS * DAY_MS) {
       const message = `An event that repeats can last up to ${MAX_REPEATING_EVENT_DAYS} days each time`;
       context.addIssue({ code: "custom", path: ["end"], message });
-    } else if (isRuleOverBefore(rrule, start)) {
-      context.addIssue({
-        code: "custom",
-        path: ["rrule"],
-        message: "The repeat must end after the event starts",
-      });
     }
   });
 export type EventFields = z.output<typeof eventFieldsSchema>;
+
+function hasOccurrence({ start, rrule }: EventFields, timeZone: string): boolean {
+  const rule = parseRrule(rrule);
+  if (!rule) return true;
+  const firstDay = getDayOf(start, timeZone);
+  return findNextRecurrenceDay(rule, firstDay, addDays(firstDay, -1)) !== null;
+}
+
+/** Adds the one check that depends on the family's zone. */
+export function createZonedEventSchema(timeZone: string): z.ZodType<EventFields> {
+  return eventFieldsSchema.refine((fields) => hasOccurrence(fields, timeZone), {
+    path: ["rrule"],
+    error: "The repeat stops before the first event. Choose a later date",
+  });
+}
 
 interface EventState {
   source: RecordSource;

@@ -3,6 +3,7 @@ import { eventCollection } from "./event";
 export * from "./birthdays";
 export * from "./clashes";
 export * from "./event";
+export * from "./feed";
 export * from "./findOccurrence";
 export * from "./occurrences";
 export * from "./series";

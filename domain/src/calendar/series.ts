@@ -49,19 +49,13 @@ export function getSegmentRule(segment: SeriesSegment): RecurrenceRule {
   return getCachedRule(segment.rrule);
 }
 
-/** Returns the day from which `segment` replaces the earlier segments. Its start can have moved before its split. */
-export function getSegmentBoundary({ start, originalDay }: SeriesSegment, timeZone: string): Day {
-  const startDay = getWallClock(start, timeZone).day;
-  return originalDay !== null && originalDay < startDay ? originalDay : startDay;
-}
-
-/** Returns the day from which later segments replace `segment`, or undefined for the last segment. */
-export function findSegmentCutoff(series: Series, segment: SeriesSegment, timeZone: string): Day | undefined {
+/** Returns the day from which the next segment replaces `segment`, or undefined for the last segment. */
+function findSegmentCutoff(series: Series, segment: SeriesSegment): Day | undefined {
   return series
     .filter(isSeriesSegment)
-    .filter((other) => (other.originalDay ?? "") > (segment.originalDay ?? ""))
-    .map((laterSegment) => getSegmentBoundary(laterSegment, timeZone))
-    .sort()[0];
+    .flatMap(({ originalDay }) => originalDay ?? [])
+    .sort()
+    .find((day) => segment.originalDay === null || day > segment.originalDay);
 }
 
 /** Lists the days in `range` on which `segment` starts an occurrence, whether overridden or not. */
@@ -71,7 +65,7 @@ export function listSegmentDays(
   range: DayRange,
   timeZone: string,
 ): Day[] {
-  const cutoff = findSegmentCutoff(series, segment, timeZone);
+  const cutoff = findSegmentCutoff(series, segment);
   const to = cutoff !== undefined && cutoff < range.to ? cutoff : range.to;
   return listRecurrenceDays(getSegmentRule(segment), getWallClock(segment.start, timeZone).day, {
     from: range.from,

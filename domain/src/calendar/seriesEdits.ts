@@ -2,17 +2,18 @@
 // phone shows the same difference while the edit waits in its outbox.
 import { z } from "zod";
 import { daySchema, deriveUuid, NEVER_EDITED } from "../records";
-import { formatRrule, isRecurrenceDay, moveRule } from "../recurrence";
+import { formatRrule, moveRule } from "../recurrence";
 import { addDays, type Day } from "../time";
 import type { CalendarEvent, EventFields } from "./event";
-import { findFirstOccurrence, findSegmentDay, type SeriesOccurrence } from "./findOccurrence";
+import type { SeriesOccurrence } from "./findOccurrence";
+import { getSegmentRule, type Series, type SeriesSegment } from "./series";
 import {
-  getSegmentBoundary,
-  getSegmentRule,
-  isSeriesSegment,
-  type Series,
-  type SeriesSegment,
-} from "./series";
+  assignSegmentId,
+  endSeriesBefore,
+  isOnOrAfter,
+  replaceRecord,
+  replaceScheduleFrom,
+} from "./seriesSplits";
 import { getWallClock, moveSpanToDay } from "./timeSpan";
 
 export const occurrenceSelectionSchema = z.object({
@@ -29,13 +30,8 @@ export interface SeriesEditTarget {
   timeZone: string;
 }
 
-function replaceRecord(series: Series, record: CalendarEvent): Series {
-  return [...series.filter((event) => event.id !== record.id), record];
-}
-
-function isOnOrAfter(event: CalendarEvent, day: Day): boolean {
-  return event.originalDay !== null && event.originalDay >= day;
-}
+/** The changed fields of one occurrence, as `diffFields` gives them. */
+type EventChanges = Partial<EventFields>;
 
 function buildOverride(occurrence: SeriesOccurrence, changes: Partial<CalendarEvent>): CalendarEvent {
   const { key, segment, ...event } = occurrence;
@@ -43,92 +39,83 @@ function buildOverride(occurrence: SeriesOccurrence, changes: Partial<CalendarEv
   return { ...event, ...changes, id, rrule: null, editedAt: NEVER_EDITED };
 }
 
-/** Returns the segment that starts with `occurrence`: its own, or a new one that continues it. */
-function getSegmentStartingAt(occurrence: SeriesOccurrence, timeZone: string): SeriesSegment {
-  const { segment, seriesId, originalDay, rrule } = occurrence;
-  if (findSegmentDay(segment, timeZone) === originalDay || isOnOrAfter(segment, originalDay)) return segment;
-  return {
-    ...segment,
-    ...moveSpanToDay(segment, originalDay, timeZone),
-    id: deriveUuid(seriesId, originalDay, "following"),
-    editedAt: NEVER_EDITED,
-    seriesId,
-    originalDay,
-    rrule,
-  };
-}
-
-function endSeriesBefore(series: Series, day: Day): Series {
-  const endRule = (segment: SeriesSegment) =>
-    formatRrule({ ...getSegmentRule(segment), until: addDays(day, -1), count: null });
-  return series
-    .filter((event) => !isOnOrAfter(event, day))
-    .map((event) => (isSeriesSegment(event) ? { ...event, rrule: endRule(event) } : event));
+/** Returns a copy of the occurrence's segment that starts on `day` and has only the remaining occurrences. */
+function buildRemainingSegment(
+  { segment, rrule }: SeriesOccurrence,
+  day: Day,
+  timeZone: string,
+): SeriesSegment {
+  return { ...segment, ...moveSpanToDay(segment, day, timeZone), rrule, editedAt: NEVER_EDITED };
 }
 
 /** Applies `changes` to `event`, which stays on its own day and keeps its rule. */
-function applyDetails(
-  event: CalendarEvent,
-  target: SeriesEditTarget,
-  changes: Partial<EventFields>,
-): CalendarEvent {
+function applyDetails<E extends CalendarEvent>(event: E, target: SeriesEditTarget, changes: EventChanges): E {
   const { occurrence, timeZone } = target;
   const span = changes.start === undefined ? event : { ...occurrence, ...changes };
   const { start, end } = moveSpanToDay(span, getWallClock(event.start, timeZone).day, timeZone);
   return { ...event, ...changes, start, end, rrule: event.rrule };
 }
 
-/** Makes `segment` the last one from `day` on. Overrides remain only on the days that it still has. */
-function replaceScheduleFrom(series: Series, day: Day, segment: SeriesSegment, timeZone: string): Series {
-  const firstDay = getWallClock(segment.start, timeZone).day;
-  const isStillScheduled = (event: CalendarEvent) =>
-    !isSeriesSegment(event) && isRecurrenceDay(getSegmentRule(segment), firstDay, event.originalDay ?? day);
-  return replaceRecord(
-    series.filter((event) => !isOnOrAfter(event, day) || isStillScheduled(event)),
-    segment,
+function changeDetails(target: SeriesEditTarget, changes: EventChanges): Series {
+  const { series, occurrence, scope, timeZone } = target;
+  if (scope === "all") return series.map((event) => applyDetails(event, target, changes));
+  const { originalDay } = occurrence;
+  const segment = assignSegmentId(
+    series,
+    buildRemainingSegment(occurrence, originalDay, timeZone),
+    originalDay,
+    timeZone,
+  );
+  return replaceRecord(series, segment).map((event) =>
+    event === segment || isOnOrAfter(event, originalDay) ? applyDetails(event, target, changes) : event,
   );
 }
 
+function changeSchedule(series: Series, target: SeriesEditTarget, changes: EventChanges): Series {
+  const { occurrence, timeZone } = target;
+  const { originalDay } = occurrence;
+  const startDay = getWallClock(changes.start ?? occurrence.start, timeZone).day;
+  const isMoved = startDay !== getWallClock(occurrence.start, timeZone).day;
+  if (!isMoved && changes.rrule === undefined) return series;
+
+  const firstDay = isMoved ? startDay : originalDay;
+  const segment = applyDetails(buildRemainingSegment(occurrence, firstDay, timeZone), target, changes);
+  const rrule = changes.rrule ?? formatRrule(moveRule(getSegmentRule(segment), originalDay, firstDay));
+  return replaceScheduleFrom(
+    series,
+    { ...segment, rrule },
+    firstDay < originalDay ? firstDay : originalDay,
+    timeZone,
+  );
+}
+
+/** The target becomes the last occurrence or, if it is also the first, a single event. */
 function stopRepeating(
-  { series, occurrence, timeZone }: SeriesEditTarget,
-  changes: Partial<EventFields>,
+  series: Series,
+  { occurrence, timeZone }: SeriesEditTarget,
+  changes: EventChanges,
 ): Series {
+  const { seriesId, originalDay } = occurrence;
   const lastEvent = buildOverride(occurrence, changes);
-  return findFirstOccurrence(series, timeZone)?.key === occurrence.key
-    ? [{ ...lastEvent, id: occurrence.seriesId, seriesId: null, originalDay: null }]
-    : replaceRecord(endSeriesBefore(series, addDays(occurrence.originalDay, 1)), lastEvent);
+  if (endSeriesBefore(series, originalDay, timeZone).length === 0) {
+    return [{ ...lastEvent, id: seriesId, seriesId: null, originalDay: null }];
+  }
+  return replaceRecord(endSeriesBefore(series, addDays(originalDay, 1), timeZone), lastEvent);
 }
 
 /**
- * `changes` are those of the target occurrence, as `diffFields` gives them. Details and the time of day apply to the
- * whole scope. A new day or rule applies from the target on, so that earlier occurrences keep their days.
+ * Details and the time of day apply to the whole scope. A new day or rule applies from the target on, so that
+ * earlier occurrences keep their days.
  */
-export function changeOccurrences(target: SeriesEditTarget, changes: Partial<EventFields>): Series {
-  const { series, occurrence, scope, timeZone } = target;
-  if (scope === "this") return replaceRecord(series, buildOverride(occurrence, changes));
-  if (changes.rrule === null) return stopRepeating(target, changes);
-
-  const { originalDay } = occurrence;
-  const startDay = getWallClock(changes.start ?? occurrence.start, timeZone).day;
-  const newDay = startDay === getWallClock(occurrence.start, timeZone).day ? originalDay : startDay;
-  const isRescheduled = newDay !== originalDay || changes.rrule !== undefined;
-  const segment = getSegmentStartingAt(occurrence, timeZone);
-
-  const isInScope = (event: CalendarEvent) =>
-    scope === "all" || event.id === segment.id || isOnOrAfter(event, originalDay);
-  const changedSeries = (scope === "following" ? replaceRecord(series, segment) : series).map((event) =>
-    isInScope(event) ? applyDetails(event, target, changes) : event,
-  );
-  if (!isRescheduled) return changedSeries;
-
-  const changedSegment = applyDetails(segment, target, changes);
-  const rrule = changes.rrule ?? formatRrule(moveRule(getSegmentRule(segment), originalDay, newDay));
-  const rescheduledSegment = { ...changedSegment, ...moveSpanToDay(changedSegment, newDay, timeZone), rrule };
-  return replaceScheduleFrom(changedSeries, originalDay, rescheduledSegment, timeZone);
+export function changeOccurrences(target: SeriesEditTarget, changes: EventChanges): Series {
+  if (target.scope === "this") return replaceRecord(target.series, buildOverride(target.occurrence, changes));
+  const series = changeDetails(target, changes);
+  return changes.rrule === null
+    ? stopRepeating(series, target, changes)
+    : changeSchedule(series, target, changes);
 }
 
 export function cancelOccurrences({ series, occurrence, scope, timeZone }: SeriesEditTarget): Series {
   if (scope === "this") return replaceRecord(series, buildOverride(occurrence, { isCancelled: true }));
-  if (scope === "all" || findFirstOccurrence(series, timeZone)?.key === occurrence.key) return [];
-  return endSeriesBefore(series, getSegmentBoundary(getSegmentStartingAt(occurrence, timeZone), timeZone));
+  return scope === "all" ? [] : endSeriesBefore(series, occurrence.originalDay, timeZone);
 }

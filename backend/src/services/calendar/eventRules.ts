@@ -1,5 +1,5 @@
-import { eventCollection, memberCollection } from "@wrenhouse/domain";
-import { ConflictError } from "../../errors";
+import { createZonedEventSchema, eventCollection, memberCollection } from "@wrenhouse/domain";
+import { ConflictError, parseOrThrow } from "../../errors";
 import { eventTable } from "../../models/events";
 import type { CollectionRules } from "../records/collectionRules";
 import { applyEventDraft, findDuplicateEventId } from "./eventDrafts";
@@ -13,13 +13,14 @@ export const eventRules: CollectionRules<typeof eventCollection> = {
     { field: "seriesId", target: eventCollection, onDelete: "cascade" },
   ],
 
-  assertWriteAllowed(_caller, { before }) {
+  assertWriteAllowed({ family }, { before, after }) {
     if (before?.source === "external") {
       throw new ConflictError(
         "external_event",
         "This event comes from a connected calendar. Change it there.",
       );
     }
+    if (after?.rrule) parseOrThrow(createZonedEventSchema(family.timeZone), after);
   },
 
   findDuplicateId: findDuplicateEventId,

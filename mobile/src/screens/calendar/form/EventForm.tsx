@@ -1,4 +1,11 @@
-import { eventCollection, getDefaultEnd, isDay, type EventFields, type SeriesScope } from "@wrenhouse/domain";
+import {
+  createZonedEventSchema,
+  eventCollection,
+  getDefaultEnd,
+  isDay,
+  type EventFields,
+  type SeriesScope,
+} from "@wrenhouse/domain";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
@@ -7,6 +14,7 @@ import { FormScreen, type RecordFormProps } from "../../../components/form/FormS
 import { TextField } from "../../../components/form/TextField";
 import { useMemberOptions } from "../../../components/form/useMemberOptions";
 import { useSchemaForm } from "../../../components/form/useSchemaForm";
+import { useHousehold } from "../../../hooks/useHousehold";
 import { ClashNotices } from "../ClashNotices";
 import { listReminderOptions } from "../reminderOptions";
 import { EventTimeFields } from "./EventTimeFields";
@@ -39,11 +47,12 @@ function completeValues(values: Partial<EventFields>, defaultStart: string): Eve
 }
 
 export function EventForm({ frame, initialValues, onSubmit }: RecordFormProps<EventFormValues>) {
+  const { timeZone } = useHousehold().family;
   const getDefaultStart = useDefaultStart();
   const [defaultValues] = useState(() => completeValues(initialValues, getDefaultStart()));
   const isSingleOccurrence = initialValues.scope === "this";
   const form = useSchemaForm(
-    isSingleOccurrence ? singleOccurrenceSchema : eventCollection.fieldsSchema,
+    isSingleOccurrence ? singleOccurrenceSchema : createZonedEventSchema(timeZone),
     defaultValues,
     onSubmit,
   );
