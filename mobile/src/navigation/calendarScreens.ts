@@ -2,6 +2,7 @@ import type { Day } from "@wrenhouse/domain";
 import { DeleteSeriesSheet } from "../screens/calendar/DeleteSeriesSheet";
 import { EventDetailScreen } from "../screens/calendar/EventDetailScreen";
 import { EventEditorScreen } from "../screens/calendar/EventEditorScreen";
+import { FamilyFeedScreen } from "../screens/calendar/feed/FamilyFeedScreen";
 import type { OccurrenceParams } from "../screens/calendar/useOccurrences";
 import type { ScreenRegistry } from "./screenRegistry";
 
@@ -10,10 +11,12 @@ export type CalendarRouteParams = {
   /** Without `eventId`, adds an event at `start` (a day or an instant), or at a suggested time on `day`. */
   EventEditor: Partial<OccurrenceParams> & { day?: Day; start?: string; memberIds?: string[] };
   DeleteSeries: OccurrenceParams;
+  FamilyFeed: undefined;
 };
 
 export const calendarScreens: ScreenRegistry<CalendarRouteParams> = {
   EventDetail: { component: EventDetailScreen },
   EventEditor: { component: EventEditorScreen, isAdultsOnly: true },
   DeleteSeries: { component: DeleteSeriesSheet, isSheet: true, isAdultsOnly: true },
+  FamilyFeed: { component: FamilyFeedScreen, isAdultsOnly: true },
 };

@@ -24,4 +24,9 @@ CREATE INDEX events_by_change ON events (family_id, change_number);
 CREATE INDEX events_by_connection ON events (family_id, connection_id) WHERE connection_id IS NOT NULL;
 CREATE INDEX events_by_end ON events (family_id, end, start);
 CREATE INDEX events_by_series ON events (family_id, series_id) WHERE rrule IS NOT NULL OR series_id IS NOT NULL;
+
+CREATE TABLE family_feeds (
+  family_id TEXT PRIMARY KEY REFERENCES families (id) ON DELETE CASCADE,
+  id TEXT NOT NULL UNIQUE
+) STRICT;
 `;

@@ -6,6 +6,10 @@ export const access = {
   "DELETE /events/:id": "adult",
   "POST /events/:id/change": "adult",
   "POST /events/:id/cancel": "adult",
+  "GET /family-feed": "adult",
+  "POST /family-feed": "adult",
+  "DELETE /family-feed": "adult",
+  "GET /family-feed/:id/:signature.ics": "public",
 };
 
 export const bodies = {
