@@ -1,0 +1,97 @@
+import { formatCount, formatDay, getMonthStart, type Day } from "@wrenhouse/domain";
+import { createThemedStyles } from "@wrenhouse/ui";
+import { createContext } from "react";
+import { View } from "react-native";
+import type { DateData } from "react-native-calendars";
+import { Touchable } from "../../../components/Touchable";
+import { useHousehold } from "../../../hooks/useHousehold";
+import { useRequiredContext } from "../../../hooks/useRequiredContext";
+import { DayNumber } from "../grid/DayNumber";
+import { getColumnSpanStyle } from "../grid/gridMetrics";
+import { GridText } from "../grid/GridText";
+import { useTileStyle } from "../grid/OccurrenceTile";
+import type { Bar } from "../layout/bars";
+
+const VISIBLE_LANE_COUNT = 2;
+const LANE_HEIGHT = 16;
+
+export interface MonthCellContent {
+  /** The bars that begin in this cell. One of several days extends over the cells after it. */
+  startingBars: Bar[];
+  /** Every bar that covers this cell. */
+  coveringBars: Bar[];
+}
+
+interface MonthContextValue {
+  today: Day;
+  selectedDay: Day;
+  contentByDay: ReadonlyMap<Day, MonthCellContent>;
+  onSelectDay: (day: Day) => void;
+}
+
+/** The calendar library creates the cells and passes them only their date. */
+export const MonthContext = createContext<MonthContextValue | null>(null);
+
+function MonthBar({ bar }: { bar: Bar }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { top: bar.laneIndex * LANE_HEIGHT }, getColumnSpanStyle(0, bar.dayCount, 1)]}>
+      <View style={useTileStyle(bar.occurrence)}>
+        <GridText isClipped allowFontScaling={false}>
+          {bar.occurrence.title}
+        </GridText>
+      </View>
+    </View>
+  );
+}
+
+export function MonthCell({ date }: { date?: DateData }) {
+  const styles = useStyles();
+  const { locale } = useHousehold().family;
+  const { today, selectedDay, contentByDay, onSelectDay } = useRequiredContext(MonthContext, "MonthContext");
+  const content = date && contentByDay.get(date.dateString);
+  if (!content) return null;
+
+  const day = date.dateString;
+  const hiddenCount = content.coveringBars.filter((bar) => bar.laneIndex >= VISIBLE_LANE_COUNT).length;
+  return (
+    <Touchable
+      aria-label={`${formatDay(day, locale, "long")}, ${formatCount(content.coveringBars.length, "event")}`}
+      onPress={() => onSelectDay(day)}
+      style={styles.cell}
+    >
+      <DayNumber
+        day={day}
+        isToday={day === today}
+        isSelected={day === selectedDay}
+        isMuted={getMonthStart(day) !== getMonthStart(selectedDay)}
+      />
+      <View style={styles.lanes}>
+        {content.startingBars
+          .filter((bar) => bar.laneIndex < VISIBLE_LANE_COUNT)
+          .map((bar) => (
+            <MonthBar key={bar.occurrence.key} bar={bar} />
+          ))}
+      </View>
+      {hiddenCount > 0 && <GridText color="secondary">+{hiddenCount}</GridText>}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: {
+    flexGrow: 1,
+    alignSelf: "stretch",
+    alignItems: "center",
+    paddingVertical: 2,
+    borderTopWidth: 1,
+    borderTopColor: colors.edge,
+  },
+  lanes: {
+    alignSelf: "stretch",
+    height: VISIBLE_LANE_COUNT * LANE_HEIGHT,
+    marginTop: 2,
+    pointerEvents: "none",
+  },
+  bar: { position: "absolute", height: LANE_HEIGHT, paddingRight: 2, paddingBottom: 1 },
+}));

@@ -1,0 +1,33 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { createFamily, renderApp } from "../support/renderApp";
+
+async function openNewEventForm(parent) {
+  await renderApp(parent);
+  fireEvent.press(screen.getByText("Calendar"));
+  fireEvent.press(await screen.findByLabelText("Add event"));
+  fireEvent.changeText(await screen.findByLabelText("Title"), "Dentist");
+}
+
+async function expectSavedEvent(parent, expectedFields) {
+  fireEvent.press(screen.getByText("Save"));
+  await waitFor(async () => expect((await parent.get("/events")).items).toMatchObject([expectedFields]));
+}
+
+function pickDate(label, instant) {
+  fireEvent(screen.getByLabelText(label), "change", { nativeEvent: { timestamp: Date.parse(instant) } });
+}
+
+test("a start from the native picker is in the family's zone, and the end follows it", async () => {
+  const parent = await createFamily();
+  await openNewEventForm(parent);
+  pickDate("Start time", "2000-01-01T15:30:00Z");
+  await expectSavedEvent(parent, { start: "2027-03-10T21:30:00.000Z", end: "2027-03-10T22:30:00.000Z" });
+});
+
+test("the last day of an all-day event is stored as an exclusive end", async () => {
+  const parent = await createFamily();
+  await openNewEventForm(parent);
+  fireEvent(screen.getByLabelText("All day"), "valueChange", true);
+  pickDate("End date", "2027-03-12T12:00:00Z");
+  await expectSavedEvent(parent, { allDay: true, start: "2027-03-10", end: "2027-03-13" });
+});
