@@ -82,6 +82,14 @@ test("an event that is in two connected calendars shows once, for both members",
   ]);
 });
 
+test("equal events of one connected calendar both show", async () => {
+  const parent = await server.createFamily();
+  const busyBlock = { title: "Busy", start: "2027-03-12T20:00:00Z", connectionId: crypto.randomUUID() };
+  insertExternalEvent(server, parent, busyBlock);
+  insertExternalEvent(server, parent, busyBlock);
+  expect(await listOccurrences(parent, "2027-03-12", "2027-03-13")).toHaveLength(2);
+});
+
 test("an outside event of zero length at midnight is on the day that it starts", async () => {
   const parent = await server.createFamily();
   const midnight = "2027-03-12T06:00:00.000Z";

@@ -8,7 +8,11 @@ export async function listOccurrences(client, from, to) {
 }
 
 /** Stores an event as a connected calendar does. Its `end` may equal its start. */
-export function insertExternalEvent(server, { family, member }, { end, ...input }) {
+export function insertExternalEvent(
+  server,
+  { family, member },
+  { end, connectionId = crypto.randomUUID(), ...input },
+) {
   const origin = {
     id: crypto.randomUUID(),
     familyId: family.id,
@@ -20,6 +24,7 @@ export function insertExternalEvent(server, { family, member }, { end, ...input 
   return insertRecord(createFamilyScope(server.context, family.id), eventRules, {
     ...event,
     end: end ?? event.end,
+    connectionId,
     sourceName: "U10 Hawks",
   });
 }

@@ -39,21 +39,26 @@ function expandSeries(series: Series, range: DayRange, timeZone: string): Occurr
   });
 }
 
-/** Providers give one event different ids in different calendars, so copies are matched by their content. */
+/**
+ * Providers give one event different ids in different calendars, so copies are matched by their content. Equal events
+ * of one connection are distinct: its reader has already dropped its own duplicates.
+ */
 function mergeExternalCopies(occurrences: Occurrence[]): Occurrence[] {
-  const occurrencesByContent = new Map<string, Occurrence>();
+  const mergedOccurrences = new Map<string, Occurrence>();
   for (const occurrence of occurrences) {
     const { source, title, start, end, location, key } = occurrence;
     const contentKey = source === "external" ? [start, end, title, location].join("|").toLowerCase() : key;
-    const firstCopy = occurrencesByContent.get(contentKey);
-    occurrencesByContent.set(
-      contentKey,
-      firstCopy
-        ? { ...firstCopy, memberIds: [...new Set([...firstCopy.memberIds, ...occurrence.memberIds])] }
-        : occurrence,
-    );
+    const firstCopy = mergedOccurrences.get(contentKey);
+    if (!firstCopy) {
+      mergedOccurrences.set(contentKey, occurrence);
+    } else if (firstCopy.connectionId === occurrence.connectionId) {
+      mergedOccurrences.set(key, occurrence);
+    } else {
+      const memberIds = [...new Set([...firstCopy.memberIds, ...occurrence.memberIds])];
+      mergedOccurrences.set(contentKey, { ...firstCopy, memberIds });
+    }
   }
-  return [...occurrencesByContent.values()];
+  return [...mergedOccurrences.values()];
 }
 
 /** Sorts by day, with all-day occurrences before timed ones. */

@@ -20,6 +20,7 @@ import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { useIsLoaded } from "../../hooks/useRecords";
 import type { TabParams } from "../../navigation/TabNavigator";
+import { HomeTimeNotice } from "../today/HomeTimeNotice";
 import { formatWallHour } from "./grid/gridMetrics";
 import { TimeGrid } from "./grid/TimeGrid";
 import { getAdjacentPeriodDay, getVisibleRange, type CalendarView } from "./layout/period";
@@ -96,6 +97,7 @@ export function CalendarScreen({
           </Column>
           <IconButton icon="chevron-forward" label={`Next ${view}`} onPress={() => showAdjacentPeriod(1)} />
         </Row>
+        <HomeTimeNotice />
         <MemberFilter selectedIds={memberIds} onChange={setMemberIds} />
         {isLoaded || occurrences.length > 0 ? (
           <SwipePager onPage={showAdjacentPeriod}>

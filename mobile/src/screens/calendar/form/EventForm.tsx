@@ -15,6 +15,7 @@ import { TextField } from "../../../components/form/TextField";
 import { useMemberOptions } from "../../../components/form/useMemberOptions";
 import { useSchemaForm } from "../../../components/form/useSchemaForm";
 import { useHousehold } from "../../../hooks/useHousehold";
+import { HomeTimeNotice } from "../../today/HomeTimeNotice";
 import { ClashNotices } from "../ClashNotices";
 import { listReminderOptions } from "../reminderOptions";
 import { EventTimeFields } from "./EventTimeFields";
@@ -66,6 +67,7 @@ export function EventForm({ frame, initialValues, onSubmit }: RecordFormProps<Ev
     <FormScreen frame={frame} form={form}>
       <TextField control={control} name="title" label="Title" autoFocus={!initialValues.title} />
       <EventTimeFields control={control} />
+      <HomeTimeNotice />
       <MultipleChoiceField control={control} name="memberIds" label="Who" options={useMemberOptions()} />
       <ClashNotices
         subject={{ start, end, allDay, memberIds }}
