@@ -6,6 +6,7 @@ import { deleteInvitesOfMember } from "../../models/invites";
 import { memberTable } from "../../models/members";
 import { listChildModeSessionIds, listSessionIdsOfMember } from "../../models/sessions";
 import { revokeSession } from "../auth/sessions";
+import { rotateFeedAddress } from "../calendar/feedAddress";
 import type { CollectionRules } from "../records/collectionRules";
 import { updateRecord } from "../records/recordStore";
 
@@ -45,10 +46,12 @@ export const memberRules: CollectionRules<typeof memberCollection> = {
     // Invites and child-mode sessions rest on the roles that their members had when they were made.
     deleteInvitesOfMember(scope.database, after.id);
     for (const sessionId of listChildModeSessionIds(scope.database, after)) revokeSession(scope, sessionId);
+    if (isAdult(before) && !isAdult(after)) rotateFeedAddress(scope);
     updateRecord(scope, memberRules, after, { roleVersion: after.roleVersion + 1 });
   },
 
   beforeDelete(scope, member) {
+    if (isAdult(member)) rotateFeedAddress(scope);
     for (const sessionId of listSessionIdsOfMember(scope.database, member)) revokeSession(scope, sessionId);
   },
 };

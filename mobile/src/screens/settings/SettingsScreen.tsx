@@ -71,6 +71,12 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
             title="Connected Calendars"
             detail="Work, school and team calendars"
           />
+          <LinkRow
+            route="FamilyFeed"
+            icon="share-social"
+            title="Share your calendar"
+            detail="A private link for relatives"
+          />
           <LinkRow route="Dashboards" icon="tv" title="Wall screens" />
           <LinkRow route="GroceryService" icon="cart" title="Grocery service" />
         </ListCard>
