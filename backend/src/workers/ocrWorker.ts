@@ -1,15 +1,27 @@
+import type { CaptureIntent } from "@wrenhouse/domain";
 import { worker } from "workerpool";
 import { loadPageRecognizer, type PageRecognizer } from "../adapters/ocr/pageRecognizer";
 import { decodeRaster } from "../adapters/ocr/raster";
+import { getPageText, readPage, type PageContext } from "../reading/page";
+import type { ReadingMember } from "../reading/text";
 
 let pageRecognizer: PageRecognizer | undefined;
 
-async function recognizeImage(input: { imageBytes: Uint8Array; knownNames: string[] }) {
-  const image = await decodeRaster(input.imageBytes);
+async function recognizeImage({ imageBytes, members }: { imageBytes: Uint8Array; members: ReadingMember[] }) {
+  const image = await decodeRaster(imageBytes);
+  const knownNames = members.flatMap(({ displayName }) => displayName.toLowerCase().split(" "));
   pageRecognizer ??= await loadPageRecognizer();
-  return pageRecognizer(image, input.knownNames);
+  return pageRecognizer(image, knownNames);
+}
+
+/** Page understanding runs here too, because its language libraries would block the request thread. */
+async function readPhoto(input: { imageBytes: Uint8Array; intent: CaptureIntent; context: PageContext }) {
+  const { imageBytes, intent, context } = input;
+  const { lines, rotation, isTruncated } = await recognizeImage({ imageBytes, members: context.members });
+  return { proposals: readPage(lines, intent, context), text: getPageText(lines), rotation, isTruncated };
 }
 
 export type RecognizeImage = typeof recognizeImage;
+export type ReadPhoto = typeof readPhoto;
 
-worker({ recognizeImage });
+worker({ recognizeImage, readPhoto });

@@ -9,14 +9,17 @@ const MIN_STROKE_COVERAGE = 0.95;
 const MIN_ASPECT_RATIO = 2;
 const INK_QUANTILE = 0.03;
 const PAPER_QUANTILE = 0.6;
+/** As a fraction of the text's contrast. A thin stroke reaches it, and the rules of lined paper do not. */
+const MIN_INK_CONTRAST = 0.38;
 
-/** Returns 1 for each pixel that is nearer to the ink's brightness than to the paper's. */
+/** Returns 1 for each pixel of ink, and 0 for paper. */
 function createInkMask({ pixels, width, height }: Raster): Uint8Array {
   // The green channel stands for brightness.
   const brightness = new Uint8Array(width * height).map((_, index) => pixels[index * CHANNEL_COUNT + 1] ?? 0);
   const sorted = brightness.toSorted();
   const getQuantile = (fraction: number) => sorted[Math.floor(sorted.length * fraction)] ?? 0;
-  const threshold = (getQuantile(INK_QUANTILE) + getQuantile(PAPER_QUANTILE)) / 2;
+  const paper = getQuantile(PAPER_QUANTILE);
+  const threshold = paper - MIN_INK_CONTRAST * (paper - getQuantile(INK_QUANTILE));
   return brightness.map((value) => Number(value < threshold));
 }
 

@@ -7,13 +7,13 @@ import { storeImage } from "../media/imageStore";
 import { insertRecord } from "../records/recordStore";
 import { captureRules } from "./captureRules";
 
-interface ReadPhoto extends Pick<Capture, "id" | "intent" | "isTruncated"> {
+interface NewCapture extends Pick<Capture, "id" | "intent" | "isTruncated"> {
   image: EncodedImage;
   proposals: Proposal[];
 }
 
 /** Stores the photo, its capture and its drafts, or none of them. */
-export function saveCapture(caller: Caller, { image, proposals, ...fields }: ReadPhoto): Promise<Draft[]> {
+export function saveCapture(caller: Caller, { image, proposals, ...fields }: NewCapture): Promise<Draft[]> {
   const { family, member, clock } = caller;
   return storeImage(caller, image, ({ path, width, height }) => {
     const defaults = buildNewRecord(

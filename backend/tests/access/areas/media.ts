@@ -2,6 +2,8 @@ import path from "node:path";
 import { createCapture } from "../../support/captures";
 
 export const access = {
+  "POST /ai/photo": "member",
+  "POST /drafts/assign": "adult",
   "GET /captures": "member",
   "GET /media/:id": "member",
   "GET /media/:id/thumbnail": "member",

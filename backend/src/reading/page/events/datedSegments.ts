@@ -1,0 +1,66 @@
+import { countDaysBetween } from "@wrenhouse/domain";
+import { findDatePhrases, mergeWhens, removeDatePhrases, type When } from "../../dates";
+import { hasWord, MESSAGE_WORDS } from "../../prose/vocabulary";
+import {
+  createWordSet,
+  getReferenceDay,
+  pattern,
+  splitWords,
+  toAlternation,
+  type ReadingContext,
+} from "../../text";
+import type { Segment } from "../layout/segments";
+
+/** A date with no year that is further ahead than this is the one just past. */
+const MAX_DAYS_AHEAD = 305;
+const MINUTE_STEP = 5;
+
+const FILLER_WORDS = createWordSet(`
+  when, time, day, where, free, only, and, or, rain, shine, come, starts, starting, begins, held, be, will, it, am, pm,
+  presents, everyone, here, mon, tue, wed, thu, fri, sat, sun`);
+const DEADLINE_CUE = pattern`\b${toAlternation(`
+  due, deadline, rsvp, r\\.s\\.v\\.p, by, before, until, regrets, closes?, ends, expires?, on sale`)}\b`;
+const ALTERNATIVE_DATE_CUE = pattern`\b(?:rain|snow|weather|back-?up) ?(?:date|day)\b|\bin case of\b`;
+
+export interface DatedSegment extends Segment {
+  /** Empty if the segment states no date or time. */
+  when: When;
+  /** The text without its dates and times. */
+  remainder: string;
+  /** The text before its first date or time. */
+  lead: string;
+}
+
+export function annotateDates(segment: Segment, context: ReadingContext): DatedSegment {
+  const phrases = findDatePhrases(segment.text, context);
+  return {
+    ...segment,
+    when: mergeWhens(phrases.map(({ when }) => when)),
+    remainder: removeDatePhrases(segment.text, phrases),
+    lead: segment.text.slice(0, phrases[0]?.startIndex),
+  };
+}
+
+/** Lists the words of `text` that could tell one event from another. */
+export function listContentWords(text: string): string[] {
+  return splitWords(text)
+    .map(({ folded }) => folded)
+    .filter((word) => /\p{L}{2}/u.test(word) && !FILLER_WORDS.has(word) && !hasWord(MESSAGE_WORDS, word));
+}
+
+export function hasCalendarDate({ when }: DatedSegment): boolean {
+  return when.daySource === "date";
+}
+
+export function isDeadline({ when, lead }: DatedSegment): boolean {
+  return when.day !== undefined && DEADLINE_CUE.test(lead);
+}
+
+/** Rain dates, the date of a letter or a post, and a phone's clock say nothing about when the event is. */
+export function isIncidentalDate({ text, when, remainder }: DatedSegment, context: ReadingContext): boolean {
+  if (ALTERNATIVE_DATE_CUE.test(text)) return true;
+  if (listContentWords(remainder).length > 0) return false;
+  const daysAhead = when.day ? countDaysBetween(getReferenceDay(context), when.lastDay ?? when.day) : 0;
+  const isClockReading = daysAhead === 0 && when.time !== undefined && when.time.minute % MINUTE_STEP !== 0;
+  return isClockReading || daysAhead < 0 || (!when.hasYear && daysAhead > MAX_DAYS_AHEAD);
+}

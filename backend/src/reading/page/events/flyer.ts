@@ -1,0 +1,111 @@
+import type { Proposal } from "@wrenhouse/domain";
+import { buildEventPayload, listDateWarnings, mergeWhens, type When } from "../../dates";
+import { findMemberIds } from "../../names";
+import { EVENING_ACTIVITY } from "../../speech/vocabulary/activities";
+import { cleanTitle, pattern, type ReadingContext } from "../../text";
+import { findMinimum, getDistance } from "../layout/bounds";
+import { describeSource, joinTexts } from "../layout/segments";
+import { hasCalendarDate, isDeadline, listContentWords, type DatedSegment } from "./datedSegments";
+import { findHeadline, namesEvent, type Headline } from "./headline";
+import { findPanel } from "./panels";
+import { findVenue } from "./venue";
+
+const SECONDARY_TIME_CUE = pattern`\b(?:doors|gates|arriv\w+|check-?in|registration|hours)\b`;
+/** In line heights: how much nearer to the date a time must be to make up for each other word beside it. */
+const EXTRA_WORD_PENALTY = 2;
+const SECONDARY_TIME_PENALTY = 50;
+const APPOINTMENT = pattern`\b(?:appointment|appt|next visit)\b`;
+
+function findTimeLine(dateLine: DatedSegment, segments: DatedSegment[]): DatedSegment | undefined {
+  if (dateLine.when.time) return undefined;
+  const candidates = segments.filter(
+    (segment) => segment.when.time && !hasCalendarDate(segment) && !isDeadline(segment),
+  );
+  return findMinimum(
+    candidates,
+    (segment) =>
+      getDistance(segment, dateLine) / dateLine.height +
+      EXTRA_WORD_PENALTY * listContentWords(segment.remainder).length +
+      SECONDARY_TIME_PENALTY * Number(SECONDARY_TIME_CUE.test(segment.lead)),
+  );
+}
+
+/** A date badge has its weekday on a line of its own. */
+function findWeekdayLine(dateLine: DatedSegment, segments: DatedSegment[]): DatedSegment | undefined {
+  return segments.find(
+    (segment) =>
+      (segment.when.daySource === "weekday" || segment.when.repeat) &&
+      listContentWords(segment.remainder).length === 0 &&
+      getDistance(segment, dateLine) < dateLine.height,
+  );
+}
+
+/** An appointment card is named after the practice, whose name is its first line. */
+function findAppointmentHeadline(segments: DatedSegment[], context: ReadingContext): Headline | undefined {
+  const headline = findHeadline(segments);
+  const isCard =
+    APPOINTMENT.test(joinTexts(segments)) &&
+    (!headline || !namesEvent(headline.title) || APPOINTMENT.test(headline.title));
+  if (!isCard) return headline;
+  const letterhead = segments.find(
+    ({ text, remainder }) =>
+      !APPOINTMENT.test(text) &&
+      listContentWords(remainder).length > 0 &&
+      findMemberIds(text, context.members).length === 0,
+  );
+  const title = cleanTitle(`${cleanTitle(letterhead?.text ?? "")} appointment`);
+  return { title, segments: letterhead ? [letterhead] : [], fontSize: 0 };
+}
+
+function readEvent(
+  dateLine: DatedSegment,
+  panel: DatedSegment[],
+  shared: DatedSegment[],
+  context: ReadingContext,
+): Proposal {
+  const headline = findAppointmentHeadline(panel, context) ?? findHeadline(shared);
+  const title = headline?.title ?? "";
+  const omitHeadline = (segments: DatedSegment[]) =>
+    segments.filter((segment) => !headline?.segments.includes(segment));
+  const venue =
+    findVenue(omitHeadline(panel), dateLine) ??
+    findVenue(headline?.venueName ? [] : omitHeadline(shared), dateLine);
+
+  const timeLine = findTimeLine(dateLine, panel) ?? findTimeLine(dateLine, shared);
+  const scheduleLines = [dateLine, timeLine, findWeekdayLine(dateLine, panel)].filter(
+    (line) => line !== undefined,
+  );
+  const impliedPeriod: When = EVENING_ACTIVITY.test(title) ? { dayPeriod: "evening" } : {};
+  const when = mergeWhens([...scheduleLines.map((line) => line.when), impliedPeriod]);
+
+  const children = context.members.filter(({ role }) => role === "child");
+  const memberIds = [...new Set(panel.flatMap(({ text }) => findMemberIds(text, children)))];
+  const sources = new Set([...(headline?.segments ?? []), ...scheduleLines, ...(venue?.segments ?? [])]);
+  return {
+    kind: "event",
+    payload: buildEventPayload(
+      { title, when, location: venue?.name ?? headline?.venueName, memberIds },
+      context,
+    ),
+    ...describeSource([...sources], "title", listDateWarnings(when, "start", context)),
+  };
+}
+
+/** Dates that do not each have a title are several showings of one event, and keep only their own times. */
+function splitPanels(segments: DatedSegment[], dateLines: DatedSegment[]): DatedSegment[][] {
+  const panels = dateLines.map((line) => findPanel(line, dateLines, segments));
+  return panels.every(findHeadline)
+    ? panels
+    : panels.map((panel) => panel.filter(({ when }) => when.day ?? when.time));
+}
+
+/** Reads one event for each of `dateLines`. What an event's own panel lacks comes from the rest of the page. */
+export function readFlyer(
+  segments: DatedSegment[],
+  dateLines: DatedSegment[],
+  context: ReadingContext,
+): Proposal[] {
+  const panels = dateLines.length === 1 ? [segments] : splitPanels(segments, dateLines);
+  const shared = segments.filter((segment) => !panels.some((panel) => panel.includes(segment)));
+  return dateLines.map((dateLine, index) => readEvent(dateLine, panels[index] ?? [], shared, context));
+}

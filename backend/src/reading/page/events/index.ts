@@ -1,0 +1,75 @@
+import type { Proposal } from "@wrenhouse/domain";
+import { readProse } from "../../prose";
+import type { ReadingContext } from "../../text";
+import { describeSource, joinFragments, type Segment } from "../layout/segments";
+import { isConversation, readConversation } from "./conversation";
+import {
+  annotateDates,
+  hasCalendarDate,
+  isDeadline,
+  isIncidentalDate,
+  type DatedSegment,
+} from "./datedSegments";
+import { findFlyerDateLines } from "./dateLines";
+import { readFlyer } from "./flyer";
+import { findHeadline } from "./headline";
+import { attachLabels } from "./labels";
+import { readMonthGrid } from "./monthGrid";
+import { applyMonthHeadings } from "./monthHeadings";
+import { buildTextBlocks } from "./textBlocks";
+
+function annotateRelevantDates(segments: Segment[], context: ReadingContext): DatedSegment[] {
+  return segments
+    .map((segment) => annotateDates(segment, context))
+    .filter((segment) => !isIncidentalDate(segment, context));
+}
+
+function addConfidenceWarning(proposal: Proposal, segments: Segment[]): Proposal {
+  const sources = segments.filter(({ sourceBoxes }) =>
+    sourceBoxes.some((box) => proposal.sourceBoxes?.includes(box)),
+  );
+  return { ...proposal, warnings: describeSource(sources, "title", proposal.warnings).warnings };
+}
+
+/** A flyer's small print can hold deadlines, and events on other days. */
+function readFlyerWithSmallPrint(
+  segments: DatedSegment[],
+  dateLines: DatedSegment[],
+  context: ReadingContext,
+): Proposal[] {
+  const isOtherDay = (segment: DatedSegment) =>
+    hasCalendarDate(segment) && !dateLines.some(({ when }) => when.day === segment.when.day);
+  const smallPrint = segments.filter((segment) => isDeadline(segment) || isOtherDay(segment));
+  const events = readFlyer(
+    segments.filter((segment) => !smallPrint.includes(segment)),
+    dateLines,
+    context,
+  );
+  const blocks = smallPrint.map(({ text, sourceBoxes }) => ({ text, sourceBoxes }));
+  return [...events, ...readProse(blocks, context, { topic: events[0]?.payload.title as string })];
+}
+
+/** Reads the events and deadlines of a month grid, a chat, a flyer, a schedule or a letter. */
+export function readEvents(fragments: Segment[], context: ReadingContext): Proposal[] {
+  const gridEvents = readMonthGrid(fragments, context);
+  if (gridEvents) return gridEvents;
+
+  const lines = applyMonthHeadings(joinFragments(fragments));
+  const segments = annotateRelevantDates(lines, context);
+  if (isConversation(segments)) return readConversation(segments, context);
+
+  if (findFlyerDateLines(segments).length > 0) {
+    // Only now, because a table's header cells would pass for labels.
+    const labelledSegments = annotateRelevantDates(attachLabels(lines), context);
+    return readFlyerWithSmallPrint(labelledSegments, findFlyerDateLines(labelledSegments), context);
+  }
+  const preamble = segments.slice(
+    0,
+    Math.max(
+      0,
+      segments.findIndex(({ when }) => when.day),
+    ),
+  );
+  const proposals = readProse(buildTextBlocks(segments), context, { topic: findHeadline(preamble)?.title });
+  return proposals.map((proposal) => addConfidenceWarning(proposal, segments));
+}

@@ -1,0 +1,48 @@
+import { MONTH, SHORT_WEEKDAY, WEEKDAY } from "../../dates/calendarDays";
+import { pattern } from "../../text";
+import { findItemAbove, findMinimum, getCenterX, getVerticalGap, isAbove, sharesRow } from "../layout/bounds";
+import type { Segment } from "../layout/segments";
+
+const MONTH_HEADING = pattern`^\W*(${MONTH})\.?(?:,? \d{4})?\W*$`;
+const DAY_NUMBER = String.raw`(?:[12]\d|3[01]|0?[1-9])(?:st|nd|rd|th)?`;
+/** A day or range of days at the start of a line, unless it is a time, a date or a school grade. */
+const LEADING_DAY = pattern`^\W*((?:${WEEKDAY}|${SHORT_WEEKDAY})[.,]* )?(?=${DAY_NUMBER}\b
+  (?![:/.]\d|(?: ?(?:-|to) ?[\d:]+)? ?[ap]\.?m\b| (?:of )?${MONTH}\b| (?:grade|annual|birthday)))`;
+const LONE_DAY = pattern`^${DAY_NUMBER}$`;
+
+/** Of the nearest row of headings above `segment`, returns the heading over its column. */
+function findHeadingAbove(segment: Segment, headings: Segment[]): Segment | undefined {
+  const headingsAbove = headings.filter((heading) => isAbove(heading, segment));
+  const nearest = findMinimum(headingsAbove, (heading) => getVerticalGap(heading, segment));
+  const getOffset = (heading: Segment) =>
+    Math.min(Math.abs(getCenterX(heading) - getCenterX(segment)), Math.abs(heading.x - segment.x));
+  const overlapping = findItemAbove(segment, headingsAbove);
+  return (
+    overlapping ??
+    findMinimum(
+      headingsAbove.filter((heading) => nearest && sharesRow(heading, nearest)),
+      getOffset,
+    )
+  );
+}
+
+/** A date badge may have its month under the number. */
+function findBadgeMonth(segment: Segment, headings: Segment[], segments: Segment[]): Segment | undefined {
+  if (!LONE_DAY.test(segment.text)) return undefined;
+  return headings.find(
+    (heading) =>
+      findItemAbove(heading, segments) === segment && getVerticalGap(segment, heading) < heading.height / 2,
+  );
+}
+
+/** Writes the month into each line that gives only a day under a month's name, and removes those headings. */
+export function applyMonthHeadings(segments: Segment[]): Segment[] {
+  const headings = segments.filter(({ text }) => MONTH_HEADING.test(text));
+  return segments
+    .filter((segment) => !headings.includes(segment))
+    .map((segment) => {
+      const heading = findBadgeMonth(segment, headings, segments) ?? findHeadingAbove(segment, headings);
+      const month = heading && MONTH_HEADING.exec(heading.text)?.[1];
+      return month ? { ...segment, text: segment.text.replace(LEADING_DAY, `$1${month} `) } : segment;
+    });
+}

@@ -1,0 +1,78 @@
+import { MAX_NOTES_LENGTH, type CaptureIntent, type Proposal, type RecipeFields } from "@wrenhouse/domain";
+import { getReferenceDay, type ReadingContext } from "../text";
+import { readEvents } from "./events";
+import { groupRows } from "./layout/bounds";
+import { describeSource, joinTexts, mergeSegments, toSegment, type Segment } from "./layout/segments";
+import { isList, readList } from "./lists";
+import { startsWithVerb } from "./lists/listLines";
+import { repairMisreadings } from "./misreadings";
+import type { PositionedLine } from "./positionedLine";
+import { readMenu } from "./recipes/menu";
+import { isRecipe, readRecipe } from "./recipes/recipe";
+
+/** Print and hand-printing score above this, and cursive scores below it. */
+const MIN_LEGIBLE_CONFIDENCE = 0.83;
+
+export interface PageContext extends ReadingContext {
+  /** The family's recipes, which the dishes of a menu are matched to. */
+  recipes?: RecipeFields[];
+}
+
+function listRows(lines: PositionedLine[]): Segment[] {
+  return groupRows(lines.map(toSegment)).map(mergeSegments);
+}
+
+/** Returns the page's text exactly as it was recognized, one row to a line. */
+export function getPageText(lines: PositionedLine[]): string {
+  return joinTexts(listRows(lines), "\n").slice(0, MAX_NOTES_LENGTH);
+}
+
+function readNote(lines: PositionedLine[]): Proposal[] {
+  return [
+    { kind: "memory", payload: { text: getPageText(lines) }, ...describeSource(listRows(lines), "text") },
+  ];
+}
+
+function readRecipeOrMenu(fragments: Segment[], { recipes }: PageContext): Proposal[] {
+  const dishes = isRecipe(fragments) ? [] : readMenu(fragments, recipes);
+  return dishes.length > 0 ? dishes : readRecipe(fragments);
+}
+
+/** Labels and cards have dates too, such as when a thing was bought or expires, but ask for nothing. */
+function isPlan({ kind, payload }: Proposal, context: ReadingContext): boolean {
+  const { title = "", start = "" } = payload as { title?: string; start?: string };
+  return kind === "event" ? title !== "" && start >= getReferenceDay(context) : startsWithVerb(title);
+}
+
+/** Tries the kinds of page from the most distinctive to the least. */
+function readAnyPage(fragments: Segment[], context: PageContext): Proposal[] {
+  if (isRecipe(fragments)) return readRecipe(fragments);
+  if (isList(fragments, context)) return readList(fragments, context);
+  const proposals = readEvents(fragments, context);
+  if (proposals.some((proposal) => isPlan(proposal, context))) return proposals;
+  return fragments.some(({ text }) => /\bmenu\b/i.test(text)) ? readMenu(fragments, context.recipes) : [];
+}
+
+/** Reads one page as `intent` says. Returns no proposals if the page is illegible or holds nothing of that kind. */
+export function readPage(lines: PositionedLine[], intent: CaptureIntent, context: PageContext): Proposal[] {
+  const fragments = lines.map((line) =>
+    toSegment(line.confidence < 1 ? { ...line, text: repairMisreadings(line.text) } : line),
+  );
+  const { text, confidence } = mergeSegments(fragments);
+  if (confidence < MIN_LEGIBLE_CONFIDENCE || !/[\p{L}\p{N}]{2}/u.test(text)) return [];
+
+  switch (intent) {
+    case "event":
+      return readEvents(fragments, context);
+    case "tasks":
+      return readList(fragments, context);
+    case "recipe":
+      return readRecipeOrMenu(fragments, context);
+    case "memory":
+      return readNote(lines);
+    case "auto": {
+      const proposals = readAnyPage(fragments, context);
+      return proposals.length > 0 ? proposals : readNote(lines);
+    }
+  }
+}

@@ -1,0 +1,41 @@
+import { parseIngredient, type DraftWarning } from "@wrenhouse/domain";
+
+/** The OCR alphabet has no ½, ¼ or ¾. It drops them, returns one of these marks, or runs their digits together. */
+const FRACTION_MARK = /^(\d?) ?[%VYyz/] ?(?=\p{L})/u;
+const JOINED_FRACTION = /^\d?(?:12|13|14|18|23|34)$/;
+const SMALL_UNITS = ["teaspoon", "tablespoon", "cup"];
+
+/** Removes a mark that stands for a lost fraction, so that the unit after it is recognized. */
+export function removeFractionMark(line: string): string {
+  const repaired = line.replace(FRACTION_MARK, "$1 ").trim();
+  return parseIngredient(`1 ${repaired.replace(/^\d /, "")}`).unit === null ? line : repaired;
+}
+
+/** Also true for a line that starts with a unit, whose fraction was lost. */
+export function hasAmount(line: string): boolean {
+  const text = removeFractionMark(line);
+  return (
+    /^\d/.test(text) || parseIngredient(text).unit !== null || parseIngredient(`1 ${text}`).unit !== null
+  );
+}
+
+/** Whether `line` is a cell of a column of amounts, such as "6" or "1 cup", with its ingredient to the right. */
+export function isBareAmount(line: string): boolean {
+  const [, amount, word] = /^([\d/. %]+)(\p{L}*)\.?$/u.exec(line) ?? [];
+  return amount !== undefined && (!word || parseIngredient(`1 ${word} salt`).unit !== null);
+}
+
+function hasLostFraction(line: string): boolean {
+  const [, count = "", rest = ""] = /^(\d*) ?(.*)/.exec(line) ?? [];
+  if (removeFractionMark(line) !== line) return true;
+  if (!/^\p{L}/u.test(rest) || !SMALL_UNITS.includes(parseIngredient(`1 ${rest}`).unit ?? "")) return false;
+  return count === "" || JOINED_FRACTION.test(count) || (count === "1" && /^\p{L}+s\b/u.test(rest));
+}
+
+export function listFractionWarnings(ingredientLines: string[]): DraftWarning[] {
+  const quotedLines = ingredientLines.filter(hasLostFraction).map((line) => `“${removeFractionMark(line)}”`);
+  if (quotedLines.length === 0) return [];
+  return [
+    { field: "ingredients", message: `A fraction such as ½ may be missing from ${quotedLines.join(", ")}` },
+  ];
+}

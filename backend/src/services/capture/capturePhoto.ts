@@ -1,0 +1,75 @@
+import { randomUUID } from "node:crypto";
+import {
+  compareByCreation,
+  type CaptureIntent,
+  type CaptureRequest,
+  type Draft,
+  type DraftKind,
+} from "@wrenhouse/domain";
+import type { Caller } from "../../context";
+import { captureTable } from "../../models/captures";
+import { draftTable } from "../../models/drafts";
+import { prepareImage } from "../media/prepareImage";
+import { runMeteredAction } from "../plans/planLimits";
+import { getRecord } from "../records/recordQueries";
+import { captureRules } from "./captureRules";
+import { readPhoto } from "./readPhoto";
+import { saveCapture } from "./saveCapture";
+
+/** The form that opens for a photo that could not be read. */
+const MANUAL_KINDS: Record<CaptureIntent, DraftKind> = {
+  auto: "event",
+  event: "event",
+  tasks: "task",
+  recipe: "recipe",
+  memory: "memory",
+};
+
+/** By member and capture id. A phone that timed out and sent its photo again waits for the first reading. */
+const activeCaptures = new Map<string, Promise<Draft[]>>();
+
+async function createCapture(
+  caller: Caller,
+  id: string,
+  intent: CaptureIntent,
+  imageBytes: Uint8Array,
+): Promise<Draft[]> {
+  const preparedImage = await prepareImage(caller, imageBytes);
+  const { proposals, text, rotation, isTruncated } = await readPhoto(caller, imageBytes, intent);
+  const image = rotation === 0 ? preparedImage : await prepareImage(caller, imageBytes, rotation);
+  // An empty payload fails its schema, and so becomes a "Couldn't read this" draft.
+  const unreadable = { kind: MANUAL_KINDS[intent], payload: {}, rawText: text };
+  return saveCapture(caller, {
+    id,
+    intent,
+    isTruncated,
+    image,
+    proposals: proposals.length > 0 ? proposals : [unreadable],
+  });
+}
+
+/** Reads a photo into drafts. It costs one AI action, unless no draft is valid or the request is a repeat. */
+export async function capturePhoto(
+  caller: Caller,
+  request: CaptureRequest,
+  imageBytes: Uint8Array,
+): Promise<Draft[]> {
+  const { database, family, member } = caller;
+  const { id = randomUUID(), intent } = request;
+  if (captureTable.findFamilyId(database, id) !== undefined) {
+    const capture = getRecord(caller, captureRules, id);
+    return draftTable.listReferencing(database, family.id, "batchId", capture.id).sort(compareByCreation);
+  }
+
+  const key = `${member.id} ${id}`;
+  const drafts =
+    activeCaptures.get(key) ??
+    runMeteredAction(
+      caller,
+      "aiActions",
+      () => createCapture(caller, id, intent, imageBytes),
+      (results) => results.some(({ valid }) => valid),
+    ).finally(() => activeCaptures.delete(key));
+  activeCaptures.set(key, drafts);
+  return drafts;
+}

@@ -1,0 +1,33 @@
+import type { CaptureIntent, Proposal } from "@wrenhouse/domain";
+import type { Caller } from "../../context";
+import { HttpError } from "../../errors";
+import { recipeTable } from "../../models/meals";
+import type { ReadPhoto } from "../../workers/ocrWorker";
+import { createReadingContext } from "../assistant/readingContext";
+import { OCR_WORKER } from "./recognizeText";
+
+export interface PhotoReading {
+  /** Empty if nothing of the intended kind could be read. */
+  proposals: Proposal[];
+  text: string;
+  /** The clockwise turn, in degrees, that makes the text upright. */
+  rotation: number;
+  isTruncated: boolean;
+}
+
+/** The only step of a capture that interprets the picture. Another reader replaces `proposals` here. */
+export async function readPhoto(
+  caller: Caller,
+  imageBytes: Uint8Array,
+  intent: CaptureIntent,
+): Promise<PhotoReading> {
+  const { adapters, database, family, logger } = caller;
+  const context = { ...createReadingContext(caller), recipes: recipeTable.list(database, family.id) };
+  const task = { ...OCR_WORKER, method: "readPhoto" };
+  try {
+    return await adapters.workerPool.run<ReadPhoto>(task, family.id, { imageBytes, intent, context });
+  } catch (error) {
+    logger.error({ stack: (error as Error).stack }, "OCR worker failed");
+    throw new HttpError(503, "ocr_failed", "The server couldn't read this photo. Try again, or type it in.");
+  }
+}
