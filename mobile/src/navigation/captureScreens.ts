@@ -1,5 +1,14 @@
+import type { CaptureIntent } from "@wrenhouse/domain";
+import { CaptureScreen } from "../screens/capture/CaptureScreen";
+import { PhotoReviewScreen } from "../screens/review/PhotoReviewScreen";
 import type { ScreenRegistry } from "./screenRegistry";
 
-export type CaptureRouteParams = Record<never, never>;
+export type CaptureRouteParams = {
+  Capture: { intent?: CaptureIntent } | undefined;
+  PhotoReview: { captureId: string };
+};
 
-export const captureScreens: ScreenRegistry<CaptureRouteParams> = {};
+export const captureScreens: ScreenRegistry<CaptureRouteParams> = {
+  Capture: { component: CaptureScreen },
+  PhotoReview: { component: PhotoReviewScreen },
+};

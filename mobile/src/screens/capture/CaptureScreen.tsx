@@ -1,0 +1,78 @@
+import { Card } from "@wrenhouse/ui";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "../../components/Button";
+import { EmptyView } from "../../components/EmptyView";
+import { Row } from "../../components/layout";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { useCapturePhoto } from "../../hooks/useCaptures";
+import { useDevice } from "../../hooks/useDevice";
+import { useIsOnline } from "../../hooks/useSyncEngine";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+import { AiAllowancePill } from "../plans/AiAllowancePill";
+import { IntentPicker } from "./IntentPicker";
+import { PhotoPreview } from "./PhotoPreview";
+
+export function CaptureScreen({ route, navigation }: ScreenProps<"Capture">) {
+  const { photos } = useDevice();
+  const isOnline = useIsOnline();
+  const capturePhoto = useCapturePhoto();
+  const [intent, setIntent] = useState(route.params?.intent ?? "auto");
+  const [photoUri, setPhotoUri] = useState<string>();
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+
+  async function pickPhoto() {
+    const [uri] = await photos.pickPhotos(1);
+    setPhotoUri(uri);
+  }
+
+  async function takePhoto() {
+    const isGranted = await photos.requestCameraAccess();
+    setIsCameraDenied(!isGranted);
+    if (isGranted) setPhotoUri(await photos.takePhoto());
+    else await pickPhoto();
+  }
+
+  async function readPhoto(uri: string) {
+    navigation.replace("PhotoReview", { captureId: await capturePhoto(uri, intent) });
+  }
+
+  const footer = photoUri ? (
+    <Row>
+      <Button label="Change photo" variant="secondary" isFlexible onPress={() => setPhotoUri(undefined)} />
+      <Button
+        label={isOnline ? "Read photo" : "Read it later"}
+        isFlexible
+        onPress={() => readPhoto(photoUri)}
+      />
+    </Row>
+  ) : (
+    <>
+      <Button label="Take a photo" icon="camera" onPress={takePhoto} />
+      <Button label="Choose from library" icon="images-outline" variant="secondary" onPress={pickPhoto} />
+    </>
+  );
+
+  return (
+    <Screen title="Add from a photo" headerActions={<AiAllowancePill />} footer={footer}>
+      {photoUri ? (
+        <PhotoPreview uri={photoUri} />
+      ) : (
+        <Card style={styles.placeholder}>
+          <EmptyView
+            icon="scan"
+            title="Fit the whole page in"
+            message="Print and neat hand-printing read best. Nothing is added until you confirm it."
+          />
+        </Card>
+      )}
+      {isCameraDenied && !photoUri && (
+        <Notice message="The camera is off for Wrenhouse. Choose from your library, or allow it in your phone's settings." />
+      )}
+      <IntentPicker value={intent} onChange={setIntent} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ placeholder: { flexGrow: 1, paddingVertical: 0 } });

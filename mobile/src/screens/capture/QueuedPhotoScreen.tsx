@@ -1,0 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+import { Card, createThemedStyles, RADIUS, Text, useTheme } from "@wrenhouse/ui";
+import { ActivityIndicator, View } from "react-native";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/layout";
+import { Screen } from "../../components/Screen";
+import { useDevice } from "../../hooks/useDevice";
+import { useIsOnline } from "../../hooks/useSyncEngine";
+import { useUploadQueue } from "../../hooks/useUploads";
+import type { Upload } from "../../uploads/upload";
+import { PhotoPreview } from "./PhotoPreview";
+import { useUploadStatus } from "./useUploadStatus";
+
+function ProgressBar({ fraction }: { fraction: number }) {
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label="Upload"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.bar, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+function UploadActions({ upload }: { upload: Upload }) {
+  const navigation = useNavigation();
+  const { dialogs } = useDevice();
+  const queue = useUploadQueue();
+
+  async function discardPhoto() {
+    const question = {
+      title: "Discard this photo?",
+      message: "It hasn't been read yet.",
+      confirmLabel: "Discard",
+    };
+    if (!(await dialogs.confirm(question))) return;
+    navigation.goBack();
+    await queue.removeUpload(upload.id);
+  }
+
+  return (
+    <Row>
+      <Button label="Discard photo" variant="secondary" isFlexible onPress={discardPhoto} />
+      <Button label="Try again" isFlexible onPress={() => queue.retryUpload(upload.id)} />
+    </Row>
+  );
+}
+
+/** Stands in for the review until the server has read the photo. */
+export function QueuedPhotoScreen({ upload }: { upload: Upload }) {
+  const { colors } = useTheme();
+  const status = useUploadStatus(upload);
+  const isUnderWay = useIsOnline() && upload.failureMessage === null;
+  const reassurance = isUnderWay
+    ? "You can leave this screen. The drafts will wait for you on Today."
+    : "The photo is saved on this device, and will be read as soon as you're back online.";
+
+  return (
+    <Screen title="Your photo" footer={!isUnderWay && <UploadActions upload={upload} />}>
+      <PhotoPreview uri={upload.previewUri} />
+      <Card>
+        <Row>
+          {isUnderWay && <ActivityIndicator aria-hidden color={colors.accent} />}
+          <Text variant="label" aria-live="polite">
+            {status}
+          </Text>
+        </Row>
+        {isUnderWay && <ProgressBar fraction={upload.progress ?? 0} />}
+        <Text variant="caption" color="secondary">
+          {upload.failureMessage ?? reassurance}
+        </Text>
+      </Card>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { height: 6, overflow: "hidden", borderRadius: RADIUS.round, backgroundColor: colors.fill },
+  bar: { height: "100%", backgroundColor: colors.accent },
+}));

@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import { canConfirmDraft, formatCount, type Draft } from "@wrenhouse/domain";
+import { SPACING } from "@wrenhouse/ui";
+import { useState, type ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet } from "react-native";
+import { Button } from "../../components/Button";
+import { OnlineButton } from "../../components/OnlineButton";
+import { Screen } from "../../components/Screen";
+import { useDraftBatch } from "../../hooks/useDraftBatch";
+import { useDraftActions } from "../../hooks/useDrafts";
+import { useHousehold } from "../../hooks/useHousehold";
+import { DraftCard } from "../drafts/DraftCard";
+import { BatchMembers } from "./BatchMembers";
+
+const isPending = ({ status }: Draft) => status === "pending";
+
+/** Duplicates, changes and cancellations are left for the user to decide one by one. */
+function isNew(draft: Draft): boolean {
+  return isPending(draft) && draft.valid && draft.action === "create" && draft.duplicateOfId === null;
+}
+
+function ConfirmAllButton({ drafts }: { drafts: Draft[] }) {
+  const navigation = useNavigation();
+  const { currentMember } = useHousehold();
+  const { confirmDraft } = useDraftActions();
+  const newDrafts = drafts.filter((draft) => isNew(draft) && canConfirmDraft(currentMember, draft.kind));
+
+  if (newDrafts.length === 0) {
+    const variant = drafts.some(isPending) ? "secondary" : "primary";
+    return <Button label="Done" variant={variant} onPress={() => navigation.goBack()} />;
+  }
+  return (
+    <OnlineButton
+      label={`Confirm ${newDrafts.length} new`}
+      onPress={() => Promise.all(newDrafts.map((draft) => confirmDraft(draft)))}
+    />
+  );
+}
+
+interface Props {
+  batchId: string;
+  /** Defaults to "Review 3 drafts". */
+  title?: string;
+  headerActions?: ReactNode;
+  /** Draws the photo or email that the drafts came from. */
+  renderSource: (selectedDraft: Draft | undefined) => ReactNode;
+  /** Keeps the source in view while the cards scroll. */
+  isSourcePinned?: boolean;
+  /** Draws further content on a pending draft's card. */
+  renderCardContent?: (draft: Draft) => ReactNode;
+  /** Shown under the cards. */
+  children?: ReactNode;
+}
+
+/** The screen on which the drafts of one photo or email are checked, edited and confirmed. */
+export function DraftReview({
+  batchId,
+  title,
+  headerActions,
+  renderSource,
+  isSourcePinned,
+  renderCardContent,
+  children,
+}: Props) {
+  const drafts = useDraftBatch(batchId);
+  const [selectedId, setSelectedId] = useState<string>();
+  const selectedDraft = drafts.find(({ id }) => id === selectedId) ?? drafts.find(isPending);
+  const source = renderSource(selectedDraft);
+
+  return (
+    <Screen
+      title={title ?? `Review ${formatCount(drafts.length, "draft")}`}
+      headerActions={headerActions}
+      isScrollable={false}
+      footer={<ConfirmAllButton drafts={drafts} />}
+    >
+      {isSourcePinned && source}
+      <ScrollView tabIndex={0} contentContainerStyle={styles.cards}>
+        {!isSourcePinned && source}
+        {drafts.map((draft) => (
+          // Selecting only moves the marks on the source, so screen readers go straight to the card's controls.
+          <Pressable key={draft.id} accessible={false} tabIndex={-1} onPress={() => setSelectedId(draft.id)}>
+            <DraftCard draft={draft} isHighlighted={draft === selectedDraft && draft.sourceBoxes.length > 0}>
+              {renderCardContent?.(draft)}
+            </DraftCard>
+          </Pressable>
+        ))}
+        <BatchMembers batchId={batchId} drafts={drafts} />
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.xl } });
