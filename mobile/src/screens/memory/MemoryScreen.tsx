@@ -29,6 +29,12 @@ export function MemoryScreen({ navigation }: ScreenProps<"Memory">) {
   const floatingButtons = (
     <>
       <FloatingButton
+        icon="camera"
+        label="Add a note from a photo"
+        isSecondary
+        onPress={() => navigation.navigate("Capture", { intent: "memory" })}
+      />
+      <FloatingButton
         icon="mic"
         label="Add a note by voice"
         isSecondary

@@ -7,13 +7,19 @@ export function CaptureButtons() {
   const { remainingCount } = useMonthlyAllowance("aiActions");
 
   // At the limit the upgrade sheet opens at once, before the user has said or photographed anything.
-  function openCapture(routeName: "Assistant") {
+  function openCapture(routeName: "Assistant" | "Capture") {
     if (remainingCount === 0) navigation.navigate("Upgrade", { limit: "aiActions" });
     else navigation.navigate(routeName);
   }
 
   return (
     <>
+      <FloatingButton
+        icon="camera"
+        label="Capture a photo"
+        isSecondary
+        onPress={() => openCapture("Capture")}
+      />
       <FloatingButton icon="mic" label="Open the assistant" onPress={() => openCapture("Assistant")} />
     </>
   );

@@ -4,6 +4,7 @@ import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
+import { QueuedPhotosCard } from "../capture/QueuedPhotosCard";
 import { ChildTodayScreen } from "../child/ChildTodayScreen";
 import { ReconnectNotices } from "../connections/ReconnectNotices";
 import { DinnerSection } from "../meals/DinnerSection";
@@ -22,6 +23,7 @@ export function TodayScreen() {
   if (!isAdult(currentMember)) {
     return (
       <ChildTodayScreen floatingButtons={<CaptureButtons />}>
+        <QueuedPhotosCard />
         <ChildReminders />
         <DinnerSection />
       </ChildTodayScreen>
@@ -49,6 +51,7 @@ export function TodayScreen() {
       <HomeTimeNotice />
       <ReconnectNotices />
       <NeedsYouCard />
+      <QueuedPhotosCard />
       <TodayAgenda />
       <DinnerSection />
     </Screen>
