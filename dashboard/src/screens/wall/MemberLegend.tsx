@@ -15,7 +15,7 @@ export function MemberLegend({ members }: { members: DashboardMember[] }) {
           <WallText variant="caption" color="secondary" numberOfLines={1} style={styles.name}>
             {member.displayName}
           </WallText>
-          {member.pointsBalance !== null && (
+          {Boolean(member.pointsBalance) && (
             <WallText variant="caption" color="secondary">
               · {member.pointsBalance}
             </WallText>

@@ -4,11 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { FittedList } from "../../components/FittedList";
 import { Panel } from "../../components/Panel";
 import { WallText } from "../../components/WallText";
+import { useIsPortrait } from "../../hooks/useIsPortrait";
 import { formatDayName } from "../../rules/labels";
 import { AVATAR_SIZES, WALL_SPACING } from "../../theme";
 import type { PanelProps } from "./panelProps";
 
 function OpenTaskRow({ view: { family, members }, today, task }: PanelProps & { task: DashboardTask }) {
+  const isPortrait = useIsPortrait();
   const assignee = members.find((member) => member.id === task.assigneeId);
   const dueDay = task.dueAt === null ? today : getDayOf(task.dueAt, family.timeZone);
   const isOverdue = dueDay < today;
@@ -19,14 +21,16 @@ function OpenTaskRow({ view: { family, members }, today, task }: PanelProps & { 
       ) : (
         <Icon name="people-circle-outline" size={AVATAR_SIZES.regular} color="secondary" />
       )}
-      <WallText variant="body" numberOfLines={2} style={styles.title}>
-        {task.title}
-      </WallText>
-      {dueDay !== today && (
-        <WallText variant="caption" color={isOverdue ? "danger" : "secondary"}>
-          {isOverdue ? "Overdue" : formatDayName(dueDay, today, family.locale)}
+      <View style={[styles.description, !isPortrait && styles.row]}>
+        <WallText variant="body" numberOfLines={2} style={styles.title}>
+          {task.title}
         </WallText>
-      )}
+        {dueDay !== today && (
+          <WallText variant="caption" color={isOverdue ? "danger" : "secondary"}>
+            {isOverdue ? "Overdue" : formatDayName(dueDay, today, family.locale)}
+          </WallText>
+        )}
+      </View>
       {task.points > 0 && (
         <View accessible role="img" aria-label={formatCount(task.points, "point")} style={styles.points}>
           <Icon name="star" size={24} color="warning" />
@@ -54,6 +58,7 @@ export function TasksPanel(panelProps: PanelProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: WALL_SPACING.sm },
-  title: { flex: 1 },
+  description: { flex: 1, justifyContent: "space-between" },
+  title: { flexShrink: 1 },
   points: { flexDirection: "row", alignItems: "center", gap: WALL_SPACING.xs },
 });
