@@ -15,19 +15,28 @@ function describeOfflineState(waitingCount: number): string {
 export function SyncStatusStrip() {
   const navigation = useNavigation();
   const route = useRoute();
-  const { outbox } = useSyncEngine();
+  const { outbox, sender } = useSyncEngine();
   const isOnline = useIsOnline();
   const waitingCount = useStore(outbox.store, () => outbox.countWaiting());
   const refusedCount = useStore(
     outbox.store,
     ({ entries }) => entries.filter((entry) => entry.status === "refused").length,
   );
+  const isStalled = useStore(sender.store, (state) => state.isStalled);
+  const showsBacklog = isOnline && isStalled && waitingCount > 0;
   const showsRefusals = refusedCount > 0 && route.name !== "RefusedChanges";
 
-  if (isOnline && !showsRefusals) return null;
+  if (isOnline && !showsBacklog && !showsRefusals) return null;
   return (
     <Column gap="sm" style={styles.strip}>
       {!isOnline && <Notice icon="cloud-offline-outline" message={describeOfflineState(waitingCount)} />}
+      {showsBacklog && (
+        <Notice
+          tone="neutral"
+          icon="sync"
+          message={`${formatCount(waitingCount, "change")} waiting to sync.`}
+        />
+      )}
       {showsRefusals && (
         <Notice
           tone="danger"

@@ -24,42 +24,58 @@ function mapQueryData<From, To>(
   return { ...client, clientState: { queries, mutations: [] } };
 }
 
-/** Stores each bucket under its own key, and rewrites only the buckets that changed. */
-export function createBucketPersister(storage: KeyValueStorage): Persister {
-  const storedBuckets = new Map<string, Bucket>();
+/** Stores each bucket under its own key, and rewrites only those that changed. Writing ends once `isStopped`. */
+export function createBucketPersister(storage: KeyValueStorage, isStopped: () => boolean): Persister {
+  let storedBuckets = new Map<string, Bucket>();
+
+  async function writeChangedBuckets(buckets: Map<string, Bucket>): Promise<void> {
+    const changedBuckets = [...buckets].filter(
+      ([storageKey, bucket]) => storedBuckets.get(storageKey) !== bucket,
+    );
+    for (let offset = 0; offset < changedBuckets.length && !isStopped(); offset += BUCKETS_PER_WRITE) {
+      const batch = changedBuckets.slice(offset, offset + BUCKETS_PER_WRITE);
+      await storage.setMany(batch.map(([storageKey, bucket]) => [storageKey, JSON.stringify(bucket)]));
+      for (const [storageKey, bucket] of batch) storedBuckets.set(storageKey, bucket);
+    }
+  }
+
+  /** After a role change, these hold records that the member may no longer see. */
+  async function removeUnusedBuckets(buckets: Map<string, Bucket>): Promise<void> {
+    const unusedKeys = [...storedBuckets.keys()].filter((storageKey) => !buckets.has(storageKey));
+    if (unusedKeys.length === 0) return;
+    await storage.removeMany(unusedKeys);
+    for (const storageKey of unusedKeys) storedBuckets.delete(storageKey);
+  }
 
   return {
     async persistClient(client) {
-      const changedBuckets: [string, Bucket][] = [];
+      const bucketsByStorageKey = new Map<string, Bucket>();
       const index = mapQueryData(client, ({ cursor, buckets }: Snapshot, collectionName): SnapshotIndex => {
-        for (const [bucketKey, bucket] of Object.entries(buckets)) {
-          const storageKey = `${collectionName}/${bucketKey}`;
-          if (storedBuckets.get(storageKey) !== bucket) changedBuckets.push([storageKey, bucket]);
-        }
+        for (const [bucketKey, bucket] of Object.entries(buckets))
+          bucketsByStorageKey.set(`${collectionName}/${bucketKey}`, bucket);
         return { cursor, bucketKeys: Object.keys(buckets) };
       });
 
-      for (let offset = 0; offset < changedBuckets.length; offset += BUCKETS_PER_WRITE) {
-        const batch = changedBuckets.slice(offset, offset + BUCKETS_PER_WRITE);
-        await storage.setMany(batch.map(([storageKey, bucket]) => [storageKey, JSON.stringify(bucket)]));
-        for (const [storageKey, bucket] of batch) storedBuckets.set(storageKey, bucket);
-      }
-      // Cursors go last: after a crash, an old cursor pulls the missing rows again.
+      await writeChangedBuckets(bucketsByStorageKey);
+      if (isStopped()) return;
+      // Cursors follow the rows: after a crash, an old cursor pulls the missing rows again.
       await storage.setMany([[INDEX_KEY, JSON.stringify(index)]]);
+      await removeUnusedBuckets(bucketsByStorageKey);
     },
 
     async restoreClient() {
       const values = await readAllJson<unknown>(storage);
       const index = values.get(INDEX_KEY) as PersistedClient | undefined;
+      values.delete(INDEX_KEY);
+      storedBuckets = values as Map<string, Bucket>;
       if (!index) return undefined;
       return mapQueryData(index, ({ cursor, bucketKeys }: SnapshotIndex, collectionName): Snapshot => {
         const buckets: Record<string, Bucket> = {};
         for (const bucketKey of bucketKeys) {
           const storageKey = `${collectionName}/${bucketKey}`;
-          const bucket = values.get(storageKey) as Bucket | undefined;
+          const bucket = storedBuckets.get(storageKey);
           if (!bucket) throw new Error(`Cache bucket ${storageKey} is missing`);
           buckets[bucketKey] = bucket;
-          storedBuckets.set(storageKey, bucket);
         }
         return { cursor, buckets };
       });

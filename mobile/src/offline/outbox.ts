@@ -2,19 +2,41 @@ import { createStore } from "zustand/vanilla";
 import { readAllJson, type KeyValueStorage } from "./keyValueStorage";
 import type { Effect, OutboxEntry } from "./outboxEntry";
 
+function isUnsent({ status }: OutboxEntry): boolean {
+  return status === "waiting" || status === "held";
+}
+
+/** Whether `entry` only changes records that `createEntry` was to create. Another create can succeed alone. */
+function dependsOn(entry: OutboxEntry, createEntry: OutboxEntry): boolean {
+  const createdIds = createEntry.effects
+    .filter(({ type }) => type === "create")
+    .map(({ recordId }) => recordId);
+  const isDependent = ({ type, recordId }: Effect) => type !== "create" && createdIds.includes(recordId);
+  return isUnsent(entry) && entry.effects.length > 0 && entry.effects.every(isDependent);
+}
+
 /** One member's edits, in order. Each entry has its own storage key, so a long queue makes no large value. */
 export class Outbox {
   readonly store = createStore<{ entries: readonly OutboxEntry[] }>(() => ({ entries: [] }));
   private lastSequence = 0;
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly freeStorageSpace: () => Promise<void>,
+  ) {}
 
   get entries(): readonly OutboxEntry[] {
     return this.store.getState().entries;
   }
 
   countWaiting(): number {
-    return this.entries.filter((entry) => entry.status === "waiting").length;
+    return this.entries.filter(isUnsent).length;
+  }
+
+  /** Entries go in order, so a held entry also holds those after it. */
+  findSendableEntry(): OutboxEntry | undefined {
+    const entry = this.entries.find(isUnsent);
+    return entry?.status === "waiting" ? entry : undefined;
   }
 
   async restore(): Promise<void> {
@@ -25,37 +47,30 @@ export class Outbox {
   }
 
   /** The entry is stored before it is shown, so an edit that a screen confirmed survives a crash. */
-  async append(fields: Omit<OutboxEntry, "sequence" | "status">): Promise<void> {
+  async append(fields: Omit<OutboxEntry, "sequence">): Promise<void> {
     this.lastSequence += 1;
-    const entry: OutboxEntry = { ...fields, sequence: this.lastSequence, status: "waiting" };
-    await this.persistEntry(entry);
+    const entry: OutboxEntry = { ...fields, sequence: this.lastSequence };
+    // A hold is not stored, because a restart also ends the offer to undo.
+    await this.persistEntry({ ...entry, status: "waiting" });
     this.store.setState({ entries: [...this.entries, entry] });
   }
 
-  /** Not stored: after a restart the entry is sent again, and its idempotency key makes that harmless. */
-  acknowledge(entryId: string): void {
-    const entries = this.entries.map((entry): OutboxEntry =>
-      entry.id === entryId ? { ...entry, status: "acknowledged" } : entry,
-    );
-    this.store.setState({ entries });
+  /** Not stored: after a restart an acknowledged entry is sent again, which its idempotency key makes harmless. */
+  setStatus(entryId: string, status: "waiting" | "acknowledged"): void {
+    this.updateEntry(entryId, { status });
   }
 
   /** Keeps the entry as a notice. A refused create absorbs the waiting edits of its record. */
-  async refuse(entry: OutboxEntry, refusalReason: string): Promise<void> {
-    const createdIds = entry.effects
-      .filter((effect) => effect.type === "create")
-      .map((effect) => effect.recordId);
-    const dependents = this.entries.filter(
-      (other) =>
-        other.sequence > entry.sequence &&
-        other.effects.length > 0 &&
-        other.effects.every((effect) => createdIds.includes(effect.recordId)),
-    );
+  async refuse(
+    entry: OutboxEntry,
+    refusal: Pick<OutboxEntry, "refusalReason" | "isRetryable">,
+  ): Promise<void> {
+    const dependents = this.entries.filter((other) => dependsOn(other, entry));
     const body = dependents.reduce((merged, other) => ({ ...merged, ...other.body }), { ...entry.body });
-    const notice: OutboxEntry = { ...entry, body, effects: [], status: "refused", refusalReason };
+    const notice: OutboxEntry = { ...entry, ...refusal, body, effects: [], status: "refused" };
 
     await this.persistEntry(notice);
-    this.store.setState({ entries: this.entries.map((other) => (other.id === entry.id ? notice : other)) });
+    this.updateEntry(entry.id, notice);
     await this.remove(dependents.map((other) => other.id));
   }
 
@@ -79,7 +94,19 @@ export class Outbox {
     await this.storage.removeMany(entryIds);
   }
 
-  private persistEntry(entry: OutboxEntry): Promise<void> {
-    return this.storage.setMany([[entry.id, JSON.stringify(entry)]]);
+  private updateEntry(entryId: string, changes: Partial<OutboxEntry>): void {
+    this.store.setState({
+      entries: this.entries.map((entry) => (entry.id === entryId ? { ...entry, ...changes } : entry)),
+    });
+  }
+
+  private async persistEntry(entry: OutboxEntry): Promise<void> {
+    const writeEntry = () => this.storage.setMany([[entry.id, JSON.stringify(entry)]]);
+    try {
+      await writeEntry();
+    } catch {
+      await this.freeStorageSpace();
+      await writeEntry();
+    }
   }
 }

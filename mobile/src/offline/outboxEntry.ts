@@ -1,5 +1,5 @@
+import type { HttpRequest } from "@wrenhouse/client";
 import type { Collection, RecordBase, RecordOf } from "@wrenhouse/domain";
-import type { HttpRequest } from "../api/transport";
 
 /** What an entry is expected to do to one record. Screens see it until the server's own result has been pulled. */
 export type Effect = { collectionName: string; recordId: string } & (
@@ -13,8 +13,6 @@ export interface Command {
   /** Names the edit if it is refused, such as "Change Dentist". */
   label: string;
   effects: Effect[];
-  /** The device time before which the entry is not sent, so that it can be undone. */
-  holdUntilMs?: number;
 }
 
 /** Stored on users' devices until it is sent, so later releases must keep reading this shape. */
@@ -23,9 +21,12 @@ export interface OutboxEntry extends Command {
   id: string;
   sequence: number;
   editedAt: string;
-  status: "waiting" | "acknowledged" | "refused";
+  /** A held entry is not sent yet, so that it can be undone. */
+  status: "held" | "waiting" | "acknowledged" | "refused";
   /** Why the entry was refused, in words for the user. */
   refusalReason?: string;
+  /** The server failed on the entry rather than judging it, so it may succeed later. */
+  isRetryable?: boolean;
 }
 
 export function buildCreateEffect<C extends Collection>(collection: C, record: RecordOf<C>): Effect {

@@ -1,6 +1,6 @@
-import { EDITED_AT_HEADER, IDEMPOTENCY_KEY_HEADER, RECORD_DELETED_CODE, type Clock } from "@wrenhouse/domain";
-import { describeError, ResponseError } from "../api/errors";
-import type { ServerConnection } from "../api/serverConnection";
+import { coalesceRuns, describeError, ResponseError, type ServerConnection } from "@wrenhouse/client";
+import { EDITED_AT_HEADER, IDEMPOTENCY_KEY_HEADER, RECORD_DELETED_CODE } from "@wrenhouse/domain";
+import { createStore } from "zustand/vanilla";
 import type { Outbox } from "./outbox";
 import { collectTypedText, type OutboxEntry } from "./outboxEntry";
 
@@ -10,50 +10,65 @@ const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 interface SenderDependencies {
   connection: ServerConnection;
   outbox: Outbox;
-  clock: Clock;
   isStopped: () => boolean;
-  onAcknowledged: (entry: OutboxEntry) => void;
+  /** Called for each collection that an acknowledged entry changed. */
+  onAcknowledged: (collectionName: string) => void;
 }
 
 export class OutboxSender {
+  /** `isStalled` holds from a failed attempt until the outbox has been sent. */
+  readonly store = createStore(() => ({ isStalled: false }));
   private readonly internalErrorCounts = new Map<string, number>();
 
   constructor(private readonly dependencies: SenderDependencies) {}
 
-  /** Sends waiting entries in order. Throws at the first one that must be retried later, and keeps it. */
-  async sendWaitingEntries(): Promise<void> {
-    for (let entry = this.findNextEntry(); entry; entry = this.findNextEntry()) await this.sendEntry(entry);
-  }
+  /** Sends waiting entries in order. Rejects at the first one that must be retried later, and keeps it. */
+  readonly sendEntries = coalesceRuns(async () => {
+    try {
+      for (let entry = this.findNextEntry(); entry; entry = this.findNextEntry()) await this.sendEntry(entry);
+      this.store.setState({ isStalled: false });
+    } catch (error) {
+      this.store.setState({ isStalled: true });
+      throw error;
+    }
+  });
 
-  // A held delete does not block later entries: a delete wins over edits in either order.
   private findNextEntry(): OutboxEntry | undefined {
-    const { outbox, clock, isStopped } = this.dependencies;
-    if (isStopped()) return undefined;
-    return outbox.entries.find(
-      (entry) => entry.status === "waiting" && (entry.holdUntilMs ?? 0) <= clock.now(),
-    );
+    const { outbox, isStopped } = this.dependencies;
+    return isStopped() ? undefined : outbox.findSendableEntry();
   }
 
   private async sendEntry(entry: OutboxEntry): Promise<void> {
-    const { connection, outbox, onAcknowledged } = this.dependencies;
     const { method, path, body, id, editedAt } = entry;
+    const headers = { [IDEMPOTENCY_KEY_HEADER]: id, [EDITED_AT_HEADER]: editedAt };
     try {
-      await connection.request({
-        method,
-        path,
-        body,
-        headers: { [IDEMPOTENCY_KEY_HEADER]: id, [EDITED_AT_HEADER]: editedAt },
-      });
+      await this.dependencies.connection.request({ method, path, body, headers });
     } catch (error) {
       if (!(error instanceof ResponseError) || !(await this.isFinalFailure(entry, error))) throw error;
-      if (error.code !== RECORD_DELETED_CODE) return outbox.refuse(entry, describeError(error));
-      // A tick on a deleted record needs no notice, but typed text must stay recoverable.
-      if (collectTypedText(body).length > 0)
-        return outbox.refuse(entry, "It was deleted before your change arrived.");
+      return this.handleRefusal(entry, error);
     }
-    if (entry.effects.length === 0) return outbox.remove([id]);
-    outbox.acknowledge(id);
-    onAcknowledged(entry);
+    return this.acknowledgeEntry(entry);
+  }
+
+  private async acknowledgeEntry({ id, effects }: OutboxEntry): Promise<void> {
+    const { outbox, onAcknowledged } = this.dependencies;
+    if (effects.length === 0) return outbox.remove([id]);
+    outbox.setStatus(id, "acknowledged");
+    for (const { collectionName } of effects) onAcknowledged(collectionName);
+  }
+
+  private async handleRefusal(entry: OutboxEntry, error: ResponseError): Promise<void> {
+    const { outbox, isStopped } = this.dependencies;
+    // After a sign-out, a notice would put the member's text back into storage.
+    if (isStopped()) return;
+    if (error.code !== RECORD_DELETED_CODE)
+      return outbox.refuse(entry, { refusalReason: describeError(error), isRetryable: error.status === 500 });
+    // A tick on a deleted record needs no notice, but typed text must stay recoverable.
+    if (collectTypedText(entry.body).length === 0) return this.acknowledgeEntry(entry);
+    return outbox.refuse(entry, {
+      refusalReason: "It was deleted before your change arrived.",
+      isRetryable: false,
+    });
   }
 
   private async isFinalFailure(entry: OutboxEntry, { status }: ResponseError): Promise<boolean> {

@@ -4,8 +4,8 @@ import {
   persistQueryClientSave,
   type Persister,
 } from "@tanstack/react-query-persist-client";
+import { coalesceRuns, createSerialQueue } from "@wrenhouse/client";
 import { createBucketPersister } from "./bucketPersister";
-import { coalesceRuns } from "./concurrency";
 import type { KeyValueStorage } from "./keyValueStorage";
 import type { Snapshot } from "./snapshot";
 
@@ -18,10 +18,11 @@ export class RecordCache {
     defaultOptions: { queries: { gcTime: Infinity, structuralSharing: false } },
   });
   private readonly persister: Persister;
+  private readonly runInOrder = createSerialQueue();
   private isDiscarded = false;
 
-  constructor(storage: KeyValueStorage) {
-    this.persister = createBucketPersister(storage);
+  constructor(storage: KeyValueStorage, isStopped: () => boolean) {
+    this.persister = createBucketPersister(storage, isStopped);
   }
 
   getSnapshot(collectionName: string): Snapshot | undefined {
@@ -45,20 +46,27 @@ export class RecordCache {
     }
   }
 
-  /** A failed write drops the stored cache, which also frees space for the outbox. */
-  readonly persist = coalesceRuns(async () => {
+  readonly persist = coalesceRuns(() => this.runInOrder(() => this.writeStoredCopy()));
+
+  /** Frees the cache's storage space until the next pull stores it again. */
+  removeStoredCopy(): Promise<void> {
+    return this.runInOrder(async () => this.persister.removeClient());
+  }
+
+  /** Removes the stored cache, after any write that is in progress. */
+  discard(): Promise<void> {
+    this.isDiscarded = true;
+    return this.removeStoredCopy();
+  }
+
+  /** A failed write drops the stored cache, which would otherwise lack edits that leave the outbox. */
+  private async writeStoredCopy(): Promise<void> {
     const { queryClient, persister } = this;
-    if (this.isDiscarded) return persister.removeClient();
+    if (this.isDiscarded) return;
     try {
       await persistQueryClientSave({ queryClient, persister, buster: CACHE_FORMAT });
     } catch {
       await persister.removeClient();
     }
-  });
-
-  /** Removes the stored cache, after any write that is in progress. */
-  discard(): Promise<void> {
-    this.isDiscarded = true;
-    return this.persist();
   }
 }

@@ -1,7 +1,7 @@
 import type { Collection, RecordBase, RecordOf } from "@wrenhouse/domain";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Outbox } from "./outbox";
-import type { Effect } from "./outboxEntry";
+import type { Effect, OutboxEntry } from "./outboxEntry";
 import type { RecordCache } from "./recordCache";
 import type { Snapshot } from "./snapshot";
 
@@ -15,6 +15,7 @@ export interface CollectionView<R> {
 
 interface MemoizedView {
   buckets: Snapshot["buckets"] | undefined;
+  entries: readonly OutboxEntry[];
   effects: Effect[];
   view: CollectionView<RecordBase>;
 }
@@ -50,14 +51,17 @@ export class RecordViews {
 
   getViewByName(collectionName: string): CollectionView<RecordBase> {
     const buckets = this.cache.getSnapshot(collectionName)?.buckets;
-    const effects = this.outbox.entries
+    const { entries } = this.outbox;
+    const memoized = this.memoizedViews.get(collectionName);
+    const hasSameBuckets = memoized !== undefined && memoized.buckets === buckets;
+    if (hasSameBuckets && memoized.entries === entries) return memoized.view;
+
+    const effects = entries
       .flatMap((entry) => entry.effects)
       .filter((effect) => effect.collectionName === collectionName);
-    const memoized = this.memoizedViews.get(collectionName);
-    if (memoized && memoized.buckets === buckets && shallow(memoized.effects, effects)) return memoized.view;
-
-    const view = buildView(buckets, effects);
-    this.memoizedViews.set(collectionName, { buckets, effects, view });
+    const view =
+      hasSameBuckets && shallow(memoized.effects, effects) ? memoized.view : buildView(buckets, effects);
+    this.memoizedViews.set(collectionName, { buckets, entries, effects, view });
     return view;
   }
 

@@ -1,7 +1,6 @@
+import { createSerialQueue, type ServerConnection } from "@wrenhouse/client";
 import { buildNewRecord, NEVER_EDITED, pickFields, toInstant } from "@wrenhouse/domain";
-import type { Clock, Collection, FieldsOf, InputOf, RecordOf } from "@wrenhouse/domain";
-import type { ServerConnection } from "../api/serverConnection";
-import { createSerialQueue } from "./concurrency";
+import type { Collection, FieldsOf, InputOf, RecordOf } from "@wrenhouse/domain";
 import type { Outbox } from "./outbox";
 import { buildCreateEffect, buildDeleteEffect, buildUpdateEffect, collectTypedText } from "./outboxEntry";
 import type { Command, Effect } from "./outboxEntry";
@@ -13,10 +12,9 @@ interface WriterDependencies {
   outbox: Outbox;
   views: RecordViews;
   connection: ServerConnection;
-  clock: Clock;
   createId: () => string;
   author: { memberId: string; familyId: string };
-  onEnqueued: (command: Command) => void;
+  onSendable: () => void;
 }
 
 function describeEdit(verb: string, collection: Collection, record: object | undefined): string {
@@ -82,23 +80,36 @@ export class RecordWriter {
   }
 
   async enqueueUndoableCommand(command: Command): Promise<() => Promise<boolean>> {
-    const { clock, outbox } = this.dependencies;
-    const holdUntilMs = clock.now() + UNDO_WINDOW_MS;
-    const entryId = await this.enqueueCommand({ ...command, holdUntilMs });
+    const { outbox, onSendable } = this.dependencies;
+    const entryId = await this.appendEntry(command, "held");
+    const releaseTimer = setTimeout(() => this.releaseEntry(entryId), UNDO_WINDOW_MS);
     return async () => {
-      if (clock.now() >= holdUntilMs) return false;
+      if (!outbox.entries.some(({ id, status }) => id === entryId && status === "held")) return false;
+      clearTimeout(releaseTimer);
       await outbox.remove([entryId]);
+      onSendable();
       return true;
     };
   }
 
   /** Queues any write whose result the phone can predict, such as completing a task. Returns the entry's id. */
-  enqueueCommand(command: Command): Promise<string> {
-    const { outbox, createId, onEnqueued } = this.dependencies;
+  async enqueueCommand(command: Command): Promise<string> {
+    const entryId = await this.appendEntry(command, "waiting");
+    this.dependencies.onSendable();
+    return entryId;
+  }
+
+  /** Lets a held or refused entry be sent. */
+  releaseEntry(entryId: string): void {
+    this.dependencies.outbox.setStatus(entryId, "waiting");
+    this.dependencies.onSendable();
+  }
+
+  private appendEntry(command: Command, status: "held" | "waiting"): Promise<string> {
+    const { outbox, createId } = this.dependencies;
     return this.runInOrder(async () => {
       const id = createId();
-      await outbox.append({ ...command, id, editedAt: this.computeEditTime(command.effects) });
-      onEnqueued(command);
+      await outbox.append({ ...command, id, status, editedAt: this.computeEditTime(command.effects) });
       return id;
     });
   }

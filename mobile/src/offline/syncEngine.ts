@@ -1,20 +1,21 @@
-import { ALL_COLLECTIONS, canReadCollection, getHintName, memberCollection } from "@wrenhouse/domain";
-import type { Clock, Collection } from "@wrenhouse/domain";
-import { ServerConnection } from "../api/serverConnection";
-import type { SocketConnector, Transport } from "../api/transport";
-import { coalesceRuns } from "./concurrency";
-import { clearStorage, createNamespace, type KeyValueStorage } from "./keyValueStorage";
-import { Outbox } from "./outbox";
-import type { Command } from "./outboxEntry";
+import { coalesceRuns, ServerConnection, throttleRuns } from "@wrenhouse/client";
+import type { SocketConnector, Transport } from "@wrenhouse/client";
+import {
+  ALL_COLLECTIONS,
+  getHintName,
+  memberCollection,
+  type Clock,
+  type Collection,
+} from "@wrenhouse/domain";
+import { CollectionPuller } from "./collectionPuller";
+import { createNamespace, type KeyValueStorage } from "./keyValueStorage";
+import { MemberStorage } from "./memberStorage";
+import type { Outbox } from "./outbox";
 import { OutboxSender } from "./outboxSender";
-import { pullCollection } from "./pullCollection";
-import { RecordCache } from "./recordCache";
+import type { RecordCache } from "./recordCache";
 import { RecordViews } from "./recordViews";
 import { RecordWriter } from "./recordWriter";
 import { RetryTimer } from "./retryTimer";
-import { EMPTY_SNAPSHOT } from "./snapshot";
-
-const CLOCK_OFFSET_KEY = "clockOffset";
 
 export interface SyncAdapters {
   clock: Clock;
@@ -39,11 +40,10 @@ export class SyncEngine {
   readonly outbox: Outbox;
   readonly views: RecordViews;
   readonly writer: RecordWriter;
+  readonly sender: OutboxSender;
 
-  private readonly sendEntries: () => Promise<void>;
-  private readonly pullers = new Map(
-    ALL_COLLECTIONS.map((collection) => [collection.name, coalesceRuns(() => this.runPull(collection))]),
-  );
+  private readonly memberStorage: MemberStorage;
+  private readonly pullers: Map<string, { pull: () => Promise<void>; requestPull: () => void }>;
   private readonly retryTimer = new RetryTimer(() => void this.synchronize());
   private closeSocket: (() => void) | undefined;
   private isStopped = false;
@@ -51,54 +51,39 @@ export class SyncEngine {
   constructor(
     private readonly adapters: SyncAdapters,
     readonly identity: SyncIdentity,
-    onUnauthorized: () => void,
+    private readonly onUnauthorized: () => void,
   ) {
     const { clock, createId, transport } = adapters;
+    const isStopped = () => this.isStopped;
     this.storage = createNamespace(adapters.storage, identity.memberId);
-    this.cache = new RecordCache(createNamespace(this.storage, "cache"));
-    this.outbox = new Outbox(createNamespace(this.storage, "outbox"));
+    this.memberStorage = new MemberStorage(this.storage, isStopped);
+    this.cache = this.memberStorage.cache;
+    this.outbox = this.memberStorage.outbox;
     this.views = new RecordViews(this.cache, this.outbox);
     this.connection = new ServerConnection({
       transport,
       clock,
       token: identity.token,
-      onUnauthorized: () => {
-        if (this.isStopped) return;
-        this.stop();
-        // The outbox stays, and is sent when the same member signs in again.
-        void this.cache.discard().finally(onUnauthorized);
-      },
+      onUnauthorized: () => this.handleUnauthorized(),
     });
 
     const { connection, outbox, views } = this;
-    const sender = new OutboxSender({
-      connection,
-      outbox,
-      clock,
-      isStopped: () => this.isStopped,
-      onAcknowledged: (entry) =>
-        void this.pull(entry.effects.map((effect) => ({ name: effect.collectionName }))),
-    });
-    this.sendEntries = coalesceRuns(() => sender.sendWaitingEntries());
-    this.writer = new RecordWriter({
-      outbox,
-      views,
-      connection,
-      clock,
-      createId,
-      author: identity,
-      onEnqueued: (command) => this.scheduleSend(command),
+    const onAcknowledged = (collectionName: string) => this.requestPull(collectionName);
+    this.sender = new OutboxSender({ connection, outbox, isStopped, onAcknowledged });
+    const onSendable = () => void this.runWithRetry(this.sender.sendEntries);
+    this.writer = new RecordWriter({ outbox, views, connection, createId, author: identity, onSendable });
+    this.pullers = new Map(
+      ALL_COLLECTIONS.map((collection) => [collection.name, this.createPuller(collection)]),
+    );
+    // A screen's own request can also find the server unreachable, and only a later request can end that state.
+    connection.store.subscribe(({ isOnline }) => {
+      if (!isOnline) this.scheduleRetry();
     });
   }
 
   /** Loads what the device has stored. It needs no network. */
   async restore(): Promise<void> {
-    const [[storedOffset]] = await Promise.all([
-      this.storage.getMany([CLOCK_OFFSET_KEY]),
-      this.cache.restore(),
-      this.outbox.restore(),
-    ]);
-    this.connection.store.setState({ clockOffsetMs: Number(storedOffset ?? 0) });
+    this.connection.store.setState(await this.memberStorage.restore());
   }
 
   start(): void {
@@ -107,12 +92,12 @@ export class SyncEngine {
       // Hints are not redelivered, so each connection starts with a full catch-up.
       onConnect: () => void this.synchronize(),
       // A request tells a lost network from a revoked token.
-      onDisconnect: () => void this.pull([memberCollection]),
-      onHint: (hintName) =>
-        void this.pull(ALL_COLLECTIONS.filter((collection) => getHintName(collection) === hintName)),
+      onDisconnect: () => this.requestPull(memberCollection.name),
+      onHint: (hintName) => {
+        const collection = ALL_COLLECTIONS.find((candidate) => getHintName(candidate) === hintName);
+        if (collection) this.requestPull(collection.name);
+      },
     });
-    for (const entry of this.outbox.entries.filter(({ holdUntilMs }) => holdUntilMs))
-      this.scheduleSend(entry);
     void this.synchronize();
   }
 
@@ -123,10 +108,9 @@ export class SyncEngine {
   }
 
   /** Stops, and erases everything that this device holds for the member, unsent edits included. */
-  async wipe(): Promise<void> {
+  wipe(): Promise<void> {
     this.stop();
-    await this.cache.discard();
-    await clearStorage(this.storage);
+    return this.memberStorage.wipe();
   }
 
   /** Sends the outbox and pulls every collection. It never rejects: a failure schedules a retry. */
@@ -135,42 +119,53 @@ export class SyncEngine {
     const pullAll = async () =>
       (await this.pull([memberCollection])) &&
       this.pull(ALL_COLLECTIONS.filter((collection) => collection !== memberCollection));
-    const results = await Promise.all([this.runWithRetry(this.sendEntries), pullAll()]);
+    const results = await Promise.all([this.runWithRetry(this.sender.sendEntries), pullAll()]);
     if (!results.every(Boolean) || this.isStopped) return;
     this.retryTimer.resetDelay();
-    await this.runWithRetry(() =>
-      this.storage.setMany([[CLOCK_OFFSET_KEY, String(this.connection.store.getState().clockOffsetMs)]]),
-    );
+    const { clockOffsetMs } = this.connection.store.getState();
+    await this.runWithRetry(() => this.memberStorage.storeClockOffset(clockOffsetMs));
   });
 
   /** Resolves to whether the cache now holds everything that the server had when this was called. */
-  pull(collections: readonly { name: string }[]): Promise<boolean> {
-    return this.runWithRetry(() =>
-      Promise.all(collections.map(async ({ name }) => this.pullers.get(name)?.())),
+  async pull(collections: readonly { name: string }[]): Promise<boolean> {
+    const memberBefore = this.getMember();
+    const isUpToDate = await this.runWithRetry(() =>
+      Promise.all(collections.map(async ({ name }) => this.pullers.get(name)?.pull())),
     );
+    // A new role changes what is visible in every collection, and no hint says so.
+    if (memberBefore && memberBefore.roleVersion !== this.getMember()?.roleVersion) void this.synchronize();
+    return isUpToDate;
+  }
+
+  private createPuller(collection: Collection) {
+    const { connection, cache, outbox } = this;
+    const { pull } = new CollectionPuller(collection, {
+      connection,
+      cache,
+      outbox,
+      getMember: () => this.getMember(),
+      isStopped: () => this.isStopped,
+    });
+    return { pull, requestPull: throttleRuns(() => this.pull([collection])) };
+  }
+
+  private requestPull(collectionName: string): void {
+    this.pullers.get(collectionName)?.requestPull();
   }
 
   private getMember() {
     return this.views.getView(memberCollection).recordsById.get(this.identity.memberId);
   }
 
-  private async runPull(collection: Collection): Promise<void> {
+  private handleUnauthorized(): void {
     if (this.isStopped) return;
-    const member = this.getMember();
-    if (member && !canReadCollection(member, collection)) {
-      this.cache.setSnapshot(collection.name, EMPTY_SNAPSHOT);
-      return this.cache.persist();
-    }
-    await pullCollection(this, collection.name);
-    // A new role changes what is visible in every collection, and no hint says so.
-    if (member && member.roleVersion !== this.getMember()?.roleVersion) void this.synchronize();
+    this.stop();
+    // The outbox stays, and is sent when the same member signs in again.
+    void this.cache.discard().then(this.onUnauthorized, this.onUnauthorized);
   }
 
-  private scheduleSend(command: Command): void {
-    if (this.isStopped) return;
-    const remainingHoldMs = (command.holdUntilMs ?? 0) - this.adapters.clock.now();
-    if (remainingHoldMs > 0) setTimeout(() => this.scheduleSend(command), remainingHoldMs);
-    else void this.runWithRetry(this.sendEntries);
+  private scheduleRetry(): void {
+    if (!this.isStopped) this.retryTimer.schedule();
   }
 
   private async runWithRetry(work: () => Promise<unknown>): Promise<boolean> {
@@ -178,7 +173,7 @@ export class SyncEngine {
       await work();
       return true;
     } catch {
-      if (!this.isStopped) this.retryTimer.schedule();
+      this.scheduleRetry();
       return false;
     }
   }

@@ -11,7 +11,7 @@ import { useSyncEngine } from "../../hooks/useSyncEngine";
 import { collectTypedText, type OutboxEntry } from "../../offline/outboxEntry";
 
 function RefusedChangeCard({ entry }: { entry: OutboxEntry }) {
-  const { outbox } = useSyncEngine();
+  const { outbox, writer } = useSyncEngine();
   const { copyText } = useDevice().textSharing;
   const typedText = collectTypedText(entry.body).join("\n");
   return (
@@ -31,6 +31,9 @@ function RefusedChangeCard({ entry }: { entry: OutboxEntry }) {
           />
         )}
       </Row>
+      {entry.isRetryable && (
+        <Button label="Try again" variant="secondary" onPress={() => writer.releaseEntry(entry.id)} />
+      )}
     </Card>
   );
 }
