@@ -90,6 +90,8 @@ describe("a delete that can be undone", () => {
     await device.addTask("Later");
     await device.reconnect();
   });
+  // Cancels the hold's timer.
+  afterEach(() => undoDelete());
 
   test("holds later entries, so that the order is kept", async () => {
     expect(listTitles(await parent.list("/tasks"))).toEqual(["Held"]);
