@@ -11,7 +11,6 @@ import {
   editConnection,
   listEventTitles,
   resyncCalendar,
-  waitForSync,
 } from "./support";
 
 const GAME = buildEvent("UID:game", "SUMMARY:Cup final", "LOCATION:North field", "DTSTART:20270313T160000Z");

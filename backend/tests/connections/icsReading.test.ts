@@ -201,6 +201,8 @@ describe("malformed feeds", () => {
     ["blank lines and bare line feeds", (text) => text.replaceAll("\r\n", "\n\n")],
     ["lower-case names", (text) => text.replaceAll(/^[A-Z]+:/gm, (name) => name.toLowerCase())],
     ["a malformed line", (text) => text.replace("SUMMARY", 'LOCATION;X="open\r\nstray text\r\nSUMMARY')],
+    ["a parameter without a value", (text) => text.replace("DTSTART:", "DTSTART;DATE:")],
+    ["midnight on a date", (text) => text.replace(":20270402", ";VALUE=DATE:20270402T000000Z")],
     ["a missing END:VEVENT", (text) => text.replace("END:VEVENT", "")],
     [
       "a fold inside a character",

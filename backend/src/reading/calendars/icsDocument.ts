@@ -7,6 +7,7 @@ const RAW_PROPERTIES = [
   ...["rrule", "rdate", "exrule", "exdate", "recurrence-id", "tzoffsetfrom", "tzoffsetto"],
 ];
 const USED_PROPERTY_PATTERN = new RegExp(`^(${[...TEXT_PROPERTIES, ...RAW_PROPERTIES].join("|")})[;:]`, "i");
+const VALUELESS_PARAMETER_PATTERN = /^([\w-]+);[^=:]*:/;
 const BOUNDARY_PATTERN = /^\s*(BEGIN|END):\s*([\w-]+)/i;
 
 // Makes ical.js unescape text and leave other values raw. Its own date decoding garbles a date without VALUE=DATE.
@@ -45,8 +46,11 @@ export function getValue(component: IcsComponent, name: string): string {
 /** Returns undefined for a malformed line or an empty value. */
 function parseProperty(line: string): IcsProperty | undefined {
   try {
-    const [name, parameters, , value] = ICAL.parse.property(line, DESIGN_SET) as JcalProperty;
-    return value.trim() === "" ? undefined : { name, parameters, value: value.trim() };
+    const repairedLine = line.replace(VALUELESS_PARAMETER_PATTERN, "$1:");
+    const [name, parameters, type, text] = ICAL.parse.property(repairedLine, DESIGN_SET) as JcalProperty;
+    // Some publishers declare VALUE=DATE and still append midnight.
+    const value = (type === "date" ? text.replace(/T000000Z?/g, "") : text).trim();
+    return value === "" ? undefined : { name, parameters, value };
   } catch {
     return undefined;
   }

@@ -62,7 +62,7 @@ function splitTzidFromValue({ parameters: { tzid }, value }: IcsProperty) {
 
 function parseTimeList(property: IcsProperty, zones: ZoneResolver, fallbackZone: Zone): ListedTime[] {
   const { tzid, value } = splitTzidFromValue(property);
-  const zone = (tzid ? zones.findZone(tzid) : undefined) ?? fallbackZone;
+  const zone = (tzid === undefined ? undefined : zones.findZone(tzid)) ?? fallbackZone;
   return value.split(",").flatMap((text) => {
     const [startText = "", periodText] = text.split("/");
     const time = parseIcsTime(startText, zone);
