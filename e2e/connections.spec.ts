@@ -115,7 +115,7 @@ test("a failing link can be replaced", async ({ page, server, parent, providers 
   await expectAccessibleScreen(page, "connections");
   await pressButton(page, /Oakwood/);
   await expectAccessibleScreen(page, "connection-error");
-  await pressButton(page, "Reconnect");
+  await pressButton(page, "Change link");
   await fillField(page, "Link", providers.feedUrl);
   await expectAccessibleScreen(page, "reconnect-feed");
   await pressButton(page, "Connect");
@@ -139,6 +139,7 @@ test("removing a connection removes its events", async ({ page, server, parent, 
   await connectCalendar(parent, { provider: "ics_feed", url: providers.feedUrl, displayName: "Hawks" });
   await openConnections(page, server, parent);
   await pressButton(page, /Hawks/);
+  expect(await listDistinctTitles(parent)).not.toEqual([]);
   await pressButton(page, "Remove");
   await expect(page.getByText("Every calendar in one place")).toBeVisible();
   await page.clock.fastForward("00:06");

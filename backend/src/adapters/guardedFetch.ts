@@ -1,7 +1,7 @@
 import { lookup as lookupWithSystemResolver } from "node:dns/promises";
 import type { Dispatcher, RequestInit, Response } from "undici";
 import { FetchError } from "./fetchError";
-import type { AddressLookup } from "./publicAddressAgent";
+import { createPublicAddressAgent, type AddressLookup } from "./publicAddressAgent";
 import { createTimeoutSignal } from "./timeoutSignal";
 
 const DEFAULT_MAX_BYTES = 10 * 1024 * 1024;
@@ -64,12 +64,11 @@ export function createGuardedFetch(
   lookupAddresses: AddressLookup = (hostname) => lookupWithSystemResolver(hostname, { all: true }),
 ): GuardedFetch {
   const allowedHosts = new Set(allowedHostNames.map(normalizeHost));
-  let dispatcher: Dispatcher | undefined;
+  let dispatcher: Promise<Dispatcher> | undefined;
 
   return async (url, { maxBytes = DEFAULT_MAX_BYTES, timeoutMs = DEFAULT_TIMEOUT_MS, ...request } = {}) => {
-    // Loaded on first use, to keep them out of start-up time and idle memory.
+    // Loaded on first use, to keep it out of start-up time and idle memory.
     const { fetch } = await import("undici");
-    const { createPublicAddressAgent } = await import("./publicAddressAgent");
     dispatcher ??= createPublicAddressAgent(allowedHosts, lookupAddresses);
 
     const { signal, clearTimer } = createTimeoutSignal(timeoutMs, request.signal);
@@ -77,7 +76,7 @@ export function createGuardedFetch(
       const response = await fetch(resolveRequestUrl(url, allowedHosts).href, {
         ...request,
         headers: { "user-agent": USER_AGENT, ...request.headers },
-        dispatcher,
+        dispatcher: await dispatcher,
         signal,
       });
       const { ok, status, headers } = response;

@@ -1,6 +1,8 @@
+import path from "node:path";
 import { MINUTE_MS } from "@wrenhouse/domain";
 import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
 import { setUpServer } from "../support/setUpServer";
+import { startTestServer } from "../support/testServer";
 import { setUpSharedWorkerPool } from "./sharedWorkerPool";
 import {
   buildCalendar,
@@ -11,21 +13,25 @@ import {
   editConnection,
   listEventTitles,
   resyncCalendar,
+  waitForSync,
 } from "./support";
 
 const GAME = buildEvent("UID:game", "SUMMARY:Cup final", "LOCATION:North field", "DTSTART:20270313T160000Z");
 const PICNIC = buildEvent("UID:picnic", "SUMMARY:Picnic", "DTSTART;VALUE=DATE:20270320");
 const FEED = buildCalendar(GAME, PICNIC);
 
-const server = setUpServer({
+const serverOptions = {
   settings: CONNECTION_TEST_SETTINGS,
   adapters: { workerPool: setUpSharedWorkerPool() },
-});
+};
+const server = setUpServer(serverOptions);
 let feedServer;
 let handleFeedRequest;
 let parent;
 
 const publishFeed = (text) => (handleFeedRequest = (_request, response) => response.end(text));
+const holdFeedRequest = () =>
+  new Promise((resolve) => (handleFeedRequest = (_request, response) => resolve(response)));
 const buildFeedBody = (fields = {}) => ({
   provider: "ics_feed",
   url: `${feedServer.url}/secret-path.ics`,
@@ -166,6 +172,25 @@ describe("a later sync", () => {
   });
 });
 
+test("a sync that a shutdown interrupts is resumed at the next start", async () => {
+  const options = {
+    ...serverOptions,
+    databasePath: path.join(server.context.settings.DATA_DIR, "restart.sqlite"),
+  };
+  const firstServer = await startTestServer(options);
+  const owner = await firstServer.createFamily();
+  const pendingResponse = holdFeedRequest();
+  const connection = await owner.post("/connections", buildFeedBody());
+  await pendingResponse;
+  await firstServer.stop();
+
+  publishFeed(FEED);
+  const secondServer = await startTestServer(options);
+  const resumed = await waitForSync(secondServer.signIn(owner.email), connection);
+  await secondServer.stop();
+  expect(resumed).toMatchObject({ state: "active", eventCount: 2 });
+});
+
 describe("busy only", () => {
   test("stores no detail", async () => {
     await connectFeed({ detail: "busy" });
@@ -178,6 +203,15 @@ describe("busy only", () => {
     publishFeed("");
     await editConnection(parent, connection, { detail: "busy" });
     expect(dumpDatabase(server)).not.toMatch(/Cup final|North field/);
+  });
+
+  test("applies to a download that is already running", async () => {
+    const pendingResponse = holdFeedRequest();
+    const connection = await parent.post("/connections", buildFeedBody());
+    await pendingResponse;
+    publishFeed(FEED);
+    await editConnection(parent, connection, { detail: "busy" });
+    expect(await listEventTitles(parent)).toEqual(["Busy", "Busy"]);
   });
 
   test("cannot be switched off by another adult", async () => {
@@ -208,9 +242,7 @@ describe("removal", () => {
   });
 
   test("during a download stores no event", async () => {
-    const pendingResponse = new Promise(
-      (resolve) => (handleFeedRequest = (_request, response) => resolve(response)),
-    );
+    const pendingResponse = holdFeedRequest();
     const { id } = await parent.post("/connections", buildFeedBody());
     const response = await pendingResponse;
     await parent.delete(`/connections/${id}`);

@@ -9,12 +9,13 @@ const WEEKLY_LINES = [
   "RRULE:FREQ=WEEKLY;COUNT=3",
 ];
 
-function readFeed(source, window = WINDOW) {
+function readFeed(source, options = {}) {
   return readCalendars({
     contents: [{ icsBytes: Buffer.from(source) }],
-    window,
+    window: WINDOW,
     isBusyOnly: false,
     hidesPrivateEvents: false,
+    ...options,
   });
 }
 const readEvents = (...components) => readFeed(buildCalendar(...components)).events;
@@ -73,7 +74,9 @@ END:VTIMEZONE`;
   });
 
   test.each(["Pacific/Honolulu", "Pacific/Auckland"])("an all-day event keeps its date in %s", (timeZone) => {
-    const { events } = readFeed(buildCalendar(buildEvent("DTSTART:20270215")), { ...WINDOW, timeZone });
+    const { events } = readFeed(buildCalendar(buildEvent("DTSTART:20270215")), {
+      window: { ...WINDOW, timeZone },
+    });
     expect(events).toMatchObject([{ start: "2027-02-15", end: "2027-02-16" }]);
   });
 });
@@ -174,6 +177,13 @@ describe("overrides", () => {
       "2027-03-16T22:00Z",
       "2027-03-23T22:00Z",
     ]);
+  });
+
+  test("a moved instance of a private series stays private", () => {
+    const override = buildOverride("SUMMARY:Swim", "DTSTART:20270318T100000Z");
+    const feed = buildCalendar(buildEvent(...WEEKLY_LINES, "CLASS:PRIVATE"), override);
+    const { events } = readFeed(feed, { hidesPrivateEvents: true });
+    expect(events.map(({ title }) => title)).toEqual(["Busy", "Busy", "Busy"]);
   });
 
   test("an override without its series is shown", () => {

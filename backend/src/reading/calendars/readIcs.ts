@@ -60,7 +60,10 @@ export function readIcs(
     try {
       const series = group.flatMap((component) => parseEvent(component, zones) ?? []);
       const occurrences = expandSeries(series, window).map(convertInstance).filter(isInWindow);
-      for (const occurrence of occurrences) events.push(occurrence);
+      // An override does not always repeat the CLASS of its series.
+      const isPrivateSeries = series.some((event) => !event.recurrenceId && event.details.isPrivate);
+      for (const occurrence of occurrences)
+        events.push(isPrivateSeries ? { ...occurrence, isPrivate: true } : occurrence);
       skippedCount += group.length - series.length;
     } catch (error) {
       // Thrown for a rule that exceeds the expansion limits, and for a time that cannot be represented.

@@ -34,7 +34,7 @@ export function CalendarPicker({
         </Column>
       </Card>
       <Text variant="caption" color="secondary">
-        Events that you marked private always show as “Busy”.
+        Private events always show as “Busy”.
       </Text>
     </Section>
   );

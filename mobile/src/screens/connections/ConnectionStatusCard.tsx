@@ -25,7 +25,7 @@ function ProblemNotice({ connection }: { connection: CalendarConnection }) {
         : "Reconnect to get new events.";
     return <Notice tone="danger" message={`${error} ${advice}`} />;
   }
-  if (state === "error") return <Notice message={`${error} Nothing was removed, and we'll keep trying.`} />;
+  if (state === "error") return <Notice message={`${error} We'll keep trying.`} />;
   if (skippedCount === 0) return null;
   return <Notice message={`${formatCount(skippedCount, "event")} couldn't be read. The rest are shown.`} />;
 }
@@ -72,7 +72,7 @@ export function ConnectionStatusCard({ connection }: { connection: CalendarConne
         />
         {canReconnect && (
           <OnlineButton
-            label="Reconnect"
+            label={provider === "ics_feed" ? "Change link" : "Reconnect"}
             variant={state === "revoked" ? "primary" : "secondary"}
             isFlexible
             onPress={startReconnect}

@@ -12,11 +12,9 @@ export function ReconnectCalendarScreen({ route }: ScreenProps<"ReconnectCalenda
   const form = useSchemaForm(calendarSignInSchema, BLANK_SIGN_INS[provider], (signIn) =>
     reconnectCalendar(connectionId, signIn),
   );
+  const title = provider === "ics_feed" ? "Change link" : "Reconnect account";
   return (
-    <FormScreen
-      frame={{ title: "Reconnect calendar", submitLabel: "Connect", needsConnection: true }}
-      form={form}
-    >
+    <FormScreen frame={{ title, submitLabel: "Connect", needsConnection: true }} form={form}>
       <FormProvider {...form}>
         {provider === "ics_feed" ? <FeedSignInFields /> : <CaldavSignInFields />}
       </FormProvider>

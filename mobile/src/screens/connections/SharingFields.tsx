@@ -24,13 +24,6 @@ export function SharingFields({ canChangeDetail }: { canChangeDetail: boolean })
   return (
     <>
       <TextField control={control} name="displayName" label="Name" hint="Shown as a badge on its events." />
-      <MultipleChoiceField
-        control={control}
-        name="memberIds"
-        label="Whose events are these?"
-        hint="They take that person's color. Choose no one for the whole family."
-        options={useMemberOptions()}
-      />
       {canChangeDetail && (
         <SingleChoiceField
           control={control}
@@ -40,6 +33,13 @@ export function SharingFields({ canChangeDetail }: { canChangeDetail: boolean })
           options={DETAIL_OPTIONS}
         />
       )}
+      <MultipleChoiceField
+        control={control}
+        name="memberIds"
+        label="Whose events are these?"
+        hint="They take that person's color. Choose no one for the whole family."
+        options={useMemberOptions()}
+      />
     </>
   );
 }

@@ -34,7 +34,7 @@ export function FeedSignInFields() {
       name="url"
       label="Link"
       placeholder="https:// or webcal://"
-      hint="On the calendar's page, look for Subscribe, iCal or Sync."
+      hint="Look for Subscribe or iCal on its web page."
       inputMode="url"
       autoFocus
     />
