@@ -1,4 +1,5 @@
 import { voiceRequestSchema } from "@wrenhouse/domain";
+import { respondToSpeech } from "../services/assistant/respondToSpeech";
 import { defineRoute } from "./route";
 
 export const assistantEndpoints = [
@@ -7,10 +8,6 @@ export const assistantEndpoints = [
     path: "/ai/voice",
     access: "member",
     bodySchema: voiceRequestSchema,
-    async handle(caller, { body }) {
-      // Loaded on first use, to keep the language libraries out of server start-up.
-      const { respondToSpeech } = await import("../services/assistant/respondToSpeech");
-      return respondToSpeech(caller, body);
-    },
+    handle: (caller, { body }) => respondToSpeech(caller, body),
   }),
 ];

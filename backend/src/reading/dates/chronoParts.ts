@@ -1,20 +1,21 @@
 import { getDateFormatter, type Day } from "@wrenhouse/domain";
-import { Chrono, en, type ParsedComponents, type ParsedResult } from "chrono-node";
+import type * as chronoNode from "chrono-node";
+import type { ParsedComponents, ParsedResult } from "chrono-node";
 import { DateTime } from "luxon";
-import { pattern } from "../text";
+import { loadOnFirstUse, pattern } from "../text";
 import { findNextDate, MONTH } from "./calendarDays";
 import type { DateContext, DatePart, PartFinder } from "./dateParts";
+import { RANKED_NOUN } from "./dayParts";
 import { joinDayRange } from "./dayRanges";
 import { toWhen, type When } from "./when";
 
-// The refiners are left out: they merge results in the server's zone, and discard what was and was not stated.
-const monthFirstChrono = new Chrono({ parsers: en.casual.parsers, refiners: [] });
-const dayFirstChrono = new Chrono({ parsers: en.GB.parsers, refiners: [] });
+const getChronoNode = loadOnFirstUse<typeof chronoNode>("chrono-node");
 
 const CALENDAR_DATE = pattern`${MONTH}|\d[/.-]\d`;
 const RELATIVE_DATE = pattern`^(?:today|tomorrow|tmrw?|yesterday|(?:in|within) .+|.+ from now)$`;
 /** chrono-node reads the "20" of "March 3 20 points" as a year. */
 const TWO_DIGIT_YEAR = pattern`(?<=\d(?:st|nd|rd|th)?|\d.*${MONTH}\.?),? \d\d$`;
+const RANK_SUFFIX = pattern`^ ?${RANKED_NOUN}\b`;
 const ALWAYS_OPEN_IDIOM = "24/7";
 const FRACTION_UNIT = pattern`^ ?(?:cups?|tsp|tbsp|teaspoons?|tablespoons?|lbs?|pounds?|oz|inch|gallon|day|hour|mile|price|off)\b`;
 
@@ -41,9 +42,20 @@ function readRelativeDate({ start }: ParsedResult, { timeZone }: DateContext): W
   return { ...toWhen(start.date().toISOString(), timeZone), daySource: "relative" };
 }
 
+/** chrono-node reads "March 25 - 3rd grade concert" as a range of days. */
+function isFalseRange({ start, end, index, text: dateText }: ParsedResult, text: string): boolean {
+  if (!end || !pattern`^${MONTH}`.test(dateText)) return false;
+  return (
+    (end.get("day") ?? 0) <= (start.get("day") ?? 0) || RANK_SUFFIX.test(text.slice(index + dateText.length))
+  );
+}
+
 function readResult(result: ParsedResult, text: string, context: DateContext): DatePart {
-  const { start, end, index } = result;
-  const dateText = result.text.replace(/[\s,]+$/, "").replace(TWO_DIGIT_YEAR, "");
+  const { start, index } = result;
+  const end = isFalseRange(result, text) ? undefined : result.end;
+  const dateText = (end === result.end ? result.text : result.text.replace(/ ?-.*/, ""))
+    .replace(/[\s,]+$/, "")
+    .replace(TWO_DIGIT_YEAR, "");
   const part = { startIndex: index, endIndex: index + dateText.length, isAmbiguous: false };
   if (RELATIVE_DATE.test(dateText)) return { ...part, when: readRelativeDate(result, context) };
 
@@ -65,7 +77,10 @@ function readResult(result: ParsedResult, text: string, context: DateContext): D
 
 /** Finds calendar dates ("Mar. 13th", "3/13", "22-26 March") and offsets from now ("in 20 minutes"). */
 export const findChronoDates: PartFinder = (text, context) => {
-  const chrono = isDayFirstLocale(context.locale) ? dayFirstChrono : monthFirstChrono;
+  const { Chrono, en } = getChronoNode();
+  const { parsers } = isDayFirstLocale(context.locale) ? en.GB : en.casual;
+  // The refiners are left out: they merge results in the server's zone, and discard what was and was not stated.
+  const chrono = new Chrono({ parsers, refiners: [] });
   const { offset } = DateTime.fromMillis(context.referenceMs, { zone: context.timeZone });
   const getLength = (part: DatePart) => part.endIndex - part.startIndex;
   const longestFirst = chrono

@@ -16,6 +16,7 @@ import {
   BARE_HOUR_FINDERS,
   CLOCK_TIME_FINDERS,
   DAY_PERIOD_FINDERS,
+  findDayDurations,
   findDurations,
   TIME_ZONE_FINDERS,
 } from "./timeParts";
@@ -29,6 +30,7 @@ const PART_FINDERS = [
   ...TIME_ZONE_FINDERS,
   ...CLOCK_TIME_FINDERS,
   findDurations,
+  findDayDurations,
   ...DAY_PERIOD_FINDERS,
   ...REPEAT_FINDERS,
   ...DESCRIBED_DAY_FINDERS,

@@ -24,7 +24,7 @@ const SUNDAY = 7;
 const WEEK_OFFSETS: Partial<Record<string, number>> = { last: -1, next: 1 };
 const MONTH_REFERENCE = `(?:(?<month>${MONTH})|(?:the |this |(?<next>next ))?month)`;
 /** Nouns after which an ordinal is a rank and not a day of the month. */
-const RANKED_NOUN =
+export const RANKED_NOUN =
   "(?:grade|graders?|birthday|anniversary|annual|floor|street|st|avenue|ave|place|period|time|one|aid|half|round|dose)";
 
 function getDayInWeek(today: Day, weekOffset: number, weekday: number): Day {

@@ -1,5 +1,13 @@
-import { formatDay, formatRrule, getDefaultEnd, getWeekday, isDay } from "@wrenhouse/domain";
-import type { DraftPayload, DraftWarning } from "@wrenhouse/domain";
+import {
+  addDays,
+  formatDay,
+  formatRrule,
+  getDayOf,
+  getDefaultEnd,
+  getWeekday,
+  isDay,
+} from "@wrenhouse/domain";
+import type { Day, DraftPayload, DraftWarning } from "@wrenhouse/domain";
 import type { ReadingContext } from "../text";
 import { findNextWeekday } from "./calendarDays";
 import { resolveWhen } from "./resolveWhen";
@@ -12,8 +20,9 @@ interface ScheduledItem {
 
 const REMINDER_HOURS: Record<DayPeriod, number> = { morning: 8, afternoon: 15, evening: 18, night: 20 };
 
-function buildRrule({ repeat, lastDay }: When): string | null {
-  return repeat ? formatRrule({ ...repeat, until: lastDay ?? null }) : null;
+function buildRrule({ repeat, lastDay, durationDays }: When, firstDay: Day): string | null {
+  const until = lastDay ?? (durationDays ? addDays(firstDay, durationDays - 1) : null);
+  return repeat ? formatRrule({ ...repeat, until }) : null;
 }
 
 function getRepeatFields({ repeat }: When): DraftPayload {
@@ -36,7 +45,7 @@ export function buildEventPayload(
     start,
     end: end ?? getDefaultEnd(start),
     allDay: isDay(start),
-    rrule: buildRrule(when),
+    rrule: buildRrule(when, getDayOf(start, context.timeZone)),
   };
 }
 

@@ -82,7 +82,11 @@ export function resolveWhen(when: When, context: ReadingContext): Schedule | nul
   if (!when.day && !time && !repeat) return null;
   const today = getReferenceDay(context);
   const days = listStartDays(when, today);
-  if (!time) return { start: days[0] ?? today, end: lastDay && !repeat ? addDays(lastDay, 1) : null };
+  if (!time) {
+    const start = days[0] ?? today;
+    const end = lastDay ? addDays(lastDay, 1) : when.durationDays && addDays(start, when.durationDays);
+    return { start, end: end && !repeat ? end : null };
+  }
 
   // A repeat keeps its likeliest hour: "every day at 7" does not become 7 pm because it is said at 9 am.
   const startMinutes = listStartMinutes(time, when).slice(

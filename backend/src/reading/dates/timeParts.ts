@@ -41,8 +41,11 @@ export const CLOCK_TIME_FINDERS = [
     pattern`${NUMBER_START}(?<hour>\d{1,2})(?:[:.]?(?<minute>\d\d))?(?::00)?(?<meridiem> ?[ap](?:\. ?m\b\.?|m\b)|(?<=:\d\d)[ap]\b)`,
     readClockTime,
   ),
-  createPartFinder(pattern`${NUMBER_START}(?<hour>\d{1,2})[:h](?<minute>\d\d)(?::\d\d)?\b`, readClockTime),
-  createPartFinder(pattern`${NUMBER_START}(?<hour>\d{1,2}) ?o['’ ]?clock\b`, readClockTime),
+  createPartFinder(
+    pattern`${NUMBER_START}(?<hour>\d{1,2})[:h](?<minute>\d\d)(?::\d\d)?(?:-?ish)?\b`,
+    readClockTime,
+  ),
+  createPartFinder(pattern`${NUMBER_START}(?<hour>\d{1,2})(?: ?o['’ ]?clock|-?ish)\b`, readClockTime),
   createPartFinder(pattern`\b(?:12 ?)?(?:noon|midday|(?<midnight>midnight))\b`, ({ midnight }) => ({
     // "Friday at midnight" means the end of Friday.
     time: midnight ? { hour: 24, minute: 0, isExact: true } : { hour: 12, minute: 0, isExact: true },
@@ -75,6 +78,11 @@ export const findDurations = createPartFinder(
   ({ count, unit }) => ({
     durationMinutes: Math.round((Number(count) || 1) * (unit?.startsWith("h") ? 60 : 1)),
   }),
+);
+
+export const findDayDurations = createPartFinder(
+  pattern`\bfor (?:the next )?(?<count>\d\d?|a) (?<unit>day|week)s?\b(?! (?:from|after|on) )`,
+  ({ count, unit }) => ({ durationDays: (Number(count) || 1) * (unit === "week" ? 7 : 1) }),
 );
 
 const DAY_PERIOD = "(?<period>morning|afternoon|evening|night)";

@@ -23,6 +23,8 @@ export interface When {
   endTime?: ClockTime;
   dayPeriod?: DayPeriod;
   durationMinutes?: number;
+  /** The length of "for 3 days", or of a repeat that runs "for 6 weeks". */
+  durationDays?: number;
   /** The IANA zone of a time such as "3 pm ET". */
   timeZone?: string;
   repeat?: RecurrenceRule;
@@ -39,10 +41,13 @@ function rankDaySource({ daySource }: When): number {
   return ["period", "weekday", "relative", "dayOfMonth", "date"].indexOf(daySource ?? "");
 }
 
-/** Combines separate phrases about one thing. The earliest value of a field wins, except that a date beats a weekday. */
+/** Combines separate phrases about one thing. The more specific day or repeat wins, and else the earlier value. */
 export function mergeWhens(whens: readonly When[]): When {
   return whens.reduce<When>((merged, when) => {
     const combined = { ...when, ...merged };
+    if (when.repeat?.weekdays.length && merged.repeat?.weekdays.length === 0) {
+      combined.repeat = { ...when.repeat, interval: merged.repeat.interval };
+    }
     if (!merged.day || !when.day) return combined;
     const { day, daySource, lastDay } = rankDaySource(when) > rankDaySource(merged) ? when : merged;
     return { ...combined, day, daySource, lastDay };

@@ -70,7 +70,14 @@ export function listEntities({ text, entities }: Clause): Entity[] {
 }
 
 export function getWhen(clause: Clause): When {
-  return mergeWhens(listEntities(clause).flatMap(({ when }) => when ?? []));
+  const entities = listEntities(clause);
+  const repeats = entities.some(({ when }) => when?.repeat);
+  // In "every Monday until June 7" the date ends the repeat instead of starting it.
+  return mergeWhens(
+    entities.flatMap(({ when, text }) =>
+      repeats && when?.day && /^(?:until|till)\b/i.test(text) ? { lastDay: when.day } : (when ?? []),
+    ),
+  );
 }
 
 export function getMemberIds(clause: Clause): string[] {

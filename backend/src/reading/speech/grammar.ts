@@ -1,4 +1,7 @@
-import nlp from "compromise/two";
+import type nlp from "compromise/two";
+import { loadOnFirstUse } from "../text";
+
+const getCompromise = loadOnFirstUse<typeof nlp>("compromise/two");
 
 export interface TaggedWord {
   text: string;
@@ -12,7 +15,7 @@ const MAX_TAGGED_LENGTH = 160;
 
 /** Tags the first words of `text` with compromise's parts of speech, such as "Verb" and "PastTense". */
 export function tagWords(text: string): TaggedWord[] {
-  const document = nlp(text.slice(0, MAX_TAGGED_LENGTH).toLowerCase());
+  const document = getCompromise()(text.slice(0, MAX_TAGGED_LENGTH).toLowerCase());
   document.compute("root");
   return document.termList().map((term) => ({
     text: term.normal,

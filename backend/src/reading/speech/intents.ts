@@ -30,7 +30,7 @@ export interface SpokenChanges extends Partial<Omit<SpokenItem, "rawText">> {
 
 export interface SearchTerm {
   stem: string;
-  /** False for a verb, which a record may word differently. */
+  /** False for a verb or a function word, which a record may word differently. */
   isRequired: boolean;
 }
 

@@ -4,6 +4,7 @@ import { normalizeTranscript } from "./cleanUp/normalizeTranscript";
 import { applySelfCorrections } from "./cleanUp/selfCorrections";
 import { readEdit } from "./edits/readEdit";
 import type { SpeechIntent, SpeechReading, SpokenItem } from "./intents";
+import { restorePassword } from "./items/restorePassword";
 import { readItemsAfter, shareTrailingDetails } from "./items/shareDetails";
 import { isQuestion, readQuestion } from "./questions/readQuestion";
 import { CONVERSATIONAL_TOPICS, ENDS_IN_WITHDRAWAL, findPleasantry } from "./smallTalk";
@@ -38,7 +39,8 @@ export function readSpeech(transcript: string, context: ReadingContext): SpeechR
     if (command && !continuesItem) intents.push(command);
     else items.push(...readItemsAfter(clause, items.at(-1)));
   }
-  if (items.length > 0) intents.unshift({ type: "create", items: shareTrailingDetails(items) });
+  if (items.length > 0)
+    intents.unshift({ type: "create", items: restorePassword(shareTrailingDetails(items), transcript) });
   if (intents.length > 0) return { intents, isUnsure: items.some(isDoubtful) };
 
   const topic = findPleasantry(normalized);

@@ -22,6 +22,7 @@ const BOUNDARY = pattern`(?<!\b(?:dr|mr|mrs|ms|st))[.,;!?] (?:${CONJUNCTION})?| 
 const ENDS_WITH_MEMBER = pattern`${MEMBER}$`;
 const PLURAL_SUBJECT_REST = pattern`^(?:${MEMBER}|i) (?:have|need|are|both)\b`;
 const NAMES_OWN_KIND = pattern`\bfor ${MEAL_NAME.source}|\blist$|\bcalendar\b`;
+const LIST_HEADING = pattern`^(?:my |our |the )?(?:(?:shopping |grocery |to[ -]?do )?list|calendar|meal plan|chores|tasks)(?: ${DATE})?$`;
 const PRONOUN_ONLY = pattern`^(?:it|that|this|them|out|of it)?$`;
 
 /** Whether `clause` starts with words of its own request, such as "remind me" or "Sam has". */
@@ -34,7 +35,8 @@ function isCommand(clause: Clause): boolean {
 }
 
 function isComplete(clause: Clause): boolean {
-  if (isCommand(clause)) return true;
+  // In "shopping list: add eggs" the name of the list is a heading and not a question.
+  if (isCommand(clause)) return !LIST_HEADING.test(clause.text);
   const kind = classifyClause(clause);
   if (!kind || PRONOUN_ONLY.test(extractSubject(clause, kind))) return false;
   return kind !== "event" || Object.keys(getWhen(clause)).length > 0;

@@ -1,3 +1,4 @@
+export * from "./lazyLibrary";
 export * from "./readingContext";
 export * from "./spans";
 export * from "./titles";

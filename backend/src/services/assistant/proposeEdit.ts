@@ -61,16 +61,23 @@ export function proposeEdit(turn: Turn, intent: EditIntent): Outcome {
   };
 }
 
+function findChosenEntry(turn: Turn, candidates: Entry[]): Entry | undefined {
+  const tappedEntry = candidates.find((candidate) => labelEntry(turn, candidate) === turn.transcript);
+  const choice = readChoice(turn.transcript, turn.context);
+  if (tappedEntry || choice === undefined) return tappedEntry;
+  if (typeof choice === "number") return candidates.at(choice);
+  const ownedEntries = candidates.filter(({ memberIds }) =>
+    choice.memberIds.every((id) => memberIds.includes(id)),
+  );
+  const matches = filterEntries(turn, ownedEntries, choice);
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
 /** Completes the edit that asked "which one?", if the transcript selects exactly one of its candidates. */
 export function resumePendingEdit(turn: Turn): Outcome | undefined {
   const { pendingEdit } = turn.state;
   if (!pendingEdit) return undefined;
   const candidates = pendingEdit.candidates.flatMap((link) => findLinkedEntry(turn, link) ?? []);
-  const choice = readChoice(turn.transcript, turn.context);
-  const matches =
-    typeof choice === "number" ? [candidates.at(choice)] : choice && filterEntries(turn, candidates, choice);
-  const entry =
-    candidates.find((candidate) => labelEntry(turn, candidate) === turn.transcript) ??
-    (matches?.length === 1 ? matches[0] : undefined);
+  const entry = findChosenEntry(turn, candidates);
   return entry && proposeEntryEdit(turn, entry, pendingEdit.intent);
 }

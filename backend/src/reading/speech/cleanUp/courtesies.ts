@@ -6,7 +6,8 @@ const OPENING =
   anyway, listen, look(?! up| at| for| into), wait, shoot, quick, quickly, real quick, please, kindly, maybe,
   can you, could you, would you, will you, can we, could we, would you mind, are you able to, is it possible to,
   i need you to, i want you to, i would like you to, i would like to, i want to, go ahead and, help me(?! out),
-  do me a favou?r and, i forgot(?! what| when| where| the \w+ (?:code|password)), i almost forgot, almost forgot,
+  do me a favou?r and, i forgot(?! what| when| where| the \w+ (?:code|password)), (?:i )?(?:almost|nearly|totally|completely) forgot, i just (?:found out|heard|reali[sz]ed),
+  (?:(?:the )?\w+ (?:just )?(?:called|rang|emailed|texted) (?:and )?(?:they |she |he )?(?:have )?(?:said|says|to say))(?: that)?,
   i just remembered, before i forget, by the way, heads up, i think, i guess, looks like, apparently, turns out,
   (?:\d|a few|a couple(?: of)?) (?:quick )?things, one more thing, another thing, last thing, quick question, let's see`);
 const CLOSING =

@@ -5,18 +5,23 @@ import { convertNumberWords } from "./numberWords";
 type Rewrite = [regex: RegExp, replacement: string | ((match: string, ...groups: string[]) => string)];
 
 const FILLER = toAlternation(
-  "um+, uh+, uhm, erm, (?<!the )er, eh, ah, hmm+, ugh, (?<!do )you know, let me think, basically",
+  "um+, uh+, uhm, erm, (?<!the )er, eh, ah, hmm+, ugh, (?<!do |so )you know, let me think, basically",
 );
 const INTERRUPTION = toAlternation(
   "hang on, hold on, one sec, one second, just a sec, just a second, wait a sec",
 );
-const RESUMPTION = toAlternation("sorry, okay, ok, anyway, where was i");
+const RESUMPTION = toAlternation("sorry, okay, ok, right, anyway, where was i");
+
+/** Before these, "'s" is short for "is". */
+const PREDICATE_OPENING = toAlternation(
+  "on, at, in, off, out, away, due, going, coming, supposed, tomorrow, today, tonight, allergic, cancell?ed, moved, now",
+);
 
 const WORDING_REWRITES: Rewrite[] = [
   [/[’‘]/, "'"],
   [pattern`(?:, )?\b${FILLER}\b(?!-),?`, " "],
   [/\s+/, " "],
-  [pattern`\b${INTERRUPTION}\b.{0,60}?(?:[ ,]+${RESUMPTION}\b,?)+`, ""],
+  [pattern`(?:^sorry,? \w+,? )?\b${INTERRUPTION}\b.{0,60}?(?:[ ,]+${RESUMPTION}\b,?)+`, ""],
   [pattern`\b(the|to|a|an|for|and|at|on|i|we|add|remind me(?: to)?|can you)(?: \1\b)+`, "$1"],
   [pattern`\b(what|where|when|who|how|there|that)'?s\b`, "$1 is"],
   [pattern`\b(?:it's|(?<=^|no |actually )its)\b`, "it is"],
@@ -27,11 +32,17 @@ const WORDING_REWRITES: Rewrite[] = [
   [pattern`\b(i|we)'d\b`, "$1 would"],
   [pattern`\b(?:dont|do not)\b`, "don't"],
   [pattern`\blets\b`, "let's"],
+  [pattern`\b(what|where|when|who|how)'d\b`, "$1 did"],
+  [pattern`(?:'s| has) (?:gotta|got to)\b`, " has to"],
   [pattern`\b(?:(?:have )?gotta|have got to)\b`, "have to"],
   [pattern`\bgonna\b`, "going to"],
   [pattern`\bwanna\b`, "want to"],
   [pattern`(?:'s| has) got\b`, " has"],
   [pattern`\bhave got\b`, "have"],
+  [pattern`'s been\b`, " has been"],
+  [pattern`\bboth (?=\S+ and )`, ""],
+  [pattern`\bwhereabouts\b`, "where"],
+  [pattern`(?<!\b(?:at|to|from) (?:\w+ )?\w+|\blet)'s (?=${PREDICATE_OPENING}\b)`, " is "],
 ];
 
 const HOUR = "(1[0-2]|[1-9])";
@@ -47,7 +58,14 @@ const TIME_REWRITES: Rewrite[] = [
     pattern`(?<![\d:.])\d(?: (?:\d|oh)\b){2,}(?<! oh \d)(?![:.]\d)`,
     (digits) => digits.replace(/oh/gi, "0").replaceAll(" ", ""),
   ],
+  [
+    pattern`(?<=\b(?:number|room|code|pin|flight|unit)(?: is)? )\d\d?(?: \d\d?\b)+(?![:.-]\d)`,
+    (digits) => digits.replaceAll(" ", ""),
+  ],
+  [pattern`(?<=\d )([ap]) m\b`, "$1m"],
+  [pattern`\bwake (me|us)(?: up)?\b`, "remind $1 in the morning to wake up"],
   [pattern`(?<=\d|noon)[ -]?ish\b`, ""],
+  [pattern`\b(?:let's )?say (?=\d)|\b(?:at|around) (?:like|maybe) (?=\d)`, "at "],
   [pattern`\ba couple (?:of )?(?=minutes|hours|days|weeks)`, "2 "],
   [pattern`(?<!once )\ba fortnight\b`, "2 weeks"],
   [

@@ -9,7 +9,7 @@ import {
   toAlternation,
   toGlobal,
 } from "../../text";
-import type { ReadingContext, TextSpan } from "../../text";
+import type { ReadingContext, TextSpan, Word } from "../../text";
 import { stripCourtesies } from "./courtesies";
 
 /** A piece of a request that a correction can replace with another of its type. */
@@ -21,15 +21,20 @@ const MAX_CORRECTION_COUNT = 6;
 const REPLACING_MARKER = toAlternation(
   "i mean, i meant, make it, make that, or rather, scratch that, no wait, wait no, no sorry, no actually, actually no",
 );
-const MARKER_WORD = `(?:${REPLACING_MARKER}|${toAlternation("no, nope, wait, sorry, actually, oops, oh, anyway")})`;
-const MARKER = pattern`[ ,.—-]+(?:no\b(?: [a-z']+){1,5} make (?:it|that)|${MARKER_WORD}(?:[ ,]+${MARKER_WORD})*)\b[ ,]*`;
+const MARKER_WORD = `(?:${REPLACING_MARKER}|${toAlternation("no, nope, wait, sorry, actually, oops, oh, anyway, hold on, hang on")})`;
+const MARKER = pattern`[ ,.—-]+(?:no\b(?: [a-z']+){1,5} (?:make (?:it|that)|it is)|${MARKER_WORD}(?:[ ,]+${MARKER_WORD})*)\b[ ,]*`;
 const SLOT_LEAD_IN = pattern`^ ?(?:(?:it is|that is|let's do|let's say|say) )?(?:(?:on|at|for|by|from) )?(?:the )?$`;
-const NEGATED_PHRASE = pattern`\b((?:[\w']+ ){0,2}[\w']+),? (?:${MARKER_WORD},? )*not \1\b,?(?: ${REPLACING_MARKER})?`;
+/** "Add ham to the list, not ham, bacon": a phrase, the words after it, and its negation. */
+const NEGATED_PHRASE = pattern`\b((?:[\w']+ ){0,2}[\w']+)((?: [\w']+){0,4}?),? (?:${MARKER_WORD},? )*not \1\b,?(?: ${MARKER_WORD},?)* (.*)`;
 const REQUEST_WORD = pattern`\b(?:remind|add|remember|note|schedule|needs?|has|have|tell|say|list)\b`;
 /** A replaced phrase reaches back to the nearest of these words. */
 const PHRASE_BOUNDARIES =
   createWordSet(`add, put, need, buy, get, of, on, to, and, for, at, is, has, have, having, do,
-  a, an, the, some, with, list, breakfast, lunch, dinner, schedule`);
+  a, an, the, some, with, my, our, by, shopping, grocery, list, calendar, points, breakfast, lunch, dinner, schedule`);
+
+function isInSlot(index: number, slots: Slot[]): boolean {
+  return slots.some(({ startIndex, endIndex }) => startIndex <= index && index < endIndex);
+}
 
 function findSlots(text: string, context: ReadingContext): Slot[] {
   const dateSlots = findDateParts(text, context).flatMap(({ when, ...span }): Slot[] => {
@@ -39,10 +44,7 @@ function findSlots(text: string, context: ReadingContext): Slot[] {
   });
   const numberSlots = [...text.matchAll(/\b\d+\b/g)]
     .map((match): Slot => ({ ...getMatchSpan(match), type: "number" }))
-    .filter(
-      ({ startIndex }) =>
-        !dateSlots.some((slot) => slot.startIndex <= startIndex && startIndex < slot.endIndex),
-    );
+    .filter(({ startIndex }) => !isInSlot(startIndex, dateSlots));
   const memberSlots = findMemberMentions(text, context.members).map((span): Slot => ({
     ...span,
     type: "member",
@@ -77,11 +79,14 @@ function replacePhrase(original: string, repair: string, context: ReadingContext
   const firstRepairWord = splitWords(repair)[0]?.folded;
   const restartWord = words.findLast(({ folded }) => folded === firstRepairWord);
   if (restartWord) return original.slice(0, restartWord.startIndex) + repair;
-  const boundaryIndex = Math.max(
-    words.findLast(({ folded }) => PHRASE_BOUNDARIES.has(folded))?.endIndex ?? 0,
-    findSlots(original, context).at(-1)?.endIndex ?? 0,
+  const slots = findSlots(original, context);
+  const isContent = ({ folded, startIndex }: Word) =>
+    !PHRASE_BOUNDARIES.has(folded) && !isInSlot(startIndex, slots);
+  const lastIndex = words.findLastIndex(isContent);
+  const firstIndex = words.findLastIndex((word, index) => index < lastIndex && !isContent(word)) + 1;
+  return (
+    original.slice(0, words[firstIndex]?.startIndex) + repair + original.slice(words[lastIndex]?.endIndex)
   );
-  return `${original.slice(0, boundaryIndex)} ${repair}`;
 }
 
 function applyCorrection(text: string, marker: RegExpExecArray, context: ReadingContext): string | null {
@@ -115,7 +120,7 @@ function removeNegatedSlots(text: string, context: ReadingContext): string {
 
 /** Applies "Tuesday no wait Wednesday" and "Mia not Sam", and drops an aside that ends in "sorry". */
 export function applySelfCorrections(transcript: string, context: ReadingContext): string {
-  let text = transcript.replace(toGlobal(NEGATED_PHRASE), "");
+  let text = transcript.replace(NEGATED_PHRASE, "$3$2");
   let skippedCount = 0;
   for (let attemptCount = 0; attemptCount < MAX_CORRECTION_COUNT; attemptCount++) {
     const marker = [...text.matchAll(toGlobal(MARKER))][skippedCount];

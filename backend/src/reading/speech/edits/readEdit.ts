@@ -12,6 +12,7 @@ import type { SpeechIntent, SpokenChanges } from "../intents";
 import { REMINDER_CUE, NOTE_CUE } from "../items/cues";
 import { readItems } from "../items/readItems";
 import { readReference } from "../questions/readReference";
+import { EVENT_NOUN } from "../vocabulary/activities";
 import { hasChanges, readChanges, TIME_AMOUNT } from "./readChanges";
 
 const MOVE_VERB = toAlternation(
@@ -27,6 +28,7 @@ const CANCEL_FORMS = [
   pattern`^${CANCEL_VERB}\b ?(?<target>.*)`,
   pattern`^take (?<target>.+ off (?:of )?(?:the|my|our) (?:\S+ ){0,2}(?:list|calendar|schedule).*)`,
   pattern`^(?<target>.+ )(?:is|was|got|has been) (?:cancell?ed|called off)(?<suffix>.*)`,
+  pattern`^(?<target>.*${EVENT_NOUN.source} )is off(?<suffix>.*)`,
 ];
 const RENAME_FORM = pattern`^(?:rename (?<target>.+?) (?:to|as)|(?:call|name) (?:it|that)|change the (?:name|title) to) (?<value>.+)`;
 /** These match the spoken words, since "from Monday to Friday" is here two days and not a range. */

@@ -25,7 +25,9 @@ interface Features {
   hasTime: boolean;
 }
 
-const STARTS_WITH_TASK_VERB = pattern`^(?:${cues.PEOPLE},? (?:to |can |will )?)?${TASK_VERB}(?:e?s)?\b`;
+/** These turn a verb before them into part of a name: "bake sale", "paint night". */
+const OCCASION = toAlternation("sale, class, club, fair, night, day, lessons?, group, session, a thon");
+const STARTS_WITH_TASK_VERB = pattern`^(?:${cues.PEOPLE},? (?:to |can |will )?)?${TASK_VERB}(?:e?s)?\b(?! ${OCCASION}\b)`;
 const STARTS_WITH_ADD_VERB = pattern`^(?:${cues.ADD_VERB}|book|plan|arrange)\b`;
 const STATED_FACT = pattern`\b${FACT_NOUN}\b(?:(?: \S+){0,5} (?:is|are)\b|:? \S*\d)|\b(?:is|are) allergic to\b|\bwears (?:a )?size\b`;
 const ATTENDANCE = pattern`\b(?:be at|attend|go to|meet|(?:take|drive|bring) (?:${cues.PEOPLE}|the \w+) to)\b`;
@@ -33,10 +35,14 @@ const SOCIAL_MEAL = pattern`\b${toAlternation(`with, at, out, over, coming, meet
   team, work, family, birthday, anniversary, club, duty, money, church, school, business, awards, rehearsal, hosting,
   going, joining, here, home, table, christmas, thanksgiving, easter`)}\b|${MEMBER}`;
 const FEELING = pattern`\b${toAlternation(`believe, hope, wish, feel, feels, feeling, love, hate, miss, can't wait, tired,
-  exhausted, glad, thank, see you, talk to you, have a (?:good|nice|great|lovely), what a, already, so much, ready for,
+  exhausted, glad, thank, see you, talk to you, have a (?:good|nice|great|lovely), what a, roll on, already, so much, ready for,
   (?:is|are|am|be|been|being) (?:so|such|really|very|too|only|almost|finally|crazy|nuts|rough|busy|a (?:long|mess|nightmare)),
   was, were`)}\b`;
 const EMPTY_SUBJECT = pattern`^(?:(?:it|that|this|is|not|no|you|i|we|am|are|something|anything|nothing|${MEMBER})\b ?)*$`;
+
+function isRemark(clause: Clause): boolean {
+  return FEELING.test(restoreText(clause));
+}
 
 function isPast({ clause }: Features): boolean {
   return hasTag(restoreText(clause), "PastTense") && !/\b(?:is|are|be)\b/i.test(clause.text);
@@ -69,9 +75,12 @@ function isMeal({ clause, words, hasDate, hasTime }: Features): boolean {
       !/^(?:with|at)\b/i.test(dish) &&
       (namesDish(dish) || !(hasTime || SOCIAL_MEAL.test(dish) || FEELING.test(words)))
     );
-  return (
-    hasDate && namesDish(dish) && (cues.COOKING_CUE.test(words) || (!hasTime && dish.split(" ").length <= 3))
-  );
+  if (!hasDate || isRemark(clause)) return false;
+  if (namesDish(dish)) return cues.COOKING_CUE.test(words) || (!hasTime && dish.split(" ").length <= 3);
+  // A dish that no list knows still takes no article: "we are having pierogi", but "we are having a party".
+  const namesOccasion =
+    hasTime || SOCIAL_MEAL.test(dish) || EVENT_NOUN.test(dish) || /\b(?:an?|the|my|our)\b/i.test(words);
+  return cues.COOKING_CUE.test(words) && !namesOccasion;
 }
 
 function isPurchase({ words, hasDate }: Features): boolean {
@@ -107,7 +116,7 @@ function isPlan(features: Features): boolean {
   if (!hasDate || EMPTY_SUBJECT.test(words)) return false;
   const [{ day }, today] = [getWhen(clause), getReferenceDay(clause.context)];
   if (STARTS_WITH_ADD_VERB.test(words)) return true;
-  if ((day && day < today) || (FEELING.test(words) && !(hasTime && EVENT_NOUN.test(words)))) return false;
+  if ((day && day < today) || (isRemark(clause) && !(hasTime && EVENT_NOUN.test(words)))) return false;
   return hasTime || EVENT_NOUN.test(words) || day !== today || !hasTag(restoreText(clause), "Verb");
 }
 

@@ -15,13 +15,13 @@ const NEW = `(?:${ADD_VERB} |schedule |i (?:need|want|would like) )?(?:me )?(?:a
 
 export const NOTE_CUE = pattern`^(?:${toAlternation(`remember, note, note down, note to self, memo, memori[sz]e,
   (?:make|take|add|save|create|leave|new) (?:a )?(?:note|memory), save(?! the date), store this, keep in mind,
-  keep track, for the record, for (?:future )?reference, for later, fyi, (?:so )?(?:i|we) don't forget,
+  keep track, for the record, for (?:future )?reference, for later, fyi, so you know, (?:so )?(?:i|we) don't forget,
   (?:write|jot) (?:this |that |it )?down, don't (?:let me )?forget that`)})\b(?: (?:that|this|of|for me|for later|saying)\b)*[:,]?
   |\b(?:(?:can you |please )?(?:remember|save|note) (?:that|this)|(?:write|jot) (?:that|this|it) down|make a note(?: of (?:that|it))?)$
   |${INTO}${OWNER}?(?:notes|memory)\b`;
 
 export const REMINDER_CUE = pattern`\b(?:remind|alert|notify|ping|nudge|buzz|bug|nag) ${PEOPLE}
-  |\b${NEW}(?:reminders?(?: alert| set)?|notification)\b(?: for ${PEOPLE})?|\bset (?:an? )?(?:alarm|alert)\b|^remind\b
+  |\b${NEW}(?:reminders?(?: alert| set)?|notification|nudge)\b(?: for ${PEOPLE})?|\bset (?:an? )?(?:alarm|alert)\b|^remind\b
   |\b(?:i (?:need|want|would like) to )?be reminded(?: of| about)?\b|\b(?:tell me|let me know)(?= (?:${DATE} )?to\b)
   |\b(?:don't|(?:i|we) (?:can't|mustn't|must not)|i don't want to) (?:let ${PEOPLE} )?forget\b
   |\b(?:(?:i|we) (?:need to|have to|must) )?(?:remember|note to self|make a note)(?= (?:${DATE} )?to\b)|\bmake sure (?:that )?i\b`;
@@ -35,7 +35,7 @@ export const ANY_LIST_CUE = pattern`${INTO}?\b(?:${OWNER}|(?<=to ))list\b(?: (?:
 export const SHORTAGE_CUE = pattern`(?:\b(?:we|i) (?:are |am |have )?|^)(?:(?:all|almost|nearly|just|totally|completely|also|getting|running|ran|run) )*(?:out of(?! town| office| the office)|low on|short on)\b
   |\b(?:we|i) (?:(?:just )?(?:used|finished|ate) (?:up )?the last(?: of the)?|don't have any)\b|^(?:there is |we have )?no more\b
   |\b(?:is|are) (?:(?:almost|all|nearly) (?:gone|out|empty)|running (?:low|out))\b|^(?:there is|we have) no(?= .* left$)`;
-export const NEED_CUE = pattern`^(?:${PEOPLE} )?(?:(?:also|really|still|will|are going to) )*(?:needs?|could use)\b(?! to\b| ${PEOPLE} to\b)`;
+export const NEED_CUE = pattern`^(?:(?:${PEOPLE}|he|she|they|the \w+) )?(?:(?:also|really|still|will|are going to) )*(?:needs?|could use|could do with)\b(?! to\b| ${PEOPLE} to\b)`;
 export const STORE_CUE = pattern`\b(?:(?:next time|when|while|if) (?:\w+ ){1,3})(?:at|to) (?:the )?${STORE}\b|\b(?:at|from) (?:the )?${STORE}\b`;
 export const PURCHASE_CUE = pattern`^(?:${PEOPLE} )?(?:(?:need|have) to |should )?(?:buy|get|grab|pick up|order)\b`;
 

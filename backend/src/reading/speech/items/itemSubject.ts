@@ -18,6 +18,9 @@ const LEADING_ADD_VERB = pattern`^(?:(?:i|we) (?:need|want|would like)(?: to)? (
 const LEADING_LINK = pattern`^(?:(?:to|that|about|of|for|as|towards|regarding|saying|called|titled|named|is|please)\b ?|[:,;] ?)+`;
 const LIST_OWNER = pattern`\b(?:on ?to|to|on) ${MEMBER}'s(?= (?:\S+ ){0,2}(?:list|chores|tasks|calendar|schedule))`;
 const REASON = pattern`[,;]? \b(?:because|since|cause|so (?:that|i|we|he|she|they|it)|or else|otherwise|while (?:i|you|we))\b.*`;
+/** What is left of "make sure … is on the list" or "the list needs … added to it" once the list is removed. */
+const PASSIVE_FRAME = pattern`^(?:(?:make sure|ensure)(?: that)?(?: i have)?|if|needs(?: to (?:have|include))?|should (?:also )?(?:have|include|show)|(?:can |needs to )?be updated with|update(?: with| to include)?|i (?:need|want) to show)\b
+  |(?: (?:is|are|isn't|aren't|not|already|gets?|to be|added|included|put|listed|(?:to|on) (?:it|there)))+$`;
 const TRAILING_FILLER = pattern`(?: (?:too|also|instead|all day|sometime|at some point|later|each|repeating|recurring))+$`;
 
 const WORDINGS: Record<SpokenKind, Wording> = {
@@ -27,7 +30,7 @@ const WORDINGS: Record<SpokenKind, Wording> = {
     frames: [
       pattern`^(?:add|remember|note to self|(?:set|create|make|send me|give me)(?: up)?(?: an?)?(?= (?:to|for|about)\b|$))\b`,
       LEADING_LINK,
-      pattern`^(?:there is|(?:i|we) (?:have|need)(?: to)?)\b`,
+      pattern`^(?:(?:there|it) is|(?:i|we) (?:have|need|keep forgetting|always forget)(?: to)?)\b`,
       pattern`^(?:the|an?|my|our)\b(?!-)|\b(?:about|of) (?:it|that|this)$`,
     ],
   },
@@ -38,7 +41,7 @@ const WORDINGS: Record<SpokenKind, Wording> = {
       cues.DELEGATION_CUE,
       LEADING_ADD_VERB,
       pattern`^(?:it is )?(?:${cues.OBLIGATION_CUE.source})`,
-      pattern`^(?:for )?${PEOPLE}[:,]?(?: (?:can|will|both|each))?(?: (?:gets?|earns?|have)(?= (?:if|when|for)\b))?`,
+      pattern`^(?:for |to )?${PEOPLE}[:,]?(?: (?:can|will|both|each))?(?: (?:gets?|earns?|have)(?= (?:if|when|for)\b))?`,
       pattern`^(?:if|when|once) (?:he|she|they|${PEOPLE})|(?:\band )?\b(?:(?:he|she|they) (?:gets?|earns?|can have)|give (?:him|her|them))$`,
       pattern`(?:\band )?\b(?:(?:assign(?:ed)?|give)(?: it| that)? to|that is for) ${PEOPLE}`,
       LEADING_LINK,
@@ -49,7 +52,7 @@ const WORDINGS: Record<SpokenKind, Wording> = {
     cues: [LIST_OWNER, cues.CALENDAR_CUE, cues.NOTE_CUE],
     frames: [
       LEADING_ADD_VERB,
-      pattern`^(?:(?:i|we) (?:need|want)(?: to)? )?(?:schedule|arrange|plan|reserve|book(?! club| fair| group))\b|^(?:i|we) (?:need|want)\b`,
+      pattern`^(?:(?:i|we) (?:need|want)(?: to)? )?(?:schedule|arrange|plan|reserve|book(?! club| fair| group))\b|^(?:i|we) (?:need|want)\b|^new(?= appointment| meeting)|\b(?:is|are) (?:supposed|going|due) to (?:come|be here)\b(?: by| over| round)?`,
       LEADING_LINK,
       pattern`^(?:${PEOPLE}|there|it|he|she|they)(?: (?:both|all|also))?(?: (?:has|have|is|are|am|will|be|got|been|needs?|having|invited to|about to|going to|goes to|to be at|to go to|to|down for|in for)\b)+`,
       pattern`\b(?:down |in )?for ${PEOPLE}|^${PEOPLE}[:,]? (?!in\b|to\b)|^${MEMBER}'s(?! (?:\S+ )?(?:birthday|party))|(?<!shut|sit|wind) down$`,
@@ -67,7 +70,7 @@ const WORDINGS: Record<SpokenKind, Wording> = {
       cues.SHORTAGE_CUE,
       cues.REMINDER_CUE,
       LEADING_LINK,
-      pattern`^make sure(?: that)?\b`,
+
       LEADING_ADD_VERB,
       cues.PURCHASE_CUE,
       cues.NEED_CUE,
@@ -93,6 +96,7 @@ export function extractSubject({ text }: Clause, kind: SpokenKind): string {
   const withoutCues = removeMatches(text, ...wording.cues);
   // A note keeps its dates and reasons.
   if (kind === "memory") return removeMatches(withoutCues, ...wording.frames);
-  const words = removeDetails(removeMatches(withoutCues, cues.BACK_REFERENCE, REASON));
-  return removeMatches(stripCourtesies(words), ...wording.frames, TRAILING_FILLER);
+  const words = stripCourtesies(removeDetails(removeMatches(withoutCues, cues.BACK_REFERENCE, REASON)));
+  const passiveFrames = withoutCues !== text && kind !== "reminder" ? [PASSIVE_FRAME] : [];
+  return removeMatches(words, ...passiveFrames, ...wording.frames, TRAILING_FILLER);
 }

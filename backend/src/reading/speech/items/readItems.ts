@@ -1,10 +1,19 @@
 import type { Meal } from "@wrenhouse/domain";
 import { capitalize, cleanTitle, pattern } from "../../text";
-import { getPoints, getWhen, MEMBER, removeMatches, restoreText, type Clause } from "../clause";
+import {
+  DATE,
+  getPoints,
+  getWhen,
+  listEntities,
+  MEMBER,
+  removeMatches,
+  restoreText,
+  type Clause,
+} from "../clause";
 import { tagWords } from "../grammar";
 import type { SpokenItem, SpokenKind } from "../intents";
 import { TASK_VERB } from "../vocabulary/activities";
-import { MEAL_NAME, PEOPLE } from "./cues";
+import { MEAL_NAME, PEOPLE, REMINDER_CUE } from "./cues";
 import { extractSubject } from "./itemSubject";
 import { extractLocation } from "./locations";
 import { listAssignees, listAttendees, listRemindedPeople, TRAILING_ASSIGNEE } from "./people";
@@ -12,6 +21,7 @@ import { splitShoppingItems } from "./shoppingItems";
 
 type ItemFields = Partial<SpokenItem> & { title: string };
 
+const REMINDER_REQUEST = pattern`(?:^${DATE},? )?(?:${REMINDER_CUE.source})(?: ${DATE})*`;
 const WHOLE_TASK_VERB = pattern`^${TASK_VERB}\b`;
 const ASSIGNED_TO = pattern`\bto ${PEOPLE}$`;
 const WHEREABOUTS = pattern`^(?:in|away|out|off|home)\b`;
@@ -57,12 +67,20 @@ function readTasks(clause: Clause): ItemFields[] {
   return assigneeIds.length === 0 ? [task] : assigneeIds.map((id) => ({ ...task, memberIds: [id] }));
 }
 
+/** In "the trip is on Friday, remind me tonight", the date beside the request is when to remind. */
+function readReminder(clause: Clause): ItemFields[] {
+  const requestedWhen = getWhen({ ...clause, text: REMINDER_REQUEST.exec(clause.text)?.[0] ?? "" });
+  const otherDay =
+    requestedWhen.day && listEntities(clause).find(({ when }) => when?.day && when.day !== requestedWhen.day);
+  const title = toTitle(clause, `${extractSubject(clause, "reminder")} ${otherDay ? otherDay.text : ""}`);
+  const when = otherDay ? requestedWhen : { ...getWhen(clause), ...requestedWhen };
+  return [{ title, when, memberIds: listRemindedPeople(clause) }];
+}
+
 const FIELD_READERS: Record<SpokenKind, (clause: Clause) => ItemFields[]> = {
   event: readEvent,
   task: readTasks,
-  reminder: (clause) => [
-    { title: toTitle(clause, extractSubject(clause, "reminder")), memberIds: listRemindedPeople(clause) },
-  ],
+  reminder: readReminder,
   memory: (clause) => [
     { title: capitalize(restoreText({ ...clause, text: extractSubject(clause, "memory") })) },
   ],

@@ -12,6 +12,7 @@ import {
 } from "../vocabulary/searchWords";
 
 const MAX_TERM_COUNT = 12;
+const OPTIONAL_TAGS = ["Verb", "Adverb", "Preposition", "Conjunction", "Determiner", "Expression"];
 
 function parseStems(list: string): string[] {
   return parseWordList(list).map(stemmer);
@@ -42,16 +43,19 @@ function listSearchWords(text: string): string[] {
 export function extractSearchTerms(text: string): SearchTerm[] {
   const taggedWords = tagWords(text);
   // After "the" or "my" a word names the thing, whatever its tag: "the alarm code".
-  const verbs = taggedWords.filter(
+  const optionalWords = taggedWords.filter(
     ({ text: word, tags }, index) =>
-      (tags.has("Verb") || tags.has("Adverb")) &&
+      OPTIONAL_TAGS.some((tag) => tags.has(tag)) &&
       (!EVENT_NOUN.test(word) || taggedWords[index - 1]?.tags.has("Pronoun")) &&
       !/^(?:the|my|our|an?|.*'s)$/.test(taggedWords[index - 1]?.text ?? ""),
   );
   return [...new Set(listSearchWords(text))]
     .filter((word) => !QUESTION_WORDS.has(word) && !GENERIC_STEMS.has(stemmer(word)))
     .slice(0, MAX_TERM_COUNT)
-    .map((word) => ({ stem: stemmer(word), isRequired: !verbs.some((verb) => verb.text === word) }));
+    .map((word) => ({
+      stem: stemmer(word),
+      isRequired: !optionalWords.some((optional) => optional.text === word),
+    }));
 }
 
 /**

@@ -1,3 +1,4 @@
+import { findMemberIds } from "../../../reading/names";
 import type { Question } from "../../../reading/speech/intents";
 import { createTextScorer, findBestMatches } from "../../../reading/speech/questions/searchTerms";
 import { describeEntry, labelEntry } from "../entries/describeEntries";
@@ -39,9 +40,18 @@ function answerFromNotes(notes: Entry[], question: Question): Outcome {
   };
 }
 
+/** "What's my shoe size?" must not be answered with Sam's. */
+function isAnotherMembersNote({ context }: Turn, { link }: Entry, question: Question): boolean {
+  if (link.kind !== "memory" || !question.isAboutSpeaker || question.memberIds.length > 0) return false;
+  const namedIds = findMemberIds(link.label, context.members);
+  return namedIds.length > 0 && !namedIds.includes(context.speakerId);
+}
+
 /** Answers a question that names something. Returns undefined if no record fits. */
 export function answerBySearch(turn: Turn, question: Question): Outcome | undefined {
-  const bestEntries = findEntries(turn, question, listSearchedKinds(question));
+  const bestEntries = findEntries(turn, question, listSearchedKinds(question)).filter(
+    (entry) => !isAnotherMembersNote(turn, entry, question),
+  );
   const [firstEntry] = bestEntries;
   if (!firstEntry) return undefined;
   const entries = bestEntries.filter(({ link }) => link.kind === firstEntry.link.kind);

@@ -1,0 +1,123 @@
+import fc from "fast-check";
+import { readProposals } from "../../src/reading/speech/proposals/readProposals";
+import { readSpeech } from "../../src/reading/speech/readSpeech";
+import { READING_CONTEXT } from "./support/readingContext";
+
+function readPayloads(transcript: string) {
+  return readProposals(transcript, READING_CONTEXT).map(({ kind, payload }) => ({ kind, ...payload }));
+}
+
+test.each([
+  [
+    "number words and fillers",
+    "um zoe has uh fencing on april twenty first at five forty five",
+    [{ kind: "event", title: "Fencing", start: "2027-04-21T22:45:00.000Z", memberIds: ["zoe"] }],
+  ],
+  [
+    "a corrected day",
+    "yoga monday at six no wait thursday",
+    [{ title: "Yoga", start: "2027-03-12T00:00:00.000Z" }],
+  ],
+  ["a corrected name", "haircut for zoe sorry sam on friday", [{ title: "Haircut", memberIds: ["sam"] }]],
+  [
+    "a range and a place",
+    "robotics saturday from ten to half past twelve at the library",
+    [
+      {
+        title: "Robotics",
+        location: "Library",
+        start: "2027-03-13T16:00:00.000Z",
+        end: "2027-03-13T18:30:00.000Z",
+      },
+    ],
+  ],
+  [
+    "a name that is also a month",
+    "may has a recital on may fourth",
+    [{ title: "Recital", start: "2027-05-04", memberIds: ["may"] }],
+  ],
+  [
+    "a name that is also a verb",
+    "will you remind will to buy stamps",
+    [{ kind: "reminder", title: "Buy stamps", memberIds: ["will"] }],
+  ],
+  [
+    "a repeating chore with points",
+    "sam waters the herbs every monday and friday for three points",
+    [
+      {
+        kind: "task",
+        title: "Water the herbs",
+        assigneeId: "sam",
+        points: 3,
+        repeat: "weekly",
+        weekdays: [1, 5],
+      },
+    ],
+  ],
+  [
+    "a list with no commas",
+    "we need rice chicken thighs two cans of chickpeas and oat milk",
+    [
+      { name: "rice" },
+      { name: "chicken thighs" },
+      { name: "chickpeas", qty: 2, unit: "can" },
+      { name: "oat milk" },
+    ],
+  ],
+  [
+    "two things in one breath",
+    "optician friday at 3 for sam and remind me thursday night to find his glasses",
+    [
+      { title: "Optician" },
+      { title: "Find Sam's glasses", remindAt: "2027-03-12T02:00:00.000Z", memberIds: ["dana"] },
+    ],
+  ],
+  [
+    "one thing on two days",
+    "swimming monday and thursday at five",
+    [
+      { title: "Swimming", start: "2027-03-15T22:00:00.000Z" },
+      { title: "Swimming", start: "2027-03-11T23:00:00.000Z" },
+    ],
+  ],
+  [
+    "a password, exactly as typed",
+    "Remember the router password is sam-Two um!",
+    [{ kind: "memory", text: "The router password is sam-Two um!" }],
+  ],
+])("reads %s", (_name, transcript, expected) => {
+  expect(readPayloads(transcript)).toMatchObject(expected);
+});
+
+test.each(["today has been so long", "see you tomorrow", "sam put your shoes on", "add a no never mind"])(
+  "'%s' yields no draft",
+  (transcript) => {
+    expect(readPayloads(transcript)).toEqual([]);
+  },
+);
+
+test.each([
+  ["fencing on friday at five", false],
+  ["thank you", false],
+  ["schedule a haircut", true],
+  ["purple elephants", true],
+])("'%s' has isUnsure %s", (transcript, expected) => {
+  expect(readSpeech(transcript, READING_CONTEXT).isUnsure).toBe(expected);
+});
+
+test("no mix of its own vocabulary makes the reader throw or leak a placeholder", () => {
+  const words =
+    "remind me to add move cancel sam may will friday every at 3 99 first of march 2/30 points and no wait not the list for dinner in 99999 years , ? constructor".split(
+      " ",
+    );
+  const transcripts = fc
+    .array(fc.constantFrom(...words), { maxLength: 14, size: "max" })
+    .map((picked) => picked.join(" "));
+  fc.assert(
+    fc.property(transcripts, (transcript) => {
+      expect(JSON.stringify(readPayloads(transcript))).not.toMatch(/_(date|member|points)\d/);
+    }),
+    { seed: 7, numRuns: 500 },
+  );
+});
