@@ -7,6 +7,7 @@ export * from "./groupBy";
 export * from "./ingredients/formatAmount";
 export * from "./ingredients/parseIngredient";
 export { foodNameSchema, MAX_INGREDIENT_LENGTH } from "./ingredients/schemas";
+export { findUnit } from "./ingredients/units";
 export * from "./matchRecipes";
 export * from "./mealSlot";
 export * from "./recipe";

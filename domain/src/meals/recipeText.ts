@@ -33,7 +33,7 @@ const SECTION_HEADINGS: [RecipeSection, string[]][] = [
 const MAX_HEADING_WORD_COUNT = 7;
 const MAX_INGREDIENT_WORD_COUNT = 7;
 const SERVINGS_BEFORE_COUNT =
-  /\b(?:serves|servings?|yields?|makes|feeds|portions)\b[\s:]*(?:about |up to )?(.*)/i;
+  /\b(?:serves|servings|yields?|makes|feeds|portions)\b[\s:]*(?:about |up to )?(.*)/i;
 const SERVINGS_AFTER_COUNT = /(\d+)(?: ?(?:-|–|to) ?\d+)? (?:servings?|portions?|people|persons)\b/i;
 const STEP_NUMBER = /^(?:step ?\d+[.):]?|\d+[.)](?!\d)|\d+$)\s*/i;
 const BULLET = /^[-–*•·▢☐□]+\s*/;
@@ -47,7 +47,7 @@ export function findRecipeSection(line: string): RecipeSection | undefined {
       .match(/\p{L}+/gu) ?? [];
   // A sentence, or a label with a value, such as "Preparation time: 10 minutes".
   if (words.length > MAX_HEADING_WORD_COUNT || /\.$|\btime\b|: ?\d/i.test(line)) return undefined;
-  const heading = `${words.join(" ").replace(/^(?:the|recipe) /, "")} `;
+  const heading = `${words.join(" ").replace(/^(?:the|recipe|heres) /, "")} `;
   return SECTION_HEADINGS.find(([, phrases]) =>
     phrases.some((phrase) => heading.startsWith(`${phrase} `)),
   )?.[0];

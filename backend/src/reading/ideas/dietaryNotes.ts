@@ -4,6 +4,8 @@ import { DIETS, FOOD_GROUPS } from "./foodGroups";
 export interface DietaryNotes {
   /** Keys of FOOD_GROUPS, and names of single foods. */
   excludedFoods: string[];
+  /** Unknown words in a refusal. They are excluded where a recipe names them, but not where another food hides them. */
+  excludedWords: string[];
   /** The clauses, as typed, that were not understood in full. */
   unrecognizedNotes: string[];
 }
@@ -47,10 +49,11 @@ function matchFoods(terms: string[]): { foods: string[]; termCount: number } | u
   return undefined;
 }
 
-function readClause(terms: string[]): { foods: string[]; isUnderstood: boolean } {
+function readClause(terms: string[]) {
   const hasAny = (termSet: Set<string>) => terms.some((term) => termSet.has(term));
   const isNegative = hasAny(NEGATIVE_TERMS);
-  if (hasAny(POSITIVE_TERMS) && !isNegative && !hasAny(DIET_TERMS)) return { foods: [], isUnderstood: false };
+  if (hasAny(POSITIVE_TERMS) && !isNegative && !hasAny(DIET_TERMS))
+    return { foods: [], excludedWords: [], isUnderstood: false };
 
   const foods: string[] = [];
   const unknownTerms: string[] = [];
@@ -62,11 +65,7 @@ function readClause(terms: string[]): { foods: string[]; isUnderstood: boolean }
       unknownTerms.push(term);
     index += match?.termCount ?? 1;
   }
-  // An unknown food is still left out wherever a recipe names it, though not where another food hides it.
-  return {
-    foods: isNegative ? [...foods, ...unknownTerms] : foods,
-    isUnderstood: unknownTerms.length === 0,
-  };
+  return { foods, excludedWords: isNegative ? unknownTerms : [], isUnderstood: unknownTerms.length === 0 };
 }
 
 /** Reads notes such as "vegetarian, Sam is allergic to nuts". A food that is only named counts as excluded. */
@@ -79,6 +78,7 @@ export function readDietaryNotes(text: string, memberNames: string[] = []): Diet
   }));
   return {
     excludedFoods: [...new Set(clauses.flatMap(({ foods }) => foods))],
+    excludedWords: clauses.flatMap(({ excludedWords }) => excludedWords),
     unrecognizedNotes: clauses.filter(({ isUnderstood }) => !isUnderstood).map((clause) => clause.text),
   };
 }

@@ -1,7 +1,8 @@
 import { splitList, toFoodKey } from "@wrenhouse/domain";
+import type { DietaryNotes } from "./dietaryNotes";
 import { FOOD_GROUPS } from "./foodGroups";
 
-export interface CheckedRecipe {
+interface CheckedRecipe {
   title: string;
   ingredients: { text: string }[];
   steps: string[];
@@ -45,13 +46,16 @@ function containsFood(
 }
 
 /**
- * Returns a function that finds one of `excludedFoods` in a recipe's title, ingredients or steps. Every suggestion
+ * Returns a function that finds a food that the notes exclude in a recipe's title, ingredients or steps. Every suggestion
  * must pass it, whatever its source.
  */
-export function createExcludedFoodFinder(
-  excludedFoods: string[],
-): (recipe: CheckedRecipe) => string | undefined {
-  const checks = excludedFoods.flatMap((food) => listFoodPhrases(food).map((phrases) => ({ food, phrases })));
+export function createExcludedFoodFinder({
+  excludedFoods,
+  excludedWords,
+}: DietaryNotes): (recipe: CheckedRecipe) => string | undefined {
+  const checks = [...excludedFoods, ...excludedWords].flatMap((food) =>
+    listFoodPhrases(food).map((phrases) => ({ food, phrases })),
+  );
   return ({ title, ingredients, steps }) => {
     const ingredientText = ingredients.map(({ text }) => toSearchableText(text)).join("|");
     const otherText = [title, ...steps].map(toSearchableText).join("|");

@@ -27,7 +27,7 @@ function rotateList<T>(values: T[], offset: number): T[] {
 /** Picks ideas from the family's recipes and the starter cookbook. */
 export function selectIdeas(request: IdeaRequest, { familyRecipes, memberNames, dayNumber }: IdeaContext) {
   const notes = readDietaryNotes(request.dietaryNotes, memberNames);
-  const findExcludedFood = createExcludedFoodFinder(notes.excludedFoods);
+  const findExcludedFood = createExcludedFoodFinder(notes);
   const familyTitles = new Set(familyRecipes.map(({ title }) => toFoodKey(title)));
   const newRecipes = getStarterRecipes().filter(({ title }) => !familyTitles.has(toFoodKey(title)));
   // A recipe with no ingredients cannot be checked against the notes.

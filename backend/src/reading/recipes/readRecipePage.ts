@@ -1,4 +1,4 @@
-import type { RecipeText } from "@wrenhouse/domain";
+import { parseIngredient, type RecipeText } from "@wrenhouse/domain";
 import type { Document } from "domhandler";
 import { parseDocument } from "htmlparser2";
 import { findJsonLdRecipes } from "./jsonLd";
@@ -19,6 +19,11 @@ const RECIPE_READERS: ((document: Document) => RecipeText | undefined)[] = [
   readVisibleRecipe,
 ];
 
+/** Some sites' metadata names the ingredients but leaves out how much of each. */
+function hasAmounts({ ingredients }: RecipeText): boolean {
+  return ingredients.some((line) => parseIngredient(line).qty !== null);
+}
+
 /** Returns null if the page lists no ingredients. */
 export function readRecipePage(html: string): RecipeText | null {
   const document = parseDocument(html);
@@ -28,9 +33,10 @@ export function readRecipePage(html: string): RecipeText | null {
     if (!result) continue;
     recipe.title ||= result.title;
     recipe.servings ??= result.servings;
-    if (recipe.ingredients.length === 0) recipe.ingredients = result.ingredients;
+    if (recipe.ingredients.length === 0 || (!hasAmounts(recipe) && hasAmounts(result)))
+      recipe.ingredients = result.ingredients;
     if (recipe.steps.length === 0) recipe.steps = result.steps;
-    if (recipe.title && recipe.servings && recipe.ingredients.length > 0 && recipe.steps.length > 0) break;
+    if (recipe.title && recipe.servings && hasAmounts(recipe) && recipe.steps.length > 0) break;
   }
   return recipe.ingredients.length > 0 ? recipe : null;
 }

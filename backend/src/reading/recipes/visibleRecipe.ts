@@ -1,4 +1,4 @@
-import { findServings, parseIngredient, removeListMarker } from "@wrenhouse/domain";
+import { findServings, findUnit, parseAmount, parseIngredient, removeListMarker } from "@wrenhouse/domain";
 import type { RecipeText } from "@wrenhouse/domain";
 import { selectOne } from "css-select";
 import type { Document } from "domhandler";
@@ -67,6 +67,18 @@ function findTitle(document: Document, lines: HtmlLine[]): string {
   return [...mainHeadings, ...listHeadings("h2")].find(isRepeated) ?? mainHeadings[0] ?? pageName;
 }
 
+/** A grid of ingredients puts each amount in an element of its own, before the name. */
+function joinSeparatedAmounts(entries: string[]): string[] {
+  const isAmount = (text = "") => {
+    const amount = parseAmount(text);
+    return Boolean(amount?.qty && (amount.unit === null || findUnit(amount.unit)));
+  };
+  return entries.flatMap((text, index) => {
+    if (isAmount(text)) return [];
+    return isAmount(entries[index - 1]) ? `${entries[index - 1]} ${text}` : text;
+  });
+}
+
 /** Reads a recipe as a person would: from the page's own headings and lists. */
 export function readVisibleRecipe(document: Document): RecipeText {
   const lines = listHtmlLines(document);
@@ -74,7 +86,7 @@ export function readVisibleRecipe(document: Document): RecipeText {
   return {
     title: findTitle(document, lines),
     servings: findNearestServings(lines, lineIndex),
-    ingredients: entries
+    ingredients: joinSeparatedAmounts(entries)
       .filter((text) => text.length <= MAX_INGREDIENT_LENGTH && !findServings(text))
       .map(removeListMarker),
     steps: findSteps(lines, lineIndex),

@@ -38,7 +38,8 @@ async function buildIdeas(caller: Caller, request: IdeaRequest): Promise<IdeaRes
     dayNumber: Math.floor(clock.now() / DAY_MS),
   });
   return {
-    ...notes,
+    excludedFoods: notes.excludedFoods,
+    unrecognizedNotes: notes.unrecognizedNotes,
     familyRecipes: familyIdeas.map(({ id, title }) => ({ id, title })),
     drafts: replaceIdeaDrafts(caller, starterIdeas, "From the starter cookbook"),
   };

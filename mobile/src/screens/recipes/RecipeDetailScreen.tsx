@@ -1,13 +1,14 @@
 import { isAdult, recipeCollection } from "@wrenhouse/domain";
-import { Card } from "@wrenhouse/ui";
+import { Card, RADIUS } from "@wrenhouse/ui";
 import { useState } from "react";
-import { Linking } from "react-native";
+import { Linking, StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { EmptyView } from "../../components/EmptyView";
 import { IconButton } from "../../components/IconButton";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
+import { StoredImage } from "../../components/StoredImage";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
@@ -24,7 +25,7 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDet
   const [selectedServings, setSelectedServings] = useState(route.params.servings);
   if (!recipe) return <MissingRecordScreen noun="recipe" />;
 
-  const { title, ingredients, steps, sourceUrl } = recipe;
+  const { title, ingredients, steps, sourceUrl, photoPath } = recipe;
   const servings = selectedServings ?? recipe.servings;
 
   async function deleteRecipe() {
@@ -54,6 +55,9 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDet
         )
       }
     >
+      {photoPath !== null && (
+        <StoredImage path={photoPath} label={`Photo of ${title}`} contentFit="contain" style={styles.photo} />
+      )}
       {ingredients.length > 0 && (
         <Section
           title="Ingredients"
@@ -90,3 +94,5 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDet
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ photo: { aspectRatio: 4 / 3, borderRadius: RADIUS.card } });

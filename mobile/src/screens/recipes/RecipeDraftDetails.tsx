@@ -8,12 +8,13 @@ import { RecipeSteps } from "./RecipeSteps";
 
 export function RecipeDraftDetails({ fields: recipe, draft }: { fields: RecipeFields; draft: Draft }) {
   const [isExpanded, setIsExpanded] = useState(false);
+  // A requested idea was read from no text, so its rawText names where it came from.
+  const suggestionLabel = draft.origin === "app" ? draft.rawText : "Suggestion";
   return (
     <>
-      {/* A suggestion was read from nothing, so its rawText names where it came from. */}
-      {draft.origin === "app" && recipe.origin === "ai" && (
+      {recipe.origin === "ai" && (
         <Row>
-          <Pill tone="accent" icon="sparkles" label={draft.rawText} />
+          <Pill tone="accent" icon="sparkles" label={suggestionLabel} />
         </Row>
       )}
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>

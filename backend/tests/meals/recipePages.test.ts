@@ -1,0 +1,93 @@
+import { readRecipePage } from "../../src/reading/recipes/readRecipePage";
+
+const EXPECTED = {
+  title: "Mac & peas",
+  servings: 6,
+  ingredients: ["2 cups macaroni", "1 cup peas"],
+  steps: ["Boil the macaroni.", "Add the peas."],
+};
+const RECIPE = {
+  "@type": "Recipe",
+  name: EXPECTED.title,
+  recipeYield: 6,
+  recipeIngredient: EXPECTED.ingredients,
+  recipeInstructions: EXPECTED.steps,
+};
+const HOW_TO_STEPS = EXPECTED.steps.map((text, index) => ({
+  "@type": "HowToStep",
+  "@id": `#${index}`,
+  name: `Step ${index + 1}`,
+  text,
+}));
+
+const wrapScript = (text) => `<script type="application/ld+json">${text}</script>`;
+const toScript = (value) => wrapScript(JSON.stringify(value));
+const toItems = (texts, tag = "li") => texts.map((text) => `<${tag}>${text}</${tag}>`).join("");
+
+test.each([
+  ["one JSON-LD object", toScript(RECIPE)],
+  [
+    "a @graph with a list of types",
+    toScript({ "@graph": [{ "@type": "WebSite" }, { ...RECIPE, "@type": ["Article", "Recipe"] }] }),
+  ],
+  ["a page's main entity", toScript([{ "@type": "WebPage", mainEntity: RECIPE }])],
+  [
+    "a recipe after a broken script and a teaser",
+    wrapScript("{oops") + toScript({ "@type": "Recipe", name: "Pie" }) + toScript(RECIPE),
+  ],
+  ["a script in a CDATA wrapper", wrapScript(`//<![CDATA[\n${JSON.stringify([RECIPE])};\n//]]>`)],
+  [
+    "steps in a section",
+    toScript({ ...RECIPE, recipeInstructions: { "@type": "HowToSection", itemListElement: HOW_TO_STEPS } }),
+  ],
+  [
+    "steps given by reference",
+    toScript([{ ...RECIPE, recipeInstructions: [{ "@id": "#0" }, { "@id": "#1" }] }, ...HOW_TO_STEPS]),
+  ],
+  [
+    "steps in one numbered string",
+    toScript({ ...RECIPE, recipeInstructions: "1. Boil the macaroni. 2. Add the peas." }),
+  ],
+  [
+    "markup inside strings",
+    toScript({ ...RECIPE, name: "Mac &amp;amp; peas", recipeInstructions: toItems(EXPECTED.steps, "p") }),
+  ],
+  ["several yields", toScript({ ...RECIPE, recipeYield: ["1 pot", "6 servings"] })],
+  [
+    "microdata with a nested item",
+    `<div itemscope itemtype="https://schema.org/Recipe">
+      <p itemprop="author" itemscope><b itemprop="name">The cook</b></p>
+      <b itemprop="name">Mac &amp; peas</b><meta itemprop="recipeYield" content="6">
+      <p itemprop="recipeIngredient"><b>2</b><i>cups</i> macaroni<p itemprop="recipeIngredient">1 cup peas
+      <ol itemprop="recipeInstructions">${toItems(EXPECTED.steps)}</ol></div>`,
+  ],
+  [
+    "headings and lists",
+    `<nav><ul><li>Ingredients<li>5 best pies</ul></nav><h1>Mac &amp; peas</h1><p>Serves 6</p>
+     <h2>Ingredients</h2><ul>${toItems(EXPECTED.ingredients)}</ul>
+     <h2>Method</h2><ol>${toItems(EXPECTED.steps)}</ol><h2>More to cook</h2><ul><li>Pie</ul>`,
+  ],
+  [
+    "paragraphs and a table",
+    `<title>Mac &amp; peas | A blog</title><article><p>Servings:<p>6<p><b>You will need</b>
+     <table><tr><td>2 cups<td>macaroni<tr><td>1 cup<td>peas</table>
+     <p><b>Directions</b><br>Boil the macaroni.<p>Add the peas.</article><p>Thanks for reading.</p>`,
+  ],
+  [
+    "lists with no headings",
+    `<h1>Mac &amp; peas</h1><p>6 servings</p><ul>${toItems(EXPECTED.ingredients)}</ul><ol>${toItems(EXPECTED.steps)}</ol>`,
+  ],
+  [
+    "amounts that only the visible page has",
+    `${toScript({ ...RECIPE, recipeIngredient: ["macaroni", "peas"] })}
+     <h2>Ingredients</h2>${toItems(["2 cups", "macaroni", "1 cup", "peas"], "div")}`,
+  ],
+])("reads %s", (_description, html) => {
+  expect(readRecipePage(html)).toEqual(EXPECTED);
+});
+
+test("finds no recipe in a page of other lists", () => {
+  expect(
+    readRecipePage(`<h1>News</h1><ul>${toItems(["10 best parks", "5 rainy-day games"])}</ul>`),
+  ).toBeNull();
+});
