@@ -1,3 +1,5 @@
+import { proposeDrafts } from "../backend/src/services/drafts/proposeDrafts";
+import { createCaller } from "../backend/src/services/scopes";
 import { seedMeals } from "../dev/demo/meals";
 import { fillField, openApp, openTab, pressButton } from "./support/app";
 import { expect, expectAccessibleScreen, test } from "./support/fixtures";
@@ -15,8 +17,8 @@ test("a slot takes a recipe with its own servings", async ({ page, server, paren
   await fillField(page, "Recipe or note", "panc");
   await pressButton(page.getByRole("dialog"), /^Pancakes/);
   await pressButton(page, "Monday lunch: Pancakes");
-  await pressButton(page, "More servings");
   await expectAccessibleScreen(page, "slot-options");
+  await pressButton(page, "More servings");
   await expect
     .poll(() => parent.list("/meal-slots"))
     .toContainEqual(expect.objectContaining({ date: "2027-03-08", meal: "lunch", servings: 5 }));
@@ -77,4 +79,27 @@ test("a recipe found by an ingredient scales, and is planned at those servings",
   await expect
     .poll(() => parent.list("/meal-slots"))
     .toContainEqual(expect.objectContaining({ date: "2027-03-13", meal: "lunch", servings: 2 }));
+});
+
+test("a meal draft warns of the dish that it replaces, and can be given a recipe", async ({
+  page,
+  server,
+  parent,
+}) => {
+  proposeDrafts(createCaller(server.context, parent.member), { origin: "voice", batchId: null }, [
+    { kind: "meal", payload: { date: "2027-03-12", note: "Curry" }, rawText: "curry on Friday" },
+  ]);
+  await openApp(page, server, parent);
+  await pressButton(page, /needs? you/i);
+  await expect(page.getByText("This replaces Pizza night.")).toBeVisible();
+  await pressButton(page, "Edit");
+  await pressButton(page, /^Curry/);
+  await pressButton(page, /^Pancakes/);
+  await expectAccessibleScreen(page, "meal-draft-editor");
+  await pressButton(page, "Confirm");
+  await expect
+    .poll(() => parent.list("/meal-slots"))
+    .toContainEqual(
+      expect.objectContaining({ date: "2027-03-12", note: null, recipeId: expect.any(String) }),
+    );
 });

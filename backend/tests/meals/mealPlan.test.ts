@@ -33,3 +33,11 @@ test("an ingredient given in parts gets a line and a spelled-out unit", async ()
   });
   expect(recipe.ingredients).toEqual([{ text: "1½ tbsp jam", name: "jam", qty: 1.5, unit: "tablespoon" }]);
 });
+
+test("a recipe with too many ingredient lines is refused", async () => {
+  const { body } = await parent.send("POST", "/recipes", {
+    title: "Stew",
+    ingredients: Array(151).fill("1 egg"),
+  });
+  expect(body.error.fields).toEqual({ ingredients: "Use 150 lines or fewer" });
+});

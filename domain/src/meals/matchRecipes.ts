@@ -1,6 +1,7 @@
 import { compareStrings } from "../records";
-import type { RecipeFields } from "./recipe";
-import { splitList, toFoodKey, toFoodTerms } from "./words";
+import { createRecordSearch } from "../search";
+import type { Recipe } from "./recipe";
+import { splitList, toFoodTerms } from "./words";
 
 /** Words that do not change which dish a title names. */
 const FILLER_WORDS = new Set(
@@ -31,28 +32,16 @@ export function findRecipesForDish<R extends { title: string }>(
     .map(({ recipe }) => recipe);
 }
 
-const searchTextCache = new WeakMap<RecipeFields, { title: string; all: string }>();
+const searchTitles = createRecordSearch<Recipe>(({ title }) => [title]);
+const searchContents = createRecordSearch<Recipe>(({ title, ingredients }) => [
+  title,
+  ...ingredients.map(({ name }) => name),
+]);
 
-function getSearchText(recipe: RecipeFields) {
-  const toSearchText = (text: string) => ` ${text.toLowerCase()} ${toFoodKey(text)}`;
-  const searchText = searchTextCache.get(recipe) ?? {
-    title: toSearchText(recipe.title),
-    all: toSearchText([recipe.title, ...recipe.ingredients.map(({ name }) => name)].join(" ")),
-  };
-  searchTextCache.set(recipe, searchText);
-  return searchText;
-}
-
-/** Returns the recipes in which every word of `query` starts a word: title matches first, then by ingredients. */
-export function filterRecipes<R extends RecipeFields>(recipes: readonly R[], query: string): R[] {
+/** Returns the matches for `query` in alphabetical order: those by title first, then those by ingredient. */
+export function filterRecipes(recipes: readonly Recipe[], query: string): Recipe[] {
   const sortedRecipes = [...recipes].sort((left, right) =>
     compareStrings(left.title.toLowerCase(), right.title.toLowerCase()),
   );
-  const terms = toFoodTerms(query);
-  if (terms.length === 0) return sortedRecipes;
-  const findMatches = (scope: "title" | "all") =>
-    sortedRecipes.filter((recipe) =>
-      terms.every((term) => getSearchText(recipe)[scope].includes(` ${term}`)),
-    );
-  return [...new Set([...findMatches("title"), ...findMatches("all")])];
+  return [...new Set([...searchTitles(sortedRecipes, query), ...searchContents(sortedRecipes, query)])];
 }

@@ -25,11 +25,12 @@ export const recipeUrlSchema = z
   .url({ protocol: /^https?$/, error: "Enter a web address that starts with https://" })
   .max(MAX_URL_LENGTH, "That address is too long");
 
-function omitBlankLines(lines: z.input<typeof ingredientSchema>[]) {
-  return Array.isArray(lines)
-    ? lines.filter((line) => typeof line !== "string" || line.trim() !== "")
-    : lines;
-}
+/** Counts the lines before reading them, so that an oversized list is refused quickly. */
+const ingredientsSchema = z
+  .array(z.custom<z.input<typeof ingredientSchema>>())
+  .overwrite((lines) => lines.filter((line) => typeof line !== "string" || line.trim() !== ""))
+  .max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE)
+  .pipe(z.array(ingredientSchema));
 
 export const recipeCollection = defineCollection({
   name: "recipes",
@@ -38,9 +39,7 @@ export const recipeCollection = defineCollection({
   fieldsSchema: z.object({
     title: titleSchema,
     servings: servingsSchema.default(DEFAULT_SERVINGS),
-    ingredients: z
-      .preprocess(omitBlankLines, z.array(ingredientSchema).max(MAX_LINE_COUNT, LINE_COUNT_MESSAGE))
-      .default([]),
+    ingredients: ingredientsSchema.default([]),
     steps: z
       .array(longTextSchema)
       .overwrite((steps) => steps.filter(Boolean))

@@ -89,9 +89,12 @@ function joinWrappedSteps(lines: string[]): string[] {
 /** Sorts pasted text into a recipe: by its headings, or where it has none, by what each line looks like. */
 export function parseRecipeText(text: string): RecipeText {
   const lines = text.split(/[\r\n]+/).flatMap((line) => line.replace(/^#+|\s+/g, " ").trim() || []);
-  const headedSections = new Set(lines.map(findRecipeSection));
+
   const [firstLine = ""] = lines;
-  const title = findRecipeSection(firstLine) || parseIngredient(firstLine).unit ? "" : firstLine;
+  const title =
+    findRecipeSection(firstLine) === "ingredients" || parseIngredient(firstLine).unit ? "" : firstLine;
+  const bodyLines = lines.slice(title ? 1 : 0);
+  const headedSections = new Set(bodyLines.map(findRecipeSection));
 
   const sections = {
     introduction: [] as string[],
@@ -100,10 +103,12 @@ export function parseRecipeText(text: string): RecipeText {
     other: [] as string[],
   };
   let section: keyof typeof sections = headedSections.has("ingredients") ? "introduction" : "ingredients";
-  for (const line of lines.slice(title ? 1 : 0)) {
+  for (const line of bodyLines) {
     const heading = findRecipeSection(line);
     const isServingsLine =
-      line.split(" ").length <= MAX_HEADING_WORD_COUNT && findServings(line) !== undefined;
+      section !== "steps" &&
+      line.split(" ").length <= MAX_HEADING_WORD_COUNT &&
+      findServings(line) !== undefined;
     section = heading ?? section;
     if (isServingsLine || (heading && heading !== "other")) continue;
     if (section === "ingredients" && !headedSections.has("steps") && isLikelyStep(line)) section = "steps";

@@ -97,6 +97,7 @@ test.each([
 
 test.each([
   ["1 cup (240 ml) milk, warmed", "1½ cups milk, warmed"],
+  ["1 onion, sliced", "1½ onions, sliced"],
   ["2-4 large carrots", "3–6 large carrots"],
   ["2 (14 oz) cans beans", "3 (14 oz) cans beans"],
   ["Salt, as you like", "Salt, as you like"],

@@ -1,18 +1,8 @@
 import { selectAll } from "css-select";
 import type { Document } from "domhandler";
 import { textContent } from "domutils";
+import { parseJsonLd } from "./parseJsonLd";
 import { isSchemaItem, type SchemaItem } from "./schemaRecipe";
-
-/** Tolerates what templates commonly add: a comment or CDATA wrapper, and raw line breaks inside strings. */
-function parseScript(script: string): unknown {
-  const endIndex = Math.max(script.lastIndexOf("}"), script.replace("]]>", "").lastIndexOf("]"));
-  try {
-    return JSON.parse(script.slice(script.search(/\{|\[\s*\{/), endIndex + 1).replace(/\p{Cc}/gu, " "));
-  } catch {
-    // The page's other scripts or its markup may still hold the recipe.
-    return undefined;
-  }
-}
 
 function listNestedItems(value: unknown): SchemaItem[] {
   return isSchemaItem(value) ? [value, ...Object.values(value).flatMap(listNestedItems)] : [];
@@ -25,7 +15,7 @@ function isRecipe(item: SchemaItem): boolean {
 /** Finds recipes at any depth: alone, in a list, in a @graph or as a page's main entity. */
 export function findJsonLdRecipes(document: Document): SchemaItem[] {
   const scripts = selectAll('script[type*="ld+json" i]', document.children);
-  const items = scripts.flatMap((script) => listNestedItems(parseScript(textContent(script))));
+  const items = scripts.flatMap((script) => listNestedItems(parseJsonLd(textContent(script))));
   const stepsById = new Map(
     items.filter((item) => item["@id"] && item.text).map((item) => [item["@id"], item]),
   );

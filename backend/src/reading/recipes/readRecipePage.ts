@@ -1,4 +1,4 @@
-import { parseIngredient, type RecipeText } from "@wrenhouse/domain";
+import { MAX_INGREDIENT_LENGTH, parseIngredient, type RecipeText } from "@wrenhouse/domain";
 import type { Document } from "domhandler";
 import { parseDocument } from "htmlparser2";
 import { findJsonLdRecipes } from "./jsonLd";
@@ -21,7 +21,7 @@ const RECIPE_READERS: ((document: Document) => RecipeText | undefined)[] = [
 
 /** Some sites' metadata names the ingredients but leaves out how much of each. */
 function hasAmounts({ ingredients }: RecipeText): boolean {
-  return ingredients.some((line) => parseIngredient(line).qty !== null);
+  return ingredients.some((line) => parseIngredient(line.slice(0, MAX_INGREDIENT_LENGTH)).qty !== null);
 }
 
 /** Returns null if the page lists no ingredients. */

@@ -7,14 +7,14 @@ import { listHtmlLines, type HtmlLine } from "./htmlLines";
 import { listHeadedBlocks, listBulletedAndNumberedBlocks, type ContentBlock } from "./contentBlocks";
 
 const MIN_UNHEADED_INGREDIENT_COUNT = 2;
-const MAX_INGREDIENT_LENGTH = 200;
+/** Longer text under the ingredients is prose. */
+const MAX_ENTRY_LENGTH = 200;
 const MAX_LABEL_LENGTH = 80;
 
 const isSentence = (text: string) => /[.!]\)?$/.test(text) || text.length > MAX_LABEL_LENGTH;
 
 function countAmounts({ entries }: ContentBlock, field: "qty" | "unit"): number {
-  return entries.filter((text) => text.length <= MAX_INGREDIENT_LENGTH && parseIngredient(text)[field])
-    .length;
+  return entries.filter((text) => text.length <= MAX_ENTRY_LENGTH && parseIngredient(text)[field]).length;
 }
 
 /** An article may discuss ingredients under such a heading too, so the block with the most amounts wins. */
@@ -87,7 +87,7 @@ export function readVisibleRecipe(document: Document): RecipeText {
     title: findTitle(document, lines),
     servings: findNearestServings(lines, lineIndex),
     ingredients: joinSeparatedAmounts(entries)
-      .filter((text) => text.length <= MAX_INGREDIENT_LENGTH && !findServings(text))
+      .filter((text) => text.length <= MAX_ENTRY_LENGTH && !findServings(text))
       .map(removeListMarker),
     steps: findSteps(lines, lineIndex),
   };

@@ -11,6 +11,7 @@ const PAGE_REQUEST = {
   maxBytes: 8 * 1024 * 1024,
   timeoutMs: 15_000,
 };
+const MAX_RECIPE_LENGTH = 100_000;
 const READ_TASK = { script: "recipeWorker", method: "readRecipeBytes", timeoutMs: 10_000 };
 
 class ImportError extends HttpError {
@@ -35,6 +36,8 @@ async function readPage({ adapters, family, logger }: Caller, page: GuardedRespo
     .run<ReadRecipeBytes>(READ_TASK, family.id, { bytes: page.body, charset })
     .catch((error: unknown) => logger.warn({ err: error }, "Recipe worker failed to read a page"));
   if (!recipe) throw new ImportError("no_recipe", "We couldn't find a recipe on that page.");
+  if (JSON.stringify(recipe).length > MAX_RECIPE_LENGTH)
+    throw new ImportError("too_large", "That recipe is too long to save.");
   return recipe;
 }
 

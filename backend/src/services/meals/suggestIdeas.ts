@@ -10,6 +10,7 @@ import type { Caller } from "../../context";
 import { draftTable } from "../../models/drafts";
 import { recipeTable } from "../../models/meals";
 import { memberTable } from "../../models/members";
+import { selectIdeas } from "../../reading/ideas/selectIdeas";
 import { draftRules } from "../drafts/draftRules";
 import { proposeDrafts } from "../drafts/proposeDrafts";
 import { runMeteredAction } from "../plans/planLimits";
@@ -28,10 +29,8 @@ function replaceIdeaDrafts(caller: Caller, recipes: RecipeFields[], sourceLabel:
   });
 }
 
-async function buildIdeas(caller: Caller, request: IdeaRequest): Promise<IdeaResponse> {
+function buildIdeas(caller: Caller, request: IdeaRequest): IdeaResponse {
   const { database, family, clock } = caller;
-  // Loaded on first use, to keep the cookbook and the word lists out of start-up.
-  const { selectIdeas } = await import("../../reading/ideas/selectIdeas");
   const { notes, familyIdeas, starterIdeas } = selectIdeas(request, {
     familyRecipes: recipeTable.list(database, family.id),
     memberNames: memberTable.list(database, family.id).map(({ displayName }) => displayName),

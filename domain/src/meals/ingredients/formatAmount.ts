@@ -1,5 +1,6 @@
-import { splitLine } from "./splitLine";
+import pluralize from "pluralize";
 import type { Ingredient, NamedAmount } from "./parseIngredient";
+import { splitLine } from "./splitLine";
 import { formatUnit, isMetricUnit } from "./units";
 
 const FRACTION_GLYPHS: [value: number, glyph: string][] = [
@@ -54,5 +55,10 @@ export function formatScaledIngredient({ text, qty, unit, name }: Ingredient, fa
     return joinWords(formatAmount({ qty: qty * factor, unit }), name);
   const range = new Set([parts.minQty, parts.qty].map((value) => formatQuantity(value * factor, parts.unit)));
   const unitText = parts.unit && formatUnit(parts.unit, parts.qty * factor);
-  return joinWords([...range].join("–"), parts.size, unitText, parts.description);
+  const isPlural = parts.qty * factor > 1;
+  const changesNumber = unit === null && isPlural !== parts.qty > 1;
+  const description = changesNumber
+    ? parts.description.replace(name, () => pluralize(name, isPlural ? 2 : 1))
+    : parts.description;
+  return joinWords([...range].join("–"), parts.size, unitText, description);
 }

@@ -55,5 +55,5 @@ export function extractName(description: string): string {
   const remarkIndex = candidates.findIndex((_, index) => startsRemark(candidates, index));
   const nameWords = remarkIndex === -1 ? candidates : candidates.slice(0, remarkIndex);
   while (isTrailingModifier(nameWords.at(-1) ?? "")) nameWords.pop();
-  return nameWords.join(" ").replace(/[,;:.*]+$/, "") || description;
+  return nameWords.join(" ").replace(/[,;:.* ]+$/, "") || description;
 }

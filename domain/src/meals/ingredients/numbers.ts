@@ -25,6 +25,9 @@ const NUMBER_PHRASES: (readonly [phrase: string, value: number])[] = [
 /** After one of these the number is no count: "2% milk", "five spice powder", "half and half", "a few". */
 const NON_COUNT_CONTINUATION = /^(?:%|(?:percent|spice|few|little|bit|(?:and|&) half)\b)/i;
 
+/** A larger number is a product code. */
+const MAX_QUANTITY = 100_000;
+
 const FRACTION = /^(?:(\d+)(?: and | & |[ -]))?(\d+) ?\/ ?([1-9]\d?)(?!\d)/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:,\d{3})+(?!\d)/;
 const DECIMAL = /^(?:\d*[.,])?\d+/;
@@ -60,7 +63,8 @@ function parseNumberPhrase(text: string): ParseResult<number> | undefined {
 
 function parseNumber(text: string): ParseResult<number> | undefined {
   const number = parseDigits(text) ?? parseNumberPhrase(text);
-  if (!number || number.value === 0 || NON_COUNT_CONTINUATION.test(number.rest)) return undefined;
+  if (!number || number.value === 0 || number.value > MAX_QUANTITY) return undefined;
+  if (NON_COUNT_CONTINUATION.test(number.rest)) return undefined;
   const afterHalf = skipPrefix(number.rest, /^and a half\b/i);
   if (afterHalf !== undefined) return { value: number.value + 0.5, rest: afterHalf };
   const afterDozen = skipPrefix(number.rest, /^doz(?:en)?\b/i);

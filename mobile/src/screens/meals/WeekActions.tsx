@@ -1,18 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
-import { EMPTY_DISH, formatCount, type Day } from "@wrenhouse/domain";
+import { EMPTY_DISH, formatCount, listWeekSlots, mealSlotCollection, type Day } from "@wrenhouse/domain";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/layout";
-import { showUndoToast } from "../../components/toasts";
+import { showToast, showUndoToast } from "../../components/toasts";
+import { useRecords } from "../../hooks/useRecords";
 import { useShoppingActions } from "../shopping/useShoppingActions";
 import { useCopiesOfLastWeek, useMealPlanActions } from "./useMealPlan";
 
 export function WeekActions({ weekStart }: { weekStart: Day }) {
   const navigation = useNavigation();
   const { makeListFromWeek } = useShoppingActions();
+  const hasRecipes = listWeekSlots(useRecords(mealSlotCollection), weekStart).some((slot) => slot.recipeId);
 
   async function makeAndOpenList() {
     await makeListFromWeek(weekStart);
-    navigation.navigate("ShoppingList");
+    if (hasRecipes) navigation.navigate("ShoppingList");
+    else showToast("Nothing to buy. Plan a recipe for this week first.");
   }
 
   return (

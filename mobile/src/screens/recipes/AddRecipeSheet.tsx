@@ -16,6 +16,12 @@ export function AddRecipeSheet({ navigation }: ScreenProps<"AddRecipe">) {
           onPress={() => navigation.replace("RecipeImport")}
         />
         <ListRow
+          title="From a photo"
+          detail="A cookbook page or a recipe card"
+          leading={<IconTile icon="camera" />}
+          onPress={() => navigation.replace("Capture", { intent: "recipe" })}
+        />
+        <ListRow
           title="Paste the text"
           detail="From a message, a note or a page"
           leading={<IconTile icon="clipboard" />}
@@ -29,7 +35,7 @@ export function AddRecipeSheet({ navigation }: ScreenProps<"AddRecipe">) {
         />
         <ListRow
           title="Suggest ideas"
-          detail="For your diet and what's in the house"
+          detail="To suit your diet and pantry"
           leading={<IconTile icon="sparkles" />}
           onPress={() => navigation.replace("MealIdeas")}
         />

@@ -1,5 +1,6 @@
 import { isAdult, recipeCollection } from "@wrenhouse/domain";
 import { Card, RADIUS } from "@wrenhouse/ui";
+import { useKeepAwake } from "expo-keep-awake";
 import { useState } from "react";
 import { Linking, StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
@@ -23,6 +24,8 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDet
   const deleteWithUndo = useDeleteWithUndo();
   const recipe = useRecord(recipeCollection, recipeId);
   const [selectedServings, setSelectedServings] = useState(route.params.servings);
+  // The cook's hands are busy. A browser may have refused the wake lock, and releasing it then fails.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   if (!recipe) return <MissingRecordScreen noun="recipe" />;
 
   const { title, ingredients, steps, sourceUrl, photoPath } = recipe;

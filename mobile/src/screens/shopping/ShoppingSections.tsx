@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { formatCount, getWeekStart, isAdult, type AisleGroup, type ShoppingItem } from "@wrenhouse/domain";
-import { SPACING, Text } from "@wrenhouse/ui";
+import { MIN_TOUCH_SIZE, SPACING, Text } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { CardSegment } from "../../components/CardSegment";
@@ -49,14 +49,8 @@ export function ShoppingSections({ groups, cartItems }: { groups: AisleGroup[]; 
             <ShoppingItemRow item={row.item} currentWeekStart={currentWeekStart} />
           </CardSegment>
         ) : (
-          <Row>
-            <Text
-              variant="smallLabel"
-              color="secondary"
-              role="heading"
-              aria-level={2}
-              style={[styles.heading, index > 0 && styles.laterHeading]}
-            >
+          <Row style={index > 0 ? styles.headingRow : styles.firstHeadingRow}>
+            <Text variant="smallLabel" color="secondary" role="heading" aria-level={2} style={styles.heading}>
               {row.key}
             </Text>
             {row.key === CART_TITLE && isAdult(currentMember) && (
@@ -77,6 +71,7 @@ export function ShoppingSections({ groups, cartItems }: { groups: AisleGroup[]; 
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg },
-  heading: { flex: 1, paddingBottom: SPACING.sm },
-  laterHeading: { paddingTop: SPACING.lg },
+  firstHeadingRow: { paddingBottom: SPACING.md },
+  headingRow: { minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.xs },
+  heading: { flex: 1 },
 });
