@@ -1,3 +1,4 @@
+import type { When } from "../dates";
 import { pattern, toAlternation } from "../text";
 import { getPrecedingWords, type Token } from "./tokens";
 import { EVENT_NOUNS } from "./vocabulary";
@@ -9,9 +10,10 @@ const CHANGE_CUE = pattern`\b${toAlternation(`
 
 const CANCELLATION_CUE = pattern`\b${toAlternation(`
   cancell?ed, cancell?ing, (?:have|has|had|need|decided) to cancel, called off, rained out, is off,
-  (?:will not|won't|not) (?:be held|be meeting|meet|take place|happen|happening|go ahead|going ahead),
+  (?:will not|won't|not) (?:be )?(?:able to )?(?:held|hold|run|meet|tak\\w+ place|happen|go\\w* ahead)(?:n?ing)?,
   no (?:(?!school)\\w+ )?(?:${[...EVENT_NOUNS].join("|")})(?:e?s)?`)}\b`;
 
+const MOVED_FROM = pattern`${CHANGE_CUE.source}(?<!now)(?: (?!to )\w+){0,2} from$`;
 const NEW_DATE_CUE = pattern`\b(?:to|until|now(?: \w+){0,3}|rescheduled for|new \w+(?: \w+){0,3}|will(?: \w+){1,3})$`;
 const OLD_DATE_CUE = pattern`\b(?:from|instead of|rather than|not|was|original\w*|previous\w*|usual|old)(?: \w+)?(?: for| on| at)?$`;
 
@@ -21,6 +23,25 @@ export function isChange(text: string): boolean {
 
 export function isCancellation(text: string): boolean {
   return CANCELLATION_CUE.test(text);
+}
+
+/** In "moved from 4 to 5" and "moved from May 3 to May 10", what was read as a range is an old and a new value. */
+export function splitMovedRange(tokens: Token[]): Token[] {
+  return tokens.flatMap((token) => {
+    const { date } = token;
+    if (!date || !MOVED_FROM.test(getPrecedingWords(tokens, token, 4))) return token;
+    const { lastDay, endTime, ...oldWhen } = date.when;
+    if (!lastDay && (!endTime || oldWhen.day)) return token;
+    const newWhen: When = {
+      ...(lastDay && { day: lastDay, daySource: "date" }),
+      ...(endTime && { time: endTime }),
+    };
+    return [
+      { ...token, date: { ...date, when: oldWhen } },
+      { ...token, word: "to", date: undefined },
+      { ...token, date: { ...date, when: newWhen } },
+    ];
+  });
 }
 
 /** Lists the date tokens of a change that describe the event as it was before. */

@@ -56,7 +56,7 @@ function mergeReplacement(cancelled: Finding, replacement: Finding): Finding {
   return {
     ...replacement,
     rawText: [...new Set([cancelled.rawText, replacement.rawText])].join(" "),
-    update: { action: "change", previousDay: cancelled.update?.previousDay, hasStatedEnd },
+    update: { action: "change", previousStart: cancelled.update?.previousStart, hasStatedEnd },
   };
 }
 

@@ -1,6 +1,7 @@
 import { MAX_TITLE_LENGTH } from "@wrenhouse/domain";
 import { mergeWhens, type When } from "../dates";
-import { pattern } from "../text";
+import { EVENING_ACTIVITY, USUALLY_EVENING_ACTIVITY } from "../speech/vocabulary/activities";
+import { capitalize, pattern } from "../text";
 import { isPlaceLine, listNounPhrases, listPlaces } from "./nounPhrases";
 import type { Passage } from "./passage";
 import { hasDay, isFragment, isRangeEnd, type Statement } from "./statements";
@@ -10,7 +11,7 @@ const CUE_WORD_COUNT = 6;
 const PRELIMINARY_TIME_CUE = pattern`\b(?:arriv\w+|doors|gates|check-?in|warm-?ups?|call time|be there|set-?up|report)\b`;
 const START_TIME_CUE = pattern`\b(?:starts?|begins?|kick-?off|for an?|for the)(?: \w+){0,2}$`;
 const END_TIME_CUE = pattern`\b(?:until|till|ends?|ending|finish\w*|return\w*|back|pick-? ?up|wraps? up|over by|done)\b`;
-const EVENING_CUE = pattern`\b(?:dinner|evening|night|concert|dance|gala|sleepover|banquet|performance|musical)\b`;
+const LAST_EVENING_HOUR = 8;
 
 function getWhen(tokens: Token[], token: Token): When {
   const when = token.date?.when ?? {};
@@ -40,12 +41,18 @@ export function combineDates(
   return mergeWhens([...main, ...preliminary]);
 }
 
+/** Returns how many paragraphs away from its date a detail can be. A line with a label of its own is about something else. */
+function getMaxDistance(statement: Statement): number {
+  if (statement.tokens.slice(0, 3).some(({ separator }) => separator.includes(":"))) return 0;
+  return isFragment(statement) ? 2 : 1;
+}
+
 /** Lists the undated statements that still describe the same event. */
 function listDetailStatements({ statement, before, after }: Passage): Statement[] {
   const getDistance = ({ paragraphIndex }: Statement) => Math.abs(paragraphIndex - statement.paragraphIndex);
   const isRecord = ({ fields }: Statement) => Object.keys(fields).length > 0;
   return [
-    ...after.filter((each) => getDistance(each) <= (isFragment(each) ? 2 : 1) || isRecord(each)),
+    ...after.filter((each) => getDistance(each) <= getMaxDistance(each) || isRecord(each)),
     ...before.filter((each) => getDistance(each) === 0 && isFragment(each) && each.isHeading),
   ];
 }
@@ -55,30 +62,28 @@ export function completeWhen(ownWhen: When, title: string, passage: Passage): Wh
   const { time, endTime, timeZone, repeat } = combineDates(listDetailStatements(passage), () => true);
   const isDayRange = ownWhen.lastDay !== undefined && !ownWhen.repeat && !repeat?.weekdays.length;
   const details = time && !ownWhen.time && !isDayRange ? { time, endTime, timeZone, repeat } : {};
-  return { ...(EVENING_CUE.test(title) && { dayPeriod: "evening" }), ...details, ...ownWhen };
+  const when: When = { ...details, ...ownWhen };
+  const isEvening =
+    EVENING_ACTIVITY.test(title) ||
+    (USUALLY_EVENING_ACTIVITY.test(title) && (when.time?.hour ?? 0) <= LAST_EVENING_HOUR);
+  return isEvening ? { dayPeriod: "evening", ...when } : when;
 }
 
 function readOwnLocation({ tokens, fields }: Statement): string {
-  const places = listPlaces(listNounPhrases(tokens)).filter(({ governor }) => governor !== "from");
+  const places = listPlaces(listNounPhrases(tokens));
   return fields.location ?? places.map(({ text }) => text).join(", ");
 }
 
 export function findLocation(passage: Passage): string | null {
+  const { statement, before } = passage;
   const details = listDetailStatements(passage);
+  const introduction = before.slice(0, 2).filter((each) => !isFragment(each));
   const candidates = [
-    readOwnLocation(passage.statement),
-    ...[...details, ...passage.before.slice(0, 1)].map(({ fields }) => fields.location),
-    ...details.map((each) =>
-      readOwnLocation(each) && !isFragment(each)
-        ? readOwnLocation(each)
-        : isPlaceLine(each.tokens)
-          ? each.text
-          : readOwnLocation(each),
-    ),
-    ...passage.before
-      .slice(0, 2)
-      .filter((each) => !isFragment(each))
-      .map(readOwnLocation),
+    readOwnLocation(statement),
+    ...[...details, ...before.slice(0, 1)].map(({ fields }) => fields.location),
+    ...details.map((each) => (isPlaceLine(each.tokens) ? each.text : readOwnLocation(each))),
+    ...introduction.map(readOwnLocation),
   ];
-  return candidates.find(Boolean)?.slice(0, MAX_TITLE_LENGTH) ?? null;
+  const location = candidates.find(Boolean);
+  return location ? capitalize(location.slice(0, MAX_TITLE_LENGTH)) : null;
 }

@@ -1,80 +1,100 @@
 import { findMemberMentions } from "../names";
-import { cleanTitle, createWordSet, foldText, pattern, removeSpans, splitWords } from "../text";
-import {
-  INVITATION_GOVERNOR,
-  isPlaceLine,
-  listNounPhrases,
-  listPlaces,
-  namesEvent,
-  type NounPhrase,
-} from "./nounPhrases";
-import type { Passage, ProseDocument } from "./passage";
+import { createWordSet, pattern } from "../text";
+import { measureTitleOverlap } from "./duplicates";
+import { INVITATION_GOVERNOR, listNounPhrases, listPlaces, namesEvent, type NounPhrase } from "./nounPhrases";
+import type { ProseDocument } from "./passage";
 import { isFragment, type Statement } from "./statements";
-import { isCapitalized, joinTokens, splitRuns, type Token } from "./tokens";
-import { extractTopic } from "./topics";
-import { GENERIC_EVENT_NOUNS, hasWord, MESSAGE_WORDS, SCHEDULING_VERBS } from "./vocabulary";
+import { joinTokens, splitRuns, type Token } from "./tokens";
+import { hasWord, MESSAGE_WORDS, SCHEDULING_VERBS } from "./vocabulary";
+import { isCapitalized } from "./wordRoles";
 
-const MAX_HEADING_WORDS = 9;
 /** Prepositions whose object completes a title, as in "trip to the zoo". */
-const COMPLEMENT_PREPOSITIONS = createWordSet("to, with, vs, versus, against, of");
-const UNSPECIFIC_WORDS = createWordSet(
-  "first, last, big, annual, regular, same, special, great, fun, make-up, makeup",
+const COMPLEMENT_PREPOSITIONS = createWordSet("to, with, vs, versus, against, of, from, for");
+const ADVERBIAL_PREPOSITIONS = createWordSet("after, before, during, since, until, from");
+/** Words whose object tends to be the event, as in "has a hearing check" and "for your boiler repair". */
+const OBJECT_GOVERNORS = createWordSet(
+  "has, have, for, about, take, welcome, celebrate, booked, scheduled, confirm",
 );
-const TIME_PREPOSITIONS = createWordSet("after, before, during, since, until");
+const PEOPLE_NOUNS = createWordSet(`
+  student, parent, family, families, kid, child, children, everyone, team, crew, technician, teacher, volunteer,
+  friend, grader, staff, bus, door`);
+const MIN_SCORE = 2.5;
+/** A stated time already shows that the sentence is about an event, so its name needs less evidence. */
+const MIN_SCORE_WITH_TIME = 1.5;
 const TIME_NOUNS = createWordSet("day, time, week, night, evening, morning, afternoon, year");
-const GREETING = pattern`^(?:hi|hello|hey|dear|good \w+|thanks?)\b|^\S+(?: \S+){0,2},$`;
+const REMINDER_LEAD_IN = pattern`^.*\b(?:reminder|confirmation|confirming) (?:about |of |for )?(?:the |your |our )?`;
+const DURATION_UNIT = pattern`^(?:min|minute|hr|hour)s?$`;
 const CLOSURE = pattern`\bno school\b|\b(?:is|are|be) closed\b`;
-const OPPONENT = pattern`^(?:vs?\.?|versus|at|@) `;
+export const OPPONENT = pattern`^(?:vs?\.?|versus|at|@) `;
 
-/** Whether `title` could be any event, as "Practice" or "Sam's first appointment" could. */
-export function isGenericTitle(title: string, { context }: ProseDocument): boolean {
-  const words = splitWords(removeSpans(title, findMemberMentions(title, context.members)));
-  const wordLists = [GENERIC_EVENT_NOUNS, MESSAGE_WORDS, UNSPECIFIC_WORDS];
-  return words.every(({ folded }) => /^\d+$/.test(folded) || wordLists.some((list) => hasWord(list, folded)));
-}
-
-/** The words of a list line other than its date and place. */
-function readFragmentTitle(tokens: Token[]): string {
+/** The words of a list line other than its date, its place and who it is for. */
+function readFragmentTitle(tokens: Token[], { context }: ProseDocument): string {
   const placeTokens = listPlaces(listNounPhrases(tokens)).flatMap((place) =>
     place.governor === "to" ? [] : place.tokens,
   );
+  const isInformative = ({ role, word, text }: Token) =>
+    role !== "function" &&
+    /^\p{L}/u.test(word) &&
+    !hasWord(MESSAGE_WORDS, word) &&
+    !DURATION_UNIT.test(word) &&
+    findMemberMentions(text, context.members).length === 0;
   const runs = splitRuns(tokens, (token) => !token.date && !placeTokens.includes(token)).filter((run) =>
-    run.some(({ role, word }) => role !== "function" && /\p{L}/u.test(word) && !hasWord(MESSAGE_WORDS, word)),
+    run.some(isInformative),
   );
-  const opponent = runs.slice(1).find((run) => OPPONENT.test(joinTokens(run))) ?? [];
-  return `${joinTokens(runs[0] ?? [])} ${joinTokens(opponent)}`.trim();
+  const [first = [], ...others] = runs;
+  const addition = others.find(
+    (run) => OPPONENT.test(joinTokens(run)) || (!namesEvent(first) && namesEvent(run)),
+  );
+  return `${joinTokens(first)} ${joinTokens(addition ?? [])}`.trim();
 }
 
+/** Whether `phrase` is what "is on", "starts" or "will be held on" the date. */
 function isScheduledSubject({ tokens }: NounPhrase, sentence: Token[]): boolean {
-  const followingTokens = sentence.slice(sentence.findIndex((token) => token === tokens.at(-1)) + 1);
-  return (
-    followingTokens[0]?.role === "verb" &&
-    followingTokens.slice(0, 3).some(({ word }) => SCHEDULING_VERBS.has(word))
-  );
+  const rest = sentence.slice(sentence.findIndex((token) => token === tokens.at(-1)) + 1);
+  const [verbs = []] = splitRuns(rest, ({ role }) => role === "verb");
+  const isSubject = rest[0] === verbs[0] || COMPLEMENT_PREPOSITIONS.has(rest[0]?.word ?? "");
+  const nextToken = rest[rest.findIndex((token) => token === verbs.at(-1)) + 1];
+  const hasOtherPredicate =
+    nextToken?.word !== "place" && (nextToken?.role === "content" || /^an?$/.test(nextToken?.word ?? ""));
+  return isSubject && SCHEDULING_VERBS.has(verbs.at(-1)?.word ?? "") && !hasOtherPredicate;
 }
 
-/** Adds up the evidence that `phrase` names the event of `sentence`. */
-function scorePhrase(phrase: NounPhrase, sentence: Token[]): number {
-  const { tokens, governor } = phrase;
-  const isPerson = governor === "with" || tokens.every(({ tags }) => tags.has("Person"));
-  const isFiller = tokens.every(({ word }) => hasWord(MESSAGE_WORDS, word) || hasWord(TIME_NOUNS, word));
-  if (isFiller || TIME_PREPOSITIONS.has(governor) || (isPerson && !namesEvent(tokens))) return 0;
-  const evidence: [boolean, number][] = [
-    [namesEvent(tokens), 4],
-    [namesEvent(tokens.slice(-1)), 1],
-    [governor === INVITATION_GOVERNOR, 3],
-    [tokens.filter(isCapitalized).length > 1, 2],
-    [isScheduledSubject(phrase, sentence), 3],
-  ];
+export function sumEvidence(evidence: [isPresent: boolean, weight: number][]): number {
   return evidence.reduce((score, [isPresent, weight]) => score + (isPresent ? weight : 0), 0);
 }
 
+/** Adds up the evidence that `phrase` names the event of `sentence`. */
+function scorePhrase(phrase: NounPhrase, sentence: Token[], { topic }: ProseDocument): number {
+  const { text, tokens, governor } = phrase;
+  const headWord = tokens.at(-1)?.word ?? "";
+  const isPerson =
+    governor === "with" || hasWord(PEOPLE_NOUNS, headWord) || tokens.every(({ tags }) => tags.has("Person"));
+  const isFiller = tokens.every(
+    ({ word, tags }) => tags.has("Value") || hasWord(MESSAGE_WORDS, word) || hasWord(TIME_NOUNS, word),
+  );
+  if (isFiller || ADVERBIAL_PREPOSITIONS.has(governor) || (isPerson && !namesEvent(tokens))) return 0;
+  const isCompound = tokens.length > 1;
+  return sumEvidence([
+    [namesEvent(tokens), 3],
+    [namesEvent(tokens.slice(-1)), 1],
+    [isCompound, 0.5],
+    [isCompound && OBJECT_GOVERNORS.has(governor), 1.5],
+    [governor === INVITATION_GOVERNOR, 3],
+    [tokens.filter(isCapitalized).length > 1, 2],
+    [isScheduledSubject(phrase, sentence), 2.5],
+    [measureTitleOverlap(text, topic) > 0.5, 1.5],
+  ]);
+}
+
 /** The noun phrase that most likely names the event, with its complement. */
-function readSentenceTitle(tokens: Token[]): string {
+export function readSentenceTitle(tokens: Token[], document: ProseDocument): string {
   const phrases = listNounPhrases(tokens);
   const places = listPlaces(phrases);
-  const scores = phrases.map((phrase) => (places.includes(phrase) ? 0 : scorePhrase(phrase, tokens)));
-  const bestIndex = scores.indexOf(Math.max(1, ...scores));
+  const scores = phrases.map((phrase) =>
+    places.includes(phrase) ? 0 : scorePhrase(phrase, tokens, document),
+  );
+  const minScore = tokens.some(({ date }) => date?.when.time) ? MIN_SCORE_WITH_TIME : MIN_SCORE;
+  const bestIndex = scores.indexOf(Math.max(minScore, ...scores));
   const [best, next] = [phrases[bestIndex], phrases[bestIndex + 1]];
   if (!best) return "";
   const startIndex = tokens.findIndex((token) => token === best.tokens[0]);
@@ -92,50 +112,13 @@ function readSentenceTitle(tokens: Token[]): string {
 export function readOwnTitle(statement: Statement, document: ProseDocument): string {
   const { text, tokens, fields } = statement;
   if (fields.opponent) return OPPONENT.test(fields.opponent) ? fields.opponent : `vs. ${fields.opponent}`;
+  if (fields.homeTeam && fields.awayTeam) return `${fields.homeTeam} vs. ${fields.awayTeam}`;
   if (fields.title) return fields.title;
-  if (fields.date ?? fields.time) return namesEvent(tokens) ? readFragmentTitle(tokens) : "";
-  if (isFragment(statement)) return readFragmentTitle(tokens);
+  if (fields.date ?? fields.time) return namesEvent(tokens) ? readFragmentTitle(tokens, document) : "";
+  if (isFragment(statement)) return readFragmentTitle(tokens, document).replace(REMINDER_LEAD_IN, "");
   if (CLOSURE.test(text))
     return /school/i.test(text)
       ? "No school"
-      : `${listNounPhrases(tokens)[0]?.text ?? document.senderName} closed`;
-  return readSentenceTitle(tokens);
-}
-
-function readNeighbourTitle(statement: Statement, document: ProseDocument): string {
-  const { tokens, rawText, fields } = statement;
-  if (fields.title) return fields.title;
-  if (GREETING.test(rawText) && !namesEvent(tokens)) return "";
-  if (!isFragment(statement)) return readSentenceTitle(tokens);
-  const isTitleLine =
-    tokens.length <= MAX_HEADING_WORDS &&
-    (namesEvent(tokens) || !(isPlaceLine(tokens) || /: ./.test(rawText)));
-  return isTitleLine ? extractTopic(statement.text, document.context) : "";
-}
-
-/** Lists what the text around a statement is about, likeliest first. */
-export function listContextTitles({ statement, before, document }: Passage): string[] {
-  const isAdjacent = ({ paragraphIndex }: Statement) => paragraphIndex >= statement.paragraphIndex - 1;
-  const readTitles = (statements: Statement[]) =>
-    statements.map((each) => readNeighbourTitle(each, document));
-  const namesAnEvent = ({ tokens, isHeading, fields }: Statement) =>
-    isHeading || fields.title || namesEvent(tokens);
-  return [
-    ...readTitles(before.filter(isAdjacent).filter(namesAnEvent)),
-    ...readTitles(before.slice(0, 1).filter(isFragment)),
-    document.topic,
-    ...readTitles(before),
-  ].filter(Boolean);
-}
-
-/** Completes a missing or generic title from the text around it: "Class" becomes "Beginner Judo class". */
-export function completeTitle(ownTitle: string, contextTitles: string[], document: ProseDocument): string {
-  if (OPPONENT.test(ownTitle)) return cleanTitle(`${document.topic || "Game"} ${ownTitle}`);
-  if (!isGenericTitle(ownTitle, document)) return cleanTitle(ownTitle);
-  const specificTitles = contextTitles.filter((title) => !isGenericTitle(title, document));
-  const noun = foldText(ownTitle).replace(/^.* |s$/g, "");
-  const fullerTitle = specificTitles.find((title) => foldText(title).includes(noun));
-  if (fullerTitle) return cleanTitle(fullerTitle);
-  const qualifier = specificTitles[0] ?? document.senderName;
-  return cleanTitle([cleanTitle(ownTitle || (contextTitles[0] ?? "")), qualifier].filter(Boolean).join(": "));
+      : `${listNounPhrases(tokens).find(({ governor }) => governor === "")?.text ?? document.senderName} closed`;
+  return readSentenceTitle(tokens, document);
 }

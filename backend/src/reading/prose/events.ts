@@ -1,14 +1,19 @@
-import { buildEventPayload, listDateWarnings, type When } from "../dates";
+import { buildEventPayload, listDateWarnings, resolveWhen, type When } from "../dates";
 import { getReferenceDay, pattern } from "../text";
-import { isCancellation, isChange, listOldDates } from "./changes";
+import { isCancellation, isChange, listOldDates, splitMovedRange } from "./changes";
+import { completeTitle, listContextTitles } from "./contextTitles";
 import { combineDates, completeWhen, findLocation } from "./eventDetails";
-import { completeTitle, listContextTitles, readOwnTitle } from "./eventTitles";
+import { readOwnTitle } from "./eventTitles";
 import { namesEvent } from "./nounPhrases";
 import { findPassageMemberIds, type Finding, type Passage } from "./passage";
 import { isFragment } from "./statements";
+import { getPrecedingWords } from "./tokens";
+import { hasWord, PAYMENT_NOUNS } from "./vocabulary";
 
 const NOT_AN_EVENT = pattern`^(?:if|unless|in case)\b|\bbye\b|\b(?:can't|cannot|doesn't work|won't work|unavailable)\b(?! wait)`;
 const INVITATION_CUE = pattern`\b(?:join us|save the date|mark your calendars?|see you|(?:it|this) (?:is|will)|it's|date is)\b`;
+const LIMIT_PREPOSITION = pattern`^(?:until|through|thru|after|since)$`;
+const PROPER_NAME = /^\p{Lu}\S* \p{Lu}/u;
 const CANCELLATION_WORDS = /^no |\b(is |are )?(cancell?ed|postponed|moved|rescheduled)\b.*/gi;
 
 /** A date alone does not make an event: the vaguer the date, the more the statement itself must say. */
@@ -16,9 +21,18 @@ function describesEvent({ statement, document }: Passage, when: When, ownTitle: 
   const isToday = when.day === getReferenceDay(document.context);
   const hasEventNoun = ownTitle !== "" && (namesEvent(statement.tokens) || /school|closed/i.test(ownTitle));
   if (NOT_AN_EVENT.test(statement.text) || NOT_AN_EVENT.test(ownTitle)) return false;
+  if (!hasEventNoun && statement.tokens.some(({ word }) => hasWord(PAYMENT_NOUNS, word))) return false;
   if (!when.day || when.daySource === "period") return when.repeat !== undefined && when.time !== undefined;
   if (isToday) return when.time !== undefined && (hasEventNoun || when.daySource === "relative");
-  if (when.time || hasEventNoun) return true;
+  if (when.time) return true;
+  if (
+    statement.tokens.some(
+      (token) => token.date && LIMIT_PREPOSITION.test(getPrecedingWords(statement.tokens, token, 1)),
+    ) &&
+    !when.lastDay
+  )
+    return false;
+  if (hasEventNoun || PROPER_NAME.test(ownTitle)) return true;
   return (
     when.daySource === "date" &&
     (ownTitle !== "" || isFragment(statement) || INVITATION_CUE.test(statement.text))
@@ -27,10 +41,11 @@ function describesEvent({ statement, document }: Passage, when: When, ownTitle: 
 
 /** Separates what a statement says about an event's new date from what it says about the old one. */
 function readSchedule({ statement }: Passage): { when: When; action?: "change" | "cancel"; previous?: When } {
-  const { text, tokens } = statement;
+  const { text } = statement;
+  const tokens = splitMovedRange(statement.tokens);
   const oldDates = isChange(text) ? listOldDates(tokens) : [];
-  const when = combineDates([statement], (token) => !oldDates.includes(token));
-  const previous = combineDates([statement], (token) => oldDates.includes(token));
+  const when = combineDates([{ tokens }], (token) => !oldDates.includes(token));
+  const previous = combineDates([{ tokens }], (token) => oldDates.includes(token));
   if (oldDates.length > 0 && !when.day && !when.time) return { when: previous, action: "cancel", previous };
   if (oldDates.length > 0) {
     const unchanged = when.day
@@ -68,7 +83,7 @@ export function readEvent(passage: Passage, previousEvent: Finding | undefined):
     warnings: listDateWarnings(when, "start", context),
     update: schedule.action && {
       action: schedule.action,
-      previousDay: schedule.previous?.day,
+      previousStart: schedule.previous?.day && resolveWhen(schedule.previous, context)?.start,
       hasStatedEnd: (when.endTime ?? when.lastDay) !== undefined,
     },
   };

@@ -2,8 +2,10 @@ import type { Proposal } from "@wrenhouse/domain";
 import type { ReadingContext } from "../text";
 import { mergeFindings } from "./duplicates";
 import { readEvent } from "./events";
+import { addTopicToTitle } from "./contextTitles";
 import type { Finding, Passage, ProseDocument, ProseSource } from "./passage";
 import { isAdvertisement, isRelevant } from "./relevance";
+import { applySharedDates, isUndatedSeries } from "./sharedDates";
 import { hasDay, splitStatements, type Statement } from "./statements";
 import { isRequest, isTask, readTask } from "./tasks";
 import type { TextBlock } from "./textBlock";
@@ -19,10 +21,11 @@ function isDated({ tokens }: Statement): boolean {
 }
 
 /** "We meet on Mondays at 4" is a schedule of its own, unless it follows the date that the series starts on. */
-function startsSeries({ tokens, paragraphIndex }: Statement, previous: Statement | undefined): boolean {
-  const followsDate =
-    previous !== undefined && isDated(previous) && previous.paragraphIndex === paragraphIndex;
-  return !followsDate && tokens.some(({ date }) => date?.when.repeat?.weekdays.length);
+function startsSeries(statement: Statement, previous: Statement | undefined): boolean {
+  return (
+    isUndatedSeries(statement) &&
+    !(previous?.paragraphIndex === statement.paragraphIndex && isDated(previous))
+  );
 }
 
 function takeUntil(statements: Statement[], isBoundary: (statement: Statement) => boolean): Statement[] {
@@ -44,19 +47,38 @@ function listPassages(document: ProseDocument): Passage[] {
   }));
 }
 
-function readPassages(passages: Passage[]): Finding[] {
-  const findings: Finding[] = [];
+function readEvents(passages: Passage[]): Map<Passage, Finding> {
+  const events = new Map<Passage, Finding>();
+  let previousEvent: Finding | undefined;
   for (const [index, passage] of passages.entries()) {
     const { statement } = passage;
-    if (!isDated(statement) && !startsSeries(statement, passages[index - 1]?.statement)) continue;
-    const lastEvent = findings.findLast(({ kind }) => kind === "event");
-    const finding =
-      isDated(statement) && isTask(statement)
-        ? readTask(passage, lastEvent && String(lastEvent.payload.title))
-        : readEvent(passage, lastEvent);
-    if (finding) findings.push(finding);
+    const isCandidate = isDated(statement)
+      ? !isTask(statement)
+      : startsSeries(statement, passages[index - 1]?.statement);
+    const event = isCandidate ? readEvent(passage, previousEvent) : undefined;
+    if (event) events.set(passage, (previousEvent = event));
   }
-  return findings;
+  for (const [{ document }, { payload }] of events.size === 1 ? events : []) {
+    payload.title = addTopicToTitle(String(payload.title), document);
+  }
+  return events;
+}
+
+/** A task belongs to the event in its paragraph, or to the only event of the text. */
+function findEventTitle({ statement }: Passage, events: Map<Passage, Finding>): string | undefined {
+  const [, event] =
+    [...events].find(
+      ([each]) => events.size === 1 || each.statement.paragraphIndex === statement.paragraphIndex,
+    ) ?? [];
+  return event && String(event.payload.title);
+}
+
+function readPassages(passages: Passage[]): Finding[] {
+  const events = readEvents(passages);
+  return passages.flatMap((passage) => {
+    const isDeadline = isDated(passage.statement) && isTask(passage.statement);
+    return (isDeadline ? readTask(passage, findEventTitle(passage, events)) : events.get(passage)) ?? [];
+  });
 }
 
 /** A request with no date counts only in a text that has nothing else, since most letters have incidental ones. */
@@ -76,7 +98,9 @@ export function listProseFindings(
   const text = [topic, ...blocks.map((block) => block.text)].join("\n");
   if (isAdvertisement(text)) return [];
 
-  const statements = splitStatements(blocks, context).filter((statement) => isRelevant(statement, context));
+  const statements = applySharedDates(
+    splitStatements(blocks, context).filter((statement) => isRelevant(statement, context)),
+  );
   const passages = listPassages({
     text,
     statements,

@@ -1,27 +1,32 @@
-import { createWordSet, foldText } from "../text";
+import { createWordSet, splitWords } from "../text";
 import type { TextBlock } from "./textBlock";
 
 const LABELS = {
-  date: createWordSet(`
-    when, date, dates, date time, date and time, day date, day time, event date, appointment date, start date,
-    starts, scheduled for, schedule, departs, departure`),
-  weekday: createWordSet("day, days, meets"),
+  date: createWordSet(
+    "when, date, dates, date time, date and time, day date, start date, starts, begins, scheduled for, departs, check in",
+  ),
+  weekday: createWordSet("day, days, day time, days times, meets, schedule"),
   time: createWordSet(
-    "time, times, start time, start, kickoff, kick off, appointment time, arrival window, slot",
+    "time, times, start time, start, kickoff, kick off, tip off, first pitch, arrival window, time slot, slot",
   ),
-  endTime: createWordSet("end time, end, ends, end date"),
-  due: createWordSet("due, due date, date due, payment due date, due by, due on, pay by, deadline"),
-  location: createWordSet(
-    "where, location, place, venue, address, field, room, court, site, gym, rink, facility",
-  ),
+  endTime: createWordSet("end time, end, ends, end date, check out"),
+  due: createWordSet("due, due date, date due, due by, due on, pay by, deadline"),
+  location: createWordSet(`
+    where, location, place, venue, address, field, room, court, site, gym, rink, pool, park, arena, pitch, facility,
+    office, clinic, store`),
   title: createWordSet(`
-    what, event, activity, title, class, course, program, session, service, visit, visit type, appointment type, type,
-    reason, reason for visit, topic, description, assignment, item, meet, procedure`),
+    what, event, activity, title, class, course, program, session, camp, service, visit, type, reason,
+    reason for visit, topic, description, assignment, item, meet, procedure`),
   opponent: createWordSet("opponent, opponents, vs, versus, against, matchup, opposition"),
+  homeTeam: createWordSet("home, home team"),
+  awayTeam: createWordSet("away, away team, visitor, visitors"),
   people: createWordSet(
     "who, patient, student, child, participant, player, camper, name, for, attendee, swimmer",
   ),
 };
+const LABEL_QUALIFIERS = createWordSet(`
+  event, appointment, appt, visit, session, class, game, match, meeting, party, program, reservation, payment, name,
+  drop, off, pickup, delivery, scheduled, show, performance, practice, lesson, concert, race`);
 
 type FieldName = keyof typeof LABELS;
 export type Fields = Partial<Record<FieldName, string>>;
@@ -32,11 +37,22 @@ export interface FieldBlock extends TextBlock {
 }
 
 const FIELD_NAMES = Object.keys(LABELS) as FieldName[];
+const HOME_OR_AWAY = /^(home|away)$/i;
 const LABELLED_LINE = /^\W*([^:\d]{2,25}):\s*(.*)$/;
 
+/** A label may have a qualifier that adds nothing, as in "Game time" and "Student name". */
 function findFieldName(label: string): FieldName | undefined {
-  const words = foldText(label).replace(/\W+/g, " ").trim();
-  return FIELD_NAMES.find((name) => LABELS[name].has(words));
+  const words = splitWords(label).map(({ folded }) => folded);
+  const forms = [words, words.filter((word) => !LABEL_QUALIFIERS.has(word))];
+  return forms.map((form) => FIELD_NAMES.find((name) => LABELS[name].has(form.join(" ")))).find(Boolean);
+}
+
+function isHeaderRow(cells: string[]): boolean {
+  const names = cells.map(findFieldName);
+  return (
+    new Set(names.filter(Boolean)).size >= 2 ||
+    names.slice(1).some((name) => name === "date" || name === "due")
+  );
 }
 
 /** Labels the cells of each table row from its table's header row, and drops the header. */
@@ -44,7 +60,7 @@ function labelTableRows(blocks: TextBlock[]): FieldBlock[] {
   let columns: (FieldName | undefined)[] = [];
   return blocks.flatMap((block) => {
     const { cells = [] } = block;
-    if (cells.filter(findFieldName).length >= 2) {
+    if (isHeaderRow(cells)) {
       columns = cells.map(findFieldName);
       return [];
     }
@@ -54,6 +70,9 @@ function labelTableRows(blocks: TextBlock[]): FieldBlock[] {
     for (const [index, name] of columns.entries()) {
       if (name && cells[index]) fields[name] = [fields[name], cells[index]].filter(Boolean).join(", ");
     }
+    fields.title ??= cells.find(
+      (cell, index) => !columns[index] && /^\D{4,}$/.test(cell) && !HOME_OR_AWAY.test(cell),
+    );
     // A short row, such as "Apr 24 | Bye", does not follow the columns.
     return cells.length < columns.length - 1 ? block : { ...block, fields, isAttached: false };
   });

@@ -1,6 +1,7 @@
 import { createWordSet, pattern } from "../text";
-import { getPrecedingWords, isCapitalized, joinTokens, splitRuns, type Token } from "./tokens";
+import { getPrecedingWords, joinTokens, splitRuns, type Token } from "./tokens";
 import { EVENT_NOUNS, hasWord, PLACE_NOUNS } from "./vocabulary";
+import { isCapitalized } from "./wordRoles";
 
 export interface NounPhrase {
   text: string;
@@ -11,10 +12,12 @@ export interface NounPhrase {
 
 const ARTICLES = createWordSet("a, an, the, my, our, your, his, her, their, this, next, upcoming");
 const PLACE_PREPOSITIONS = createWordSet("at, in, @, inside, outside, behind");
-const DIRECTION_PREPOSITIONS = createWordSet("to, on, via, from, visit, visiting");
+const DIRECTION_PREPOSITIONS = createWordSet("on, via, visit, visiting");
 const INVITATION = pattern`\b(?:(?:invit\w+|welcome)(?: \w+){0,2} to|(?:join \w+(?: \w+){0,2}|register\w*|signed up) for|enrolled in|attend|host\w*|holding|having)$`;
 /** Stands for "invited to", "join us for" and the like, whose object is the event itself. */
 export const INVITATION_GOVERNOR = "invited to";
+/** "Dr. Lee", "no school" and "same field" contain a place noun without naming a place. */
+const NOT_A_PLACE = pattern`^(?:dr|no|same|usual)\b`;
 const STREET_ADDRESS = /^\d+\w? \p{Lu}/u;
 
 function findGovernor(tokens: Token[], phraseIndex: number): string {
@@ -46,16 +49,21 @@ export function namesEvent(tokens: Token[]): boolean {
 /** The last noun decides: "Book Fair Room" is a place, and "Library Night" is not. */
 function namesPlace({ text, tokens }: NounPhrase): boolean {
   const placeIndex = tokens.findLastIndex(({ word }) => hasWord(PLACE_NOUNS, word));
-  if (/^(dr|no)\b/i.test(text) && tokens.length <= 2) return false;
+  if (NOT_A_PLACE.test(text)) return false;
   return STREET_ADDRESS.test(text) || (placeIndex >= 0 && !namesEvent(tokens.slice(placeIndex + 1)));
+}
+
+function isProperName({ tokens }: NounPhrase): boolean {
+  return (
+    tokens.some((token) => isCapitalized(token) && !token.tags.has("Date")) && !namesEvent(tokens.slice(-1))
+  );
 }
 
 function isPlace(phrase: NounPhrase, isFirstPhrase: boolean): boolean {
   const { tokens, governor } = phrase;
-  if (PLACE_PREPOSITIONS.has(governor)) {
-    const isProperName = governor !== "in" && tokens.some(isCapitalized) && !namesEvent(tokens.slice(-1));
-    return namesPlace(phrase) || isProperName;
-  }
+  if (PLACE_PREPOSITIONS.has(governor)) return namesPlace(phrase) || isProperName(phrase);
+  if (governor === "to")
+    return namesPlace(phrase) || (isProperName(phrase) && !tokens.at(-1)?.tags.has("Person"));
   return (DIRECTION_PREPOSITIONS.has(governor) || (governor === "" && !isFirstPhrase)) && namesPlace(phrase);
 }
 
@@ -65,7 +73,12 @@ export function listPlaces(phrases: NounPhrase[]): NounPhrase[] {
 
 /** Whether a line of its own, such as "Galaxy Hall" or "12 Elm St", is a place. */
 export function isPlaceLine(tokens: Token[]): boolean {
+  const [firstPhrase] = listNounPhrases(tokens);
+  const startsWithEvent =
+    firstPhrase !== undefined && namesEvent(firstPhrase.tokens) && !namesPlace(firstPhrase);
   return (
-    listNounPhrases(tokens).some(namesPlace) && tokens.every(({ role }) => role !== "verb" && role !== "date")
+    listNounPhrases(tokens).some(namesPlace) &&
+    !startsWithEvent &&
+    tokens.every(({ role }) => role !== "verb" && role !== "date")
   );
 }

@@ -1,4 +1,4 @@
-import type { Day, Proposal } from "@wrenhouse/domain";
+import type { Proposal } from "@wrenhouse/domain";
 import { findMemberIds } from "../names";
 import type { ReadingContext } from "../text";
 import type { Statement } from "./statements";
@@ -30,7 +30,12 @@ export interface ProseDocument extends Required<ProseSource> {
 
 /** A proposal, which may describe a change to an event that the calendar already has. */
 export interface Finding extends Proposal {
-  update?: { action: "change" | "cancel"; previousDay: Day | undefined; hasStatedEnd: boolean };
+  update?: {
+    action: "change" | "cancel";
+    /** The day or instant that the event had before, if the text gives it. */
+    previousStart: string | undefined;
+    hasStatedEnd: boolean;
+  };
 }
 
 /** Only children are looked for, because a letter names adults in its greeting whoever it is about. */

@@ -6,30 +6,37 @@ import { SCHEDULING_VERBS } from "./vocabulary";
 
 /** A date with no year that is further ahead than this is taken to be the one just past. */
 const MAX_DAYS_AHEAD = 305;
-const MAX_DAYS_AHEAD_IN_PAST_TENSE = 150;
+/** The same limit for a date in a past-tense sentence, and for one that may be a fraction. */
+const MAX_DOUBTFUL_DAYS_AHEAD = 150;
+const COMMON_FRACTION = /^[1-3]\/[2-4]$/;
 
 const OPENING_HOURS = toAlternation(`
   hours:, (?:office|business|opening|store|our|regular|desk|library|clinic) hours, hours are, hours of operation,
-  open daily, (?:we're|we are|is|are) open, open (?:mon|tue|weekdays)\\w*, in the office mon\\w*, customer (?:care|service)`);
+  m-f, m-th, open daily, (?:we're|we are|is|are) open, open (?:mon|tue|weekdays|\\d)\\w*, in the office mon\\w*, customer (?:care|service)`);
 const FOOTER = toAlternation(`
   unsubscribe, all rights reserved, privacy policy, copyright, sent from my, get outlook for, you are receiving,
   you received this, view (?:this email )?in (?:your )?browser, do not reply, this (?:email|message) was sent`);
 const RECORD_DATE = toAlternation(`
-  (?:order|statement|invoice|bill|billing|issue|purchase|transaction|birth|rain|notice|read) date, date of birth, dob,
+  (?:order|statement|invoice|bill|billing|issue|purchase|transaction|birth|rain|notice|read|original|previous|old) date, date of birth, dob,
   (?:billing|service|statement) (?:period|cycle), last (?:updated|payment|visit), issued, printed, dated, posted on,
-  as of, week of, volume \\d+, issue \\d+, estimated delivery, has shipped, effective`);
+  as of, week of, volume \\d+, issue \\d+, estimated delivery, has shipped, ^arriving, effective, meter read\\w*,
+  next (?:bill|statement)`);
 const PROMOTION = toAlternation(`
-  \\d+% off, \\d+ off, shop now, shop the, buy now, free shipping, promo code, use code, coupon, sale ends, flash sale,
-  offer (?:valid|ends|expires), limited time, while supplies last, clearance, deals?, save up to, new arrivals`);
+  \\d+% off, \\d+ off, shop now, shop the, buy now, free shipping, promo code, (?:use|with) code, coupon, sale ends, flash sale,
+  offer (?:valid|ends|expires), limited time, while supplies last, clearance, deals?, save up to, new arrivals,
+  watch now, upgrade (?:now|today|by), months? free, free trial, special offer, exclusive, bonus points, buy one`);
 
 const OPENING_HOURS_CUE = pattern`\b${OPENING_HOURS}(?!\w)`;
 const BOILERPLATE = pattern`©|\b(?:${FOOTER}|${RECORD_DATE}|${PROMOTION})(?!\w)`;
-const PROMOTION_CUE = pattern`\b${PROMOTION}\b`;
-const MIN_ADVERTISEMENT_CUES = 3;
-const PRESENT_AUXILIARY = pattern`^(?:is|are|am|be|been|being|has|have|will|\w+'(?:s|re|ve|ll))$`;
+const TERMS_AND_CONDITIONS = pattern`^(?:\w+ )?(?:late (?:fee|charge)s?|cancellations|refunds?|returns)\b|free cancellation`;
+const PROMOTION_CUE = pattern`\b(?:${PROMOTION}|order now|buy tickets|save \d+|(?:just|only) [$£€]\d+|hurry|offer|promotions?|discounts?|savings)\b`;
+const MAX_LENGTH_PER_PROMOTION_CUE = 300;
+const PRESENT_AUXILIARY = pattern`^(?:is|are|am|be|been|being|has|have|will|(?:it|that|s?he)'s|\w+'(?:re|ve|ll))$`;
 
+/** Goes by the density of sales language, since a long school newsletter can also mention a discount. */
 export function isAdvertisement(text: string): boolean {
-  return new Set(text.toLowerCase().match(toGlobal(PROMOTION_CUE))).size >= MIN_ADVERTISEMENT_CUES;
+  const cueCount = new Set(text.toLowerCase().match(toGlobal(PROMOTION_CUE))).size;
+  return cueCount > 1 && text.length < cueCount * MAX_LENGTH_PER_PROMOTION_CUE;
 }
 
 function isWeekdayRange({ date }: Token): boolean {
@@ -41,7 +48,11 @@ function isWeekdayRange({ date }: Token): boolean {
 /** Opening hours name weekdays and no calendar date. "Mon–Fri 9–5" counts even without a label. */
 function statesOpeningHours(sentence: Token[]): boolean {
   if (sentence.some(({ date }) => date?.when.daySource === "date")) return false;
-  return sentence.some(isWeekdayRange) || OPENING_HOURS_CUE.test(joinTokens(sentence));
+  const weekdayTimeRanges = sentence.filter(
+    ({ date }) => date?.when.daySource === "weekday" && date.when.endTime,
+  );
+  const isHoursList = weekdayTimeRanges.length > 1 && sentence.every(({ role }) => role !== "verb");
+  return isHoursList || sentence.some(isWeekdayRange) || OPENING_HOURS_CUE.test(joinTokens(sentence));
 }
 
 /** Judges by the verb nearest before `dayToken`, or else the first one after it. */
@@ -65,13 +76,16 @@ function isPastDay(tokens: Token[], dayToken: Token, context: ReadingContext): b
   const { day = "", lastDay = day, daySource, hasYear } = dayToken.date?.when ?? {};
   const daysAhead = countDaysBetween(getReferenceDay(context), lastDay);
   if (daysAhead < 0 || hasYear) return daysAhead < 0;
+  if (COMMON_FRACTION.test(dayToken.text)) return daysAhead > MAX_DOUBTFUL_DAYS_AHEAD;
   if (!isPastTense(tokens, dayToken)) return daysAhead > MAX_DAYS_AHEAD;
-  return daySource !== "date" || daysAhead === 0 || daysAhead > MAX_DAYS_AHEAD_IN_PAST_TENSE;
+  return daySource !== "date" || daysAhead === 0 || daysAhead > MAX_DOUBTFUL_DAYS_AHEAD;
 }
 
 /** False for footers, opening hours, the dates of records, and anything that was over when the text was written. */
 export function isRelevant({ text, tokens, sentence }: Statement, context: ReadingContext): boolean {
   const dayTokens = tokens.filter(hasDay);
   const isPast = dayTokens.length > 0 && dayTokens.every((token) => isPastDay(tokens, token, context));
-  return !isPast && !BOILERPLATE.test(text) && !statesOpeningHours(sentence);
+  return (
+    !isPast && !BOILERPLATE.test(text) && !TERMS_AND_CONDITIONS.test(text) && !statesOpeningHours(sentence)
+  );
 }

@@ -1,10 +1,9 @@
-import type { SourceBox } from "@wrenhouse/domain";
+import { getWeekday, type SourceBox } from "@wrenhouse/domain";
 import { pattern, type ReadingContext } from "../text";
 import { isChange } from "./changes";
 import { groupFields, type FieldBlock, type Fields } from "./labelledFields";
 import type { TextBlock } from "./textBlock";
 import { getPrecedingWords, joinTokens, tokenizeSentences, type Token } from "./tokens";
-import { EVENT_NOUNS, hasWord } from "./vocabulary";
 
 /** A clause, list line or record that is about at most one date. */
 export interface Statement {
@@ -17,6 +16,7 @@ export interface Statement {
   rawText: string;
   sourceBoxes: SourceBox[];
   isHeading: boolean;
+  isTableRow: boolean;
   paragraphIndex: number;
 }
 
@@ -32,10 +32,10 @@ export function isRangeEnd(tokens: Token[], token: Token): boolean {
 }
 
 /** Whether `statement` is a line such as "May 3 – Bake sale", as opposed to a sentence. */
-export function isFragment({ tokens }: Pick<Statement, "tokens">): boolean {
-  const startsWithDate = tokens[0]?.date !== undefined && /[-–:|]/.test(tokens[0].separator);
+export function isFragment({ tokens, isTableRow }: Statement): boolean {
+  const startsWithDate = tokens[0]?.date !== undefined && /[-–—:]/.test(tokens[0].separator);
   const hasPronoun = tokens.some(({ tags }) => tags.has("Pronoun") && !tags.has("Possessive"));
-  return !hasPronoun && (startsWithDate || tokens.every(({ role }) => role !== "verb"));
+  return !hasPronoun && (startsWithDate || isTableRow || tokens.every(({ role }) => role !== "verb"));
 }
 
 /** Returns the index at which the clause of the day at `dayIndex` starts, given the index of the previous day. */
@@ -45,7 +45,7 @@ function findClauseStart(tokens: Token[], previousDayIndex: number, dayIndex: nu
   const offsetsByStrength = [
     between.findIndex(
       (token, index) =>
-        /[;|•]/.test(token.separator) || (token.endsPhrase && isConjunction(between[index + 1])),
+        token.separator.includes(";") || (token.endsPhrase && isConjunction(between[index + 1])),
     ),
     between.findIndex((_, index) => between[index + 1]?.word === "and"),
     between.findLastIndex((token) => token.endsPhrase),
@@ -53,11 +53,19 @@ function findClauseStart(tokens: Token[], previousDayIndex: number, dayIndex: nu
   return previousDayIndex + 1 + (offsetsByStrength.find((offset) => offset >= 0) ?? 0);
 }
 
+/** As in "Saturday's workshop (March 13)". */
+function isSameDayRestated(previous: Token | undefined, token: Token): boolean {
+  const [first, second] = [previous?.date?.when, token.date?.when];
+  if (!first?.day || !second?.day || first.daySource === second.daySource) return false;
+  return getWeekday(first.day) === getWeekday(second.day) && !(first.time && second.time);
+}
+
 function splitClauses(tokens: Token[]): Token[][] {
   if (isChange(joinTokens(tokens))) return [tokens];
-  const dayIndexes = tokens.flatMap((token, index) =>
-    hasDay(token) && !isRangeEnd(tokens, token) ? index : [],
-  );
+  const dayIndexes = tokens
+    .filter((token) => hasDay(token) && !isRangeEnd(tokens, token))
+    .filter((token, index, dayTokens) => !isSameDayRestated(dayTokens[index - 1], token))
+    .map((token) => tokens.indexOf(token));
   const startIndexes = dayIndexes
     .slice(1)
     .map((dayIndex, index) => findClauseStart(tokens, dayIndexes[index] ?? 0, dayIndex));
@@ -65,51 +73,33 @@ function splitClauses(tokens: Token[]): Token[][] {
 }
 
 function getReadableText({ text, cells, fields }: FieldBlock): string {
-  if (!fields) return cells?.filter(Boolean).join(" – ") ?? text;
+  if (!fields) return cells?.filter(Boolean).join(" | ") ?? text;
   const { weekday, date, time, endTime, due } = fields;
   if (due) return `Due ${due}`;
   return [weekday, date, time, endTime && `until ${endTime}`].filter(Boolean).join(", ");
 }
 
-/** In an agenda, a day stands alone above its entries. This copies the day into each of them. */
-function applyDayHeadings(statements: Statement[]): Statement[] {
-  const usedHeadings = new Set<Statement>();
-  let heading: Statement | undefined;
-  const dated = statements.map((statement, index) => {
-    const { tokens, paragraphIndex } = statement;
-    const isEntry =
-      isFragment(statement) &&
-      !tokens.some(hasDay) &&
-      (tokens.some(({ word }) => hasWord(EVENT_NOUNS, word)) ||
-        (tokens[0]?.date && tokens[1]?.role === "content"));
-    if (heading && isEntry && (heading.isHeading || heading.paragraphIndex === paragraphIndex)) {
-      usedHeadings.add(heading);
-      return {
-        ...statement,
-        tokens: [...heading.tokens, ...tokens],
-        rawText: `${heading.rawText}\n${statement.rawText}`,
-      };
-    }
-    const isLoneDay = tokens.length === 1 && tokens.every((token) => hasDay(token) && !token.date?.when.time);
-    heading = isLoneDay && statements[index - 1]?.paragraphIndex !== paragraphIndex ? statement : undefined;
-    return statement;
-  });
-  return dated.filter((statement) => !usedHeadings.has(statement));
-}
-
 export function splitStatements(blocks: TextBlock[], context: ReadingContext): Statement[] {
   let paragraphIndex = 0;
-  const statements = groupFields(blocks).flatMap((block) => {
+  return groupFields(blocks).flatMap((block) => {
     const { fields, sourceBoxes = [], isHeading = false } = block;
+    const isTableRow = block.cells !== undefined;
     if (!block.isAttached) paragraphIndex += 1;
     const sentences = tokenizeSentences(getReadableText(block), context);
     return (fields ? [sentences.flat()] : sentences).flatMap((sentence) => {
       const finalPunctuation = sentence.at(-1)?.separator.trim() ?? "";
       const sentenceText = joinTokens(sentence).replace(/\.$/, "") + finalPunctuation;
       const rawText = fields || sentences.length === 1 ? block.text : sentenceText;
-      const shared = { sentence, fields: fields ?? {}, rawText, sourceBoxes, isHeading, paragraphIndex };
+      const shared = {
+        sentence,
+        fields: fields ?? {},
+        rawText,
+        sourceBoxes,
+        isHeading,
+        isTableRow,
+        paragraphIndex,
+      };
       return splitClauses(sentence).map((tokens) => ({ ...shared, tokens, text: joinTokens(tokens) }));
     });
   });
-  return applyDayHeadings(statements);
 }

@@ -1,21 +1,24 @@
 import { cleanTitle, createWordSet, foldText, pattern, splitWords } from "../text";
-import { listContextTitles } from "./eventTitles";
-import { listNounPhrases } from "./nounPhrases";
+import { listContextTitles } from "./contextTitles";
 import type { Passage, ProseDocument } from "./passage";
 import { joinTokens, splitRuns, type Token } from "./tokens";
-import { ACTION_VERBS, hasWord, MESSAGE_WORDS, PAYMENT_NOUNS } from "./vocabulary";
+import { ACTION_VERBS, containsWord, EVENT_NOUNS, hasWord, MESSAGE_WORDS, PAYMENT_NOUNS } from "./vocabulary";
 
 const MAX_ACTION_WORDS = 10;
-const REPLY_CUE = pattern`\b(?:rsvps?|r\.s\.v\.p|regrets|respond|reply|let \w+(?: \w+)? know|head ?count)\b`;
+const REPLY_CUE = pattern`\b(?:rsvps?|r\.s\.v\.p|regrets|respond|reply|let(?: \S+){1,3} know|head ?count)\b`;
+export const MISSING_ITEM_CUE = pattern`\b(?:we|i)(?:'re|'ll| are| will)?(?: still| also)? (?:need|missing|require|(?:have not|haven't)(?: yet)? received)\b(?! to| your help| volunteers)`;
 const MONEY = String.raw`[$£€]\d[\d,]*(?:\.\d\d)?`;
 const AMOUNT_DUE = pattern`\b(?:amount due|total due|balance due|new balance|total|bill of|payment of)\W{0,4}(?:is )?(${MONEY})`;
-const WORDS_BEFORE_ACTION = createWordSet("please, kindly, to, you, must, should, can, and, also, just, so");
+const WORDS_BEFORE_ACTION = createWordSet(
+  "please, kindly, to, you, must, should, can, and, also, just, so, him, her, them, child",
+);
 const ACTION_END_WORDS = createWordSet(
-  "by, before, no, so, if, when, because, as, is, are, will, using, via, through, within, until",
+  "by, before, no, so, if, when, because, as, is, are, will, using, via, through, within, until, earliest, asap",
 );
 const SUBJECT_END_WORDS = createWordSet(
   "due, deadline, by, before, that, closes, close, expires, expire, ends",
 );
+const DEADLINE_WORDS = createWordSet("date, reminder, friendly, note, later");
 /** Words that do not say what a task is about. */
 const VAGUE_WORDS = createWordSet(`
   it, them, they, these, those, one, yours, following, item, form, online, here, back, in, out, off, early, today, and,
@@ -42,39 +45,34 @@ function isVague(text: string, ...extraWordLists: ReadonlySet<string>[]): boolea
 }
 
 function mentionsPayment(text: string): boolean {
-  return splitWords(text).some(({ folded }) => hasWord(PAYMENT_NOUNS, folded));
+  return containsWord(text, PAYMENT_NOUNS);
 }
 
 /** The verb and its object: "return the signed slip". */
 function readAction(tokens: Token[], verb: Token): string {
   const rest = tokens.slice(tokens.indexOf(verb)).slice(0, MAX_ACTION_WORDS);
-  return joinTokens(splitRuns(rest, ({ date, word }) => !date && !ACTION_END_WORDS.has(word))[0] ?? []);
+  const [action = []] = splitRuns(rest, ({ date, word }) => !date && !ACTION_END_WORDS.has(word));
+  return joinTokens(action.slice(0, action.findLastIndex(({ word }) => word !== "your") + 1));
 }
 
-/** What is due: the "Health forms" of "Health forms must be in by Friday". */
+/** What is due: the "Health forms" of "Health forms must be in by Friday" and of "The deadline for health forms". */
 function readSubject(tokens: Token[]): string {
-  const runs = splitRuns(
-    tokens,
-    ({ role, word }) => role !== "verb" && role !== "date" && !SUBJECT_END_WORDS.has(word),
-  )
-    .map((run) =>
-      run.slice(
-        Math.max(
-          0,
-          run.findIndex(({ role }) => role === "content"),
-        ),
-      ),
-    )
-    .filter((run) =>
-      listNounPhrases(run).some(
-        ({ text }) =>
-          !splitWords(text).every(({ folded }) => hasWord(MESSAGE_WORDS, folded)) ||
-          /^regis|^enrol/i.test(text),
-      ),
-    );
+  const isSubjectWord = ({ role, word }: Token) =>
+    role !== "verb" && role !== "date" && !SUBJECT_END_WORDS.has(word);
+  const isInformative = ({ role, word }: Token) =>
+    role === "content" && /\p{L}/u.test(word) && !DEADLINE_WORDS.has(word);
+  const runs = splitRuns(tokens, isSubjectWord).filter((run) => run.some(isInformative));
+
   const cueIndex = tokens.findIndex(({ word }) => word !== "that" && SUBJECT_END_WORDS.has(word));
-  const isBeforeCue = (run: Token[]) => tokens.findIndex((token) => token === run[0]) < cueIndex;
-  return joinTokens(runs.findLast(isBeforeCue) ?? runs[0] ?? []);
+  const verbIndex = tokens.slice(0, cueIndex).findLastIndex(({ role }) => role === "verb");
+  const predicateIndex = verbIndex < 0 ? cueIndex : verbIndex;
+  const subject =
+    runs.findLast(
+      ([first]) => first && !first.tags.has("Preposition") && tokens.indexOf(first) < predicateIndex,
+    ) ??
+    runs[0] ??
+    [];
+  return joinTokens(subject.slice(subject.findIndex(({ role }) => role === "content")));
 }
 
 function describeBill({ senderName, topic, text }: ProseDocument): string {
@@ -104,8 +102,11 @@ function describeTask(passage: Passage, eventTitle: string | undefined): string 
 
   const subject = fields.title ?? readSubject(tokens);
   const isPayment = subject === "" ? mentionsPayment(document.text) : mentionsPayment(subject);
-  if (isPayment && !isVague(subject, PAYMENT_NOUNS)) return `Pay ${subject}`;
-  if (isPayment) return eventTitle ? `Pay ${subject} for ${eventTitle}` : describeBill(document);
+  if (isPayment && !isVague(subject, PAYMENT_NOUNS))
+    return / and /.test(subject) ? subject : `Pay ${subject}`;
+  const purpose = eventTitle ?? (containsWord(topic, EVENT_NOUNS) ? topic : undefined);
+  if (isPayment) return purpose ? `Pay ${subject} for ${purpose}` : describeBill(document);
+  if (MISSING_ITEM_CUE.test(text) && !isVague(subject)) return `Send ${subject}`;
   return isVague(subject) ? appendTopic(subject, topic) : subject;
 }
 

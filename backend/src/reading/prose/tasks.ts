@@ -1,15 +1,17 @@
 import { buildTaskPayload, listDateWarnings, type When } from "../dates";
-import { pattern, toAlternation } from "../text";
+import { getReferenceDay, pattern, toAlternation } from "../text";
 import { namesEvent } from "./nounPhrases";
 import type { Finding, Passage } from "./passage";
-import { hasDay, type Statement } from "./statements";
-import { findActionVerb, readTaskTitle } from "./taskTitles";
+import { hasDay, isFragment, type Statement } from "./statements";
+import { findActionVerb, MISSING_ITEM_CUE, readTaskTitle } from "./taskTitles";
 import { getPrecedingWords, type Token } from "./tokens";
+import { containsWord, PAYMENT_NOUNS } from "./vocabulary";
 
 const DEADLINE_PREPOSITION = pattern`(?<!\b(?:stop|drop|come|swing|pop|followed|arrive|there) )\b(?:by|before|later than)(?: the| end of day| on)*$`;
 const DEADLINE_CUE = pattern`\b${toAlternation(`
-  due(?! to (?!me|us|the office)), deadline, rsvps?, overdue, (?:last|final) (?:day|chance) to, expires?, cut-?off,
-  (?:registration|sign-?ups?|orders?|ordering|enrollment|entries|applications|sales|store) (?:will )?(?:closes?|ends?)`)}\b`;
+  due(?! to), (?:is|are) due, payable, deadline, rsvps?, overdue, (?:last|final) (?:day|chance) to, expires?, cut-?off,
+  (?:must|should|needs? to|ha(?:s|ve) to) (?:come back|be (?:returned|submitted|paid|completed|\\w+ (?:in|back))),
+  (?:registration|sign-?ups?|orders?|ordering|enrollment|entries|applications|sales|store)(?: \\w+){0,4} (?:closes?|ends?)`)}\b`;
 const REQUEST_CUE = pattern`\b${toAlternation(`
   please, kindly, needs? to, forget to, remember to, sure to, (?:could|can|would) you, ask that, must, time to`)}\b`;
 /** Offers of help and instructions for special cases, which ask for nothing. */
@@ -25,15 +27,18 @@ function findDeadline({ tokens }: Statement): Token | undefined {
 }
 
 export function isRequest({ text, tokens }: Statement): boolean {
-  return findActionVerb(tokens) !== undefined && REQUEST_CUE.test(text) && !COURTESY.test(text);
+  const asksForAction = findActionVerb(tokens) !== undefined && REQUEST_CUE.test(text);
+  return (asksForAction || MISSING_ITEM_CUE.test(text)) && !COURTESY.test(text);
 }
 
 /** Whether a dated statement asks for something to be done, as opposed to announcing an event. */
 export function isTask(statement: Statement): boolean {
   const { text, tokens } = statement;
   if (findDeadline(statement) || DEADLINE_CUE.test(text)) return true;
-  const isImperative = tokens[0] === findActionVerb(tokens) || isRequest(statement);
-  return isImperative && !namesEvent(tokens) && !tokens.some(({ date }) => date?.when.time);
+  if (namesEvent(tokens) || tokens.some(({ date }) => date?.when.time)) return false;
+  if (isFragment(statement))
+    return containsWord(text, PAYMENT_NOUNS) && tokens.some(({ tags }) => tags.has("Money"));
+  return (tokens[0] === findActionVerb(tokens) && !tokens[1]?.tags.has("Value")) || isRequest(statement);
 }
 
 /** `eventTitle` is the title of the event that the text is about, if it has one. */
@@ -44,6 +49,9 @@ export function readTask(passage: Passage, eventTitle: string | undefined): Find
   if (title === "" || (title.startsWith("Pay ") && SETTLED_PAYMENT.test(document.text))) return undefined;
 
   const when: When = (findDeadline(statement) ?? statement.tokens.find(hasDay))?.date?.when ?? {};
+  // A line that states the day of writing as a date is a record, such as "Payment of $40, March 9".
+  if (when.day === getReferenceDay(context) && isFragment(statement) && !DEADLINE_CUE.test(statement.text))
+    return undefined;
   // "By midnight" would otherwise fall on the following day.
   const dueWhen = when.time?.hour === 24 ? { ...when, time: undefined } : when;
   return {

@@ -1,7 +1,9 @@
+import { addDays } from "@wrenhouse/domain";
 import nlp from "compromise/two";
 import { findDatePhrases, type DatePhrase } from "../dates";
-import { collapseSpaces, createWordSet, foldText, type ReadingContext } from "../text";
-import { ACTION_VERBS, EVENT_NOUNS, hasWord, PLACE_NOUNS, SCHEDULING_VERBS } from "./vocabulary";
+import { collapseSpaces, foldText, getReferenceDay, type ReadingContext } from "../text";
+import { PLACE_NOUNS } from "./vocabulary";
+import { getWordRole } from "./wordRoles";
 
 /** A word, or a whole date phrase. */
 export interface Token {
@@ -19,26 +21,8 @@ export interface Token {
 }
 
 const DATE_PLACEHOLDER = "xdatex";
-const FUNCTION_TAGS = [
-  "Determiner",
-  "Preposition",
-  "Conjunction",
-  "Pronoun",
-  "QuestionWord",
-  "Negative",
-  "Condition",
-];
-const FUNCTION_WORDS = createWordSet(`
-  my, our, your, his, her, their, its, all, any, each, please, due, there, here, just, also, now, still, again, only,
-  upcoming, next, following, hi, hello, dear, vs, versus, against, @`);
-const WORDS_BEFORE_VERB = createWordSet(
-  "please, we, i, you, they, will, we'll, i'll, let's, must, should, can, not",
-);
-const WORDS_BEFORE_NOUN = createWordSet("a, an, the, my, our, your, his, their, no, annual");
-
-export function isCapitalized({ text }: Token): boolean {
-  return /^\p{Lu}/u.test(text);
-}
+const LOOKAHEAD_TOKENS = 4;
+const LIST_MARKER = /^\s*(?:\d{1,2}[.)]|[-*•·])\s+/;
 
 /** The period of "Elm Dr." ends a phrase, and that of "with Dr. Lee" does not. */
 function hasPhrasePunctuation({ separator, word }: Token, previous: Token | undefined): boolean {
@@ -50,44 +34,42 @@ export function joinTokens(tokens: readonly Token[]): string {
   const parts = tokens.map(({ text, separator }, index) =>
     index < tokens.length - 1 ? text + separator : text,
   );
-  return collapseSpaces(parts.join(""));
-}
-
-/** The tagger often takes nouns such as "swim", "practice" and "show" for verbs, so their neighbours decide. */
-function isVerb(token: Token, previous: Token | undefined, next: Token | undefined): boolean {
-  const previousWord = previous && !previous.endsPhrase ? previous.word : "";
-  if (WORDS_BEFORE_VERB.has(previousWord)) return token.tags.has("Verb") || ACTION_VERBS.has(token.word);
-  if (WORDS_BEFORE_NOUN.has(previousWord)) return false;
-  if (previous && isCapitalized(token) && !token.tags.has("Copula")) return false;
-  if (SCHEDULING_VERBS.has(token.word)) return true;
-  if (hasWord(EVENT_NOUNS, token.word)) return false;
-  const canModifyNoun = !previous || previous.role === "date" || token.tags.has("Gerund");
-  return token.tags.has("Verb") && !(canModifyNoun && hasWord(EVENT_NOUNS, next?.word ?? ""));
-}
-
-function getRole(token: Token, previous: Token | undefined, next: Token | undefined): Token["role"] {
-  if (token.date) return "date";
-  if (token.word === "&" || token.word.includes("-")) return "content";
-  if (FUNCTION_WORDS.has(token.word) || FUNCTION_TAGS.some((tag) => token.tags.has(tag))) return "function";
-  if (token.tags.has("Adverb") && token.word.endsWith("ly") && !isCapitalized(next ?? token))
-    return "function";
-  return isVerb(token, previous, next) ? "verb" : "content";
+  return collapseSpaces(parts.join(""))
+    .replaceAll("( ", "(")
+    .replace(/\([^)]*$/, "$&)");
 }
 
 /** A date becomes one word, so that the periods of "Sat. Mar. 3, 5 p.m." end a sentence only before a capital. */
 function replaceDates(text: string, dates: DatePhrase[]): string {
-  const replaced = dates.reduceRight((result, { startIndex, endIndex }) => {
+  return dates.reduceRight((result, { startIndex, endIndex }) => {
     const rest = result.slice(endIndex);
     const period = text[endIndex - 1] === "." && /^ \p{Lu}/u.test(rest) ? "." : "";
     return `${result.slice(0, startIndex)} ${DATE_PLACEHOLDER}${period}${rest.replace(/^[.,:;!?)]*/, "$& ")}`;
   }, text);
-  return collapseSpaces(replaced.replace(/[–—]/g, " – ").replaceAll("( ", "("));
 }
 
-/** Splits `text` into sentences of tokens. */
-export function tokenizeSentences(text: string, context: ReadingContext): Token[][] {
-  const dates = findDatePhrases(text, context);
-  return nlp(replaceDates(text, dates)).docs.map((terms) => {
+/** compromise would keep these marks inside a word, or end a sentence at "vs.". */
+function normalizePunctuation(text: string): string {
+  const normalized = text
+    .replace(/ *[|·•⋅]/g, ", ")
+    .replace(/[–—(]/g, " $& ")
+    .replace(/\b(vs?)\./gi, "$1");
+  return collapseSpaces(normalized);
+}
+
+/** Someone who writes "on Monday" on a Monday means the next one, or would have written "today". */
+function skipCurrentWeekday(date: DatePhrase, context: ReadingContext): DatePhrase {
+  const { day, daySource, lastDay, dayPeriod } = date.when;
+  const isCurrentWeekday =
+    daySource === "weekday" && !lastDay && !dayPeriod && day === getReferenceDay(context);
+  return isCurrentWeekday ? { ...date, when: { ...date.when, day: addDays(day, 7) } } : date;
+}
+
+/** Splits `line` into sentences of tokens. */
+export function tokenizeSentences(line: string, context: ReadingContext): Token[][] {
+  const text = line.replace(LIST_MARKER, "");
+  const dates = findDatePhrases(text, context).map((date) => skipCurrentWeekday(date, context));
+  return nlp(normalizePunctuation(replaceDates(text, dates))).docs.map((terms) => {
     const tokens: Token[] = [];
     for (const { pre, text: termText, post, tags = new Set<string>() } of terms) {
       const previous = tokens.at(-1);
@@ -112,8 +94,12 @@ export function tokenizeSentences(text: string, context: ReadingContext): Token[
       });
     }
     for (const [index, token] of tokens.entries()) {
-      token.role = getRole(token, tokens[index - 1], tokens[index + 1]);
       token.endsPhrase = hasPhrasePunctuation(token, tokens[index - 1]);
+      token.role = getWordRole(
+        token,
+        tokens[index - 1],
+        tokens.slice(index + 1, index + 1 + LOOKAHEAD_TOKENS),
+      );
     }
     return tokens;
   });

@@ -1,0 +1,77 @@
+import { findMemberMentions } from "../names";
+import { cleanTitle, createWordSet, foldText, pattern, removeSpans, splitWords } from "../text";
+import { measureTitleOverlap } from "./duplicates";
+import { OPPONENT, readSentenceTitle, sumEvidence } from "./eventTitles";
+import { isPlaceLine, namesEvent } from "./nounPhrases";
+import type { Passage, ProseDocument } from "./passage";
+import { isFragment, type Statement } from "./statements";
+import { extractTopic } from "./topics";
+import { containsWord, EVENT_NOUNS, GENERIC_EVENT_NOUNS, hasWord, MESSAGE_WORDS } from "./vocabulary";
+
+const MAX_HEADING_WORDS = 9;
+/** A nearby line must score above this to be a better title than the topic. */
+const TOPIC_SCORE = 3.5;
+const UNSPECIFIC_WORDS = createWordSet(
+  "time, first, last, big, annual, regular, same, special, great, fun, make-up, makeup",
+);
+const GREETING = pattern`^(?:hi|hello|hey|dear|good \w+|thanks?)\b|^\S+(?: \S+){0,2}[,!]$`;
+
+/** Whether `title` could be any event, as "Practice" or "Sam's first appointment" could. */
+function isGenericTitle(title: string, { context }: ProseDocument): boolean {
+  const words = splitWords(removeSpans(title, findMemberMentions(title, context.members)));
+  const wordLists = [GENERIC_EVENT_NOUNS, MESSAGE_WORDS, UNSPECIFIC_WORDS];
+  return words.every(({ folded }) => /^\d+$/.test(folded) || wordLists.some((list) => hasWord(list, folded)));
+}
+
+function readNeighbourTitle(statement: Statement, document: ProseDocument): string {
+  const { tokens, text, rawText, fields } = statement;
+  if (fields.title) return fields.title;
+  if (!isFragment(statement)) return readSentenceTitle(tokens, document);
+  const isOtherKindOfLine = !namesEvent(tokens) && (GREETING.test(rawText) || /: ./.test(rawText));
+  return tokens.length > MAX_HEADING_WORDS || isOtherKindOfLine || isPlaceLine(tokens)
+    ? ""
+    : extractTopic(text, document.context);
+}
+
+/** Lists what the text around a statement is about, likeliest first. */
+export function listContextTitles({ statement, before, document }: Passage): string[] {
+  const candidates = before.map((neighbour, index) => {
+    const title = readNeighbourTitle(neighbour, document);
+    const paragraphDistance = statement.paragraphIndex - neighbour.paragraphIndex;
+    const isTitleLine =
+      neighbour.fields.title !== undefined || (isFragment(neighbour) && !/[.?]$/.test(neighbour.rawText));
+    const score = sumEvidence([
+      [namesEvent(neighbour.tokens), 2],
+      [neighbour.isHeading, 1],
+      [isTitleLine, 1],
+      [isTitleLine && index === 0, 1],
+      [paragraphDistance === 0, 1],
+      [paragraphDistance <= 1, 2],
+      [paragraphDistance <= 1 && measureTitleOverlap(title, document.topic) > 0.5, 4],
+    ]);
+    return { title, score };
+  });
+  return [...candidates, { title: document.topic, score: TOPIC_SCORE }]
+    .sort((left, right) => right.score - left.score)
+    .flatMap(({ title }) => title || []);
+}
+
+/** Completes a missing or generic title from the text around it: "Class" becomes "Beginner Judo class". */
+export function completeTitle(ownTitle: string, contextTitles: string[], document: ProseDocument): string {
+  if (OPPONENT.test(ownTitle)) return cleanTitle(`${document.topic || "Game"} ${ownTitle}`);
+  if (!isGenericTitle(ownTitle, document)) return cleanTitle(ownTitle);
+  const specificTitles = contextTitles.filter((title) => !isGenericTitle(title, document));
+  const noun = foldText(ownTitle).replace(/^.* |s$/g, "");
+  const fullerTitle = specificTitles.find((title) => foldText(title).includes(noun));
+  if (fullerTitle) return cleanTitle(fullerTitle);
+  const qualifier = specificTitles[0] ?? document.senderName;
+  return cleanTitle([qualifier, cleanTitle(ownTitle || (contextTitles[0] ?? ""))].filter(Boolean).join(": "));
+}
+
+/** For the only event of a text, whose topic may say more than its sentence did. */
+export function addTopicToTitle(title: string, document: ProseDocument): string {
+  const { topic } = document;
+  const isMoreSpecific = containsWord(topic, EVENT_NOUNS) || !containsWord(title, EVENT_NOUNS);
+  const isNew = !isGenericTitle(topic, document) && measureTitleOverlap(title, topic) === 0;
+  return isMoreSpecific && isNew ? cleanTitle(`${topic}: ${title}`) : title;
+}

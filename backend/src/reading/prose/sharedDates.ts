@@ -1,0 +1,90 @@
+// Steps that move a date into the statement that it belongs to, when the writer put it in another.
+import { pattern } from "../text";
+import { namesEvent } from "./nounPhrases";
+import { hasDay, isFragment, type Statement } from "./statements";
+import type { Token } from "./tokens";
+import { EVENT_NOUNS, GENERIC_EVENT_NOUNS, hasWord } from "./vocabulary";
+
+const PLACE_OR_TIME_WORD = pattern`^(?:at|in|until|to|sharp|\d.*)$`;
+const DATE_REFERENCE = pattern`\b(?:by|before) (?:then|th(?:at|is) date)\b`;
+const SERIES_RADIUS = 3;
+const SERIES_START_CUE = pattern`\b(?:first|start\w*|begin\w*)\b`;
+const SERIES_END_CUE = pattern`\b(?:last|final|ends?|ending|through|until)\b`;
+
+/** In an agenda, a day stands alone above its entries. This copies the day into each of them. */
+function applyDayHeadings(statements: Statement[]): Statement[] {
+  const usedHeadings = new Set<Statement>();
+  let heading: Statement | undefined;
+  const dated = statements.map((statement, index) => {
+    const { tokens, paragraphIndex } = statement;
+    const isEntry =
+      isFragment(statement) &&
+      !tokens.some(hasDay) &&
+      (namesEvent(tokens) ||
+        (tokens[0]?.date && tokens.length > 1 && !PLACE_OR_TIME_WORD.test(tokens[1]?.word ?? "")));
+    if (heading && isEntry && (heading.isHeading || heading.paragraphIndex === paragraphIndex)) {
+      usedHeadings.add(heading);
+      return {
+        ...statement,
+        tokens: [...heading.tokens, ...tokens],
+        rawText: `${heading.rawText}\n${statement.rawText}`,
+      };
+    }
+    const isLoneDay =
+      !statement.fields.date &&
+      tokens.length === 1 &&
+      tokens.every((token) => hasDay(token) && !token.date?.when.time);
+    heading = isLoneDay && statements[index - 1]?.paragraphIndex !== paragraphIndex ? statement : undefined;
+    return statement;
+  });
+  return dated.filter((statement) => !usedHeadings.has(statement));
+}
+
+export function isUndatedSeries({ tokens }: Statement): boolean {
+  return !tokens.some(hasDay) && tokens.some(({ date }) => date?.when.repeat?.weekdays.length);
+}
+
+/** Returns the day of `statement` as a token for a series, if it says when a series starts or ends. */
+function readSeriesBound({ tokens, text }: Statement): Token | undefined {
+  const token = tokens.find(hasDay);
+  const namesOtherEvent = tokens.some(
+    ({ word }) => hasWord(EVENT_NOUNS, word) && !hasWord(GENERIC_EVENT_NOUNS, word),
+  );
+  if (!token?.date || token.date.when.repeat || namesOtherEvent) return undefined;
+  const { day, lastDay } = token.date.when;
+  if (lastDay || SERIES_START_CUE.test(text)) return token;
+  return SERIES_END_CUE.test(text)
+    ? { ...token, date: { ...token.date, when: { lastDay: day } } }
+    : undefined;
+}
+
+/** Joins "We meet on Mondays at 4" with "The first class is April 5" and "The last is May 24". */
+function applySeriesBounds(statements: Statement[]): Statement[] {
+  const usedBounds = new Set<Statement>();
+  const bounded = statements.map((series, index) => {
+    if (!isUndatedSeries(series)) return series;
+    const bounds = statements
+      .slice(index + 1, index + 1 + SERIES_RADIUS)
+      .filter((each) => each.paragraphIndex === series.paragraphIndex && readSeriesBound(each));
+    for (const bound of bounds) usedBounds.add(bound);
+    return {
+      ...series,
+      tokens: [...series.tokens, ...bounds.flatMap((bound) => readSeriesBound(bound) ?? [])],
+      rawText: [...new Set([series, ...bounds].map(({ rawText }) => rawText))].join(" "),
+    };
+  });
+  return bounded.filter((statement) => !usedBounds.has(statement));
+}
+
+/** Gives "Please renew by then" the date of the statement before it. */
+function applyDateReference(statement: Statement, previous: Statement | undefined): Statement {
+  const dayToken = DATE_REFERENCE.test(statement.text) && previous?.tokens.findLast(hasDay);
+  if (!dayToken) return statement;
+  const prepositionIndex = statement.tokens.findLastIndex(({ word }) => word === "by" || word === "before");
+  return { ...statement, tokens: [...statement.tokens.slice(0, prepositionIndex + 1), dayToken] };
+}
+
+export function applySharedDates(statements: Statement[]): Statement[] {
+  const dated = statements.map((statement, index) => applyDateReference(statement, statements[index - 1]));
+  return applySeriesBounds(applyDayHeadings(dated));
+}

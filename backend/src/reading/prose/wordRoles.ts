@@ -1,0 +1,86 @@
+import { createWordSet } from "../text";
+import type { Token } from "./tokens";
+import { ACTION_VERBS, EVENT_NOUNS, hasWord, SCHEDULING_VERBS } from "./vocabulary";
+
+const FUNCTION_TAGS = [
+  "Determiner",
+  "Preposition",
+  "Conjunction",
+  "Pronoun",
+  "QuestionWord",
+  "Negative",
+  "Condition",
+];
+const FUNCTION_WORDS = createWordSet(`
+  my, our, your, his, her, their, its, all, any, each, please, due, payable, there, here, just, also, now, still,
+  again, only, upcoming, next, following, hi, hello, dear, yes, ok, okay, sure, itself, instead, year's, month's, season's, vs, versus, against, @`);
+const LIGHT_VERBS = createWordSet("has, have, having, hosting, holding, need, needs, works, sounds");
+const WORDS_BEFORE_VERB = createWordSet(
+  "please, we, i, you, they, will, we'll, i'll, let's, must, should, can, not",
+);
+const WORDS_BEFORE_NOUN = createWordSet("a, an, the, my, our, your, his, their, no, annual");
+
+export function isCapitalized({ text }: Token): boolean {
+  return /^\p{Lu}/u.test(text);
+}
+
+function isFunctionWord({ word, tags }: Token): boolean {
+  return FUNCTION_WORDS.has(word) || FUNCTION_TAGS.some((tag) => tags.has(tag));
+}
+
+function isAuxiliary({ word, tags }: Token): boolean {
+  return tags.has("Copula") || tags.has("Modal") || LIGHT_VERBS.has(word);
+}
+
+/** Whether `following` continues a noun phrase, as after the first word of "Swim practice" or "Book orders are due". */
+function continuesNounPhrase(following: Token[]): boolean {
+  const boundary = following.find((token) => token.date ?? (isFunctionWord(token) || isAuxiliary(token)));
+  const startsPredicate = boundary !== undefined && (boundary.word === "due" || isAuxiliary(boundary));
+  return (startsPredicate && boundary !== following[0]) || hasWord(EVENT_NOUNS, following[0]?.word ?? "");
+}
+
+/** A capital marks a name, except on the first word of a sentence, which needs further evidence. */
+function isPartOfName(token: Token, previous: Token | undefined, following: Token[]): boolean {
+  const capitalCount = following.slice(0, 2).filter((next) => !next.date && isCapitalized(next)).length;
+  const isHeadword = token.endsPhrase || following.length === 0 || token.tags.has("Gerund");
+  return (
+    isCapitalized(token) &&
+    !token.tags.has("Copula") &&
+    (previous !== undefined || capitalCount === 2 || isHeadword)
+  );
+}
+
+/** The tagger often takes nouns such as "swim", "practice" and "show" for verbs, so their neighbours decide. */
+function isVerb(token: Token, previous: Token | undefined, following: Token[]): boolean {
+  const { word, tags } = token;
+  const previousWord = previous && !previous.endsPhrase ? previous.word : "";
+  if (WORDS_BEFORE_VERB.has(previousWord)) return tags.has("Verb") || ACTION_VERBS.has(word);
+  if (WORDS_BEFORE_NOUN.has(previousWord) || isPartOfName(token, previous, following)) return false;
+  if (SCHEDULING_VERBS.has(word) || isAuxiliary(token)) return true;
+  if (previousWord === "to") return tags.has("Verb");
+
+  const followsNoun = previousWord !== "" && previous?.role === "content";
+  if (word === "meet") return !followsNoun;
+  // A singular noun cannot be the subject of a bare verb, so the "check" of "retainer check" is a noun.
+  const isCompoundNoun = followsNoun && tags.has("Infinitive") && !previous.tags.has("Plural");
+  const modifiesNoun = (!followsNoun || tags.has("Gerund")) && continuesNounPhrase(following);
+  return tags.has("Verb") && !hasWord(EVENT_NOUNS, word) && !isCompoundNoun && !modifiesNoun;
+}
+
+export function getWordRole(token: Token, previous: Token | undefined, following: Token[]): Token["role"] {
+  if (token.date) return "date";
+  const isInsideName =
+    previous?.role === "content" &&
+    isCapitalized(previous) &&
+    !previous.endsPhrase &&
+    /^\p{Lu}\p{Ll}/u.test(token.text);
+  if (
+    token.word === "&" ||
+    token.word.includes("-") ||
+    (isInsideName && !FUNCTION_WORDS.has(token.word) && !token.tags.has("Copula"))
+  )
+    return "content";
+  const isAdverb = token.tags.has("Adverb") && token.word.endsWith("ly") && token.word !== "early";
+  if (isFunctionWord(token) || isAdverb) return "function";
+  return isVerb(token, previous, following) ? "verb" : "content";
+}
