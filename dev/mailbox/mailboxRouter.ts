@@ -1,26 +1,40 @@
 import type { AppContext } from "@wrenhouse/backend/src/context";
-import escapeHtml from "escape-html";
-import { Router } from "express";
-import type { CapturedMail, SmtpSink } from "./smtpSink";
+import { readHeaders } from "@wrenhouse/backend/src/reading/mail/headers";
+import { raw as parseRawBody, Router, type Response } from "express";
+import type { SendMailOptions } from "nodemailer";
+import { createDemoForwarder } from "../standIns/inbox/demoForwarder";
+import { renderMailboxPage } from "./mailboxPage";
+import type { SmtpSink } from "./smtpSink";
 
-function renderMessage({ to, subject, text }: CapturedMail): string {
-  return `<article><h2>${escapeHtml(subject)}</h2><p>To ${escapeHtml(to)}</p><pre>${escapeHtml(text)}</pre></article>`;
-}
+export function createMailboxRouter(smtpSink: Pick<SmtpSink, "messages">, context: AppContext): Router {
+  const getSamples = (): Partial<Record<string, SendMailOptions>> =>
+    createDemoForwarder(context)?.samples ?? {};
 
-export function createMailboxRouter(smtpSink: SmtpSink, _context: AppContext): Router {
-  return Router().get("/", (_request, response) => {
-    response.send(`<!doctype html>
-      <html lang="en">
-      <meta name="viewport" content="width=device-width, initial-scale=1">
-      <title>Wrenhouse mailbox</title>
-      <style>
-        :root { color-scheme: light dark; }
-        body { font: 15px system-ui, sans-serif; max-width: 640px; margin: 32px auto; padding: 0 16px; }
-        article { border: 1px solid #8884; border-radius: 16px; padding: 0 16px; margin: 16px 0; }
-        pre { font: inherit; white-space: pre-wrap; }
-      </style>
-      <h1>Wrenhouse mailbox</h1>
-      <p>Mail that the dev server sends stops here. <a href="/">Refresh</a></p>
-      ${smtpSink.messages.map(renderMessage).join("") || "<p>No mail yet.</p>"}`);
-  });
+  async function forwardAndRespond(message: SendMailOptions | undefined, response: Response): Promise<void> {
+    const receipt = message && (await createDemoForwarder(context)?.forwardEmail(message));
+    if (receipt) response.type("text").send("Forwarded. Open More, then Inbox, in the app.");
+    else
+      response
+        .status(404)
+        .type("text")
+        .send("Nothing was forwarded: the sample or the demo family is missing.");
+  }
+
+  return Router()
+    .get("/", (_request, response) => {
+      response.send(renderMailboxPage(Object.keys(getSamples()), smtpSink.messages));
+    })
+    .post("/forward/samples/:name", (request, response) =>
+      forwardAndRespond(getSamples()[request.params.name], response),
+    )
+    .post(
+      "/forward/file",
+      parseRawBody({ type: "message/rfc822", limit: "40mb" }),
+      async (request, response) => {
+        const content = request.body as Buffer;
+        const { subject } = await readHeaders(content);
+        const attachments = [{ content, contentType: "message/rfc822" }];
+        await forwardAndRespond({ subject: `Fwd: ${subject}`, attachments }, response);
+      },
+    );
 }

@@ -1,3 +1,7 @@
-import type { Collection } from "../records";
+import { inboundEmailCollection } from "./inboundEmail";
+import { inboxSenderCollection } from "./inboxSender";
 
-export const inboxCollections: Collection[] = [];
+export * from "./inboundEmail";
+export * from "./inboxSender";
+
+export const inboxCollections = [inboundEmailCollection, inboxSenderCollection];

@@ -1,0 +1,27 @@
+import type { PositionedLine } from "../page/positionedLine";
+import type { TextBlock } from "../prose/textBlock";
+
+export interface EmailMessage {
+  subject: string;
+  senderName: string;
+  /** When the message was sent, as its header or the forwarding program wrote it. */
+  dateText: string;
+  blocks: TextBlock[];
+}
+
+/** A message, followed by the earlier messages that it quotes. */
+export type EmailThread = EmailMessage[];
+
+/** Everything in an email that a reader can use, as text. */
+export interface EmailContent {
+  /** What each forwarder wrote on top, outermost first. */
+  notes: EmailMessage[];
+  threads: EmailThread[];
+  /** The iCalendar text of each invitation. */
+  invitations: string[];
+  jsonLdScripts: string[];
+  /** The pages of PDFs and images. */
+  pages: PositionedLine[][];
+  /** One sentence for each part that was skipped. */
+  notices: string[];
+}

@@ -1,0 +1,39 @@
+import { addDays, formatDay, type Day } from "@wrenhouse/domain";
+import { listProseFindings, type Finding } from "../prose";
+import { getFindingDate } from "../prose/duplicates";
+import { readProposals } from "../speech/proposals/readProposals";
+import { pattern, type ReadingContext } from "../text";
+import type { EmailMessage } from "./emailContent";
+
+const INSTRUCTION = pattern`\b(?:remind \w+|(?:add|set) an? (?:task|reminder)|(?:i |we )?(?:need|have) to|don't forget|remember to)\b.*`;
+
+const LEAD_TIME = pattern`\b(the|a|\d\d?) (day|night|week)s? before\b.*`;
+const REMINDER_REQUEST = pattern`^(?:please )?remind (?:me|us)\b`;
+
+/** Returns `message` with its subject as its first line, if a member wrote it to ask for a reminder. */
+export function toReminderNote(message: EmailMessage): EmailMessage | undefined {
+  const blocks = [{ text: message.subject }, ...message.blocks];
+  return blocks.slice(0, 2).some(({ text }) => REMINDER_REQUEST.test(text))
+    ? { ...message, blocks }
+    : undefined;
+}
+
+/** Writes "the day before" or "2 weeks before" as a date. */
+function replaceLeadTime(instruction: string, eventDay: Day): string {
+  return instruction.replace(LEAD_TIME, (_, count: string, unit: string) => {
+    const dayCount = (Number(count) || 1) * (unit.toLowerCase() === "week" ? 7 : 1);
+    return `on ${formatDay(addDays(eventDay, -dayCount), "en-US", "monthAndDay")}`;
+  });
+}
+
+/** A forwarder's instruction, such as "remind me to buy a card", is read as if it had been spoken. */
+export function readNote({ blocks }: EmailMessage, context: ReadingContext, eventDay?: Day): Finding[] {
+  const instructions = blocks.flatMap(({ text }) => INSTRUCTION.exec(text)?.[0] ?? []);
+  const otherBlocks = blocks.filter(({ text }) => !INSTRUCTION.test(text));
+  return [
+    ...instructions.flatMap((instruction) =>
+      readProposals(eventDay ? replaceLeadTime(instruction, eventDay) : instruction, context),
+    ),
+    ...listProseFindings(otherBlocks, context).filter(getFindingDate),
+  ];
+}

@@ -1,0 +1,51 @@
+import type { TextBlock } from "../prose/textBlock";
+import { cleanCharacters, cleanLine } from "./characters";
+
+// Mail programs wrap plain text at a column in this range.
+const MIN_WRAP_COLUMN = 66;
+const MAX_WRAP_COLUMN = 80;
+
+const QUOTE_PREFIX = /^[> ]+/;
+const LINK_TARGET = /<(https?|mailto|tel):[^<>]*>/g;
+const EMPHASIS = /(?<!\S)\*(\w[^*]*)\*/g;
+const CELL_SEPARATOR = /\s*[\t|]\s*| {3,}|(?<![.!?:,]) {2}/;
+const BULLET_OR_LABEL = /^([-*•] |[A-Z][\w&/ -]{1,20}:(\s|$)|[-_=]{3})/;
+const LEADING_NUMBER = /^\d+[.)] /;
+const LEADING_DATE =
+  /^((mon|tue|wed|thu|fri|sat|sun)\w*\W+)?([a-z]{3,9}\.? \d|\d{1,2}(\/|\w{0,2} [a-z]{3}))/i;
+
+/** Whether `line` continues `previousLines` only because its first word did not fit before the wrap column. */
+function isWrappedLine(previousLines: string[], line: string): boolean {
+  const [firstLine = "", lastLine = ""] = [previousLines[0], previousLines.at(-1)];
+  const startsAlike = [LEADING_NUMBER, LEADING_DATE].some(
+    (start) => start.test(firstLine) && start.test(line),
+  );
+  const isNewItem = startsAlike || BULLET_OR_LABEL.test(line) || lastLine.endsWith(":");
+  if (line === "" || isNewItem || CELL_SEPARATOR.test(lastLine)) return false;
+  return lastLine.length <= MAX_WRAP_COLUMN && lastLine.length + line.search(/ |$/) >= MIN_WRAP_COLUMN;
+}
+
+function unwrapLines(lines: string[]): string[] {
+  const groups: string[][] = [];
+  for (const line of lines) {
+    const group = groups.at(-1);
+    if (group && isWrappedLine(group, line)) group.push(line);
+    else groups.push([line]);
+  }
+  return groups.map((group) => group.join(" "));
+}
+
+export function parsePlainTextBody(body: string): TextBlock[] {
+  const wrappedLines = cleanCharacters(body).split(/\r?\n/);
+  const lines = unwrapLines(wrappedLines.map((line) => line.replace(QUOTE_PREFIX, "").trim()));
+  return lines.flatMap((markedLine, index) => {
+    const line = markedLine.replace(LINK_TARGET, "").replace(EMPHASIS, "$1").trim();
+    if (line === "") return [];
+    const cells = line.split(CELL_SEPARATOR).filter(Boolean);
+    return {
+      text: cleanLine(line),
+      isAttached: Boolean(lines[index - 1]),
+      ...(cells.length > 1 && { cells }),
+    };
+  });
+}

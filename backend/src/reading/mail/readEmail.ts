@@ -1,0 +1,65 @@
+import { getDayOf } from "@wrenhouse/domain";
+import { findMemberIds } from "../names";
+import { readPage } from "../page";
+import type { Finding } from "../prose";
+import { getFindingDate, mergeFindings } from "../prose/duplicates";
+import type { ReadingContext } from "../text";
+import type { EmailContent } from "./emailContent";
+import { readInvitation } from "./invitations";
+import { readNote } from "./notes";
+import { getMessageContext, readThread } from "./readThread";
+import { readReservations } from "./reservations";
+
+/** "This is for Mia" on top of a forward. The forwarder is left out, because their name is usually a signature. */
+function findNotedMemberIds(
+  { notes: [note] }: EmailContent,
+  { members, speakerId }: ReadingContext,
+): string[] {
+  const text = note?.blocks.map((block) => block.text).join("\n") ?? "";
+  return findMemberIds(text, members).filter((id) => id !== speakerId);
+}
+
+function applyDefaultMembers(finding: Finding, memberIds: string[]): Finding {
+  const hasMembers = Array.isArray(finding.payload.memberIds) && finding.payload.memberIds.length > 0;
+  return finding.kind !== "event" || hasMembers
+    ? finding
+    : { ...finding, payload: { ...finding.payload, memberIds } };
+}
+
+/** The built-in reader. `context.referenceMs` is the time at which the email arrived. */
+export function readEmail({
+  content,
+  context,
+}: {
+  content: EmailContent;
+  context: ReadingContext;
+}): Finding[] {
+  const memberIds = findNotedMemberIds(content, context);
+  const originalContext = getMessageContext(content.threads[0]?.[0], context);
+
+  const structuredFindings = [
+    ...content.invitations.flatMap((invitation) => readInvitation(invitation, originalContext)),
+    ...readReservations(content.jsonLdScripts, context),
+  ];
+  const textFindings = [
+    ...content.threads.flatMap((thread) => readThread(thread, context, memberIds)),
+    ...content.pages.flatMap((lines) => readPage(lines, "event", originalContext)).filter(getFindingDate),
+  ];
+  // The text around an invitation restates it less exactly, sometimes in another time zone.
+  const getEventDay = (finding: Finding) =>
+    finding.kind === "event" ? getDayOf(getFindingDate(finding), context.timeZone) : undefined;
+  const structuredDays = new Set(structuredFindings.map(getEventDay));
+  const findings = [
+    ...structuredFindings,
+    ...textFindings.filter((finding) => !structuredDays.has(getEventDay(finding))),
+  ];
+
+  const firstEventDay = findings.map(getEventDay).find(Boolean);
+  findings.push(
+    ...content.notes.flatMap((note) => readNote(note, getMessageContext(note, context), firstEventDay)),
+  );
+  return mergeFindings(
+    findings.map((finding) => applyDefaultMembers(finding, memberIds)),
+    context.timeZone,
+  );
+}

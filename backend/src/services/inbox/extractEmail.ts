@@ -1,0 +1,70 @@
+import type { EmailText, InboundEmail } from "@wrenhouse/domain";
+import type { Caller, FamilyScope } from "../../context";
+import { getRawEmail } from "../../models/inboundEmails";
+import type { AttachedFile } from "../../reading/mail/attachments";
+import type { EmailContent } from "../../reading/mail/emailContent";
+import type { PdfPage, readPdfPages } from "../../reading/mail/pdfPages";
+import type { extractPlainText, unpackEmail } from "../../reading/mail/unpackEmail";
+import { recognizeText } from "../capture/recognizeText";
+import { getRecord } from "../records/recordQueries";
+import { emailRules } from "./emailRules";
+
+const MAX_FILES = 10;
+const MAX_PDF_PAGES = 20;
+
+const UNPACK_TASK = { script: "mailWorker", method: "unpackEmail", timeoutMs: 30_000 };
+const PLAIN_TEXT_TASK = { ...UNPACK_TASK, method: "extractPlainText" };
+const PDF_TASK = { script: "pdfWorker", method: "readPdfPages", timeoutMs: 30_000 };
+
+async function listPages(scope: FamilyScope, file: AttachedFile, content: EmailContent): Promise<PdfPage[]> {
+  if (file.kind !== "pdf") return [{ image: file.bytes }];
+  const input = { bytes: file.bytes, maxPages: MAX_PDF_PAGES };
+  const { pages, pageCount } = await scope.adapters.workerPool.run<typeof readPdfPages>(
+    PDF_TASK,
+    scope.family.id,
+    input,
+  );
+  if (pageCount > MAX_PDF_PAGES) {
+    content.notices.push(`${file.label} has ${pageCount} pages. Only the first ${MAX_PDF_PAGES} were read.`);
+  }
+  if (pages.every((page) => "lines" in page && page.lines.length === 0)) {
+    content.notices.push(`${file.label} has no text that could be read. Try a photo of it.`);
+  }
+  return pages;
+}
+
+/** A file that cannot be read adds a notice to `content`, and does not affect the rest of the email. */
+async function addFilePages(scope: FamilyScope, file: AttachedFile, content: EmailContent): Promise<void> {
+  try {
+    for (const page of await listPages(scope, file, content)) {
+      const { lines } = "image" in page ? await recognizeText(scope, page.image) : page;
+      content.pages.push(lines);
+    }
+  } catch (error) {
+    scope.logger.info({ kind: file.kind, error: String(error) }, "An attachment could not be read");
+    content.notices.push(`${file.label} couldn't be opened. It may be damaged or locked.`);
+  }
+}
+
+/** Turns the stored message and its attachments into text. Returns null if the message is malformed. */
+export async function extractEmail(scope: FamilyScope, email: InboundEmail): Promise<EmailContent | null> {
+  const { database, adapters, family } = scope;
+  const raw = getRawEmail(database, email.id);
+  const unpackedEmail = await adapters.workerPool.run<typeof unpackEmail>(UNPACK_TASK, family.id, raw);
+  if (!unpackedEmail) return null;
+
+  const { files, ...textParts } = unpackedEmail;
+  const content: EmailContent = { ...textParts, pages: [] };
+  if (files.length > MAX_FILES)
+    content.notices.push(`Only ${MAX_FILES} of the ${files.length} attachments were read.`);
+  const isImage = (file: AttachedFile) => Number(file.kind === "image");
+  const pdfsThenImages = files.toSorted((left, right) => isImage(left) - isImage(right));
+  for (const file of pdfsThenImages.slice(0, MAX_FILES)) await addFilePages(scope, file, content);
+  return { ...content, notices: [...new Set(content.notices)].slice(0, MAX_FILES) };
+}
+
+export async function getEmailText(caller: Caller, id: string): Promise<EmailText> {
+  const { database, adapters, family } = caller;
+  const raw = getRawEmail(database, getRecord(caller, emailRules, id).id);
+  return { text: await adapters.workerPool.run<typeof extractPlainText>(PLAIN_TEXT_TASK, family.id, raw) };
+}

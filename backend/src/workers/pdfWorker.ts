@@ -1,0 +1,4 @@
+import { worker } from "workerpool";
+import { readPdfPages } from "../reading/mail/pdfPages";
+
+worker({ readPdfPages });
