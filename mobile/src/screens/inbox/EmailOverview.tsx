@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { canRetryEmail, type InboundEmail } from "@wrenhouse/domain";
+import { Card, SPACING, Text } from "@wrenhouse/ui";
+import { StyleSheet } from "react-native";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/layout";
+import { Notice } from "../../components/Notice";
+import { OnlineButton } from "../../components/OnlineButton";
+import { usePendingDrafts } from "../../hooks/useDrafts";
+import { useInboxActions } from "../../hooks/useInbox";
+import { describeEmailStatus } from "./emailStatus";
+import { EmailSummary } from "./EmailSummary";
+
+/** What became of an email, and what can be done about it. */
+export function EmailOverview({ email, hasDrafts }: { email: InboundEmail; hasDrafts: boolean }) {
+  const navigation = useNavigation();
+  const { retryEmail } = useInboxActions();
+  const pendingDraftCount = usePendingDrafts().filter(({ batchId }) => batchId === email.id).length;
+  return (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <EmailSummary email={email} pendingDraftCount={pendingDraftCount} />
+      </Row>
+      {!hasDrafts && <Text>{describeEmailStatus(email, pendingDraftCount).explanation}</Text>}
+      {email.notices.map((notice) => (
+        <Notice key={notice} icon="attach" message={notice} />
+      ))}
+      {email.reason === "plan_limit" && (
+        <Button label="See Premium" onPress={() => navigation.navigate("Upgrade", { limit: "aiActions" })} />
+      )}
+      {email.reason === "unknown_sender" && (
+        <Button
+          label="This is my address"
+          variant="secondary"
+          onPress={() => navigation.navigate("AddInboxSender", { email: email.from })}
+        />
+      )}
+      {canRetryEmail(email) && (
+        <OnlineButton label="Retry" icon="refresh" variant="secondary" onPress={() => retryEmail(email.id)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: SPACING.md } });

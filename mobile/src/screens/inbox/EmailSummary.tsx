@@ -1,0 +1,35 @@
+import { formatElapsed, type InboundEmail } from "@wrenhouse/domain";
+import { Pill, Text } from "@wrenhouse/ui";
+import { IconTile } from "../../components/IconTile";
+import { Column, Row } from "../../components/layout";
+import { useNow } from "../../hooks/useNow";
+import { describeEmailStatus, formatSubject } from "./emailStatus";
+
+/** The content of a Row: an icon, then the subject, sender and status. */
+export function EmailSummary({
+  email,
+  pendingDraftCount,
+}: {
+  email: InboundEmail;
+  pendingDraftCount: number;
+}) {
+  const { label, tone, icon } = describeEmailStatus(email, pendingDraftCount);
+  return (
+    <>
+      <IconTile icon={icon} tone={tone} />
+      <Column isFlexible gap="xs">
+        <Column>
+          <Text variant="label" numberOfLines={2}>
+            {formatSubject(email)}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {formatElapsed(email.receivedAt, useNow())} · {email.from || "no sender"}
+          </Text>
+        </Column>
+        <Row>
+          <Pill label={label} tone={tone} />
+        </Row>
+      </Column>
+    </>
+  );
+}

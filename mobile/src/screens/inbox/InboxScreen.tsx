@@ -1,0 +1,81 @@
+import { FlashList } from "@shopify/flash-list";
+import { compareByCreation, inboundEmailCollection, type InboundEmail } from "@wrenhouse/domain";
+import { Card, Icon, SPACING } from "@wrenhouse/ui";
+import { StyleSheet } from "react-native";
+import { EmptyView, LoadingView } from "../../components/EmptyView";
+import { IconButton } from "../../components/IconButton";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { Touchable } from "../../components/Touchable";
+import { usePendingDrafts } from "../../hooks/useDrafts";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useIsLoaded, useRecords } from "../../hooks/useRecords";
+import { useSession } from "../../hooks/useSession";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+import { AddressCard } from "./AddressCard";
+import { EmailSummary } from "./EmailSummary";
+
+const UNAVAILABLE_MESSAGE =
+  "This Wrenhouse server isn't set up to receive email. Whoever runs it can turn that on.";
+
+function EmptyInbox() {
+  const { session } = useSession();
+  const { family } = useHousehold();
+  if (!useIsLoaded(inboundEmailCollection)) return <LoadingView />;
+  return family.inboxAddress ? (
+    <EmptyView
+      icon="mail"
+      title="Nothing forwarded yet"
+      message={`Forward from ${session?.email}. Write “this is for” and a name on top, and the events go to that person.`}
+    />
+  ) : (
+    <EmptyView icon="mail" title="Forwarding is off" message={UNAVAILABLE_MESSAGE} />
+  );
+}
+
+export function InboxScreen({ navigation }: ScreenProps<"Inbox">) {
+  const { inboxAddress } = useHousehold().family;
+  const emails = [...useRecords(inboundEmailCollection)].sort(compareByCreation).reverse();
+  const pendingDrafts = usePendingDrafts();
+
+  const renderEmail = (email: InboundEmail) => (
+    <Touchable onPress={() => navigation.navigate("InboxEmail", { emailId: email.id })} style={styles.item}>
+      <Card style={styles.card}>
+        <EmailSummary
+          email={email}
+          pendingDraftCount={pendingDrafts.filter(({ batchId }) => batchId === email.id).length}
+        />
+        <Icon name="chevron-forward" size={18} color="secondary" />
+      </Card>
+    </Touchable>
+  );
+  const settingsButton = (
+    <IconButton
+      icon="settings-outline"
+      label="Forwarding settings"
+      onPress={() => navigation.navigate("InboxSettings")}
+    />
+  );
+  const unavailableNotice = emails.length > 0 ? <Notice message={UNAVAILABLE_MESSAGE} /> : null;
+
+  return (
+    <Screen title="Inbox" isScrollable={false} headerActions={inboxAddress !== null && settingsButton}>
+      <FlashList
+        data={emails}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => renderEmail(item)}
+        // New mail arrives at the top, where it must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={inboxAddress ? <AddressCard address={inboxAddress} /> : unavailableNotice}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={EmptyInbox}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.lg },
+  item: { marginBottom: SPACING.sm },
+  card: { flexDirection: "row", alignItems: "center", padding: SPACING.md },
+});
