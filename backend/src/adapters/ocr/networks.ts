@@ -1,3 +1,4 @@
+/// <reference types="./ocrModels" />
 import { readFile } from "node:fs/promises";
 import { CHANNEL_COUNT, type Raster } from "./raster";
 

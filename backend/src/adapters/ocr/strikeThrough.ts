@@ -5,7 +5,9 @@ const BAND_TOP = 0.3;
 const BAND_BOTTOM = 0.66;
 /** A stroke may rise or fall one row in this many columns, which is too flat to follow the letters. */
 const COLUMNS_PER_STEP = 6;
-const MIN_STROKE_COVERAGE = 0.95;
+/** The letters of one short, bold word can cover most of a path by themselves, so it needs more. */
+const MIN_STROKE_COVERAGE = { shortLine: 0.95, longLine: 0.87 };
+const MIN_LONG_LINE_ASPECT_RATIO = 5;
 const MIN_ASPECT_RATIO = 2;
 const INK_QUANTILE = 0.03;
 const PAPER_QUANTILE = 0.6;
@@ -42,5 +44,7 @@ export function hasStrikeThrough(line: Raster): boolean {
       return stepInk + Math.max(ink, previous[row - 1] ?? 0, previous[row + 1] ?? 0);
     });
   }
-  return Math.max(...pathInk) >= MIN_STROKE_COVERAGE * stepCount * COLUMNS_PER_STEP;
+  const minCoverage =
+    MIN_STROKE_COVERAGE[width < MIN_LONG_LINE_ASPECT_RATIO * height ? "shortLine" : "longLine"];
+  return Math.max(...pathInk) >= minCoverage * stepCount * COLUMNS_PER_STEP;
 }

@@ -1,8 +1,16 @@
 import { MAX_NOTES_LENGTH, type CaptureIntent, type Proposal, type RecipeFields } from "@wrenhouse/domain";
 import { getReferenceDay, type ReadingContext } from "../text";
 import { readEvents } from "./events";
+import { isConversation } from "./events/conversation";
 import { groupRows } from "./layout/bounds";
-import { describeSource, joinTexts, mergeSegments, toSegment, type Segment } from "./layout/segments";
+import {
+  describeSource,
+  joinFragments,
+  joinTexts,
+  mergeSegments,
+  toSegment,
+  type Segment,
+} from "./layout/segments";
 import { isList, readList } from "./lists";
 import { startsWithVerb } from "./lists/listLines";
 import { repairMisreadings } from "./misreadings";
@@ -34,8 +42,8 @@ function readNote(lines: PositionedLine[]): Proposal[] {
 }
 
 function readRecipeOrMenu(fragments: Segment[], { recipes }: PageContext): Proposal[] {
-  const dishes = isRecipe(fragments) ? [] : readMenu(fragments, recipes);
-  return dishes.length > 0 ? dishes : readRecipe(fragments);
+  const proposals = readRecipe(fragments);
+  return proposals.length > 0 ? proposals : readMenu(fragments, recipes);
 }
 
 /** Labels and cards have dates too, such as when a thing was bought or expires, but ask for nothing. */
@@ -47,7 +55,8 @@ function isPlan({ kind, payload }: Proposal, context: ReadingContext): boolean {
 /** Tries the kinds of page from the most distinctive to the least. */
 function readAnyPage(fragments: Segment[], context: PageContext): Proposal[] {
   if (isRecipe(fragments)) return readRecipe(fragments);
-  if (isList(fragments, context)) return readList(fragments, context);
+  if (isList(fragments, context) && !isConversation(joinFragments(fragments)))
+    return readList(fragments, context);
   const proposals = readEvents(fragments, context);
   if (proposals.some((proposal) => isPlan(proposal, context))) return proposals;
   return fragments.some(({ text }) => /\bmenu\b/i.test(text)) ? readMenu(fragments, context.recipes) : [];

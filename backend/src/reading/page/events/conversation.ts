@@ -2,55 +2,60 @@ import type { Proposal } from "@wrenhouse/domain";
 import { buildEventPayload, listDateWarnings } from "../../dates";
 import { readProse } from "../../prose";
 import type { ReadingContext } from "../../text";
-import { describeSource } from "../layout/segments";
+import { groupRows } from "../layout/bounds";
+import { describeSource, type Segment } from "../layout/segments";
 import { isDeadline, type DatedSegment } from "./datedSegments";
 import { buildTextBlocks } from "./textBlocks";
 import { findVenue } from "./venue";
 
-/** Replies are indented by at least this many line heights, because they are set against the right edge. */
+/** In line heights. */
+const MAX_EDGE_OFFSET = 0.25;
 const MIN_REPLY_INDENT = 3;
+const MAX_MESSAGE_HEIGHT = 1.5;
 const MIN_INCOMING_LINE_COUNT = 3;
 
-/** A chat has a question, lines that share a left edge, and replies on the right between them. */
-export function isConversation(segments: DatedSegment[]): boolean {
-  const incoming = segments
-    .map((line) => segments.filter((other) => Math.abs(other.x - line.x) < line.height / 4))
-    .find((lines) => lines.length >= MIN_INCOMING_LINE_COUNT);
-  const [first, last] = [incoming?.[0], incoming?.at(-1)];
-  if (!first || !last) return false;
-  const messages = segments.slice(segments.indexOf(first), segments.indexOf(last) + 1);
-  const isUniform = messages.every(
-    (line, index) =>
-      line.y > (messages[index - 1]?.y ?? -Infinity) + line.height / 2 && line.height < 1.5 * first.height,
-  );
+/** Returns the segments from the first to the last of several that share a left edge. */
+function findMessageLines(segments: Segment[]): Segment[] {
+  const alignedIndexes = segments
+    .map(({ x, height }) =>
+      segments.flatMap((other, index) => (Math.abs(other.x - x) < MAX_EDGE_OFFSET * height ? index : [])),
+    )
+    .find((indexes) => indexes.length >= MIN_INCOMING_LINE_COUNT);
+  return alignedIndexes ? segments.slice(Math.min(...alignedIndexes), Math.max(...alignedIndexes) + 1) : [];
+}
+
+/** A chat is one column in one type size, with a question, and with replies set against the right edge. */
+export function isConversation(segments: Segment[]): boolean {
+  const lines = findMessageLines(segments);
+  const [first] = lines;
   return (
-    isUniform &&
-    messages.some(({ text }) => text.endsWith("?")) &&
-    messages.some(({ x }) => x - first.x > MIN_REPLY_INDENT * first.height)
+    first !== undefined &&
+    groupRows(lines).length === lines.length &&
+    lines.every(({ height }) => height < MAX_MESSAGE_HEIGHT * first.height) &&
+    lines.some(({ text }) => text.includes("?")) &&
+    lines.some(({ x }) => x - first.x > MIN_REPLY_INDENT * first.height)
   );
 }
 
 /** Reads the plan that a chat settles on: the last day and the last time that anyone names. */
 export function readConversation(segments: DatedSegment[], context: ReadingContext): Proposal[] {
-  const proposals = readProse(buildTextBlocks(segments), context);
+  // A line with nothing but a time is a message's timestamp.
+  const messages = segments.filter(({ remainder }) => !/^(?:read|delivered|sent)?$/i.test(remainder));
+  const proposals = readProse(buildTextBlocks(messages), context);
   const event = proposals.find(({ kind }) => kind === "event");
-  const planLines = segments.filter((line) => !isDeadline(line) && /\p{L}/u.test(line.remainder));
-  const dayLine = planLines.findLast(({ when }) => when.day);
-  const timeLine = planLines.findLast(({ when }) => when.time);
+  const dayLine = messages.findLast((line) => line.when.day && !isDeadline(line));
+  const timeLine = messages.findLast((line) => line.when.time && !isDeadline(line));
   if (!event || !dayLine || !timeLine) return proposals;
 
-  const { time, endTime } = timeLine.when;
-  const when = { ...dayLine.when, time, endTime };
-  const venue = findVenue(
-    segments.filter((line) => line.remainder === line.text),
-    timeLine,
-  );
+  const when = { ...dayLine.when, time: timeLine.when.time, endTime: timeLine.when.endTime };
+  const venue = findVenue(messages, timeLine);
   const { title, location } = event.payload as { title: string; location: string | null };
   const schedule = buildEventPayload({ title, when, location: location ?? venue?.name }, context);
   const sources = [...new Set([dayLine, timeLine, ...(venue?.segments ?? [])])];
-  const source = describeSource(sources, "start", listDateWarnings(when, "start", context));
-  return [
-    { ...event, ...source, payload: { ...event.payload, ...schedule } },
-    ...proposals.filter(({ kind }) => kind !== "event"),
-  ];
+  const settledEvent = {
+    ...event,
+    ...describeSource(sources, "start", listDateWarnings(when, "start", context)),
+    payload: { ...event.payload, ...schedule },
+  };
+  return [settledEvent, ...proposals.filter(({ kind }) => kind !== "event")];
 }

@@ -20,11 +20,14 @@ const FILLER_WORDS = createWordSet(`
   presents, everyone, here, mon, tue, wed, thu, fri, sat, sun`);
 const DEADLINE_CUE = pattern`\b${toAlternation(`
   due, deadline, rsvp, r\\.s\\.v\\.p, by, before, until, regrets, closes?, ends, expires?, on sale`)}\b`;
+const PRELIMINARY_TIME_CUE = pattern`\b(?:doors|gates|arriv\w+|check-?in|registration|hours)\b`;
 const ALTERNATIVE_DATE_CUE = pattern`\b(?:rain|snow|weather|back-?up) ?(?:date|day)\b|\bin case of\b`;
 
 export interface DatedSegment extends Segment {
   /** Empty if the segment states no date or time. */
   when: When;
+  /** False if its only time comes before the start, as in "Doors open at 6". */
+  hasStartTime: boolean;
   /** The text without its dates and times. */
   remainder: string;
   /** The text before its first date or time. */
@@ -32,12 +35,18 @@ export interface DatedSegment extends Segment {
 }
 
 export function annotateDates(segment: Segment, context: ReadingContext): DatedSegment {
-  const phrases = findDatePhrases(segment.text, context);
+  const { text } = segment;
+  const phrases = findDatePhrases(text, context);
+  const mainPhrases = phrases.filter(
+    ({ startIndex }, index) =>
+      !PRELIMINARY_TIME_CUE.test(text.slice(phrases[index - 1]?.endIndex, startIndex)),
+  );
   return {
     ...segment,
-    when: mergeWhens(phrases.map(({ when }) => when)),
-    remainder: removeDatePhrases(segment.text, phrases),
-    lead: segment.text.slice(0, phrases[0]?.startIndex),
+    when: mergeWhens([...mainPhrases, ...phrases].map(({ when }) => when)),
+    hasStartTime: mainPhrases.some(({ when }) => when.time),
+    remainder: removeDatePhrases(text, phrases),
+    lead: text.slice(0, phrases[0]?.startIndex),
   };
 }
 

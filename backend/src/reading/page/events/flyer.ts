@@ -10,10 +10,9 @@ import { findHeadline, namesEvent, type Headline } from "./headline";
 import { findPanel } from "./panels";
 import { findVenue } from "./venue";
 
-const SECONDARY_TIME_CUE = pattern`\b(?:doors|gates|arriv\w+|check-?in|registration|hours)\b`;
 /** In line heights: how much nearer to the date a time must be to make up for each other word beside it. */
 const EXTRA_WORD_PENALTY = 2;
-const SECONDARY_TIME_PENALTY = 50;
+const PRELIMINARY_TIME_PENALTY = 50;
 const APPOINTMENT = pattern`\b(?:appointment|appt|next visit)\b`;
 
 function findTimeLine(dateLine: DatedSegment, segments: DatedSegment[]): DatedSegment | undefined {
@@ -26,7 +25,7 @@ function findTimeLine(dateLine: DatedSegment, segments: DatedSegment[]): DatedSe
     (segment) =>
       getDistance(segment, dateLine) / dateLine.height +
       EXTRA_WORD_PENALTY * listContentWords(segment.remainder).length +
-      SECONDARY_TIME_PENALTY * Number(SECONDARY_TIME_CUE.test(segment.lead)),
+      PRELIMINARY_TIME_PENALTY * Number(!segment.hasStartTime),
   );
 }
 

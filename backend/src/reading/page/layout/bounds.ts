@@ -34,6 +34,12 @@ export function getDistance(left: Bounds, right: Bounds): number {
   );
 }
 
+export function getUnion(items: readonly Bounds[]): Bounds {
+  const x = Math.min(...items.map((item) => item.x));
+  const y = Math.min(...items.map((item) => item.y));
+  return { x, y, width: Math.max(...items.map(getRight)) - x, height: Math.max(...items.map(getBottom)) - y };
+}
+
 export function findMinimum<T>(items: readonly T[], getValue: (item: T) => number): T | undefined {
   const values = items.map(getValue);
   return items[values.indexOf(Math.min(...values))];

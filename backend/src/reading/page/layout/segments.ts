@@ -1,6 +1,6 @@
 import type { DraftWarning, Proposal, SourceBox } from "@wrenhouse/domain";
 import type { Bounds, PositionedLine } from "../positionedLine";
-import { getBottom, getRight, groupRows } from "./bounds";
+import { getRight, getUnion, groupRows } from "./bounds";
 
 /** A horizontal gap of more line heights than this separates cells or columns, not words. */
 const MAX_WORD_GAP = 1.1;
@@ -31,18 +31,18 @@ function getLengthWeightedMean(segments: readonly Segment[], getValue: (segment:
 }
 
 export function mergeSegments(segments: readonly Segment[]): Segment {
-  const x = Math.min(...segments.map((segment) => segment.x));
-  const y = Math.min(...segments.map((segment) => segment.y));
   return {
-    x,
-    y,
-    width: Math.max(...segments.map(getRight)) - x,
-    height: Math.max(...segments.map(getBottom)) - y,
+    ...getUnion(segments),
     text: joinTexts(segments),
     confidence: getLengthWeightedMean(segments, ({ confidence }) => confidence),
     sourceBoxes: segments.flatMap(({ sourceBoxes }) => sourceBoxes),
     isCrossedOut: getLengthWeightedMean(segments, ({ isCrossedOut }) => Number(isCrossedOut)) > 0.5,
   };
+}
+
+function mergeLine(fragments: Segment[]): Segment {
+  const line = mergeSegments(fragments);
+  return line.sourceBoxes.length > 1 ? { ...line, sourceBoxes: [getUnion(line.sourceBoxes)] } : line;
 }
 
 function continuesLine(left: Segment, right: Segment): boolean {
@@ -67,7 +67,7 @@ export function joinFragments(
         runs.at(-1)?.push(fragment);
       else runs.push([fragment]);
     });
-    return runs.map(mergeSegments);
+    return runs.map(mergeLine);
   });
 }
 

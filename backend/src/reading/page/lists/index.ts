@@ -8,7 +8,9 @@ import {
 } from "../../dates";
 import { findMemberMentions, type MemberMention } from "../../names";
 import { cleanTitle, removeSpans, type ReadingContext } from "../../text";
+import { namesEvent } from "../events/headline";
 import { describeSource, type Segment } from "../layout/segments";
+import { readListHeading } from "./listHeadings";
 import { findListItems, isMajority, type ListItem } from "./listItems";
 import { namesProduct, startsWithVerb } from "./listLines";
 
@@ -62,12 +64,18 @@ function isAction({ text }: ListItem, context: ReadingContext): boolean {
   return startsWithVerb(parseTaskLine(text, context).title);
 }
 
+/** A flyer's text is often imperative too, but it has a line with only a time, or only an event's date. */
+function announcesEvent(fragments: Segment[], context: ReadingContext): boolean {
+  const whens = fragments.map(({ text }) => readListHeading(text, context)?.when ?? {});
+  const hasEventName = fragments.some(({ text }) => namesEvent(text) && !startsWithVerb(text));
+  return whens.some(({ time, daySource }) => time?.isExact || (daySource === "date" && hasEventName));
+}
+
 /** Whether most lines are things to do or to buy, or stand under a heading that says so. */
 export function isList(fragments: Segment[], context: ReadingContext): boolean {
   const items = findListItems(fragments, context);
   if (isMajority(items, ({ scope }) => scope.kind !== undefined)) return true;
-  // A line with only a time of day belongs to a flyer, whose text is often imperative too.
-  if (items.some(({ scope }) => scope.when?.time)) return false;
+  if (announcesEvent(fragments, context)) return false;
   return isMajority(items, (item) => isProduct(item) || isAction(item, context));
 }
 

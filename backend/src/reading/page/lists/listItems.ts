@@ -12,7 +12,7 @@ import {
   startsWithVerb,
 } from "./listLines";
 
-const MIN_TITLE_PROMINENCE = 1.3;
+const MIN_TITLE_PROMINENCE = 1.25;
 const COUNT_AND_UNIT = /^\d[\d./]* ?\p{L}+$/u;
 
 /** One entry of a list, without its bullet or number. */

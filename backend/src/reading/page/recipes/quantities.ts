@@ -5,24 +5,26 @@ const FRACTION_MARK = /^(\d?) ?[%VYyz/] ?(?=\p{L})/u;
 const JOINED_FRACTION = /^\d?(?:12|13|14|18|23|34)$/;
 const SMALL_UNITS = ["teaspoon", "tablespoon", "cup"];
 
+export function hasUnit(line: string): boolean {
+  return parseIngredient(line).unit !== null;
+}
+
 /** Removes a mark that stands for a lost fraction, so that the unit after it is recognized. */
 export function removeFractionMark(line: string): string {
   const repaired = line.replace(FRACTION_MARK, "$1 ").trim();
-  return parseIngredient(`1 ${repaired.replace(/^\d /, "")}`).unit === null ? line : repaired;
+  return hasUnit(`1 ${repaired.replace(/^\d /, "")}`) ? repaired : line;
 }
 
 /** Also true for a line that starts with a unit, whose fraction was lost. */
 export function hasAmount(line: string): boolean {
   const text = removeFractionMark(line);
-  return (
-    /^\d/.test(text) || parseIngredient(text).unit !== null || parseIngredient(`1 ${text}`).unit !== null
-  );
+  return /^\d/.test(text) || hasUnit(text) || hasUnit(`1 ${text}`);
 }
 
 /** Whether `line` is a cell of a column of amounts, such as "6" or "1 cup", with its ingredient to the right. */
 export function isBareAmount(line: string): boolean {
   const [, amount, word] = /^([\d/. %]+)(\p{L}*)\.?$/u.exec(line) ?? [];
-  return amount !== undefined && (!word || parseIngredient(`1 ${word} salt`).unit !== null);
+  return amount !== undefined && (!word || hasUnit(`1 ${word} salt`));
 }
 
 function hasLostFraction(line: string): boolean {

@@ -1,48 +1,13 @@
-import { findServings, parseIngredient, removeListMarker, type Proposal } from "@wrenhouse/domain";
-import { cleanTitle, splitWords } from "../../text";
-import { findMinimum, getVerticalGap, groupColumns, groupStacks } from "../layout/bounds";
-import { describeSource, estimateFontSize, joinFragments, joinTexts, type Segment } from "../layout/segments";
-import { isBareAmount, listFractionWarnings, removeFractionMark } from "./quantities";
-import { classifyLine, groupRecipeLines, removeStepNumber, type RecipeLine } from "./recipeLines";
+import { findServings, removeListMarker, type Proposal } from "@wrenhouse/domain";
+import { groupColumns } from "../layout/bounds";
+import { describeSource, joinFragments, type Segment } from "../layout/segments";
+import { hasUnit, isBareAmount, listFractionWarnings, removeFractionMark } from "./quantities";
+import { groupRecipeLines, removeStepNumber, type RecipeLine } from "./recipeLines";
+import { findTitleLines, formatTitle } from "./recipeTitle";
 
-const MIN_MEASURED_INGREDIENT_COUNT = 2;
-const MAX_TITLE_WORD_COUNT = 9;
-/** The title is among this many first lines. */
-const TITLE_LINE_COUNT = 5;
-const MIN_TITLE_CONFIDENCE = 0.75;
-const MIN_TITLE_SIZE_RATIO = 0.85;
-const MIN_TITLE_PROMINENCE = 1.3;
-const TITLE_LABEL = /^(?:recipe(?: for)?|title|name)\b:? ?/i;
-
+const MIN_INGREDIENT_COUNT = 2;
 /** Books set "fl" as one glyph, which the OCR alphabet lacks. */
 const MISREAD_FLOUR = /(?<=\w )f[i1]?our(?=,|$)|(?<=the )(?:fi)?our\b/g;
-
-function findTitleLines(segments: Segment[]): Segment[] {
-  const roles = segments.map(({ text }) => classifyLine(text));
-  const candidates = segments.filter(
-    ({ text, confidence }, index) =>
-      index < TITLE_LINE_COUNT &&
-      confidence >= MIN_TITLE_CONFIDENCE &&
-      index < roles.indexOf("ingredient") &&
-      (roles[index] === "text" || roles[index] === "step") &&
-      /\p{L}{3}/u.test(text.replace(TITLE_LABEL, "")) &&
-      splitWords(text).length <= MAX_TITLE_WORD_COUNT,
-  );
-  const largest = findMinimum(candidates, (segment) => -estimateFontSize(segment));
-  if (!largest) return [];
-
-  // Only large type is taken to wrap, since on a card the second line is as large as the first.
-  const smallestSize = Math.min(...segments.map(estimateFontSize));
-  const minSize = Math.max(
-    MIN_TITLE_SIZE_RATIO * estimateFontSize(largest),
-    MIN_TITLE_PROMINENCE * smallestSize,
-  );
-  const largeLines = candidates.filter(
-    (segment) => segment === largest || estimateFontSize(segment) >= minSize,
-  );
-  const stacks = groupStacks(largeLines, (upper, lower) => getVerticalGap(upper, lower) < lower.height / 2);
-  return stacks.find((stack) => stack.includes(largest)) ?? [];
-}
 
 function listTexts(lines: RecipeLine[], role: RecipeLine["role"]): string[] {
   return groupColumns(lines.filter((line) => line.role === role)).flatMap((column) =>
@@ -52,9 +17,11 @@ function listTexts(lines: RecipeLine[], role: RecipeLine["role"]): string[] {
 
 function parseRecipePage(segments: Segment[]) {
   const titleLines = findTitleLines(segments);
-  const lines = groupRecipeLines(segments.filter((segment) => !titleLines.includes(segment)));
+  // What comes before the title is a running head, or the end of another recipe.
+  const body = segments.slice(segments.findIndex((segment) => segment === titleLines[0]) + 1);
+  const lines = groupRecipeLines(body.filter((segment) => !titleLines.includes(segment)));
   return {
-    title: cleanTitle(joinTexts(titleLines).replace(TITLE_LABEL, "")),
+    title: formatTitle(titleLines),
     servings: segments.map(({ text }) => findServings(text)).find(Boolean),
     ingredients: listTexts(lines, "ingredient").map((text) =>
       removeListMarker(text.replace(/^\.(?!\d)/, "")),
@@ -64,20 +31,25 @@ function parseRecipePage(segments: Segment[]) {
   };
 }
 
+function areMeasured(ingredients: string[]): boolean {
+  return ingredients.filter(hasUnit).length >= MIN_INGREDIENT_COUNT;
+}
+
 /** Whether the page has measured ingredients, and either steps or a recipe's headings. */
 export function isRecipe(fragments: Segment[]): boolean {
   const { ingredients, steps, hasHeading } = parseRecipePage(joinFragments(fragments, isBareAmount));
-  const measuredCount = ingredients.filter((line) => parseIngredient(line).unit !== null).length;
-  return measuredCount >= MIN_MEASURED_INGREDIENT_COUNT && (steps.length > 0 || hasHeading);
+  return areMeasured(ingredients) && (steps.length > 0 || hasHeading);
 }
 
 /** Reads a cookbook page or a recipe card, whose ingredients and steps may be in several columns. */
 export function readRecipe(fragments: Segment[]): Proposal[] {
   const segments = joinFragments(fragments, isBareAmount);
   const { title, servings, ingredients, steps } = parseRecipePage(segments);
-  if (ingredients.length < MIN_MEASURED_INGREDIENT_COUNT) return [];
+  // The numbered dishes of a menu look like ingredients, but have neither units nor steps.
+  if (ingredients.length < MIN_INGREDIENT_COUNT || (steps.length === 0 && !areMeasured(ingredients)))
+    return [];
   const payload = {
-    title: title || "Untitled recipe",
+    title,
     servings,
     ingredients: ingredients.map(removeFractionMark),
     steps,

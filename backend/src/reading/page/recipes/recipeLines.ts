@@ -45,9 +45,10 @@ function isShort({ text }: Segment): boolean {
 }
 
 function continuesIngredient(upper: RecipeLine, lower: RecipeLine): boolean {
-  if (lower.role !== "text" || !isShort(lower) || /^[-•·*]/.test(lower.text)) return false;
-  const isIndented = lower.x - upper.x > MIN_HANGING_INDENT * lower.height && /^[\p{Ll}(]/u.test(lower.text);
-  return isIndented || /(?:,| (?:and|or|of|into))$/.test(upper.text) || !namesProduct(upper.text);
+  if (lower.role !== "text" || !isShort(lower) || !/^[\p{Ll}(]/u.test(lower.text)) return false;
+  const isIndented = lower.x - upper.x > MIN_HANGING_INDENT * lower.height;
+  const lacksName = upper.role === "ingredient" && !namesProduct(upper.text);
+  return isIndented || lacksName || /(?:,| (?:and|or|of|into))$/.test(upper.text);
 }
 
 function continuesStep(upper: RecipeLine, lower: RecipeLine): boolean {
