@@ -1,5 +1,6 @@
 import { isAdult, isAssignableDraft, type Draft } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
+import { ScrollView } from "react-native";
 import { Chip } from "../../components/Chip";
 import { useMemberOptions } from "../../components/form/useMemberOptions";
 import { Column, Row } from "../../components/layout";
@@ -38,17 +39,19 @@ export function BatchMembers({ batchId, drafts }: { batchId: string; drafts: Dra
       <Text variant="smallLabel" color="secondary">
         {label}
       </Text>
-      <Row isWrapping role="group" aria-label={label}>
-        {options.map(({ value, ...option }) => (
-          <Chip
-            key={value}
-            {...option}
-            role="checkbox"
-            isSelected={selectedIds.includes(value)}
-            onPress={() => toggleMember(value)}
-          />
-        ))}
-      </Row>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <Row role="group" aria-label={label}>
+          {options.map(({ value, ...option }) => (
+            <Chip
+              key={value}
+              {...option}
+              role="checkbox"
+              isSelected={selectedIds.includes(value)}
+              onPress={() => toggleMember(value)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
     </Column>
   );
 }

@@ -77,6 +77,7 @@ export function DraftReview({
       {isSourcePinned && source}
       <ScrollView tabIndex={0} contentContainerStyle={styles.cards}>
         {!isSourcePinned && source}
+        <BatchMembers batchId={batchId} drafts={drafts} />
         {drafts.map((draft) => (
           // Selecting only moves the marks on the source, so screen readers go straight to the card's controls.
           <Pressable key={draft.id} accessible={false} tabIndex={-1} onPress={() => setSelectedId(draft.id)}>
@@ -85,7 +86,6 @@ export function DraftReview({
             </DraftCard>
           </Pressable>
         ))}
-        <BatchMembers batchId={batchId} drafts={drafts} />
         {children}
       </ScrollView>
     </Screen>

@@ -7,6 +7,7 @@ import { Notice } from "../../components/Notice";
 import { Touchable } from "../../components/Touchable";
 import { useQueuedCaptures } from "../../hooks/useCaptures";
 import { useDraftBatch } from "../../hooks/useDraftBatch";
+import { useDraftActions } from "../../hooks/useDrafts";
 import { useRecord } from "../../hooks/useRecords";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 import { QueuedPhotoScreen } from "../capture/QueuedPhotoScreen";
@@ -18,7 +19,7 @@ const PHOTO_HEIGHTS = { normal: 0.24, enlarged: 0.5 };
 
 const MISSING_CONTENT: Record<CaptureIntent, string> = {
   auto: "Wrenhouse couldn't make out the words.",
-  event: "Wrenhouse found no event with a date to come.",
+  event: "Wrenhouse found no upcoming date.",
   tasks: "Wrenhouse couldn't make out a list.",
   recipe: "Wrenhouse found no recipe or dish that it knows, and it can't recognize food in a photo.",
   memory: "Wrenhouse couldn't make out the words.",
@@ -42,6 +43,13 @@ export function PhotoReviewScreen({ route, navigation }: ScreenProps<"PhotoRevie
   const upload = useQueuedCaptures().find(({ id }) => id === captureId);
   const capture = useRecord(captureCollection, captureId);
   const drafts = useDraftBatch(captureId);
+  const { discardDraft } = useDraftActions();
+
+  async function retakePhoto(intent: CaptureIntent) {
+    await Promise.all(drafts.filter(({ status }) => status === "pending").map(discardDraft));
+    navigation.replace("Capture", { intent });
+  }
+
   if (upload) return <QueuedPhotoScreen upload={upload} />;
   if (!capture) return <MissingRecordScreen noun="photo" />;
 
@@ -67,7 +75,7 @@ export function PhotoReviewScreen({ route, navigation }: ScreenProps<"PhotoRevie
             label="Try another photo"
             icon="camera-outline"
             variant="link"
-            onPress={() => navigation.replace("Capture", { intent: capture.intent })}
+            onPress={() => retakePhoto(capture.intent)}
           />
         </>
       )}
