@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { MAX_IMAGE_MEGABYTES, PLAN_LIMITS } from "@wrenhouse/domain";
 import sharp from "sharp";
-import { buildImageForm, drawPage, FLYER_TEXTS } from "../support/pageImages";
+import { buildImageForm, drawPage, FLYER_TEXTS } from "../../../dev/pageImages";
 import { startTestServer } from "../support/testServer";
 import { countAiActions, spendAiActions } from "../support/usage";
 
@@ -83,6 +83,18 @@ test("a photo past the plan's limit is a 402", async () => {
   await spendAiActions(server, parent, PLAN_LIMITS.free.aiActions);
   const { status, body } = await parent.send("POST", "/ai/photo", buildImageForm(flyer));
   expect([status, body.limit]).toEqual([402, "aiActions"]);
+});
+
+test("a failure of the OCR worker is a 503 that stores nothing and costs nothing", async () => {
+  const { workerPool } = server.context.adapters;
+  const runImageTask = workerPool.run;
+  jest
+    .spyOn(workerPool, "run")
+    .mockImplementationOnce(runImageTask)
+    .mockRejectedValueOnce(new Error("Worker crashed"));
+  jest.spyOn(server.context.logger, "error").mockImplementationOnce(() => {});
+  expect((await parent.send("POST", "/ai/photo", buildImageForm(flyer))).status).toBe(503);
+  expect([await parent.list("/captures"), await countAiActions(parent)]).toEqual([[], 0]);
 });
 
 test("assigning a batch sets the members of its events and the assignee of its tasks", async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { saveCapture } from "../../src/services/capture/saveCapture";
 import { prepareImage } from "../../src/services/media/prepareImage";
 import { createCaller } from "../../src/services/scopes";
-import { drawPage } from "./pageImages";
+import { drawPage } from "../../../dev/pageImages";
 
 const NOTE_PROPOSAL = { kind: "memory", payload: { text: "Bike lock 2580" }, rawText: "Bike lock 2580" };
 
