@@ -18,6 +18,9 @@ export function MoreScreen() {
           detail="Everything that's coming up"
         />
         <LinkRow route="Memory" icon="bookmark" title="Memory" detail="Codes, sizes and other details" />
+        {isAdultMember && (
+          <LinkRow route="Inbox" icon="mail" title="Inbox" detail="Forward an email, get its dates" />
+        )}
       </ListCard>
       <ListCard>
         {isAdultMember ? (

@@ -5,8 +5,8 @@ import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { usePendingApprovals } from "../../hooks/useApprovals";
 import { usePendingDrafts } from "../../hooks/useDrafts";
-import { DraftCard } from "../drafts/DraftCard";
 import { ApprovalQueue } from "../tasks/ApprovalQueue";
+import { DraftBatch, groupIntoBatches } from "./DraftBatch";
 
 export function NeedsYouScreen() {
   const drafts = usePendingDrafts();
@@ -25,15 +25,15 @@ export function NeedsYouScreen() {
           message="Drafts and approvals will wait for you here."
         />
       )}
+      {groupIntoBatches(drafts)
+        .reverse()
+        .map((batch) => (
+          <DraftBatch key={batch.sourceId ?? batch.origin} {...batch} />
+        ))}
       {drafts.length > 0 && (
-        <Section title="Drafts">
-          {drafts.map((draft) => (
-            <DraftCard key={draft.id} draft={draft} />
-          ))}
-          <Text variant="caption" color="secondary">
-            Nothing is added until you confirm it. Drafts wait for {DRAFT_LIFETIME_DAYS} days.
-          </Text>
-        </Section>
+        <Text variant="caption" color="secondary">
+          Nothing is added until you confirm it. Drafts wait for {DRAFT_LIFETIME_DAYS} days.
+        </Text>
       )}
     </Screen>
   );
