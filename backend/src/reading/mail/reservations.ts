@@ -1,6 +1,7 @@
 import { addDays, isDay, toInstant } from "@wrenhouse/domain";
 import { DateTime } from "luxon";
 import type { Finding } from "../prose";
+import { parseJsonLd } from "../recipes/parseJsonLd";
 import { cleanTitle, type ReadingContext } from "../text";
 
 // Where schema.org's events and its kinds of reservation keep each value, as paths in order of preference.
@@ -46,12 +47,8 @@ function parseDate(text: string | undefined, { timeZone }: ReadingContext): stri
 }
 
 function parseItems(script: string): unknown[] {
-  try {
-    const json = JSON.parse(script) as { "@graph"?: unknown } | null;
-    return [json?.["@graph"] ?? json].flat();
-  } catch {
-    return [];
-  }
+  const json = parseJsonLd(script) as { "@graph"?: unknown } | undefined;
+  return [json?.["@graph"] ?? json].flat();
 }
 
 function readItem(item: unknown, context: ReadingContext): Finding[] {

@@ -7,6 +7,7 @@ import { ACTION_VERBS, containsWord, EVENT_NOUNS, hasWord, MESSAGE_WORDS, PAYMEN
 const MAX_ACTION_WORDS = 10;
 const REPLY_CUE = pattern`\b(?:rsvps?|r\.s\.v\.p|regrets|respond|reply|let(?: \S+){1,3} know|head ?count)\b`;
 export const MISSING_ITEM_CUE = pattern`\b(?:we|i)(?:'re|'ll| are| will)?(?: still| also)? (?:need|missing|require|(?:have not|haven't)(?: yet)? received)\b(?! to| your help| volunteers)`;
+const PAPERWORK = pattern`\w (?:form|slip|waiver)s?$`;
 const MONEY = String.raw`[$£€]\d[\d,]*(?:\.\d\d)?`;
 const AMOUNT_DUE = pattern`\b(?:amount due|total due|balance due|new balance|total|bill of|payment of)\W{0,4}(?:is )?(${MONEY})`;
 const WORDS_BEFORE_ACTION = createWordSet(
@@ -22,7 +23,7 @@ const DEADLINE_WORDS = createWordSet("date, reminder, friendly, note, later");
 /** Words that do not say what a task is about. */
 const VAGUE_WORDS = createWordSet(`
   it, them, they, these, those, one, yours, following, item, form, online, here, back, in, out, off, early, today, and,
-  or, remaining, current, full, child, spot, order, last, day`);
+  or, remaining, current, final, full, child, spot, order, last, day`);
 
 /** Finds a verb that is addressed to the reader. */
 export function findActionVerb(tokens: Token[]): Token | undefined {
@@ -107,6 +108,8 @@ function describeTask(passage: Passage, eventTitle: string | undefined): string 
   const purpose = eventTitle ?? (containsWord(topic, EVENT_NOUNS) ? topic : undefined);
   if (isPayment) return purpose ? `Pay ${subject} for ${purpose}` : describeBill(document);
   if (MISSING_ITEM_CUE.test(text) && !isVague(subject)) return `Send ${subject}`;
+  if (PAPERWORK.test(subject))
+    return `Return ${subject.replace(/^\p{Lu}(?=\P{Lu}*$)/u, (letter) => letter.toLowerCase())}`;
   return isVague(subject) ? appendTopic(subject, topic) : subject;
 }
 

@@ -51,7 +51,7 @@ export const PAYMENT_NOUNS = createWordSet(`
 export const MESSAGE_WORDS = createWordSet(`
   a, about, action, ahead, alert, all, an, announcement, are, at, available, been, booked, calendar, canceled,
   cancellation, cancelled, change, changed, coming, confirm, confirmation, confirmed, date, detail, don't, due, enrolled, enrollment,
-  event, few, final, for, forget, friendly, from, fyi, glance, has, heads, important, info, information, invitation,
+  event, few, for, forget, friendly, from, fyi, glance, has, heads, important, info, information, invitation,
   invite, invited, is, it's, join, key, looking, mark, message, month, moved, needed, new, news, newsletter, next, note,
   notice, notification, now, of, on, our, please, postponed, question, quick, ready, receipt, registered,
   registration, remember, reminder, required, rescheduled, rsvp, save, schedule, scheduled, sign, signed, signup, soon, tba, tbd, thank,

@@ -1,0 +1,123 @@
+import { isDay } from "@wrenhouse/domain";
+import { DateTime } from "luxon";
+import { parsePlainTextBody } from "../../src/reading/mail/plainTextBlocks";
+import { listProseFindings } from "../../src/reading/prose";
+import { READING_CONTEXT } from "./support/readingContext";
+
+const readText = (text, source) => listProseFindings(parsePlainTextBody(text), READING_CONTEXT, source);
+
+function formatLocal(date) {
+  return (
+    date &&
+    DateTime.fromISO(date, { zone: READING_CONTEXT.timeZone }).toFormat(isDay(date) ? "MM-dd" : "MM-dd HH:mm")
+  );
+}
+
+function summarizeText(text, source) {
+  return readText(text, source).map(({ kind, payload }) =>
+    [kind, payload.title, formatLocal(payload.start ?? payload.dueAt), payload.location]
+      .filter(Boolean)
+      .join(" | "),
+  );
+}
+
+test.each([
+  [
+    "a sentence",
+    "Our bake sale will be held on April 9 at 3 pm in the front hall.",
+    "Bake sale | 04-09 15:00 | Front hall",
+  ],
+  ["a list line", "- Fri 4/9: Lantern Walk, 7 pm, Mill Park", "Lantern Walk | 04-09 19:00 | Mill Park"],
+  [
+    "labelled lines",
+    "What: Kit swap\nDate: April 9\nTime: 4 pm\nWhere: Door B",
+    "Kit swap | 04-09 16:00 | Door B",
+  ],
+  [
+    "lines of their own",
+    "Recorder Concert\nApril 9\n2:00 pm\nMusic Room",
+    "Recorder Concert | 04-09 14:00 | Music Room",
+  ],
+  [
+    "a later sentence",
+    "The disco is on April 9. Doors open at 5:30 and it starts at 6 pm.",
+    "Disco | 04-09 18:00",
+  ],
+  ["a closure", "Remember that there is no school on April 9.", "No school | 04-09"],
+])("an event is read from %s", (_name, text, expected) => {
+  expect(summarizeText(text)).toEqual([`event | ${expected}`]);
+});
+
+test.each([
+  ["Please send in a shoebox by March 19.", "Send in a shoebox | 03-19"],
+  ["Consent forms are due on March 19.", "Return consent forms | 03-19"],
+  ["Amount due: $41.10\nDue date: 3/19/2027", "Pay Hill Water bill ($41.10) | 03-19"],
+  ["Your parking permit ends on March 19. Please renew the permit by then.", "Renew the permit | 03-19"],
+  ["Could you bring a spare jumper?", "Bring a spare jumper"],
+])("a task is read from %j", (text, expected) => {
+  expect(summarizeText(text, { senderName: "Hill Water" })).toEqual([`task | ${expected}`]);
+});
+
+test.each([
+  ["opening hours", "Mon-Fri 9 am-5 pm, Sat 10 am-2 pm"],
+  ["a past event", "The fun run took place on February 27, and the quiz was on Friday."],
+  ["a receipt", "Order date: March 10, 2027\nWe received your payment of $20 today."],
+  ["an advert", "Garden party on March 20! 30% off with free shipping."],
+  ["an automatic payment", "Your payment is due March 20 and will be automatically charged."],
+  ["a condition", "If it rains, the game will be on March 20."],
+])("%s gives nothing", (_name, text) => {
+  expect(summarizeText(text)).toEqual([]);
+});
+
+test("each clause of a sentence gives its own event and child", () => {
+  const findings = readText(
+    "Sam has an eye test on April 6 at 9 am, and Zoë has a haircut on April 7 at 4 pm.",
+  );
+  expect(findings.map(({ payload }) => [payload.title, payload.memberIds])).toEqual([
+    ["Eye test", ["sam"]],
+    ["Haircut", ["zoe"]],
+  ]);
+});
+
+test("the entries of an agenda take the day above them", () => {
+  expect(summarizeText("Saturday, April 10\n9 am vs. Owls\n1 pm vs. Foxes", { topic: "Futsal" })).toEqual([
+    "event | Futsal vs Owls | 04-10 09:00",
+    "event | Futsal vs Foxes | 04-10 13:00",
+  ]);
+});
+
+test("a weekly class is one event from its first to its last day", () => {
+  const findings = readText(
+    "Drama club meets on Mondays at 4 pm. The first session is April 5 and the last is May 24.",
+  );
+  expect(findings).toMatchObject([
+    {
+      payload: { start: "2027-04-05T21:00:00.000Z", rrule: expect.stringMatching(/WEEKLY.*UNTIL=20270524/) },
+    },
+  ]);
+});
+
+test("two mentions of one event give the one with the time", () => {
+  expect(summarizeText("Bingo night is April 9!\n\nSee you at bingo night on April 9 at 6 pm.")).toEqual([
+    "event | Bingo night | 04-09 18:00",
+  ]);
+});
+
+test("a finding quotes only its own sentence", () => {
+  expect(readText("Hello all. The hike is on April 9. Wear boots.")[0].rawText).toBe(
+    "The hike is on April 9.",
+  );
+});
+
+test.each([
+  "The chess match has moved from March 16 to March 18.",
+  "The chess match will be on March 18 instead of March 16.",
+  "The chess match on March 16 is postponed. The new date is March 18.",
+])("a change separates the old date from the new one: %s", (text) => {
+  expect(readText(text)).toMatchObject([
+    {
+      payload: { title: "Chess match", start: "2027-03-18" },
+      update: { action: "change", previousStart: "2027-03-16" },
+    },
+  ]);
+});
