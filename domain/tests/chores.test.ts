@@ -51,6 +51,10 @@ test("a task with only a day is overdue once that day ends in the family's zone"
   expect(["2027-03-10T23:59:00-06:00", "2027-03-11T00:00:00-06:00"].map(isOverdueAt)).toEqual([false, true]);
 });
 
+test("a task due on the last valid date is not overdue", () => {
+  expect(isTaskOverdue(buildTask({ dueAt: "9999-12-31" }), Date.parse(NOW), TIME_ZONE)).toBe(false);
+});
+
 describe("lists", () => {
   const tasks = [
     { title: "Undated" },

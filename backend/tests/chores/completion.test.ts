@@ -1,3 +1,5 @@
+import { proposeDrafts } from "../../src/services/drafts/proposeDrafts";
+import { createCaller } from "../../src/services/scopes";
 import { sendAction, setUpChores } from "./setUpChores";
 
 const home = setUpChores();
@@ -104,4 +106,11 @@ test("a removed member's tasks become unassigned", async () => {
 test("an edit cannot set the status", async () => {
   const { id } = await home.addTask();
   expect((await home.parent.patch(`/tasks/${id}`, { status: "done" })).status).toBe("open");
+});
+
+test("a draft that repeats an open task is marked as its duplicate", async () => {
+  const { id, assigneeId } = await home.addTask();
+  const caller = createCaller(home.server.context, home.parent.member);
+  const proposal = { kind: "task", payload: { title: "feed the DOG", assigneeId }, rawText: "" };
+  expect(proposeDrafts(caller, { origin: "voice", batchId: null }, [proposal])[0].duplicateOfId).toBe(id);
 });

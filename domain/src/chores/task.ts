@@ -10,7 +10,7 @@ import {
 import type { FieldsOf, RecordOf, RecordSource } from "../records";
 import { repeatSchema, weekdaysSchema, type Day } from "../time";
 
-export const MAX_TASK_POINTS = 1000;
+const MAX_TASK_POINTS = 1000;
 const POINTS_MESSAGE = `Use a whole number from 0 to ${MAX_TASK_POINTS}`;
 
 interface TaskState {

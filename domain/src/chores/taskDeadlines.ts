@@ -1,5 +1,5 @@
 import { compareStrings } from "../records";
-import { addDays, getDayStart, isDay, type Day } from "../time";
+import { addDays, combineDayAndTime, isDay, MINUTE_MS, type Day } from "../time";
 import type { Task } from "./task";
 import { isTaskOutstanding } from "./taskTransitions";
 
@@ -10,7 +10,8 @@ const dayEndCache = new Map<string, number>();
 
 function getDayEndMs(day: Day, timeZone: string): number {
   const cacheKey = day + timeZone;
-  const dayEndMs = dayEndCache.get(cacheKey) ?? Date.parse(getDayStart(addDays(day, 1), timeZone)) - 1;
+  const dayEndMs =
+    dayEndCache.get(cacheKey) ?? Date.parse(combineDayAndTime(day, "23:59", timeZone)) + MINUTE_MS - 1;
   dayEndCache.set(cacheKey, dayEndMs);
   return dayEndMs;
 }

@@ -3,7 +3,7 @@ import { isAdult, type Member } from "../family";
 import type { Day } from "../time";
 import type { Task } from "./task";
 
-export type TaskProgress = Pick<Task, "status" | "completedAt" | "rejectionReason">;
+type TaskProgress = Pick<Task, "status" | "completedAt" | "rejectionReason">;
 
 /** Whether the assignee still has to do the task. */
 export function isTaskOutstanding({ status }: Pick<Task, "status">): boolean {
@@ -20,9 +20,9 @@ export function isTaskAvailable({ availableFrom }: Task, today: Day): boolean {
   return availableFrom === null || availableFrom <= today;
 }
 
-/** Each completion creates the next instance, so a child who could work ahead could earn points without limit. */
+/** Whether the app offers the tick. The server also accepts a child's tick of a missed task, made offline. */
 export function canCompleteTask(member: Member, task: Task, today: Day): boolean {
-  return isAdult(member) || isTaskAvailable(task, today);
+  return isAdult(member) || (task.status !== "missed" && isTaskAvailable(task, today));
 }
 
 export function canReopenTask(member: Member, task: Task): boolean {

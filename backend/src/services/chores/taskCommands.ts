@@ -1,9 +1,10 @@
 import {
-  canCompleteTask,
   canReopenTask,
   getDayAt,
   getProgressAfterCompletion,
   getProgressAfterReopening,
+  isAdult,
+  isTaskAvailable,
   isTaskFinished,
   toInstant,
   type Task,
@@ -20,7 +21,8 @@ export function completeTask(caller: Caller, id: string): Task {
   const { member, family, clock, editedAtMs } = caller;
   const task = getRecord(caller, choreRules, id);
   if (!isLatestEdit(caller, choreRules, id, "status")) return task;
-  if (!canCompleteTask(member, task, getDayAt(clock.now(), family.timeZone))) {
+  // Each completion creates the next instance, so a child who could work ahead could earn without limit.
+  if (!isAdult(member) && !isTaskAvailable(task, getDayAt(clock.now(), family.timeZone))) {
     throw new ConflictError("task_not_available", "It isn't time for this job yet.");
   }
   return storeEdit(caller, choreRules, task, getProgressAfterCompletion(task, member, toInstant(editedAtMs)));

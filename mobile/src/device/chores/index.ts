@@ -1,6 +1,6 @@
 import { ImpactFeedbackStyle, impactAsync, notificationAsync, NotificationFeedbackType } from "expo-haptics";
 
-export interface Haptics {
+interface Haptics {
   playTick: () => void;
   playSuccess: () => void;
 }

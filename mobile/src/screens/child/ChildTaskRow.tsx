@@ -1,8 +1,6 @@
 import { canReopenTask, isTaskOutstanding, isTaskOverdue, type Task } from "@wrenhouse/domain";
 import { createThemedStyles, Icon, RADIUS, SPACING, Text } from "@wrenhouse/ui";
-import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/layout";
-import { ListRow } from "../../components/ListCard";
 import { Touchable } from "../../components/Touchable";
 import type { PressHandler } from "../../hooks/useAsyncPress";
 import { useHousehold } from "../../hooks/useHousehold";
@@ -11,42 +9,46 @@ import { useTaskActions } from "../../hooks/useTaskActions";
 import { describeTaskState } from "../tasks/describeTask";
 import { PointsPill } from "../tasks/PointsPill";
 
+/** Undo is on the side opposite to Done, so that a double tap does not undo the task. */
 function FinishedTaskRow({ task, detail }: { task: Task; detail: string }) {
+  const styles = useStyles();
   const { currentMember } = useHousehold();
   const { reopenTask } = useTaskActions();
   const isDone = task.status === "done";
   return (
-    <ListRow
-      title={task.title}
-      detail={detail}
-      leading={
+    <Row gap="xs" style={styles.finishedRow}>
+      <Touchable
+        aria-label={`Undo ${task.title}`}
+        disabled={!canReopenTask(currentMember, task)}
+        onPress={() => reopenTask(task)}
+        style={styles.undoButton}
+      >
         <Icon
           name={isDone ? "checkmark-circle" : "hourglass-outline"}
           size={26}
           color={isDone ? "success" : "warning"}
         />
-      }
-      trailing={
-        <Row gap="xs">
-          <PointsPill points={task.points} />
-          {canReopenTask(currentMember, task) && (
-            <IconButton
-              icon="arrow-undo-outline"
-              color="secondary"
-              label={`Undo ${task.title}`}
-              onPress={() => reopenTask(task)}
-            />
-          )}
-        </Row>
-      }
-    />
+      </Touchable>
+      <Column isFlexible>
+        <Text variant="label">{task.title}</Text>
+        <Text variant="caption" color="secondary">
+          {detail}
+        </Text>
+      </Column>
+      <PointsPill points={task.points} />
+    </Row>
   );
 }
 
 export function ChildTaskRow({ task, onComplete }: { task: Task; onComplete: PressHandler }) {
   const styles = useStyles();
   const household = useHousehold();
-  const detail = describeTaskState(task, { ...household, today: useToday(), hidesDay: true });
+  const detail = describeTaskState(task, {
+    ...household,
+    today: useToday(),
+    hidesDay: true,
+    hidesCadence: true,
+  });
   const needsAttention =
     isTaskOverdue(task, useNow(), household.family.timeZone) || task.status === "rejected";
   if (!isTaskOutstanding(task)) return <FinishedTaskRow task={task} detail={detail} />;
@@ -73,6 +75,8 @@ export function ChildTaskRow({ task, onComplete }: { task: Task; onComplete: Pre
 
 const useStyles = createThemedStyles((colors) => ({
   row: { padding: SPACING.lg },
+  finishedRow: { paddingVertical: SPACING.sm, paddingRight: SPACING.lg },
+  undoButton: { padding: SPACING.md },
   doneButton: {
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.lg,

@@ -1,4 +1,5 @@
 import { DEFAULT_REWARD_EMOJI, rewardCollection, type FieldsOf } from "@wrenhouse/domain";
+import { Text } from "@wrenhouse/ui";
 import { SingleChoiceField } from "../../components/form/ChoiceFields";
 import { FormScreen, type RecordFormProps } from "../../components/form/FormScreen";
 import { RecordEditor } from "../../components/form/RecordEditor";
@@ -17,24 +18,29 @@ const BLANK_REWARD: RewardFields = {
   active: true,
 };
 
-const EMOJIS = [
-  DEFAULT_REWARD_EMOJI,
-  "🍦",
-  "🍕",
-  "🎬",
-  "🎮",
-  "📱",
-  "📚",
-  "🧸",
-  "🌙",
-  "⚽",
-  "🎨",
-  "🎢",
-  "⛺",
-  "🎟️",
-  "💰",
-];
-const EMOJI_OPTIONS = EMOJIS.map((emoji) => ({ value: emoji, label: emoji }));
+const EMOJI_BY_LABEL = {
+  Gift: DEFAULT_REWARD_EMOJI,
+  Treat: "🍦",
+  Meal: "🍕",
+  Movie: "🎬",
+  Game: "🎮",
+  Book: "📚",
+  Toy: "🧸",
+  Bedtime: "🌙",
+  Sport: "⚽",
+  Outing: "🎢",
+  Camp: "⛺",
+  Money: "💰",
+};
+const EMOJI_OPTIONS = Object.entries(EMOJI_BY_LABEL).map(([label, emoji]) => ({
+  value: emoji,
+  label,
+  leading: (
+    <Text variant="heading" aria-hidden>
+      {emoji}
+    </Text>
+  ),
+}));
 
 function RewardForm({ frame, initialValues, onSubmit }: RecordFormProps<RewardFields>) {
   const form = useSchemaForm(rewardCollection.fieldsSchema, { ...BLANK_REWARD, ...initialValues }, onSubmit);

@@ -59,7 +59,7 @@ export function RewardsScreen({ navigation }: ScreenProps<"Rewards">) {
             <Chip
               key={earner.id}
               role="radio"
-              label={earner.displayName}
+              label={`${earner.displayName} · ${earner.pointsBalance}`}
               leading={<Avatar member={earner} />}
               isSelected={earner === member}
               onPress={() => setSelectedId(earner.id)}

@@ -1,5 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { canCompleteTask, canReopenTask, isTaskFinished, isTaskOverdue, type Task } from "@wrenhouse/domain";
+import {
+  canCompleteTask,
+  canReopenTask,
+  isAdult,
+  isTaskFinished,
+  isTaskOverdue,
+  type Task,
+} from "@wrenhouse/domain";
 import { Icon, MIN_TOUCH_SIZE, Pill, SPACING, Text, type ColorName, type IconName } from "@wrenhouse/ui";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -84,7 +91,9 @@ export const TaskRow = memo(function TaskRow({ task, hidesAssignee, hidesDay }: 
         </Column>
         {hidesAssignee && task.source === "email" && <Pill label="Email" icon="mail" />}
         <PointsPill points={task.points} />
-        {!hidesAssignee && <MemberAvatars memberIds={[task.assigneeId]} />}
+        {!hidesAssignee && isAdult(household.currentMember) && (
+          <MemberAvatars memberIds={[task.assigneeId]} />
+        )}
       </Touchable>
     </Row>
   );

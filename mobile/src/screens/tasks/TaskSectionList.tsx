@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { Task } from "@wrenhouse/domain";
 import { Avatar, SPACING, Text } from "@wrenhouse/ui";
-import { useMemo } from "react";
+import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CardSegment } from "../../components/CardSegment";
 import { FLOATING_BUTTON_CLEARANCE } from "../../components/FloatingButton";
@@ -40,7 +40,13 @@ function renderListItem({ item: { section, task } }: { item: ListItem }) {
   );
 }
 
-export function TaskSectionList({ sections }: { sections: TaskSection[] }) {
+export function TaskSectionList({
+  sections,
+  emptyView,
+}: {
+  sections: TaskSection[];
+  emptyView: ReactElement;
+}) {
   const items = useMemo(
     () =>
       sections.flatMap((section): ListItem[] => [
@@ -56,6 +62,7 @@ export function TaskSectionList({ sections }: { sections: TaskSection[] }) {
       keyExtractor={({ section, task }) => task?.id ?? section.key}
       getItemType={({ task }) => (task ? "task" : "heading")}
       ListHeaderComponent={<ApprovalQueue collapsedCount={1} />}
+      ListEmptyComponent={emptyView}
       // By default the list would scroll past a section or an approval that arrives at its top.
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}

@@ -31,7 +31,11 @@ export function TaskStatusButtons({ task }: { task: Task }) {
     );
   }
   if (!canCompleteTask(currentMember, task, today)) {
-    return <Notice tone="neutral" icon="time" message="It isn't time for this job yet." />;
+    const message =
+      task.status === "missed"
+        ? "If you did this one, ask a grown-up to tick it."
+        : "It isn't time for this job yet.";
+    return <Notice tone="neutral" icon="time" message={message} />;
   }
   return (
     <Row>

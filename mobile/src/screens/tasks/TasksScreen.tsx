@@ -20,23 +20,33 @@ const GROUPING_OPTIONS: Option<Grouping>[] = [
 ];
 const SECTION_BUILDERS = { person: buildSectionsByPerson, date: buildSectionsByDate };
 
+function EmptyTasksView({ canManage, hasHistory }: { canManage: boolean; hasHistory: boolean }) {
+  if (!useIsLoaded(taskCollection)) return <LoadingView />;
+  if (hasHistory) {
+    return (
+      <EmptyView
+        icon="checkmark-done"
+        title="Nothing left to do"
+        message="Finished tasks are under By date."
+      />
+    );
+  }
+  const message = canManage
+    ? "Tap + to add a to-do, or a chore that repeats and earns points."
+    : "When a grown-up gives you a job, it shows up here.";
+  return <EmptyView icon="checkbox" title="No tasks yet" message={message} />;
+}
+
 function GroupedTasks({ canManage }: { canManage: boolean }) {
   const household = useHousehold();
   const today = useToday();
   const tasks = useRecords(taskCollection);
-  const isLoaded = useIsLoaded(taskCollection);
   const [grouping, setGrouping] = useState<Grouping>(canManage ? "person" : "date");
   const sections = useMemo(
     () => SECTION_BUILDERS[grouping](tasks, household, today),
     [grouping, tasks, household, today],
   );
 
-  if (tasks.length === 0) {
-    const message = canManage
-      ? "Tap + to add a to-do, or a chore that repeats and earns points."
-      : "When a grown-up gives you a job, it shows up here.";
-    return isLoaded ? <EmptyView icon="checkbox" title="No tasks yet" message={message} /> : <LoadingView />;
-  }
   return (
     <>
       {canManage && (
@@ -47,15 +57,11 @@ function GroupedTasks({ canManage }: { canManage: boolean }) {
           onChange={setGrouping}
         />
       )}
-      {sections.length === 0 ? (
-        <EmptyView
-          icon="checkmark-done"
-          title="Nothing left to do"
-          message="Finished tasks are under By date."
-        />
-      ) : (
-        <TaskSectionList key={grouping} sections={sections} />
-      )}
+      <TaskSectionList
+        key={grouping}
+        sections={sections}
+        emptyView={<EmptyTasksView canManage={canManage} hasHistory={tasks.length > 0} />}
+      />
     </>
   );
 }

@@ -16,6 +16,7 @@ interface DescriptionContext extends Household {
   today: Day;
   /** Set when a heading already says "Today" or "Tomorrow". */
   hidesDay?: boolean;
+  hidesCadence?: boolean;
 }
 
 export function joinDetails(...details: (string | false | undefined)[]): string {
@@ -53,7 +54,7 @@ export function describeTaskState(task: Task, context: DescriptionContext): stri
   const dueText = task.dueAt !== null && describeDueAt(task.dueAt, context);
   switch (task.status) {
     case "open":
-      return joinDetails(dueText, describeCadence(task, context));
+      return joinDetails(dueText, !context.hidesCadence && describeCadence(task, context));
     case "awaiting_approval":
       return "Waiting for a grown-up";
     case "rejected":
