@@ -1,4 +1,4 @@
-import { fillField, openApp, openTab, pressButton } from "./support/app";
+import { fillField, openApp, openSettings, openTab, pressButton } from "./support/app";
 import { expect, expectAccessibleScreen, test } from "./support/fixtures";
 
 const getBalanceButton = (page, points) =>
@@ -134,4 +134,16 @@ test("an adjustment appears in the history with its note", async ({ page, server
   await expect(page.getByText("Left the bike out")).toBeVisible();
   await expectAccessibleScreen(page, "history");
   await expect.poll(() => sam.list("/point-entries")).toMatchObject([{ delta: -5 }]);
+});
+
+test("a long task list stays virtualized while other screens cover it", async ({ page, server, parent }) => {
+  await Promise.all(
+    Array.from({ length: 150 }, (_, index) => addTask(parent, { title: `Job ${index}`, dueAt: null })),
+  );
+  await openTasks(page, server, parent);
+  await pressButton(page, /^Job 0/);
+  await pressButton(page, "Mark as done");
+  await pressButton(page, "Back");
+  await openSettings(page);
+  expect(await page.getByRole("checkbox", { includeHidden: true }).count()).toBeLessThan(50);
 });

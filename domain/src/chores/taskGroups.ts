@@ -1,3 +1,5 @@
+import { groupBy } from "../calendar/series.ts
+domain/src/meals/groupBy";
 import { compareStrings } from "../records";
 import { addDays, type Day } from "../time";
 import type { Task } from "./task";
@@ -13,17 +15,6 @@ const DATED_PERIODS = [
 
 export type TaskPeriod = (typeof DATED_PERIODS)[number]["period"] | "later" | "undated" | "history";
 
-// Hermes has no Map.groupBy.
-function groupTasks<Key>(tasks: readonly Task[], getKey: (task: Task) => Key): Map<Key, Task[]> {
-  const groups = new Map<Key, Task[]>();
-  for (const task of tasks) {
-    const key = getKey(task);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)?.push(task);
-  }
-  return groups;
-}
-
 function listCurrentTasks(tasks: readonly Task[], today: Day, timeZone: string): Task[] {
   const currentTasks = tasks.filter((task) => isTaskCurrent(task, today, timeZone));
   return sortTasksByDeadline(currentTasks, timeZone);
@@ -35,7 +26,7 @@ export function groupTasksByAssignee(tasks: readonly Task[], today: Day, timeZon
   const successorIds = new Set(currentTasks.map((task) => task.nextInstanceId));
   const isListed = (task: Task) =>
     !successorIds.has(task.id) || task.status !== "open" || isTaskDueBy(task, today, timeZone);
-  return groupTasks(currentTasks.filter(isListed), (task) => task.assigneeId);
+  return groupBy(currentTasks.filter(isListed), (task) => task.assigneeId);
 }
 
 /** Returns the non-empty periods in display order. History is last, and its most recent task is first. */
@@ -44,7 +35,7 @@ export function groupTasksByPeriod(tasks: readonly Task[], today: Day, timeZone:
     period,
     lastDay: addDays(today, lastDayOffset),
   }));
-  const groups = groupTasks(listCurrentTasks(tasks, today, timeZone), (task): TaskPeriod => {
+  const groups = groupBy(listCurrentTasks(tasks, today, timeZone), (task): TaskPeriod => {
     if (task.dueAt === null) return "undated";
     return periodEnds.find(({ lastDay }) => isTaskDueBy(task, lastDay, timeZone))?.period ?? "later";
   });

@@ -1,0 +1,22 @@
+import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
+import { Platform, type ViewStyle } from "react-native";
+import { SCREENS, type RouteParams } from "./routes";
+import type { ScreenProps } from "./screenRegistry";
+
+// React Native's types lack `visibility`, which react-native-web supports.
+const INVISIBLE_STYLE = { visibility: "hidden" } as ViewStyle;
+
+/**
+ * In a browser the stack hides a covered screen with `display: none`. A FlashList there measures every row as 0 high,
+ * so it mounts all of its rows or none. Under a transparent presentation the screen keeps its layout, as on a phone.
+ */
+export function getCoveredScreenOptions({
+  navigation,
+  route,
+}: ScreenProps<keyof RouteParams>): NativeStackNavigationOptions {
+  if (Platform.OS !== "web") return {};
+  const { routes } = navigation.getState();
+  const routesAbove = routes.slice(routes.findIndex(({ key }) => key === route.key) + 1);
+  const isCovered = routesAbove.some(({ name }) => !SCREENS[name].isSheet);
+  return { presentation: "transparentModal", contentStyle: isCovered && INVISIBLE_STYLE };
+}
