@@ -3,6 +3,7 @@ import { findUserByEmail } from "@wrenhouse/backend/src/models/users";
 import { TEST_LOGINS } from "../testLogins";
 import { createDemoFamily } from "./demoFamily";
 import { seedCalendar } from "./calendar";
+import { seedCaptures } from "./captures";
 import { seedChores } from "./chores";
 import { seedConnections } from "./connections";
 import { seedInbox } from "./inbox";
@@ -10,7 +11,16 @@ import { seedMeals } from "./meals";
 import { seedNotes } from "./notes";
 import { seedReminders } from "./reminders";
 
-const SEEDERS = [seedCalendar, seedConnections, seedChores, seedReminders, seedMeals, seedNotes, seedInbox];
+const SEEDERS = [
+  seedCalendar,
+  seedConnections,
+  seedChores,
+  seedReminders,
+  seedMeals,
+  seedNotes,
+  seedCaptures,
+  seedInbox,
+];
 
 /** Fills a new database through the server's own API, with dates counted from today. */
 export async function seedDemoFamilies(

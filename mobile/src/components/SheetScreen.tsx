@@ -51,6 +51,9 @@ export function SheetScreen({
         topInset={insets.top}
         enableDynamicSizing={false}
         enablePanDownToClose
+        // Over-drag adds hidden padding, which a browser scrolls into view when an input takes focus.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         onClose={closeSheet}
         keyboardBlurBehavior="restore"
         accessible={false}

@@ -9,6 +9,7 @@ import { useState } from "react";
 import { useHousehold } from "../hooks/useHousehold";
 import { NotificationHost } from "../notifications/NotificationHost";
 import { UpgradePrompt } from "../screens/plans/UpgradePrompt";
+import { getCoveredScreenOptions } from "./coveredScreenOptions";
 import { SCREENS, type RouteParams } from "./routes";
 import type { ScreenRegistration } from "./screenRegistry";
 
@@ -40,7 +41,10 @@ export function StackNavigator() {
 
   return (
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE} onReady={() => setIsReady(true)}>
-      <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName="Tabs"
+        screenOptions={(props) => ({ headerShown: false, ...getCoveredScreenOptions(props) })}
+      >
         {registrations
           .filter(([, { isAdultsOnly }]) => !isAdultsOnly || isAdult(currentMember))
           .map(([name, { component, isSheet }]) => (
