@@ -1,5 +1,4 @@
-import { groupBy } from "../calendar/series.ts
-domain/src/meals/groupBy";
+import { groupBy } from "../meals/groupBy";
 import { compareStrings } from "../records";
 import { addDays, type Day } from "../time";
 import type { Task } from "./task";
