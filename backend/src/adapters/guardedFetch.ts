@@ -9,7 +9,7 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 // Some calendar and recipe hosts refuse a user agent that does not start with "Mozilla/5.0".
 const USER_AGENT = "Mozilla/5.0 (compatible; Wrenhouse)";
 
-export interface GuardedRequest extends Pick<RequestInit, "method" | "redirect"> {
+interface GuardedRequest extends Pick<RequestInit, "method" | "redirect"> {
   headers?: Record<string, string>;
   body?: string;
   /** Limit on the response body after decompression. */

@@ -31,7 +31,7 @@ export function listDueConnections(database: Database, nowMs: number): CalendarC
 /** Lists up to `limit` events of `connection` that were inserted after the event `afterEventId`. */
 export function listConnectionEvents(
   database: Database,
-  connection: CalendarConnection,
+  connection: Pick<CalendarConnection, "id" | "familyId">,
   afterEventId: string | null,
   limit: number,
 ): CalendarEvent[] {

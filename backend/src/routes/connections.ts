@@ -9,13 +9,14 @@ import {
 import {
   assertCanAddConnection,
   createConnection,
+  deleteConnection,
   editConnection,
   reconnectConnection,
   resyncConnection,
 } from "../services/connections/connectionCommands";
 import { connectionRules } from "../services/connections/connectionRules";
 import { clientIdSchema } from "../services/records/recordCommands";
-import { defineDeleteRoute, definePullRoute } from "./collectionRoutes";
+import { definePullRoute } from "./collectionRoutes";
 import { defineCommand, defineRoute, getIdempotencyKey } from "./route";
 
 const oauthEndpoints = [
@@ -82,5 +83,10 @@ export const connectionEndpoints = [
     bodySchema: calendarSignInSchema,
     handle: (caller, { id, body }) => reconnectConnection(caller, id, body),
   }),
-  defineDeleteRoute(connectionRules),
+  defineRoute({
+    method: "delete",
+    path: "/connections/:id",
+    access: "adult",
+    handle: (caller, { id }) => deleteConnection(caller, id),
+  }),
 ];

@@ -1,5 +1,5 @@
 import path from "node:path";
-import { MINUTE_MS } from "@wrenhouse/domain";
+import { DAY_MS, MINUTE_MS } from "@wrenhouse/domain";
 import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
 import { setUpServer } from "../support/setUpServer";
 import { startTestServer } from "../support/testServer";
@@ -19,6 +19,7 @@ import {
 const GAME = buildEvent("UID:game", "SUMMARY:Cup final", "LOCATION:North field", "DTSTART:20270313T160000Z");
 const PICNIC = buildEvent("UID:picnic", "SUMMARY:Picnic", "DTSTART;VALUE=DATE:20270320");
 const FEED = buildCalendar(GAME, PICNIC);
+const LARGE_FEED = buildCalendar(buildEvent("UID:lunch", "DTSTART:20200101", "RRULE:FREQ=DAILY"));
 
 const serverOptions = {
   settings: CONNECTION_TEST_SETTINGS,
@@ -70,6 +71,13 @@ describe("connecting", () => {
     ]);
   });
 
+  test("keeps 12 months back to 18 months ahead", async () => {
+    publishFeed(LARGE_FEED);
+    await connectFeed();
+    const events = await parent.list("/events");
+    expect([events[0].start, events.at(-1).end]).toEqual(["2026-03-10", "2028-09-10"]);
+  });
+
   test("accepts a pasted webcal address", async () => {
     const url = ` <${feedServer.url.replace("http", "WEBCAL")}/team.ics>\n`;
     expect((await connectFeed({ url })).eventCount).toBe(2);
@@ -111,6 +119,15 @@ describe("a later sync", () => {
     server.clock.advance(MINUTE_MS);
     await server.runJobs();
     expect(await listEventTitles(parent)).toEqual(["Cup final"]);
+  });
+
+  test("moves the window with the date", async () => {
+    publishFeed(LARGE_FEED);
+    const { eventCount } = await connectFeed();
+    server.clock.advance(DAY_MS);
+    await server.runJobs();
+    const events = await parent.list("/events");
+    expect([events[0].start, events.length]).toEqual(["2026-03-11", eventCount]);
   });
 
   test("keeps the id of a moved event", async () => {
@@ -228,6 +245,12 @@ describe("removal", () => {
   test("of a connection deletes its events and its credential", async () => {
     await parent.delete(`/connections/${(await connectFeed()).id}`);
     expect([await parent.list("/events"), countCredentials()]).toEqual([[], 0]);
+  });
+
+  test("of a connection that spans several batches deletes every event", async () => {
+    publishFeed(LARGE_FEED);
+    await parent.delete(`/connections/${(await connectFeed()).id}`);
+    expect(await parent.list("/events")).toEqual([]);
   });
 
   test("of a member ends that member's connections", async () => {

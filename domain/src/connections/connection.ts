@@ -3,7 +3,7 @@ import { createRequiredLineSchema, defineCollection, memberIdsSchema } from "../
 import type { FieldsOf, RecordOf } from "../records";
 import type { CalendarProvider } from "./signIn";
 
-export const MAX_CALENDARS_PER_CONNECTION = 25;
+const MAX_CALENDARS_PER_CONNECTION = 25;
 const MAX_CONNECTION_NAME_LENGTH = 60;
 const MAX_CALENDAR_ID_LENGTH = 64;
 

@@ -1,10 +1,10 @@
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from "@wrenhouse/domain";
-import { textContent } from "domutils";
-import { parseDocument } from "htmlparser2";
+import { splitMarkupLines } from "../recipes/htmlLines";
 import type { ExternalEvent } from "./externalEvent";
 
 const HTML_TAG_PATTERN = /<br\s*\/?>|<\/(a|b|i|u|p|div|span|li|strong)>/i;
-const LINE_END_TAG_PATTERN = /<br\s*\/?>|<\/(p|div|li)>/gi;
+/** Bounds the nesting depth, and with it the recursion of the HTML reader. */
+const MAX_MARKUP_LENGTH = 2 * MAX_NOTES_LENGTH;
 
 function cleanLine(text: string): string {
   return text.replace(/\s+/g, " ").trim().slice(0, MAX_TITLE_LENGTH);
@@ -13,7 +13,7 @@ function cleanLine(text: string): string {
 /** Google Calendar writes descriptions as HTML, in its API and in its feeds. */
 function cleanNotes(notes: string): string {
   const text = HTML_TAG_PATTERN.test(notes)
-    ? textContent(parseDocument(notes.replace(LINE_END_TAG_PATTERN, "$&\n")))
+    ? splitMarkupLines(notes.slice(0, MAX_MARKUP_LENGTH)).join("\n")
     : notes;
   return text.trim().slice(0, MAX_NOTES_LENGTH);
 }

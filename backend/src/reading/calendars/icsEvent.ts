@@ -7,7 +7,7 @@ import { getEpochMs, parseIcsTime, type IcsTime, type Zone } from "./wallClock";
 import type { ZoneResolver } from "./zoneResolver";
 
 /** Days keep the wall time across a clock change, and `exactMs` is elapsed time (RFC 5545, section 3.3.6). */
-export interface EventDuration {
+interface EventDuration {
   dayCount: number;
   exactMs: number;
 }

@@ -1,18 +1,23 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { connectionCollection, connectionFieldsSchema, PROVIDER_NAMES } from "@wrenhouse/domain";
 import type { CalendarConnection, CalendarSignIn } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { NotFoundError, parseOrThrow, ValidationError } from "../../errors";
-import { connectionTable } from "../../models/connections";
+import { connectionTable, listConnectionEvents } from "../../models/connections";
 import { memberTable } from "../../models/members";
+import { eventRules } from "../calendar/eventRules";
 import { assertWithinPlan } from "../plans/planLimits";
 import { runCommandOnce } from "../records/idempotency";
-import { createRecord, editRecord, isDeleted } from "../records/recordCommands";
+import { createRecord, deleteRecord, editRecord, isDeleted } from "../records/recordCommands";
 import { presentRecord } from "../records/collectionRules";
 import { getRecord } from "../records/recordQueries";
+import { removeRecord } from "../records/recordStore";
 import { verifySignIn, type VerifiedAccount } from "./accounts";
 import { assertConnectionOwner, connectionRules } from "./connectionRules";
 import { saveCredential } from "./credentials";
 import { requestSync } from "./syncSchedule";
+
+const REMOVAL_BATCH_SIZE = 250;
 
 export function assertCanAddConnection(caller: Caller): void {
   assertWithinPlan(caller, "connections", connectionTable.list(caller.database, caller.family.id).length + 1);
@@ -80,4 +85,16 @@ export function editConnection(caller: Caller, id: string, body: object): Calend
 
 export function resyncConnection(caller: Caller, id: string): CalendarConnection {
   return requestSync(caller, getRecord(caller, connectionRules, id));
+}
+
+/** Removes most events in short transactions first, so that a large calendar makes no other request wait. */
+export async function deleteConnection(caller: Caller, id: string): Promise<void> {
+  const { database, family } = caller;
+  const listNextBatch = () =>
+    listConnectionEvents(database, { id, familyId: family.id }, null, REMOVAL_BATCH_SIZE);
+  for (let batch = listNextBatch(); batch.length === REMOVAL_BATCH_SIZE; batch = listNextBatch()) {
+    database.transaction(() => batch.forEach((event) => removeRecord(caller, eventRules, event)));
+    await yieldToEventLoop();
+  }
+  deleteRecord(caller, connectionRules, id);
 }

@@ -2,7 +2,7 @@ import { APP_OAUTH_RETURN_URL, type OAuthAuthorization } from "@wrenhouse/domain
 import { AuthRequest } from "expo-auth-session";
 import { openAuthSessionAsync } from "expo-web-browser";
 
-export interface OAuthBrowser {
+interface OAuthBrowser {
   /** Where the server's callback must send the browser to end the sign-in. */
   returnUrl: string;
   /** Shows the provider's consent page. Resolves to null if the user closes it or denies access. */
