@@ -2,7 +2,7 @@ import { IMAGE_PATH_PREFIX } from "@wrenhouse/domain";
 import type { Database } from "./database";
 import { toSnakeCase } from "./recordTable";
 
-export interface ImageField {
+interface ImageField {
   tableName: string;
   field: string;
 }

@@ -2,7 +2,8 @@ import type { CaptureIntent } from "@wrenhouse/domain";
 import { worker } from "workerpool";
 import { loadPageRecognizer, type PageRecognizer } from "../adapters/ocr/pageRecognizer";
 import { decodeRaster } from "../adapters/ocr/raster";
-import { getPageText, readPage, type PageContext } from "../reading/page";
+import { getPageText, readPage } from "../reading/page";
+import type { PageContext } from "../reading/page/pageContext";
 import type { ReadingMember } from "../reading/text";
 
 let pageRecognizer: PageRecognizer | undefined;

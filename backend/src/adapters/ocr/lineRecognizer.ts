@@ -25,11 +25,7 @@ export interface RecognizedLine {
 }
 
 /** `knownNames` are lower case, and are never changed by spelling correction. */
-export type LineRecognizer = (
-  page: Raster,
-  rect: RotatedRect,
-  knownNames: string[],
-) => Promise<RecognizedLine>;
+type LineRecognizer = (page: Raster, rect: RotatedRect, knownNames: string[]) => Promise<RecognizedLine>;
 
 /** Prefers a reading that is both confident and complete, since dropping hard characters raises confidence. */
 export function scoreReading({ confidence, text }: RecognizedLine): number {

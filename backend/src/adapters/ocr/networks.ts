@@ -6,12 +6,12 @@ const INFERENCE_THREAD_COUNT = 2;
 const LOG_ERRORS_ONLY = 3;
 
 /** Per-channel statistics of the network's training images, in blue, green, red order. */
-export interface Normalization {
+interface Normalization {
   means: number[];
   deviations: number[];
 }
 
-export interface NetworkInput {
+interface NetworkInput {
   raster: Raster;
   normalization: Normalization;
   /** Columns beyond the raster's width are zero. */

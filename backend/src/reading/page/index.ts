@@ -1,4 +1,4 @@
-import { MAX_NOTES_LENGTH, type CaptureIntent, type Proposal, type RecipeFields } from "@wrenhouse/domain";
+import { MAX_NOTES_LENGTH, type CaptureIntent, type Proposal } from "@wrenhouse/domain";
 import { getReferenceDay, type ReadingContext } from "../text";
 import { readEvents } from "./events";
 import { isConversation } from "./events/conversation";
@@ -14,17 +14,13 @@ import {
 import { isList, readList } from "./lists";
 import { startsWithVerb } from "./lists/listLines";
 import { repairMisreadings } from "./misreadings";
+import type { PageContext } from "./pageContext";
 import type { PositionedLine } from "./positionedLine";
 import { readMenu } from "./recipes/menu";
 import { isRecipe, readRecipe } from "./recipes/recipe";
 
 /** Print and hand-printing score above this, and cursive scores below it. */
 const MIN_LEGIBLE_CONFIDENCE = 0.83;
-
-export interface PageContext extends ReadingContext {
-  /** The family's recipes, which the dishes of a menu are matched to. */
-  recipes?: RecipeFields[];
-}
 
 function listRows(lines: PositionedLine[]): Segment[] {
   return groupRows(lines.map(toSegment)).map(mergeSegments);

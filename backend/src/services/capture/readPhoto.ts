@@ -6,7 +6,7 @@ import type { ReadPhoto } from "../../workers/ocrWorker";
 import { createReadingContext } from "../assistant/readingContext";
 import { OCR_WORKER } from "./recognizeText";
 
-export interface PhotoReading {
+interface PhotoReading {
   /** Empty if nothing of the intended kind could be read. */
   proposals: Proposal[];
   text: string;

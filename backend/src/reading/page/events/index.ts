@@ -2,6 +2,7 @@ import type { Proposal } from "@wrenhouse/domain";
 import { readProse } from "../../prose";
 import type { ReadingContext } from "../../text";
 import { describeSource, joinFragments, type Segment } from "../layout/segments";
+import type { PageContext } from "../pageContext";
 import { isConversation, readConversation } from "./conversation";
 import {
   annotateDates,
@@ -50,7 +51,7 @@ function readFlyerWithSmallPrint(
 }
 
 /** Reads the events and deadlines of a month grid, a chat, a flyer, a schedule or a letter. */
-export function readEvents(fragments: Segment[], context: ReadingContext): Proposal[] {
+export function readEvents(fragments: Segment[], context: PageContext): Proposal[] {
   const gridEvents = readMonthGrid(fragments, context);
   if (gridEvents) return gridEvents;
 
@@ -70,6 +71,7 @@ export function readEvents(fragments: Segment[], context: ReadingContext): Propo
       segments.findIndex(({ when }) => when.day),
     ),
   );
-  const proposals = readProse(buildTextBlocks(segments), context, { topic: findHeadline(preamble)?.title });
+  const source = { topic: findHeadline(preamble)?.title, senderName: context.senderName };
+  const proposals = readProse(buildTextBlocks(segments), context, source);
   return proposals.map((proposal) => addConfidenceWarning(proposal, segments));
 }

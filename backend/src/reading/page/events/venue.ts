@@ -13,7 +13,7 @@ const LEADING_PREPOSITION = pattern`^[^\w@]*(?:(?:.*\b(?:meet|held|we're|we are|
 const STREET_NUMBER = /(?:^|[\s,])\d{1,5} \p{L}/u;
 const NOT_A_VENUE = pattern`\b(?:presents?|invites?|sponsored|hosted|proceeds|benefits?|support|pt[aos]+|call|questions)\b|\w@|\.(?:com|org)\b|#[a-z]`;
 
-export interface Venue {
+interface Venue {
   name: string;
   segments: Segment[];
 }

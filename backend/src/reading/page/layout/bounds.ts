@@ -4,7 +4,7 @@ import type { Bounds } from "../positionedLine";
 const ROW_TOLERANCE = 0.6;
 
 export const getRight = ({ x, width }: Bounds): number => x + width;
-export const getBottom = ({ y, height }: Bounds): number => y + height;
+const getBottom = ({ y, height }: Bounds): number => y + height;
 export const getCenterX = ({ x, width }: Bounds): number => x + width / 2;
 export const getCenterY = ({ y, height }: Bounds): number => y + height / 2;
 
