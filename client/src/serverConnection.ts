@@ -32,6 +32,7 @@ export class ServerConnection {
   async request<T = unknown>(request: HttpRequest): Promise<T> {
     const { transport, clock, token, onUnauthorized } = this.options;
     const headers = { ...request.headers, ...(token && { authorization: `Bearer ${token}` }) };
+    const sentAtMs = clock.now();
     const response = await transport({ timeoutMs: REQUEST_TIMEOUT_MS, ...request, headers }).catch(
       () => undefined,
     );
@@ -40,7 +41,10 @@ export class ServerConnection {
       if (!request.signal?.aborted) this.store.setState({ isOnline: false });
       throw new ConnectionError(`No response from the server to ${request.method} ${request.path}`);
     }
-    this.store.setState({ isOnline: true, clockOffsetMs: response.serverTimeMs - clock.now() });
+    this.store.setState({
+      isOnline: true,
+      clockOffsetMs: this.estimateClockOffset(response.serverTimeMs, sentAtMs),
+    });
     if (response.status < 400) return response.body as T;
 
     const error = new ResponseError(response.status, response.body as ErrorResponse);
@@ -55,5 +59,15 @@ export class ServerConnection {
 
   post<T = unknown>(path: string, body?: unknown): Promise<T> {
     return this.request<T>({ method: "POST", path, body });
+  }
+
+  /**
+   * The server read its clock at some time between `sentAtMs` and now. The offset moves only as far as that requires,
+   * so a late response, as after the app was suspended, cannot backdate later edits.
+   */
+  private estimateClockOffset(serverTimeMs: number, sentAtMs: number): number {
+    const minOffsetMs = serverTimeMs - this.options.clock.now();
+    const maxOffsetMs = serverTimeMs - sentAtMs;
+    return Math.max(minOffsetMs, Math.min(this.store.getState().clockOffsetMs, maxOffsetMs));
   }
 }

@@ -1,7 +1,7 @@
 import { createServer } from "node:http";
 import { once } from "node:events";
 import { createAxiosTransport } from "@wrenhouse/client";
-import { taskCollection } from "@wrenhouse/domain";
+import { HOUR_MS, taskCollection } from "@wrenhouse/domain";
 import { setUpServer } from "../../../backend/tests/support/setUpServer";
 import { listTitles, NETWORKS, startDevice, waitUntil } from "./support/testDevice";
 
@@ -50,6 +50,13 @@ test("the device comes back online by itself after a screen's own request failed
   device.network = NETWORKS.healthy;
   expect(isOnline()).toBe(false);
   await waitUntil(isOnline);
+});
+
+test("a response that arrives an hour late does not set the corrected clock back", async () => {
+  device = await startDevice(server, parent, { clockSkewMs: 5 * HOUR_MS });
+  device.network = (_request, send) => send().finally(() => server.clock.advance(HOUR_MS));
+  await device.engine.connection.get("/me");
+  expect(device.engine.connection.getServerTime()).toBe(server.clock.now());
 });
 
 describe("after a 401 with five edits waiting", () => {
