@@ -21,7 +21,10 @@ function CurrentScreen({ device }: { device: Device }) {
 export function App({ device }: { device: Device }) {
   // The requests' own failures decide whether the screen is offline, and polling is their retry.
   const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: { queries: { networkMode: "always", retry: false } } }),
+    () =>
+      new QueryClient({
+        defaultOptions: { queries: { networkMode: "always", retry: false, gcTime: Infinity } },
+      }),
   );
   useWakeLock();
   return (

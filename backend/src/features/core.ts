@@ -1,5 +1,6 @@
 import { expiryJob } from "../jobs/expiry";
 import { authEndpoints } from "../routes/auth";
+import { changeEndpoints } from "../routes/changes";
 import { draftEndpoints } from "../routes/drafts";
 import { familyEndpoints } from "../routes/families";
 import { healthEndpoints } from "../routes/health";
@@ -11,6 +12,13 @@ import type { Feature } from "./feature";
 
 export const coreFeature: Feature = {
   collections: [familyRules, memberRules, draftRules],
-  routes: [...healthEndpoints, ...authEndpoints, ...familyEndpoints, ...memberEndpoints, ...draftEndpoints],
+  routes: [
+    ...healthEndpoints,
+    ...authEndpoints,
+    ...familyEndpoints,
+    ...memberEndpoints,
+    ...draftEndpoints,
+    ...changeEndpoints,
+  ],
   jobs: [expiryJob],
 };

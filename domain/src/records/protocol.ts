@@ -13,6 +13,12 @@ export interface PullPage<R extends RecordBase = RecordBase> {
   more: boolean;
 }
 
+/** The response of GET /changes. It names every collection when the given cursor is missing or expired. */
+export interface ChangeSummary {
+  collectionNames: string[];
+  cursor: string;
+}
+
 export interface ErrorResponse {
   error: { code: string; message: string; fields?: FieldErrors };
   limit?: PlanLimit;

@@ -4,7 +4,7 @@ import type { Bucket, Snapshot } from "./snapshot";
 
 const INDEX_KEY = "index";
 /** Small batches, so that serializing a large collection never holds the JavaScript thread for long. */
-const BUCKETS_PER_WRITE = 8;
+const BUCKETS_PER_WRITE = 4;
 
 /** A snapshot as the index stores it, with the names of its buckets in place of their records. */
 interface SnapshotIndex {

@@ -18,7 +18,8 @@ interface WriterDependencies {
 }
 
 function describeEdit(verb: string, collection: Collection, record: object | undefined): string {
-  return `${verb} ${collectTypedText(record)[0] ?? collection.entity.replaceAll("-", " ")}`;
+  const [title] = collectTypedText(record);
+  return title ? `${verb} “${title}”` : `${verb} ${collection.entity.replaceAll("-", " ")}`;
 }
 
 /** Turns edits into outbox entries. Each method resolves once its entry is stored, without waiting for the network. */

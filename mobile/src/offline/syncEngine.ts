@@ -7,6 +7,7 @@ import {
   type Clock,
   type Collection,
 } from "@wrenhouse/domain";
+import { pullChangedCollections } from "./catchUp";
 import { CollectionPuller } from "./collectionPuller";
 import { createNamespace, type KeyValueStorage } from "./keyValueStorage";
 import { MemberStorage } from "./memberStorage";
@@ -89,7 +90,7 @@ export class SyncEngine {
   start(): void {
     this.isStopped = false;
     this.closeSocket = this.adapters.connectSocket(this.identity.token, {
-      // Hints are not redelivered, so each connection starts with a full catch-up.
+      // Hints are not redelivered, so each connection starts with a catch-up.
       onConnect: () => void this.synchronize(),
       // A request tells a lost network from a revoked token.
       onDisconnect: () => this.requestPull(memberCollection.name),
@@ -113,13 +114,13 @@ export class SyncEngine {
     return this.memberStorage.wipe();
   }
 
-  /** Sends the outbox and pulls every collection. It never rejects: a failure schedules a retry. */
+  /** Sends the outbox and pulls whatever changed. It never rejects: a failure schedules a retry. */
   readonly synchronize = coalesceRuns(async () => {
-    // Members go first: the member's role decides which other collections are pulled.
-    const pullAll = async () =>
-      (await this.pull([memberCollection])) &&
-      this.pull(ALL_COLLECTIONS.filter((collection) => collection !== memberCollection));
-    const results = await Promise.all([this.runWithRetry(this.sender.sendEntries), pullAll()]);
+    if (this.isStopped) return;
+    const results = await Promise.all([
+      this.runWithRetry(this.sender.sendEntries),
+      this.runWithRetry(() => pullChangedCollections(this)),
+    ]);
     if (!results.every(Boolean) || this.isStopped) return;
     this.retryTimer.resetDelay();
     const { clockOffsetMs } = this.connection.store.getState();

@@ -30,6 +30,22 @@ test("a partner's edit arrives by a socket hint", async () => {
   expect(device.listRecords()).toHaveLength(2);
 });
 
+test("catching up after a restart pulls only the collection that changed", async () => {
+  await parent.post("/tasks", { title: "Buy milk" });
+  await device.restart();
+  device.network = jest.fn(NETWORKS.healthy);
+  await device.engine.synchronize();
+  expect(device.network.mock.calls.map(([{ path }]) => path.split("?")[0])).toEqual(["/changes", "/tasks"]);
+});
+
+test("a change whose pull failed is pulled at the next catch-up", async () => {
+  await parent.post("/tasks", { title: "Buy milk" });
+  device.network = (request, send) => (request.path.startsWith("/tasks") ? NETWORKS.offline() : send());
+  await device.engine.synchronize();
+  await device.reconnect();
+  expect(listTitles(device.listRecords())).toEqual(["Buy milk"]);
+});
+
 test("a failed cache write drops the stored cache and keeps the outbox", async () => {
   device.network = (request, send) => (request.method === "GET" ? send() : NETWORKS.offline());
   await device.addTask("Unsent");

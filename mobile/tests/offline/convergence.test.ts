@@ -49,6 +49,7 @@ const ACTIONS = {
   restart: ({ device }) => device.restart(),
   send: ({ device }) => Promise.allSettled([device.engine.sender.sendEntries()]),
   pull: ({ device }) => device.engine.pull([taskCollection]),
+  synchronize: ({ device }) => device.engine.synchronize(),
 };
 
 const networkName = fc.constantFrom("healthy", ...Object.keys(NETWORKS));
@@ -84,7 +85,7 @@ async function runScenario(steps) {
     device.network = NETWORKS.healthy;
     await device.engine.sender.sendEntries();
   }
-  for (const device of devices) await device.engine.pull([taskCollection]);
+  for (const device of devices) await device.engine.synchronize();
   return {
     parent,
     devices,
@@ -105,5 +106,6 @@ test("devices with skewed clocks, lost messages and restarts converge on the las
       expect(device.engine.outbox.countWaiting()).toBe(0);
     }
   });
-  await fc.assert(convergence.afterEach(stopDevices), { seed: 20270310, numRuns: 25 });
+  // Shrinking runs against the real server, and would outlast the test's timeout.
+  await fc.assert(convergence.afterEach(stopDevices), { seed: 20270310, numRuns: 25, endOnFailure: true });
 });

@@ -1,4 +1,4 @@
-import type { Collection, PullPage, RecordOf } from "@wrenhouse/domain";
+import type { ChangeSummary, Collection, PullPage, RecordOf } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { HttpError } from "../../errors";
 import { getDatabaseEpoch, getLatestChangeNumber, listDeletedIds } from "../../models/changeLog";
@@ -11,16 +11,20 @@ function getCursorPrefix({ database, member }: Caller): string {
   return `${getDatabaseEpoch(database)}.${member.id}.${member.roleVersion}.`;
 }
 
-function parseCursor(cursor: string, prefix: string, latestChangeNumber: number): number {
+function isCursorValid(cursor: string, prefix: string, latestChangeNumber: number): boolean {
   const digits = cursor.slice(prefix.length);
-  if (!cursor.startsWith(prefix) || !/^\d+$/.test(digits) || Number(digits) > latestChangeNumber) {
+  return cursor.startsWith(prefix) && /^\d+$/.test(digits) && Number(digits) <= latestChangeNumber;
+}
+
+function parseCursor(cursor: string, prefix: string, latestChangeNumber: number): number {
+  if (!isCursorValid(cursor, prefix, latestChangeNumber)) {
     throw new HttpError(
       410,
       "cursor_expired",
       "The cursor in `since` is no longer valid; pull again without it.",
     );
   }
-  return Number(digits);
+  return Number(cursor.slice(prefix.length));
 }
 
 export function pullChanges<C extends Collection>(
@@ -48,4 +52,21 @@ export function pullChanges<C extends Collection>(
     ? [...hiddenIds, ...listDeletedIds(database, family.id, rules.collection.name, { after, upTo })]
     : [];
   return { items, removed, cursor: prefix + upTo, more: lastOfFullPage !== undefined };
+}
+
+/** Lets a device catch up in one request, plus one for each collection that changed. */
+export function summarizeChanges(caller: Caller, cursor = ""): ChangeSummary {
+  const prefix = getCursorPrefix(caller);
+  const latestChangeNumber = getLatestChangeNumber(caller.database, caller.family.id);
+
+  function needsPull(rules: CollectionRules): boolean {
+    if (!isCursorValid(cursor, prefix, latestChangeNumber)) return true;
+    const { items, removed } = pullChanges(caller, rules, cursor);
+    return items.length > 0 || removed.length > 0;
+  }
+
+  return {
+    collectionNames: caller.collections.filter(needsPull).map((rules) => rules.collection.name),
+    cursor: prefix + latestChangeNumber,
+  };
 }
