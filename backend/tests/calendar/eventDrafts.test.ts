@@ -51,6 +51,19 @@ test("a cancel draft that names no occurrence removes the series", async () => {
   expect(await confirmAndListStarts("cancel", {})).toEqual([]);
 });
 
+test("a cancel draft for a later segment, with no occurrence named, removes the series", async () => {
+  await parent.post(`/events/${soccer.id}/change`, {
+    originalDay: "2027-03-16",
+    scope: "following",
+    location: "Field 2",
+  });
+  const [{ id: segmentId }] = await listOccurrences(parent, "2027-03-16", "2027-03-17");
+  await parent.post(
+    `/drafts/${proposeEvent({ action: "cancel", targetId: segmentId, payload: {} }).id}/confirm`,
+  );
+  expect(await parent.list("/events")).toEqual([]);
+});
+
 test.each([
   ["a later occurrence", { title: "soccer Practice!", start: SECOND_START }],
   ["part of an occurrence's title", { title: "Soccer", start: SECOND_START }],

@@ -88,3 +88,25 @@ test("turning the feed off ends its address", async () => {
   await parent.delete("/family-feed");
   expect(await fetchStatus(url)).toBe(404);
 });
+
+test.each([
+  ["is removed", (alex) => parent.delete(`/members/${alex.member.id}`)],
+  ["becomes a child", (alex) => parent.patch(`/members/${alex.member.id}`, { role: "child" })],
+  ["deletes their account", (alex) => alex.delete("/me")],
+])("the address is replaced when an adult %s", async (_description, removeAdult) => {
+  const oldUrl = await issueFeedUrl();
+  await removeAdult(await server.joinFamily(parent, "adult", "Alex"));
+  const { url: newUrl } = await parent.get("/family-feed");
+  expect([await fetchStatus(oldUrl), await fetchStatus(newUrl)]).toEqual([404, 200]);
+});
+
+test("removing a child keeps the address", async () => {
+  const url = await issueFeedUrl();
+  await parent.delete(`/members/${(await parent.post("/members", { displayName: "Sam" })).id}`);
+  expect(await fetchStatus(url)).toBe(200);
+});
+
+test("a feed that is off stays off when an adult is removed", async () => {
+  await parent.delete(`/members/${(await server.joinFamily(parent, "adult", "Alex")).member.id}`);
+  expect(await parent.get("/family-feed")).toEqual({ url: null });
+});

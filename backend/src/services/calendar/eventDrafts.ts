@@ -2,6 +2,7 @@ import { createDayRange, getDayOf, occurrenceSelectionSchema } from "@wrenhouse/
 import type { Draft, DraftPayload, EventFields, Occurrence } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { parseOrThrow } from "../../errors";
+import { eventTable } from "../../models/events";
 import { applyDraftToCollection } from "../drafts/decideDraft";
 import { eventRules } from "./eventRules";
 import { listFamilyOccurrences } from "./occurrences";
@@ -41,8 +42,13 @@ export function findDuplicateEventId(caller: Caller, fields: EventFields): strin
 /** A payload with `originalDay`, and optionally `scope`, selects occurrences of the target's series. */
 export function applyEventDraft(caller: Caller, draft: Draft, payload: DraftPayload): string {
   const { targetId, action } = draft;
-  if (targetId === null || !payload.originalDay)
-    return applyDraftToCollection(caller, eventRules, draft, payload);
+  if (targetId === null) return applyDraftToCollection(caller, eventRules, draft, payload);
+  if (!payload.originalDay) {
+    // Deleting only an override or a later segment would bring back the occurrences that it replaced.
+    const seriesId =
+      action === "cancel" ? eventTable.find(caller.database, caller.family.id, targetId)?.seriesId : null;
+    return applyDraftToCollection(caller, eventRules, { ...draft, targetId: seriesId ?? targetId }, payload);
+  }
   const selection = parseOrThrow(occurrenceSelectionSchema, payload);
   if (action === "cancel") cancelSeries(caller, targetId, selection);
   else changeSeries(caller, targetId, selection, payload);
