@@ -1,4 +1,6 @@
-import { fillField, openApp, openTab, pressButton } from "./support/app";
+import { proposeDrafts } from "../backend/src/services/drafts/proposeDrafts";
+import { createCaller } from "../backend/src/services/scopes";
+import { fillField, openApp, openSettings, openTab, pressButton } from "./support/app";
 import { expect, expectAccessibleScreen, test } from "./support/fixtures";
 
 /** Returns the start and end of an event on a day of March 2027, before the family's clocks change. */
@@ -151,4 +153,40 @@ test("a child can read the calendar but not change it", async ({ page, server, p
   await pressButton(page, /Ballet/);
   await expect(page.getByRole("heading", { name: "Ballet" })).toBeVisible();
   await expect(findButtons(page, /Edit|Delete/)).toHaveCount(0);
+});
+
+test("a change draft shows the one occurrence that it moves, and its clash", async ({
+  page,
+  server,
+  parent,
+}) => {
+  const soccer = (await parent.list("/events")).find((event) => event.rrule);
+  const payload = {
+    originalDay: "2027-03-08",
+    start: "2027-03-10T22:45:00.000Z",
+    end: "2027-03-11T00:00:00.000Z",
+  };
+  proposeDrafts(createCaller(server.context, parent.member), { origin: "voice", batchId: null }, [
+    { kind: "event", action: "change", targetId: soccer.id, payload, rawText: "move Monday's soccer" },
+  ]);
+  await openApp(page, server, parent);
+  await pressButton(page, /needs? you/);
+  await expect(page.getByText("Soccer practice · Mon, Mar 8 · 4:00–5:15 PM")).toBeVisible();
+  await expect(page.getByText("Sam has Piano lesson until 5:00 PM")).toBeVisible();
+  await expectAccessibleScreen(page, "event-change-draft");
+});
+
+test("an adult shares the calendar by a private link, and stops", async ({ page, server, parent }) => {
+  await openApp(page, server, parent);
+  await openSettings(page);
+  await pressButton(page, /Share your calendar/);
+  await expectAccessibleScreen(page, "family-feed-off");
+  await pressButton(page, "Create a private link");
+  const feedUrl = await page.getByText(/\.ics$/).textContent();
+  expect(await (await fetch(feedUrl)).text()).toContain("SUMMARY:Ballet");
+  await expectAccessibleScreen(page, "family-feed-on");
+
+  await pressButton(page, "Stop sharing");
+  await pressButton(page, "Stop");
+  await expect.poll(async () => (await fetch(feedUrl)).status).toBe(404);
 });

@@ -1,8 +1,9 @@
 import { findNextRecurrenceDay, formatRrule, listRecurrenceDays } from "../recurrence";
 import { addDays, type Day } from "../time";
 import type { CalendarEvent } from "./event";
-import { buildSegmentOccurrence, type Occurrence } from "./occurrences";
-import { getSegmentRule, isSeriesSegment, listSegmentDays, type Series, type SeriesSegment } from "./series";
+import { buildSegmentOccurrence, listOccurrences, type Occurrence } from "./occurrences";
+import { getSegmentRule, getSeriesId, isSeriesSegment, listSegmentDays, selectSeries } from "./series";
+import type { Series, SeriesSegment } from "./series";
 import { createDayRange, getWallClock } from "./timeSpan";
 
 /** One occurrence of a series, with the rule that repeats it from there on. */
@@ -57,11 +58,7 @@ export function findSegmentDay(segment: SeriesSegment, timeZone: string, fromDay
 }
 
 /** Returns the first occurrence on or after `fromDay` or, without `fromDay`, the first of the series. */
-export function findFirstOccurrence(
-  series: Series,
-  timeZone: string,
-  fromDay?: Day,
-): SeriesOccurrence | undefined {
+function findFirstOccurrence(series: Series, timeZone: string, fromDay?: Day): SeriesOccurrence | undefined {
   const [day] = series
     .filter(isSeriesSegment)
     .flatMap((segment) => {
@@ -75,4 +72,27 @@ export function findFirstOccurrence(
   return (
     findSeriesOccurrence(series, day, timeZone) ?? findFirstOccurrence(series, timeZone, addDays(day, 1))
   );
+}
+
+/** Returns what a calendar shows for `event`. Without `originalDay`, a series gives its next occurrence or its first. */
+export function findOccurrence(
+  events: readonly CalendarEvent[],
+  event: CalendarEvent,
+  { originalDay, today, timeZone }: { originalDay?: Day; today: Day; timeZone: string },
+): Occurrence | undefined {
+  const seriesId = getSeriesId(event);
+  if (seriesId === null) {
+    // The listed occurrence also has the members of the event's copies in other calendars.
+    const range = createDayRange(getWallClock(event.start, timeZone).day);
+    return (
+      listOccurrences(events, range, timeZone).find(({ id }) => id === event.id) ?? {
+        ...event,
+        key: event.id,
+      }
+    );
+  }
+  const series = selectSeries(events, seriesId);
+  const day = originalDay ?? (event.rrule === null ? event.originalDay : null);
+  if (day !== null) return findSeriesOccurrence(series, day, timeZone);
+  return findFirstOccurrence(series, timeZone, today) ?? findFirstOccurrence(series, timeZone);
 }

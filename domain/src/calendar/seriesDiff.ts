@@ -2,7 +2,7 @@ import { diffFields, pickFields } from "../records";
 import { eventCollection, type CalendarEvent } from "./event";
 import type { Series } from "./series";
 
-export interface SeriesDiff {
+interface SeriesDiff {
   created: CalendarEvent[];
   updated: { record: CalendarEvent; changes: Partial<CalendarEvent> }[];
   deleted: CalendarEvent[];

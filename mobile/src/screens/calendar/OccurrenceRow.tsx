@@ -21,6 +21,29 @@ function getTimeLines(occurrence: Occurrence, day: Day, regional: RegionalSettin
   return [formatTime(start, regional), end > start ? formatTime(end, regional) : undefined];
 }
 
+function OccurrenceSummary({ occurrence }: { occurrence: Occurrence }) {
+  const { title, location, sourceName, birthdayAge, memberIds } = occurrence;
+  return (
+    <Row>
+      <Column isFlexible>
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
+        <Row isWrapping gap="xs">
+          {location !== null && (
+            <Text variant="caption" color="secondary" numberOfLines={1}>
+              {location}
+            </Text>
+          )}
+          {sourceName !== null && <Pill icon="link" label={sourceName} />}
+          {Boolean(birthdayAge) && <Pill tone="accent" icon="gift" label={`Turns ${birthdayAge}`} />}
+        </Row>
+      </Column>
+      <MemberAvatars memberIds={memberIds} />
+    </Row>
+  );
+}
+
 interface Props {
   occurrence: Occurrence;
   day: Day;
@@ -31,7 +54,6 @@ export function OccurrenceRow({ occurrence, day, clash }: Props) {
   const navigation = useNavigation();
   const household = useHousehold();
   const color = useOccurrenceColor(occurrence);
-  const { title, location, sourceName, birthdayAge, memberIds } = occurrence;
   const [firstLine, secondLine] = getTimeLines(occurrence, day, household.family);
 
   const content = (
@@ -45,26 +67,18 @@ export function OccurrenceRow({ occurrence, day, clash }: Props) {
         )}
       </Column>
       <View style={[styles.colorBar, { backgroundColor: color }]} />
-      <Column isFlexible>
-        <Text variant="label" numberOfLines={2}>
-          {title}
-        </Text>
-        <Row isWrapping gap="xs">
-          {location !== null && (
-            <Text variant="caption" color="secondary" numberOfLines={1}>
-              {location}
-            </Text>
-          )}
-          {sourceName !== null && <Pill icon="link" label={sourceName} />}
-          {Boolean(birthdayAge) && <Pill tone="accent" icon="gift" label={`Turns ${birthdayAge}`} />}
-          {clash && <Pill tone="warning" label={summarizeClash(clash, household)} />}
-        </Row>
+      <Column isFlexible gap="xs">
+        <OccurrenceSummary occurrence={occurrence} />
+        {clash && (
+          <Row>
+            <Pill tone="warning" label={summarizeClash(clash, household)} />
+          </Row>
+        )}
       </Column>
-      <MemberAvatars memberIds={memberIds} />
     </>
   );
 
-  if (birthdayAge !== undefined) return <View style={styles.row}>{content}</View>;
+  if (occurrence.birthdayAge !== undefined) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
       onPress={() => navigation.navigate("EventDetail", getOccurrenceParams(occurrence))}

@@ -3,6 +3,7 @@ import {
   eventCollection,
   findSeriesOccurrence,
   formatTimeSpan,
+  moveSpanToDay,
   occurrenceSelectionSchema,
   parseRrule,
   selectSeries,
@@ -33,9 +34,13 @@ export const calendarDraftPresenters: DraftPresenters = {
     resolveTarget(target, draft, { views, family }) {
       const { data: selection } = occurrenceSelectionSchema.safeParse(draft.payload);
       if (!selection) return target;
+      const { originalDay, scope } = selection;
+      // Confirming can remove the occurrence, and its card must still say which one it was.
+      if (draft.status !== "pending")
+        return { ...target, ...moveSpanToDay(target, originalDay, family.timeZone), scope };
       const series = selectSeries(views.getView(eventCollection).records, target.seriesId ?? target.id);
-      const occurrence = findSeriesOccurrence(series, selection.originalDay, family.timeZone);
-      return occurrence && { ...occurrence, scope: selection.scope };
+      const occurrence = findSeriesOccurrence(series, originalDay, family.timeZone);
+      return occurrence && { ...occurrence, scope };
     },
 
     Form: EventForm,

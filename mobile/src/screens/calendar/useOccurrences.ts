@@ -1,11 +1,4 @@
-import {
-  eventCollection,
-  findFirstOccurrence,
-  findSeriesOccurrence,
-  getSeriesId,
-  listSchedule,
-  selectSeries,
-} from "@wrenhouse/domain";
+import { eventCollection, findOccurrence, listSchedule } from "@wrenhouse/domain";
 import type { Day, DayRange, Occurrence } from "@wrenhouse/domain";
 import { useMemo } from "react";
 import { useHousehold } from "../../hooks/useHousehold";
@@ -34,14 +27,8 @@ export function useOccurrence({ eventId, originalDay }: Partial<OccurrenceParams
   const event = useRecord(eventCollection, eventId);
   const { timeZone } = useHousehold().family;
   const today = useToday();
-  return useMemo(() => {
-    if (!event) return undefined;
-    const seriesId = getSeriesId(event);
-    if (seriesId === null) return { ...event, key: event.id };
-
-    const series = selectSeries(events, seriesId);
-    const day = originalDay ?? (event.rrule === null ? event.originalDay : null);
-    if (day !== null) return findSeriesOccurrence(series, day, timeZone);
-    return findFirstOccurrence(series, timeZone, today) ?? findFirstOccurrence(series, timeZone);
-  }, [events, event, originalDay, timeZone, today]);
+  return useMemo(
+    () => event && findOccurrence(events, event, { originalDay, today, timeZone }),
+    [events, event, originalDay, today, timeZone],
+  );
 }

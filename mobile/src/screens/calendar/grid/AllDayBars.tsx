@@ -1,10 +1,11 @@
 import { countDaysBetween, type DayRange, type Occurrence } from "@wrenhouse/domain";
 import { Icon } from "@wrenhouse/ui";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { Column } from "../../../components/layout";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { layOutBars } from "../layout/bars";
 import { getColumnSpanStyle, GUTTER_WIDTH } from "./gridMetrics";
-import { GridText } from "./GridText";
+import { ClippedLine } from "./GridText";
 import { OccurrenceTile } from "./OccurrenceTile";
 
 const LANE_HEIGHT = 26;
@@ -29,9 +30,9 @@ export function AllDayBars({ occurrences, range }: { occurrences: readonly Occur
           <OccurrenceTile occurrence={occurrence} style={styles.tile}>
             {occurrence.birthdayAge !== undefined && <Icon name="gift" size={11} color="text" />}
             {occurrence.sourceName !== null && <Icon name="link" size={11} color="text" />}
-            <GridText isClipped style={styles.title}>
-              {occurrence.title}
-            </GridText>
+            <Column isFlexible>
+              <ClippedLine text={occurrence.title} />
+            </Column>
           </OccurrenceTile>
         </View>
       ))}
@@ -43,5 +44,4 @@ const styles = StyleSheet.create({
   lanes: { flexGrow: 0, flexShrink: 0, maxHeight: MAX_VISIBLE_LANES * LANE_HEIGHT, marginLeft: GUTTER_WIDTH },
   bar: { position: "absolute", height: LANE_HEIGHT, paddingRight: 2, paddingBottom: 2 },
   tile: { flexDirection: "row", alignItems: "center", gap: 2 },
-  title: { flexShrink: 0 },
 });

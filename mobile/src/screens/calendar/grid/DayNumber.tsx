@@ -3,7 +3,7 @@ import { RADIUS, useTheme, type ColorName } from "@wrenhouse/ui";
 import { StyleSheet, View } from "react-native";
 import { GridText } from "./GridText";
 
-export const DAY_NUMBER_SIZE = 28;
+const DAY_NUMBER_SIZE = 28;
 
 interface Props {
   day: Day;

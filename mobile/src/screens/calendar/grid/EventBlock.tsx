@@ -6,7 +6,7 @@ import { Touchable } from "../../../components/Touchable";
 import { useHousehold } from "../../../hooks/useHousehold";
 import type { Block } from "../layout/blocks";
 import { getColumnSpanStyle, GRID_METRICS, type GridView } from "./gridMetrics";
-import { GridText } from "./GridText";
+import { ClippedLine, GridText } from "./GridText";
 import { OccurrenceTile } from "./OccurrenceTile";
 
 const BLOCK_VERTICAL_PADDING = 4;
@@ -29,7 +29,9 @@ function NarrowTile({ occurrence, height, isSingleWord }: TileProps) {
   const words = occurrence.title.split(" ").slice(0, isSingleWord ? 1 : titleLineCount);
   return (
     <OccurrenceTile occurrence={occurrence} style={styles.narrowTile}>
-      <GridText isClipped>{words.join("\n")}</GridText>
+      {words.map((word, index) => (
+        <ClippedLine key={index} text={word} />
+      ))}
       {hasSourceIcon && <Icon name="link" size={12} color="text" />}
     </OccurrenceTile>
   );
@@ -69,7 +71,7 @@ function OverflowTile({ count, onPress }: { count: number; onPress: () => void }
   const styles = useStyles();
   return (
     <Touchable aria-label={formatCount(count, "more event")} onPress={onPress} style={styles.overflowTile}>
-      <GridText align="center">{`+\n${count}`}</GridText>
+      <GridText align="center">+{count}</GridText>
     </Touchable>
   );
 }
@@ -110,5 +112,5 @@ const useStyles = createThemedStyles((colors) => ({
   wideTile: { paddingTop: SPACING.xs, paddingLeft: SPACING.sm, paddingRight: SPACING.xs, gap: 1 },
   titleRow: { alignItems: "flex-start" },
   details: { fontWeight: "400" },
-  overflowTile: { flex: 1, overflow: "hidden", borderRadius: 5, backgroundColor: colors.fill },
+  overflowTile: { flex: 1, paddingTop: 3, overflow: "hidden", borderRadius: 5, backgroundColor: colors.fill },
 }));

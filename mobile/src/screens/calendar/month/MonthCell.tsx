@@ -8,7 +8,7 @@ import { useHousehold } from "../../../hooks/useHousehold";
 import { useRequiredContext } from "../../../hooks/useRequiredContext";
 import { DayNumber } from "../grid/DayNumber";
 import { getColumnSpanStyle } from "../grid/gridMetrics";
-import { GridText } from "../grid/GridText";
+import { ClippedLine, GridText } from "../grid/GridText";
 import { useTileStyle } from "../grid/OccurrenceTile";
 import type { Bar } from "../layout/bars";
 
@@ -37,9 +37,7 @@ function MonthBar({ bar }: { bar: Bar }) {
   return (
     <View style={[styles.bar, { top: bar.laneIndex * LANE_HEIGHT }, getColumnSpanStyle(0, bar.dayCount, 1)]}>
       <View style={useTileStyle(bar.occurrence)}>
-        <GridText isClipped allowFontScaling={false}>
-          {bar.occurrence.title}
-        </GridText>
+        <ClippedLine text={bar.occurrence.title} />
       </View>
     </View>
   );
