@@ -43,7 +43,7 @@ export async function seedCalendar({ clients, memberIds, today, getInstant }: De
       ...buildWeeklySpan(WEEKDAYS.friday, "14:30", "15:30"),
     },
     {
-      title: "PTA meeting",
+      title: "PTA night",
       memberIds: [dana],
       ...buildWeeklySpan(WEEKDAYS.thursday, "17:30", "18:30", "FREQ=WEEKLY;INTERVAL=2"),
     },
@@ -55,7 +55,7 @@ export async function seedCalendar({ clients, memberIds, today, getInstant }: De
     },
     { title: "Lunch with Gran", ...buildWeeklySpan(WEEKDAYS.sunday, "12:00", "13:30") },
     {
-      title: "Car service",
+      title: "Car repair",
       location: "Main Street Garage",
       memberIds: [alex],
       ...buildSpan(-2, "10:30", "12:00"),

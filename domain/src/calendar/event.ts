@@ -12,7 +12,7 @@ import {
 import { findNextRecurrenceDay, formatRrule, parseRrule } from "../recurrence";
 import { addDays, DAY_MS, getDayOf, isDay, MINUTE_MS, toInstant, type Day } from "../time";
 
-export const DEFAULT_EVENT_MINUTES = 60;
+const DEFAULT_EVENT_MINUTES = 60;
 const MAX_REMINDER_MINUTES = 4 * 7 * 24 * 60;
 /** Bounds how many occurrences of one series can overlap a day. */
 const MAX_REPEATING_EVENT_DAYS = 100;

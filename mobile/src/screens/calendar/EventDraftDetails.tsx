@@ -4,7 +4,7 @@ import { ClashNotices } from "./ClashNotices";
 import type { EventFormValues } from "./form/EventForm";
 
 const SCOPE_MESSAGES = {
-  this: "Only this one. The others stay as they are.",
+  this: "Only this one, not its repeats.",
   following: "This one and all that follow.",
   all: "Every one of these events.",
 };
