@@ -34,7 +34,7 @@ export function groupTasksByPeriod(tasks: readonly Task[], today: Day, timeZone:
     period,
     lastDay: addDays(today, lastDayOffset),
   }));
-  const groups = groupBy(listCurrentTasks(tasks, today, timeZone), (task): TaskPeriod => {
+  const groups: Map<TaskPeriod, Task[]> = groupBy(listCurrentTasks(tasks, today, timeZone), (task) => {
     if (task.dueAt === null) return "undated";
     return periodEnds.find(({ lastDay }) => isTaskDueBy(task, lastDay, timeZone))?.period ?? "later";
   });
