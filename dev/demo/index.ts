@@ -2,6 +2,7 @@ import type { AppContext } from "@wrenhouse/backend/src/context";
 import { findUserByEmail } from "@wrenhouse/backend/src/models/users";
 import { TEST_LOGINS } from "../testLogins";
 import { createDemoFamily } from "./demoFamily";
+import { seedAlbum } from "./album";
 import { seedCalendar } from "./calendar";
 import { seedCaptures } from "./captures";
 import { seedChores } from "./chores";
@@ -18,6 +19,7 @@ const SEEDERS = [
   seedReminders,
   seedMeals,
   seedNotes,
+  seedAlbum,
   seedCaptures,
   seedInbox,
 ];

@@ -3,6 +3,9 @@ import { createCalendarAdapters } from "./calendars";
 import { createInboxAdapters } from "./inbox";
 import { createSmtpMailer } from "./mailer";
 import { createMediaAdapters } from "./media";
+import { createArtworkAdapters } from "./artwork";
+import { createModelAdapters } from "./model";
+import { createIdentityAdapters } from "./identity";
 import type { PurchaseVerifier } from "./purchaseVerifier";
 import { createWorkerPool, type WorkerScripts } from "./workerPool";
 
@@ -14,6 +17,9 @@ export function createAdapters(settings: Settings, workerScripts: WorkerScripts)
     ...createCalendarAdapters(settings),
     ...createInboxAdapters(settings),
     ...createMediaAdapters(settings),
+    ...createIdentityAdapters(settings),
+    ...createModelAdapters(settings),
+    ...createArtworkAdapters(settings),
   };
 }
 

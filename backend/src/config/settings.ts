@@ -59,11 +59,19 @@ const settingsSchema = z
     INBOX_SMTP_PORT: portSchema.optional(),
     INBOX_TLS_KEY_FILE: optionalSchema,
     INBOX_TLS_CERT_FILE: optionalSchema,
+
+    MODEL_SERVER_URL: httpUrlSchema.optional(),
+    MODEL_SERVER_MODEL: optionalSchema,
+    MODEL_SERVER_KEY: optionalSchema,
+    IMAGE_SERVER_URL: httpUrlSchema.optional(),
+    IMAGE_SERVER_MODEL: optionalSchema,
+    IMAGE_SERVER_KEY: optionalSchema,
   })
   .superRefine((settings, context) => {
     const pairs = [
       ["GOOGLE_CLIENT_ID", "GOOGLE_CLIENT_SECRET"],
       ["MICROSOFT_CLIENT_ID", "MICROSOFT_CLIENT_SECRET"],
+      ["MODEL_SERVER_URL", "MODEL_SERVER_MODEL"],
       ["INBOX_DOMAIN", "INBOX_SMTP_PORT"],
       ["INBOX_TLS_KEY_FILE", "INBOX_TLS_CERT_FILE"],
     ] as const;

@@ -1,3 +1,4 @@
+import { accountFeature } from "./account";
 import { assistantFeature } from "./assistant";
 import { calendarFeature } from "./calendar";
 import { choresFeature } from "./chores";
@@ -10,6 +11,9 @@ import { mediaFeature } from "./media";
 import { notesFeature } from "./notes";
 import { plansFeature } from "./plans";
 import { remindersFeature } from "./reminders";
+import { albumFeature } from "./album";
+import { modelFeature } from "./model";
+import { identityFeature } from "./identity";
 
 export const FEATURES = [
   coreFeature,
@@ -24,4 +28,8 @@ export const FEATURES = [
   plansFeature,
   mediaFeature,
   inboxFeature,
+  accountFeature,
+  albumFeature,
+  modelFeature,
+  identityFeature,
 ];

@@ -37,6 +37,10 @@ export function setSessionExpiry(database: Database, id: string, expiresAtMs: nu
   database.prepare("UPDATE sessions SET expires_at_ms = ? WHERE id = ?").run(expiresAtMs, id);
 }
 
+export function listSessionIdsOfUser(database: Database, userId: string): string[] {
+  return database.prepare<string>("SELECT id FROM sessions WHERE user_id = ?").pluck().all(userId);
+}
+
 /** Lists the member's own sessions and those that act as the member. */
 export function listSessionIdsOfMember(database: Database, member: Member): string[] {
   return database

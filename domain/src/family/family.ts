@@ -59,3 +59,9 @@ export type Family = RecordOf<typeof familyCollection>;
 
 export const newFamilySchema = familyFieldsSchema.extend({ displayName: displayNameSchema.optional() });
 export type NewFamily = z.infer<typeof newFamilySchema>;
+
+/** Ignores letter case, extra spaces and the curly apostrophe that phones type. */
+export function isFamilyName(family: Family, typedName: string): boolean {
+  const normalizeName = (name: string) => name.trim().replace(/\s+/g, " ").replaceAll("’", "'").toLowerCase();
+  return normalizeName(typedName) === normalizeName(family.name);
+}

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { CommonActions, useNavigation } from "@react-navigation/native";
 import type { IconName } from "@wrenhouse/ui";
 import type { RouteParams } from "../navigation/routes";
 import { IconTile } from "./IconTile";
@@ -23,7 +23,7 @@ export function LinkRow({ route, icon, title, detail }: Props) {
       title={title}
       detail={detail}
       leading={<IconTile icon={icon} />}
-      onPress={() => navigation.navigate(route)}
+      onPress={() => navigation.dispatch(CommonActions.navigate(route))}
     />
   );
 }

@@ -13,6 +13,7 @@ import { BrowserDateTimeInput } from "./dateTimeInput/BrowserDateTimeInput";
 import { NativeDateTimeInput } from "./dateTimeInput/NativeDateTimeInput";
 import { createBrowserDialogs } from "./dialogs/browserDialogs";
 import { nativeDialogs } from "./dialogs/dialogs";
+import { saveDownloadInBrowser, shareDownload } from "./downloads";
 import { browserInstanceLock, nativeInstanceLock } from "./instanceLock";
 import { createLifecycle } from "./lifecycle";
 import { createBrowserNotifications } from "./notifications/browserNotifications";
@@ -45,6 +46,7 @@ export function createDevice(serverUrl: string) {
     instanceLock: isBrowser ? browserInstanceLock : nativeInstanceLock,
     dialogs: isBrowser ? createBrowserDialogs() : nativeDialogs,
     notifications: isBrowser ? createBrowserNotifications(clock) : createNativeNotifications(clock),
+    saveDownload: isBrowser ? saveDownloadInBrowser : shareDownload,
     textSharing: createTextSharing(isBrowser),
     DateTimeInput: isBrowser ? BrowserDateTimeInput : NativeDateTimeInput,
     SheetTextInput,

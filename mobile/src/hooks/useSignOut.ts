@@ -4,24 +4,45 @@ import { useSession } from "./useSession";
 import { useSyncEngine } from "./useSyncEngine";
 import { useUploads } from "./useUploads";
 
-export function useSignOut(): () => Promise<void> {
+/** The ways in which a session ends on purpose. Each erases the member's data from this device. */
+export function useSignOut() {
   const { dialogs } = useDevice();
   const { clearSession } = useSession();
   const engine = useSyncEngine();
   const uploads = useUploads();
 
-  return async () => {
+  function confirmSignOut(title: string): Promise<boolean> {
     const unsentCount =
       engine.outbox.entries.filter((entry) => entry.status !== "acknowledged").length + uploads.length;
     const message =
       unsentCount > 0
         ? `Signing out now will lose ${formatCount(unsentCount, "change")} that only this device has.`
         : "Your family's things will be removed from this device until you sign in again.";
-    if (!(await dialogs.confirm({ title: "Sign out?", message, confirmLabel: "Sign out" }))) return;
+    return dialogs.confirm({ title, message, confirmLabel: "Sign out" });
+  }
 
+  async function clearDevice(): Promise<void> {
     await engine.wipe();
     await clearSession();
-    // Offline the token cannot be revoked, but this device no longer holds it.
-    await engine.connection.post("/auth/sign-out").catch(() => undefined);
+  }
+
+  /** Sends a request that revokes this session, such as deleting the account. */
+  async function signOutWithRequest(method: "POST" | "DELETE", path: string): Promise<void> {
+    await engine.connection.request({ method, path });
+    await clearDevice();
+  }
+
+  return {
+    signOutWithRequest,
+    signOut: async () => {
+      if (!(await confirmSignOut("Sign out?"))) return;
+      await clearDevice();
+      // Offline the token cannot be revoked, but this device no longer holds it.
+      await engine.connection.post("/auth/sign-out").catch(() => undefined);
+    },
+    signOutEverywhere: async () => {
+      if (await confirmSignOut("Sign out on every device?"))
+        await signOutWithRequest("POST", "/auth/sign-out-everywhere");
+    },
   };
 }

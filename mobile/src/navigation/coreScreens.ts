@@ -3,11 +3,13 @@ import type { PlanLimit } from "@wrenhouse/domain";
 import { DraftEditorScreen } from "../screens/drafts/DraftEditorScreen";
 import { SubscriptionScreen } from "../screens/plans/SubscriptionScreen";
 import { UpgradeSheet } from "../screens/plans/UpgradeSheet";
+import { DeleteFamilyScreen } from "../screens/settings/DeleteFamilyScreen";
 import { FamilyEditorScreen } from "../screens/settings/FamilyEditorScreen";
 import { InviteScreen } from "../screens/settings/InviteScreen";
 import { MemberEditorScreen } from "../screens/settings/MemberEditorScreen";
 import { ProfileSheet } from "../screens/settings/ProfileSheet";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { YourDataScreen } from "../screens/settings/YourDataScreen";
 import { RefusedChangesScreen } from "../screens/sync/RefusedChangesScreen";
 import { NeedsYouScreen } from "../screens/today/NeedsYouScreen";
 import type { ScreenRegistry } from "./screenRegistry";
@@ -23,6 +25,8 @@ export type CoreRouteParams = {
   FamilyEditor: undefined;
   MemberEditor: { memberId?: string };
   Invite: { memberId?: string };
+  YourData: undefined;
+  DeleteFamily: undefined;
   Subscription: undefined;
   Upgrade: { limit: PlanLimit };
 };
@@ -36,6 +40,8 @@ export const coreScreens: ScreenRegistry<CoreRouteParams> = {
   Settings: { component: SettingsScreen, isAdultsOnly: true },
   FamilyEditor: { component: FamilyEditorScreen, isAdultsOnly: true },
   MemberEditor: { component: MemberEditorScreen, isAdultsOnly: true },
+  YourData: { component: YourDataScreen },
+  DeleteFamily: { component: DeleteFamilyScreen, isAdultsOnly: true },
   Subscription: { component: SubscriptionScreen, isAdultsOnly: true },
   Upgrade: { component: UpgradeSheet, isSheet: true },
   Invite: { component: InviteScreen, isAdultsOnly: true },

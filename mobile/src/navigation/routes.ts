@@ -7,6 +7,8 @@ import { coreScreens, type CoreRouteParams } from "./coreScreens";
 import { dashboardScreens, type DashboardRouteParams } from "./dashboardScreens";
 import { inboxScreens, type InboxRouteParams } from "./inboxScreens";
 import { mealScreens, type MealRouteParams } from "./mealScreens";
+import { albumScreens, type AlbumRouteParams } from "./albumScreens";
+import { modelScreens, type ModelRouteParams } from "./modelScreens";
 import { noteScreens, type NoteRouteParams } from "./noteScreens";
 import { reminderScreens, type ReminderRouteParams } from "./reminderScreens";
 import type { ScreenRegistry } from "./screenRegistry";
@@ -20,6 +22,8 @@ export type RouteParams = AssistantRouteParams &
   DashboardRouteParams &
   InboxRouteParams &
   MealRouteParams &
+  AlbumRouteParams &
+  ModelRouteParams &
   NoteRouteParams &
   ReminderRouteParams;
 
@@ -33,6 +37,8 @@ export const SCREENS: ScreenRegistry<RouteParams> = {
   ...dashboardScreens,
   ...inboxScreens,
   ...mealScreens,
+  ...albumScreens,
+  ...modelScreens,
   ...noteScreens,
   ...reminderScreens,
 };

@@ -12,6 +12,10 @@ import assistant from "./010_assistant";
 import plans from "./011_plans";
 import media from "./012_media";
 import inbox from "./013_inbox";
+import erasure from "./014_erasure";
+import album from "./015_album";
+import model from "./016_model";
+import identity from "./017_identity";
 
 /** Append only: a database's `user_version` is the number of these that it has run. */
 const MIGRATIONS = [
@@ -28,6 +32,10 @@ const MIGRATIONS = [
   plans,
   media,
   inbox,
+  erasure,
+  album,
+  model,
+  identity,
 ];
 
 export function applyMigrations(connection: Sqlite.Database): void {

@@ -5,6 +5,7 @@ import {
   deleteSession,
   findSession,
   insertSession,
+  listSessionIdsOfUser,
   setSessionExpiry,
   type Session,
 } from "../../models/sessions";
@@ -41,4 +42,8 @@ export function resumeSession({ database, clock }: AppContext, token: string): S
 export function revokeSession({ database, realtime }: AppContext, sessionId: string): void {
   deleteSession(database, sessionId);
   database.afterCommit(`disconnect ${sessionId}`, () => realtime.disconnectDevice(sessionId));
+}
+
+export function revokeUserSessions(context: AppContext, userId: string): void {
+  for (const sessionId of listSessionIdsOfUser(context.database, userId)) revokeSession(context, sessionId);
 }

@@ -5,6 +5,7 @@ import { ConflictError, ForbiddenError } from "../../errors";
 import { deleteInvitesOfMember } from "../../models/invites";
 import { memberTable } from "../../models/members";
 import { listChildModeSessionIds, listSessionIdsOfMember } from "../../models/sessions";
+import { trackPersonalRecords } from "../account/personalRecords";
 import { revokeSession } from "../auth/sessions";
 import { rotateFeedAddress } from "../calendar/feedAddress";
 import type { CollectionRules } from "../records/collectionRules";
@@ -51,6 +52,7 @@ export const memberRules: CollectionRules<typeof memberCollection> = {
   },
 
   beforeDelete(scope, member) {
+    trackPersonalRecords(scope, member);
     if (isAdult(member)) rotateFeedAddress(scope);
     for (const sessionId of listSessionIdsOfMember(scope.database, member)) revokeSession(scope, sessionId);
   },

@@ -25,6 +25,8 @@ export interface CollectionRules<C extends Collection = Collection> {
   references?: Reference[];
   /** A server-written field with the path of a stored image. The record's readers may fetch that image. */
   imageField?: string;
+  /** The field that names the member whose personal record this is. Deleting their account erases it. */
+  authorField?: string;
   /** Defaults to every member who may read the collection. */
   canRead?(member: Member, record: RecordOf<C>): boolean;
   /** Removes the fields that `member` may not see. */

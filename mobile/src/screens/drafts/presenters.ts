@@ -1,3 +1,4 @@
+import { albumDraftPresenters } from "../album/draftPresenters";
 import { calendarDraftPresenters } from "../calendar/draftPresenters";
 import { mealDraftPresenters } from "../meals/draftPresenters";
 import { noteDraftPresenters } from "../memory/draftPresenters";
@@ -6,6 +7,7 @@ import { taskDraftPresenters } from "../tasks/draftPresenters";
 import type { DraftPresenters } from "./draftPresenter";
 
 export const DRAFT_PRESENTERS: DraftPresenters = {
+  ...albumDraftPresenters,
   ...calendarDraftPresenters,
   ...mealDraftPresenters,
   ...noteDraftPresenters,

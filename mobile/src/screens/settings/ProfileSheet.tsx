@@ -4,6 +4,7 @@ import { IconTile } from "../../components/IconTile";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { SheetScreen } from "../../components/SheetScreen";
 import { useHousehold } from "../../hooks/useHousehold";
+import { useSession } from "../../hooks/useSession";
 import { useSignOut } from "../../hooks/useSignOut";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 import { ChildModeCard } from "../child/ChildModeCard";
@@ -11,7 +12,8 @@ import { ROLE_LABELS } from "./roles";
 
 export function ProfileSheet({ navigation }: ScreenProps<"Profile">) {
   const { family, currentMember } = useHousehold();
-  const signOut = useSignOut();
+  const { session } = useSession();
+  const { signOut } = useSignOut();
   return (
     <SheetScreen title={family.name} height={520}>
       <ListRow
@@ -26,6 +28,13 @@ export function ProfileSheet({ navigation }: ScreenProps<"Profile">) {
             title="Family & Settings"
             leading={<IconTile icon="settings" />}
             onPress={() => navigation.replace("Settings")}
+          />
+        )}
+        {!isAdult(currentMember) && !session?.isChildMode && (
+          <ListRow
+            title="Your data"
+            leading={<IconTile icon="shield-checkmark" />}
+            onPress={() => navigation.replace("YourData")}
           />
         )}
         <ListRow title="Sign out" leading={<IconTile icon="log-out" tone="neutral" />} onPress={signOut} />

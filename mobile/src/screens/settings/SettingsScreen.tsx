@@ -23,7 +23,7 @@ function describeMember(member: Member, currentMember: Member): string {
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const { family, members, currentMember } = useHousehold();
   const { session } = useSession();
-  const signOut = useSignOut();
+  const { signOut } = useSignOut();
   return (
     <Screen title="Family & Settings">
       <ListCard>
@@ -91,6 +91,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
             title="Subscription"
             detail={family.plan === "premium" ? "Premium" : "Free plan"}
           />
+          <LinkRow route="YourData" icon="shield-checkmark" title="Your data" detail="Export or delete" />
           <ListRow
             title="Sign out"
             detail={session?.email}

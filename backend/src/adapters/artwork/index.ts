@@ -1,0 +1,5 @@
+import type { Settings } from "../../config/settings";
+
+export function createArtworkAdapters(_settings: Settings) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Settings } from "../../config/settings";
+
+export function createModelAdapters(_settings: Settings) {
+  return {};
+}

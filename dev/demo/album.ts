@@ -1,0 +1,3 @@
+import type { DemoFamily } from "./demoFamily";
+
+export async function seedAlbum(_demo: DemoFamily): Promise<void> {}

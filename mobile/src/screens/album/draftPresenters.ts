@@ -1,0 +1,3 @@
+import type { DraftPresenters } from "../drafts/draftPresenter";
+
+export const albumDraftPresenters: DraftPresenters = {};

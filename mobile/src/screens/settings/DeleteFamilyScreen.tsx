@@ -1,0 +1,40 @@
+import { isFamilyName } from "@wrenhouse/domain";
+import { Text } from "@wrenhouse/ui";
+import { useState } from "react";
+import { Field } from "../../components/form/Field";
+import { OnlineButton } from "../../components/OnlineButton";
+import { Screen } from "../../components/Screen";
+import { TextBox } from "../../components/TextBox";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useSignOut } from "../../hooks/useSignOut";
+
+export function DeleteFamilyScreen() {
+  const { family } = useHousehold();
+  const { signOutWithRequest } = useSignOut();
+  const [typedName, setTypedName] = useState("");
+  const label = `Type ${family.name} to confirm`;
+  const deleteFamily = () =>
+    signOutWithRequest("DELETE", `/families/${family.id}?confirm=${encodeURIComponent(typedName)}`);
+
+  return (
+    <Screen
+      title="Delete the family"
+      footer={
+        <OnlineButton
+          label="Delete everything"
+          variant="danger"
+          isDisabled={!isFamilyName(family, typedName)}
+          onPress={deleteFamily}
+        />
+      }
+    >
+      <Text>
+        Every event, task, recipe, note and photo will be erased, and everyone will be signed out. This can't
+        be undone, so export first if you want a copy.
+      </Text>
+      <Field label={label}>
+        <TextBox label={label} value={typedName} onChangeText={setTypedName} autoCorrect={false} />
+      </Field>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { isAdult, isLastParent } from "@wrenhouse/domain";
+import { Card, Text } from "@wrenhouse/ui";
+import type { ReactNode } from "react";
+import { Notice } from "../../components/Notice";
+import { OnlineButton } from "../../components/OnlineButton";
+import { Screen } from "../../components/Screen";
+import { useDevice } from "../../hooks/useDevice";
+import { useDownload } from "../../hooks/useDownload";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useSignOut } from "../../hooks/useSignOut";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+
+function ActionCard({ title, message, children }: { title: string; message: string; children: ReactNode }) {
+  return (
+    <Card>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      <Text color="secondary">{message}</Text>
+      {children}
+    </Card>
+  );
+}
+
+export function YourDataScreen({ navigation }: ScreenProps<"YourData">) {
+  const { currentMember, members } = useHousehold();
+  const { dialogs } = useDevice();
+  const { signOutEverywhere, signOutWithRequest } = useSignOut();
+  const download = useDownload();
+
+  async function deleteAccount() {
+    const confirmation = {
+      title: "Delete your account?",
+      message: "This can't be undone.",
+      confirmLabel: "Delete",
+    };
+    if (await dialogs.confirm(confirmation)) await signOutWithRequest("DELETE", "/me");
+  }
+
+  return (
+    <Screen title="Your data">
+      {isAdult(currentMember) && (
+        <ActionCard
+          title="Export"
+          message="One zip file with your family's calendar, lists, notes, recipes and photos."
+        >
+          <OnlineButton
+            label="Export everything"
+            icon="download-outline"
+            onPress={() => download("/export", "wrenhouse-export.zip", "application/zip")}
+          />
+        </ActionCard>
+      )}
+      <ActionCard title="Lost a phone?" message="Sign out on every device, including this one.">
+        <OnlineButton label="Sign out everywhere" variant="secondary" onPress={signOutEverywhere} />
+      </ActionCard>
+      <ActionCard
+        title="Delete your account"
+        message="Your notes, photos, emails and connected calendars are erased. Shared events, tasks and recipes stay, without your name."
+      >
+        {isLastParent(currentMember, members) ? (
+          <Notice
+            tone="neutral"
+            icon="information-circle"
+            message="You're the only parent. First make someone else a parent, or delete the family."
+          />
+        ) : (
+          <OnlineButton label="Delete account" variant="danger" onPress={deleteAccount} />
+        )}
+      </ActionCard>
+      {currentMember.role === "parent" && (
+        <ActionCard title="Delete the family" message="Everything is erased, for everyone.">
+          <OnlineButton
+            label="Delete family"
+            variant="danger"
+            onPress={() => navigation.navigate("DeleteFamily")}
+          />
+        </ActionCard>
+      )}
+    </Screen>
+  );
+}
