@@ -1,4 +1,4 @@
-import { addDays, getWeekStart, parseShoppingLines, WEEK_DAY_COUNT } from "@wrenhouse/domain";
+import { addDays, getWeekStart, parseShoppingLines } from "@wrenhouse/domain";
 import type { Meal, ShoppingItem } from "@wrenhouse/domain";
 import type { DemoFamily } from "./demoFamily";
 import recipes from "./recipes.json";

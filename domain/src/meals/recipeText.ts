@@ -30,6 +30,13 @@ const SECTION_HEADINGS: [RecipeSection, string[]][] = [
   ],
 ];
 
+const SECTION_PATTERNS = SECTION_HEADINGS.map(([section, phrases]) => ({
+  section,
+  pattern: new RegExp(`^[^a-z]*(?:(?:the|recipe|heres) )?(?:${phrases.join("|")})\\b`, "i"),
+}));
+
+/** Such as "Preparation time: 10 minutes". */
+const SENTENCE_OR_LABELLED_VALUE = /\.$|\btime\b|: ?\d/i;
 const MAX_HEADING_WORD_COUNT = 7;
 const MAX_INGREDIENT_WORD_COUNT = 7;
 const SERVINGS_BEFORE_COUNT =
@@ -40,17 +47,10 @@ const BULLET = /^[-–*•·▢☐□]+\s*/;
 
 /** Recognizes a heading such as "Ingredients", "The method:" or "Ingredients (serves 4)". */
 export function findRecipeSection(line: string): RecipeSection | undefined {
-  const words =
-    line
-      .toLowerCase()
-      .replace(/['’]/g, "")
-      .match(/\p{L}+/gu) ?? [];
-  // A sentence, or a label with a value, such as "Preparation time: 10 minutes".
-  if (words.length > MAX_HEADING_WORD_COUNT || /\.$|\btime\b|: ?\d/i.test(line)) return undefined;
-  const heading = `${words.join(" ").replace(/^(?:the|recipe|heres) /, "")} `;
-  return SECTION_HEADINGS.find(([, phrases]) =>
-    phrases.some((phrase) => heading.startsWith(`${phrase} `)),
-  )?.[0];
+  const text = line.replace(/['’]/g, "");
+  const section = SECTION_PATTERNS.find(({ pattern }) => pattern.test(text))?.section;
+  if (!section || text.split(/\P{L}+/u).filter(Boolean).length > MAX_HEADING_WORD_COUNT) return undefined;
+  return SENTENCE_OR_LABELLED_VALUE.test(text) ? undefined : section;
 }
 
 export function toServings(count: number | undefined): number | undefined {

@@ -1,5 +1,5 @@
 /** A kind of food that a note can exclude. Every list is comma-separated. */
-export interface FoodGroup {
+interface FoodGroup {
   /** The words for the group in a note, besides its key. */
   aliases?: string;
   /** Foods that are, or usually contain, this food. In doubt a food is listed, because a miss can do harm. */

@@ -1,5 +1,4 @@
 import { findRecipeSection, groupBy, type RecipeSection } from "@wrenhouse/domain";
-import type { Element } from "domhandler";
 import type { HtmlLine } from "./htmlLines";
 
 /** A part of a page that may be a recipe's ingredients or steps. */
@@ -14,16 +13,8 @@ export interface ContentBlock {
 const MAX_SECTION_LINE_COUNT = 300;
 const SUBHEADING = /^(?:for|to|step|\d+)\b|:$/i;
 
-function findInnermost({ blocks }: HtmlLine, tagPattern: RegExp): Element | undefined {
-  return blocks.filter(({ name }) => tagPattern.test(name)).at(-1);
-}
-
-const findList = (line: HtmlLine) => findInnermost(line, /^[ou]l$/);
-const findListItem = (line: HtmlLine) => findInnermost(line, /^li$/);
-const findHeadingTag = (line: HtmlLine) => findInnermost(line, /^h\d$/)?.name;
-
 function joinListItems(lines: HtmlLine[]): string[] {
-  return [...groupBy(lines, findListItem).values()].map((itemLines) =>
+  return [...groupBy(lines, (line) => line.ancestry.listItem).values()].map((itemLines) =>
     itemLines.map(({ text }) => text).join(" "),
   );
 }
@@ -31,8 +22,10 @@ function joinListItems(lines: HtmlLine[]): string[] {
 function endsSection(heading: HtmlLine, line: HtmlLine): boolean {
   const section = findRecipeSection(line.text);
   if (section) return section !== findRecipeSection(heading.text);
-  const [headingTag, lineTag] = [findHeadingTag(heading) ?? "h2", findHeadingTag(line)];
-  return lineTag !== undefined && lineTag <= headingTag && !findListItem(line) && !SUBHEADING.test(line.text);
+  const [headingTag, lineTag] = [heading.ancestry.headingTag ?? "h2", line.ancestry.headingTag];
+  return (
+    lineTag !== undefined && lineTag <= headingTag && !line.ancestry.listItem && !SUBHEADING.test(line.text)
+  );
 }
 
 /** Returns the lines after `heading`, up to the next heading or the end of the element that wraps its content. */
@@ -42,35 +35,35 @@ function listSectionLines(heading: HtmlLine, followingLines: HtmlLine[]): HtmlLi
     ({ text }) => !findRecipeSection(text),
   );
   // A heading often shares a wrapper with a few labels, such as a switch of units, and content starts after them.
-  const firstContentLine = lines.find((line) => findListItem(line) ?? line.text.split(" ").length > 2);
-  const wrapper = heading.blocks
-    .filter((block) => block.name !== "p" && firstContentLine?.blocks.includes(block))
+  const firstContentLine = lines.find((line) => line.ancestry.listItem ?? line.text.split(" ").length > 2);
+  const wrapper = heading.ancestry.blocks
+    .filter((block) => block.name !== "p" && firstContentLine?.ancestry.blocks.includes(block))
     .at(-1);
-  return wrapper ? lines.filter((line) => line.blocks.includes(wrapper)) : lines;
+  return wrapper ? lines.filter((line) => line.ancestry.blocks.includes(wrapper)) : lines;
 }
 
 /** Lists what stands under each heading of `section`. Where that has list items, the text around them is left out. */
 export function listHeadedBlocks(lines: HtmlLine[], section: RecipeSection): ContentBlock[] {
-  return lines.flatMap((heading, lineIndex): ContentBlock | [] => {
-    if (findRecipeSection(heading.text) !== section) return [];
+  const headings = lines.filter(({ text }) => findRecipeSection(text) === section);
+  return headings.map((heading) => {
+    const lineIndex = heading.index;
     const sectionLines = listSectionLines(
       heading,
       lines.slice(lineIndex + 1, lineIndex + MAX_SECTION_LINE_COUNT),
     );
     const itemLines = sectionLines.filter(
-      (line) => ![undefined, findListItem(heading)].includes(findListItem(line)),
+      (line) => ![undefined, heading.ancestry.listItem].includes(line.ancestry.listItem),
     );
     return itemLines[0]
-      ? { lineIndex, entries: joinListItems(itemLines), listTag: findList(itemLines[0])?.name }
+      ? { lineIndex, entries: joinListItems(itemLines), listTag: itemLines[0].ancestry.list?.name }
       : { lineIndex, entries: sectionLines.map(({ text }) => text) };
   });
 }
 
 export function listBulletedAndNumberedBlocks(lines: HtmlLine[]): ContentBlock[] {
-  const itemLines = lines.map((line, lineIndex) => ({ ...line, lineIndex })).filter(findListItem);
-  return [...groupBy(itemLines, findList)].map(([list, listLines]) => ({
-    lineIndex: listLines[0].lineIndex,
-    entries: joinListItems(listLines),
-    listTag: list?.name,
-  }));
+  return [...groupBy(lines, (line) => line.ancestry.list)].flatMap(([list, listLines]) =>
+    list && listLines.length <= MAX_SECTION_LINE_COUNT
+      ? { lineIndex: listLines[0].index, entries: joinListItems(listLines), listTag: list.name }
+      : [],
+  );
 }

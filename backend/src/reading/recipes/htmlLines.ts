@@ -1,11 +1,21 @@
 import { hasChildren, isTag, isText, type AnyNode, type Element } from "domhandler";
 import { parseDocument } from "htmlparser2";
 
+/** The block elements around some text. */
+interface Ancestry {
+  /** Outermost first. */
+  blocks: Element[];
+  list?: Element;
+  listItem?: Element;
+  /** Such as "h2". */
+  headingTag?: string;
+}
+
 /** A run of text that a browser would draw as one paragraph. */
 export interface HtmlLine {
   text: string;
-  /** The block elements around the text, outermost first. */
-  blocks: Element[];
+  index: number;
+  ancestry: Ancestry;
 }
 
 const BLOCK_TAGS = new Set(
@@ -16,37 +26,47 @@ const BLOCK_TAGS = new Set(
 const SKIPPED_TAGS = new Set(
   "button figcaption footer iframe nav noscript script select style svg template textarea title".split(" "),
 );
-const HIDING_CLASSES = new Set(["hide", "hidden", "sr-only", "visually-hidden", "screen-reader-text"]);
+const HIDING_CLASS = /(?:^| )(?:hide|hidden|sr-only|visually-hidden|screen-reader-text)(?: |$)/;
+/** Matches no single space, because replacing every one of them is most of the cost of a long page. */
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]|\u200b/g;
 
 function isSkipped({ name, attribs }: Element): boolean {
-  const classNames = attribs.class?.split(" ") ?? [];
-  return SKIPPED_TAGS.has(name) || classNames.some((className) => HIDING_CLASSES.has(className));
+  return SKIPPED_TAGS.has(name) || HIDING_CLASS.test(attribs.class ?? "");
+}
+
+function enterBlock({ blocks, list, listItem, headingTag }: Ancestry, block: Element): Ancestry {
+  return {
+    blocks: [...blocks, block],
+    list: block.name === "ul" || block.name === "ol" ? block : list,
+    listItem: block.name === "li" ? block : listItem,
+    headingTag: /^h\d$/.test(block.name) ? block.name : headingTag,
+  };
 }
 
 export function listHtmlLines(root: AnyNode): HtmlLine[] {
   const lines: HtmlLine[] = [];
   let pendingText = "";
 
-  function endLine(blocks: Element[]) {
-    const text = pendingText.replace(/[\s\u200b]+/g, " ").trim();
-    if (text) lines.push({ text, blocks });
+  function endLine(ancestry: Ancestry) {
+    const text = pendingText && pendingText.replace(IRREGULAR_WHITESPACE, " ").trim();
+    if (text) lines.push({ text, index: lines.length, ancestry });
     pendingText = "";
   }
 
-  function visitNode(node: AnyNode, blocks: Element[]) {
+  function visitNode(node: AnyNode, ancestry: Ancestry) {
     if (isText(node)) pendingText += node.data;
     if (!hasChildren(node) || (node !== root && isTag(node) && isSkipped(node))) return;
     const isBlock = isTag(node) && BLOCK_TAGS.has(node.name);
-    const innerBlocks = isBlock ? [...blocks, node] : blocks;
-    if (isBlock) endLine(blocks);
+    const innerAncestry = isBlock ? enterBlock(ancestry, node) : ancestry;
+    if (isBlock) endLine(ancestry);
     // Adjacent elements, such as table cells, are set apart by style alone.
     else if (node.prev && isTag(node.prev)) pendingText += " ";
-    for (const child of node.children) visitNode(child, innerBlocks);
-    if (isBlock) endLine(innerBlocks);
+    for (const child of node.children) visitNode(child, innerAncestry);
+    if (isBlock) endLine(innerAncestry);
   }
 
-  visitNode(root, []);
-  endLine([]);
+  visitNode(root, { blocks: [] });
+  endLine({ blocks: [] });
   return lines;
 }
 

@@ -61,7 +61,7 @@ function findTitle(document: Document, lines: HtmlLine[]): string {
   const windowTitle = textContent(selectOne("title", document.children) ?? []).trim();
   const [pageName = ""] = windowTitle.split(/ [|–—·-] /);
   const listHeadings = (tagName: string) =>
-    lines.filter(({ blocks }) => blocks.some(({ name }) => name === tagName)).map(({ text }) => text);
+    lines.filter(({ ancestry }) => ancestry.headingTag === tagName).map(({ text }) => text);
   const isRepeated = (heading: string) => pageName.toLowerCase().includes(heading.toLowerCase());
   const mainHeadings = listHeadings("h1");
   return [...mainHeadings, ...listHeadings("h2")].find(isRepeated) ?? mainHeadings[0] ?? pageName;

@@ -72,7 +72,7 @@ function parseNumber(text: string): ParseResult<number> | undefined {
 }
 
 /** `qty` is the upper end of a range, so that the shopping list never buys too little. */
-export interface QuantityRange {
+interface QuantityRange {
   qty: number;
   minQty: number;
 }

@@ -1,6 +1,7 @@
 import { ideaRequestSchema, type IdeaRequest, type IdeaResponse } from "@wrenhouse/domain";
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
+import { EmptyView } from "../../components/EmptyView";
 import { FormError } from "../../components/form/FormError";
 import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
@@ -60,7 +61,15 @@ export function MealIdeasScreen() {
         onPress={submit}
       />
       <FormError control={control} />
-      {result && <IdeaResults {...result.response} />}
+      {result ? (
+        <IdeaResults {...result.response} />
+      ) : (
+        <EmptyView
+          icon="restaurant"
+          title="What's for dinner?"
+          message="Fill in as much or as little as you like. You get five whole recipes, and keep only the ones you want."
+        />
+      )}
       {result && listTitles(result.response).length > 0 && (
         <OnlineButton label="Show other ideas" variant="link" onPress={() => loadIdeas(result.nextRequest)} />
       )}
