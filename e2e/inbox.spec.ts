@@ -73,6 +73,7 @@ test("mail past the free limit waits visibly", async ({ page, server, parent }) 
 
   await pressButton(page, /Waiting: monthly limit/);
   await expect(page.getByRole("button", { name: "See Premium" })).toBeVisible();
+  await expect(page.getByText(PARTY_INVITATION.text)).toBeVisible(PARSING_TIMEOUT);
 });
 
 test("an adult adds another address with a code", async ({ page, server, parent }) => {

@@ -2,7 +2,7 @@ import escapeHtml from "escape-html";
 import type { CapturedMail } from "./smtpSink";
 
 const STYLE = `
-  :root { color-scheme: light dark; }
+  :root { color-scheme: light dark; background: Canvas; }
   body { font: 15px system-ui, sans-serif; max-width: 640px; margin: 32px auto; padding: 0 16px; }
   article { border: 1px solid #8884; border-radius: 16px; padding: 0 16px; margin: 16px 0; }
   pre { font: inherit; white-space: pre-wrap; }

@@ -1,6 +1,4 @@
-import type { DNSResolver } from "mailauth";
-import { dkimVerify } from "mailauth/lib/dkim/verify";
-import { spf } from "mailauth/lib/spf";
+import type { DKIMVerifyResult, DNSResolver, SPFResult } from "mailauth";
 import type { Delivery } from "./smtpListener";
 
 const SPF_TIMEOUT_MS = 20_000;
@@ -26,14 +24,11 @@ function isSameOrSubdomain(domain: string, parentDomain: string): boolean {
  * Requires an aligned SPF or DKIM pass for the From header. DMARC policies are not consulted, because the largest
  * providers publish p=none, which would admit forged mail.
  */
-export async function authenticateSender(
-  { raw, envelopeSender, clientIp, heloName }: Delivery,
-  resolver: DNSResolver,
-): Promise<SenderAuthentication> {
-  const [dkimResult, spfResult] = await Promise.all([
-    dkimVerify(raw, { resolver }),
-    spf({ resolver, sender: envelopeSender, ip: clientIp, helo: heloName, maxElapsedTime: SPF_TIMEOUT_MS }),
-  ]);
+function evaluateResults(
+  envelopeSender: string,
+  dkimResult: DKIMVerifyResult,
+  spfResult: SPFResult,
+): SenderAuthentication {
   const fromAddress = dkimResult.headerFrom[0]?.toLowerCase() ?? "";
   const fromDomain = fromAddress.slice(fromAddress.lastIndexOf("@") + 1);
   const hasSingleAuthor =
@@ -50,5 +45,18 @@ export async function authenticateSender(
     headerFrom: { address: fromAddress, isVerified: hasSingleAuthor && (hasAlignedSpf || hasAlignedDkim) },
     envelopeSender: { address: envelopeSender.toLowerCase(), isVerified: hasSpfPass },
     hasTemporaryError: [spfResult, ...dkimResult.results].some(({ status }) => status.result === "temperror"),
+  };
+}
+
+/** Loads mailauth, which is slow enough that it must happen before the server takes requests, and only if it takes mail. */
+export async function createSenderAuthenticator(resolver: DNSResolver) {
+  const { dkimVerify } = await import("mailauth/lib/dkim/verify");
+  const { spf } = await import("mailauth/lib/spf");
+  return async ({ raw, envelopeSender, clientIp, heloName }: Delivery): Promise<SenderAuthentication> => {
+    const [dkimResult, spfResult] = await Promise.all([
+      dkimVerify(raw, { resolver }),
+      spf({ resolver, sender: envelopeSender, ip: clientIp, helo: heloName, maxElapsedTime: SPF_TIMEOUT_MS }),
+    ]);
+    return evaluateResults(envelopeSender, dkimResult, spfResult);
   };
 }

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { readFileSync } from "node:fs";
 import type { Logger } from "pino";
-import { SMTPServer, type SMTPServerDataStream, type SMTPServerOptions } from "smtp-server";
+import type { SMTPServerDataStream, SMTPServerOptions } from "smtp-server";
 import type { Settings } from "../../config/settings";
 
 const MAX_MESSAGE_BYTES = 40 * 1024 ** 2;
@@ -75,6 +75,7 @@ export async function startSmtpListener(
   logger: Logger,
   { isKnownRecipient, receiveDelivery }: DeliveryHandlers,
 ): Promise<() => Promise<void>> {
+  const { SMTPServer } = await import("smtp-server");
   const bufferMessage = createMessageBufferer();
 
   function toSmtpError(error: Error): SmtpError {

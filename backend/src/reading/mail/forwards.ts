@@ -1,3 +1,4 @@
+import { MAX_TITLE_LENGTH } from "@wrenhouse/domain";
 import type { TextBlock } from "../prose/textBlock";
 import type { EmailMessage, EmailThread } from "./emailContent";
 
@@ -31,7 +32,7 @@ function readQuotedHeaders(blocks: TextBlock[], startIndex: number) {
     const key = name?.toLowerCase().replace("sent", "date");
     const isAddressContinuation = blockCount > 0 && block.isAttached && /@\S+[>,;]$/.test(block.text);
     if (key ? values.has(key) : !isAddressContinuation) break;
-    if (key) values.set(key, value);
+    if (key) values.set(key, value.slice(0, MAX_TITLE_LENGTH));
   }
   return values.has("from") && values.has("subject") ? { values, blockCount } : undefined;
 }
@@ -68,7 +69,10 @@ function splitSections(message: EmailMessage): Section[] {
     sections.push(section);
     nextIndex = index + (headers?.blockCount ?? 1);
   }
-  return sections.map((each) => ({ ...each, subject: each.subject.replace(SUBJECT_PREFIXES, "") }));
+  return sections.map((each) => ({
+    ...each,
+    subject: each.subject.slice(0, MAX_TITLE_LENGTH).replace(SUBJECT_PREFIXES, ""),
+  }));
 }
 
 /** Separates what each forwarder wrote on top from the innermost message and the earlier messages that it quotes. */

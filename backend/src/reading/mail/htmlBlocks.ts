@@ -2,6 +2,10 @@ import { Parser } from "htmlparser2";
 import type { TextBlock } from "../prose/textBlock";
 import { cleanLine } from "./characters";
 
+const MAX_HTML_LENGTH = 1_000_000;
+const MAX_DEPTH = 2000;
+const CHUNK_LENGTH = 10_000;
+
 const HEADING_TAGS = ["h1", "h2", "h3", "h4", "h5", "h6"];
 const PARAGRAPH_TAGS = new Set([
   ...HEADING_TAGS,
@@ -36,7 +40,7 @@ const ROOT_ELEMENT: OpenElement = { isOmitted: false, isEmphasized: false, isJso
 class BlockCollector {
   readonly blocks: TextBlock[] = [];
   readonly jsonLdScripts: string[] = [];
-  private readonly openElements: OpenElement[] = [];
+  readonly openElements: OpenElement[] = [];
   private lineText = "";
   private scriptText = "";
   private isHeading = true;
@@ -112,8 +116,19 @@ class BlockCollector {
   }
 }
 
-export function parseHtmlBody(html: string): { blocks: TextBlock[]; jsonLdScripts: string[] } {
+/** Stops at markup that is nested too deeply, which htmlparser2 parses in quadratic time. */
+export function parseHtmlBody(html: string) {
   const collector = new BlockCollector();
-  new Parser(collector).end(html);
-  return { blocks: collector.blocks, jsonLdScripts: collector.jsonLdScripts };
+  const parser = new Parser(collector);
+  let parsedLength = 0;
+  while (parsedLength < Math.min(html.length, MAX_HTML_LENGTH) && collector.openElements.length < MAX_DEPTH) {
+    parser.write(html.slice(parsedLength, parsedLength + CHUNK_LENGTH));
+    parsedLength += CHUNK_LENGTH;
+  }
+  parser.end();
+  return {
+    blocks: collector.blocks,
+    jsonLdScripts: collector.jsonLdScripts,
+    isTruncated: parsedLength < html.length,
+  };
 }

@@ -35,7 +35,8 @@ export function readEmail({
   context: ReadingContext;
 }): Finding[] {
   const memberIds = findNotedMemberIds(content, context);
-  const originalContext = getMessageContext(content.threads[0]?.[0], context);
+  const original = content.threads[0]?.[0];
+  const originalContext = { ...getMessageContext(original, context), senderName: original?.senderName };
 
   const structuredFindings = [
     ...content.invitations.flatMap((invitation) => readInvitation(invitation, originalContext)),

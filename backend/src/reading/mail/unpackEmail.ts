@@ -9,7 +9,6 @@ import { parsePlainTextBody } from "./plainTextBlocks";
 
 const MAX_MESSAGE_COUNT = 10;
 const MAX_MULTIPART_COUNT = 20;
-const MAX_HTML_LENGTH = 1_000_000;
 const MAX_TEXT_LENGTH = 50_000;
 const OPAQUE_TYPE_PREFIX = "application/x-unparsed-";
 const PARSER_OPTIONS = { forceRfc822Attachments: true, maxNestingDepth: MAX_MULTIPART_COUNT + 1 };
@@ -44,14 +43,14 @@ async function parseMime(raw: Buffer): Promise<Email | undefined> {
 }
 
 function readBody({ html = "", text = "" }: Email) {
-  const htmlBody = parseHtmlBody(html.slice(0, MAX_HTML_LENGTH));
+  const htmlBody = parseHtmlBody(html);
   const hasHtmlText = htmlBody.blocks.length > 0;
   const allBlocks = hasHtmlText ? htmlBody.blocks : parsePlainTextBody(text.slice(0, MAX_TEXT_LENGTH));
   let textLength = 0;
   const blocks: TextBlock[] = allBlocks.filter(
     (block) => (textLength += block.text.length) <= MAX_TEXT_LENGTH,
   );
-  const isSourceTruncated = hasHtmlText ? html.length > MAX_HTML_LENGTH : text.length > MAX_TEXT_LENGTH;
+  const isSourceTruncated = htmlBody.isTruncated || (!hasHtmlText && text.length > MAX_TEXT_LENGTH);
   return { ...htmlBody, blocks, isTruncated: isSourceTruncated || blocks.length < allBlocks.length };
 }
 

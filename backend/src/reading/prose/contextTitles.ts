@@ -6,7 +6,14 @@ import { isPlaceLine, namesEvent } from "./nounPhrases";
 import type { Passage, ProseDocument } from "./passage";
 import { isFragment, type Statement } from "./statements";
 import { extractTopic } from "./topics";
-import { containsWord, EVENT_NOUNS, GENERIC_EVENT_NOUNS, hasWord, MESSAGE_WORDS } from "./vocabulary";
+import {
+  containsWord,
+  EVENT_NOUNS,
+  GENERIC_EVENT_NOUNS,
+  hasWord,
+  isSpecificEventNoun,
+  MESSAGE_WORDS,
+} from "./vocabulary";
 
 const MAX_HEADING_WORDS = 9;
 /** A nearby line must score above this to be a better title than the topic. */
@@ -71,7 +78,11 @@ export function completeTitle(ownTitle: string, contextTitles: string[], documen
 /** For the only event of a text, whose topic may say more than its sentence did. */
 export function addTopicToTitle(title: string, document: ProseDocument): string {
   const { topic } = document;
-  const isMoreSpecific = containsWord(topic, EVENT_NOUNS) || !containsWord(title, EVENT_NOUNS);
+  const hasSpecificName = splitWords(title).some(
+    ({ text, folded }, index) => isSpecificEventNoun(folded) || (index > 0 && /^\p{Lu}/u.test(text)),
+  );
+  const isMoreSpecific =
+    containsWord(topic, EVENT_NOUNS) || !containsWord(title, EVENT_NOUNS) || !hasSpecificName;
   const isNew = !isGenericTitle(topic, document) && measureTitleOverlap(title, topic) === 0;
   return isMoreSpecific && isNew ? cleanTitle(`${topic}: ${title}`) : title;
 }

@@ -1,4 +1,4 @@
-import { getDayOf, isDay } from "@wrenhouse/domain";
+import { DAY_MS, getDayOf, isDay } from "@wrenhouse/domain";
 import { splitWords } from "../text";
 import type { Finding } from "./passage";
 import { hasWord, MESSAGE_WORDS } from "./vocabulary";
@@ -28,7 +28,8 @@ function haveSimilarTitles(left: Finding, right: Finding): boolean {
 
 function isRepetition(left: Finding, right: Finding, timeZone: string): boolean {
   const [leftDate, rightDate] = [getFindingDate(left), getFindingDate(right)];
-  if (left.kind !== right.kind || !leftDate || !rightDate) return false;
+  const areNear = Math.abs(Date.parse(leftDate) - Date.parse(rightDate)) < 2 * DAY_MS;
+  if (left.kind !== right.kind || !areNear) return false;
   if (isDay(leftDate) || isDay(rightDate)) {
     return getDayOf(leftDate, timeZone) === getDayOf(rightDate, timeZone) && haveSimilarTitles(left, right);
   }

@@ -10,7 +10,7 @@ import { isFragment } from "./statements";
 import { getPrecedingWords } from "./tokens";
 import { hasWord, PAYMENT_NOUNS } from "./vocabulary";
 
-const NOT_AN_EVENT = pattern`^(?:if|unless|in case)\b|\bbye\b|\b(?:can't|cannot|doesn't work|won't work|unavailable)\b(?! wait)`;
+const NOT_AN_EVENT = pattern`^(?:if|unless|in case)\b|\bbye\b|, off$|\b(?:can't|cannot|doesn't work|won't work|unavailable)\b(?! wait)`;
 const INVITATION_CUE = pattern`\b(?:join us|save the date|mark your calendars?|see you|(?:it|this) (?:is|will)|it's|date is)\b`;
 const LIMIT_PREPOSITION = pattern`^(?:until|through|thru|after|since)$`;
 const PROPER_NAME = /^\p{Lu}\S* \p{Lu}/u;

@@ -3,7 +3,7 @@ import type { ReadingContext } from "../text";
 import { mergeFindings } from "./duplicates";
 import { readEvent } from "./events";
 import { addTopicToTitle } from "./contextTitles";
-import type { Finding, Passage, ProseDocument, ProseSource } from "./passage";
+import { findChildIds, type Finding, type Passage, type ProseDocument, type ProseSource } from "./passage";
 import { isAdvertisement, isRelevant } from "./relevance";
 import { applySharedDates, isUndatedSeries } from "./sharedDates";
 import { hasDay, splitStatements, type Statement } from "./statements";
@@ -107,6 +107,7 @@ export function listProseFindings(
     context,
     senderName,
     memberIds,
+    childIds: findChildIds(text, context),
     topic: extractTopic(topic, context),
   });
   const findings = mergeFindings(readPassages(passages), context.timeZone);

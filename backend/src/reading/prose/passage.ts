@@ -24,6 +24,8 @@ export interface Passage {
 
 export interface ProseDocument extends Required<ProseSource> {
   text: string;
+  /** The children that `text` names anywhere. */
+  childIds: string[];
   statements: Statement[];
   context: ReadingContext;
 }
@@ -39,18 +41,25 @@ export interface Finding extends Proposal {
 }
 
 /** Only children are looked for, because a letter names adults in its greeting whoever it is about. */
+export function findChildIds(text: string, { members }: ReadingContext): string[] {
+  return findMemberIds(
+    text,
+    members.filter(({ role }) => role === "child"),
+  );
+}
+
 export function findPassageMemberIds({ statement, before, document }: Passage): string[] {
-  const children = document.context.members.filter(({ role }) => role === "child");
+  const { context } = document;
   const nearbyStatements = before.filter(
     ({ paragraphIndex }) => paragraphIndex >= statement.paragraphIndex - 1,
   );
   const candidates = [
-    findMemberIds(
+    findChildIds(
       `${statement.fields.people ?? ""} ${statement.fields.title ?? ""} ${statement.text}`,
-      children,
+      context,
     ),
     document.memberIds,
-    ...nearbyStatements.map(({ rawText }) => findMemberIds(rawText, children)),
+    ...nearbyStatements.map(({ rawText }) => findChildIds(rawText, context)),
   ];
-  return candidates.find((ids) => ids.length > 0) ?? findMemberIds(document.text, children);
+  return candidates.find((ids) => ids.length > 0) ?? document.childIds;
 }

@@ -18,8 +18,8 @@ const FOOTER = toAlternation(`
   you received this, view (?:this email )?in (?:your )?browser, do not reply, this (?:email|message) was sent`);
 const RECORD_DATE = toAlternation(`
   (?:order|statement|invoice|bill|billing|issue|purchase|transaction|birth|rain|notice|read|original|previous|old) date, date of birth, dob,
-  (?:billing|service|statement) (?:period|cycle), last (?:updated|payment|visit), issued, printed, dated, posted on,
-  as of, week of, volume \\d+, issue \\d+, estimated delivery, has shipped, ^arriving, effective, meter read\\w*,
+  (?:billing|service|statement|policy|coverage) (?:period|cycle|term), last (?:updated|payment|visit), issued, printed, dated, posted on,
+  as of, week of, volume \\d+, issue \\d+, estimated delivery, has shipped, (?:to|will) ship, ^arriving, effective, meter read\\w*,
   next (?:bill|statement)`);
 const PROMOTION = toAlternation(`
   \\d+% off, \\d+ off, shop now, shop the, buy now, free shipping, promo code, (?:use|with) code, coupon, sale ends, flash sale,
@@ -29,7 +29,7 @@ const PROMOTION = toAlternation(`
 const OPENING_HOURS_CUE = pattern`\b${OPENING_HOURS}(?!\w)`;
 const BOILERPLATE = pattern`©|\b(?:${FOOTER}|${RECORD_DATE}|${PROMOTION})(?!\w)`;
 const TERMS_AND_CONDITIONS = pattern`^(?:\w+ )?(?:late (?:fee|charge)s?|cancellations|refunds?|returns)\b|free cancellation`;
-const PROMOTION_CUE = pattern`\b(?:${PROMOTION}|order now|buy tickets|save \d+|(?:just|only) [$£€]\d+|hurry|offer|promotions?|discounts?|savings)\b`;
+const PROMOTION_CUE = pattern`\b(?:${PROMOTION}|order now|buy tickets|save \d+|(?:just|only) [$£€]\d+|hurry|terms apply|from [$£€]\d+|offer|promotions?|discounts?|savings)\b`;
 const MAX_LENGTH_PER_PROMOTION_CUE = 300;
 const PRESENT_AUXILIARY = pattern`^(?:is|are|am|be|been|being|has|have|will|(?:it|that|s?he)'s|\w+'(?:re|ve|ll))$`;
 

@@ -3,7 +3,7 @@ import { pattern } from "../text";
 import { namesEvent } from "./nounPhrases";
 import { hasDay, isFragment, type Statement } from "./statements";
 import type { Token } from "./tokens";
-import { EVENT_NOUNS, GENERIC_EVENT_NOUNS, hasWord } from "./vocabulary";
+import { isSpecificEventNoun } from "./vocabulary";
 
 const PLACE_OR_TIME_WORD = pattern`^(?:at|in|until|to|sharp|\d.*)$`;
 const DATE_REFERENCE = pattern`\b(?:by|before) (?:then|th(?:at|is) date)\b`;
@@ -47,9 +47,7 @@ export function isUndatedSeries({ tokens }: Statement): boolean {
 /** Returns the day of `statement` as a token for a series, if it says when a series starts or ends. */
 function readSeriesBound({ tokens, text }: Statement): Token | undefined {
   const token = tokens.find(hasDay);
-  const namesOtherEvent = tokens.some(
-    ({ word }) => hasWord(EVENT_NOUNS, word) && !hasWord(GENERIC_EVENT_NOUNS, word),
-  );
+  const namesOtherEvent = tokens.some(({ word }) => isSpecificEventNoun(word));
   if (!token?.date || token.date.when.repeat || namesOtherEvent) return undefined;
   const { day, lastDay } = token.date.when;
   if (lastDay || SERIES_START_CUE.test(text)) return token;

@@ -20,6 +20,8 @@ export interface Statement {
   paragraphIndex: number;
 }
 
+/** Reading is quadratic in a sentence's length, so text goes in chunks that end at a sentence or word if they can. */
+const TEXT_CHUNK = /.{1,1000}$|.{1,1000}\p{Ll}{4}[.!?] |.{1,1000} |.{1,1000}/gsu;
 const CLAUSE_CONJUNCTION = pattern`^(?:and|but|then|while|so|followed|with)$`;
 const RANGE_END_CUE = pattern`\b(?:until|till|through|thru|ends?|ending|returning)(?: on)?$`;
 
@@ -85,7 +87,9 @@ export function splitStatements(blocks: TextBlock[], context: ReadingContext): S
     const { fields, sourceBoxes = [], isHeading = false } = block;
     const isTableRow = block.cells !== undefined;
     if (!block.isAttached) paragraphIndex += 1;
-    const sentences = tokenizeSentences(getReadableText(block), context);
+    const sentences = (getReadableText(block).match(TEXT_CHUNK) ?? []).flatMap((chunk) =>
+      tokenizeSentences(chunk, context),
+    );
     return (fields ? [sentences.flat()] : sentences).flatMap((sentence) => {
       const finalPunctuation = sentence.at(-1)?.separator.trim() ?? "";
       const sentenceText = joinTokens(sentence).replace(/\.$/, "") + finalPunctuation;

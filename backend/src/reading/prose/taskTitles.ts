@@ -8,6 +8,7 @@ const MAX_ACTION_WORDS = 10;
 const REPLY_CUE = pattern`\b(?:rsvps?|r\.s\.v\.p|regrets|respond|reply|let(?: \S+){1,3} know|head ?count)\b`;
 export const MISSING_ITEM_CUE = pattern`\b(?:we|i)(?:'re|'ll| are| will)?(?: still| also)? (?:need|missing|require|(?:have not|haven't)(?: yet)? received)\b(?! to| your help| volunteers)`;
 const PAPERWORK = pattern`\w (?:form|slip|waiver)s?$`;
+const RETURN_CUE = pattern`\b(?:returned|(?:due|come) back)\b`;
 const MONEY = String.raw`[$£€]\d[\d,]*(?:\.\d\d)?`;
 const AMOUNT_DUE = pattern`\b(?:amount due|total due|balance due|new balance|total|bill of|payment of)\W{0,4}(?:is )?(${MONEY})`;
 const WORDS_BEFORE_ACTION = createWordSet(
@@ -93,7 +94,7 @@ function describeTask(passage: Passage, eventTitle: string | undefined): string 
   if (REPLY_CUE.test(text)) return `RSVP for ${eventTitle ?? topic}`;
 
   const verb = findActionVerb(tokens);
-  if (verb) {
+  if (verb && !MISSING_ITEM_CUE.test(text)) {
     const action = readAction(tokens, verb);
     if (!isVague(action, ACTION_VERBS)) return action;
     if (verb.word === "pay" && !eventTitle) return describeBill(document);
@@ -108,7 +109,7 @@ function describeTask(passage: Passage, eventTitle: string | undefined): string 
   const purpose = eventTitle ?? (containsWord(topic, EVENT_NOUNS) ? topic : undefined);
   if (isPayment) return purpose ? `Pay ${subject} for ${purpose}` : describeBill(document);
   if (MISSING_ITEM_CUE.test(text) && !isVague(subject)) return `Send ${subject}`;
-  if (PAPERWORK.test(subject))
+  if (PAPERWORK.test(subject) || (RETURN_CUE.test(text) && !isVague(subject)))
     return `Return ${subject.replace(/^\p{Lu}(?=\P{Lu}*$)/u, (letter) => letter.toLowerCase())}`;
   return isVague(subject) ? appendTopic(subject, topic) : subject;
 }

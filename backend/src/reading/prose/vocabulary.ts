@@ -54,7 +54,7 @@ export const MESSAGE_WORDS = createWordSet(`
   event, few, for, forget, friendly, from, fyi, glance, has, heads, important, info, information, invitation,
   invite, invited, is, it's, join, key, looking, mark, message, month, moved, needed, new, news, newsletter, next, note,
   notice, notification, now, of, on, our, please, postponed, question, quick, ready, receipt, registered,
-  registration, remember, reminder, required, rescheduled, rsvp, save, schedule, scheduled, sign, signed, signup, soon, tba, tbd, thank,
+  registration, remember, reminder, required, rescheduled, rsvp, save, schedule, scheduled, set, sign, signed, signup, soon, tba, tbd, thank,
   the, thing, this, to, up, upcoming, update, updated, urgent, us, we're, weekly, welcome, what's, you, you're, your`);
 
 /** Also matches the plural of an entry. */
@@ -64,4 +64,8 @@ export function hasWord(words: ReadonlySet<string>, word: string): boolean {
 
 export function containsWord(text: string, words: ReadonlySet<string>): boolean {
   return splitWords(text).some(({ folded }) => hasWord(words, folded));
+}
+
+export function isSpecificEventNoun(word: string): boolean {
+  return hasWord(EVENT_NOUNS, word) && !hasWord(GENERIC_EVENT_NOUNS, word);
 }

@@ -2,7 +2,10 @@ import { hash } from "node:crypto";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { deriveUuid, MAX_TITLE_LENGTH, NEVER_EDITED, toInstant } from "@wrenhouse/domain";
 import { FairQueue } from "../../adapters/fairQueue";
-import { authenticateSender, type SenderAuthentication } from "../../adapters/inbox/senderAuthentication";
+import {
+  createSenderAuthenticator,
+  type SenderAuthentication,
+} from "../../adapters/inbox/senderAuthentication";
 import { SmtpError, startSmtpListener, type Delivery } from "../../adapters/inbox/smtpListener";
 import type { AppContext, FamilyScope } from "../../context";
 import { hasTombstone } from "../../models/changeLog";
@@ -74,8 +77,9 @@ function storeMessage(
 }
 
 /** Starts the SMTP listener. Returns the function that stops it. */
-export function startReceiving(context: AppContext): Promise<() => Promise<void>> {
+export async function startReceiving(context: AppContext): Promise<() => Promise<void>> {
   const { database, settings, logger, adapters } = context;
+  const authenticateSender = await createSenderAuthenticator(adapters.resolveDns);
   const turnQueue = new FairQueue(1);
   // One delivery proceeds for each turn of the event loop, so that a burst of mail cannot delay HTTP requests.
   const waitForTurn = ({ clientIp }: Delivery) => turnQueue.run(clientIp, () => yieldToEventLoop());
@@ -84,7 +88,7 @@ export function startReceiving(context: AppContext): Promise<() => Promise<void>
     const { raw, recipients } = delivery;
     await waitForTurn(delivery);
     const { subject, messageId } = await readHeaders(raw);
-    const authentication = await authenticateSender(delivery, adapters.resolveDns);
+    const authentication = await authenticateSender(delivery);
     const message = { raw, subject, authentication, fingerprint: messageId || hash("sha256", raw) };
     for (const recipient of recipients) {
       await waitForTurn(delivery);
