@@ -9,6 +9,7 @@ export const inboundEmailTable = new RecordTable<InboundEmail>("inbound_emails",
   status: "scalar",
   reason: "scalar",
   notices: "json",
+  isRetryable: "boolean",
   draftIds: "json",
   memberId: "scalar",
 });

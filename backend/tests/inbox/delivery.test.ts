@@ -1,4 +1,5 @@
 import { DAY_MS } from "@wrenhouse/domain";
+import { createTransport } from "nodemailer";
 import { setUpServer } from "../support/setUpServer";
 import { countAiActions, spendAiActions } from "../support/usage";
 import { createInboxOptions, sendAndWait, sendEmail, waitForSettledInbox } from "./support";
@@ -109,4 +110,10 @@ test("deleting an email deletes its raw message and its drafts", async () => {
 test("rejected mail cannot be parsed through Retry", async () => {
   const { id } = await sendAndWait(server, parent, STRANGER);
   expect((await parent.send("POST", `/inbox/${id}/retry`)).status).toBe(409);
+});
+
+test("STARTTLS is refused when no certificate is set", async () => {
+  const port = server.context.settings.INBOX_SMTP_PORT;
+  const transport = createTransport({ host: "127.0.0.1", port, requireTLS: true });
+  await expect(transport.verify()).rejects.toMatchObject({ command: "STARTTLS", responseCode: 500 });
 });

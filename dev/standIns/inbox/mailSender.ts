@@ -1,7 +1,7 @@
 import { DateTime } from "luxon";
 import { createTransport, type SendMailOptions } from "nodemailer";
 
-export interface OriginalEmail {
+interface OriginalEmail {
   from: string;
   subject: string;
   text: string;

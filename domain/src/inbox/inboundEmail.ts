@@ -18,6 +18,8 @@ interface InboundEmailState {
   reason: EmailStatusReason | null;
   /** One sentence for each part of a parsed email that was skipped. */
   notices: string[];
+  /** Whether parsing met an error that another attempt might not. */
+  isRetryable: boolean;
   draftIds: string[];
   /** The adult who forwarded the email; null if it was rejected. */
   memberId: string | null;
@@ -35,6 +37,7 @@ export const inboundEmailCollection = defineCollection({
     status: "received",
     reason: null,
     notices: [],
+    isRetryable: false,
     draftIds: [],
     memberId: null,
   }),
@@ -44,8 +47,4 @@ export type InboundEmail = RecordOf<typeof inboundEmailCollection>;
 /** The response of GET /inbox/:id/text. */
 export interface EmailText {
   text: string;
-}
-
-export function canRetryEmail({ status, notices }: InboundEmail): boolean {
-  return status === "failed" || (status === "parsed" && notices.length > 0);
 }

@@ -4,7 +4,7 @@ import type { Delivery } from "./smtpListener";
 const SPF_TIMEOUT_MS = 20_000;
 
 /** An address that a message claims to come from, in lower case. */
-export interface SenderClaim {
+interface SenderClaim {
   address: string;
   isVerified: boolean;
 }

@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { readFileSync } from "node:fs";
+import { createSecureContext } from "node:tls";
 import type { Logger } from "pino";
 import type { SMTPServerDataStream, SMTPServerOptions } from "smtp-server";
 import type { Settings } from "../../config/settings";
@@ -40,9 +41,11 @@ function loadSecurityOptions({ INBOX_TLS_KEY_FILE, INBOX_TLS_CERT_FILE }: Settin
   if (!INBOX_TLS_KEY_FILE || !INBOX_TLS_CERT_FILE) return { disabledCommands: ["AUTH", "STARTTLS"] };
   try {
     const [key, cert] = [readFileSync(INBOX_TLS_KEY_FILE), readFileSync(INBOX_TLS_CERT_FILE)];
+    // Throws if either file is not PEM, or if they do not belong together.
+    createSecureContext({ key, cert });
     return { disabledCommands: ["AUTH"], key, cert, minVersion: "TLSv1.2" };
   } catch (cause) {
-    throw new Error(`INBOX_TLS_KEY_FILE, INBOX_TLS_CERT_FILE: cannot read (${String(cause)})`, { cause });
+    throw new Error(`INBOX_TLS_KEY_FILE, INBOX_TLS_CERT_FILE: cannot load (${String(cause)})`, { cause });
   }
 }
 

@@ -8,6 +8,7 @@ CREATE TABLE inbound_emails (${RECORD_COLUMNS},
   status TEXT NOT NULL,
   reason TEXT,
   notices TEXT NOT NULL,
+  is_retryable INTEGER NOT NULL,
   draft_ids TEXT NOT NULL,
   member_id TEXT
 ) STRICT;

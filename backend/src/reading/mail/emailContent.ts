@@ -24,4 +24,6 @@ export interface EmailContent {
   pages: PositionedLine[][];
   /** One sentence for each part that was skipped. */
   notices: string[];
+  /** Whether extracting the text of a PDF or image failed. */
+  hasFileError: boolean;
 }

@@ -17,7 +17,7 @@ const NESTING_NOTICE = "Part of this email is nested too deeply to read.";
 const LENGTH_NOTICE = "This email is very long, so only its first part was read.";
 
 /** `files` holds the PDFs and images, whose text takes further steps to extract. */
-export type UnpackedEmail = Omit<EmailContent, "pages"> & { files: AttachedFile[] };
+type UnpackedEmail = Omit<EmailContent, "pages" | "hasFileError"> & { files: AttachedFile[] };
 
 /** Retypes each multipart past the limit as an opaque attachment, so that the parts around it still parse. */
 function flattenExcessMultiparts(raw: Buffer): Buffer {

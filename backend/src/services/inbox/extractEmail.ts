@@ -43,6 +43,7 @@ async function addFilePages(scope: FamilyScope, file: AttachedFile, content: Ema
   } catch (error) {
     scope.logger.info({ kind: file.kind, error: String(error) }, "An attachment could not be read");
     content.notices.push(`${file.label} couldn't be opened. It may be damaged or locked.`);
+    content.hasFileError = true;
   }
 }
 
@@ -54,7 +55,7 @@ export async function extractEmail(scope: FamilyScope, email: InboundEmail): Pro
   if (!unpackedEmail) return null;
 
   const { files, ...textParts } = unpackedEmail;
-  const content: EmailContent = { ...textParts, pages: [] };
+  const content: EmailContent = { ...textParts, pages: [], hasFileError: false };
   if (files.length > MAX_FILES)
     content.notices.push(`Only ${MAX_FILES} of the ${files.length} attachments were read.`);
   const isImage = (file: AttachedFile) => Number(file.kind === "image");

@@ -13,7 +13,7 @@ import { updateRecord } from "../records/recordStore";
 
 /** Returns null on a server that takes no mail. */
 export function generateInboxAddress({ INBOX_DOMAIN }: Settings): string | null {
-  return INBOX_DOMAIN ? `family-${randomBytes(10).toString("hex")}@${INBOX_DOMAIN}` : null;
+  return INBOX_DOMAIN ? `family.${randomBytes(8).toString("hex")}@${INBOX_DOMAIN}` : null;
 }
 
 export function replaceInboxAddress(caller: Caller): Family {

@@ -33,7 +33,12 @@ function createForwarderCaller(scope: FamilyScope, { memberId }: InboundEmail): 
 }
 
 /** After a retry, the drafts of the earlier attempt stay, and only new proposals are added to them. */
-function storeDrafts(caller: Caller, emailId: string, proposals: Proposal[], notices: string[]): Draft[] {
+function storeDrafts(
+  caller: Caller,
+  emailId: string,
+  proposals: Proposal[],
+  outcome: Pick<InboundEmail, "notices" | "isRetryable">,
+): Draft[] {
   return caller.database.transaction(() => {
     const email = getRecord(caller, emailRules, emailId);
     const earlierDrafts = listEmailDrafts(caller, email);
@@ -42,7 +47,7 @@ function storeDrafts(caller: Caller, emailId: string, proposals: Proposal[], not
     );
     const drafts = proposeDrafts(caller, { origin: "email", batchId: emailId }, newProposals);
     const draftIds = [...earlierDrafts, ...drafts].map(({ id }) => id);
-    updateRecord(caller, emailRules, email, { status: "parsed", draftIds, notices });
+    updateRecord(caller, emailRules, email, { ...outcome, status: "parsed", draftIds });
     return drafts;
   });
 }
@@ -54,6 +59,7 @@ function markFailed(scope: FamilyScope, emailId: string, error?: Error): void {
   if (error) scope.logger.error({ emailId, stack: error.stack }, "Parsing an email failed");
   updateRecord(scope, emailRules, email, {
     status: "failed",
+    isRetryable: true,
     reason: error ? "internal_error" : "malformed",
   });
 }
@@ -70,15 +76,12 @@ export async function parseEmail(scope: FamilyScope, email: InboundEmail): Promi
     const findings = await proposeFromEmail(createForwarderCaller(scope, email), email, content);
     // A new caller, because the member or the family may have changed while the workers ran.
     const caller = createForwarderCaller(scope, email);
-    const proposals = resolveEventUpdates(caller, findings.slice(0, MAX_DRAFTS_PER_EMAIL));
+    const proposals = resolveEventUpdates(caller, findings.slice(0, MAX_DRAFTS_PER_EMAIL)).map((proposal) =>
+      flagPastDate(caller, proposal),
+    );
     const notices =
       findings.length > MAX_DRAFTS_PER_EMAIL ? [...content.notices, DRAFT_LIMIT_NOTICE] : content.notices;
-    return storeDrafts(
-      caller,
-      email.id,
-      proposals.map((proposal) => flagPastDate(caller, proposal)),
-      notices,
-    );
+    return storeDrafts(caller, email.id, proposals, { notices, isRetryable: content.hasFileError });
   } catch (error) {
     markFailed(scope, email.id, error as Error);
     return [];

@@ -1,5 +1,5 @@
 // The queue is the inbound_emails table: each row with status "received" is waiting to be parsed.
-import { canRetryEmail, type InboundEmail } from "@wrenhouse/domain";
+import type { InboundEmail } from "@wrenhouse/domain";
 import type { AppContext, Caller, FamilyScope } from "../../context";
 import { ConflictError, HttpError } from "../../errors";
 import { listEmailsByStatus, listFamilyIdsByEmailStatus } from "../../models/inboundEmails";
@@ -65,9 +65,14 @@ export function retryEmail(caller: Caller, id: string): InboundEmail {
   const { database, family } = caller;
   return database.transaction(() => {
     const email = getRecord(caller, emailRules, id);
-    if (!canRetryEmail(email)) throw new ConflictError("not_retryable", "This email can't be read again.");
+    if (!email.isRetryable) throw new ConflictError("not_retryable", "This email can't be read again.");
     // A microtask, so that the first transaction of parsing does not start inside this one's commit callbacks.
     database.afterCommit(`parse ${id}`, () => queueMicrotask(() => startParsing(caller, family.id)));
-    return updateRecord(caller, emailRules, email, { status: "received", reason: null, notices: [] });
+    return updateRecord(caller, emailRules, email, {
+      status: "received",
+      reason: null,
+      notices: [],
+      isRetryable: false,
+    });
   });
 }

@@ -68,6 +68,7 @@ function storeMessage(
       subject: subject.slice(0, MAX_TITLE_LENGTH),
       status,
       notices: [],
+      isRetryable: false,
       draftIds: [],
     });
     insertRawEmail(database, id, status === "rejected" ? raw.subarray(0, MAX_REJECTED_BYTES) : raw);

@@ -50,7 +50,7 @@ function removeSubaddress(address: string): string {
   return address.replace(/\+[^@]*@/, "@");
 }
 
-export type SenderDecision = { memberId: string; reason: null } | { memberId: null; reason: RejectionReason };
+type SenderDecision = { memberId: string; reason: null } | { memberId: null; reason: RejectionReason };
 
 /** Accepts a message if its From header, or else its envelope sender, is a verified address of an adult. */
 export function decideSender(

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { canRetryEmail, type InboundEmail } from "@wrenhouse/domain";
+import type { InboundEmail } from "@wrenhouse/domain";
 import { Card, SPACING, Text } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
@@ -35,7 +35,7 @@ export function EmailOverview({ email, hasDrafts }: { email: InboundEmail; hasDr
           onPress={() => navigation.navigate("AddInboxSender", { email: email.from })}
         />
       )}
-      {canRetryEmail(email) && (
+      {email.isRetryable && (
         <OnlineButton label="Retry" icon="refresh" variant="secondary" onPress={() => retryEmail(email.id)} />
       )}
     </Card>
