@@ -8,7 +8,7 @@ import { PinField } from "./PinField";
 
 export function LeaveChildModeScreen() {
   const { leaveChildMode } = useChildMode();
-  const signOut = useSignOut();
+  const { signOut } = useSignOut();
   const form = useSchemaForm(pinEntrySchema, { pin: "" }, ({ pin }) => leaveChildMode(pin));
   return (
     <FormScreen
