@@ -26,7 +26,7 @@ function OpenTaskRow({ view: { family, members }, today, task }: PanelProps & { 
           {task.title}
         </WallText>
         {dueDay !== today && (
-          <WallText variant="caption" color={isOverdue ? "danger" : "secondary"}>
+          <WallText variant="caption" color={isOverdue ? "danger" : "secondary"} style={styles.dueDay}>
             {isOverdue ? "Overdue" : formatDayName(dueDay, today, family.locale)}
           </WallText>
         )}
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: WALL_SPACING.sm },
   description: { flex: 1, justifyContent: "space-between" },
   title: { flexShrink: 1 },
+  dueDay: { flexShrink: 0 },
   points: { flexDirection: "row", alignItems: "center", gap: WALL_SPACING.xs },
 });
