@@ -5,7 +5,7 @@ import type { Effect, OutboxEntry } from "./outboxEntry";
 import type { RecordCache } from "./recordCache";
 import type { Snapshot } from "./snapshot";
 
-export interface CollectionView<R> {
+interface CollectionView<R> {
   /** False until the collection has been pulled once on this device. */
   isLoaded: boolean;
   /** In no particular order. A record keeps its identity until it changes. */

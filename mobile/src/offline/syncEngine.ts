@@ -18,7 +18,7 @@ import { RecordViews } from "./recordViews";
 import { RecordWriter } from "./recordWriter";
 import { RetryTimer } from "./retryTimer";
 
-export interface SyncAdapters {
+interface SyncAdapters {
   clock: Clock;
   createId: () => string;
   storage: KeyValueStorage;
