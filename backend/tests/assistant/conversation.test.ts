@@ -22,6 +22,7 @@ describe("mending the pending draft", () => {
     ["make it all day", { start: "2027-03-12", end: "2027-03-13", allDay: true }],
     ["make it two hours", { end: "2027-03-12T23:00:00.000Z" }],
     ["every week", { rrule: "FREQ=WEEKLY" }],
+    ["remind me an hour before", { reminderMinutes: 60 }],
   ])("%s", async (correction, expectedPayload) => {
     await sendTranscript("checkup Friday at 3 for half an hour");
     await sendTranscript(correction);

@@ -34,7 +34,15 @@ function getRepeatFields({ repeat }: When): DraftPayload {
 
 /** With no day or time in `when` the payload has no start, so its draft is shown as "Couldn't read this". */
 export function buildEventPayload(
-  { when, ...fields }: ScheduledItem & { location?: string | null; memberIds?: string[]; notes?: string },
+  {
+    when,
+    ...fields
+  }: ScheduledItem & {
+    location?: string | null;
+    memberIds?: string[];
+    notes?: string;
+    reminderMinutes?: number;
+  },
   context: ReadingContext,
 ): DraftPayload {
   const schedule = resolveWhen(when, context);

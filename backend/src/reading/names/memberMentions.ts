@@ -14,10 +14,11 @@ const AMBIGUOUS_NAMES = createWordSet(`
   mark, mat, max, may, miles, nick, olive, page, pat, pearl, penny, pepper, poppy, rain, ray, reed, rich, river, rob,
   robin, rose, rosemary, ruby, sage, scout, skip, sky, star, sue, summer, sunny, van, violet, wade, will, winter`);
 const WORDS_BEFORE_PERSON = createWordSet(
-  "for, with, remind, tell, ask, give, assign, take, have, does, is, can, should, mean, not",
+  `for, with, remind, tell, ask, give, assign, take, have, does, is, can, should, mean, not, has, did, sorry, sign,
+  signed, pick, up, drop, drive`,
 );
 const WORDS_AFTER_PERSON = createWordSet(
-  "has, have, had, is, needs, need, gets, got, should, must, will, can, wants, goes, does, to, and",
+  "has, have, had, is, needs, need, gets, got, should, must, will, can, wants, goes, does, to, and, still, also, hasn't",
 );
 const DETERMINERS = createWordSet("the, a, an, my, our, your, his, their, some, this, in, of");
 

@@ -1,6 +1,15 @@
 import { findDateCandidates, includePrepositions, mergeWhens, type When } from "../dates";
 import { findMemberMentions } from "../names";
-import { collapseSpaces, getMatchSpan, pattern, toGlobal, type ReadingContext, type TextSpan } from "../text";
+import {
+  cleanTitle,
+  collapseSpaces,
+  getMatchSpan,
+  pattern,
+  toGlobal,
+  type ReadingContext,
+  type TextSpan,
+} from "../text";
+import { findReminderOffsets } from "./timeAmounts";
 
 interface Entity {
   /** What the placeholder stands for. */
@@ -8,6 +17,7 @@ interface Entity {
   when?: When;
   memberId?: string;
   points?: number;
+  reminderMinutes?: number;
 }
 
 /**
@@ -41,6 +51,7 @@ export function annotateTranscript(transcript: string, context: ReadingContext):
     }
   }
 
+  insertPlaceholders("date", findReminderOffsets(text));
   const pointsMatches = [...text.matchAll(toGlobal(POINTS_PHRASE))];
   insertPlaceholders(
     "points",
@@ -88,6 +99,10 @@ export function getPoints(clause: Clause): number | undefined {
   return listEntities(clause).findLast(({ points }) => points !== undefined)?.points;
 }
 
+export function getReminderMinutes(clause: Clause): number | undefined {
+  return listEntities(clause).find(({ reminderMinutes }) => reminderMinutes)?.reminderMinutes;
+}
+
 export function hasDeadline(clause: Clause): boolean {
   return listEntities(clause).some(
     ({ when, text }) => when && /\b(?:by|before|due|no later than)\b/i.test(text),
@@ -96,6 +111,10 @@ export function hasDeadline(clause: Clause): boolean {
 
 export function restoreText({ text, entities }: Clause): string {
   return text.replace(PLACEHOLDER, (placeholder) => entities.get(placeholder)?.text ?? placeholder);
+}
+
+export function restoreTitle(clause: Clause): string {
+  return cleanTitle(restoreText(clause)).replace(/\bi\b/g, "I");
 }
 
 export function removeMatches(text: string, ...regexes: RegExp[]): string {

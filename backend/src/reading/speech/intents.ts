@@ -12,6 +12,8 @@ export interface SpokenItem {
   when: When;
   memberIds: string[];
   location?: string;
+  /** How long before an event to be reminded. */
+  reminderMinutes?: number;
   points?: number;
   meal?: Meal;
   rawText: string;

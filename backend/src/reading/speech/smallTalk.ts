@@ -1,4 +1,5 @@
 import { pattern, toAlternation } from "../text";
+import { DATE } from "./clause";
 import type { SmallTalkTopic } from "./intents";
 
 const WITHDRAWAL = toAlternation(
@@ -22,6 +23,7 @@ export const CONVERSATIONAL_TOPICS: [SmallTalkTopic, RegExp][] = [
     "confirmation",
     pattern`^(?:yep|sure|correct|confirm(?: it| that)?|(?:save|do|add) (?:it|that)|that is (?:right|correct)|(?:sounds|looks) (?:good|right))$`,
   ],
+  ["other", pattern`^what (?:time|day) is it(?: ${DATE})?$`],
   [
     "completion",
     pattern`^(?:(?:mark|tick|check|cross)\b.* (?:done|off|complete|completed|finished)|(?:tick|check|cross) off .*)$`,

@@ -42,14 +42,15 @@ function isComplete(clause: Clause): boolean {
   return kind !== "event" || Object.keys(getWhen(clause)).length > 0;
 }
 
-/** Whether both sides state a day, a time or points, of which one thing has only one. */
+/** Whether both sides state a day, a time, points or a meal, of which one thing has only one. */
 function repeatsDetail(left: Clause, right: Clause): boolean {
   const [leftWhen, rightWhen] = [getWhen(left), getWhen(right)];
   const hasPoints = ({ text }: Clause) => text.includes("_points");
   return Boolean(
     ((leftWhen.day ?? leftWhen.repeat) && (rightWhen.day ?? rightWhen.repeat?.weekdays.length)) ||
     (leftWhen.time && rightWhen.time) ||
-    (hasPoints(left) && hasPoints(right)),
+    (hasPoints(left) && hasPoints(right)) ||
+    (MEAL_NAME.test(left.text) && MEAL_NAME.test(right.text)),
   );
 }
 

@@ -13,7 +13,10 @@ const MAX_CHOICE_COUNT = 4;
 
 function buildEditPayload({ context }: Turn, { link, fields }: Entry, edit: Edit): DraftPayload | undefined {
   const isWholeSeries = edit.type === "cancel" ? edit.isWholeSeries : edit.changes.when.repeat !== undefined;
-  const occurrence = link.originalDay && !isWholeSeries ? { originalDay: link.originalDay } : {};
+  // "Following" leaves the series' past as it was.
+  const occurrence = link.originalDay
+    ? { originalDay: link.originalDay, scope: isWholeSeries ? "following" : "this" }
+    : {};
   if (edit.type === "cancel") return occurrence;
   const changedFields =
     link.kind === "recipe" ? {} : buildChangedFields(link.kind, fields, edit.changes, context);
@@ -35,7 +38,7 @@ export function proposeEntryEdit(turn: Turn, entry: Entry, edit: Edit): Outcome 
   const drafts = proposeDrafts(turn.caller, { origin: "voice", batchId: turn.conversationId }, [
     { kind: link.kind, action: edit.type, targetId: link.id, payload, rawText: turn.transcript },
   ]);
-  const scope = payload.originalDay ? ", for that day only" : "";
+  const scope = payload.scope === "this" ? ", for that day only" : "";
   return {
     reply: `Here's the ${edit.type === "cancel" ? "one to remove" : "change"}${scope}. Nothing changes until it's confirmed.`,
     drafts,

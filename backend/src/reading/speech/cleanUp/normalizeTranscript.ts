@@ -45,6 +45,14 @@ const WORDING_REWRITES: Rewrite[] = [
   [pattern`(?<!\b(?:at|to|from) (?:\w+ )?\w+|\blet)'s (?=${PREDICATE_OPENING}\b)`, " is "],
 ];
 
+const HOLIDAY_DATES = {
+  "christmas eve": "December 24",
+  "christmas(?: day)?": "December 25",
+  "new year'?s eve": "December 31",
+  "new year'?s(?: day)?": "January 1",
+  "valentine'?s(?: day)?": "February 14",
+  halloween: "October 31",
+};
 const HOUR = "(1[0-2]|[1-9])";
 const NOT_IN_A_CODE = String.raw`(?<!\b(?:code|combination|combo|number|pin|password|size)\b.{0,16}|\b(?:${MONTH}|room|flight) |[\d:.$-])`;
 
@@ -97,6 +105,18 @@ const TIME_REWRITES: Rewrite[] = [
   ],
   [pattern`\b(?:block(?: off| out)?|set aside) ((?:\d+|an) (?:hours?|minutes))\b`, "schedule for $1"],
   [pattern`\ban? (\d+)[ -](hour|minute) (?=\w)`, "for $1 $2s a "],
+  [
+    pattern`\b(?:my|our|for the|(?:the )?rest of the) (week(?:end)?)\b(?! of)|\bthe week ahead\b`,
+    (_, unit = "week") => `this ${unit}`,
+  ],
+  [
+    pattern`(?<=\b(?:is|does|about) )(?:my|our|the) day\b(?! after| before)|\b(?:the )?rest of (?:the|my) day\b`,
+    "today",
+  ],
+  ...Object.entries(HOLIDAY_DATES).map(([name, date]): Rewrite => [
+    pattern`(?<=\b(?:on|by|before|until) )${name}\b`,
+    date,
+  ]),
   [pattern`\bfirst thing (tomorrow|\w+day)(?: morning)?`, "$1 morning"],
 ];
 

@@ -21,11 +21,12 @@ const MAX_CORRECTION_COUNT = 6;
 const REPLACING_MARKER = toAlternation(
   "i mean, i meant, make it, make that, or rather, scratch that, no wait, wait no, no sorry, no actually, actually no",
 );
-const MARKER_WORD = `(?:${REPLACING_MARKER}|${toAlternation("no, nope, wait, sorry, actually, oops, oh, anyway, hold on, hang on")})`;
+const MARKER_WORD = `(?:${REPLACING_MARKER}|${toAlternation("no, nope, wait, sorry, actually, oops, oh, okay, ok, anyway, hold on, hang on")})`;
 const MARKER = pattern`[ ,.—-]+(?:no\b(?: [a-z']+){1,5} (?:make (?:it|that)|it is)|${MARKER_WORD}(?:[ ,]+${MARKER_WORD})*)\b[ ,]*`;
 const SLOT_LEAD_IN = pattern`^ ?(?:(?:it is|that is|let's do|let's say|say) )?(?:(?:on|at|for|by|from) )?(?:the )?$`;
 /** "Add ham to the list, not ham, bacon": a phrase, the words after it, and its negation. */
 const NEGATED_PHRASE = pattern`\b((?:[\w']+ ){0,2}[\w']+)((?: [\w']+){0,4}?),? (?:${MARKER_WORD},? )*not \1\b,?(?: ${MARKER_WORD},?)* (.*)`;
+const SCOLDING = pattern`\b(?:stop|don't|quiet|shh+|honey|sweetie|buddy|guys|come here|(?:put|get|sit)\b.* (?:down|off|away|back))\b`;
 const REQUEST_WORD = pattern`\b(?:remind|add|remember|note|schedule|needs?|has|have|tell|say|list)\b`;
 /** A replaced phrase reaches back to the nearest of these words. */
 const PHRASE_BOUNDARIES =
@@ -99,7 +100,7 @@ function applyCorrection(text: string, marker: RegExpExecArray, context: Reading
     return addsDetail ? `${original} ${repair}` : replacePhrase(original, repair, context);
   }
   const isAside =
-    /sorry|anyway/i.test(marker[0]) &&
+    (/sorry|anyway/i.test(marker[0]) || (/\bok/i.test(marker[0]) && SCOLDING.test(original))) &&
     !REQUEST_WORD.test(original) &&
     findSlots(original, context).every(({ type }) => type === "member");
   return isAside ? repair : null;

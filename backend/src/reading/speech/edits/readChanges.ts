@@ -1,17 +1,20 @@
 import { cleanTitle, pattern } from "../../text";
-import { getPoints, getWhen, removeDetails, removeMatches, restoreText, type Clause } from "../clause";
+import {
+  getPoints,
+  getReminderMinutes,
+  getWhen,
+  removeDetails,
+  removeMatches,
+  restoreText,
+  type Clause,
+} from "../clause";
 import type { SpokenChanges, SpokenKind } from "../intents";
 import { MEAL_NAME, PEOPLE } from "../items/cues";
 import { extractLocation } from "../items/locations";
 import { listAttendees } from "../items/people";
 import { findMeal } from "../items/readItems";
+import { readTimeAmount, TIME_AMOUNT } from "../timeAmounts";
 
-const MINUTES_BY_UNIT: Partial<Record<string, number>> = {
-  minute: 1,
-  hour: 60,
-  day: 24 * 60,
-  week: 7 * 24 * 60,
-};
 const KINDS_BY_NOUN: Partial<Record<string, SpokenKind>> = {
   event: "event",
   task: "task",
@@ -19,22 +22,10 @@ const KINDS_BY_NOUN: Partial<Record<string, SpokenKind>> = {
   reminder: "reminder",
 };
 
-const DIRECTION = "(?:back|later|forward|up|earlier|out)";
-/** "Back an hour" or "30 minutes earlier". With no direction and no "by" it is a length. */
-export const TIME_AMOUNT = pattern`\b(?<before>${DIRECTION} )?(?<by>by )?(?<count>\d+|an?) (?<unit>minute|hour|day|week)s?(?: (?<after>${DIRECTION})| long)?\b`;
 const KIND_NOUN = pattern`\ban? (event|task|chore|reminder)\b`;
 const ALL_DAY = pattern`\ball[ -]day\b`;
 const ADDITION = pattern`\b(?:too|also|add|include|invite)\b`;
 const CONNECTORS = pattern`${PEOPLE}|${ADDITION.source}|\b(?:for|to|on|it|that|is|and|instead|coming|going|with|make|repeat)\b|[,.]`;
-
-function readTimeAmount(text: string): Pick<SpokenChanges, "shiftMinutes"> & { durationMinutes?: number } {
-  const { before, by, count, unit, after } = TIME_AMOUNT.exec(text.toLowerCase())?.groups ?? {};
-  if (!unit) return {};
-  const minutes = (Number(count) || 1) * (MINUTES_BY_UNIT[unit] ?? 1);
-  const direction = before ?? after ?? by;
-  if (!direction) return { durationMinutes: minutes };
-  return { shiftMinutes: /forward|up|earlier/.test(direction) ? -minutes : minutes };
-}
 
 /** Reads the new values in "Friday at 4", "for Mia" or "back an hour". Any other words become `title`. */
 export function readChanges(clause: Clause): SpokenChanges {
@@ -50,6 +41,7 @@ export function readChanges(clause: Clause): SpokenChanges {
     shiftMinutes,
     location,
     points: getPoints(clause),
+    reminderMinutes: getReminderMinutes(clause),
     meal: otherWords === "" ? findMeal(text) : undefined,
     kind: KINDS_BY_NOUN[KIND_NOUN.exec(text)?.[1]?.toLowerCase() ?? ""],
     isAllDay: ALL_DAY.test(text) || undefined,

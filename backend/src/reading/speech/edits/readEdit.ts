@@ -12,8 +12,9 @@ import type { SpeechIntent, SpokenChanges } from "../intents";
 import { REMINDER_CUE, NOTE_CUE } from "../items/cues";
 import { readItems } from "../items/readItems";
 import { readReference } from "../questions/readReference";
+import { TIME_AMOUNT } from "../timeAmounts";
 import { EVENT_NOUN } from "../vocabulary/activities";
-import { hasChanges, readChanges, TIME_AMOUNT } from "./readChanges";
+import { hasChanges, readChanges } from "./readChanges";
 
 const MOVE_VERB = toAlternation(
   "move, reschedule, push, change, shift, bump, postpone, switch, delay, bring, reassign, update",

@@ -12,6 +12,7 @@ import {
 import { hasTag, tagWords } from "../grammar";
 import type { SpokenKind } from "../intents";
 import { EVENT_NOUN, FACT_NOUN, TASK_VERB } from "../vocabulary/activities";
+import { REMARK_PHRASE } from "../vocabulary/remarks";
 import * as cues from "./cues";
 import { extractSubject } from "./itemSubject";
 import { namesDish, namesProduct } from "./shoppingItems";
@@ -34,14 +35,10 @@ const ATTENDANCE = pattern`\b(?:be at|attend|go to|meet|(?:take|drive|bring) (?:
 const SOCIAL_MEAL = pattern`\b${toAlternation(`with, at, out, over, coming, meet, meeting, reservations?, party, date,
   team, work, family, birthday, anniversary, club, duty, money, church, school, business, awards, rehearsal, hosting,
   going, joining, here, home, table, christmas, thanksgiving, easter`)}\b|${MEMBER}`;
-const FEELING = pattern`\b${toAlternation(`believe, hope, wish, feel, feels, feeling, love, hate, miss, can't wait, tired,
-  exhausted, glad, thank, see you, talk to you, have a (?:good|nice|great|lovely), what a, roll on, already, so much, ready for,
-  (?:is|are|am|be|been|being) (?:so|such|really|very|too|only|almost|finally|crazy|nuts|rough|busy|a (?:long|mess|nightmare)),
-  was, were`)}\b`;
 const EMPTY_SUBJECT = pattern`^(?:(?:it|that|this|is|not|no|you|i|we|am|are|something|anything|nothing|${MEMBER})\b ?)*$`;
 
 function isRemark(clause: Clause): boolean {
-  return FEELING.test(restoreText(clause));
+  return REMARK_PHRASE.test(restoreText(clause));
 }
 
 function isPast({ clause }: Features): boolean {
@@ -63,7 +60,10 @@ function isImperative(text: string): boolean {
   const [verb, next] = tagWords(text);
   const takesObject = ["Determiner", "Possessive"].some((tag) => next?.tags.has(tag));
   return (
-    verb?.tags.has("Infinitive") === true && takesObject && !EVENT_NOUN.test(text) && !FEELING.test(text)
+    verb?.tags.has("Infinitive") === true &&
+    takesObject &&
+    !EVENT_NOUN.test(text) &&
+    !REMARK_PHRASE.test(text)
   );
 }
 
@@ -73,7 +73,7 @@ function isMeal({ clause, words, hasDate, hasTime }: Features): boolean {
   if (cues.MEAL_NAME.test(words))
     return (
       !/^(?:with|at)\b/i.test(dish) &&
-      (namesDish(dish) || !(hasTime || SOCIAL_MEAL.test(dish) || FEELING.test(words)))
+      (namesDish(dish) || !(hasTime || SOCIAL_MEAL.test(dish) || REMARK_PHRASE.test(words)))
     );
   if (!hasDate || isRemark(clause)) return false;
   if (namesDish(dish)) return cues.COOKING_CUE.test(words) || (!hasTime && dish.split(" ").length <= 3);
@@ -86,8 +86,12 @@ function isMeal({ clause, words, hasDate, hasTime }: Features): boolean {
 function isPurchase({ words, hasDate }: Features): boolean {
   if (cues.SHORTAGE_CUE.test(words)) return true;
   if (cues.NEED_CUE.test(words))
-    return namesProduct(words) || !(hasDate || EVENT_NOUN.test(words) || /^i\b.* an? /i.test(words));
+    return (
+      namesProduct(words) ||
+      !(hasDate || EVENT_NOUN.test(words.split(" ").at(-1) ?? "") || /^i\b.* an? /i.test(words))
+    );
   if (hasDate) return false;
+  if (cues.PURCHASE_CUE.test(words) && /\bbuy (?!an? |.* for )/i.test(words)) return true;
   return (
     cues.STORE_CUE.test(words) ||
     (namesProduct(words) && (cues.PURCHASE_CUE.test(words) || /^add\b/i.test(words)))
@@ -98,7 +102,7 @@ function isAppointment({ clause, words, hasDate, hasTime }: Features): boolean {
   if (hasDeadline(clause)) return false;
   return (
     (hasTime && ATTENDANCE.test(words)) ||
-    (hasDate && STARTS_WITH_ADD_VERB.test(words) && EVENT_NOUN.test(words))
+    (hasDate && EVENT_NOUN.test(words) && (STARTS_WITH_ADD_VERB.test(words) || ATTENDANCE.test(words)))
   );
 }
 
@@ -106,7 +110,7 @@ function isToDo({ clause, words, hasDate }: Features): boolean {
   // With no day, a name and an order is a parent talking to a child in the room.
   const isAddressedToMember =
     pattern`^${MEMBER},? (?!to\b)|\b(?:your|that|it|me|you)\b`.test(words) && !hasDate;
-  if (isAddressedToMember || FEELING.test(words)) return false;
+  if (isAddressedToMember || REMARK_PHRASE.test(words)) return false;
   return hasDeadline(clause) || isImperative(words.replace(/^add /i, ""));
 }
 
@@ -153,7 +157,7 @@ const KIND_RULES: [SpokenKind, (features: Features) => boolean][] = [
     ({ words }) =>
       cues.CALENDAR_CUE.test(words) ||
       /^add\b/i.test(words) ||
-      (EVENT_NOUN.test(words) && !FEELING.test(words)),
+      (EVENT_NOUN.test(words) && !REMARK_PHRASE.test(words)),
   ],
 ];
 
@@ -161,8 +165,8 @@ const KIND_RULES: [SpokenKind, (features: Features) => boolean][] = [
 function isListedToDo(clause: Clause): boolean {
   const entry = extractSubject(clause, "task");
   return (
-    pattern`${MEMBER}'s list`.test(clause.text) ||
-    (isImperative(entry) && !cues.PURCHASE_CUE.test(entry) && !namesDish(entry))
+    pattern`(?:${MEMBER}'s|\bhis|\bher) list`.test(clause.text) ||
+    (isImperative(entry) && !/^(?:buy|get|grab)\b/i.test(entry) && !namesDish(entry))
   );
 }
 

@@ -15,7 +15,7 @@ const NEW = `(?:${ADD_VERB} |schedule |i (?:need|want|would like) )?(?:me )?(?:a
 
 export const NOTE_CUE = pattern`^(?:${toAlternation(`remember, note, note down, note to self, memo, memori[sz]e,
   (?:make|take|add|save|create|leave|new) (?:a )?(?:note|memory), save(?! the date), store this, keep in mind,
-  keep track, for the record, for (?:future )?reference, for later, fyi, so you know, (?:so )?(?:i|we) don't forget,
+  keep track, for the record, for (?:future )?reference, for later, fyi, (?:so )?you know, don't forget(?= (?:(?!to )\\S+ ){1,5}(?:is|are) ), (?:so )?(?:i|we) don't forget,
   (?:write|jot) (?:this |that |it )?down, don't (?:let me )?forget that`)})\b(?: (?:that|this|of|for me|for later|saying)\b)*[:,]?
   |\b(?:(?:can you |please )?(?:remember|save|note) (?:that|this)|(?:write|jot) (?:that|this|it) down|make a note(?: of (?:that|it))?)$
   |${INTO}${OWNER}?(?:notes|memory)\b`;
@@ -33,16 +33,16 @@ export const SHOPPING_LIST_CUE = pattern`(?:\bupdate |${INTO})?\b${OWNER}?(?:(?:
   |${INTO}${OWNER}?(?:groceries|cart|basket)\b|${INTO}the shopping$|^groceries\b(?! ${DATE})`;
 export const ANY_LIST_CUE = pattern`${INTO}?\b(?:${OWNER}|(?<=to ))list\b(?: (?:should|needs to) (?:also )?(?:have|include)| needs)?`;
 export const SHORTAGE_CUE = pattern`(?:\b(?:we|i) (?:are |am |have )?|^)(?:(?:all|almost|nearly|just|totally|completely|also|getting|running|ran|run) )*(?:out of(?! town| office| the office)|low on|short on)\b
-  |\b(?:we|i) (?:(?:just )?(?:used|finished|ate) (?:up )?the last(?: of the)?|don't have any)\b|^(?:there is |we have )?no more\b
+  |\b(?:we|i) (?:(?:just )?(?:used|finished|ate) (?:up )?(?:the last(?: of the)?|all (?:of )?the)|don't have any)\b|^(?:there is |we have )?no more\b
   |\b(?:is|are) (?:(?:almost|all|nearly) (?:gone|out|empty)|running (?:low|out))\b|^(?:there is|we have) no(?= .* left$)`;
 export const NEED_CUE = pattern`^(?:(?:${PEOPLE}|he|she|they|the \w+) )?(?:(?:also|really|still|will|are going to) )*(?:needs?|could use|could do with)\b(?! to\b| ${PEOPLE} to\b)`;
 export const STORE_CUE = pattern`\b(?:(?:next time|when|while|if) (?:\w+ ){1,3})(?:at|to) (?:the )?${STORE}\b|\b(?:at|from) (?:the )?${STORE}\b`;
 export const PURCHASE_CUE = pattern`^(?:${PEOPLE} )?(?:(?:need|have) to |should )?(?:buy|get|grab|pick up|order)\b`;
 
-export const TASK_LIST_CUE = pattern`${INTO}?\b${OWNER}?(?:(?:household|domestic|family|house) )?(?:(?:to[ -]?do|task|chore|job|honey[ -]do|errand)s? list|list of (?:\w+ )?(?:things to do|chores|tasks|to[ -]?do'?s))\b
+export const TASK_LIST_CUE = pattern`${INTO}?\b${OWNER}?(?:(?:household|domestic|family|house) )?(?:(?:to[ -]?do|task|chore|job|honey[ -]do|errand)s? list|list of (?:\w+ )?(?:things (?:(?:that )?(?:i|we) (?:need|have) )?to (?:do|get done|accomplish|complete)|chores|tasks|to[ -]?do'?s))\b
   |${INTO}${OWNER}?(?:chores|tasks|to[ -]?do'?s?)\b
   |(?:^|\b(?=${ADD_VERB} |an? |another ))${NEW}(?:chores?|tasks?|(?:to-do|todo|to do)s?(?= |:|$)|job(?! interview| fair))\b`;
-export const OBLIGATION_CUE = pattern`(?:\b(?:${PEOPLE}|somebody|someone) |^)(?:(?:really|still|also|both|each|all|will) )*(?:(?:needs?|has|have|ought|(?:is|are|am) supposed) to|should|must|(?:is|are) in charge of)\b|${MEMBER}'s (?:job|chore|task|turn)(?: is)?\b`;
+export const OBLIGATION_CUE = pattern`(?:\b(?:${PEOPLE}|somebody|someone) |^)(?:(?:really|still|also|both|each|all|will) )*(?:(?:needs?|has|have|ought|(?:is|are|am) supposed) to|should|must|(?:is|are) in charge of|ha(?:s|ve)n't)\b(?: really| probably| also)?|${MEMBER}'s (?:job|chore|task|turn)(?: is)?\b`;
 export const DELEGATION_CUE = pattern`^(?:(?:have|make|assign) ${PEOPLE}|(?:tell|ask|get|(?:i|we) (?:need|want)) ${PEOPLE} to\b|assign\b|can ${MEMBER}\b)`;
 
 export const CALENDAR_CUE = pattern`${INTO}?\b${OWNER}?(?:(?:family|work|shared) )?(?:calend[ae]r|diary)\b(?: (?:event|entry|with)\b)?|${INTO}${OWNER}(?:schedule|agenda|planner)\b

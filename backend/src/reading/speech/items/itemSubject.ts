@@ -15,18 +15,18 @@ const { PEOPLE } = cues;
 /** "Put", "set" and "make" are also the verbs of chores: "set the table", "put the bins out". */
 const LEADING_ADD_VERB = pattern`^(?:(?:i|we) (?:need|want|would like)(?: to)? (?=${cues.ADD_VERB}))?
   (?!(?:set|make|write) (?:the|his|her|their|your|dinner|lunch|bed)|(?:put|throw)\b.* (?:out|away|back)\b|new\b|make sure)${cues.ADD_VERB}\b[:,]?`;
-const LEADING_LINK = pattern`^(?:(?:to|that|about|of|for|as|towards|regarding|saying|called|titled|named|is|please)\b ?|[:,;] ?)+`;
+const LEADING_LINK = pattern`^(?:(?:to|that|about|of|for|as|towards|regarding|saying|later|each|both|called|titled|named|is|please)\b ?|[:,;] ?)+`;
 const LIST_OWNER = pattern`\b(?:on ?to|to|on) ${MEMBER}'s(?= (?:\S+ ){0,2}(?:list|chores|tasks|calendar|schedule))`;
 const REASON = pattern`[,;]? \b(?:because|since|cause|so (?:that|i|we|he|she|they|it)|or else|otherwise|while (?:i|you|we))\b.*`;
 /** What is left of "make sure … is on the list" or "the list needs … added to it" once the list is removed. */
-const PASSIVE_FRAME = pattern`^(?:(?:make sure|ensure)(?: that)?(?: i have)?|if|needs(?: to (?:have|include))?|should (?:also )?(?:have|include|show)|(?:can |needs to )?be updated with|update(?: with| to include)?|i (?:need|want) to show)\b
+const PASSIVE_FRAME = pattern`^(?:(?:make sure|ensure)(?: that)?(?: i have)?|if|i (?:need|want|would like)(?! to\b)|needs(?: to (?:have|include))?|should (?:also )?(?:have|include|show)|(?:can |needs to )?be updated with|update(?: with| to include)?|i (?:need|want) to show)\b
   |(?: (?:is|are|isn't|aren't|not|already|gets?|to be|added|included|put|listed|(?:to|on) (?:it|there)))+$`;
 const TRAILING_FILLER = pattern`(?: (?:too|also|instead|all day|sometime|at some point|later|each|repeating|recurring))+$`;
 
 const WORDINGS: Record<SpokenKind, Wording> = {
   memory: { cues: [cues.NOTE_CUE], frames: [pattern`^(?:add|put)\b(?: that\b)?`] },
   reminder: {
-    cues: [cues.REMINDER_CUE, cues.CALENDAR_CUE],
+    cues: [cues.REMINDER_CUE, cues.CALENDAR_CUE, pattern`\bwhen it is(?= ${DATE})`],
     frames: [
       pattern`^(?:add|remember|note to self|(?:set|create|make|send me|give me)(?: up)?(?: an?)?(?= (?:to|for|about)\b|$))\b`,
       LEADING_LINK,
@@ -54,9 +54,10 @@ const WORDINGS: Record<SpokenKind, Wording> = {
       LEADING_ADD_VERB,
       pattern`^(?:(?:i|we) (?:need|want)(?: to)? )?(?:schedule|arrange|plan|reserve|book(?! club| fair| group))\b|^(?:i|we) (?:need|want)\b|^new(?= appointment| meeting)|\b(?:is|are) (?:supposed|going|due) to (?:come|be here)\b(?: by| over| round)?`,
       LEADING_LINK,
-      pattern`^(?:${PEOPLE}|there|it|he|she|they)(?: (?:both|all|also))?(?: (?:has|have|is|are|am|will|be|got|been|needs?|having|invited to|about to|going to|goes to|to be at|to go to|to|down for|in for)\b)+`,
+      pattern`^(?:${PEOPLE}|there|it|he|she|they)(?: (?:both|all|also))?(?: (?:has|have|is|are|am|will|be|got|been|needs?|having|invited to|about to|supposed to|going to|goes to|to be at|to go to|to|down for|in for)\b)+`,
       pattern`\b(?:down |in )?for ${PEOPLE}|^${PEOPLE}[:,]? (?!in\b|to\b)|^${MEMBER}'s(?! (?:\S+ )?(?:birthday|party))|(?<!shut|sit|wind) down$`,
-      pattern`^(?:the|an?|my|our|his|her)\b(?![-'])|\b(?:is|are)(?= coming| visiting| closed| due)|\b(?:is )?(?:scheduled|booked|happening)$`,
+      pattern`^(?:sign(?:ed)? ${PEOPLE} up )?for\b`,
+      pattern`^(?:the|an?|my|our|his|her)\b(?![-'])|\b(?:is|are)(?= in for| coming| visiting| closed| due)|\b(?:is )?(?:scheduled|booked|happening)$`,
     ],
   },
   shopping: {
@@ -72,15 +73,16 @@ const WORDINGS: Record<SpokenKind, Wording> = {
       LEADING_LINK,
 
       LEADING_ADD_VERB,
+      pattern`^(?:an? )?(?:new )?items?\b:?`,
       cues.PURCHASE_CUE,
       cues.NEED_CUE,
-      pattern`\b(?:we|i) (?:also )?need\b| left$| for (?:${MEMBER}|the|my|our|dinner|lunch|breakfast|school)\b.*`,
+      pattern`\b(?:we|i) (?:also )?need\b| (?:left|(?:so |really )?badly|soon|asap)$| for (?:${MEMBER}|the|my|our|dinner|lunch|breakfast|school)\b.*`,
     ],
   },
   meal: {
     cues: [
       cues.MEAL_PLAN_CUE,
-      pattern`(?:\b(?:down )?(?:for|as) |\bdown (?=${DATE}))?${cues.MEAL_NAME.source}|\bdown(?= ${DATE})`,
+      pattern`(?:\b(?:down )?(?:for|as) |\bdown (?=${DATE}))?${cues.MEAL_NAME.source}(?! (?:\w+ )?for ${cues.MEAL_NAME.source})|\bdown(?= ${DATE})`,
     ],
     frames: [
       pattern`^(?:it )?(?:is going to be|will be|is)\b|^[:,]`,

@@ -1,42 +1,33 @@
 import type { Meal } from "@wrenhouse/domain";
-import { capitalize, cleanTitle, pattern } from "../../text";
+import { capitalize, pattern } from "../../text";
 import {
   DATE,
-  getPoints,
+  getReminderMinutes,
   getWhen,
   listEntities,
   MEMBER,
   removeMatches,
   restoreText,
+  restoreTitle,
   type Clause,
 } from "../clause";
-import { tagWords } from "../grammar";
+
 import type { SpokenItem, SpokenKind } from "../intents";
-import { TASK_VERB } from "../vocabulary/activities";
-import { MEAL_NAME, PEOPLE, REMINDER_CUE } from "./cues";
+import { MEAL_NAME, REMINDER_CUE } from "./cues";
 import { extractSubject } from "./itemSubject";
 import { extractLocation } from "./locations";
-import { listAssignees, listAttendees, listRemindedPeople, TRAILING_ASSIGNEE } from "./people";
+import { listAttendees, listRemindedPeople } from "./people";
+import { readTasks } from "./readTasks";
 import { splitShoppingItems } from "./shoppingItems";
 
 type ItemFields = Partial<SpokenItem> & { title: string };
 
 const REMINDER_REQUEST = pattern`(?:^${DATE},? )?(?:${REMINDER_CUE.source})(?: ${DATE})*`;
-const WHOLE_TASK_VERB = pattern`^${TASK_VERB}\b`;
-const ASSIGNED_TO = pattern`\bto ${PEOPLE}$`;
 const WHEREABOUTS = pattern`^(?:in|away|out|off|home)\b`;
 const TRAILING_NAME = pattern`(?<!\b(?:with|and|up|off|to|take|see|visit|meet))(?: ${MEMBER})+$`;
 
 function toTitle(clause: Clause, text: string): string {
-  return cleanTitle(restoreText({ ...clause, text })).replace(/\bi\b/g, "I");
-}
-
-/** Turns "sweeps the porch" and "sweeping the porch" into "sweep the porch". */
-function toImperative(subject: string): string {
-  const [firstWord = "", ...rest] = subject.split(" ");
-  if (rest.length === 0 || !/(?:s|ing)$/i.test(firstWord)) return subject;
-  const imperative = [tagWords(`she ${firstWord} the`)[1]?.root, ...rest].join(" ");
-  return WHOLE_TASK_VERB.test(imperative) ? imperative : subject;
+  return restoreTitle({ ...clause, text });
 }
 
 export function findMeal(text: string): Meal | undefined {
@@ -50,21 +41,7 @@ function readEvent(clause: Clause): ItemFields[] {
   // "In Denver" says little without the name.
   const traveller = WHEREABOUTS.test(subject) ? (pattern`${MEMBER}`.exec(clause.text)?.[0] ?? "") : "";
   const title = toTitle(clause, `${traveller} ${subject}`) || (location ?? "");
-  return [{ title, location, memberIds: listAttendees(clause) }];
-}
-
-/** A task has one assignee, so several names give one task each. */
-function readTasks(clause: Clause): ItemFields[] {
-  const subject = extractSubject(clause, "task");
-  const namings = /^(?:assign|give)\b/i.test(clause.text)
-    ? [ASSIGNED_TO, TRAILING_ASSIGNEE]
-    : [TRAILING_ASSIGNEE];
-  const task = {
-    title: toTitle(clause, toImperative(removeMatches(subject, ...namings))),
-    points: getPoints(clause),
-  };
-  const assigneeIds = listAssignees(clause, subject);
-  return assigneeIds.length === 0 ? [task] : assigneeIds.map((id) => ({ ...task, memberIds: [id] }));
+  return [{ title, location, memberIds: listAttendees(clause), reminderMinutes: getReminderMinutes(clause) }];
 }
 
 /** In "the trip is on Friday, remind me tonight", the date beside the request is when to remind. */

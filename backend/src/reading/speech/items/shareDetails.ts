@@ -1,4 +1,5 @@
-import { pattern } from "../../text";
+import { addDays } from "@wrenhouse/domain";
+import { cleanTitle, pattern } from "../../text";
 import { getMemberIds, type Clause } from "../clause";
 import type { SpokenItem } from "../intents";
 import { opensRequest } from "../splitClauses";
@@ -6,6 +7,8 @@ import { EVENT_NOUN } from "../vocabulary/activities";
 import { classifyClause } from "./classifyClause";
 import { readItems } from "./readItems";
 
+const DAY_BEFORE = pattern`\b(?:the )?(?:day|(?<night>night|evening)) before\b`;
+const SHARED_VERB = pattern`\b(?:has|have|needs?|remind)\b`;
 const THIRD_PERSON = pattern`\b(?:he|she|they)\b`;
 const POSSESSIVE_PRONOUN = pattern`\b(?:his|her(?= (?!to|up|at|a|the|about|back|from)\b\w))\b`;
 
@@ -17,32 +20,42 @@ function continuesKind(clause: Clause, previous: SpokenItem): boolean {
   return ownKind === undefined || (ownKind === "task" && previous.kind === "reminder");
 }
 
-function inheritDetails(item: SpokenItem, previous: SpokenItem, clause: Clause): SpokenItem {
-  const isSameKind = item.kind === previous.kind;
-  const sharesDay =
-    !item.when.day && !item.when.repeat && isSameKind && (item.kind !== "reminder" || item.when.time);
+function inheritDay(item: SpokenItem, previous: SpokenItem): SpokenItem {
   const { day, daySource } = previous.when;
-  const sharesPeople =
-    THIRD_PERSON.test(clause.text) ||
-    (isSameKind && !opensRequest(clause) && /\b(?:has|have|needs?|remind)\b/i.test(previous.rawText));
-  const namesNobody = getMemberIds(clause).length === 0;
-  const [owner, ...others] = clause.context.members.filter(
-    ({ id }) => previous.memberIds.includes(id) && id !== clause.context.speakerId,
+  if (!day || item.when.day || item.when.repeat) return item;
+  const eve = DAY_BEFORE.exec(item.title);
+  if (eve) {
+    const when = {
+      ...item.when,
+      day: addDays(day, -1),
+      dayPeriod: eve.groups?.night ? ("night" as const) : undefined,
+    };
+    return { ...item, when, title: cleanTitle(item.title.replace(DAY_BEFORE, "")) };
+  }
+  const sharesDay = item.kind === previous.kind && (item.kind !== "reminder" || item.when.time);
+  return sharesDay ? { ...item, when: { ...item.when, day, daySource } } : item;
+}
+
+/** Resolves "he", "his" and a left-out subject to the people of `previous`. */
+function inheritPeople(item: SpokenItem, previous: SpokenItem, clause: Clause): SpokenItem {
+  if (getMemberIds(clause).length > 0) return item;
+  const { members, speakerId } = clause.context;
+  const [owner, ...otherOwners] = members.filter(
+    ({ id }) => previous.memberIds.includes(id) && id !== speakerId,
   );
   const title =
-    owner && others.length === 0 && namesNobody
-      ? item.title.replace(POSSESSIVE_PRONOUN, `${owner.displayName}'s`)
+    owner && otherOwners.length === 0
+      ? item.title.replace(POSSESSIVE_PRONOUN, () => `${owner.displayName}'s`)
       : item.title;
-  return {
-    ...item,
-    title,
-    when: sharesDay && day ? { ...item.when, day, daySource } : item.when,
-    memberIds:
-      namesNobody && sharesPeople && (item.kind !== "reminder" || isSameKind)
-        ? previous.memberIds
-        : item.memberIds,
-    meal: item.meal ?? previous.meal,
-  };
+
+  const sharesSubject =
+    item.kind === previous.kind && !opensRequest(clause) && SHARED_VERB.test(previous.rawText);
+  const refersBack = item.kind !== "reminder" && THIRD_PERSON.test(clause.text);
+  return { ...item, title, memberIds: sharesSubject || refersBack ? previous.memberIds : item.memberIds };
+}
+
+function inheritDetails(item: SpokenItem, previous: SpokenItem, clause: Clause): SpokenItem {
+  return { ...inheritPeople(inheritDay(item, previous), previous, clause), meal: item.meal ?? previous.meal };
 }
 
 /** Reads the items of `clause`, which takes what it leaves unsaid from the `previous` item of the same breath. */

@@ -101,7 +101,7 @@ function buildOtherFields(
   const memberIds = changes.memberIds && [...new Set([...keptIds, ...changes.memberIds])];
   switch (kind) {
     case "event":
-      return { title, location, memberIds };
+      return { title, location, memberIds, reminderMinutes: changes.reminderMinutes };
     case "task":
       return { title, points, assigneeId: memberIds?.[0] };
     case "reminder":

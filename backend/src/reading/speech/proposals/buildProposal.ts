@@ -48,8 +48,8 @@ export function buildDishFields(dish: string, context: ProposalContext): DraftPa
 }
 
 const PAYLOAD_BUILDERS: Record<SpokenKind, (item: SpokenItem, context: ProposalContext) => DraftPayload> = {
-  event: ({ title, when, location, memberIds }, context) =>
-    buildEventPayload({ title, when, location, memberIds }, context),
+  event: ({ title, when, location, memberIds, reminderMinutes }, context) =>
+    buildEventPayload({ title, when, location, memberIds, reminderMinutes }, context),
   task: ({ title, when, memberIds, points }, context) =>
     buildTaskPayload({ title, when, assigneeId: memberIds[0], points }, context),
   reminder: ({ title, when, memberIds }, context) =>

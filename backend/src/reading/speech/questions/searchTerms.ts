@@ -1,5 +1,5 @@
 import { stemmer } from "stemmer";
-import { parseWordList, splitWords } from "../../text";
+import { foldText, parseWordList, splitWords } from "../../text";
 import { tagWords } from "../grammar";
 import type { SearchTerm } from "../intents";
 import { EVENT_NOUN } from "../vocabulary/activities";
@@ -34,9 +34,14 @@ for (const [words, alternatives] of [
   }
 }
 
+function respell(text: string): string {
+  return foldText(text)
+    .replace(/\bwi[ -]fi\b/g, "wifi")
+    .replace(/\b(?:house|door) key/g, "key");
+}
+
 function listSearchWords(text: string): string[] {
-  const respelled = text.replace(/\bwi[ -]fi\b/gi, "wifi").replace(/\b(?:house|door) key/gi, "key");
-  return splitWords(respelled).map(({ folded }) => folded.replace(/'s$/, ""));
+  return splitWords(respell(text)).map(({ folded }) => folded.replace(/'s$/, ""));
 }
 
 /** Returns the words of a question or an edit that identify a record. */
@@ -73,11 +78,27 @@ function scoreText(terms: readonly SearchTerm[], text: string): number {
   return score;
 }
 
-/** Returns `scoreText` for `terms`, cached by text. With no terms, every text fits. */
+/** Matches any text that may hold `stem` or a synonym. A stem's last letter can differ from its word's: "parti". */
+function createPrefixPattern(stem: string): RegExp {
+  const prefixes = [stem, ...(ALTERNATIVES_BY_STEM.get(stem) ?? [])].map((word) =>
+    word.replace(/(?<=..)[ei]$/, ""),
+  );
+  return new RegExp(prefixes.join("|"));
+}
+
+/** Returns `scoreText` for `terms`, with a cheap test that spares most texts the stemming. With no terms, all fit. */
 export function createTextScorer(terms: readonly SearchTerm[]): (text: string) => number {
+  if (terms.length === 0) return () => 1;
+  const prefixPatterns = terms.map(({ stem }) => createPrefixPattern(stem));
+  const requiredPatterns = prefixPatterns.filter(
+    (_, index) => terms[index]?.isRequired && !FORMS_BY_STEM.has(terms[index].stem),
+  );
   const scoresByText = new Map<string, number>();
   return (text) => {
-    const score = scoresByText.get(text) ?? (terms.length === 0 ? 1 : scoreText(terms, text));
+    const folded = respell(text);
+    const isInText = (prefixPattern: RegExp) => prefixPattern.test(folded);
+    if (!requiredPatterns.every(isInText) || !prefixPatterns.some(isInText)) return 0;
+    const score = scoresByText.get(text) ?? scoreText(terms, text);
     scoresByText.set(text, score);
     return score;
   };

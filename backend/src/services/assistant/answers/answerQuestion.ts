@@ -42,7 +42,10 @@ function findAnswer(turn: Turn, question: Question): Outcome {
   const notFound = {
     reply: NOT_FOUND_REPLIES[kind ?? ""] ?? "I can't find anything about that in your plans or notes.",
   };
-  return answerBySearch(turn, question) ?? (isListing ? answerByListing(turn, question) : notFound);
+  return (
+    answerBySearch(turn, question) ??
+    (isListing ? answerByListing(turn, { ...question, terms: [] }) : notFound)
+  );
 }
 
 export function answerQuestion(turn: Turn, spokenQuestion: Question): Outcome {

@@ -86,7 +86,12 @@ export function answerToDos(turn: Turn, question: Question, kind: "task" | "remi
     (entry) => !isPersonal || isForSpeaker(turn, entry),
   );
   const scope = `${isPersonal ? " for you" : describeOwners(turn, question)}${range ? ` ${describeRange(turn, range)}` : ""}`;
-  if (entries.length === 0) return { reply: `No ${kind}s are left${scope}.` };
+  if (entries.length === 0) {
+    // "What do I have to do today?" may as well mean the calendar.
+    const schedule = range && answerSchedule(turn, question);
+    const reply = `No ${kind}s are left${scope}.`;
+    return schedule?.links ? { ...schedule, reply: `${reply}\n${schedule.reply}` } : { reply };
+  }
   return buildListAnswer(`${formatCount(entries.length, kind)} left${scope}`, entries, (entry) =>
     labelEntry(turn, entry, getOnlyDay(range)),
   );

@@ -43,15 +43,13 @@ function filterByMembers(
   { memberIds, terms }: RecordReference,
 ): Entry[] {
   if (memberIds.length === 0) return entries;
-  const ownerLists = entries.map((entry) => [
-    ...entry.memberIds,
-    ...findMemberIds(entry.searchText, context.members),
-  ]);
-  const ownEntries = entries.filter((_, index) => ownerLists[index]?.some((id) => memberIds.includes(id)));
-  if (terms.length > 0 && ownEntries.length > 0) return ownEntries;
-  const isShared = (entry: Entry, index: number) =>
-    ownerLists[index]?.length === 0 && (terms.length > 0 || entry.link.kind !== "task");
-  return entries.filter((entry, index) => ownEntries.includes(entry) || isShared(entry, index));
+  const listOwnerIds = (entry: Entry) =>
+    entry.memberIds.length > 0 ? entry.memberIds : findMemberIds(entry.searchText, context.members);
+  const isOwn = (entry: Entry) => listOwnerIds(entry).some((id) => memberIds.includes(id));
+  if (terms.length > 0 && entries.some(isOwn)) return entries.filter(isOwn);
+  const isShared = (entry: Entry) =>
+    listOwnerIds(entry).length === 0 && (terms.length > 0 || entry.link.kind !== "task");
+  return entries.filter((entry) => isOwn(entry) || isShared(entry));
 }
 
 export function filterEntries(turn: Turn, entries: Entry[], reference: RecordReference): Entry[] {
@@ -82,15 +80,17 @@ function keepNextOccurrences(turn: Turn, entries: Entry[]): Entry[] {
 /** Finds the entries of `kinds` that fit `reference` best. With no stated day it looks ahead, nearest first. */
 export function findEntries(turn: Turn, reference: RecordReference, kinds: readonly EntryKind[]): Entry[] {
   const scoreText = createTextScorer(reference.terms);
+  const statedRange = getStatedRange(turn, reference.when);
   const mayMatch = (searchText: string) => scoreText(searchText) > 0;
   const search = (range: DayRange, searchedKinds: readonly EntryKind[]) =>
     filterEntries(
       turn,
-      searchedKinds.flatMap((kind) => listEntries(turn, kind, { range, mayMatch })),
+      searchedKinds.flatMap((kind) =>
+        listEntries(turn, kind, { range, isRangeStated: range === statedRange, mayMatch }),
+      ),
       reference,
     );
 
-  const statedRange = getStatedRange(turn, reference.when);
   if (statedRange) return search(statedRange, kinds);
   for (const [index, dayCount] of SEARCH_WINDOW_DAY_COUNTS.entries()) {
     const entries = search(
@@ -107,7 +107,7 @@ export function findLinkedEntry(
   { kind, id, originalDay }: Omit<EntryLink, "label">,
 ): Entry | undefined {
   const range = createDayRange(turn.today, Math.max(...SEARCH_WINDOW_DAY_COUNTS));
-  return listEntries(turn, kind, { range, mayMatch: () => true }).find(
+  return listEntries(turn, kind, { range, mayMatch: (_text, recordId) => recordId === id }).find(
     ({ link }) => link.id === id && (!originalDay || link.originalDay === originalDay),
   );
 }

@@ -1,20 +1,27 @@
 import {
+  addDays,
   formatShoppingItem,
   getReminderDueAt,
   isOpenItem,
-  isTaskOutstanding,
   listSchedule,
   sortTasksByDeadline,
 } from "@wrenhouse/domain";
-import type { CalendarEvent, DayRange, DraftPayload, Occurrence } from "@wrenhouse/domain";
+import type { DayRange, DraftPayload, Occurrence } from "@wrenhouse/domain";
 import type { EntryLink } from "../../../models/conversations";
-import { listEventsNearRange } from "../../../models/events";
+
 import { memberTable } from "../../../models/members";
+import {
+  searchEvents,
+  searchNotes,
+  searchOutstandingTasks,
+  type TextFilter,
+} from "../../../models/textSearch";
 import { choreRules } from "../../chores/choreRules";
 import { listPlannedMeals } from "../../meals/plannedMeals";
 import { recipeRules } from "../../meals/recipeRules";
 import { shoppingItemRules } from "../../meals/shoppingItemRules";
 import { noteRules } from "../../notes/noteRules";
+import { canReadRecord } from "../../records/collectionRules";
 import { listVisibleRecords } from "../../records/recordQueries";
 import { reminderRules } from "../../reminders/reminderRules";
 import type { Turn } from "../turn";
@@ -39,8 +46,10 @@ export interface Entry {
 
 interface EntryQuery {
   range: DayRange;
-  /** Lets events be dropped by their text before their series are expanded. */
-  mayMatch: (searchText: string) => boolean;
+  /** Whether the speaker named `range`. If not, to-dos with any due date or none are listed. */
+  isRangeStated?: boolean;
+  /** Lets the large collections skip records early. The result may still hold records that fail it. */
+  mayMatch: TextFilter;
 }
 
 function createEntry(
@@ -59,10 +68,6 @@ function createEntry(
   };
 }
 
-function getEventText({ title, location }: CalendarEvent): string {
-  return `${title} ${location ?? ""}`;
-}
-
 function describeReadOnly({ title, source, sourceName, birthdayAge }: Occurrence): string | undefined {
   if (birthdayAge !== undefined) return "A birthday is changed in Family & Settings.";
   return source === "external"
@@ -71,14 +76,15 @@ function describeReadOnly({ title, source, sourceName, birthdayAge }: Occurrence
 }
 
 function listEventEntries({ caller: { database, family } }: Turn, { range, mayMatch }: EntryQuery): Entry[] {
-  const events = listEventsNearRange(database, family.id, range).filter(
-    (event) => event.seriesId !== null || mayMatch(getEventText(event)),
-  );
+  const events = searchEvents(database, family.id, range, mayMatch);
   return listSchedule(events, memberTable.list(database, family.id), range, family.timeZone).map(
     (occurrence) => {
       const { id, title, originalDay, memberIds, start, end, location, seriesId } = occurrence;
       const link: EntryLink = { kind: "event", id, label: title, originalDay };
-      const [searchText, readOnlyReason] = [getEventText(occurrence), describeReadOnly(occurrence)];
+      const [searchText, readOnlyReason] = [
+        [title, location].filter(Boolean).join(" "),
+        describeReadOnly(occurrence),
+      ];
       return createEntry("event", occurrence, title, {
         link,
         searchText,
@@ -93,6 +99,21 @@ function listEventEntries({ caller: { database, family } }: Turn, { range, mayMa
   );
 }
 
+function listTaskEntries({ caller: { database, family, member } }: Turn, query: EntryQuery): Entry[] {
+  // One more day covers every zone's offset from UTC.
+  const dueBefore = query.isRangeStated ? addDays(query.range.to, 1) : null;
+  const tasks = searchOutstandingTasks(database, family.id, dueBefore, query.mayMatch).filter((task) =>
+    canReadRecord(member, choreRules, task),
+  );
+  return sortTasksByDeadline(tasks, family.timeZone).map((task) =>
+    createEntry("task", task, task.title, {
+      start: task.dueAt,
+      points: task.points,
+      memberIds: task.assigneeId ? [task.assigneeId] : [],
+    }),
+  );
+}
+
 /** Every member may read events and meals. The other kinds go through the role filter. */
 const ENTRY_LISTERS: Record<EntryKind, (turn: Turn, query: EntryQuery) => Entry[]> = {
   event: listEventEntries,
@@ -100,17 +121,7 @@ const ENTRY_LISTERS: Record<EntryKind, (turn: Turn, query: EntryQuery) => Entry[
     listPlannedMeals(caller, range.from, range.to).map((slot) =>
       createEntry("meal", slot, slot.title, { start: slot.date }),
     ),
-  task: ({ caller }) =>
-    sortTasksByDeadline(
-      listVisibleRecords(caller, choreRules).filter(isTaskOutstanding),
-      caller.family.timeZone,
-    ).map((task) =>
-      createEntry("task", task, task.title, {
-        start: task.dueAt,
-        points: task.points,
-        memberIds: task.assigneeId ? [task.assigneeId] : [],
-      }),
-    ),
+  task: listTaskEntries,
   reminder: ({ caller }, { range }) =>
     listVisibleRecords(caller, reminderRules)
       .filter(({ doneAt, repeat }) => doneAt === null || repeat !== "none")
@@ -122,8 +133,9 @@ const ENTRY_LISTERS: Record<EntryKind, (turn: Turn, query: EntryQuery) => Entry[
     listVisibleRecords(caller, shoppingItemRules)
       .filter(isOpenItem)
       .map((item) => createEntry("shopping", item, formatShoppingItem(item))),
-  memory: ({ caller }) =>
-    listVisibleRecords(caller, noteRules)
+  memory: ({ caller: { database, family, member } }, { mayMatch }) =>
+    searchNotes(database, family.id, mayMatch)
+      .filter((note) => canReadRecord(member, noteRules, note))
       .reverse()
       .map((note) =>
         createEntry("memory", note, note.text, { searchText: [note.text, ...note.tags].join(" ") }),
