@@ -1,5 +1,7 @@
 import { getMatchSpan, type TextSpan } from "./spans";
 
+export const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)*/gu;
+
 export interface Word extends TextSpan {
   text: string;
   /** `text` after `foldText`. */
@@ -12,7 +14,7 @@ export function foldText(text: string): string {
 }
 
 export function splitWords(text: string): Word[] {
-  return [...text.matchAll(/[\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)*/gu)].map((match) => ({
+  return [...text.matchAll(WORD_PATTERN)].map((match) => ({
     ...getMatchSpan(match),
     text: match[0],
     folded: foldText(match[0]),

@@ -18,7 +18,7 @@ import type { Outcome, Turn } from "./turn";
 
 const CONVERSATION_LIFETIME_MS = HOUR_MS;
 /** Each question or edit searches the family's records, so one request may hold only a few. */
-const MAX_INTENT_COUNT = 4;
+const MAX_INTENT_COUNT = 3;
 
 const SMALL_TALK_REPLIES: Record<SmallTalkTopic, string> = {
   greeting: "Hello! Tell me something to add, or ask what's on.",

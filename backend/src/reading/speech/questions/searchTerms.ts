@@ -1,6 +1,6 @@
 import { stemmer } from "stemmer";
-import { foldText, parseWordList, splitWords } from "../../text";
-import { tagWords } from "../grammar";
+import { foldText, parseWordList, WORD_PATTERN } from "../../text";
+import { tagWords, type TaggedWord } from "../grammar";
 import type { SearchTerm } from "../intents";
 import { EVENT_NOUN } from "../vocabulary/activities";
 import {
@@ -41,18 +41,21 @@ function respell(text: string): string {
 }
 
 function listSearchWords(text: string): string[] {
-  return splitWords(respell(text)).map(({ folded }) => folded.replace(/'s$/, ""));
+  return (respell(text).match(WORD_PATTERN) ?? []).map((word) => word.replace(/'s$/, ""));
+}
+
+/** The word before outweighs the tag: "we meeting" holds a verb, and "the alarm" a noun. */
+function isOptional({ text, tags }: TaggedWord, previousWord: string): boolean {
+  if (/^(?:i|we|they)$/.test(previousWord)) return true;
+  if (/^(?:the|my|our|an?|.*'s)$/.test(previousWord) || EVENT_NOUN.test(text)) return false;
+  return OPTIONAL_TAGS.some((tag) => tags.has(tag));
 }
 
 /** Returns the words of a question or an edit that identify a record. */
 export function extractSearchTerms(text: string): SearchTerm[] {
   const taggedWords = tagWords(text);
-  // After "the" or "my" a word names the thing, whatever its tag: "the alarm code".
-  const optionalWords = taggedWords.filter(
-    ({ text: word, tags }, index) =>
-      OPTIONAL_TAGS.some((tag) => tags.has(tag)) &&
-      (!EVENT_NOUN.test(word) || taggedWords[index - 1]?.tags.has("Pronoun")) &&
-      !/^(?:the|my|our|an?|.*'s)$/.test(taggedWords[index - 1]?.text ?? ""),
+  const optionalWords = taggedWords.filter((word, index) =>
+    isOptional(word, taggedWords[index - 1]?.text ?? ""),
   );
   return [...new Set(listSearchWords(text))]
     .filter((word) => !QUESTION_WORDS.has(word) && !GENERIC_STEMS.has(stemmer(word)))

@@ -52,8 +52,12 @@ function filterByMembers(
   return entries.filter((entry) => isOwn(entry) || isShared(entry));
 }
 
-export function filterEntries(turn: Turn, entries: Entry[], reference: RecordReference): Entry[] {
-  const scoreText = createTextScorer(reference.terms);
+export function filterEntries(
+  turn: Turn,
+  entries: Entry[],
+  reference: RecordReference,
+  scoreText = createTextScorer(reference.terms),
+): Entry[] {
   const candidates = entries
     .filter(({ searchText }) => scoreText(searchText) > 0)
     .filter(createTimeFilter(turn, reference));
@@ -89,6 +93,7 @@ export function findEntries(turn: Turn, reference: RecordReference, kinds: reado
         listEntries(turn, kind, { range, isRangeStated: range === statedRange, mayMatch }),
       ),
       reference,
+      scoreText,
     );
 
   if (statedRange) return search(statedRange, kinds);
