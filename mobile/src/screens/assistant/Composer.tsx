@@ -32,6 +32,7 @@ export function Composer({
 }: Props) {
   const inputRef = useRef<TextInput>(null);
   const hasText = text.trim() !== "";
+  const idlePlaceholder = isSpeechBlocked ? "Type here" : "Type, or hold the mic to talk";
   const canSend = hasText && !isDisabled && !isListening;
 
   useEffect(() => {
@@ -45,7 +46,7 @@ export function Composer({
           ref={inputRef}
           isInSheet
           label="Message"
-          placeholder={isSpeechBlocked ? "Type here" : "Type, or hold the mic to talk"}
+          placeholder={isListening ? "Listening…" : idlePlaceholder}
           value={text}
           onChangeText={onChangeText}
           editable={!isListening}

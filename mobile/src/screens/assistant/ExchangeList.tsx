@@ -1,6 +1,6 @@
 import { draftCollection, type Draft } from "@wrenhouse/domain";
 import { Fragment } from "react";
-import { Button } from "../../components/Button";
+import { ListCard, ListRow } from "../../components/ListCard";
 import { useRecord } from "../../hooks/useRecords";
 import type { Exchange } from "../../voice/useConversation";
 import { DraftCard } from "../drafts/DraftCard";
@@ -19,6 +19,7 @@ function SyncedDraftCard({ draft }: { draft: Draft }) {
 }
 
 export function ExchangeList({ exchanges, onChoose }: Props) {
+  const choices = exchanges.at(-1)?.response.choices ?? [];
   // An amended draft moves down to the exchange that changed it last.
   const exchangeIndexesByDraftId = new Map(
     exchanges.flatMap(({ response }, index) => response.drafts.map(({ id }) => [id, index] as const)),
@@ -37,12 +38,13 @@ export function ExchangeList({ exchanges, onChoose }: Props) {
             ))}
         </Fragment>
       ))}
-      {onChoose &&
-        exchanges
-          .at(-1)
-          ?.response.choices.map((choice, index) => (
-            <Button key={index} label={choice} variant="secondary" onPress={() => onChoose(choice)} />
+      {onChoose && choices.length > 0 && (
+        <ListCard>
+          {choices.map((choice, index) => (
+            <ListRow key={index} title={choice} onPress={() => onChoose(choice)} />
           ))}
+        </ListCard>
+      )}
     </>
   );
 }

@@ -3,6 +3,8 @@ import { ActivityIndicator, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/layout";
 
+const BULLET = "• ";
+
 /** `isLive` marks a transcript that is still being spoken. */
 export function SpeakerBubble({ text, isLive }: { text: string; isLive?: boolean }) {
   const styles = useStyles();
@@ -17,7 +19,14 @@ export function ReplyBubble({ text }: { text: string }) {
   const styles = useStyles();
   return (
     <View style={[styles.bubble, styles.reply]}>
-      <Text selectable>{text}</Text>
+      {text.split(/\n+/).map((line, index) => (
+        <View key={index} style={styles.line}>
+          {line.startsWith(BULLET) && <Text aria-hidden>{BULLET}</Text>}
+          <Text selectable style={styles.lineText}>
+            {line.startsWith(BULLET) ? line.slice(BULLET.length) : line}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
@@ -44,7 +53,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   speaker: { alignSelf: "flex-end", backgroundColor: colors.accent, borderBottomRightRadius: SPACING.xs },
   live: { backgroundColor: colors.accentTint },
+  line: { flexDirection: "row", gap: SPACING.xs },
+  lineText: { flexShrink: 1 },
   reply: {
+    gap: SPACING.xs,
     alignSelf: "flex-start",
     backgroundColor: colors.card,
     borderColor: colors.edge,
