@@ -1,0 +1,37 @@
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { ExpoSpeechRecognitionModule as speechModule } from "expo-speech-recognition";
+import { createFamily, renderApp } from "../support/renderApp";
+
+async function openAssistant(adapterOverrides = {}) {
+  await renderApp(await createFamily(), adapterOverrides);
+  await userEvent.press(await screen.findByLabelText("Open the assistant"));
+  return screen.findByLabelText("Hold to talk");
+}
+
+function emitResult(transcript, isFinal) {
+  return act(() => speechModule.emit("result", { isFinal, results: [{ transcript }] }));
+}
+
+test("the segments heard while the mic is held are sent as one transcript, and the reply is spoken", async () => {
+  const speechSynthesizer = { speak: jest.fn(), stop: jest.fn() };
+  const micButton = await openAssistant({ speechSynthesizer });
+  await userEvent.press(screen.getByRole("switch", { name: "Read replies aloud" }));
+  fireEvent(micButton, "pressIn");
+  fireEvent(micButton, "longPress");
+  await waitFor(() =>
+    expect(speechModule.start.mock.lastCall[0]).toMatchObject({ contextualStrings: ["Dana"] }),
+  );
+  await emitResult("haircut", true);
+  await emitResult(" on Friday", false);
+  expect(screen.getByText("haircut on Friday")).toBeOnTheScreen();
+
+  fireEvent(micButton, "pressOut");
+  await screen.findByLabelText("Draft: Haircut");
+  await waitFor(() => expect(speechSynthesizer.speak).toHaveBeenCalledWith("Here's an event.", "en-US"));
+});
+
+test("a refused permission says to type instead", async () => {
+  speechModule.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await userEvent.press(await openAssistant());
+  expect(await screen.findByText(/The microphone is off/)).toBeOnTheScreen();
+});
