@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { ExpoSpeechRecognitionModule as speechModule } from "expo-speech-recognition";
+import { ExpoSpeechRecognitionModule as recognizerMock } from "expo-speech-recognition";
 import { createFamily, renderApp } from "../support/renderApp";
 
 async function openAssistant(adapterOverrides = {}) {
@@ -9,7 +9,7 @@ async function openAssistant(adapterOverrides = {}) {
 }
 
 function emitResult(transcript, isFinal) {
-  return act(() => speechModule.emit("result", { isFinal, results: [{ transcript }] }));
+  return act(() => recognizerMock.emit("result", { isFinal, results: [{ transcript }] }));
 }
 
 test("the segments heard while the mic is held are sent as one transcript, and the reply is spoken", async () => {
@@ -19,7 +19,7 @@ test("the segments heard while the mic is held are sent as one transcript, and t
   fireEvent(micButton, "pressIn");
   fireEvent(micButton, "longPress");
   await waitFor(() =>
-    expect(speechModule.start.mock.lastCall[0]).toMatchObject({ contextualStrings: ["Dana"] }),
+    expect(recognizerMock.start.mock.lastCall[0]).toMatchObject({ contextualStrings: ["Dana"] }),
   );
   await emitResult("haircut", true);
   await emitResult(" on Friday", false);
@@ -31,7 +31,7 @@ test("the segments heard while the mic is held are sent as one transcript, and t
 });
 
 test("a refused permission says to type instead", async () => {
-  speechModule.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  recognizerMock.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await userEvent.press(await openAssistant());
   expect(await screen.findByText(/The microphone is off/)).toBeOnTheScreen();
 });

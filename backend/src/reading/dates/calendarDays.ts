@@ -13,7 +13,7 @@ export const SHORT_WEEKDAY = "(?:mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)";
 export const MONTH = `(?:${MONTH_NAMES.join("|")}|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)`;
 export const WEEK_ORDINAL = `(?:${WEEK_ORDINALS.join("|")}|1st|2nd|3rd|4th|last)`;
 
-export function parseWeekday(name: string): number {
+export function toIsoWeekday(name: string): number {
   return WEEKDAY_NAMES.findIndex((weekday) => weekday.startsWith(name.slice(0, 3))) + 1;
 }
 
@@ -61,3 +61,5 @@ export function getWeekdayOfMonth(monthStart: Day, weekday: number, weekOfMonth:
     weekOfMonth < 0 ? addDays(getMonthEnd(monthStart), -6) : addDays(monthStart, (weekOfMonth - 1) * 7);
   return findNextWeekday(earliestDay, weekday);
 }
+
+export { toIsoWeekday as parseWeekday };

@@ -9,7 +9,7 @@ import {
   getWeekdayOfMonth,
   MONTH,
   parseMonth,
-  parseWeekday,
+  toIsoWeekday,
   parseWeekOrdinal,
   SHORT_WEEKDAY,
   WEEK_ORDINAL,
@@ -47,7 +47,7 @@ function readWeekday(
   { name = "", before, after }: Partial<Record<string, string>>,
   { today }: DateContext,
 ): When {
-  const weekday = parseWeekday(name);
+  const weekday = toIsoWeekday(name);
   const modifier = before ?? after;
   if (modifier === "last")
     return { day: findNextWeekday(addDays(today, -7), weekday), daySource: "relative", weekday };
@@ -61,7 +61,7 @@ export const DESCRIBED_DAY_FINDERS = [
     pattern`\b(?:the )?(?<ordinal>${WEEK_ORDINAL}) (?<name>${WEEKDAY}) (?:of|in) ${MONTH_REFERENCE}\b`,
     ({ ordinal = "", name = "", ...groups }, { today }) =>
       readDayInMonth(groups, today, (start) =>
-        getWeekdayOfMonth(start, parseWeekday(name), parseWeekOrdinal(ordinal)),
+        getWeekdayOfMonth(start, toIsoWeekday(name), parseWeekOrdinal(ordinal)),
       ),
   ),
   createPartFinder(pattern`\b(?:the )?(?:end|last day) of ${MONTH_REFERENCE}\b`, (groups, { today }) =>
@@ -87,7 +87,7 @@ export const DESCRIBED_DAY_FINDERS = [
       \s(?:this )?(?<origin>today|tomorrow|${WEEKDAY})\b`,
     ({ count, unit, origin = "" }, { today }) => {
       const originDay =
-        { today, tomorrow: addDays(today, 1) }[origin] ?? findNextWeekday(today, parseWeekday(origin));
+        { today, tomorrow: addDays(today, 1) }[origin] ?? findNextWeekday(today, toIsoWeekday(origin));
       return {
         day: addDays(originDay, (Number(count) || 1) * (unit === "week" ? 7 : 1)),
         daySource: "relative",
@@ -95,7 +95,7 @@ export const DESCRIBED_DAY_FINDERS = [
     },
   ),
   createPartFinder(pattern`\b(?:the )?(?<name>${WEEKDAY}) after next\b`, ({ name = "" }, { today }) => ({
-    day: addDays(findNextWeekday(addDays(today, 1), parseWeekday(name)), 7),
+    day: addDays(findNextWeekday(addDays(today, 1), toIsoWeekday(name)), 7),
     daySource: "relative",
   })),
 ];

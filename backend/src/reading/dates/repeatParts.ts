@@ -1,6 +1,6 @@
 import { createRule, type Frequency } from "@wrenhouse/domain";
 import { pattern, toGlobal } from "../text";
-import { parseWeekday, parseWeekOrdinal, SHORT_WEEKDAY, WEEK_ORDINAL, WEEKDAY } from "./calendarDays";
+import { toIsoWeekday, parseWeekOrdinal, SHORT_WEEKDAY, WEEK_ORDINAL, WEEKDAY } from "./calendarDays";
 import { createPartFinder } from "./dateParts";
 import type { DayPeriod, When } from "./when";
 
@@ -49,7 +49,7 @@ function parseInterval(interval = "1"): number {
 }
 
 function readWeeklyRepeat({ names = "", interval }: Partial<Record<string, string>>): When {
-  const weekdays = [...names.matchAll(toGlobal(ANY_WEEKDAY))].map(([name]) => parseWeekday(name));
+  const weekdays = [...names.matchAll(toGlobal(ANY_WEEKDAY))].map(([name]) => toIsoWeekday(name));
   return createRepeat("weekly", parseInterval(interval), weekdays);
 }
 
@@ -59,7 +59,7 @@ export const REPEAT_FINDERS = [
     ({ every, each, ordinal = "", name = "" }) => {
       if (!every && !each) return null;
       const weekOfMonth = parseWeekOrdinal(ordinal);
-      return { repeat: createRule("monthly", { weekdays: [parseWeekday(name)], weekOfMonth }) };
+      return { repeat: createRule("monthly", { weekdays: [toIsoWeekday(name)], weekOfMonth }) };
     },
   ),
   createPartFinder(pattern`${EVERY}(?<names>${ANY_WEEKDAY.source}${MORE_WEEKDAYS})`, readWeeklyRepeat),

@@ -21,7 +21,7 @@ export function ReplyBubble({ text }: { text: string }) {
     <View style={[styles.bubble, styles.reply]}>
       {text.split(/\n+/).map((line, index) => (
         <View key={index} style={styles.line}>
-          {line.startsWith(BULLET) && <Text aria-hidden>{BULLET}</Text>}
+          {line.startsWith(BULLET) && <Text aria-hidden>{BULLET.trim()}</Text>}
           <Text selectable style={styles.lineText}>
             {line.startsWith(BULLET) ? line.slice(BULLET.length) : line}
           </Text>
@@ -53,7 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   speaker: { alignSelf: "flex-end", backgroundColor: colors.accent, borderBottomRightRadius: SPACING.xs },
   live: { backgroundColor: colors.accentTint },
-  line: { flexDirection: "row", gap: SPACING.xs },
+  line: { flexDirection: "row", gap: SPACING.sm },
   lineText: { flexShrink: 1 },
   reply: {
     gap: SPACING.xs,

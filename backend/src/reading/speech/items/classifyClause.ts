@@ -1,131 +1,24 @@
-import { getReferenceDay, pattern, toAlternation } from "../../text";
-import {
-  getPoints,
-  getWhen,
-  hasDeadline,
-  MEMBER,
-  removeDetails,
-  removeMatches,
-  restoreText,
-  type Clause,
-} from "../clause";
-import { hasTag, tagWords } from "../grammar";
+import { pattern } from "../../text";
+import { getPoints, getWhen, removeDetails, type Clause } from "../clause";
 import type { SpokenKind } from "../intents";
-import { EVENT_NOUN, FACT_NOUN, TASK_VERB } from "../vocabulary/activities";
+import { EVENT_NOUN, FACT_NOUN } from "../vocabulary/activities";
 import { REMARK_PHRASE } from "../vocabulary/remarks";
 import * as cues from "./cues";
-import { extractSubject } from "./itemSubject";
-import { namesDish, namesProduct } from "./shoppingItems";
+import {
+  isAppointment,
+  isListedToDo,
+  isMeal,
+  isNote,
+  isPlan,
+  isPurchase,
+  isToDo,
+  type ClauseFeatures,
+} from "./kindPredicates";
 
-/** What the rules below look at. */
-interface Features {
-  clause: Clause;
-  /** The clause without its dates and points. */
-  words: string;
-  hasDate: boolean;
-  hasTime: boolean;
-}
-
-/** These turn a verb before them into part of a name: "bake sale", "paint night". */
-const OCCASION = toAlternation("sale, class, club, fair, night, day, lessons?, group, session, a thon");
-const STARTS_WITH_TASK_VERB = pattern`^(?:${cues.PEOPLE},? (?:to |can |will )?)?${TASK_VERB}(?:e?s)?\b(?! ${OCCASION}\b)`;
-const STARTS_WITH_ADD_VERB = pattern`^(?:${cues.ADD_VERB}|book|plan|arrange)\b`;
 const STATED_FACT = pattern`\b${FACT_NOUN}\b(?:(?: \S+){0,5} (?:is|are)\b|:? \S*\d)|\b(?:is|are) allergic to\b|\bwears (?:a )?size\b`;
-const ATTENDANCE = pattern`\b(?:be at|attend|go to|meet|(?:take|drive|bring) (?:${cues.PEOPLE}|the \w+) to)\b`;
-const SOCIAL_MEAL = pattern`\b${toAlternation(`with, at, out, over, coming, meet, meeting, reservations?, party, date,
-  team, work, family, birthday, anniversary, club, duty, money, church, school, business, awards, rehearsal, hosting,
-  going, joining, here, home, table, christmas, thanksgiving, easter`)}\b|${MEMBER}`;
-const EMPTY_SUBJECT = pattern`^(?:(?:it|that|this|is|not|no|you|i|we|am|are|something|anything|nothing|${MEMBER})\b ?)*$`;
-
-function isRemark(clause: Clause): boolean {
-  return REMARK_PHRASE.test(restoreText(clause));
-}
-
-function isPast({ clause }: Features): boolean {
-  return hasTag(restoreText(clause), "PastTense") && !/\b(?:is|are|be)\b/i.test(clause.text);
-}
-
-/** "Remember we have the dentist on Friday" is a plan, while "remember bin day is Friday" is a fact. */
-function isNote(features: Features): boolean {
-  const { clause, words, hasDate, hasTime } = features;
-  if (!cues.NOTE_CUE.test(words) || /^to\b/i.test(removeMatches(words, cues.NOTE_CUE))) return false;
-  if ([cues.SHOPPING_LIST_CUE, cues.TASK_LIST_CUE, cues.CALENDAR_CUE].some((cue) => cue.test(words)))
-    return false;
-  if (!hasDate || getWhen(clause).repeat || !getWhen(clause).day || isPast(features)) return true;
-  return !hasTime && /\b(?:is|are|expires?|comes?|closes|opens|ends)\b(?! going| coming)/i.test(words);
-}
-
-function isImperative(text: string): boolean {
-  if (STARTS_WITH_TASK_VERB.test(text)) return true;
-  const [verb, next] = tagWords(text);
-  const takesObject = ["Determiner", "Possessive"].some((tag) => next?.tags.has(tag));
-  return (
-    verb?.tags.has("Infinitive") === true &&
-    takesObject &&
-    !EVENT_NOUN.test(text) &&
-    !REMARK_PHRASE.test(text)
-  );
-}
-
-function isMeal({ clause, words, hasDate, hasTime }: Features): boolean {
-  const dish = extractSubject(clause, "meal");
-  if (dish === "" || STARTS_WITH_TASK_VERB.test(dish) || cues.NEED_CUE.test(dish)) return false;
-  if (cues.MEAL_NAME.test(words))
-    return (
-      !/^(?:with|at)\b/i.test(dish) &&
-      (namesDish(dish) || !(hasTime || SOCIAL_MEAL.test(dish) || REMARK_PHRASE.test(words)))
-    );
-  if (!hasDate || isRemark(clause)) return false;
-  if (namesDish(dish)) return cues.COOKING_CUE.test(words) || (!hasTime && dish.split(" ").length <= 3);
-  // A dish that no list knows still takes no article: "we are having pierogi", but "we are having a party".
-  const namesOccasion =
-    hasTime || SOCIAL_MEAL.test(dish) || EVENT_NOUN.test(dish) || /\b(?:an?|the|my|our)\b/i.test(words);
-  return cues.COOKING_CUE.test(words) && !namesOccasion;
-}
-
-function isPurchase({ words, hasDate }: Features): boolean {
-  if (cues.SHORTAGE_CUE.test(words)) return true;
-  if (cues.NEED_CUE.test(words))
-    return (
-      namesProduct(words) ||
-      !(hasDate || EVENT_NOUN.test(words.split(" ").at(-1) ?? "") || /^i\b.* an? /i.test(words))
-    );
-  if (hasDate) return false;
-  if (cues.PURCHASE_CUE.test(words) && /\bbuy (?!an? |.* for )/i.test(words)) return true;
-  return (
-    cues.STORE_CUE.test(words) ||
-    (namesProduct(words) && (cues.PURCHASE_CUE.test(words) || /^add\b/i.test(words)))
-  );
-}
-
-function isAppointment({ clause, words, hasDate, hasTime }: Features): boolean {
-  if (hasDeadline(clause)) return false;
-  return (
-    (hasTime && ATTENDANCE.test(words)) ||
-    (hasDate && EVENT_NOUN.test(words) && (STARTS_WITH_ADD_VERB.test(words) || ATTENDANCE.test(words)))
-  );
-}
-
-function isToDo({ clause, words, hasDate }: Features): boolean {
-  // With no day, a name and an order is a parent talking to a child in the room.
-  const isAddressedToMember =
-    pattern`^${MEMBER},? (?!to\b)|\b(?:your|that|it|me|you)\b`.test(words) && !hasDate;
-  if (isAddressedToMember || REMARK_PHRASE.test(words)) return false;
-  return hasDeadline(clause) || isImperative(words.replace(/^add /i, ""));
-}
-
-/** A remark such as "I am so tired today" has a date but plans nothing. */
-function isPlan(features: Features): boolean {
-  const { clause, words, hasDate, hasTime } = features;
-  if (!hasDate || EMPTY_SUBJECT.test(words)) return false;
-  const [{ day }, today] = [getWhen(clause), getReferenceDay(clause.context)];
-  if (STARTS_WITH_ADD_VERB.test(words)) return true;
-  if ((day && day < today) || (isRemark(clause) && !(hasTime && EVENT_NOUN.test(words)))) return false;
-  return hasTime || EVENT_NOUN.test(words) || day !== today || !hasTag(restoreText(clause), "Verb");
-}
 
 /** The first rule that holds decides. Explicit requests come before the kinds that wording only suggests. */
-const KIND_RULES: [SpokenKind, (features: Features) => boolean][] = [
+const KIND_RULES: [SpokenKind, (features: ClauseFeatures) => boolean][] = [
   ["memory", isNote],
   [
     "reminder",
@@ -160,15 +53,6 @@ const KIND_RULES: [SpokenKind, (features: Features) => boolean][] = [
       (EVENT_NOUN.test(words) && !REMARK_PHRASE.test(words)),
   ],
 ];
-
-/** "The list" is the shopping list, unless it is a member's or the entry is something to do. */
-function isListedToDo(clause: Clause): boolean {
-  const entry = extractSubject(clause, "task");
-  return (
-    pattern`(?:${MEMBER}'s|\bhis|\bher) list`.test(clause.text) ||
-    (isImperative(entry) && !/^(?:buy|get|grab)\b/i.test(entry) && !namesDish(entry))
-  );
-}
 
 /** Returns the kind of record that `clause` asks for, or undefined if it asks for none. */
 export function classifyClause(clause: Clause): SpokenKind | undefined {

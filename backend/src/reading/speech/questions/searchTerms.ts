@@ -6,7 +6,7 @@ import { EVENT_NOUN } from "../vocabulary/activities";
 import {
   GENERIC_EVENT_WORDS,
   PROPERTY_FORMS,
-  QUESTION_WORDS,
+  UNSEARCHED_WORDS,
   RELATED_WORDS,
   SYNONYM_GROUPS,
 } from "../vocabulary/searchWords";
@@ -58,7 +58,7 @@ export function extractSearchTerms(text: string): SearchTerm[] {
     isOptional(word, taggedWords[index - 1]?.text ?? ""),
   );
   return [...new Set(listSearchWords(text))]
-    .filter((word) => !QUESTION_WORDS.has(word) && !GENERIC_STEMS.has(stemmer(word)))
+    .filter((word) => !UNSEARCHED_WORDS.has(word) && !GENERIC_STEMS.has(stemmer(word)))
     .slice(0, MAX_TERM_COUNT)
     .map((word) => ({
       stem: stemmer(word),

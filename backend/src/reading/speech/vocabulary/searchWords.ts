@@ -1,7 +1,7 @@
 import { createWordSet } from "../../text";
 
 /** Words that shape a question without saying which record it is about. */
-export const QUESTION_WORDS =
+export const UNSEARCHED_WORDS =
   createWordSet(`a, about, after, again, agenda, ahead, all, already, am, an, and, any,
   anybody, anyone, anything, anywhere, are, around, as, at, available, be, been, before, begin, begins, between, booked,
   both, busy, by, calendar, calender, called, can, can't, cannot, check, children, chore, chores, clear, coming, could,
