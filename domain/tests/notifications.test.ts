@@ -24,7 +24,7 @@ function buildRecord(collection, fields, state = {}) {
 const dana = buildRecord(memberCollection, { displayName: "Dana", role: "parent" }, { userId: "dana" });
 const mia = buildRecord(memberCollection, { displayName: "Mia" }, { userId: "mia" });
 const samWithoutAccount = buildRecord(memberCollection, { displayName: "Sam" });
-const buildReminder = (fields) =>
+const createReminder = (fields) =>
   buildRecord(reminderCollection, { title: "Bins", remindAt: IN_AN_HOUR, ...fields });
 
 function planFor(currentMember, sources) {
@@ -50,7 +50,7 @@ test.each([
   ["a child with no account", [samWithoutAccount.id], ["Dana"]],
 ])("a reminder for %s reaches the right device", (_addressee, memberIds, expectedNames) => {
   const notified = [dana, mia].filter(
-    (member) => planFor(member, { reminders: [buildReminder({ memberIds })] }).scheduled.length > 0,
+    (member) => planFor(member, { reminders: [createReminder({ memberIds })] }).scheduled.length > 0,
   );
   expect(notified.map((member) => member.displayName)).toEqual(expectedNames);
 });
@@ -83,24 +83,24 @@ test("a finished task does not alert", () => {
 });
 
 test("a repeating reminder ticked today alerts again tomorrow", () => {
-  const reminder = buildReminder({ repeat: "daily", doneAt: "2027-03-10T14:00:00Z" });
+  const reminder = createReminder({ repeat: "daily", doneAt: "2027-03-10T14:00:00Z" });
   expect(listFireTimes({ reminders: [reminder] })[0]).toBe("2027-03-11T16:00:00.000Z");
 });
 
 test("a snoozed reminder alerts only when the snooze ends", () => {
   const snoozedUntil = "2027-03-10T18:00:00.000Z";
-  expect(listFireTimes({ reminders: [buildReminder({ snoozedUntil })] })).toEqual([snoozedUntil]);
+  expect(listFireTimes({ reminders: [createReminder({ snoozedUntil })] })).toEqual([snoozedUntil]);
 });
 
 test("only the nearest 45 are scheduled", () => {
   const fireTimes = listFireTimes({
-    reminders: Array.from({ length: 5 }, () => buildReminder({ repeat: "daily" })),
+    reminders: Array.from({ length: 5 }, () => createReminder({ repeat: "daily" })),
   });
   expect([fireTimes.length, fireTimes.at(-1)]).toEqual([45, "2027-03-18T15:00:00.000Z"]);
 });
 
 test("a kind that is switched off is left out", () => {
-  expect(listFireTimes({ reminders: [buildReminder()], disabledKinds: ["reminders"] })).toEqual([]);
+  expect(listFireTimes({ reminders: [createReminder()], disabledKinds: ["reminders"] })).toEqual([]);
 });
 
 test("a chore to approve is announced to adults only", () => {

@@ -1,23 +1,23 @@
 import { getReminderDueAt, isReminderDone, reminderCollection } from "../src";
 
 const ZONE = "America/Chicago";
-const buildReminder = (fields) => reminderCollection.fieldsSchema.parse({ title: "Bins", ...fields });
+const createReminder = (fields) => reminderCollection.fieldsSchema.parse({ title: "Bins", ...fields });
 const TUESDAY_19_00 = "2027-03-10T01:00:00.000Z";
 
 test("a one-off stays due after its time", () => {
-  expect(getReminderDueAt(buildReminder({ remindAt: TUESDAY_19_00 }), "2027-03-20", ZONE)).toBe(
+  expect(getReminderDueAt(createReminder({ remindAt: TUESDAY_19_00 }), "2027-03-20", ZONE)).toBe(
     TUESDAY_19_00,
   );
 });
 
 test("a missed repeat gives way to the next, at the same wall time after a clock change", () => {
-  const reminder = buildReminder({ remindAt: TUESDAY_19_00, repeat: "weekly" });
+  const reminder = createReminder({ remindAt: TUESDAY_19_00, repeat: "weekly" });
   expect(getReminderDueAt(reminder, "2027-03-10", ZONE)).toBe("2027-03-17T00:00:00.000Z");
 });
 
 test("a snooze moves one repeat and leaves the next", () => {
   const snoozedUntil = "2027-03-10T15:00:00.000Z";
-  const reminder = buildReminder({ remindAt: "2027-03-09", repeat: "weekly", snoozedUntil });
+  const reminder = createReminder({ remindAt: "2027-03-09", repeat: "weekly", snoozedUntil });
   expect(["2027-03-10", "2027-03-11"].map((today) => getReminderDueAt(reminder, today, ZONE))).toEqual([
     snoozedUntil,
     "2027-03-16",
@@ -30,7 +30,7 @@ test.each([
 ])("with repeat %s, yesterday's tick counts today: %s", (repeat, expected) => {
   expect(
     isReminderDone(
-      buildReminder({ remindAt: "2027-03-09", repeat, doneAt: TUESDAY_19_00 }),
+      createReminder({ remindAt: "2027-03-09", repeat, doneAt: TUESDAY_19_00 }),
       "2027-03-10",
       ZONE,
     ),

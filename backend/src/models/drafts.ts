@@ -13,6 +13,7 @@ export const draftTable = new RecordTable<Draft>("drafts", {
   rawText: "scalar",
   sourceBoxes: "json",
   warnings: "json",
+  imagePath: "scalar",
   batchId: "scalar",
   duplicateOfId: "scalar",
   recordId: "scalar",

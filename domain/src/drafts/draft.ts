@@ -43,6 +43,8 @@ export interface Proposal {
   targetId?: string | null;
   sourceBoxes?: SourceBox[];
   warnings?: DraftWarning[];
+  /** A stored image that the draft holds while it is pending. */
+  imagePath?: string | null;
 }
 
 interface DraftState extends Required<Proposal> {
@@ -71,6 +73,7 @@ export const draftCollection = defineCollection({
     targetId: null,
     sourceBoxes: [],
     warnings: [],
+    imagePath: null,
     origin: "app",
     status: "pending",
     valid: false,

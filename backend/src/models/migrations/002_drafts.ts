@@ -12,6 +12,7 @@ CREATE TABLE drafts (${RECORD_COLUMNS},
   raw_text TEXT NOT NULL,
   source_boxes TEXT NOT NULL,
   warnings TEXT NOT NULL,
+  image_path TEXT,
   batch_id TEXT,
   duplicate_of_id TEXT,
   record_id TEXT,
@@ -19,5 +20,6 @@ CREATE TABLE drafts (${RECORD_COLUMNS},
 ) STRICT;
 CREATE INDEX drafts_by_change ON drafts (family_id, change_number);
 CREATE INDEX drafts_by_batch ON drafts (batch_id);
+CREATE INDEX drafts_by_image ON drafts (family_id, image_path) WHERE image_path IS NOT NULL;
 CREATE INDEX drafts_by_creation ON drafts (created_at);
 `;

@@ -57,6 +57,7 @@ export function confirmDraft(caller: Caller, id: string, confirmation: DraftConf
       kind,
       payload,
       recordId,
+      imagePath: null,
     });
   });
 }
@@ -66,7 +67,7 @@ export function discardDraft(caller: Caller, id: string): Draft {
   if (draft.status === "discarded") return draft;
   if (draft.status === "confirmed")
     throw new ConflictError("draft_decided", "This draft was already confirmed.");
-  return updateRecord(caller, draftRules, draft, { status: "discarded" });
+  return updateRecord(caller, draftRules, draft, { status: "discarded", imagePath: null });
 }
 
 /** Decided drafts go too: their source text is of no use once the record exists. */

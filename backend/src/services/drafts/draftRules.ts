@@ -6,6 +6,7 @@ import type { CollectionRules } from "../records/collectionRules";
 export const draftRules: CollectionRules<typeof draftCollection> = {
   collection: draftCollection,
   table: draftTable,
+  imageField: "imagePath",
   references: [{ field: "createdBy", target: memberCollection, onDelete: "cascade" }],
   canRead: (member, draft) => isAdult(member) || draft.createdBy === member.id,
 };

@@ -54,6 +54,7 @@ export function proposeDrafts(
         targetId: proposal.targetId ?? defaults.targetId,
         sourceBoxes: proposal.sourceBoxes ?? defaults.sourceBoxes,
         warnings: proposal.warnings ?? defaults.warnings,
+        imagePath: proposal.imagePath ?? defaults.imagePath,
       });
     }),
   );

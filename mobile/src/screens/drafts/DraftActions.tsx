@@ -7,6 +7,7 @@ import { Row } from "../../components/layout";
 import { useDraftActions } from "../../hooks/useDrafts";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsOnline } from "../../hooks/useSyncEngine";
+import { DRAFT_PRESENTERS } from "./presenters";
 
 export function DraftActions({ draft, isTargetMissing }: { draft: Draft; isTargetMissing: boolean }) {
   const navigation = useNavigation();
@@ -15,6 +16,7 @@ export function DraftActions({ draft, isTargetMissing }: { draft: Draft; isTarge
   const isAllowed = canConfirmDraft(useHousehold().currentMember, draft.kind);
   const isActionable = isAllowed && !isTargetMissing;
   const isDuplicate = draft.duplicateOfId !== null;
+  const isEditable = draft.action !== "cancel" && DRAFT_PRESENTERS[draft.kind]?.Form !== undefined;
 
   return (
     <>
@@ -25,7 +27,7 @@ export function DraftActions({ draft, isTargetMissing }: { draft: Draft; isTarge
       )}
       <Row>
         <Button label="Discard" variant="plain" isFlexible onPress={() => discardDraft(draft)} />
-        {isActionable && draft.action !== "cancel" && !isDuplicate && (
+        {isActionable && isEditable && !isDuplicate && (
           <Button
             label="Edit"
             variant={draft.valid ? "secondary" : "primary"}

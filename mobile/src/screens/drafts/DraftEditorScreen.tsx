@@ -41,7 +41,7 @@ function DraftEditor({ draft }: { draft: Draft }) {
   const [kind, setKind] = useState(draft.kind);
   const presenter = DRAFT_PRESENTERS[kind];
   const collection = findDraftTarget(kind);
-  if (!presenter || !collection) return <MissingRecordScreen noun="draft" />;
+  if (!presenter?.Form || !collection) return <MissingRecordScreen noun="draft" />;
 
   const kindOptions = INTERCHANGEABLE_KINDS.filter((option) => canConfirmDraft(currentMember, option.value));
   const canChangeKind =

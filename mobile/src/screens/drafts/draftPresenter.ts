@@ -28,8 +28,8 @@ interface DraftPresenter<Fields> {
     draft: Draft,
     context: SummaryContext,
   ) => Fields | undefined;
-  /** The same form that adds the record by hand. */
-  Form: ComponentType<RecordFormProps<Fields>>;
+  /** The same form that adds the record by hand. A draft without one cannot be edited. */
+  Form?: ComponentType<RecordFormProps<Fields>>;
   /** Further content for the card, such as a clash with another event. */
   CardDetails?: ComponentType<{ fields: Fields; draft: Draft }>;
 }
