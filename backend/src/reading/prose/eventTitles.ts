@@ -13,7 +13,7 @@ const COMPLEMENT_PREPOSITIONS = createWordSet("to, with, vs, versus, against, of
 const ADVERBIAL_PREPOSITIONS = createWordSet("after, before, during, since, until, from");
 /** Words whose object tends to be the event, as in "has a hearing check" and "for your boiler repair". */
 const OBJECT_GOVERNORS = createWordSet(
-  "has, have, for, about, take, welcome, celebrate, booked, scheduled, confirm",
+  "has, have, for, about, take, welcome, celebrate, booked, scheduled, confirm, present, perform",
 );
 const PEOPLE_NOUNS = createWordSet(`
   student, parent, family, families, kid, child, children, everyone, team, crew, technician, teacher, volunteer,
@@ -73,6 +73,9 @@ function scorePhrase(phrase: NounPhrase, sentence: Token[], { topic }: ProseDocu
     ({ word, tags }) => tags.has("Value") || hasWord(MESSAGE_WORDS, word) || hasWord(TIME_NOUNS, word),
   );
   if (isFiller || ADVERBIAL_PREPOSITIONS.has(governor) || (isPerson && !namesEvent(tokens))) return 0;
+  // In "our class will perform", the class is the children.
+  if (headWord === "class" && governor === "" && !isScheduledSubject(phrase, sentence) && tokens.length === 1)
+    return 0;
   const isCompound = tokens.length > 1;
   return sumEvidence([
     [namesEvent(tokens), 3],

@@ -49,7 +49,7 @@ function readSchedule({ statement }: Passage): { when: When; action?: "change" |
   if (oldDates.length > 0 && !when.day && !when.time) return { when: previous, action: "cancel", previous };
   if (oldDates.length > 0) {
     const unchanged = when.day
-      ? { time: previous.time }
+      ? previous.time && { time: previous.time }
       : { day: previous.day, daySource: previous.daySource };
     return { when: { ...unchanged, ...when }, action: "change", previous };
   }

@@ -7,7 +7,7 @@ import { findActionVerb, MISSING_ITEM_CUE, readTaskTitle } from "./taskTitles";
 import { getPrecedingWords, type Token } from "./tokens";
 import { containsWord, PAYMENT_NOUNS } from "./vocabulary";
 
-const DEADLINE_PREPOSITION = pattern`(?<!\b(?:stop|drop|come|swing|pop|followed|arrive|there) )\b(?:by|before|later than)(?: the| end of day| on)*$`;
+const DEADLINE_PREPOSITION = pattern`(?<!\b(?:stop|drop|come|swing|pop|followed|arrive|appear|delivered|there) )\b(?:by|before|later than)(?: the| end of day| on)*$`;
 const DEADLINE_CUE = pattern`\b${toAlternation(`
   due(?! to), (?:is|are) due, payable, deadline, rsvps?, overdue, (?:last|final) (?:day|chance) to, expires?, cut-?off,
   (?:must|should|needs? to|ha(?:s|ve) to) (?:come back|be (?:returned|submitted|paid|completed|\\w+ (?:in|back))),

@@ -14,6 +14,7 @@ const FUNCTION_TAGS = [
 const FUNCTION_WORDS = createWordSet(`
   my, our, your, his, her, their, its, all, any, each, please, due, payable, there, here, just, also, now, still,
   again, only, upcoming, next, following, hi, hello, dear, yes, ok, okay, sure, itself, instead, year's, month's, season's, vs, versus, against, @`);
+const INTERJECTIONS = createWordSet("great, perfect, lovely, wonderful, sorry, thanks, congratulations");
 const LIGHT_VERBS = createWordSet("has, have, having, hosting, holding, need, needs, works, sounds");
 const WORDS_BEFORE_VERB = createWordSet(
   "please, we, i, you, they, will, we'll, i'll, let's, must, should, can, not",
@@ -81,6 +82,7 @@ export function getWordRole(token: Token, previous: Token | undefined, following
   )
     return "content";
   const isAdverb = token.tags.has("Adverb") && token.word.endsWith("ly") && token.word !== "early";
-  if (isFunctionWord(token) || isAdverb) return "function";
+  const isInterjection = !previous && token.endsPhrase && INTERJECTIONS.has(token.word);
+  if (isFunctionWord(token) || isAdverb || isInterjection) return "function";
   return isVerb(token, previous, following) ? "verb" : "content";
 }
