@@ -40,14 +40,13 @@ function readFlyerWithSmallPrint(
 ): Proposal[] {
   const isOtherDay = (segment: DatedSegment) =>
     hasCalendarDate(segment) && !dateLines.some(({ when }) => when.day === segment.when.day);
-  const smallPrint = segments.filter((segment) => isDeadline(segment) || isOtherDay(segment));
-  const events = readFlyer(
-    segments.filter((segment) => !smallPrint.includes(segment)),
-    dateLines,
-    context,
-  );
-  const blocks = smallPrint.map(({ text, sourceBoxes }) => ({ text, sourceBoxes }));
-  return [...events, ...readProse(blocks, context, { topic: events[0]?.payload.title as string })];
+  const deadlines = segments.filter(isDeadline);
+  const otherEvents = segments.filter((segment) => !isDeadline(segment) && isOtherDay(segment));
+  const mainText = segments.filter((segment) => !isDeadline(segment) && !isOtherDay(segment));
+
+  const events = readFlyer(mainText, dateLines, context);
+  const topic = events[0]?.payload.title as string | undefined;
+  return [...events, ...readProse(deadlines, context, { topic }), ...readProse(otherEvents, context)];
 }
 
 /** Reads the events and deadlines of a month grid, a chat, a flyer, a schedule or a letter. */
