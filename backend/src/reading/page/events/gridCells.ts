@@ -1,4 +1,4 @@
-import { parseWeekday, SHORT_WEEKDAY, WEEKDAY } from "../../dates/calendarDays";
+import { SHORT_WEEKDAY, toIsoWeekday, WEEKDAY } from "../../dates/calendarDays";
 import { pattern } from "../../text";
 import { findMinimum, getCenterX, getCenterY, getMedian, groupRows, isAbove } from "../layout/bounds";
 import type { Segment } from "../layout/segments";
@@ -21,7 +21,7 @@ interface DayNumber extends Segment {
 }
 
 function getHeaderWeekday(header: Segment | undefined): number {
-  return parseWeekday(header?.text.toLowerCase() ?? "");
+  return toIsoWeekday(header?.text.toLowerCase() ?? "");
 }
 
 function findColumn(fragment: Segment, headers: Segment[]): { weekday: number; columnIndex: number } {
