@@ -121,3 +121,16 @@ test("no mix of its own vocabulary makes the reader throw or leak a placeholder"
     { seed: 7, numRuns: 500 },
   );
 });
+
+test("a date that does not exist gives a warning that names it", () => {
+  expect(readProposals("fencing february 30 at 3", READING_CONTEXT)).toMatchObject([
+    { warnings: [{ field: "start", message: "Couldn't read “february 30”, so check the day and time" }] },
+  ]);
+});
+
+test("a day said last applies to each thing before it", () => {
+  expect(readPayloads("sam has judo at four and chess at six on monday")).toMatchObject([
+    { start: "2027-03-15T21:00:00.000Z" },
+    { start: "2027-03-15T23:00:00.000Z" },
+  ]);
+});

@@ -52,7 +52,13 @@ export function proposeEdit(turn: Turn, intent: EditIntent): Outcome {
   const kinds = target.kind ? [target.kind] : (["event", "task", "reminder", "shopping"] as const);
   const entries = findEntries(turn, target, target.terms.length > 0 ? kinds : kinds.slice(0, 1));
   const [entry, ...otherEntries] = entries;
-  if (!entry && intent.fallbackItems) return proposeItems(turn, intent.fallbackItems);
+  if (!entry && intent.fallbackItems) {
+    const outcome = proposeItems(turn, intent.fallbackItems);
+    return {
+      ...outcome,
+      reply: `I couldn't find that in your plans, so I took it as something new. ${outcome.reply}`,
+    };
+  }
   if (!entry) return { reply: "I couldn't find that, so nothing has changed." };
   if (otherEntries.length === 0) return proposeEntryEdit(turn, entry, intent);
 

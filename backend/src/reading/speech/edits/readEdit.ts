@@ -51,7 +51,18 @@ function readCancellation(clause: Clause): SpeechIntent | undefined {
   const target = readReference({ ...clause, text: text.replace(/\b(?:series|for good|every)\b/i, "") });
   // "Cancel the gym membership" is something to do.
   if (SUBSCRIPTION.test(text) && !target.kind && !NAMES_DETAIL.test(text)) return undefined;
-  return { type: "cancel", target, isWholeSeries: /\b(?:all|every|series|for good)\b/i.test(text) };
+  const mayBeNewTask =
+    /^(?:cancel|remove)\b/i.test(clause.text) &&
+    target.terms.length > 0 &&
+    !target.kind &&
+    !EVENT_NOUN.test(text);
+  const fallbackItems = mayBeNewTask ? readItems(clause, "task") : undefined;
+  return {
+    type: "cancel",
+    target,
+    fallbackItems,
+    isWholeSeries: /\b(?:all|every|series|for good)\b/i.test(text),
+  };
 }
 
 function toChangeIntent(target: Clause, changes: SpokenChanges): SpeechIntent {

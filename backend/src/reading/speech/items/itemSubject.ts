@@ -20,7 +20,7 @@ const LIST_OWNER = pattern`\b(?:on ?to|to|on) ${MEMBER}'s(?= (?:\S+ ){0,2}(?:lis
 const REASON = pattern`[,;]? \b(?:because|since|cause|so (?:that|i|we|he|she|they|it)|or else|otherwise|while (?:i|you|we))\b.*`;
 /** What is left of "make sure … is on the list" or "the list needs … added to it" once the list is removed. */
 const PASSIVE_FRAME = pattern`^(?:(?:make sure|ensure)(?: that)?(?: i have)?|if|i (?:need|want|would like)(?! to\b)|needs(?: to (?:have|include))?|should (?:also )?(?:have|include|show)|(?:can |needs to )?be updated with|update(?: with| to include)?|i (?:need|want) to show)\b
-  |(?: (?:is|are|isn't|aren't|not|already|gets?|to be|added|included|put|listed|(?:to|on) (?:it|there)))+$`;
+  |(?: (?:is|are|isn't|aren't|not|already|gets?|to be|add|added|included|put|listed|(?:to|on) (?:it|there)))+$`;
 const TRAILING_FILLER = pattern`(?: (?:too|also|instead|all day|sometime|at some point|later|each|repeating|recurring))+$`;
 
 const WORDINGS: Record<SpokenKind, Wording> = {
@@ -54,7 +54,7 @@ const WORDINGS: Record<SpokenKind, Wording> = {
       LEADING_ADD_VERB,
       pattern`^(?:(?:i|we) (?:need|want)(?: to)? )?(?:schedule|arrange|plan|reserve|book(?! club| fair| group))\b|^(?:i|we) (?:need|want)\b|^new(?= appointment| meeting)|\b(?:is|are) (?:supposed|going|due) to (?:come|be here)\b(?: by| over| round)?`,
       LEADING_LINK,
-      pattern`^(?:${PEOPLE}|there|it|he|she|they)(?: (?:both|all|also))?(?: (?:has|have|is|are|am|will|be|got|been|needs?|having|invited to|about to|supposed to|going to|goes to|to be at|to go to|to|down for|in for)\b)+`,
+      pattern`^(?:${PEOPLE}|there|it|he|she|they)(?: (?:both|all|also))?(?: (?:has|have|is|are|am|will|be|got|been|needs?|having|(?:was |were )?invited to|about to|supposed to|going to|goes to|to be at|to go to|to|down for|in for)\b)+`,
       pattern`\b(?:down |in )?for ${PEOPLE}|^${PEOPLE}[:,]? (?!in\b|to\b)|^${MEMBER}'s(?! (?:\S+ )?(?:birthday|party))|(?<!shut|sit|wind) down$`,
       pattern`^(?:sign(?:ed)? ${PEOPLE} up )?for\b`,
       pattern`^(?:the|an?|my|our|his|her)\b(?![-'])|\b(?:is|are)(?= in for| coming| visiting| closed| due)|\b(?:is )?(?:scheduled|booked|happening)$`,
@@ -87,7 +87,7 @@ const WORDINGS: Record<SpokenKind, Wording> = {
     frames: [
       pattern`^(?:it )?(?:is going to be|will be|is)\b|^[:,]`,
       cues.COOKING_CUE,
-      pattern`^(?:${cues.ADD_VERB}|plan(?: on)?|schedule|cook|do|have|having|making|how about|(?:i|we) want)\b(?: an?\b)?`,
+      pattern`^(?:${cues.ADD_VERB}|plan(?: on)?|schedule|change|switch|cook|do|have|having|making|how about|(?:i|we) want)\b(?: an?\b)?`,
     ],
   },
 };

@@ -8,6 +8,7 @@ import { classifyClause } from "./classifyClause";
 import { readItems } from "./readItems";
 
 const DAY_BEFORE = pattern`\b(?:the )?(?:day|(?<night>night|evening)) before\b`;
+const ENDS_WITH_DAY = pattern`(?:day|tomorrow|\d(?:st|nd|rd|th))$`;
 const SHARED_VERB = pattern`\b(?:has|have|needs?|remind)\b`;
 const THIRD_PERSON = pattern`\b(?:he|she|they)\b`;
 const POSSESSIVE_PRONOUN = pattern`\b(?:his|her(?= (?!to|up|at|a|the|about|back|from)\b\w))\b`;
@@ -76,12 +77,14 @@ export function shareTrailingDetails(items: SpokenItem[]): SpokenItem[] {
   const last = items.at(-1);
   return items.map((item) => {
     if (item.kind !== last?.kind) return item;
-    const { time, endTime } = last.when;
+    const { day, daySource, time, endTime } = last.when;
+    const sharesDay =
+      day && item.when.time && !item.when.day && !item.when.repeat && ENDS_WITH_DAY.test(last.rawText);
+    const when = sharesDay ? { ...item.when, day, daySource } : item.when;
     return {
       ...item,
       points: item.points ?? (/\b(?:each|apiece)\b/i.test(last.rawText) ? last.points : undefined),
-      when:
-        item.title === last.title && !item.when.time && time ? { ...item.when, time, endTime } : item.when,
+      when: item.title === last.title && !when.time && time ? { ...when, time, endTime } : when,
     };
   });
 }

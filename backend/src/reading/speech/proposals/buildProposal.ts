@@ -9,7 +9,8 @@ import {
   toWhen,
   type When,
 } from "../../dates";
-import { getReferenceDay, type ReadingContext } from "../../text";
+import { MONTH } from "../../dates/calendarDays";
+import { getReferenceDay, pattern, type ReadingContext } from "../../text";
 import type { SpokenItem, SpokenKind } from "../intents";
 import { EVENING_ACTIVITY, USUALLY_EVENING_ACTIVITY } from "../vocabulary/activities";
 
@@ -25,6 +26,7 @@ export const DATE_FIELDS: Partial<Record<string, string>> = {
   meal: "date",
 };
 
+const DATE_OR_TIME = pattern`\b${MONTH} \d\d?(?:st|nd|rd|th)?\b|\b\d\d:\d\d\b`;
 const LAST_LIKELY_EVENING_HOUR = 8;
 
 /** Settles what only the subject can: "dinner at 7" is in the evening, and a reminder "for 10 minutes" is a timer. */
@@ -73,6 +75,12 @@ function listRepeatWarnings({ kind, when: { repeat } }: SpokenItem): DraftWarnin
     : [];
 }
 
+/** A date or time is still in the words only if it does not exist, such as February 30. */
+function listUnreadDateWarnings({ title, location = "" }: SpokenItem, field: string): DraftWarning[] {
+  const unreadText = DATE_OR_TIME.exec(`${title} ${location}`)?.[0];
+  return unreadText ? [{ field, message: `Couldn't read “${unreadText}”, so check the day and time` }] : [];
+}
+
 /** Resolves an item from any SpeechReader into the payload of its draft. */
 export function buildProposal(item: SpokenItem, context: ProposalContext): Proposal {
   const { kind, rawText } = item;
@@ -82,7 +90,11 @@ export function buildProposal(item: SpokenItem, context: ProposalContext): Propo
     rawText,
     payload: PAYLOAD_BUILDERS[kind]({ ...item, when: refineWhen(item, context) }, context),
     warnings: dateField
-      ? [...listDateWarnings(item.when, dateField, context), ...listRepeatWarnings(item)]
+      ? [
+          ...listDateWarnings(item.when, dateField, context),
+          ...listUnreadDateWarnings(item, dateField),
+          ...listRepeatWarnings(item),
+        ]
       : [],
   };
 }
