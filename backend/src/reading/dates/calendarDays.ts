@@ -61,5 +61,3 @@ export function getWeekdayOfMonth(monthStart: Day, weekday: number, weekOfMonth:
     weekOfMonth < 0 ? addDays(getMonthEnd(monthStart), -6) : addDays(monthStart, (weekOfMonth - 1) * 7);
   return findNextWeekday(earliestDay, weekday);
 }
-
-export { toIsoWeekday as parseWeekday };
