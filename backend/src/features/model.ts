@@ -1,3 +1,4 @@
+import { aiServerEndpoints } from "../routes/aiServers";
 import type { Feature } from "./feature";
 
-export const modelFeature: Feature = {};
+export const modelFeature: Feature = { routes: aiServerEndpoints };

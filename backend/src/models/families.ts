@@ -9,6 +9,7 @@ export const familyTable = new RecordTable<Family>("families", {
   groceryUrl: "scalar",
   plan: "scalar",
   inboxAddress: "scalar",
+  aiConsent: "json",
 });
 
 export function findFamily(database: Database, id: string): Family | undefined {

@@ -7,7 +7,10 @@ import {
   defineCollection,
   type RecordOf,
 } from "../records";
+import type { AiConsent } from "./aiConsent";
 import { displayNameSchema } from "./member";
+
+export * from "./aiConsent";
 
 const MAX_URL_LENGTH = 2000;
 
@@ -47,13 +50,15 @@ interface FamilyState {
   plan: Plan;
   /** Null for children, and on a server that takes no mail. */
   inboxAddress: string | null;
+  /** Null until a parent has decided. */
+  aiConsent: AiConsent | null;
 }
 
 export const familyCollection = defineCollection({
   name: "families",
   entity: "family",
   fieldsSchema: familyFieldsSchema,
-  getInitialState: (): FamilyState => ({ plan: "free", inboxAddress: null }),
+  getInitialState: (): FamilyState => ({ plan: "free", inboxAddress: null, aiConsent: null }),
 });
 export type Family = RecordOf<typeof familyCollection>;
 

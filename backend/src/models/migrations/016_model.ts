@@ -1,1 +1,3 @@
-export default ``;
+export default `
+  ALTER TABLE families ADD COLUMN ai_consent TEXT;
+`;

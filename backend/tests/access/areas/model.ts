@@ -1,0 +1,4 @@
+export const access = {
+  "GET /ai/servers": "member",
+  "POST /ai/consent": "parent",
+};
