@@ -1,3 +1,5 @@
+import { photoEndpoints } from "../routes/photos";
+import { photoRules } from "../services/album/photoRules";
 import type { Feature } from "./feature";
 
-export const albumFeature: Feature = {};
+export const albumFeature: Feature = { collections: [photoRules], routes: photoEndpoints };

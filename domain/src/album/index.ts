@@ -1,3 +1,8 @@
 import type { Collection } from "../records";
+import { photoCollection } from "./photo";
 
-export const albumCollections: Collection[] = [];
+export * from "./artwork";
+export * from "./months";
+export * from "./photo";
+
+export const albumCollections: Collection[] = [photoCollection];

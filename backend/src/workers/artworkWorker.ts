@@ -1,0 +1,4 @@
+import { worker } from "workerpool";
+import { paintImage } from "../adapters/artwork/paintImage";
+
+worker({ paintImage });
