@@ -1,5 +1,16 @@
+import { AlbumScreen } from "../screens/album/AlbumScreen";
+import { ArtworkScreen } from "../screens/album/ArtworkScreen";
+import { PhotoViewerScreen } from "../screens/album/PhotoViewerScreen";
 import type { ScreenRegistry } from "./screenRegistry";
 
-export type AlbumRouteParams = Record<never, never>;
+export type AlbumRouteParams = {
+  Album: undefined;
+  PhotoViewer: { photoId: string };
+  Artwork: { photoId: string };
+};
 
-export const albumScreens: ScreenRegistry<AlbumRouteParams> = {};
+export const albumScreens: ScreenRegistry<AlbumRouteParams> = {
+  Album: { component: AlbumScreen },
+  PhotoViewer: { component: PhotoViewerScreen },
+  Artwork: { component: ArtworkScreen },
+};

@@ -1,3 +1,13 @@
-import type { DraftPresenters } from "../drafts/draftPresenter";
+import type { ArtworkFields } from "@wrenhouse/domain";
+import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
+import { ArtworkImage } from "./ArtworkReview";
+import { describeKind } from "./photoLabels";
 
-export const albumDraftPresenters: DraftPresenters = {};
+export const albumDraftPresenters: DraftPresenters = {
+  artwork: defineDraftPresenter<ArtworkFields>({
+    noun: "artwork",
+    icon: "color-palette",
+    summarize: (fields) => ({ title: "Artwork for the album", detail: describeKind(fields) }),
+    CardDetails: ArtworkImage,
+  }),
+};

@@ -17,6 +17,7 @@ export function MoreScreen() {
           title="Reminders"
           detail="Everything that's coming up"
         />
+        <LinkRow route="Album" icon="images" title="Album" detail="Family photos and artwork" />
         <LinkRow route="Memory" icon="bookmark" title="Memory" detail="Codes, sizes and other details" />
         {isAdultMember && (
           <LinkRow route="Inbox" icon="mail" title="Inbox" detail="Forward an email, get its dates" />

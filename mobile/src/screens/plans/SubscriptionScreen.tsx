@@ -3,6 +3,7 @@ import {
   dashboardCollection,
   formatDay,
   getMonthStart,
+  photoCollection,
   PLAN_LIMITS,
 } from "@wrenhouse/domain";
 import { Pill, Text } from "@wrenhouse/ui";
@@ -15,12 +16,20 @@ import { useMonthlyAllowance } from "../../hooks/usePlan";
 import { useRecords } from "../../hooks/useRecords";
 import { PremiumOffer } from "./PremiumOffer";
 
+const MEGABYTE = 1024 ** 2;
+const GIGABYTE = 1024 ** 3;
+
 interface UsageProps {
   title: string;
   detail?: string;
   usedCount: number;
   maximum: number;
   formatAmount?: (amount: number) => string;
+}
+
+function formatByteSize(byteCount: number, locale: string): string {
+  if (byteCount < GIGABYTE) return `${Math.ceil(byteCount / MEGABYTE)} MB`;
+  return `${(byteCount / GIGABYTE).toLocaleString(locale, { maximumFractionDigits: 2 })} GB`;
 }
 
 function UsageRow({ title, detail, usedCount, maximum, formatAmount = String }: UsageProps) {
@@ -41,6 +50,7 @@ function UsageRow({ title, detail, usedCount, maximum, formatAmount = String }: 
 export function SubscriptionScreen() {
   const { plan, locale } = useHousehold().family;
   const limits = PLAN_LIMITS[plan];
+  const albumBytes = useRecords(photoCollection).reduce((total, photo) => total + photo.byteSize, 0);
   const renewalDay = formatDay(getMonthStart(useToday(), 1), locale, "monthAndDay");
   return (
     <Screen title="Subscription">
@@ -52,6 +62,12 @@ export function SubscriptionScreen() {
             {...useMonthlyAllowance("aiActions")}
           />
           <UsageRow title="Artworks" detail="This month" {...useMonthlyAllowance("artworks")} />
+          <UsageRow
+            title="Album"
+            usedCount={albumBytes}
+            maximum={limits.albumBytes}
+            formatAmount={(byteCount) => formatByteSize(byteCount, locale)}
+          />
           <UsageRow
             title="Connected calendars"
             usedCount={useRecords(connectionCollection).length}

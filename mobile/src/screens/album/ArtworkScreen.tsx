@@ -1,0 +1,51 @@
+import { ARTWORK_STYLES, describeReachedLimit, photoCollection, type ArtworkStyle } from "@wrenhouse/domain";
+import { Text } from "@wrenhouse/ui";
+import { useState } from "react";
+import { MissingRecordScreen } from "../../components/MissingRecordScreen";
+import { OnlineButton } from "../../components/OnlineButton";
+import { Screen } from "../../components/Screen";
+import { useArtwork } from "../../hooks/useArtwork";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useMonthlyAllowance } from "../../hooks/usePlan";
+import { useRecord } from "../../hooks/useRecords";
+import type { ScreenProps } from "../../navigation/screenRegistry";
+import { FittedImage } from "./albumImages";
+import { ArtworkProgress } from "./ArtworkProgress";
+import { ArtworkReview } from "./ArtworkReview";
+import { StylePicker } from "./StylePicker";
+
+function ArtworkAllowance() {
+  const { plan } = useHousehold().family;
+  const { remainingCount, maximum } = useMonthlyAllowance("artworks");
+  return (
+    <Text variant="caption" color="secondary" align="center">
+      {remainingCount > 0
+        ? `${remainingCount} of ${maximum} artworks left this month`
+        : describeReachedLimit("artworks", plan)}
+    </Text>
+  );
+}
+
+export function ArtworkScreen({ navigation, route }: ScreenProps<"Artwork">) {
+  const { photoId } = route.params;
+  const photo = useRecord(photoCollection, photoId);
+  const { draft, creation } = useArtwork(photoId);
+  const [style, setStyle] = useState<ArtworkStyle>(ARTWORK_STYLES[0]);
+
+  if (draft) return <ArtworkReview draft={draft} onKept={() => navigation.popTo("Album")} />;
+  if (!photo) return <MissingRecordScreen noun="photo" />;
+  if (creation.isPending) return <ArtworkProgress photo={photo} style={style} />;
+
+  const footer = (
+    <>
+      <ArtworkAllowance />
+      <OnlineButton label="Create artwork" icon="color-palette" onPress={() => creation.mutateAsync(style)} />
+    </>
+  );
+  return (
+    <Screen title="Pick a style" footer={footer}>
+      <FittedImage path={photo.storagePath} label="Your photo" />
+      <StylePicker photo={photo} value={style} onChange={setStyle} />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { FlashList } from "@shopify/flash-list";
+import { formatCount, formatDay, groupPhotosByMonth, type Day, type Photo } from "@wrenhouse/domain";
+import { MAX_CONTENT_WIDTH, SPACING, Text } from "@wrenhouse/ui";
+import { useMemo } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { FLOATING_BUTTON_CLEARANCE } from "../../components/FloatingButton";
+import { Column, Row } from "../../components/layout";
+import { Section } from "../../components/Section";
+import { useHousehold } from "../../hooks/useHousehold";
+import { PhotoTile } from "./PhotoTile";
+
+const PHONE_COLUMN_COUNT = 3;
+const TABLET_COLUMN_COUNT = 5;
+
+type GridRow =
+  | { type: "month"; key: string; firstDay: Day; photoCount: number }
+  | { type: "photos"; key: string; cells: (Photo | undefined)[] };
+
+function buildGridRows(photos: readonly Photo[], timeZone: string, columnCount: number): GridRow[] {
+  const rows: GridRow[] = [];
+  for (const { firstDay, photos: monthPhotos } of groupPhotosByMonth(photos, timeZone)) {
+    rows.push({ type: "month", key: firstDay, firstDay, photoCount: monthPhotos.length });
+    for (let startIndex = 0; startIndex < monthPhotos.length; startIndex += columnCount) {
+      const cells = Array.from(
+        { length: columnCount },
+        (_, columnIndex) => monthPhotos[startIndex + columnIndex],
+      );
+      rows.push({ type: "photos", key: `${firstDay} ${startIndex}`, cells });
+    }
+  }
+  return rows;
+}
+
+function GridRowView({ row }: { row: GridRow }) {
+  const { locale } = useHousehold().family;
+  if (row.type === "month") {
+    return (
+      <View style={styles.month}>
+        <Section
+          title={formatDay(row.firstDay, locale, "monthAndYear")}
+          trailing={
+            <Text variant="caption" color="secondary">
+              {formatCount(row.photoCount, "picture")}
+            </Text>
+          }
+        />
+      </View>
+    );
+  }
+  return (
+    <Row gap="xs" style={styles.photos}>
+      {/* Keyed by column, so that FlashList can recycle the tiles. */}
+      {row.cells.map((photo, columnIndex) => (
+        <Column key={columnIndex} isFlexible>
+          {photo && <PhotoTile photo={photo} />}
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+export function PhotoGrid({ photos }: { photos: readonly Photo[] }) {
+  const { timeZone } = useHousehold().family;
+  const columnCount =
+    useWindowDimensions().width < MAX_CONTENT_WIDTH ? PHONE_COLUMN_COUNT : TABLET_COLUMN_COUNT;
+  const rows = useMemo(() => buildGridRows(photos, timeZone, columnCount), [photos, timeZone, columnCount]);
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
+      renderItem={({ item }) => <GridRowView row={item} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  photos: { paddingBottom: SPACING.xs },
+});
