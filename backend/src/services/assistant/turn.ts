@@ -23,6 +23,8 @@ export interface Outcome {
   state?: ConversationState;
   /** Whether the request succeeded, and so counts as an AI action. */
   isChargeable?: boolean;
+  /** Whether a question named something and no record fit it. */
+  isUnanswered?: boolean;
 }
 
 const listFormatter = new Intl.ListFormat("en-GB");

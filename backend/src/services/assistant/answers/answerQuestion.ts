@@ -41,6 +41,7 @@ function findAnswer(turn: Turn, question: Question): Outcome {
     (kind !== undefined || when.day !== undefined || aspect === "points");
   const notFound = {
     reply: NOT_FOUND_REPLIES[kind ?? ""] ?? "I can't find anything about that in your plans or notes.",
+    isUnanswered: true,
   };
   return (
     answerBySearch(turn, question) ??
@@ -50,7 +51,7 @@ function findAnswer(turn: Turn, question: Question): Outcome {
 
 export function answerQuestion(turn: Turn, spokenQuestion: Question): Outcome {
   const question = completeFollowUp(spokenQuestion, turn.state.question);
-  const { reply, links = [] } = findAnswer(turn, question);
+  const { reply, links = [], isUnanswered } = findAnswer(turn, question);
   const subject = links.length === 1 ? links[0] : undefined;
-  return { reply, links, state: { question, subject }, isChargeable: true };
+  return { reply, links, isUnanswered, state: { question, subject }, isChargeable: true };
 }

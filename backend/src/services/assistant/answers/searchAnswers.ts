@@ -11,7 +11,7 @@ const MAX_QUOTED_NOTE_COUNT = 2;
 const MAX_QUOTE_LENGTH = 280;
 
 /** Where to look, in order, when the question does not name a kind. */
-function listSearchedKinds({ kind, aspect }: Question): EntryKind[] {
+export function listSearchedKinds({ kind, aspect }: Question): EntryKind[] {
   if (aspect === "points") return ["task"];
   if (kind === "meal") return ["meal", "event"];
   if (kind === "task") return ["task", "reminder", "event", "memory"];
@@ -47,11 +47,8 @@ function isAnotherMembersNote({ context }: Turn, { link }: Entry, question: Ques
   return namedIds.length > 0 && !namedIds.includes(context.speakerId);
 }
 
-/** Answers a question that names something. Returns undefined if no record fits. */
-export function answerBySearch(turn: Turn, question: Question): Outcome | undefined {
-  const bestEntries = findEntries(turn, question, listSearchedKinds(question)).filter(
-    (entry) => !isAnotherMembersNote(turn, entry, question),
-  );
+export function answerFromEntries(turn: Turn, question: Question, found: Entry[]): Outcome | undefined {
+  const bestEntries = found.filter((entry) => !isAnotherMembersNote(turn, entry, question));
   const [firstEntry] = bestEntries;
   if (!firstEntry) return undefined;
   const entries = bestEntries.filter(({ link }) => link.kind === firstEntry.link.kind);
@@ -63,4 +60,9 @@ export function answerBySearch(turn: Turn, question: Question): Outcome | undefi
     entries,
     (entry) => labelEntry(turn, entry) + (entry.location ? `, at ${entry.location}` : ""),
   );
+}
+
+/** Answers a question that names something. Returns undefined if no record fits. */
+export function answerBySearch(turn: Turn, question: Question): Outcome | undefined {
+  return answerFromEntries(turn, question, findEntries(turn, question, listSearchedKinds(question)));
 }
