@@ -24,9 +24,9 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   parent = await server.createFamily();
-  device = { values: new Map(), files: new Map(), network: "online", queues: [] };
+  device = { values: new Map(), files: new Map(), network: "online", services: [] };
 });
-afterEach(() => Promise.all(device.queues.map((queue) => queue.stop())));
+afterEach(() => Promise.all(device.services.map((service) => service.stop())));
 afterAll(() => server.stop());
 
 async function sendRequest({ method, path, body, headers }) {
@@ -58,7 +58,7 @@ async function startQueue() {
     identity,
   );
   const queue = new UploadQueue(engine, uploadFiles, randomUUID);
-  device.queues.push(queue);
+  device.services.push(engine, queue);
   await queue.start();
   return { engine, queue };
 }
