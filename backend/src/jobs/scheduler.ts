@@ -1,5 +1,7 @@
 import type { AppContext } from "../context";
 
+const TICK_INTERVAL_MS = 1000;
+
 /** Background work. It finds what to do from the tables, so it is safe to repeat and survives a restart. */
 export interface Job {
   name: string;
@@ -9,6 +11,7 @@ export interface Job {
 
 /** Runs each job now and then on its interval. Two runs of one job never overlap. */
 export function startScheduler(context: AppContext, jobs: Job[]) {
+  const lastStartTimes = new Map<Job, number>();
   const activeRuns = new Map<Job, Promise<void>>();
 
   async function runAndLogFailure(job: Job): Promise<void> {
@@ -25,8 +28,17 @@ export function startScheduler(context: AppContext, jobs: Job[]) {
     return run;
   }
 
-  const timers = jobs.map((job) => setInterval(() => void startRun(job), job.intervalMs));
-  for (const job of jobs) void startRun(job);
+  // Timers stand still while the host is suspended, so intervals are measured on the system's wall clock.
+  function startDueJobs(): void {
+    for (const job of jobs) {
+      if (Math.abs(Date.now() - (lastStartTimes.get(job) ?? 0)) < job.intervalMs) continue;
+      lastStartTimes.set(job, Date.now());
+      void startRun(job);
+    }
+  }
+
+  const timer = setInterval(startDueJobs, TICK_INTERVAL_MS);
+  startDueJobs();
 
   return {
     runAll: async (): Promise<void> => {
@@ -34,7 +46,7 @@ export function startScheduler(context: AppContext, jobs: Job[]) {
       for (const job of jobs) await startRun(job);
     },
     stop: async (): Promise<void> => {
-      timers.forEach(clearInterval);
+      clearInterval(timer);
       await Promise.all(activeRuns.values());
     },
   };
