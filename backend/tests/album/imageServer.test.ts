@@ -1,5 +1,6 @@
 import { createImageServer } from "../../src/adapters/artwork/imageServer";
 import { setUpSharedWorkerPool } from "../connections/sharedWorkerPool";
+import { decideAiConsent } from "../support/aiConsent";
 import { addPhoto, drawStrip } from "../support/album";
 import { setUpServer } from "../support/setUpServer";
 import { respondWithImage, startStandInImageServer } from "./standInImageServer";
@@ -23,6 +24,7 @@ let photo;
 beforeEach(async () => {
   parent = await server.createFamily();
   photo = await addPhoto(parent);
+  await decideAiConsent(parent);
 });
 afterEach(() => standIn.stop());
 
@@ -45,6 +47,13 @@ test("the image server's picture becomes a draft that is marked as generated", a
     payload: { isGenerated: true, width: 300, height: 200 },
     warnings: [],
   });
+});
+
+test("a family that has not consented sends nothing, and gets the built-in style", async () => {
+  parent = await server.createFamily();
+  photo = await addPhoto(parent);
+  expect(await createDraft()).toMatchObject({ payload: { isGenerated: false }, warnings: [] });
+  expect(standIn.requests).toEqual([]);
 });
 
 test.each([

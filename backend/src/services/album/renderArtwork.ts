@@ -6,6 +6,7 @@ import type { ImageVariant } from "../../adapters/media/mediaFiles";
 import type { Caller } from "../../context";
 import { getReadableImageFile } from "../media/imageStore";
 import { prepareImage } from "../media/prepareImage";
+import { canUseAiServer } from "../model/aiConsent";
 import { getRecord } from "../records/recordQueries";
 import { photoRules } from "./photoRules";
 
@@ -51,7 +52,7 @@ export async function renderArtwork(caller: Caller, photo: Photo, style: Artwork
   const imageBytes = await readPhotoBytes(caller, photo, "full");
   const warnings: DraftWarning[] = [];
 
-  if (imageServer) {
+  if (imageServer && canUseAiServer(caller, "image")) {
     try {
       const generatedBytes = await imageServer.generateArtwork(imageBytes, style, photo.width / photo.height);
       return { image: await prepareImage(caller, generatedBytes), isGenerated: true, warnings };
