@@ -1,28 +1,5 @@
-import { readCalendars } from "../../src/reading/calendars/readCalendars";
+import { readEvents, readFeed, readStarts, WEEKLY_LINES, WINDOW } from "./icsSupport";
 import { buildCalendar, buildEvent } from "./support";
-
-const WINDOW = { from: "2027-01-01", to: "2028-07-01", timeZone: "America/Chicago" };
-const WEEKLY_LINES = [
-  "UID:swim",
-  "SUMMARY:Swim",
-  "DTSTART;TZID=America/New_York:20270309T160000",
-  "RRULE:FREQ=WEEKLY;COUNT=3",
-];
-
-function readFeed(source, options = {}) {
-  return readCalendars({
-    contents: [{ icsBytes: Buffer.from(source) }],
-    window: WINDOW,
-    isBusyOnly: false,
-    hidesPrivateEvents: false,
-    ...options,
-  });
-}
-const readEvents = (...components) => readFeed(buildCalendar(...components)).events;
-const readStarts = (...components) =>
-  readEvents(...components)
-    .map(({ start }) => start.replace(":00.000", ""))
-    .sort();
 
 describe("zones", () => {
   test("a series keeps its wall time across a clock change", () => {

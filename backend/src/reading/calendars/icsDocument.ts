@@ -3,7 +3,7 @@ import { CalendarContentError } from "./calendarContentError";
 
 const TEXT_PROPERTIES = ["uid", "summary", "location", "description", "tzid"];
 const RAW_PROPERTIES = [
-  ...["dtstart", "dtend", "duration", "status", "class", "sequence", "method"],
+  ...["dtstart", "dtend", "duration", "status", "class", "sequence", "method", "x-microsoft-cdo-alldayevent"],
   ...["rrule", "rdate", "exrule", "exdate", "recurrence-id", "tzoffsetfrom", "tzoffsetto"],
 ];
 const USED_PROPERTY_PATTERN = new RegExp(`^(${[...TEXT_PROPERTIES, ...RAW_PROPERTIES].join("|")})[;:]`, "i");

@@ -3,7 +3,7 @@ import ICAL from "ical.js";
 import type { ProviderEvent } from "./externalEvent";
 import { findProperty, getValue, listProperties, type IcsComponent, type IcsProperty } from "./icsDocument";
 import { parseRecurrenceRule, type RecurrenceRule } from "./recurrenceRule";
-import { getEpochMs, parseIcsTime, type IcsTime, type Zone } from "./wallClock";
+import { getDateWallMs, getEpochMs, parseIcsTime, type IcsTime, type Zone } from "./wallClock";
 import type { ZoneResolver } from "./zoneResolver";
 
 /** Days keep the wall time across a clock change, and `exactMs` is elapsed time (RFC 5545, section 3.3.6). */
@@ -74,15 +74,24 @@ function parseTimeList(property: IcsProperty, zones: ZoneResolver, fallbackZone:
   });
 }
 
+function convertToDate(time: IcsTime, zone: Zone): IcsTime {
+  return { wallMs: getDateWallMs(time), isDate: true, zone };
+}
+
 /** Returns undefined if `component` has no valid start. Its other floating times take the zone of its start. */
 export function parseEvent(component: IcsComponent, zones: ZoneResolver): IcsEvent | undefined {
   const listTimes = (name: string, fallbackZone: Zone) =>
     listProperties(component, name).flatMap((property) => parseTimeList(property, zones, fallbackZone));
+  // Outlook can write an all-day event as the midnights of its author's zone, with this flag.
+  const isFlaggedAllDay = getValue(component, "x-microsoft-cdo-alldayevent").toUpperCase() === "TRUE";
+  const findBound = (name: string, fallbackZone: Zone) => {
+    const [time] = listTimes(name, fallbackZone);
+    return time && isFlaggedAllDay ? convertToDate(time, zones.defaultZone) : time;
+  };
   // An override that only cancels or renames its instance may have no DTSTART.
-  const start =
-    listTimes("dtstart", zones.defaultZone)[0] ?? listTimes("recurrence-id", zones.defaultZone)[0];
+  const start = findBound("dtstart", zones.defaultZone) ?? findBound("recurrence-id", zones.defaultZone);
   if (!start) return undefined;
-  const [end] = listTimes("dtend", start.zone);
+  const end = findBound("dtend", start.zone);
   const listRules = (name: string) =>
     listProperties(component, name).flatMap(({ value }) => parseRecurrenceRule(value, start) ?? []);
 
