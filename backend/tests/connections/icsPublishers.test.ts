@@ -1,5 +1,5 @@
 // Files that depart from RFC 5545 in the ways that calendar programs and web sites do.
-import { readEvents } from "./icsSupport";
+import { readEvents, readStarts, WEEKLY_LINES } from "./icsSupport";
 import { buildEvent } from "./support";
 
 test.each([
@@ -8,4 +8,38 @@ test.each([
 ])("Outlook's all-day flag turns DTSTART%s into a date", (start, end) => {
   const event = buildEvent(`DTSTART${start}`, `DTEND${end}`, "X-MICROSOFT-CDO-ALLDAYEVENT:TRUE");
   expect(readEvents(event)).toMatchObject([{ start: "2027-02-15", end: "2027-02-17" }]);
+});
+
+describe("an exception to a series", () => {
+  const series = buildEvent(...WEEKLY_LINES, "LOCATION:Pool 2");
+  const override = buildEvent("UID:swim", "RECURRENCE-ID:20270316T200000Z", "DTSTART:20270318T100000Z");
+  const midnight = "TZID=America/New_York:20270316T000000";
+
+  test("has the details of the series if it has no title", () => {
+    expect(readEvents(series, override).at(-1)).toMatchObject({
+      title: "Swim",
+      location: "Pool 2",
+      start: "2027-03-18T10:00:00.000Z",
+    });
+  });
+
+  test("is cancelled with the series", () => {
+    expect(readEvents(buildEvent(...WEEKLY_LINES, "STATUS:CANCELLED"), override)).toEqual([]);
+  });
+
+  test.each([
+    ["EXDATE", [buildEvent(...WEEKLY_LINES, `EXDATE;${midnight}`)]],
+    ["RECURRENCE-ID", [series, buildEvent("UID:swim", `RECURRENCE-ID;${midnight}`, "STATUS:CANCELLED")]],
+  ])("applies to the instance of that day if its %s is midnight", (_name, events) => {
+    expect(readStarts(...events)).toEqual(["2027-03-09T21:00Z", "2027-03-23T20:00Z"]);
+  });
+
+  test("applies only to the instance at midnight if there is one", () => {
+    const event = buildEvent(
+      "DTSTART:20270401T000000Z",
+      "RRULE:FREQ=HOURLY;COUNT=2",
+      "EXDATE:20270401T000000Z",
+    );
+    expect(readStarts(event)).toEqual(["2027-04-01T01:00Z"]);
+  });
 });

@@ -3,7 +3,7 @@ import type { WallRange } from "./expandRule";
 import type { SyncWindow } from "./externalEvent";
 import type { IcsEvent, ListedTime } from "./icsEvent";
 import { alignToSeries, getInstanceKey, listExcludedKeys, listInstanceStarts } from "./recurrenceSet";
-import type { IcsTime } from "./wallClock";
+import { floorToUnit, type IcsTime } from "./wallClock";
 
 /** Covers the largest difference between the wall clocks of two zones. */
 const ZONE_MARGIN_MS = 2 * DAY_MS;
@@ -46,9 +46,28 @@ function getExpansionRange({ duration }: IcsEvent, window: SyncWindow): WallRang
   };
 }
 
+/** Some publishers name an instance by the midnight that starts its day. */
+function getMidnightKey(start: IcsTime, seriesStart: IcsTime): number {
+  return getInstanceKey({ ...start, wallMs: floorToUnit(start.wallMs, DAY_MS) }, seriesStart);
+}
+
+/** Outlook leaves the unchanged properties out of an override. */
+function inheritDetails(override: IcsEvent, master: IcsEvent | undefined): IcsEvent {
+  const { title, location, notes, isPrivate } = override.details;
+  if (!master || title !== "") return override;
+  const details = {
+    title: master.details.title,
+    location: location || master.details.location,
+    notes: notes || master.details.notes,
+    isPrivate,
+  };
+  return { ...override, details };
+}
+
 /** Expands the VEVENTs that share one UID. The result covers `window`, and may exceed it. */
 export function expandSeries(events: IcsEvent[], window: SyncWindow): Instance[] {
   const masters = selectLatestRevisions(events.filter((event) => !event.recurrenceId));
+  if (masters.length > 0 && masters.every((master) => master.isCancelled)) return [];
   const overrides = indexOverrides(events, masters[0]?.start);
   const rangeOverrides = [...overrides].filter(([, override]) => override.overridesLaterInstances);
   const instances: Instance[] = [];
@@ -58,9 +77,12 @@ export function expandSeries(events: IcsEvent[], window: SyncWindow): Instance[]
     const isRepeating = master.rules.length > 0 || master.addedTimes.length > 0;
     const excludedKeys = listExcludedKeys(master, range);
     for (const key of excludedKeys) overrides.delete(key);
+    const hasException = (key: number) => excludedKeys.has(key) || overrides.has(key);
 
-    for (const [key, start] of listInstanceStarts(master, range)) {
-      if (excludedKeys.has(key) || overrides.has(key)) continue;
+    const starts = listInstanceStarts(master, range);
+    for (const [key, start] of starts) {
+      const midnightKey = getMidnightKey(start, master.start);
+      if (hasException(key) || (hasException(midnightKey) && !starts.has(midnightKey))) continue;
       const [, rangeOverride] = rangeOverrides.findLast(([overrideKey]) => overrideKey < key) ?? [];
       if (rangeOverride) {
         const wallMs = start.wallMs + getShiftMs(rangeOverride, master.start);
@@ -72,6 +94,8 @@ export function expandSeries(events: IcsEvent[], window: SyncWindow): Instance[]
   }
 
   // An override stands without its series too, as for a guest who was invited to one instance.
-  for (const [key, override] of overrides) instances.push({ event: override, start: override.start, key });
+  for (const [key, override] of overrides) {
+    instances.push({ event: inheritDetails(override, masters[0]), start: override.start, key });
+  }
   return instances.filter(({ event }) => !event.isCancelled);
 }
