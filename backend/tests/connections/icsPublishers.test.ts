@@ -43,3 +43,13 @@ describe("an exception to a series", () => {
     expect(readStarts(event)).toEqual(["2027-04-01T01:00Z"]);
   });
 });
+
+test("a description with raw line breaks costs its event no other property", () => {
+  const event = buildEvent("DESCRIPTION:Home game", "Begin: 6pm", "SUMMARY:Cup final", "DTSTART:20270402");
+  expect(readEvents(event)).toMatchObject([{ title: "Cup final", start: "2027-04-02" }]);
+});
+
+test("a feed from an indented template reads like the clean one", () => {
+  const event = buildEvent("SUMMARY:Cup final", "DTSTART:20270402");
+  expect(readEvents(event.replace(/^(?=\w)/gm, "    "))).toEqual(readEvents(event));
+});

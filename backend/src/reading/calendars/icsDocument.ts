@@ -8,7 +8,9 @@ const RAW_PROPERTIES = [
 ];
 const USED_PROPERTY_PATTERN = new RegExp(`^(${[...TEXT_PROPERTIES, ...RAW_PROPERTIES].join("|")})[;:]`, "i");
 const VALUELESS_PARAMETER_PATTERN = /^([\w-]+);[^=:]*:/;
-const BOUNDARY_PATTERN = /^\s*(BEGIN|END):\s*([\w-]+)/i;
+/** Names the components, because a description with raw line breaks can have a line such as "Begin: 6pm". */
+const BOUNDARY_PATTERN = /^\s*(BEGIN|END):\s*(V[A-Z]+|X-[\w-]+|STANDARD|DAYLIGHT|AVAILABLE|PARTICIPANT)/i;
+const INDENTED_EVENT_PATTERN = /\n[ \t]+BEGIN:VEVENT\n/;
 
 // Makes ical.js unescape text and leave other values raw. Its own date decoding garbles a date without VALUE=DATE.
 const DESIGN_SET = {
@@ -58,10 +60,13 @@ function parseProperty(line: string): IcsProperty | undefined {
 
 /** Unfolds before decoding, because a fold may split a multi-byte character (RFC 5545, section 3.1). */
 function unfoldLines(bytes: Uint8Array): string[] {
-  const unfolded = Buffer.from(bytes)
+  const text = Buffer.from(bytes)
     .toString("latin1")
-    .replace(/[\r\n]+/g, "\n")
-    .replace(/\n[ \t]/g, "");
+    .replace(/[\r\n]+/g, "\n");
+  // Unfolding the output of an indented template would join all of its events into one line.
+  const unfolded = INDENTED_EVENT_PATTERN.test(text)
+    ? text.replace(/\n[ \t]+/g, "\n")
+    : text.replace(/\n[ \t]/g, "");
   return new TextDecoder().decode(Buffer.from(unfolded, "latin1")).split("\n");
 }
 
