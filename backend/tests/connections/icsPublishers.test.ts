@@ -53,3 +53,17 @@ test("a feed from an indented template reads like the clean one", () => {
   const event = buildEvent("SUMMARY:Cup final", "DTSTART:20270402");
   expect(readEvents(event.replace(/^(?=\w)/gm, "    "))).toEqual(readEvents(event));
 });
+
+test("HTML entities in a title are decoded", () => {
+  const event = buildEvent("DTSTART:20270402", "SUMMARY:Hawks &amp\\; Owls &#8211\\; <U8>");
+  expect(readEvents(event)[0].title).toBe("Hawks & Owls – <U8>");
+});
+
+test.each([
+  ['Sign up <a href="https://example.com/form">here</a>', "Sign up here (https://example.com/form)"],
+  ['<a href="https://example.com/r?q=1">https://example.com/form</a>', "https://example.com/form"],
+])("the link in DESCRIPTION:%s keeps its address", (description, expectedNotes) => {
+  expect(readEvents(buildEvent("DTSTART:20270402", `DESCRIPTION:${description}`))[0].notes).toBe(
+    expectedNotes,
+  );
+});

@@ -3,18 +3,26 @@ import { splitMarkupLines } from "../recipes/htmlLines";
 import type { ExternalEvent } from "./externalEvent";
 
 const HTML_TAG_PATTERN = /<br\s*\/?>|<\/(a|b|i|u|p|div|span|li|strong)>/i;
+const HTML_ENTITY_PATTERN = /&#?\w+;/;
+/** A link whose text is not itself an address. */
+const LABELLED_LINK_PATTERN = /<a\s[^<>]*href="(https?:[^"<>]+)"[^<>]*>(?!https?:)([^<]*)<\/a>/gi;
 /** Bounds the nesting depth, and with it the recursion of the HTML reader. */
 const MAX_MARKUP_LENGTH = 2 * MAX_NOTES_LENGTH;
 
+/** WordPress and other site builders leave HTML entities in plain text. */
+function decodeEntities(text: string): string {
+  return HTML_ENTITY_PATTERN.test(text) ? splitMarkupLines(text.replaceAll("<", "&lt;")).join("\n") : text;
+}
+
 function cleanLine(text: string): string {
-  return text.replace(/\s+/g, " ").trim().slice(0, MAX_TITLE_LENGTH);
+  return decodeEntities(text).replace(/\s+/g, " ").trim().slice(0, MAX_TITLE_LENGTH);
 }
 
 /** Google Calendar writes descriptions as HTML, in its API and in its feeds. */
 function cleanNotes(notes: string): string {
   const text = HTML_TAG_PATTERN.test(notes)
-    ? splitMarkupLines(notes.slice(0, MAX_MARKUP_LENGTH)).join("\n")
-    : notes;
+    ? splitMarkupLines(notes.slice(0, MAX_MARKUP_LENGTH).replace(LABELLED_LINK_PATTERN, "$2 ($1)")).join("\n")
+    : decodeEntities(notes);
   return text.trim().slice(0, MAX_NOTES_LENGTH);
 }
 
