@@ -17,8 +17,19 @@ const ABBREVIATIONS_BY_ZONE = {
   "Pacific/Auckland": ["nzst", "nzdt"],
 };
 
+// The display names, normalized, that contain neither a city nor the zone's Windows name.
+const ZONES_BY_REGION = new Map([
+  ["coordinateduniversal", "UTC"],
+  ["alaska", "America/Anchorage"],
+  ["arizona", "America/Phoenix"],
+  ["bajacalifornia", "America/Tijuana"],
+  ["hawaii", "Pacific/Honolulu"],
+  ["indiana(east)", "America/Indiana/Indianapolis"],
+  ["saskatchewan", "America/Regina"],
+]);
+
 const OFFSET_PREFIX_PATTERN = /^\((UTC|GMT)[^)]*\)/i;
-const GENERIC_WORD_PATTERN = /\(US (&|and) Canada\)|standard|daylight|summer|time/gi;
+const GENERIC_WORD_PATTERN = /\((US (&|and) )?Canada\)|standard|daylight|summer|time/gi;
 const MAX_IANA_SEGMENTS = 3;
 
 /** "Eastern Standard Time" and "(UTC-05:00) Eastern Time (US & Canada)" both become "eastern". */
@@ -75,6 +86,7 @@ export function inferIanaName(tzid: string, year: number): string | undefined {
     findByAbbreviation(tzid) ??
     findIanaName(tzid.replace("-", "/")) ??
     ZONES_BY_WINDOWS_NAME.get(normalizeName(tzid)) ??
+    ZONES_BY_REGION.get(normalizeName(tzid)) ??
     findByCity(tzid, year) ??
     (IANAZone.isValidZone(tzid) ? tzid : undefined)
   );
