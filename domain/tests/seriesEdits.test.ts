@@ -19,12 +19,12 @@ function buildSpan(day, time) {
   return { start, end: getDefaultEnd(start), allDay: false };
 }
 
-/** Starts on Tuesday 2 March 2027 at 16:00. */
-function createSeries(rrule = "FREQ=WEEKLY;BYDAY=TU;COUNT=4") {
+/** The default `firstDay` is a Tuesday. */
+function createSeries(rrule = "FREQ=WEEKLY;BYDAY=TU;COUNT=4", firstDay = "2027-03-02") {
   const fields = eventCollection.fieldsSchema.parse({
     title: "Swim",
     rrule,
-    ...buildSpan("2027-03-02", "16:00"),
+    ...buildSpan(firstDay, "16:00"),
   });
   return [
     buildNewRecord(eventCollection, fields, {
@@ -70,6 +70,12 @@ test("a new day for all leaves earlier occurrences on their days", () => {
 test("a new rule applies from the edited occurrence on", () => {
   const series = changeSeries(createSeries(), "2027-03-09", "following", { rrule: "FREQ=DAILY;COUNT=2" });
   expect(listTimes(series)).toEqual(["03-02 16:00", "03-09 16:00", "03-10 16:00"]);
+});
+
+test("a series on the 31st stays there after an edit from February on", () => {
+  const rent = createSeries("FREQ=MONTHLY;COUNT=3", "2027-01-31");
+  const series = changeSeries(rent, "2027-02-28", "following", { title: "Rent" });
+  expect(listTimes(series)).toEqual(["01-31 16:00", "02-28 16:00", "03-31 16:00"]);
 });
 
 test("removing the rule makes the edited occurrence the last", () => {

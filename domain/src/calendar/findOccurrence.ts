@@ -1,4 +1,10 @@
-import { findNextRecurrenceDay, formatRrule, listRecurrenceDays } from "../recurrence";
+import {
+  findNextRecurrenceDay,
+  formatRrule,
+  getDayOfMonth,
+  listRecurrenceDays,
+  repeatsByMonth,
+} from "../recurrence";
 import { addDays, type Day } from "../time";
 import type { CalendarEvent } from "./event";
 import { buildSegmentOccurrence, listOccurrences, type Occurrence } from "./occurrences";
@@ -18,13 +24,17 @@ export function isSeriesOccurrence(occurrence: CalendarEvent): occurrence is Ser
   return "segment" in occurrence;
 }
 
-/** Returns the rrule of `segment` with its count reduced by the occurrences before `day`. */
-function getRemainingRrule(segment: SeriesSegment, day: Day, timeZone: string): string {
+/** Returns the rrule that, started on the occurrence of `day`, repeats the remainder of `segment`. */
+export function getRemainingRrule(segment: SeriesSegment, day: Day, timeZone: string): string {
   const rule = getSegmentRule(segment);
-  if (rule.count === null) return segment.rrule;
   const firstDay = getWallClock(segment.start, timeZone).day;
-  const elapsedCount = listRecurrenceDays(rule, firstDay, { from: firstDay, to: day }).length;
-  return formatRrule({ ...rule, count: rule.count - elapsedCount });
+  const count =
+    rule.count && rule.count - listRecurrenceDays(rule, firstDay, { from: firstDay, to: day }).length;
+  // A short month's last day does not imply the 31st, so the rule has to state it.
+  const isShortMonth =
+    repeatsByMonth(rule) && rule.weekOfMonth === null && getDayOfMonth(day) !== getDayOfMonth(firstDay);
+  const dayOfMonth = rule.dayOfMonth ?? (isShortMonth ? getDayOfMonth(firstDay) : null);
+  return formatRrule({ ...rule, count, dayOfMonth });
 }
 
 /** Returns undefined if the series has no occurrence on `originalDay`, or a cancelled one. */

@@ -45,6 +45,10 @@ export function getRepeatRule(record: {
   return hasChosenWeekdays ? createRule("weekly", { weekdays }) : createRule(repeat);
 }
 
+export function repeatsByMonth({ frequency }: RecurrenceRule): boolean {
+  return frequency === "monthly" || frequency === "yearly";
+}
+
 export function getDayOfMonth(day: Day): number {
   return new Date(day).getUTCDate();
 }
