@@ -13,6 +13,7 @@ import {
 } from "../src";
 
 const timeZone = "America/New_York";
+const today = "2027-03-05";
 
 function buildSpan(day, time) {
   const start = combineDayAndTime(day, time, timeZone);
@@ -38,7 +39,7 @@ function createSeries(rrule = "FREQ=WEEKLY;BYDAY=TU;COUNT=4", firstDay = "2027-0
 }
 
 function selectTarget(series, originalDay, scope) {
-  return { series, occurrence: findSeriesOccurrence(series, originalDay, timeZone), scope, timeZone };
+  return { series, occurrence: findSeriesOccurrence(series, originalDay, timeZone), scope, today, timeZone };
 }
 
 const changeSeries = (series, day, scope, changes) =>
@@ -62,9 +63,38 @@ test("a new day for the following moves the weekday and keeps the count", () => 
   expect(listTimes(series)).toEqual(["03-02 16:00", "03-09 16:00", "03-15 16:00", "03-22 16:00"]);
 });
 
-test("a new day for all leaves earlier occurrences on their days", () => {
+test("a new day for all moves every occurrence that is still to come", () => {
   const series = changeSeries(createSeries(), "2027-03-16", "all", buildSpan("2027-03-18", "17:00"));
-  expect(listTimes(series)).toEqual(["03-02 17:00", "03-09 17:00", "03-18 17:00", "03-25 17:00"]);
+  expect(listTimes(series)).toEqual(["03-02 17:00", "03-11 17:00", "03-18 17:00", "03-25 17:00"]);
+});
+
+test.each([
+  ["FREQ=WEEKLY;INTERVAL=2;COUNT=3", "2027-03-30", "2027-04-05", ["03-02", "03-22", "04-05"]],
+  [
+    "FREQ=WEEKLY;BYDAY=TU,TH;COUNT=6",
+    "2027-03-16",
+    "2027-03-19",
+    ["03-02", "03-04", "03-11", "03-12", "03-18", "03-19"],
+  ],
+  ["FREQ=MONTHLY;BYDAY=1TU;COUNT=3", "2027-05-04", "2027-05-13", ["03-02", "04-08", "05-13"]],
+  ["FREQ=WEEKLY;COUNT=4", "2027-03-23", "2027-03-18", ["03-02", "03-09", "03-11", "03-18"]],
+])("moving all of %s from %s to %s gives %j", (rrule, oldDay, newDay, expectedDays) => {
+  const series = changeSeries(createSeries(rrule), oldDay, "all", buildSpan(newDay, "16:00"));
+  expect(listTimes(series)).toEqual(expectedDays.map((day) => `${day} 16:00`));
+});
+
+test("new weekdays for all apply to every occurrence that is still to come", () => {
+  const series = changeSeries(createSeries(), "2027-03-23", "all", { rrule: "FREQ=WEEKLY;BYDAY=FR;COUNT=1" });
+  expect(listTimes(series)).toEqual(["03-02 16:00", "03-12 16:00", "03-19 16:00", "03-26 16:00"]);
+});
+
+test.each([
+  ["a new end", { rrule: "FREQ=WEEKLY;BYDAY=TU;UNTIL=20270325" }],
+  ["an earlier weekday", buildSpan("2027-03-08", "16:00")],
+])("%s keeps an edit that starts later in the series", (_description, changes) => {
+  const splitSeries = changeSeries(createSeries(), "2027-03-16", "following", { title: "Diving" });
+  const series = changeSeries(splitSeries, "2027-03-09", "following", changes);
+  expect(listAll(series).map(({ title }) => title)).toEqual(["Swim", "Swim", "Diving", "Diving"]);
 });
 
 test("a new rule applies from the edited occurrence on", () => {

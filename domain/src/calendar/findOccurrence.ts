@@ -68,7 +68,11 @@ export function findSegmentDay(segment: SeriesSegment, timeZone: string, fromDay
 }
 
 /** Returns the first occurrence on or after `fromDay` or, without `fromDay`, the first of the series. */
-function findFirstOccurrence(series: Series, timeZone: string, fromDay?: Day): SeriesOccurrence | undefined {
+export function findFirstOccurrence(
+  series: Series,
+  timeZone: string,
+  fromDay?: Day,
+): SeriesOccurrence | undefined {
   const [day] = series
     .filter(isSeriesSegment)
     .flatMap((segment) => {

@@ -2,18 +2,13 @@
 // phone shows the same difference while the edit waits in its outbox.
 import { z } from "zod";
 import { daySchema, deriveUuid, NEVER_EDITED } from "../records";
-import { formatRrule, moveRule } from "../recurrence";
-import { addDays, type Day } from "../time";
+import { formatRrule, moveRule, parseRrule, type RecurrenceRule } from "../recurrence";
+import { addDays, countDaysBetween, type Day } from "../time";
 import type { CalendarEvent, EventFields } from "./event";
-import type { SeriesOccurrence } from "./findOccurrence";
+import { findFirstOccurrence, type SeriesOccurrence } from "./findOccurrence";
+import { rescheduleSeries, type DayMove } from "./rescheduleSeries";
 import { getSegmentRule, type Series, type SeriesSegment } from "./series";
-import {
-  assignSegmentId,
-  endSeriesBefore,
-  isOnOrAfter,
-  replaceRecord,
-  replaceScheduleFrom,
-} from "./seriesSplits";
+import { assignSegmentId, endSeriesBefore, isOnOrAfter, replaceRecord } from "./seriesSplits";
 import { getWallClock, moveSpanToDay } from "./timeSpan";
 
 export const occurrenceSelectionSchema = z.object({
@@ -27,6 +22,8 @@ export interface SeriesEditTarget {
   series: Series;
   occurrence: SeriesOccurrence;
   scope: SeriesScope;
+  /** The day on which the edit was made. */
+  today: Day;
   timeZone: string;
 }
 
@@ -71,22 +68,33 @@ function changeDetails(target: SeriesEditTarget, changes: EventChanges): Series 
   );
 }
 
+/** Whether the rules select the same days, however long each of them runs. */
+function haveSamePattern(left: RecurrenceRule, right: RecurrenceRule): boolean {
+  return formatRrule({ ...left, until: right.until, count: right.count }) === formatRrule(right);
+}
+
+/** Returns the day of the first occurrence that a new schedule for all events replaces. None moves into the past. */
+function findUpcomingDay({ series, occurrence, today, timeZone }: SeriesEditTarget, move: DayMove): Day {
+  const fromDay = addDays(today, Math.max(0, countDaysBetween(move.to, move.from)));
+  const upcomingDay = findFirstOccurrence(series, timeZone, fromDay)?.originalDay;
+  return upcomingDay !== undefined && upcomingDay < occurrence.originalDay
+    ? upcomingDay
+    : occurrence.originalDay;
+}
+
 function changeSchedule(series: Series, target: SeriesEditTarget, changes: EventChanges): Series {
-  const { occurrence, timeZone } = target;
+  const { occurrence, scope, timeZone } = target;
   const { originalDay } = occurrence;
   const startDay = getWallClock(changes.start ?? occurrence.start, timeZone).day;
   const isMoved = startDay !== getWallClock(occurrence.start, timeZone).day;
   if (!isMoved && changes.rrule === undefined) return series;
 
-  const firstDay = isMoved ? startDay : originalDay;
-  const segment = applyDetails(buildRemainingSegment(occurrence, firstDay, timeZone), target, changes);
-  const rrule = changes.rrule ?? formatRrule(moveRule(getSegmentRule(segment), originalDay, firstDay));
-  return replaceScheduleFrom(
-    series,
-    { ...segment, rrule },
-    firstDay < originalDay ? firstDay : originalDay,
-    timeZone,
-  );
+  const move = { from: originalDay, to: isMoved ? startDay : originalDay };
+  const oldRule = getSegmentRule(occurrence);
+  const rule = parseRrule(changes.rrule ?? null) ?? moveRule(oldRule, move.from, move.to);
+  const includesEarlierDays = scope === "all" && (isMoved || !haveSamePattern(oldRule, rule));
+  const fromDay = includesEarlierDays ? findUpcomingDay(target, move) : originalDay;
+  return rescheduleSeries(series, { rule, move, fromDay }, timeZone);
 }
 
 /** The target becomes the last occurrence or, if it is also the first, a single event. */
@@ -104,8 +112,8 @@ function stopRepeating(
 }
 
 /**
- * Details and the time of day apply to the whole scope. A new day or rule applies from the target on, so that
- * earlier occurrences keep their days.
+ * Details and the time of day apply to the whole scope. A new day or rule leaves the past occurrences before
+ * the target on their days.
  */
 export function changeOccurrences(target: SeriesEditTarget, changes: EventChanges): Series {
   if (target.scope === "this") return replaceRecord(target.series, buildOverride(target.occurrence, changes));

@@ -17,7 +17,7 @@ export function getMonthStart(day: Day, monthOffset = 0): Day {
   return date.toISOString().slice(0, day.length);
 }
 
-function countMonthsBetween(from: Day, to: Day): number {
+export function countMonthsBetween(from: Day, to: Day): number {
   const [fromDate, toDate] = [new Date(from), new Date(to)];
   return (
     (toDate.getUTCFullYear() - fromDate.getUTCFullYear()) * 12 + toDate.getUTCMonth() - fromDate.getUTCMonth()

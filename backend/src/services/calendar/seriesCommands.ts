@@ -5,6 +5,7 @@ import {
   diffSeries,
   eventCollection,
   findSeriesOccurrence,
+  getDayAt,
   pickFields,
 } from "@wrenhouse/domain";
 import type { EventFields, OccurrenceSelection, Series, SeriesEditTarget } from "@wrenhouse/domain";
@@ -28,7 +29,8 @@ function findEditTarget(
   }
   const series = listSeriesRecords(caller.database, familyId, event.seriesId ?? event.id);
   const occurrence = findSeriesOccurrence(series, selection.originalDay, timeZone);
-  return occurrence && { series, occurrence, scope: selection.scope, timeZone };
+  const today = getDayAt(caller.editedAtMs, timeZone);
+  return occurrence && { series, occurrence, scope: selection.scope, today, timeZone };
 }
 
 /** Only `editedFields` of a created record get the caller's edit time, so that its copied fields lose to any edit. */

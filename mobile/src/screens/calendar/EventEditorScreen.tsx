@@ -20,7 +20,7 @@ function SeriesEditor({ occurrence }: { occurrence: SeriesOccurrence }) {
   const hints = {
     this: `Only the one on ${dayText} changes.`,
     following: `Every one from ${dayText} on changes.`,
-    all: "Every one changes, but earlier ones stay on their days.",
+    all: "Every one changes, but past ones stay on their days.",
   };
   const introduction = (
     <Field label="Change" hint={hints[scope]}>

@@ -8,6 +8,7 @@ import {
 import type { EventFields, Series, SeriesEditTarget, SeriesOccurrence, SeriesScope } from "@wrenhouse/domain";
 import { showUndoToast } from "../../components/toasts";
 import { useHousehold } from "../../hooks/useHousehold";
+import { useToday } from "../../hooks/useNow";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
 import {
   buildCreateEffect,
@@ -29,6 +30,7 @@ function buildSeriesEffects(before: Series, after: Series): Effect[] {
 export function useSeriesActions(occurrence: SeriesOccurrence) {
   const { views, writer } = useSyncEngine();
   const { timeZone } = useHousehold().family;
+  const today = useToday();
   const { seriesId, originalDay, title } = occurrence;
 
   function getEditTarget(scope: SeriesScope): SeriesEditTarget {
@@ -36,6 +38,7 @@ export function useSeriesActions(occurrence: SeriesOccurrence) {
       series: selectSeries(views.getView(eventCollection).records, seriesId),
       occurrence,
       scope,
+      today,
       timeZone,
     };
   }
