@@ -1,7 +1,7 @@
 const MAX_CACHE_SIZE = 50_000;
 
-/** Caches the results of a pure function of strings. The cache is emptied when it reaches MAX_CACHE_SIZE. */
-export function memoize<Arguments extends string[], Result>(
+/** Caches the results of a pure function of primitives. The cache is emptied when it reaches MAX_CACHE_SIZE. */
+export function memoize<Arguments extends (string | number)[], Result>(
   compute: (...values: Arguments) => Result,
 ): (...values: Arguments) => Result {
   const cache = new Map<string, Result>();

@@ -1,11 +1,14 @@
+import { IANAZone } from "luxon";
 import type { DayRange } from "../recurrence";
 import {
   addDays,
   combineDayAndTime,
   countDaysBetween,
+  DAY_MS,
   getDayOf,
   getWallTime,
   isDay,
+  MINUTE_MS,
   toInstant,
 } from "../time";
 import type { Day } from "../time";
@@ -17,14 +20,37 @@ export interface TimeSpan {
   end: string;
 }
 
-// A zone conversion goes through Intl and costs more than the rest of an expansion, so each result is cached.
-const getCachedInstant = memoize(combineDayAndTime);
+// A zone lookup goes through Intl and costs more than the rest of an expansion, so there is one for each day.
+const getMidnightOffsetMs = memoize(
+  (midnightMs: number, timeZone: string) => IANAZone.create(timeZone).offset(midnightMs) * MINUTE_MS,
+);
+
+/** Returns the zone's offset on `day`, or null if the clocks change within a day of it. */
+function findConstantOffsetMs(day: Day, timeZone: string): number | null {
+  const midnightMs = Date.parse(day);
+  const offsetMs = getMidnightOffsetMs(midnightMs - DAY_MS, timeZone);
+  return offsetMs === getMidnightOffsetMs(midnightMs + 2 * DAY_MS, timeZone) ? offsetMs : null;
+}
+
+const getCachedInstant = memoize((day: Day, wallTime: string, timeZone: string) => {
+  const offsetMs = findConstantOffsetMs(day, timeZone);
+  if (offsetMs === null) return combineDayAndTime(day, wallTime, timeZone);
+  return toInstant(Date.parse(`${day}T${wallTime}:00Z`) - offsetMs);
+});
+
+function splitInstant(instant: string): { day: Day; time: string } {
+  const [day = "", time = ""] = instant.split("T");
+  return { day, time: time.slice(0, "HH:mm".length) };
+}
 
 /** Returns the day and the wall-clock time ("HH:mm") of a day or an instant. */
-export const getWallClock = memoize((dayOrInstant: string, timeZone: string) => ({
-  day: getDayOf(dayOrInstant, timeZone),
-  time: isDay(dayOrInstant) ? "00:00" : getWallTime(dayOrInstant, timeZone),
-}));
+export const getWallClock = memoize((dayOrInstant: string, timeZone: string) => {
+  if (isDay(dayOrInstant)) return { day: dayOrInstant, time: "00:00" };
+  const offsetMs = findConstantOffsetMs(splitInstant(dayOrInstant).day, timeZone);
+  if (offsetMs === null)
+    return { day: getDayOf(dayOrInstant, timeZone), time: getWallTime(dayOrInstant, timeZone) };
+  return splitInstant(toInstant(Date.parse(dayOrInstant) + offsetMs));
+});
 
 const getMovedSpan = memoize((start: string, end: string, day: Day, timeZone: string): TimeSpan => {
   const [wallStart, wallEnd] = [getWallClock(start, timeZone), getWallClock(end, timeZone)];
