@@ -43,25 +43,30 @@ function filterByMembers(occurrences: Occurrence[], selectedIds: string[]): Occu
   );
 }
 
-export function CalendarScreen({
-  route,
-  navigation: tabNavigation,
-}: BottomTabScreenProps<TabParams, "Calendar">) {
+/** Paging keeps the day in state, because new route params would render every navigator again. */
+function useSelectedDay(params: TabParams["Calendar"]) {
+  const today = useToday();
+  const [selection, setSelection] = useState({ params, day: params?.day });
+  return {
+    selectedDay: (selection.params === params ? selection.day : params?.day) ?? today,
+    selectDay: (day: Day | undefined) => setSelection({ params, day }),
+  };
+}
+
+export function CalendarScreen({ route }: BottomTabScreenProps<TabParams, "Calendar">) {
   const navigation = useNavigation();
   const { family, currentMember } = useHousehold();
-  const today = useToday();
   const isLoaded = useIsLoaded(eventCollection);
   const [view, setView] = useState<CalendarView>("week");
   const [memberIds, setMemberIds] = useState<string[]>([]);
 
-  const selectedDay = route.params?.day ?? today;
+  const { selectedDay, selectDay } = useSelectedDay(route.params);
   const { from, to } = getVisibleRange(view, selectedDay, family.locale);
   const range = useMemo(() => ({ from, to }), [from, to]);
   const allOccurrences = useOccurrences(range);
   const occurrences = useMemo(() => filterByMembers(allOccurrences, memberIds), [allOccurrences, memberIds]);
   const canAddEvents = isAdult(currentMember);
 
-  const selectDay = (day: Day | undefined) => tabNavigation.setParams({ day });
   const showAdjacentPeriod = (direction: number) =>
     selectDay(getAdjacentPeriodDay(view, selectedDay, direction));
   const addEvent = () => navigation.navigate("EventEditor", { day: selectedDay, memberIds });

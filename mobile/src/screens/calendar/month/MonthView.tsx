@@ -9,17 +9,16 @@ import {
   listDays,
 } from "@wrenhouse/domain";
 import type { Day, DayRange, Occurrence } from "@wrenhouse/domain";
-import { Card, SPACING, Text } from "@wrenhouse/ui";
-import { useMemo } from "react";
+import { Card, SPACING } from "@wrenhouse/ui";
+import { useDeferredValue, useMemo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-calendars";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../components/FloatingButton";
-import { Section } from "../../../components/Section";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useToday } from "../../../hooks/useNow";
 import { GridText } from "../grid/GridText";
 import { layOutBars } from "../layout/bars";
-import { OccurrenceList } from "../OccurrenceList";
+import { DaySchedule } from "./DaySchedule";
 import { MonthCell, MonthContext, type MonthCellContent } from "./MonthCell";
 
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
@@ -74,7 +73,9 @@ export function MonthView({ range, selectedDay, occurrences, onSelectDay }: Prop
     () => buildCellContents(occurrences, range, timeZone),
     [occurrences, range, timeZone],
   );
-  const dayOccurrences = occurrences.filter(createRangeFilter(createDayRange(selectedDay), timeZone));
+  // The grid is painted first, because a crowded day takes longer to render than the whole month.
+  const scheduleDay = useDeferredValue(selectedDay);
+  const scheduleOccurrences = useDeferredValue(occurrences);
 
   return (
     <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
@@ -90,13 +91,7 @@ export function MonthView({ range, selectedDay, occurrences, onSelectDay }: Prop
           />
         </MonthContext>
       </Card>
-      <Section title={formatDay(selectedDay, locale, "long")}>
-        {dayOccurrences.length > 0 ? (
-          <OccurrenceList occurrences={dayOccurrences} day={selectedDay} />
-        ) : (
-          <Text color="secondary">Nothing planned.</Text>
-        )}
-      </Section>
+      <DaySchedule day={scheduleDay} occurrences={scheduleOccurrences} />
     </ScrollView>
   );
 }
