@@ -83,6 +83,12 @@ test.each([
   expect(listTimes(series)).toEqual(expectedDays.map((day) => `${day} 16:00`));
 });
 
+test("moving one of two weekdays past the other keeps the other's occurrence", () => {
+  const twiceWeekly = createSeries("FREQ=WEEKLY;BYDAY=TU,TH;COUNT=4");
+  const series = changeSeries(twiceWeekly, "2027-03-09", "following", buildSpan("2027-03-12", "16:00"));
+  expect(listTimes(series)).toEqual(["03-02 16:00", "03-04 16:00", "03-11 16:00", "03-12 16:00"]);
+});
+
 test("new weekdays for all apply to every occurrence that is still to come", () => {
   const series = changeSeries(createSeries(), "2027-03-23", "all", { rrule: "FREQ=WEEKLY;BYDAY=FR;COUNT=1" });
   expect(listTimes(series)).toEqual(["03-02 16:00", "03-12 16:00", "03-19 16:00", "03-26 16:00"]);

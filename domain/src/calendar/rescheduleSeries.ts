@@ -5,14 +5,13 @@ import {
   formatRrule,
   getMonthStart,
   isRecurrenceDay,
-  listRecurrenceDays,
   MAX_RECURRENCE_COUNT,
   repeatsByMonth,
   type RecurrenceRule,
 } from "../recurrence";
-import { addDays, countDaysBetween, type Day } from "../time";
+import { addDays, countDaysBetween, getWeekday, type Day } from "../time";
 import { findSegmentDay, getRemainingRrule } from "./findOccurrence";
-import { isSeriesSegment, type Series, type SeriesSegment } from "./series";
+import { isSeriesSegment, listSegmentDays, type Series, type SeriesSegment } from "./series";
 import { assignSegmentId, isOnOrAfter, replaceRecord, replaceScheduleFrom } from "./seriesSplits";
 import { moveSpanToDay } from "./timeSpan";
 
@@ -32,26 +31,23 @@ interface ScheduleChange {
 
 /** Returns the earliest day that the occurrence of `day` can have under the new schedule. */
 function shiftDay(day: Day, { rule, move }: ScheduleChange): Day {
-  if (day === move.from) return move.to;
-  if (move.from === move.to) return day;
-  if (repeatsByMonth(rule)) return getMonthStart(day, countMonthsBetween(move.from, move.to));
   const dayCount = countDaysBetween(move.from, move.to);
-  // Only one of several weekdays moves.
-  return addDays(day, rule.weekdays.length > 1 ? Math.min(0, dayCount) : dayCount);
+  if (dayCount !== 0 && day !== move.from && repeatsByMonth(rule))
+    return getMonthStart(day, countMonthsBetween(move.from, move.to));
+  // When one of several weekdays is replaced, the others stay where they are.
+  const replacesOneWeekday = rule.weekdays.length > 1 && !rule.weekdays.includes(getWeekday(move.from));
+  return addDays(day, replacesOneWeekday ? Math.min(0, dayCount) : dayCount);
 }
 
-/** Returns the first day and the rrule of the new schedule, extended back to `fromDay` with its later days intact. */
-function findScheduleStart(change: ScheduleChange): { firstDay: Day; rrule: string } {
+/** Returns the first day of the new schedule, extended back to `fromDay` with its later days intact. */
+function findScheduleStart(change: ScheduleChange): Day {
   const { rule, move, fromDay } = change;
   const endlessRule = { ...rule, until: null, count: null };
   const anchorDay = findNextRecurrenceDay(endlessRule, move.to, addDays(move.to, -1)) ?? move.to;
   for (let day = shiftDay(fromDay, change); day < move.to; day = addDays(day, 1)) {
-    if (!isRecurrenceDay(endlessRule, day, day) || !isRecurrenceDay(endlessRule, day, anchorDay)) continue;
-    const addedCount = listRecurrenceDays(endlessRule, day, { from: day, to: anchorDay }).length;
-    const count = rule.count && Math.min(rule.count + addedCount, MAX_RECURRENCE_COUNT);
-    return { firstDay: day, rrule: formatRrule({ ...rule, count }) };
+    if (isRecurrenceDay(endlessRule, day, day) && isRecurrenceDay(endlessRule, day, anchorDay)) return day;
   }
-  return { firstDay: move.to, rrule: formatRrule(rule) };
+  return move.to;
 }
 
 function restartSegment(segment: SeriesSegment, day: Day, rrule: string, timeZone: string): SeriesSegment {
@@ -60,7 +56,7 @@ function restartSegment(segment: SeriesSegment, day: Day, rrule: string, timeZon
 
 /** Gives every segment from `change.fromDay` on the new days. Each keeps its details and its time of day. */
 export function rescheduleSeries(series: Series, change: ScheduleChange, timeZone: string): Series {
-  const { fromDay } = change;
+  const { rule, move, fromDay } = change;
   const segments = series
     .filter(isSeriesSegment)
     .sort((left, right) => compareStrings(left.originalDay ?? "", right.originalDay ?? ""));
@@ -68,8 +64,13 @@ export function rescheduleSeries(series: Series, change: ScheduleChange, timeZon
   const currentSegment = segments.at(-laterSegments.length - 1);
   if (!currentSegment) return series;
 
-  const { firstDay, rrule } = findScheduleStart(change);
-  const firstSegment = restartSegment(currentSegment, firstDay, rrule, timeZone);
+  // The count of `rule` starts at the edited occurrence.
+  const earlierDays = segments.flatMap((segment) =>
+    listSegmentDays(series, segment, { from: fromDay, to: move.from }, timeZone),
+  );
+  const count = rule.count && Math.min(rule.count + earlierDays.length, MAX_RECURRENCE_COUNT);
+  const firstDay = findScheduleStart(change);
+  const firstSegment = restartSegment(currentSegment, firstDay, formatRrule({ ...rule, count }), timeZone);
   let records = replaceScheduleFrom(series, firstSegment, firstDay < fromDay ? firstDay : fromDay, timeZone);
   for (const segment of laterSegments) {
     const day = findSegmentDay(firstSegment, timeZone, shiftDay(segment.originalDay ?? fromDay, change));
