@@ -10,6 +10,11 @@ test.each([
   expect(readEvents(event)).toMatchObject([{ start: "2027-02-15", end: "2027-02-17" }]);
 });
 
+test("Outlook's all-day flag does not erase a time of day", () => {
+  const event = buildEvent("DTSTART:20270215T180000", "X-MICROSOFT-CDO-ALLDAYEVENT:TRUE");
+  expect(readStarts(event)).toEqual(["2027-02-16T00:00Z"]);
+});
+
 describe("an exception to a series", () => {
   const series = buildEvent(...WEEKLY_LINES, "LOCATION:Pool 2");
   const override = buildEvent("UID:swim", "RECURRENCE-ID:20270316T200000Z", "DTSTART:20270318T100000Z");

@@ -3,7 +3,7 @@ import ICAL from "ical.js";
 import type { ProviderEvent } from "./externalEvent";
 import { findProperty, getValue, listProperties, type IcsComponent, type IcsProperty } from "./icsDocument";
 import { parseRecurrenceRule, type RecurrenceRule } from "./recurrenceRule";
-import { getDateWallMs, getEpochMs, parseIcsTime, type IcsTime, type Zone } from "./wallClock";
+import { getDateWallMs, getEpochMs, parseIcsTime, UTC_ZONE, type IcsTime, type Zone } from "./wallClock";
 import type { ZoneResolver } from "./zoneResolver";
 
 /** Days keep the wall time across a clock change, and `exactMs` is elapsed time (RFC 5545, section 3.3.6). */
@@ -74,8 +74,10 @@ function parseTimeList(property: IcsProperty, zones: ZoneResolver, fallbackZone:
   });
 }
 
+/** A local time other than midnight stays as it is. */
 function convertToDate(time: IcsTime, zone: Zone): IcsTime {
-  return { wallMs: getDateWallMs(time), isDate: true, zone };
+  const wallMs = getDateWallMs(time);
+  return time.zone === UTC_ZONE || wallMs === time.wallMs ? { wallMs, isDate: true, zone } : time;
 }
 
 /** Returns undefined if `component` has no valid start. Its other floating times take the zone of its start. */
