@@ -14,6 +14,7 @@ export const eventTable = new RecordTable<CalendarEvent>("events", {
   rrule: "scalar",
   source: "scalar",
   connectionId: "scalar",
+  calendarId: "scalar",
   externalId: "scalar",
   sourceName: "scalar",
   createdBy: "scalar",

@@ -11,7 +11,7 @@ export const WEEKLY_LINES = [
 
 export function readFeed(source, options = {}) {
   return readCalendars({
-    contents: [{ icsBytes: Buffer.from(source) }],
+    contents: [{ calendarId: "feed", icsBytes: Buffer.from(source) }],
     window: WINDOW,
     isBusyOnly: false,
     hidesPrivateEvents: false,

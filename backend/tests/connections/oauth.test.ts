@@ -63,6 +63,14 @@ describe.each([
     ]);
   });
 
+  test("removes the events of a calendar that is switched off while access is revoked", async () => {
+    const connection = await connectAccount();
+    await editConnection(parent, connection, { calendarIds: connection.calendars.map(({ id }) => id) });
+    account.revokeAccess();
+    await editConnection(parent, connection, { calendarIds: [connection.calendars[1].id] });
+    expect(await listEventTitles(parent)).toEqual(["Holiday"]);
+  });
+
   test("follows every page, including an empty one", async () => {
     account.calendars[0].events = Array.from({ length: 25 }, (_, index) => ({
       ...MEETING,

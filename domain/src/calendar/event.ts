@@ -77,6 +77,8 @@ export function createZonedEventSchema(timeZone: string): z.ZodType<EventFields>
 interface EventState {
   source: RecordSource;
   connectionId: string | null;
+  /** The calendar, within the connection's account, that the event was read from. */
+  calendarId: string | null;
   externalId: string | null;
   /** The connected calendar's name, kept on the event because children cannot read connections. */
   sourceName: string | null;
@@ -98,6 +100,7 @@ export const eventCollection = defineCollection({
   getInitialState: ({ source, memberId }): EventState => ({
     source,
     connectionId: null,
+    calendarId: null,
     externalId: null,
     sourceName: null,
     createdBy: memberId,

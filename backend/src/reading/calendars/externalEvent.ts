@@ -2,6 +2,7 @@ import type { Day } from "@wrenhouse/domain";
 
 /** One occurrence in a connected calendar. `start` and the exclusive `end` are both days or both instants. */
 export interface ExternalEvent {
+  calendarId: string;
   externalId: string;
   title: string;
   start: string;
@@ -11,7 +12,7 @@ export interface ExternalEvent {
 }
 
 /** An occurrence as its provider describes it: the text is unbounded and `end` may equal `start`. */
-export interface ProviderEvent extends ExternalEvent {
+export interface ProviderEvent extends Omit<ExternalEvent, "calendarId"> {
   isPrivate: boolean;
 }
 

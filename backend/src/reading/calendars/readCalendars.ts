@@ -8,8 +8,8 @@ import { readIcs } from "./readIcs";
 
 const EXTERNAL_ID_LENGTH = 22;
 
-interface ReadRequest {
-  contents: CalendarContent[];
+export interface ReadRequest {
+  contents: (CalendarContent & { calendarId: string })[];
   window: SyncWindow;
   /** Shows every event only as "Busy". */
   isBusyOnly: boolean;
@@ -27,25 +27,37 @@ function resolveEnd({ start, end }: ProviderEvent, timeZone: string): string {
 }
 
 /** Drops exact duplicates. An event whose id is missing or already used is identified by its content as well. */
-function indexByUniqueId(events: ProviderEvent[]): Map<string, ProviderEvent> {
-  const eventsById = new Map<string, ProviderEvent>();
-  for (const event of events) {
-    const holder = eventsById.get(event.externalId);
-    const isIdUsable = event.externalId !== "" && (!holder || getContentKey(holder) === getContentKey(event));
-    eventsById.set(isIdUsable ? event.externalId : `${event.externalId} ${getContentKey(event)}`, event);
+function indexByUniqueId<Entry extends { event: ProviderEvent }>(entries: Entry[]): Map<string, Entry> {
+  const entriesById = new Map<string, Entry>();
+  for (const entry of entries) {
+    const { event } = entry;
+    const existing = entriesById.get(event.externalId)?.event;
+    const isIdUsable =
+      event.externalId !== "" && (!existing || getContentKey(existing) === getContentKey(event));
+    entriesById.set(isIdUsable ? event.externalId : `${event.externalId} ${getContentKey(event)}`, entry);
   }
-  return eventsById;
+  return entriesById;
+}
+
+function readContent(content: CalendarContent, window: SyncWindow) {
+  return "events" in content
+    ? { events: content.events, skippedCount: 0 }
+    : readIcs(content.icsBytes, window);
 }
 
 /** Reads the calendars of one connection into the events to store. */
 export function readCalendars({ contents, window, isBusyOnly, hidesPrivateEvents }: ReadRequest) {
-  const results = contents.map((content) =>
-    "icsBytes" in content ? readIcs(content.icsBytes, window) : { ...content, skippedCount: 0 },
+  const results = contents.map((content) => ({
+    calendarId: content.calendarId,
+    ...readContent(content, window),
+  }));
+  const eventsById = indexByUniqueId(
+    results.flatMap(({ calendarId, events }) => events.map((event) => ({ calendarId, event }))),
   );
-  const eventsById = indexByUniqueId(results.flatMap((result) => result.events));
   assertEventCount(eventsById.size);
 
-  const events = [...eventsById].map(([id, event]): ExternalEvent => ({
+  const events = [...eventsById].map(([id, { calendarId, event }]): ExternalEvent => ({
+    calendarId,
     // Hashed, because an id can contain the title that a busy-only connection must not store.
     externalId: hash("sha256", id, "base64url").slice(0, EXTERNAL_ID_LENGTH),
     start: event.start,

@@ -85,8 +85,9 @@ function writeMatch(
   { stored, incoming }: EventMatch,
 ): void {
   if (!incoming) return stored && removeRecord(scope, eventRules, stored);
-  const { externalId, title, start, end, location, notes } = incoming;
+  const { calendarId, externalId, title, start, end, location, notes } = incoming;
   const fields = {
+    calendarId,
     title,
     start,
     end,
@@ -111,16 +112,19 @@ function writeMatch(
   insertRecord(scope, eventRules, {
     ...event,
     connectionId: connection.id,
+    calendarId,
     externalId,
     sourceName: fields.sourceName,
   });
 }
 
-/** Needs no provider, so a change to busy-only erases the stored details even while the provider is down. */
+/** Needs no provider, so what the owner stops sharing is erased even while the provider is down. */
 export async function applyConnectionSettings(scope: SyncScope): Promise<void> {
-  await writeInBatches(scope, await listStoredEvents(scope), (stored, connection) =>
-    updateIfChanged(scope, stored, getSettingFields(connection)),
-  );
+  await writeInBatches(scope, await listStoredEvents(scope), (stored, connection) => {
+    const isChosen = connection.calendarIds.some((id) => id === stored.calendarId);
+    if (isChosen) updateIfChanged(scope, stored, getSettingFields(connection));
+    else removeRecord(scope, eventRules, stored);
+  });
 }
 
 /** Makes the stored events equal to `incomingEvents`, writing only the rows that differ. */

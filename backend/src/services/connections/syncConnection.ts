@@ -7,8 +7,8 @@ import type { WorkerTask } from "../../adapters/workerPool";
 import { HttpError } from "../../errors";
 import { setNextSyncTime } from "../../models/connections";
 import { isCalendarContentError } from "../../reading/calendars/calendarContentError";
-import type { CalendarContent, SyncWindow } from "../../reading/calendars/externalEvent";
-import type { readCalendars } from "../../reading/calendars/readCalendars";
+import type { SyncWindow } from "../../reading/calendars/externalEvent";
+import type { readCalendars, ReadRequest } from "../../reading/calendars/readCalendars";
 import { updateRecord } from "../records/recordStore";
 import { listRemoteCalendars, openAccount, presentCalendar } from "./accounts";
 import { connectionRules } from "./connectionRules";
@@ -44,10 +44,11 @@ async function downloadCalendars(
     if (!scope.signal.aborted) saveCredential(scope, id, credential);
   });
   const remoteCalendars = await listRemoteCalendars(account);
-  const contents: CalendarContent[] = [];
+  const contents: ReadRequest["contents"] = [];
   for (const calendar of remoteCalendars) {
-    if (calendarIds.includes(presentCalendar(scope, calendar).id)) {
-      contents.push(await account.fetchContent(calendar.remoteId, window));
+    const calendarId = presentCalendar(scope, calendar).id;
+    if (calendarIds.includes(calendarId)) {
+      contents.push({ calendarId, ...(await account.fetchContent(calendar.remoteId, window)) });
     }
   }
   return { contents, calendars: remoteCalendars.map((calendar) => presentCalendar(scope, calendar)) };
