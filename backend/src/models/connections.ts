@@ -23,6 +23,20 @@ export function setNextSyncTime(database: Database, connectionId: string, nextSy
   database.prepare("UPDATE connections SET next_sync_at_ms = ? WHERE id = ?").run(nextSyncAtMs, connectionId);
 }
 
+/** Returns the hash of the download that the stored events were read from, or null if they may differ from it. */
+export function getContentHash(database: Database, connectionId: string): string | null {
+  return (
+    database
+      .prepare<string | null>("SELECT content_hash FROM connections WHERE id = ?")
+      .pluck()
+      .get(connectionId) ?? null
+  );
+}
+
+export function setContentHash(database: Database, connectionId: string, contentHash: string | null): void {
+  database.prepare("UPDATE connections SET content_hash = ? WHERE id = ?").run(contentHash, connectionId);
+}
+
 /** Looks in every family. */
 export function listDueConnections(database: Database, nowMs: number): CalendarConnection[] {
   return connectionTable.select(database, "WHERE next_sync_at_ms <= ? ORDER BY next_sync_at_ms", nowMs);

@@ -130,6 +130,13 @@ describe("a later sync", () => {
     expect([events[0].start, events.length]).toEqual(["2026-03-11", eventCount]);
   });
 
+  test("does not parse an unchanged feed again", async () => {
+    const connection = await connectFeed();
+    const runTask = jest.spyOn(serverOptions.adapters.workerPool, "run");
+    expect(await resyncCalendar(parent, connection)).toMatchObject({ state: "active", eventCount: 2 });
+    expect(runTask).not.toHaveBeenCalled();
+  });
+
   test("keeps the id of a moved event", async () => {
     const connection = await connectFeed();
     const { items, cursor } = await parent.get("/events");
@@ -220,6 +227,15 @@ describe("busy only", () => {
     publishFeed("");
     await editConnection(parent, connection, { detail: "busy" });
     expect(dumpDatabase(server)).not.toMatch(/Cup final|North field/);
+  });
+
+  test("restores the erased details of an unchanged feed when it is switched off", async () => {
+    const connection = await connectFeed();
+    handleFeedRequest = (_request, response) => response.writeHead(500).end();
+    await editConnection(parent, connection, { detail: "busy" });
+    publishFeed(FEED);
+    await editConnection(parent, connection, { detail: "full" });
+    expect(await listEventTitles(parent)).toEqual(["Cup final", "Picnic"]);
   });
 
   test("applies to a download that is already running", async () => {

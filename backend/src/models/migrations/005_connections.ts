@@ -14,6 +14,7 @@ CREATE TABLE connections (${RECORD_COLUMNS},
   calendars TEXT NOT NULL,
   event_count INTEGER NOT NULL,
   skipped_count INTEGER NOT NULL,
+  content_hash TEXT,
   next_sync_at_ms INTEGER
 ) STRICT;
 CREATE INDEX connections_by_change ON connections (family_id, change_number);

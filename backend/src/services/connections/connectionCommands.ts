@@ -3,7 +3,7 @@ import { connectionCollection, connectionFieldsSchema, PROVIDER_NAMES } from "@w
 import type { CalendarConnection, CalendarSignIn } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { NotFoundError, parseOrThrow, ValidationError } from "../../errors";
-import { connectionTable, listConnectionEvents } from "../../models/connections";
+import { connectionTable, listConnectionEvents, setContentHash } from "../../models/connections";
 import { memberTable } from "../../models/members";
 import { eventRules } from "../calendar/eventRules";
 import { assertWithinPlan } from "../plans/planLimits";
@@ -33,6 +33,7 @@ function attachAccount(
   const keptIds = connection.calendarIds.filter((id) => calendars.some((calendar) => calendar.id === id));
   const calendarIds = keptIds.length > 0 ? keptIds : defaultCalendarIds;
   saveCredential(caller, connection.id, credential);
+  setContentHash(caller.database, connection.id, null);
   return requestSync(caller, { ...connection, provider: credential.provider, calendars, calendarIds });
 }
 
@@ -80,7 +81,9 @@ export async function reconnectConnection(
 }
 
 export function editConnection(caller: Caller, id: string, body: object): CalendarConnection {
-  return requestSync(caller, editRecord(caller, connectionRules, id, body));
+  const connection = editRecord(caller, connectionRules, id, body);
+  setContentHash(caller.database, id, null);
+  return requestSync(caller, connection);
 }
 
 export function resyncConnection(caller: Caller, id: string): CalendarConnection {
@@ -93,7 +96,12 @@ export async function deleteConnection(caller: Caller, id: string): Promise<void
   const listNextBatch = () =>
     listConnectionEvents(database, { id, familyId: family.id }, null, REMOVAL_BATCH_SIZE);
   for (let batch = listNextBatch(); batch.length === REMOVAL_BATCH_SIZE; batch = listNextBatch()) {
-    database.transaction(() => batch.forEach((event) => removeRecord(caller, eventRules, event)));
+    // A running sync would write to the removed rows.
+    void caller.adapters.calendarSyncQueue.abort(id);
+    database.transaction(() => {
+      setContentHash(database, id, null);
+      for (const event of batch) removeRecord(caller, eventRules, event);
+    });
     await yieldToEventLoop();
   }
   deleteRecord(caller, connectionRules, id);

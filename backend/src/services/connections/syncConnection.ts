@@ -3,29 +3,23 @@ import { DateTime } from "luxon";
 import { CredentialRefusedError, ProviderError } from "../../adapters/calendars/calendarAccount";
 import { FetchError } from "../../adapters/fetchError";
 import { createTimeoutSignal } from "../../adapters/timeoutSignal";
-import type { WorkerTask } from "../../adapters/workerPool";
 import { HttpError } from "../../errors";
-import { setNextSyncTime } from "../../models/connections";
+import { getContentHash, setNextSyncTime } from "../../models/connections";
 import { isCalendarContentError } from "../../reading/calendars/calendarContentError";
 import type { SyncWindow } from "../../reading/calendars/externalEvent";
-import type { readCalendars, ReadRequest } from "../../reading/calendars/readCalendars";
+import type { ReadRequest } from "../../reading/calendars/readCalendars";
 import { updateRecord } from "../records/recordStore";
 import { listRemoteCalendars, openAccount, presentCalendar } from "./accounts";
 import { connectionRules } from "./connectionRules";
 import { loadCredential, saveCredential } from "./credentials";
-import {
-  applyConnectionSettings,
-  getCurrentConnection,
-  reconcileEvents,
-  type SyncScope,
-} from "./storedEvents";
+import { storeContents } from "./storeContents";
+import { applyConnectionSettings, getCurrentConnection, type SyncScope } from "./storedEvents";
 
 const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 const MAX_RETRY_DELAY_MS = DAY_MS;
 const DOWNLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 const PAST_MONTH_COUNT = 12;
 const FUTURE_MONTH_COUNT = 18;
-const READ_TASK: WorkerTask = { script: "feedWorker", method: "readCalendars", timeoutMs: 30_000 };
 
 function getSyncWindow({ clock, family: { timeZone } }: SyncScope): SyncWindow {
   const now = DateTime.fromMillis(clock.now(), { zone: timeZone });
@@ -62,19 +56,14 @@ async function pullEvents(scope: SyncScope): Promise<Partial<CalendarConnection>
   const { contents, calendars } = await downloadCalendars(scope, connection, window, signal).finally(
     clearTimer,
   );
-  const { events, skippedCount } = await scope.adapters.workerPool.run<typeof readCalendars>(
-    READ_TASK,
-    connection.familyId,
-    {
-      contents,
-      window,
-      isBusyOnly: connection.detail === "busy",
-      // A feed contains only what its publisher chose to publish.
-      hidesPrivateEvents: connection.provider !== "ics_feed",
-    },
-  );
-  await reconcileEvents(scope, events);
-  return { calendars, eventCount: events.length, skippedCount, lastSyncAt: toInstant(scope.clock.now()) };
+  const counts = await storeContents(scope, {
+    contents,
+    window,
+    isBusyOnly: connection.detail === "busy",
+    // A feed contains only what its publisher chose to publish.
+    hidesPrivateEvents: connection.provider !== "ics_feed",
+  });
+  return { calendars, ...counts, lastSyncAt: toInstant(scope.clock.now()) };
 }
 
 /** A null `delayMs` suspends the periodic sync. */
@@ -109,8 +98,11 @@ function saveFailure(scope: SyncScope, error: Error): void {
 /** Stores the outcome on the connection. An aborted sync rejects and stores none, so it stays due. */
 export async function syncConnection(scope: SyncScope): Promise<void> {
   try {
-    // Every edit leaves the connection in this state until a sync has ended.
-    if (getCurrentConnection(scope).state === "syncing") await applyConnectionSettings(scope);
+    // An edit sets this state and clears the hash.
+    const mayBeEdited =
+      getCurrentConnection(scope).state === "syncing" &&
+      getContentHash(scope.database, scope.connectionId) === null;
+    if (mayBeEdited) await applyConnectionSettings(scope);
     saveOutcome(scope, { ...(await pullEvents(scope)), state: "active", error: null }, SYNC_INTERVAL_MS);
   } catch (error) {
     scope.signal.throwIfAborted();
