@@ -103,7 +103,7 @@ test("an object whose URL lacks .ics is read", async () => {
   expect(await listEventTitles(parent)).toEqual(["Dentist", "Picnic & café"]);
 });
 
-test("a calendar that needs several requests is read completely", async () => {
+test("a calendar of many objects is read completely", async () => {
   const events = Array.from({ length: 120 }, (_, index) => buildDayEvent(`Lesson-${index}`));
   await sendDavRequest("PUT", "Home/", buildCalendar(...events));
   expect((await connectCalendar(parent, signIn)).eventCount).toBe(120);

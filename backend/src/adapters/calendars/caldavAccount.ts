@@ -1,24 +1,23 @@
 import { getDayStart, type CaldavSignIn } from "@wrenhouse/domain";
-import { assertEventCount } from "../../reading/calendars/calendarContentError";
 import type { SyncWindow } from "../../reading/calendars/externalEvent";
 import { FetchError } from "../fetchError";
 import type { GuardedFetch } from "../guardedFetch";
 import {
-  CALENDAR_FETCH_LIMITS,
   createStatusError,
   CredentialRefusedError,
   ProviderError,
   type CalendarAccount,
 } from "./calendarAccount";
 
-/** tsdav parses XML on the request thread, so each response is kept small. */
-const OBJECTS_PER_REQUEST = 100;
+/** tsdav parses XML on the request thread, so it gets only the small responses of discovery. */
+const MAX_DISCOVERY_BYTES = 512 * 1024;
 
 function createDavFetch(guardedFetch: GuardedFetch): typeof fetch {
   return async (url, { method, headers, body, redirect } = {}) => {
     const response = await guardedFetch(url as string, {
       method,
       redirect,
+      maxBytes: MAX_DISCOVERY_BYTES,
       headers: Object.fromEntries(new Headers(headers)),
       body: body as string | undefined,
     });
@@ -39,11 +38,16 @@ function throwProviderError(error: Error): never {
   throw new ProviderError("That address didn't answer as a calendar server (CalDAV) should.");
 }
 
-function buildWindowFilter({ from, to, timeZone }: SyncWindow) {
+/** Asks for every event that overlaps the window, with its series (RFC 4791, section 7.8). */
+function buildCalendarQuery({ from, to, timeZone }: SyncWindow): string {
   const formatBound = (day: string) => getDayStart(day, timeZone).replace(/[-:]|\.\d+/g, "");
-  const timeRange = { _attributes: { start: formatBound(from), end: formatBound(to) } };
-  const eventFilter = { _attributes: { name: "VEVENT" }, "time-range": timeRange };
-  return { "comp-filter": { _attributes: { name: "VCALENDAR" }, "comp-filter": eventFilter } };
+  return `<?xml version="1.0" encoding="utf-8"?>
+<c:calendar-query xmlns:d="DAV:" xmlns:c="urn:ietf:params:xml:ns:caldav">
+  <d:prop><d:getetag/><c:calendar-data/></d:prop>
+  <c:filter><c:comp-filter name="VCALENDAR"><c:comp-filter name="VEVENT">
+    <c:time-range start="${formatBound(from)}" end="${formatBound(to)}"/>
+  </c:comp-filter></c:comp-filter></c:filter>
+</c:calendar-query>`;
 }
 
 export async function openCaldavAccount(
@@ -51,8 +55,7 @@ export async function openCaldavAccount(
   guardedFetch: GuardedFetch,
 ): Promise<CalendarAccount> {
   // Loaded on first use, to keep it out of start-up time and idle memory.
-  const { calendarQuery, createAccount, fetchCalendarObjects, fetchCalendars, getBasicAuthHeaders } =
-    await import("tsdav");
+  const { createAccount, fetchCalendars, getBasicAuthHeaders } = await import("tsdav");
   const requestOptions = {
     headers: getBasicAuthHeaders({ username, password }),
     fetch: createDavFetch(guardedFetch),
@@ -64,28 +67,6 @@ export async function openCaldavAccount(
       account: { accountType: "caldav", serverUrl: url },
     });
     return fetchCalendars({ ...requestOptions, account });
-  }
-
-  async function listObjectUrls(calendarUrl: string, window: SyncWindow): Promise<string[]> {
-    const responses = await calendarQuery({
-      ...requestOptions,
-      url: calendarUrl,
-      props: { "d:getetag": {} },
-      filters: buildWindowFilter(window),
-      depth: "1",
-    }).catch(throwProviderError);
-    return responses.flatMap(({ href }) => href ?? []);
-  }
-
-  async function fetchDocuments(calendarUrl: string, objectUrls: string[]): Promise<string[]> {
-    const objects = await fetchCalendarObjects({
-      ...requestOptions,
-      calendar: { url: calendarUrl },
-      objectUrls,
-      // The default filter drops every object whose URL lacks ".ics". Only a collection must be left out.
-      urlFilter: (objectUrl) => !objectUrl.endsWith("/"),
-    }).catch(throwProviderError);
-    return objects.map((object) => String(object.data));
   }
 
   return {
@@ -100,19 +81,15 @@ export async function openCaldavAccount(
         }));
     },
 
+    // Sent without tsdav, so that a worker parses the response.
     async fetchContent(calendarUrl, window) {
-      const objectUrls = await listObjectUrls(calendarUrl, window);
-      assertEventCount(objectUrls.length);
-      let icsText = "";
-      for (let index = 0; index < objectUrls.length; index += OBJECTS_PER_REQUEST) {
-        const documents = await fetchDocuments(
-          calendarUrl,
-          objectUrls.slice(index, index + OBJECTS_PER_REQUEST),
-        );
-        icsText += `${documents.join("\n")}\n`;
-        if (icsText.length > CALENDAR_FETCH_LIMITS.maxBytes) throw new FetchError("too_large");
-      }
-      return icsText.trim() === "" ? { events: [] } : { icsBytes: Buffer.from(icsText) };
+      const response = await guardedFetch(calendarUrl, {
+        method: "REPORT",
+        headers: { ...requestOptions.headers, depth: "1", "content-type": "application/xml; charset=utf-8" },
+        body: buildCalendarQuery(window),
+      });
+      if (!response.ok) throw createStatusError(response);
+      return { multistatusBytes: response.body };
     },
   };
 }

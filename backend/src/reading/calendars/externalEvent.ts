@@ -23,8 +23,9 @@ export interface SyncWindow {
   timeZone: string;
 }
 
-/** A calendar as it was downloaded: iCalendar documents, or occurrences that the provider has expanded. */
-export type CalendarContent = { icsBytes: Uint8Array } | { events: ProviderEvent[] };
+/** A calendar as it was downloaded: iCalendar text, a CalDAV response, or occurrences that the provider has expanded. */
+export type CalendarContent =
+  { icsBytes: Uint8Array } | { multistatusBytes: Uint8Array } | { events: ProviderEvent[] };
 
 export const BUSY_DETAILS = { title: "Busy", location: null, notes: "" };
 

@@ -5,6 +5,7 @@ import { cleanEventText } from "./eventText";
 import { BUSY_DETAILS, getContentKey } from "./externalEvent";
 import type { CalendarContent, ExternalEvent, ProviderEvent, SyncWindow } from "./externalEvent";
 import { readIcs } from "./readIcs";
+import { readMultistatus } from "./readMultistatus";
 
 const EXTERNAL_ID_LENGTH = 22;
 
@@ -40,9 +41,9 @@ function indexByUniqueId<Entry extends { event: ProviderEvent }>(entries: Entry[
 }
 
 function readContent(content: CalendarContent, window: SyncWindow) {
-  return "events" in content
-    ? { events: content.events, skippedCount: 0 }
-    : readIcs(content.icsBytes, window);
+  if ("icsBytes" in content) return readIcs(content.icsBytes, window);
+  if ("multistatusBytes" in content) return readMultistatus(content.multistatusBytes, window);
+  return { events: content.events, skippedCount: 0 };
 }
 
 /** Reads the calendars of one connection into the events to store. */

@@ -33,7 +33,7 @@ export async function openAccount(
   onRefresh: (credential: Credential) => void,
 ): Promise<CalendarAccount> {
   const guardedFetch: GuardedFetch = (url, request) =>
-    context.adapters.guardedFetch(url, { ...request, ...CALENDAR_FETCH_LIMITS, signal });
+    context.adapters.guardedFetch(url, { ...CALENDAR_FETCH_LIMITS, ...request, signal });
 
   if (credential.provider === "ics_feed") return openFeedAccount(credential, guardedFetch);
   if (credential.provider === "caldav") return openCaldavAccount(credential, guardedFetch);
