@@ -30,14 +30,30 @@ export function listSeriesRecords(database: Database, familyId: string, seriesId
   ];
 }
 
+export function listAllSeriesRecords(database: Database, familyId: string): CalendarEvent[] {
+  const clauses =
+    "INDEXED BY events_by_series WHERE family_id = ? AND (rrule IS NOT NULL OR series_id IS NOT NULL)";
+  return eventTable.select(database, clauses, familyId);
+}
+
+/** Lists, by end and id, up to `limit` of the family's own single events that come after the position `after`. */
+export function listOwnSingleEvents(
+  database: Database,
+  familyId: string,
+  after: Pick<CalendarEvent, "end" | "id">,
+  limit: number,
+): CalendarEvent[] {
+  const clauses = `WHERE family_id = ? AND (end, id) > (?, ?) AND source != 'external'
+    AND rrule IS NULL AND series_id IS NULL ORDER BY end, id LIMIT ?`;
+  return eventTable.select(database, clauses, familyId, after.end, after.id, limit);
+}
+
 /** Lists every series record, and the single events within a day of `range`, which covers every zone's offset. */
 export function listEventsNearRange(database: Database, familyId: string, range: DayRange): CalendarEvent[] {
-  const seriesClauses =
-    "INDEXED BY events_by_series WHERE family_id = ? AND (rrule IS NOT NULL OR series_id IS NOT NULL)";
   const singleClauses =
     "WHERE family_id = ? AND end >= ? AND start < ? AND rrule IS NULL AND series_id IS NULL";
   return [
-    ...eventTable.select(database, seriesClauses, familyId),
+    ...listAllSeriesRecords(database, familyId),
     ...eventTable.select(database, singleClauses, familyId, addDays(range.from, -1), addDays(range.to, 1)),
   ];
 }

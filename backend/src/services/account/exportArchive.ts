@@ -41,7 +41,7 @@ export async function createExportArchive(caller: Caller): Promise<Readable> {
   archive.on("error", (error: Error) => output.destroy(error));
   output.once("close", () => currentImageStream?.destroy());
 
-  archive.addBuffer(Buffer.from(await buildFeedDocument(caller)), "calendar.ics", { mtime });
+  archive.addBuffer(await buildFeedDocument(caller), "calendar.ics", { mtime });
   for (const rules of collections) {
     const records = await readCollection(caller, rules);
     archive.addBuffer(Buffer.from(JSON.stringify(records, null, 2)), `${rules.collection.name}.json`, {

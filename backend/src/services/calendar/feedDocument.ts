@@ -2,10 +2,10 @@
 // "the 31st", and this way none of them has to expand anything. Notes are left out, because they can hold door codes.
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { FEED_MONTHS, getDayAt, getMonthStart, isDay, toInstant } from "@wrenhouse/domain";
-import type { Member, Occurrence } from "@wrenhouse/domain";
+import type { DayRange, Member, Occurrence } from "@wrenhouse/domain";
 import type { FamilyScope } from "../../context";
 import { memberTable } from "../../models/members";
-import { listFamilyOccurrences } from "./occurrences";
+import { generateSeriesBatches, generateSingleEventBatches } from "./occurrenceBatches";
 
 const CALENDAR_END_LINE = "END:VCALENDAR\r\n";
 
@@ -50,32 +50,39 @@ function buildEventProperties(
   ];
 }
 
-/** Returns the family's own events as iCalendar text. It works a month at a time, so that other requests can run. */
-export async function buildFeedDocument(scope: FamilyScope): Promise<string> {
+/** Writes one batch at a time, so that other requests can run. */
+async function writeDocument(scope: FamilyScope, sources: Iterable<Occurrence[]>[]): Promise<Buffer> {
   const { default: ICAL } = await import("ical.js");
   const { database, family, clock } = scope;
   const members = memberTable.list(database, family.id);
-  const today = getDayAt(clock.now(), family.timeZone);
   const generatedAt = toInstant(clock.now());
-
-  // Keyed, because an occurrence that crosses the end of a month is listed in both months.
-  const eventTextsByKey = new Map<string, string>();
-  for (let monthOffset = -FEED_MONTHS.past; monthOffset <= FEED_MONTHS.future; monthOffset += 1) {
-    const month = { from: getMonthStart(today, monthOffset), to: getMonthStart(today, monthOffset + 1) };
-    for (const occurrence of listFamilyOccurrences(scope, month)) {
-      if (occurrence.source === "external") continue;
-      eventTextsByKey.set(
-        occurrence.key,
-        ICAL.stringify(["vevent", buildEventProperties(occurrence, members, generatedAt), []]),
-      );
-    }
-    await yieldToEventLoop();
-  }
+  const formatEvent = (occurrence: Occurrence) =>
+    ICAL.stringify(["vevent", buildEventProperties(occurrence, members, generatedAt), []]);
 
   const emptyCalendar = ICAL.stringify(["vcalendar", buildCalendarProperties(family.name), []]);
-  return [
-    emptyCalendar.slice(0, -CALENDAR_END_LINE.length),
-    ...eventTextsByKey.values(),
-    CALENDAR_END_LINE,
-  ].join("");
+  const chunks = [Buffer.from(emptyCalendar.slice(0, -CALENDAR_END_LINE.length))];
+  const writtenKeys = new Set<string>();
+  for (const batches of sources) {
+    for (const batch of batches) {
+      const occurrences = batch.filter(({ key }) => !writtenKeys.has(key));
+      for (const { key } of occurrences) writtenKeys.add(key);
+      chunks.push(Buffer.from(occurrences.map(formatEvent).join("")));
+      await yieldToEventLoop();
+    }
+  }
+  return Buffer.concat([...chunks, Buffer.from(CALENDAR_END_LINE)]);
+}
+
+function getFeedRange({ clock, family }: FamilyScope): DayRange {
+  const today = getDayAt(clock.now(), family.timeZone);
+  return { from: getMonthStart(today, -FEED_MONTHS.past), to: getMonthStart(today, FEED_MONTHS.future + 1) };
+}
+
+/** Returns the family's own events of the months around today as iCalendar text. */
+export function buildFeedDocument(scope: FamilyScope): Promise<Buffer> {
+  const range = getFeedRange(scope);
+  return writeDocument(scope, [
+    generateSingleEventBatches(scope, range),
+    generateSeriesBatches(scope, range),
+  ]);
 }
