@@ -4,7 +4,7 @@ import { setImmediate } from "node:timers/promises";
 import { IMAGE_PATH_PREFIX, type PullPage, type RecordBase } from "@wrenhouse/domain";
 import { ZipFile } from "yazl";
 import type { Caller } from "../../context";
-import { buildFeedDocument } from "../calendar/feedDocument";
+import { buildExportDocument } from "../calendar/feedDocument";
 import type { CollectionRules } from "../records/collectionRules";
 import { pullChanges } from "../records/pullChanges";
 
@@ -41,7 +41,7 @@ export async function createExportArchive(caller: Caller): Promise<Readable> {
   archive.on("error", (error: Error) => output.destroy(error));
   output.once("close", () => currentImageStream?.destroy());
 
-  archive.addBuffer(await buildFeedDocument(caller), "calendar.ics", { mtime });
+  archive.addBuffer(await buildExportDocument(caller), "calendar.ics", { mtime });
   for (const rules of collections) {
     const records = await readCollection(caller, rules);
     archive.addBuffer(Buffer.from(JSON.stringify(records, null, 2)), `${rules.collection.name}.json`, {
