@@ -101,6 +101,7 @@ test("turning the feed off ends its address", async () => {
 
 test.each([
   ["is removed", (alex) => parent.delete(`/members/${alex.member.id}`)],
+  ["deletes their account", (alex) => alex.delete("/me")],
   ["becomes a child", (alex) => parent.patch(`/members/${alex.member.id}`, { role: "child" })],
 ])("the address is replaced when an adult %s", async (_description, removeAdult) => {
   const oldUrl = await issueFeedUrl();
