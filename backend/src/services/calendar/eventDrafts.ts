@@ -1,11 +1,11 @@
-import { createDayRange, getDayOf, occurrenceSelectionSchema } from "@wrenhouse/domain";
+import { createDayRange, getDayOf, listOccurrences, occurrenceSelectionSchema } from "@wrenhouse/domain";
 import type { Draft, DraftPayload, EventFields, Occurrence } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { parseOrThrow } from "../../errors";
 import { eventTable } from "../../models/events";
+import { searchEvents } from "../../models/textSearch";
 import { applyDraftToCollection } from "../drafts/decideDraft";
 import { eventRules } from "./eventRules";
-import { listFamilyOccurrences } from "./occurrences";
 import { cancelSeries, changeSeries } from "./seriesCommands";
 
 function listWords(title: string): string[] {
@@ -34,9 +34,14 @@ function isCoveredBy(fields: EventFields, occurrence: Occurrence): boolean {
 }
 
 /** A draft with no time also matches a timed occurrence on its day. */
-export function findDuplicateEventId(caller: Caller, fields: EventFields): string | undefined {
-  const range = createDayRange(getDayOf(fields.start, caller.family.timeZone));
-  return listFamilyOccurrences(caller, range).find((occurrence) => isCoveredBy(fields, occurrence))?.id;
+export function findDuplicateEventId({ database, family }: Caller, fields: EventFields): string | undefined {
+  const range = createDayRange(getDayOf(fields.start, family.timeZone));
+  const titleWords = listWords(fields.title);
+  const events = searchEvents(database, family.id, range, (text) =>
+    titleWords.some((word) => text.toLowerCase().includes(word)),
+  );
+  return listOccurrences(events, range, family.timeZone).find((occurrence) => isCoveredBy(fields, occurrence))
+    ?.id;
 }
 
 /** A payload with `originalDay`, and optionally `scope`, selects occurrences of the target's series. */
