@@ -68,6 +68,16 @@ test("the week, day and month views show the same events", async ({ page, server
   await expectAccessibleScreen(page, "calendar-month");
 });
 
+test("the next month lists a crowded day in full on request", async ({ page, server, parent }) => {
+  for (let index = 0; index < 12; index += 1)
+    await parent.post("/events", { title: `Heat ${index}`, start: "2027-04-01" });
+  await openCalendar(page, server, parent);
+  await chooseOption(page, "Month");
+  await pressButton(page, "Next month");
+  await pressButton(page, "Show all 12 events");
+  await expect(findButtons(page, /Heat/)).toHaveCount(12);
+});
+
 test("a member chip hides the other members' events", async ({ page, server, parent }) => {
   await openCalendar(page, server, parent);
   await page.getByRole("checkbox", { name: "Mia" }).click();

@@ -1,9 +1,12 @@
 import { createDayRange, createRangeFilter, formatDay, type Day, type Occurrence } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
-import { memo } from "react";
+import { memo, useState } from "react";
+import { Button } from "../../../components/Button";
 import { Section } from "../../../components/Section";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { OccurrenceList } from "../OccurrenceList";
+
+const INITIAL_ROW_COUNT = 10;
 
 interface Props {
   day: Day;
@@ -14,12 +17,20 @@ interface Props {
 export const DaySchedule = memo(function DaySchedule({ day, occurrences }: Props) {
   const { locale, timeZone } = useHousehold().family;
   const dayOccurrences = occurrences.filter(createRangeFilter(createDayRange(day), timeZone));
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Section title={formatDay(day, locale, "long")}>
       {dayOccurrences.length > 0 ? (
-        <OccurrenceList occurrences={dayOccurrences} day={day} />
+        <OccurrenceList occurrences={dayOccurrences.slice(0, rowCount)} day={day} />
       ) : (
         <Text color="secondary">Nothing planned.</Text>
+      )}
+      {dayOccurrences.length > rowCount && (
+        <Button
+          label={`Show all ${dayOccurrences.length} events`}
+          variant="secondary"
+          onPress={() => setRowCount(Infinity)}
+        />
       )}
     </Section>
   );

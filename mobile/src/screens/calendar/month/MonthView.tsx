@@ -73,9 +73,8 @@ export function MonthView({ range, selectedDay, occurrences, onSelectDay }: Prop
     () => buildCellContents(occurrences, range, timeZone),
     [occurrences, range, timeZone],
   );
-  // The grid is painted first, because a crowded day takes longer to render than the whole month.
+  // Deferred like `occurrences`, so that a new month does not begin with "Nothing planned".
   const scheduleDay = useDeferredValue(selectedDay);
-  const scheduleOccurrences = useDeferredValue(occurrences);
 
   return (
     <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
@@ -91,7 +90,7 @@ export function MonthView({ range, selectedDay, occurrences, onSelectDay }: Prop
           />
         </MonthContext>
       </Card>
-      <DaySchedule day={scheduleDay} occurrences={scheduleOccurrences} />
+      <DaySchedule key={scheduleDay} day={scheduleDay} occurrences={occurrences} />
     </ScrollView>
   );
 }
