@@ -1,5 +1,5 @@
 import { layOutBars } from "../../src/screens/calendar/layout/bars";
-import { layOutBlocks } from "../../src/screens/calendar/layout/blocks";
+import { layOutBlocks, splitTitleLines } from "../../src/screens/calendar/layout/blocks";
 import { getVisibleRange } from "../../src/screens/calendar/layout/period";
 
 const DAY = "2027-03-10";
@@ -67,4 +67,8 @@ test.each([
   ["en-GB", { from: "2027-03-01", to: "2027-04-05" }],
 ])("a month is shown in whole weeks of %s", (locale, expectedRange) => {
   expect(getVisibleRange("month", DAY, locale)).toEqual(expectedRange);
+});
+
+test("a narrow tile gives each part of a hyphenated word its own line", () => {
+  expect(splitTitleLines("Parent-teacher night")).toEqual(["Parent-", "teacher", "night"]);
 });

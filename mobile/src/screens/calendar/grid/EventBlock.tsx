@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Column, Row } from "../../../components/layout";
 import { Touchable } from "../../../components/Touchable";
 import { useHousehold } from "../../../hooks/useHousehold";
-import type { Block } from "../layout/blocks";
+import { splitTitleLines, type Block } from "../layout/blocks";
 import { getColumnSpanStyle, GRID_METRICS, type GridView } from "./gridMetrics";
 import { ClippedLine, GridText } from "./GridText";
 import { OccurrenceTile } from "./OccurrenceTile";
@@ -26,7 +26,7 @@ function NarrowTile({ occurrence, height, isSingleWord }: TileProps) {
   const lineCount = Math.floor((height - BLOCK_VERTICAL_PADDING) / TYPOGRAPHY.grid.lineHeight);
   const hasSourceIcon = occurrence.sourceName !== null && lineCount > 1;
   const titleLineCount = hasSourceIcon ? lineCount - 1 : lineCount;
-  const words = occurrence.title.split(" ").slice(0, isSingleWord ? 1 : titleLineCount);
+  const words = splitTitleLines(occurrence.title).slice(0, isSingleWord ? 1 : titleLineCount);
   return (
     <OccurrenceTile occurrence={occurrence} style={styles.narrowTile}>
       {words.map((word, index) => (

@@ -73,3 +73,8 @@ export function layOutBlocks(
     .sort((left, right) => left.start - right.start || right.end - left.end);
   return groupOverlappingBlocks(blocks).flatMap((group) => layOutGroup(group, maxLaneCount));
 }
+
+/** Splits `title` wherever a line can break, because a clipped line hides whatever wraps. */
+export function splitTitleLines(title: string): string[] {
+  return title.match(/[^\s-]+-?/g) ?? [title];
+}
