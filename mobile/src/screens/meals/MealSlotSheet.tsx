@@ -1,7 +1,8 @@
-import { EMPTY_DISH, formatDay, mealSlotCollection, type Dish } from "@wrenhouse/domain";
+import { EMPTY_DISH, formatDay, MAX_SERVINGS, mealSlotCollection, type Dish } from "@wrenhouse/domain";
 import { Pill } from "@wrenhouse/ui";
 import { useState } from "react";
 import { Button } from "../../components/Button";
+import { CountStepper } from "../../components/CountStepper";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/layout";
 import { ListCard, ListRow } from "../../components/ListCard";
@@ -12,7 +13,6 @@ import { useSyncEngine } from "../../hooks/useSyncEngine";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 import { DishPicker } from "./DishPicker";
 import { formatSlotName } from "./mealLabels";
-import { ServingsStepper } from "./ServingsStepper";
 import { useMealPlanActions, usePlannedMeal, type PlannedMeal } from "./useMealPlan";
 
 const OPTIONS_SHEET_HEIGHT = 340;
@@ -47,7 +47,9 @@ function PlannedMealOptions({
           <ListRow
             title="Shop for"
             trailing={
-              <ServingsStepper
+              <CountStepper
+                noun="serving"
+                max={MAX_SERVINGS}
                 value={slot.servings ?? recipe.servings}
                 onChange={(servings) => writer.editRecord(mealSlotCollection, slot.id, { servings })}
               />

@@ -1,9 +1,10 @@
-import { isAdult, recipeCollection } from "@wrenhouse/domain";
+import { isAdult, MAX_SERVINGS, recipeCollection } from "@wrenhouse/domain";
 import { Card, RADIUS } from "@wrenhouse/ui";
 import { useKeepAwake } from "expo-keep-awake";
 import { useState } from "react";
 import { Linking, StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
+import { CountStepper } from "../../components/CountStepper";
 import { EmptyView } from "../../components/EmptyView";
 import { IconButton } from "../../components/IconButton";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
@@ -14,7 +15,6 @@ import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
 import type { ScreenProps } from "../../navigation/screenRegistry";
-import { ServingsStepper } from "../meals/ServingsStepper";
 import { IngredientChecklist } from "./IngredientChecklist";
 import { RecipeSteps } from "./RecipeSteps";
 
@@ -64,7 +64,9 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDet
       {ingredients.length > 0 && (
         <Section
           title="Ingredients"
-          trailing={<ServingsStepper value={servings} onChange={setSelectedServings} />}
+          trailing={
+            <CountStepper noun="serving" max={MAX_SERVINGS} value={servings} onChange={setSelectedServings} />
+          }
         >
           <IngredientChecklist ingredients={ingredients} factor={servings / recipe.servings} />
         </Section>
