@@ -3,6 +3,7 @@ import {
   eventCollection,
   memberCollection,
   planNotifications,
+  redemptionCollection,
   reminderCollection,
   taskCollection,
 } from "../src";
@@ -109,4 +110,13 @@ test("a chore to approve is announced to adults only", () => {
   ];
   expect(planFor(dana, { tasks }).approvals).toMatchObject([{ title: "Mia finished Dishes" }]);
   expect(planFor(mia, { tasks }).approvals).toEqual([]);
+});
+
+test.each([
+  ["the child", mia.id, 1],
+  ["that adult", dana.id, 0],
+])("an adult's alerts for a redemption made by %s", (_author, createdBy, expectedCount) => {
+  const fields = { rewardId: crypto.randomUUID(), memberId: mia.id };
+  const redemptions = [buildRecord(redemptionCollection, fields, { createdBy })];
+  expect(planFor(dana, { redemptions }).approvals).toHaveLength(expectedCount);
 });

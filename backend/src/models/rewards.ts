@@ -13,6 +13,7 @@ export const redemptionTable = new RecordTable<Redemption>("redemptions", {
   rewardId: "scalar",
   memberId: "scalar",
   status: "scalar",
+  createdBy: "scalar",
   decidedBy: "scalar",
   decidedAt: "scalar",
 });

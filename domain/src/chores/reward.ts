@@ -30,6 +30,8 @@ export type Reward = RecordOf<typeof rewardCollection>;
 
 interface RedemptionState {
   status: "requested" | "approved" | "declined";
+  /** Differs from `memberId` when an adult redeemed for a child. */
+  createdBy: string | null;
   decidedBy: string | null;
   decidedAt: string | null;
 }
@@ -39,6 +41,11 @@ export const redemptionCollection = defineCollection({
   entity: "redemption",
   isWritableByChildren: true,
   fieldsSchema: z.object({ rewardId: idSchema, memberId: idSchema }),
-  getInitialState: (): RedemptionState => ({ status: "requested", decidedBy: null, decidedAt: null }),
+  getInitialState: ({ memberId }): RedemptionState => ({
+    status: "requested",
+    createdBy: memberId,
+    decidedBy: null,
+    decidedAt: null,
+  }),
 });
 export type Redemption = RecordOf<typeof redemptionCollection>;

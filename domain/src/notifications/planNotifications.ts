@@ -126,10 +126,9 @@ function planApprovals({ currentMember, members, tasks, rewards, redemptions }: 
       link: { collectionName: taskCollection.name, recordId: task.id },
     }));
   const requests = redemptions
-    .filter((redemption) => redemption.status === "requested")
+    .filter(({ status, createdBy }) => status === "requested" && createdBy !== currentMember.id)
     .map((redemption) => ({
-      // Not the creation time, which differs between the phone's copy of a new record and the server's.
-      fireAtMs: 0,
+      fireAtMs: Date.parse(redemption.createdAt),
       title: `${getName(redemption.memberId)} would like ${rewards.find(({ id }) => id === redemption.rewardId)?.name ?? "a reward"}`,
       link: { collectionName: redemptionCollection.name, recordId: redemption.id },
     }));

@@ -36,6 +36,7 @@ CREATE TABLE redemptions (${RECORD_COLUMNS},
   reward_id TEXT NOT NULL,
   member_id TEXT NOT NULL,
   status TEXT NOT NULL,
+  created_by TEXT,
   decided_by TEXT,
   decided_at TEXT
 ) STRICT;

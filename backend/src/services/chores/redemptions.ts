@@ -27,6 +27,7 @@ export const redemptionRules: CollectionRules<typeof redemptionCollection> = {
   references: [
     { field: "rewardId", target: rewardCollection, onDelete: "cascade" },
     { field: "memberId", target: memberCollection, onDelete: "cascade" },
+    { field: "createdBy", target: memberCollection },
     { field: "decidedBy", target: memberCollection },
   ],
   canRead: (member, redemption) => isAdult(member) || redemption.memberId === member.id,
