@@ -47,7 +47,7 @@ export function NotificationHost() {
       dismissAllToasts();
       // Android also unmounts the app when its activity closes, and then the schedule must stay.
       void readStoredSession(device.secretStorage).then((session) =>
-        session?.membership ? undefined : scheduler.cancel(),
+        session?.membership?.memberId === engine.identity.memberId ? undefined : scheduler.cancel(),
       );
     };
   }, [device, engine]);

@@ -7,6 +7,7 @@ import notifee, {
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { defineTask } from "expo-task-manager";
 import { registerBackgroundSync } from "../../src/notifications/backgroundSync";
+import { createNodeTransport } from "../support/nodeTransport";
 import { createFamily, renderApp } from "../support/renderApp";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
@@ -75,5 +76,22 @@ test("signing out cancels what was scheduled", async () => {
   await renderUntilScheduled({ dialogs: { confirm: async () => true, Host: () => null } });
   await userEvent.press(screen.getByLabelText("Dana's profile"));
   await userEvent.press(await screen.findByText("Sign out"));
+  await waitFor(() => expect(listScheduledTitles()).toEqual([]));
+});
+
+test("a hand-over cancels the adult's alerts before the child's records have loaded", async () => {
+  await parent.post("/members", { displayName: "Mia" });
+  const transport = createNodeTransport(process.env.TEST_SERVER_URL);
+  let isHandedOver = false;
+  await renderUntilScheduled({
+    transport(request) {
+      isHandedOver ||= request.path === "/child-mode/enter";
+      return isHandedOver && request.path.startsWith("/tasks") ? new Promise(() => {}) : transport(request);
+    },
+  });
+  await userEvent.press(screen.getByLabelText("Dana's profile"));
+  await userEvent.press(await screen.findByText("Hand over to Mia"));
+  await userEvent.type(await screen.findByLabelText("Choose a 4-digit PIN"), "4417");
+  await userEvent.press(screen.getByRole("button", { name: "Hand over" }));
   await waitFor(() => expect(listScheduledTitles()).toEqual([]));
 });
