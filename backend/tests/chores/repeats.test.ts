@@ -78,6 +78,16 @@ describe("the passing of time", () => {
     expect(await home.listDueDates("open")).toEqual(["2027-03-12"]);
   });
 
+  test.each([
+    ["online", undefined, 409],
+    ["offline", "2027-03-11T20:00:00Z", 200],
+  ])("a child's %s completion of an instance missed days ago", async (_mode, editedAt, expectedStatus) => {
+    const task = await addDailyTask();
+    await home.runJobsAt("2027-03-11T15:00:00Z");
+    await home.runJobsAt("2027-03-12T15:00:00Z");
+    expect((await sendAction(home.sam, task, "complete", editedAt)).status).toBe(expectedStatus);
+  });
+
   test("an instance that awaits approval is never missed", async () => {
     await sendAction(home.sam, await addDailyTask({ requiresApproval: true }), "complete");
     await home.runJobsAt("2027-03-20T15:00:00Z");

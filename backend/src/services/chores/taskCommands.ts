@@ -6,17 +6,32 @@ import {
   isAdult,
   isTaskAvailable,
   isTaskFinished,
+  isTaskOutstanding,
+  MINUTE_MS,
   toInstant,
   type Task,
 } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { ConflictError, ForbiddenError } from "../../errors";
+import { taskTable } from "../../models/tasks";
 import { isLatestEdit, storeEdit } from "../records/recordCommands";
 import { getRecord } from "../records/recordQueries";
 import { updateRecord } from "../records/recordStore";
 import { choreRules } from "./choreRules";
 
-/** A missed task can be completed too, because the completion may have waited in an outbox. */
+/** A request that arrives this long after its edit time has waited in an outbox. */
+const MIN_OFFLINE_DELAY_MS = MINUTE_MS;
+
+/**
+ * A missed instance still accepts a completion that was made offline. So does the one just before the current
+ * instance, because a phone that has not pulled yet shows it as open.
+ */
+function isCompletionTooLate({ database, family, clock, editedAtMs }: Caller, task: Task): boolean {
+  if (task.status !== "missed" || clock.now() - editedAtMs >= MIN_OFFLINE_DELAY_MS) return false;
+  const successor = task.nextInstanceId && taskTable.find(database, family.id, task.nextInstanceId);
+  return !successor || !isTaskOutstanding(successor);
+}
+
 export function completeTask(caller: Caller, id: string): Task {
   const { member, family, clock, editedAtMs } = caller;
   const task = getRecord(caller, choreRules, id);
@@ -24,6 +39,9 @@ export function completeTask(caller: Caller, id: string): Task {
   // Each completion creates the next instance, so a child who could work ahead could earn without limit.
   if (!isAdult(member) && !isTaskAvailable(task, getDayAt(clock.now(), family.timeZone))) {
     throw new ConflictError("task_not_available", "It isn't time for this job yet.");
+  }
+  if (!isAdult(member) && isCompletionTooLate(caller, task)) {
+    throw new ConflictError("task_missed", "If you did this one, ask a grown-up to tick it.");
   }
   return storeEdit(caller, choreRules, task, getProgressAfterCompletion(task, member, toInstant(editedAtMs)));
 }
