@@ -52,6 +52,17 @@ test.each([
     "markup inside strings",
     toScript({ ...RECIPE, name: "Mac &amp;amp; peas", recipeInstructions: toItems(EXPECTED.steps, "p") }),
   ],
+  ["one object in a CDATA wrapper", wrapScript(`<![CDATA[${JSON.stringify(RECIPE)}]]>`)],
+  ["capitalized properties", toScript(RECIPE).replaceAll('"recipe', '"Recipe')],
+  [
+    "metadata inside a framework's data",
+    `<script type="application/json">${JSON.stringify({ props: { schema: RECIPE } })}</script>`,
+  ],
+  [
+    "ingredients that only the visible page separates",
+    `${toScript({ ...RECIPE, recipeIngredient: EXPECTED.ingredients.join(", ") })}
+     <h2>Ingredients</h2><ul>${toItems(EXPECTED.ingredients)}</ul>`,
+  ],
   ["several yields", toScript({ ...RECIPE, recipeYield: ["1 pot", "6 servings"] })],
   [
     "microdata with a nested item",

@@ -14,14 +14,17 @@ function readMainRecipe(items: SchemaItem[]): RecipeText | undefined {
 
 /** The most reliable comes first. Each later one only fills in what is still missing. */
 const RECIPE_READERS: ((document: Document) => RecipeText | undefined)[] = [
-  (document) => readMainRecipe(findJsonLdRecipes(document)),
+  (document) => readMainRecipe(findJsonLdRecipes(document, "ld+json")),
   (document) => readMainRecipe(findMicrodataRecipes(document)),
+  // A page that is rendered in the browser ships its metadata inside the framework's data.
+  (document) => readMainRecipe(findJsonLdRecipes(document, "application/json")),
   readVisibleRecipe,
 ];
 
-/** Some sites' metadata names the ingredients but leaves out how much of each. */
-function hasAmounts({ ingredients }: RecipeText): boolean {
-  return ingredients.some((line) => parseIngredient(line.slice(0, MAX_INGREDIENT_LENGTH)).qty !== null);
+/** Some sites' metadata leaves out the amounts, or puts the whole list in one line. */
+function hasCompleteIngredients({ ingredients }: RecipeText): boolean {
+  const hasAmount = (line: string) => parseIngredient(line.slice(0, MAX_INGREDIENT_LENGTH)).qty !== null;
+  return ingredients.length > 1 && ingredients.some(hasAmount);
 }
 
 /** Returns null if the page lists no ingredients. */
@@ -33,10 +36,13 @@ export function readRecipePage(html: string): RecipeText | null {
     if (!result) continue;
     recipe.title ||= result.title;
     recipe.servings ??= result.servings;
-    if (recipe.ingredients.length === 0 || (!hasAmounts(recipe) && hasAmounts(result)))
+    if (
+      recipe.ingredients.length === 0 ||
+      (!hasCompleteIngredients(recipe) && hasCompleteIngredients(result))
+    )
       recipe.ingredients = result.ingredients;
     if (recipe.steps.length === 0) recipe.steps = result.steps;
-    if (recipe.title && recipe.servings && hasAmounts(recipe) && recipe.steps.length > 0) break;
+    if (recipe.title && recipe.servings && hasCompleteIngredients(recipe) && recipe.steps.length > 0) break;
   }
   return recipe.ingredients.length > 0 ? recipe : null;
 }
