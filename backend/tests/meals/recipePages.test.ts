@@ -85,6 +85,23 @@ test.each([
      <p><b>Directions</b><br>Boil the macaroni.<p>Add the peas.</article><p>Thanks for reading.</p>`,
   ],
   [
+    "tabs whose panels are named by their classes",
+    `<h1>Mac &amp; peas</h1><label>Servings<input type="number" value="6"></label>
+     <button>Ingredients</button><button>Directions</button>
+     <div class="tab-ingredients">${toItems(EXPECTED.ingredients, "div")}</div><p>Shop for these now!</p>
+     <div id="directions">${toItems(EXPECTED.steps, "p")}</div>`,
+  ],
+  [
+    "a blog post of plain paragraphs",
+    `<title>A blog: Mac &amp; peas</title><h1>A blog</h1><h3>Mac &amp; peas</h3><p>We love this.<p>Serves 6
+     <p>${EXPECTED.ingredients.join("<br>")}</p>${toItems(EXPECTED.steps, "p")}<h4>Comments</h4><p>Lovely.`,
+  ],
+  [
+    "steps that follow the ingredients under the same heading",
+    `<h1>Mac &amp; peas</h1><h2>Ingredients (serves 6)</h2>
+     ${toItems([...EXPECTED.ingredients, ...EXPECTED.steps], "p")}`,
+  ],
+  [
     "lists with no headings",
     `<h1>Mac &amp; peas</h1><p>6 servings</p><ul>${toItems(EXPECTED.ingredients)}</ul><ol>${toItems(EXPECTED.steps)}</ol>`,
   ],

@@ -1,4 +1,5 @@
 import { findRecipeSection, groupBy, type RecipeSection } from "@wrenhouse/domain";
+import type { Element } from "domhandler";
 import type { HtmlLine } from "./htmlLines";
 
 /** A part of a page that may be a recipe's ingredients or steps. */
@@ -42,7 +43,15 @@ function listSectionLines(heading: HtmlLine, followingLines: HtmlLine[]): HtmlLi
   return wrapper ? lines.filter((line) => line.ancestry.blocks.includes(wrapper)) : lines;
 }
 
-/** Lists what stands under each heading of `section`. Where that has list items, the text around them is left out. */
+/** Where `lines` has list items other than `outerListItem`, the text around them is left out. */
+function buildBlock(lines: HtmlLine[], lineIndex: number, outerListItem?: Element): ContentBlock {
+  const itemLines = lines.filter((line) => ![undefined, outerListItem].includes(line.ancestry.listItem));
+  return itemLines[0]
+    ? { lineIndex, entries: joinListItems(itemLines), listTag: itemLines[0].ancestry.list?.name }
+    : { lineIndex, entries: lines.map(({ text }) => text) };
+}
+
+/** Lists what stands under each heading of `section`. */
 export function listHeadedBlocks(lines: HtmlLine[], section: RecipeSection): ContentBlock[] {
   const headings = lines.filter(({ text }) => findRecipeSection(text) === section);
   return headings.map((heading) => {
@@ -51,19 +60,34 @@ export function listHeadedBlocks(lines: HtmlLine[], section: RecipeSection): Con
       heading,
       lines.slice(lineIndex + 1, lineIndex + MAX_SECTION_LINE_COUNT),
     );
-    const itemLines = sectionLines.filter(
-      (line) => ![undefined, heading.ancestry.listItem].includes(line.ancestry.listItem),
-    );
-    return itemLines[0]
-      ? { lineIndex, entries: joinListItems(itemLines), listTag: itemLines[0].ancestry.list?.name }
-      : { lineIndex, entries: sectionLines.map(({ text }) => text) };
+    return buildBlock(sectionLines, lineIndex, heading.ancestry.listItem);
   });
 }
 
-export function listBulletedAndNumberedBlocks(lines: HtmlLine[]): ContentBlock[] {
-  return [...groupBy(lines, (line) => line.ancestry.list)].flatMap(([list, listLines]) =>
-    list && listLines.length <= MAX_SECTION_LINE_COUNT
-      ? { lineIndex: listLines[0].index, entries: joinListItems(listLines), listTag: list.name }
+/** Gives one block for each element that `findContainer` returns. */
+function listContainerBlocks(
+  lines: HtmlLine[],
+  findContainer: (line: HtmlLine) => Element | undefined,
+): ContentBlock[] {
+  return [...groupBy(lines, findContainer)].flatMap(([container, blockLines]) =>
+    container && blockLines.length <= MAX_SECTION_LINE_COUNT
+      ? buildBlock(blockLines, blockLines[0].index)
       : [],
   );
+}
+
+export function listBulletedAndNumberedBlocks(lines: HtmlLine[]): ContentBlock[] {
+  return listContainerBlocks(lines, (line) => line.ancestry.list);
+}
+
+/** Lists the outermost elements whose class or id matches `namePattern`. */
+export function listNamedBlocks(lines: HtmlLine[], namePattern: RegExp): ContentBlock[] {
+  return listContainerBlocks(lines, (line) =>
+    line.ancestry.blocks.find(({ attribs }) => namePattern.test(`${attribs.class} ${attribs.id}`)),
+  );
+}
+
+/** Lists the paragraphs, each with one entry for each of its line breaks. */
+export function listParagraphBlocks(lines: HtmlLine[]): ContentBlock[] {
+  return listContainerBlocks(lines, (line) => line.ancestry.blocks.at(-1));
 }

@@ -55,6 +55,8 @@ export function listHtmlLines(root: AnyNode): HtmlLine[] {
 
   function visitNode(node: AnyNode, ancestry: Ancestry) {
     if (isText(node)) pendingText += node.data;
+    // A page that scales its amounts shows the servings in a field.
+    if (isTag(node) && node.attribs.type === "number") pendingText += ` ${node.attribs.value ?? ""} `;
     if (!hasChildren(node) || (node !== root && isTag(node) && isSkipped(node))) return;
     const isBlock = isTag(node) && BLOCK_TAGS.has(node.name);
     const innerAncestry = isBlock ? enterBlock(ancestry, node) : ancestry;

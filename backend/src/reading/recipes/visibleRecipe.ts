@@ -1,15 +1,29 @@
-import { findServings, findUnit, parseAmount, parseIngredient, removeListMarker } from "@wrenhouse/domain";
+import {
+  findRecipeSection,
+  findServings,
+  findUnit,
+  parseAmount,
+  parseIngredient,
+  removeListMarker,
+} from "@wrenhouse/domain";
 import type { RecipeText } from "@wrenhouse/domain";
-import { selectOne } from "css-select";
 import type { Document } from "domhandler";
-import { textContent } from "domutils";
 import { listHtmlLines, type HtmlLine } from "./htmlLines";
-import { listHeadedBlocks, listBulletedAndNumberedBlocks, type ContentBlock } from "./contentBlocks";
+import {
+  listHeadedBlocks,
+  listBulletedAndNumberedBlocks,
+  listNamedBlocks,
+  listParagraphBlocks,
+  type ContentBlock,
+} from "./contentBlocks";
+import { findPageTitle } from "./pageTitle";
 
 const MIN_UNHEADED_INGREDIENT_COUNT = 2;
 /** Longer text under the ingredients is prose. */
 const MAX_ENTRY_LENGTH = 200;
 const MAX_LABEL_LENGTH = 80;
+const INGREDIENTS_ELEMENT_NAME = /ingredients/i;
+const STEPS_ELEMENT_NAME = /instructions|directions|method|preparation|steps/i;
 
 const isSentence = (text: string) => /[.!]\)?$/.test(text) || text.length > MAX_LABEL_LENGTH;
 
@@ -21,28 +35,40 @@ function countAmounts({ entries }: ContentBlock, field: "qty" | "unit"): number 
 function findIngredientBlock(lines: HtmlLine[]): ContentBlock | undefined {
   const findBest = (blocks: ContentBlock[], field: "qty" | "unit", minCount: number) =>
     blocks
+      .filter(({ entries }) => entries.length >= minCount)
       .map((block) => ({ block, amountCount: countAmounts(block, field) }))
       .filter(({ amountCount }) => amountCount >= minCount)
       .sort((left, right) => right.amountCount - left.amountCount)[0]?.block;
   const headedBlocks = listHeadedBlocks(lines, "ingredients");
   return (
     findBest(headedBlocks, "qty", 1) ??
+    findBest(listNamedBlocks(lines, INGREDIENTS_ELEMENT_NAME), "qty", MIN_UNHEADED_INGREDIENT_COUNT) ??
     findBest(listBulletedAndNumberedBlocks(lines), "unit", MIN_UNHEADED_INGREDIENT_COUNT) ??
+    findBest(listParagraphBlocks(lines), "unit", MIN_UNHEADED_INGREDIENT_COUNT) ??
     headedBlocks.find((block) => block.listTag)
   );
 }
 
-function findSteps(lines: HtmlLine[], ingredientsIndex: number): string[] {
-  const headedBlocks = listHeadedBlocks(lines, "steps").filter(
-    (block) => block.listTag === "ol" || block.entries.some(isSentence),
-  );
+/** Returns the first unbroken run of sentences in `lines`. */
+function listFirstSentences(lines: HtmlLine[]): string[] {
+  const sentences: string[] = [];
+  for (const { text } of lines) {
+    if (isSentence(text)) sentences.push(text);
+    else if (sentences.length > 0 || findRecipeSection(text) === "other") break;
+  }
+  return sentences;
+}
+
+function findStepEntries(lines: HtmlLine[], ingredientsIndex: number): string[] | undefined {
+  const hasSteps = (block: ContentBlock) => block.listTag === "ol" || block.entries.some(isSentence);
+  const headedBlocks = listHeadedBlocks(lines, "steps").filter(hasSteps);
   const isAfterIngredients = (block: ContentBlock) => block.lineIndex > ingredientsIndex;
   const block =
     headedBlocks.find(isAfterIngredients) ??
     headedBlocks[0] ??
+    listNamedBlocks(lines, STEPS_ELEMENT_NAME).filter(hasSteps).find(isAfterIngredients) ??
     listBulletedAndNumberedBlocks(lines).find((list) => list.listTag === "ol" && isAfterIngredients(list));
-  const entries = block?.listTag ? block.entries : (block?.entries.filter(isSentence) ?? []);
-  return entries.map(removeListMarker).filter(Boolean);
+  return block?.listTag ? block.entries : block?.entries.filter(isSentence);
 }
 
 /** Teasers for other recipes state servings too, so the count nearest to the ingredients wins. */
@@ -54,17 +80,6 @@ function findNearestServings(lines: HtmlLine[], ingredientsIndex: number): numbe
     return servings ? { servings, distance: Math.abs(index - ingredientsIndex) } : [];
   });
   return candidates.sort((left, right) => left.distance - right.distance)[0]?.servings;
-}
-
-/** The window's title repeats the recipe's heading, usually followed by the site's name. */
-function findTitle(document: Document, lines: HtmlLine[]): string {
-  const windowTitle = textContent(selectOne("title", document.children) ?? []).trim();
-  const [pageName = ""] = windowTitle.split(/ [|–—·-] /);
-  const listHeadings = (tagName: string) =>
-    lines.filter(({ ancestry }) => ancestry.headingTag === tagName).map(({ text }) => text);
-  const isRepeated = (heading: string) => pageName.toLowerCase().includes(heading.toLowerCase());
-  const mainHeadings = listHeadings("h1");
-  return [...mainHeadings, ...listHeadings("h2")].find(isRepeated) ?? mainHeadings[0] ?? pageName;
 }
 
 /** A grid of ingredients puts each amount in an element of its own, before the name. */
@@ -82,13 +97,16 @@ function joinSeparatedAmounts(entries: string[]): string[] {
 /** Reads a recipe as a person would: from the page's own headings and lists. */
 export function readVisibleRecipe(document: Document): RecipeText {
   const lines = listHtmlLines(document);
-  const { entries = [], lineIndex = 0 } = findIngredientBlock(lines) ?? {};
+  const ingredientBlock = findIngredientBlock(lines);
+  const { entries = [], lineIndex = 0 } = ingredientBlock ?? {};
+  const steps =
+    findStepEntries(lines, lineIndex) ?? (ingredientBlock ? listFirstSentences(lines.slice(lineIndex)) : []);
   return {
-    title: findTitle(document, lines),
+    title: findPageTitle(document, lines),
     servings: findNearestServings(lines, lineIndex),
     ingredients: joinSeparatedAmounts(entries)
-      .filter((text) => text.length <= MAX_ENTRY_LENGTH && !findServings(text))
+      .filter((text) => text.length <= MAX_ENTRY_LENGTH && !findServings(text) && !steps.includes(text))
       .map(removeListMarker),
-    steps: findSteps(lines, lineIndex),
+    steps: steps.map(removeListMarker).filter(Boolean),
   };
 }
