@@ -1,10 +1,12 @@
 import { toFoodKey } from "../words";
+import { skipMeasurement } from "./splitUnit";
 import {
   CONJUNCTIONS,
   LISTED_ADJECTIVES,
   PREPARATION_ADVERBS,
   PREPARATION_WORDS,
   PREPARED_PRODUCTS,
+  PREPOSITIONS,
   REMARK_OPENERS,
   SIZE_WORDS,
 } from "./vocabulary";
@@ -35,7 +37,8 @@ function startsRemark(words: string[], index: number): boolean {
   if (previousWord === undefined) return false;
   if (/[,;:]$/.test(previousWord)) return !LISTED_ADJECTIVES.has(toBareWord(previousWord));
   const word = toBareWord(words[index]);
-  return REMARK_OPENERS.has(word) || /^[-–—(+]/.test(word);
+  const startsInstruction = PREPARATION_WORDS.has(word) && PREPOSITIONS.has(toBareWord(words[index + 1]));
+  return startsInstruction || REMARK_OPENERS.has(word) || /^[-–—(+]/.test(word);
 }
 
 function isTrailingModifier(word: string): boolean {
@@ -49,7 +52,8 @@ export function isPreparationRemark(text: string): boolean {
 
 /** Returns what the shopper buys: `description` without size, preparation and remarks. */
 export function extractName(description: string): string {
-  const words = removeParentheses(description).split(" ").filter(Boolean);
+  const text = removeParentheses(description).trim();
+  const words = (skipMeasurement(text) ?? text).split(" ").filter(Boolean);
   const startIndex = words.findIndex((_, index) => !isLeadingModifier(words, index));
   const candidates = words.slice(Math.max(startIndex, 0));
   const remarkIndex = candidates.findIndex((_, index) => startsRemark(candidates, index));

@@ -26,7 +26,7 @@ function parseUnit(text: string): ParseResult<string> | undefined {
 }
 
 /** Skips a weight, volume or length, such as "14-oz" or "2 inch". */
-function skipMeasurement(text: string): string | undefined {
+export function skipMeasurement(text: string): string | undefined {
   const afterQuantity = parseQuantity(text)?.rest.replace(/^- ?/, "");
   if (afterQuantity === undefined) return undefined;
   const unit = parseUnit(afterQuantity);

@@ -5,7 +5,8 @@ const createWordSet = (list: string) => new Set(splitList(list));
 /** May stand between the quantity and the unit, or before the name. */
 export const SIZE_WORDS =
   createWordSet(`small, medium, large, big, little, tiny, jumbo, extra-large, sm, md, med,
-  lg, medium-size, medium-sized, medium-large, good-sized, size, sized, heaped, heaping, level, rounded, scant,
+  lg, medium-size, medium-sized, medium-large, good-sized, thumb-size, thumb-sized, bite-size, bite-sized, smallish, largish,
+  size, sized, heaped, heaping, level, rounded, scant,
   generous, good, packed, few`);
 
 /** May stand before a unit, but belong to the name elsewhere: "2 thin slices ham", "thin spaghetti". */
@@ -20,7 +21,8 @@ export const PREPARATION_WORDS =
   halved, hard-boiled, hulled, ice-cold, julienned, lukewarm, mashed, melted, minced, peeled, quartered, rinsed,
   room-temperature, scrubbed, seeded, shaved, shelled, shredded, sifted, sliced, slivered, smashed, snipped,
   softened, squeezed, steamed, stemmed, thawed, toasted, torn, trimmed, uncooked, warm, warmed, washed, whisked,
-  fresh-squeezed, fresh-ground, freshly-ground, optional, additional`);
+  fresh-squeezed, fresh-ground, freshly-ground, fresh-grated, coarse-ground, hard-cooked, dissolved, soaked,
+  juiced, zested, separated, pounded, shucked, bruised, optional, additional`);
 
 /** These turn the participle after them into preparation: "freshly ground", but not "ground beef". */
 export const PREPARATION_ADVERBS =
@@ -42,6 +44,9 @@ export const POSTFIX_UNITS = createWordSet("clove, stalk, sprig, rasher, slice")
 
 /** Units that recipes write with no number: "pinch salt". */
 export const UNCOUNTED_UNITS = createWordSet("pinch, dash, splash, handful, bunch, knob, sprig");
+
+/** After a preparation word, each of these continues an instruction: "egg beaten with milk". */
+export const PREPOSITIONS = createWordSet("with, in, on, through, until, overnight");
 
 export const CONJUNCTIONS = createWordSet("and, or, &");
 
