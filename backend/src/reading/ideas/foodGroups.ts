@@ -15,37 +15,45 @@ const PASTA_SHAPES = `bucatini, farfalle, fettuccine, fusilli, lasagna, linguine
 export const FOOD_GROUPS: Record<string, FoodGroup> = {
   peanuts: { members: "groundnut, satay, mixed nuts, nut butter, pad thai, kung pao, trail mix" },
   nuts: {
-    aliases: "tree nuts",
-    members: `almond, amaretti, amaretto, baklava, cashew, chestnut, dukkah, frangipane, granola, hazelnut, korma,
-      macadamia, marzipan, muesli, nougat, nutella, pecan, pesto, pinenut, pistachio, praline, romesco, walnut`,
+    // A note that names one nut excludes them all, because foods such as pesto do not say which they contain.
+    aliases:
+      "tree nuts, almonds, brazil nuts, cashews, hazelnuts, macadamias, pecans, pine nuts, pistachios, walnuts",
+    members: `amaretti, amaretto, baklava, chestnut, dukkah, filbert, frangipane, gianduja, granola, korma,
+      macaron, marzipan, muesli, nougat, nutella, pesto, pignoli, pinenut, praline, romesco`,
     exceptions: "water chestnut",
     subgroups: ["peanuts"],
   },
   cheese: {
-    members: `alfredo, asiago, brie, burrata, camembert, cheddar, cheesy, colby, cotija, emmental, feta, fontina, gorgonzola,
-      gouda, grana padano, gruyere, halloumi, manchego, mascarpone, monterey jack, mozzarella, paneer, parmesan,
-      parmigiano, pecorino, pepper jack, pesto, provolone, queso, ravioli, ricotta, stilton, tortellini`,
+    members: `alfredo, asiago, brie, burrata, caesar dressing, camembert, cheddar, cheesecake, cheesy, chevre,
+      colby, comte, cotija, edam, emmental, feta, fontina, gorgonzola, gouda, grana padano, gruyere, halloumi,
+      havarti, manchego, mascarpone, monterey jack, mozzarella, muenster, paneer, parmesan, parmigiano,
+      pecorino, pepper jack, pesto, provolone, queso, ravioli, ricotta, romano, roquefort, stilton, taleggio,
+      tortellini`,
     exceptions: "vegan cheese",
   },
   dairy: {
     aliases: "milk, cows milk, lactose",
-    members: `bechamel, brioche, butter, buttermilk, chocolate, cream, crema, creme, croissant, custard, ghee,
-      half and half, hollandaise, kefir, labneh, naan, nutella, pastry, raita, ranch, tzatziki, whey, yogurt`,
+    members: `bechamel, brioche, butter, buttercream, buttered, buttermilk, casein, chocolate, cream, crema,
+      creme, croissant, custard, gelato, ghee, half and half, hollandaise, kefir, labneh, milkshake, naan,
+      nutella, pastry, quark, raita, ranch, skyr, tzatziki, whey, yogurt`,
     exceptions: `almond butter, almond milk, butter bean, butter lettuce, cocoa butter, coconut cream, coconut milk,
       coconut yogurt, cream of tartar, nut butter, oat milk, peanut butter, rice milk, soy milk, vegan butter`,
     subgroups: ["cheese"],
   },
   eggs: {
-    members: `aioli, brioche, caesar dressing, carbonara, challah, custard, eggnog, fresh pasta, frittata, gnocchi,
-      hollandaise, mayo, mayonnaise, meringue, omelet, omelette, quiche, ranch, ravioli, tartar sauce, tortellini, yolk`,
+    members: `aioli, brioche, caesar dressing, carbonara, challah, custard, eggnog, fresh pasta, frittata,
+      gnocchi, hollandaise, mayo, mayonnaise, meringue, omelet, omelette, quiche, ranch, ravioli,
+      tartar sauce, tortellini, yolk`,
   },
   pasta: { members: PASTA_SHAPES, exceptions: "spaghetti squash" },
   gluten: {
     aliases: "wheat",
-    members: `bagel, baguette, barley, beer, biscuit, bread, breadcrumb, brioche, bulgur, bun, cereal, challah,
-      ciabatta, cookie, couscous, cracker, croissant, crouton, crust, dough, dumpling, farro, filo, flatbread, flour,
-      gnocchi, granola, hoisin, malt, muffin, naan, noodle, oat, oyster sauce, panko, pastry, phyllo, pita, pitta, pizza, pretzel,
-      ramen, rye, seitan, semolina, sourdough, soy sauce, spelt, teriyaki, toast, tortilla, udon, wonton, wrap`,
+    members: `bagel, baguette, barley, beer, biscuit, bread, breadcrumb, breaded, brioche, bulgur, bun, cake,
+      cereal, challah, ciabatta, cookie, couscous, cracker, croissant, crouton, crust, dinner roll, dough,
+      dumpling, farro, filo, flatbread, flour, freekeh, gnocchi, granola, hoisin, malt, muffin, naan, noodle,
+      oat, oyster sauce, pancake, panko, pastry, phyllo, pita, pitta, pizza, pretzel, ramen, rye, seitan,
+      semolina, sourdough, soy sauce, spelt, stuffing, teriyaki, toast, tortilla, udon, waffle, wholemeal,
+      wholewheat, wonton, wrap`,
     exceptions: `almond flour, chickpea flour, coconut flour, corn flour, corn tortilla, plastic wrap, rice flour,
       rice noodle, tortilla chip`,
     subgroups: ["pasta"],
@@ -53,9 +61,11 @@ export const FOOD_GROUPS: Record<string, FoodGroup> = {
   soy: { aliases: "soya", members: "edamame, hoisin, miso, soybean, tamari, tempeh, teriyaki, tofu" },
   sesame: { members: "burger bun, dukkah, halva, hoisin, hummus, tahini, zaatar" },
   fish: {
-    members: `anchovy, bass, bonito, caesar dressing, catfish, cod, dashi, flounder, haddock, hake, halibut, herring,
-      mackerel, mahi, pollock, salmon, sardine, snapper, sole, swordfish, tilapia, trout, tuna, worcestershire`,
+    members: `anchovy, bass, bonito, branzino, bream, caesar dressing, catfish, cod, dashi, fishcake,
+      flounder, haddock, hake, halibut, herring, kipper, mackerel, mahi, monkfish, perch, plaice, pollock,
+      salmon, sardine, seabass, snapper, sole, swordfish, tilapia, trout, tuna, whitefish, worcestershire`,
   },
+  anchovies: { members: "caesar dressing, fish sauce, puttanesca, tapenade, worcestershire" },
   shellfish: {
     members:
       "calamari, clam, crab, crabmeat, crawfish, crayfish, lobster, mussel, octopus, oyster, scallop, squid",
@@ -65,16 +75,22 @@ export const FOOD_GROUPS: Record<string, FoodGroup> = {
   shrimp: { aliases: "prawns", members: "scampi, thai curry paste" },
   seafood: { subgroups: ["fish", "shellfish"] },
   pork: {
-    members: `andouille, bacon, bratwurst, chorizo, gammon, gelatin, gelatine, guanciale, ham, hot dog, kielbasa, lard, lardon,
-      mortadella, pancetta, pepperoni, prosciutto, salami, sausage, sparerib`,
+    members: `andouille, bacon, bratwurst, chorizo, frankfurter, gammon, gelatin, gelatine, guanciale, ham,
+      hot dog, kielbasa, lard, lardon, marshmallow, mortadella, pancetta, pepperoni, prosciutto, salami,
+      sausage, sparerib`,
     exceptions: "chicken sausage, turkey bacon, turkey sausage",
   },
   beef: {
-    members: "brisket, chuck, hamburger, oxtail, pastrami, ribeye, short rib, sirloin, steak, suet, veal",
+    members:
+      "bolognese, brisket, chuck, hamburger, oxtail, pastrami, ribeye, short rib, sirloin, steak, suet, veal",
   },
   lamb: { members: "mutton" },
-  "red meat": { members: "bison, meatball, meatloaf, rabbit, venison", subgroups: ["pork", "beef", "lamb"] },
-  poultry: { members: "chicken, duck, goose, hen, quail, turkey" },
+  "red meat": {
+    members: "bison, meatball, meatloaf, mince, rabbit, venison",
+    exceptions: "mince the",
+    subgroups: ["pork", "beef", "lamb"],
+  },
+  poultry: { members: "chicken, drumstick, duck, goose, hen, quail, turkey" },
   meat: { members: "bone broth, liver", subgroups: ["red meat", "poultry"] },
   alcohol: {
     members:
@@ -82,8 +98,8 @@ export const FOOD_GROUPS: Record<string, FoodGroup> = {
   },
   "spicy food": {
     aliases: "spicy, spice, hot food",
-    members: `cayenne, chili, chipotle, curry paste, gochujang, habanero, harissa, hot sauce, jalapeno, kimchi,
-      pepper flakes, sambal, serrano, sriracha, tabasco, wasabi`,
+    members: `cayenne, chili, chipotle, curry paste, gochujang, habanero, harissa, hot sauce, jalapeno,
+      kimchi, pepper flakes, sambal, serrano, sriracha, tabasco, wasabi`,
   },
   beans: {
     aliases: "legumes, pulses",
