@@ -7,4 +7,4 @@ function readRecipeBytes({ bytes, charset }: { bytes: Uint8Array; charset: strin
 
 export type ReadRecipeBytes = typeof readRecipeBytes;
 
-worker({ readRecipeBytes });
+worker({ readRecipeBytes, warmUp: () => undefined });

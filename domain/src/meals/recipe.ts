@@ -8,9 +8,9 @@ import {
   type RecordOf,
 } from "../records";
 import { ingredientSchema } from "./ingredients/schemas";
+import { MAX_SERVINGS } from "./limits";
 
 export const DEFAULT_SERVINGS = 4;
-export const MAX_SERVINGS = 500;
 const MAX_URL_LENGTH = 2000;
 const MAX_LINE_COUNT = 150;
 const SERVINGS_MESSAGE = `Use a whole number from 1 to ${MAX_SERVINGS}`;

@@ -1,6 +1,6 @@
 import { parseIngredient } from "./ingredients/parseIngredient";
 import { parseQuantity } from "./ingredients/numbers";
-import { MAX_SERVINGS } from "./recipe";
+import { MAX_SERVINGS } from "./limits";
 import { splitList } from "./words";
 
 /** A recipe as a reader finds it. The recipe schema reads the ingredient lines. */

@@ -1,10 +1,9 @@
 import { z } from "zod";
 import { createOptionalLineSchema, createRequiredLineSchema } from "../../records";
+import { MAX_INGREDIENT_LENGTH } from "../limits";
 import { formatAmount } from "./formatAmount";
 import { parseIngredient, type Ingredient } from "./parseIngredient";
 import { normalizeUnit } from "./units";
-
-export const MAX_INGREDIENT_LENGTH = 500;
 
 const QTY_MESSAGE = "Use an amount above 0";
 

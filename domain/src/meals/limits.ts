@@ -1,0 +1,3 @@
+// Apart from the schemas, so that the recipe worker starts without loading zod.
+export const MAX_SERVINGS = 500;
+export const MAX_INGREDIENT_LENGTH = 500;
