@@ -88,7 +88,8 @@ test.each([
     "tabs whose panels are named by their classes",
     `<h1>Mac &amp; peas</h1><label>Servings<input type="number" value="6"></label>
      <button>Ingredients</button><button>Directions</button>
-     <div class="tab-ingredients">${toItems(EXPECTED.ingredients, "div")}</div><p>Shop for these now!</p>
+     <div class="tab-ingredients">${toItems(EXPECTED.ingredients, "div")}<p class="nutrition">9 g fat</p></div>
+     <p>Shop for these now!</p>
      <div id="directions">${toItems(EXPECTED.steps, "p")}</div>`,
   ],
   [

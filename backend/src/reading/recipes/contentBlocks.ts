@@ -80,11 +80,16 @@ export function listBulletedAndNumberedBlocks(lines: HtmlLine[]): ContentBlock[]
   return listContainerBlocks(lines, (line) => line.ancestry.list);
 }
 
-/** Lists the outermost elements whose class or id matches `namePattern`. */
+function findNamedAncestor({ ancestry }: HtmlLine, namePattern: RegExp): Element | undefined {
+  return ancestry.blocks.find(({ attribs }) => namePattern.test(`${attribs.class} ${attribs.id}`));
+}
+
+/** Lists the outermost elements whose class or id matches `namePattern`, without the nutrition facts in them. */
 export function listNamedBlocks(lines: HtmlLine[], namePattern: RegExp): ContentBlock[] {
-  return listContainerBlocks(lines, (line) =>
-    line.ancestry.blocks.find(({ attribs }) => namePattern.test(`${attribs.class} ${attribs.id}`)),
-  );
+  return listContainerBlocks(lines, (line) => {
+    const container = findNamedAncestor(line, namePattern);
+    return container && !findNamedAncestor(line, /nutrition/i) ? container : undefined;
+  });
 }
 
 /** Lists the paragraphs, each with one entry for each of its line breaks. */
