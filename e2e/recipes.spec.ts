@@ -1,3 +1,4 @@
+import { drawPage } from "../dev/pageImages";
 import { startLoopbackServer } from "../dev/standIns/calendars/loopbackServer";
 import { fillField, openApp, openTab, pressButton } from "./support/app";
 import { expect, expectAccessibleScreen, test } from "./support/fixtures";
@@ -67,6 +68,31 @@ test("when a site refuses, pasted text is read instead", async ({ page, parent }
   await expect
     .poll(() => parent.list("/recipes"))
     .toMatchObject([{ ...OAT_BARS, sourceUrl: `${site.url}/refused` }]);
+});
+
+test("a recipe from a photo keeps that photo on its page", async ({ page }) => {
+  const lines = ["Serves 8", "2 cups oats", "3 tbsp honey", "Mix well and bake until golden."];
+  const buffer = await drawPage([
+    { text: "Oat Bars", x: 80, y: 130, size: 64 },
+    ...lines.map((text, index) => ({ text, x: 80, y: 230 + index * 70 })),
+  ]);
+  await pressButton(page, "Add a recipe");
+  await pressButton(page, /^From a photo/);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    pressButton(page, "Choose from library"),
+  ]);
+  await fileChooser.setFiles({ name: "card.jpg", mimeType: "image/jpeg", buffer });
+  await pressButton(page, "Read photo");
+  await page.getByRole("button", { name: "Confirm", exact: true }).click({ timeout: 60_000 });
+  await page.getByText("Added").waitFor();
+
+  await page.reload();
+  await openTab(page, "Meals");
+  await pressButton(page, "Recipes");
+  await pressButton(page, /Oat Bars/);
+  await expect(page.getByRole("img", { name: "Photo of Oat Bars" })).toBeVisible();
+  await expectAccessibleScreen(page, "recipe-with-photo");
 });
 
 test("ideas say which notes were applied and which were not understood", async ({ page, parent }) => {
