@@ -1,5 +1,4 @@
-import { groupBy } from "../meals/groupBy";
-import { compareStrings } from "../records";
+import { compareStrings, groupBy } from "../records";
 import { addDays, type Day } from "../time";
 import type { Task } from "./task";
 import { isTaskCurrent, isTaskDueBy, sortTasksByDeadline } from "./taskDeadlines";

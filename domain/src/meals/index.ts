@@ -3,7 +3,6 @@ import { recipeCollection } from "./recipe";
 import { aisleCorrectionCollection } from "./shopping/aisles";
 import { shoppingItemCollection } from "./shopping/shoppingItem";
 
-export * from "./groupBy";
 export * from "./ingredients/formatAmount";
 export * from "./ingredients/parseIngredient";
 export { foodNameSchema } from "./ingredients/schemas";

@@ -1,7 +1,6 @@
 // The server applies these changes, and a phone shows the same ones until the server's result arrives.
-import { deriveUuid, diffFields, NEVER_EDITED } from "../../records";
+import { deriveUuid, diffFields, groupBy, NEVER_EDITED } from "../../records";
 import { addDays, countDaysBetween, toInstant, type Day } from "../../time";
-import { groupBy } from "../groupBy";
 import { WEEK_DAY_COUNT } from "../mealSlot";
 import { findAisle, type AisleCorrection } from "./aisles";
 import { sumQuantities, type Requirement } from "./requirements";

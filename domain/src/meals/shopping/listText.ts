@@ -1,5 +1,4 @@
-import { compareStrings } from "../../records";
-import { groupBy } from "../groupBy";
+import { compareStrings, groupBy } from "../../records";
 import { formatShoppingItem } from "../ingredients/formatAmount";
 import { AISLES, findAisle, type AisleCorrection } from "./aisles";
 import { isOpenItem, type ShoppingItem } from "./shoppingItem";

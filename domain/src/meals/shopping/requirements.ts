@@ -1,6 +1,5 @@
 import pluralize from "pluralize";
-import { compareStrings } from "../../records";
-import { groupBy } from "../groupBy";
+import { compareStrings, groupBy } from "../../records";
 import { isIngredientHeading, type NamedAmount } from "../ingredients/parseIngredient";
 import { MEALS, type MealSlot } from "../mealSlot";
 import type { Recipe } from "../recipe";
