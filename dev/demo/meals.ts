@@ -45,6 +45,7 @@ export async function seedMeals({ clients: { dana }, today }: DemoFamily): Promi
   for (const item of parseShoppingLines("2 lb apples, paper towels"))
     await dana.post("/shopping-items", item);
   for (const { id, name } of await dana.list<ShoppingItem>("/shopping-items")) {
-    if (BOUGHT_NAMES.includes(name)) await dana.patch(`/shopping-items/${id}`, { checked: true });
+    if (BOUGHT_NAMES.some((boughtName) => name.startsWith(boughtName)))
+      await dana.patch(`/shopping-items/${id}`, { checked: true });
   }
 }

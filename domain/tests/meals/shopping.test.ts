@@ -31,6 +31,10 @@ test.each([
     ["1 cup flour", "100 g flour"],
     ["flour 1 cup", "flour 100 g"],
   ],
+  [
+    ["1 (14 oz) can tomatoes", "2 14-ounce cans tomatoes", "1 (28 oz) can tomatoes"],
+    ["tomatoes (14 oz) 3 cans", "tomatoes (28 oz) 1 can"],
+  ],
   [["1 Tbsp. oil", "2 tablespoons oil"], ["oil 3 tbsp"]],
   [["1 jalapeño", "2 jalapenos, sliced"], ["jalapeños 3"]],
   [["For the sauce:", "1 lime"], ["lime 1"]],

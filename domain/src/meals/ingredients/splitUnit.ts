@@ -12,7 +12,7 @@ export interface UnitParts {
 }
 
 const LEADING_WORD = /^\p{L}+(?:\(s\)|\.)?(?![\p{L}'’-])/u;
-const LENGTH_UNIT = /^(?:"|(?:inch(?:es)?|in|cm|mm)\b\.?(?:[- ](?:thick|long|wide))?)/i;
+const LENGTH_UNIT = /^(?:- ?)?(?:"|(?:inch(?:es)?|in|cm|mm)\b\.?(?:[- ](?:thick|long|wide))?)/i;
 const PARENTHESES = /^\([^()]*\)/;
 
 function parseUnit(text: string): ParseResult<string> | undefined {
@@ -25,12 +25,17 @@ function parseUnit(text: string): ParseResult<string> | undefined {
   return undefined;
 }
 
+/** Reads a weight or volume, such as "14-oz". */
+export function parseMeasurement(text: string): ParseResult<{ qty: number; unit: string }> | undefined {
+  const quantity = parseQuantity(text);
+  const unit = quantity && parseUnit(quantity.rest.replace(/^- ?/, ""));
+  if (!unit || !isMeasureUnit(unit.value)) return undefined;
+  return { value: { qty: quantity.value.qty, unit: unit.value }, rest: unit.rest };
+}
+
 /** Skips a weight, volume or length, such as "14-oz" or "2 inch". */
 export function skipMeasurement(text: string): string | undefined {
-  const afterQuantity = parseQuantity(text)?.rest.replace(/^- ?/, "");
-  if (afterQuantity === undefined) return undefined;
-  const unit = parseUnit(afterQuantity);
-  return unit && isMeasureUnit(unit.value) ? unit.rest : skipPrefix(afterQuantity, LENGTH_UNIT);
+  return parseMeasurement(text)?.rest ?? skipPrefix(parseQuantity(text)?.rest ?? "", LENGTH_UNIT);
 }
 
 /** Skips the same amount in other units: "/7oz", "/2lb 4oz", "(250 ml)". */

@@ -1,6 +1,9 @@
 import pluralize from "pluralize";
 import { compareStrings, groupBy } from "../../records";
-import { isIngredientHeading, type NamedAmount } from "../ingredients/parseIngredient";
+import { formatAmount } from "../ingredients/formatAmount";
+import { isIngredientHeading, type Ingredient, type NamedAmount } from "../ingredients/parseIngredient";
+import { splitLine } from "../ingredients/splitLine";
+import { parseMeasurement } from "../ingredients/splitUnit";
 import { MEALS, type MealSlot } from "../mealSlot";
 import type { Recipe } from "../recipe";
 import { getMergeKey } from "./shoppingItem";
@@ -30,10 +33,17 @@ function compareSlots(left: MealSlot, right: MealSlot): number {
   return compareStrings(left.date, right.date) || MEALS.indexOf(left.meal) - MEALS.indexOf(right.meal);
 }
 
+/** Adds the package's size, because the sum of a 14 oz and a 28 oz can would read as two of either. */
+function getProductName({ name, text }: Ingredient): string {
+  const packageSize = parseMeasurement(splitLine(text).size.replace("(", ""))?.value;
+  return packageSize ? `${name} (${formatAmount(packageSize)})` : name;
+}
+
 function listIngredientUses(slot: MealSlot, recipe: Recipe): IngredientUse[] {
   const factor = (slot.servings ?? recipe.servings) / recipe.servings;
   return recipe.ingredients
     .filter((ingredient) => !isIngredientHeading(ingredient))
+    .map((ingredient) => ({ ...ingredient, name: getProductName(ingredient) }))
     .map(({ name, qty, unit }) => ({ name, qty, unit, recipeId: recipe.id, scaledQty: qty && qty * factor }));
 }
 
