@@ -55,10 +55,11 @@ export class NotificationScheduler {
       await this.askPermissionOnce();
   });
 
-  /** Removes everything scheduled, so that the next person on this device gets none of this member's alerts. */
-  cancel(): Promise<void> {
+  /** Removes scheduled and delivered notifications, so that the device's next user sees none of them. */
+  async cancel(): Promise<void> {
     this.isCancelled = true;
-    return this.refresh();
+    await this.refresh();
+    await this.device.notifications.dismissDelivered?.();
   }
 
   /** Returns undefined until the records have loaded, because an empty plan would cancel real notifications. */

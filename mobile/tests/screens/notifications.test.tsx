@@ -72,11 +72,13 @@ test("tapping a notification opens its record", async () => {
   expect(await screen.findByRole("heading", { name: "Task" })).toBeOnTheScreen();
 });
 
-test("signing out cancels what was scheduled", async () => {
+test("signing out removes scheduled and delivered notifications", async () => {
   await renderUntilScheduled({ dialogs: { confirm: async () => true, Host: () => null } });
+  notifee.cancelDisplayedNotifications.mockClear();
   await userEvent.press(screen.getByLabelText("Dana's profile"));
   await userEvent.press(await screen.findByText("Sign out"));
-  await waitFor(() => expect(listScheduledTitles()).toEqual([]));
+  await waitFor(() => expect(notifee.cancelDisplayedNotifications).toHaveBeenCalled());
+  expect(listScheduledTitles()).toEqual([]);
 });
 
 test("a hand-over cancels the adult's alerts before the child's records have loaded", async () => {

@@ -99,6 +99,8 @@ export function createNativeNotifications(clock: Clock): Notifications {
       await notifee.displayNotification(toNotifeeNotification(notification));
     },
 
+    dismissDelivered: () => notifee.cancelDisplayedNotifications(),
+
     onOpen(listener) {
       openListener = listener;
       if (undeliveredLink) listener(undeliveredLink);
