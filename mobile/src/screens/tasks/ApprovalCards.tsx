@@ -29,7 +29,7 @@ function ApprovalCard({ memberId, summary, requestedAt, points, children }: Appr
       <Row gap="md">
         {member && <Avatar member={member} size={32} />}
         <Column isFlexible>
-          <Text variant="label" numberOfLines={3}>
+          <Text variant="label">
             {member?.displayName ?? "Someone"} {summary}
           </Text>
           <Text variant="caption" color="secondary">
