@@ -3,7 +3,7 @@ import { createThemedStyles, Icon, RADIUS, SPACING, Text } from "@wrenhouse/ui";
 import { View } from "react-native";
 import { Touchable } from "../../components/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
-import { formatSlotName } from "./mealLabels";
+import { formatSlotName, hyphenateLongWords } from "./mealLabels";
 import { usePlannedMeal, type PlannedMeal } from "./useMealPlan";
 
 export interface MealCellActions {
@@ -30,8 +30,8 @@ export function MealCell({ slotKey, isToday, isSelected, isReadOnly, onPressSlot
     isSelected && styles.selected,
   ];
   const title = plannedMeal && (
-    <Text variant="grid" numberOfLines={3}>
-      {plannedMeal.title}
+    <Text variant="grid" numberOfLines={3} android_hyphenationFrequency="normal">
+      {hyphenateLongWords(plannedMeal.title)}
     </Text>
   );
 
