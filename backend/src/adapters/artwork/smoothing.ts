@@ -1,26 +1,39 @@
 import { buildRgb, getColor, measureColorDistance, type RgbImage } from "./color";
-import type { Plane } from "./plane";
+import { mix, type Plane } from "./plane";
 
 /** Each pass is half as wide as the one before, and their variances add up to 1. */
 const FLATTEN_PASS_WIDTHS = [0.873, 0.436, 0.218];
+
+// The two sweeps take most of a painting's time, so they read the arrays directly.
+function sweepRows({ values, width }: Plane, leftWeights: Float32Array): void {
+  for (let rowStart = 0; rowStart < values.length; rowStart += width) {
+    let previous = values[rowStart] ?? 0;
+    for (let index = rowStart + 1; index < rowStart + width; index++) {
+      previous = mix(values[index] ?? 0, previous, leftWeights[index] ?? 0);
+      values[index] = previous;
+    }
+    for (let index = rowStart + width - 2; index >= rowStart; index--) {
+      previous = mix(values[index] ?? 0, previous, leftWeights[index + 1] ?? 0);
+      values[index] = previous;
+    }
+  }
+}
+
+function sweepColumns({ values, width }: Plane, upperWeights: Float32Array): void {
+  const pixelCount = values.length;
+  for (let index = width; index < pixelCount; index++)
+    values[index] = mix(values[index] ?? 0, values[index - width] ?? 0, upperWeights[index] ?? 0);
+  for (let index = pixelCount - width - 1; index >= 0; index--)
+    values[index] = mix(values[index] ?? 0, values[index + width] ?? 0, upperWeights[index + width] ?? 0);
+}
 
 /**
  * Runs a recursive filter in place, in both directions along both axes. A weight says how strongly a pixel is tied
  * to its left or upper neighbor.
  */
 function applyRecursiveFilter(plane: Plane, leftWeights: Plane, upperWeights: Plane): void {
-  const { width } = plane;
-  const pixelCount = plane.values.length;
-  for (let rowStart = 0; rowStart < pixelCount; rowStart += width) {
-    for (let index = rowStart + 1; index < rowStart + width; index++)
-      plane.blend(index, plane.get(index - 1), leftWeights.get(index));
-    for (let index = rowStart + width - 1; index > rowStart; index--)
-      plane.blend(index - 1, plane.get(index), leftWeights.get(index));
-  }
-  for (let index = width; index < pixelCount; index++)
-    plane.blend(index, plane.get(index - width), upperWeights.get(index));
-  for (let index = pixelCount - 1; index >= width; index--)
-    plane.blend(index - width, plane.get(index), upperWeights.get(index));
+  sweepRows(plane, leftWeights.values);
+  sweepColumns(plane, upperWeights.values);
 }
 
 /** Approximates a Gaussian blur with two recursive passes, so its cost does not depend on `sigmaUnits`. */

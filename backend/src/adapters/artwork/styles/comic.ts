@@ -7,10 +7,10 @@ import { flattenColors } from "../smoothing";
 import { measureBorderDistance } from "../textures";
 
 const INK_COLOR: Color = [0.04, 0.03, 0.06];
-const FRAME_UNITS = 16;
+const FRAME_UNITS = 24;
 const TONE_LEVEL_COUNT = 12;
 const DOT_SPACING_UNITS = 24;
-const DOT_CONTRAST = 0.3;
+const DOT_CONTRAST = 0.36;
 
 /** Returns the factor that takes `luma` to a flat tone. Levels are spaced by square root, so dark tones keep their shading. */
 function getFlatToneFactor(luma: number): number {
@@ -37,7 +37,7 @@ export function paintComic(photo: RgbImage): RgbImage {
   const ink = traceOutlines(luma, 1.6, 0.013).map((opacity, index) =>
     measureBorderDistance(luma, index) < FRAME_UNITS ? 1 : opacity,
   );
-  return mapImage(saturateCoolColors(flatColors, 1.7), (value, index, channel) =>
+  return mapImage(saturateCoolColors(flatColors, 1.9), (value, index, channel) =>
     mix(value * toneFactors.get(index), INK_COLOR[channel], ink.get(index)),
   );
 }

@@ -27,7 +27,7 @@ const COOL_TOLERANCE_FACTOR = 3;
 const COLOR_JITTER = 0.1;
 /** A stroke ends where the photo differs from its first color by this much. */
 const MAX_COLOR_DRIFT = 0.16;
-const STEP_PIXELS = 0.7;
+const STEP_PIXELS = 0.8;
 const STEERING_RATE = 0.06;
 const PAINT_OPACITY = 0.7;
 const BRISTLE_COUNT = 12;
