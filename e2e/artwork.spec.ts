@@ -6,11 +6,13 @@ import { expect, expectAccessibleScreen, test } from "./support/fixtures";
 
 const PAINT_TIMEOUT = { timeout: 60_000 };
 
+const waitForPreviews = (page) => expect(page.getByAltText(/preview$/)).toHaveCount(4, PAINT_TIMEOUT);
+
 async function openStylePicker(page, server, client) {
   await openAlbum(page, server, client);
   await getTiles(page).click();
   await pressButton(page, "Create artwork");
-  await expect(page.getByAltText(/preview$/)).toHaveCount(4, PAINT_TIMEOUT);
+  await waitForPreviews(page);
 }
 
 test("on the free plan, creating artwork opens the upgrade sheet", async ({ page, server, parent }) => {
@@ -57,6 +59,7 @@ test.describe("on premium", () => {
     await openStylePicker(page, server, parent);
     await pressButton(page, "Create artwork");
     await pressButton(page, "Discard");
+    await waitForPreviews(page);
     await expect(page.getByText("49 of 50 artworks left this month")).toBeVisible();
     expect(await parent.list("/photos")).toHaveLength(1);
   });

@@ -5,7 +5,6 @@ import { Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
-import { showToast } from "../../components/toasts";
 import { useDraftActions } from "../../hooks/useDrafts";
 import { FittedImage, FramedImage } from "./albumImages";
 import { describeKind } from "./photoLabels";
@@ -14,20 +13,14 @@ export function ArtworkImage({ fields }: { fields: ArtworkFields }) {
   return <FramedImage path={fields.storagePath} label="Your artwork" size={fields} />;
 }
 
-export function ArtworkReview({ draft, onKept }: { draft: Draft; onKept: () => void }) {
-  const { confirmDraft, discardDraft } = useDraftActions();
+export function ArtworkReview({ draft, onKeep }: { draft: Draft; onKeep: (draft: Draft) => Promise<void> }) {
+  const { discardDraft } = useDraftActions();
   const fields = draft.payload as ArtworkFields;
-
-  async function keepArtwork() {
-    await confirmDraft(draft);
-    showToast("Added to the album");
-    onKept();
-  }
 
   const footer = (
     <Row>
       <Button label="Discard" variant="secondary" isFlexible onPress={() => discardDraft(draft)} />
-      <OnlineButton label="Keep" isFlexible onPress={keepArtwork} />
+      <OnlineButton label="Keep" isFlexible onPress={() => onKeep(draft)} />
     </Row>
   );
   return (

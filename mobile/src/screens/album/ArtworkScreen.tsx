@@ -1,9 +1,16 @@
-import { ARTWORK_STYLES, describeReachedLimit, photoCollection, type ArtworkStyle } from "@wrenhouse/domain";
+import {
+  ARTWORK_STYLES,
+  describeReachedLimit,
+  photoCollection,
+  type ArtworkStyle,
+  type Draft,
+} from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
 import { useState } from "react";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
+import { showToast } from "../../components/toasts";
 import { useArtwork } from "../../hooks/useArtwork";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useMonthlyAllowance } from "../../hooks/usePlan";
@@ -29,10 +36,16 @@ function ArtworkAllowance() {
 export function ArtworkScreen({ navigation, route }: ScreenProps<"Artwork">) {
   const { photoId } = route.params;
   const photo = useRecord(photoCollection, photoId);
-  const { draft, creation } = useArtwork(photoId);
+  const { draft, creation, confirmation } = useArtwork(photoId);
   const [style, setStyle] = useState<ArtworkStyle>(ARTWORK_STYLES[0]);
 
-  if (draft) return <ArtworkReview draft={draft} onKept={() => navigation.popTo("Album")} />;
+  async function keepArtwork(artworkDraft: Draft) {
+    await confirmation.mutateAsync(artworkDraft);
+    showToast("Added to the album");
+    navigation.popTo("Album");
+  }
+
+  if (draft) return <ArtworkReview draft={draft} onKeep={keepArtwork} />;
   if (!photo) return <MissingRecordScreen noun="photo" />;
   if (creation.isPending) return <ArtworkProgress photo={photo} style={style} />;
 

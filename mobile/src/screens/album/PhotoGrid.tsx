@@ -11,6 +11,8 @@ import { PhotoTile } from "./PhotoTile";
 
 const PHONE_COLUMN_COUNT = 3;
 const TABLET_COLUMN_COUNT = 5;
+/** About one row. Every mounted tile fetches its thumbnail. */
+const DRAW_DISTANCE = 100;
 
 type GridRow =
   | { type: "month"; key: string; firstDay: Day; photoCount: number }
@@ -69,6 +71,7 @@ export function PhotoGrid({ photos }: { photos: readonly Photo[] }) {
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
       renderItem={({ item }) => <GridRowView row={item} />}
