@@ -3,7 +3,7 @@ import { dashboardRules } from "../services/dashboards/dashboardRules";
 import { getDashboardView } from "../services/dashboards/dashboardView";
 import { pairDashboard, startPairing } from "../services/dashboards/pairing";
 import { defineDeleteRoute, defineEditRoute, definePullRoute } from "./collectionRoutes";
-import { defineRoute } from "./route";
+import { defineRoute, getIdempotencyKey } from "./route";
 
 export const dashboardEndpoints = [
   definePullRoute(dashboardRules),
@@ -21,7 +21,9 @@ export const dashboardEndpoints = [
     path: "/dashboards",
     access: "adult",
     bodySchema: pairingRequestSchema,
-    handle: (caller, { body, clientAddress }) => pairDashboard(caller, body, clientAddress),
+    storesIdempotencyKey: true,
+    handle: (caller, { body, clientAddress, request }) =>
+      pairDashboard(caller, body, clientAddress, getIdempotencyKey(request)),
   }),
   defineRoute({
     method: "get",

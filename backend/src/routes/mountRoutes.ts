@@ -1,10 +1,11 @@
 import { MINUTE_MS } from "@wrenhouse/domain";
-import express, { type Express, type RequestHandler } from "express";
+import express, { type Express, type Request, type RequestHandler } from "express";
 import { ipKeyGenerator, rateLimit } from "express-rate-limit";
 import type { AppContext } from "../context";
 import { parseOrThrow, RateLimitError } from "../errors";
 import { authenticateRequest, authorizeRequest } from "../middleware/access";
-import type { Route } from "./route";
+import { ResponseCache } from "./responseCache";
+import { getIdempotencyKey, type Route } from "./route";
 
 const MAX_JSON_BODY = "1mb";
 
@@ -31,17 +32,32 @@ function createRateLimiter({ settings }: AppContext): RequestHandler {
   });
 }
 
+/** Public routes have no key, because their callers cannot be told apart. */
+function getResponseCacheKey(
+  route: Route,
+  request: Request,
+  deviceId: string | undefined,
+): string | undefined {
+  if (route.method === "get" || route.storesIdempotencyKey || deviceId === undefined) return undefined;
+  const idempotencyKey = getIdempotencyKey(request);
+  return idempotencyKey && `${deviceId} ${idempotencyKey}`;
+}
+
 function createHandler(context: AppContext, route: Route): RequestHandler {
+  const responseCache = new ResponseCache();
   return async (request, response) => {
     const scope = (response.locals.scope as AppContext | undefined) ?? context;
-    const result = await route.handle(scope, {
+    const input = {
       body: route.bodySchema && parseOrThrow(route.bodySchema, request.body ?? {}),
       query: route.querySchema && parseOrThrow(route.querySchema, request.query),
       id: String(request.params.id ?? "").toLowerCase(),
       clientAddress: ipKeyGenerator(request.ip ?? ""),
       request,
       response,
-    });
+    };
+    const handleRequest = () => Promise.resolve(route.handle(scope, input));
+    const cacheKey = getResponseCacheKey(route, request, response.locals.deviceId as string | undefined);
+    const result = await (cacheKey ? responseCache.runOnce(cacheKey, handleRequest) : handleRequest());
     if (response.headersSent) return;
     if (result === undefined) response.status(204).end();
     else response.json(result);

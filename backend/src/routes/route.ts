@@ -24,6 +24,8 @@ export interface Route<A extends Access = Access, Body = unknown, Query = unknow
   querySchema?: z.ZodType<Query>;
   /** Replaces the JSON parser, as for multipart uploads. It runs after the access check. */
   bodyParser?: RequestHandler;
+  /** Set if `handle` calls runCommandOnce. Otherwise a repeated Idempotency-Key gets the first response again. */
+  storesIdempotencyKey?: boolean;
   /** The result is sent as JSON. Undefined gives 204, unless the handler has written the response itself. */
   handle(scope: ScopeByAccess[A], input: RouteInput<Body, Query>): unknown;
 }
@@ -56,6 +58,7 @@ export function defineCommand<C extends Collection, Body, Query>({
 }: Command<C, Body, Query>): Route {
   return defineRoute({
     ...route,
+    storesIdempotencyKey: true,
     handle(caller, input) {
       return runCommandOnce(caller, rules, getIdempotencyKey(input.request), () => execute(caller, input));
     },

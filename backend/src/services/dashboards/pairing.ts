@@ -6,6 +6,7 @@ import { consumePairing, insertPairing } from "../../models/dashboardPairings";
 import { dashboardTable, insertDashboardToken } from "../../models/dashboards";
 import { assertAttemptsRemain, recordAttempt } from "../auth/attemptLimits";
 import { generateReadableCode, generateToken, hashToken, hashWithSecret } from "../auth/secrets";
+import { runCommandOnce } from "../records/idempotency";
 import { createRecord } from "../records/recordCommands";
 import { dashboardRules } from "./dashboardRules";
 
@@ -13,6 +14,12 @@ const MAX_CODES_PER_CLIENT_PER_HOUR = 60;
 const MAX_GUESSES_PER_ACCOUNT_PER_HOUR = 10;
 const MAX_GUESSES_PER_CLIENT_PER_HOUR = 20;
 const INVALID_CODE_MESSAGE = "That code isn't valid. Check the one that the screen shows now.";
+
+class InvalidCodeError extends HttpError {
+  constructor() {
+    super(404, "invalid_pairing_code", INVALID_CODE_MESSAGE, { fields: { code: INVALID_CODE_MESSAGE } });
+  }
+}
 
 function hashCode({ settings }: AppContext, code: string): string {
   return hashWithSecret(settings, "pairing", code);
@@ -42,23 +49,22 @@ export function startPairing(context: AppContext, clientAddress: string): Pairin
   return { code, token };
 }
 
-/** A refusal at the plan's limit rolls the transaction back, so the code still works after an upgrade. */
-function redeemCode(caller: Caller, request: PairingRequest): Dashboard | undefined {
+/** A refusal at the plan's limit rolls the command back, so the code still works after an upgrade. */
+function redeemCode(caller: Caller, request: PairingRequest): Dashboard {
   const { database, clock } = caller;
-  return database.transaction(() => {
-    const tokenHash = consumePairing(database, hashCode(caller, request.code), clock.now());
-    if (tokenHash === undefined) return undefined;
-    const dashboard = createRecord(caller, dashboardRules, request);
-    insertDashboardToken(database, dashboard.id, tokenHash);
-    return dashboard;
-  });
+  const tokenHash = consumePairing(database, hashCode(caller, request.code), clock.now());
+  if (tokenHash === undefined) throw new InvalidCodeError();
+  const dashboard = createRecord(caller, dashboardRules, request);
+  insertDashboardToken(database, dashboard.id, tokenHash);
+  return dashboard;
 }
 
 export function pairDashboard(
   caller: Caller & AccountScope,
   request: PairingRequest,
   clientAddress: string,
-): Dashboard {
+  idempotencyKey: string | undefined,
+): Dashboard | undefined {
   const { database, family, session } = caller;
   const alreadyPaired = request.id && dashboardTable.find(database, family.id, request.id);
   if (alreadyPaired) return alreadyPaired;
@@ -76,10 +82,10 @@ export function pairDashboard(
     },
   ];
   assertAttemptsRemain(caller, limits);
-  const dashboard = redeemCode(caller, request);
-  if (dashboard) return dashboard;
-  recordAttempt(caller, limits);
-  throw new HttpError(404, "invalid_pairing_code", INVALID_CODE_MESSAGE, {
-    fields: { code: INVALID_CODE_MESSAGE },
-  });
+  try {
+    return runCommandOnce(caller, dashboardRules, idempotencyKey, () => redeemCode(caller, request));
+  } catch (error) {
+    if (error instanceof InvalidCodeError) recordAttempt(caller, limits);
+    throw error;
+  }
 }
