@@ -113,7 +113,9 @@ describe("invalid input", () => {
   test.each([
     ["an empty title", { title: "   " }, "title: Enter a title"],
     ["an end before the start", { end: "2027-03-12T20:00:00Z" }, "end: The end must be after the start"],
-    ["a day that does not exist", { start: "2027-02-30" }, "start: "],
+    ["a day that does not exist", { start: "2027-02-30" }, "start: Use a date"],
+    ["a time past the year 9999 in UTC", { start: "9999-12-31T23:00:00-10:00" }, "start: Choose a year"],
+    ["a day in the year 27", { start: "0027-03-12" }, "start: Choose a year"],
   ])("such as %s is a 400 that names the field", async (_problem, fields, expectedMessage) => {
     const response = await parent.send("POST", "/events", { ...DENTIST, ...fields });
     expect(response).toMatchObject({

@@ -6,14 +6,29 @@ export const MAX_FAMILY_SIZE = 50;
 
 export const idSchema = z.guid("Expected a UUID").toLowerCase();
 
-export const daySchema = z.string("Choose a date").trim().pipe(z.iso.date("Use a date such as 2027-03-12"));
+// Days and instants compare as strings, which holds only while date arithmetic stays within four-digit years.
+export const MIN_YEAR = 1900;
+export const MAX_YEAR = 2999;
+const YEAR_RANGE_MESSAGE = `Choose a year from ${MIN_YEAR} to ${MAX_YEAR}`;
+
+function isWithinYearRange(dayOrInstant: string): boolean {
+  const year = new Date(dayOrInstant).getUTCFullYear();
+  return year >= MIN_YEAR && year <= MAX_YEAR;
+}
+
+export const daySchema = z
+  .string("Choose a date")
+  .trim()
+  .pipe(z.iso.date({ error: "Use a date such as 2027-03-12", abort: true }))
+  .refine(isWithinYearRange, YEAR_RANGE_MESSAGE);
 
 /** Normalized to UTC with milliseconds, so that instants compare correctly as strings. */
 export const instantSchema = z
   .string("Choose a date and time")
   .trim()
   .pipe(z.iso.datetime({ offset: true, error: "Use a time such as 2027-03-12T15:00:00Z" }))
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => new Date(text).toISOString())
+  .refine(isWithinYearRange, YEAR_RANGE_MESSAGE);
 
 export const dayOrInstantSchema = z.union(
   [daySchema, instantSchema],

@@ -1,9 +1,10 @@
+import { MAX_YEAR, MIN_YEAR } from "@wrenhouse/domain";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from "@wrenhouse/ui";
 import { useState } from "react";
 import type { DateTimeInputProps } from "./dateTimeInputProps";
 
-const MIN_DAY = "1900-01-01";
-const MAX_DAY = "2999-12-31";
+const MIN_DAY = `${MIN_YEAR}-01-01`;
+const MAX_DAY = `${MAX_YEAR}-12-31`;
 
 export function BrowserDateTimeInput({ mode, value, onChange, label }: DateTimeInputProps) {
   const { colors, isDark } = useTheme();
