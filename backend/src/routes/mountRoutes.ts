@@ -2,12 +2,19 @@ import { MINUTE_MS } from "@wrenhouse/domain";
 import express, { type Express, type Request, type RequestHandler } from "express";
 import { ipKeyGenerator, rateLimit } from "express-rate-limit";
 import type { AppContext } from "../context";
-import { parseOrThrow, RateLimitError } from "../errors";
+import { HttpError, parseOrThrow, RateLimitError } from "../errors";
 import { authenticateRequest, authorizeRequest } from "../middleware/access";
 import { ResponseCache } from "./responseCache";
 import { getIdempotencyKey, type Route } from "./route";
 
 const MAX_JSON_BODY = "1mb";
+
+/** The JSON parser skips other content types, so an edit would be acknowledged with its fields ignored. */
+const rejectNonJsonBody: RequestHandler = (request, _response, next) => {
+  if (request.is("json") === false && request.get("content-length") !== "0")
+    throw new HttpError(415, "unsupported_media_type", "Send the body with Content-Type: application/json.");
+  next();
+};
 
 function createAccessGuard(context: AppContext, route: Route): RequestHandler {
   return (request, response, next) => {
@@ -67,7 +74,7 @@ function createHandler(context: AppContext, route: Route): RequestHandler {
 /** The only place that adds routes to Express, so no route can skip its access rule. */
 export function mountRoutes(app: Express, context: AppContext, routes: Route[]): void {
   const rateLimiter = createRateLimiter(context);
-  const jsonParser = express.json({ limit: MAX_JSON_BODY });
+  const jsonParser = [rejectNonJsonBody, express.json({ limit: MAX_JSON_BODY })];
   for (const route of routes) {
     app[route.method](
       route.path,

@@ -124,6 +124,12 @@ describe("invalid input", () => {
     });
   });
 
+  test("that is not sent as JSON is a 415, not an edit that changes nothing", async () => {
+    const headers = { "content-type": "application/x-www-form-urlencoded" };
+    const response = await parent.send("PATCH", `/events/${event.id}`, { title: "Orthodontist" }, headers);
+    expect(response.status).toBe(415);
+  });
+
   test("over 1 MB is a 413 that names the limit", async () => {
     const response = await parent.send("POST", "/events", { ...DENTIST, notes: "x".repeat(1024 * 1024) });
     expect(response).toMatchObject({
