@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@wrenhouse/domain";
+import { IMAGE_PATH_PREFIX, MINUTE_MS } from "@wrenhouse/domain";
 import express, { type Express, type Request, type RequestHandler } from "express";
 import { ipKeyGenerator, rateLimit } from "express-rate-limit";
 import type { AppContext } from "../context";
@@ -8,6 +8,8 @@ import { ResponseCache } from "./responseCache";
 import { getIdempotencyKey, type Route } from "./route";
 
 const MAX_JSON_BODY = "1mb";
+/** Image reads are counted apart, so that scrolling through a large album cannot stop a device from syncing. */
+const IMAGE_RATE_LIMIT_FACTOR = 10;
 
 /** The JSON parser skips other content types, so an edit would be acknowledged with its fields ignored. */
 const rejectNonJsonBody: RequestHandler = (request, _response, next) => {
@@ -28,10 +30,10 @@ function createAccessGuard(context: AppContext, route: Route): RequestHandler {
   };
 }
 
-function createRateLimiter({ settings }: AppContext): RequestHandler {
+function createRateLimiter(requestsPerMinute: number): RequestHandler {
   return rateLimit({
     windowMs: MINUTE_MS,
-    limit: settings.RATE_LIMIT_PER_MINUTE,
+    limit: requestsPerMinute,
     keyGenerator: (request, response) =>
       (response.locals.deviceId as string | undefined) ?? ipKeyGenerator(request.ip ?? ""),
     handler: (_request, _response, next) =>
@@ -73,13 +75,16 @@ function createHandler(context: AppContext, route: Route): RequestHandler {
 
 /** The only place that adds routes to Express, so no route can skip its access rule. */
 export function mountRoutes(app: Express, context: AppContext, routes: Route[]): void {
-  const rateLimiter = createRateLimiter(context);
+  const rateLimiter = createRateLimiter(context.settings.RATE_LIMIT_PER_MINUTE);
+  const imageRateLimiter = createRateLimiter(
+    context.settings.RATE_LIMIT_PER_MINUTE * IMAGE_RATE_LIMIT_FACTOR,
+  );
   const jsonParser = [rejectNonJsonBody, express.json({ limit: MAX_JSON_BODY })];
   for (const route of routes) {
     app[route.method](
       route.path,
       createAccessGuard(context, route),
-      rateLimiter,
+      route.path.startsWith(IMAGE_PATH_PREFIX) ? imageRateLimiter : rateLimiter,
       route.bodyParser ?? jsonParser,
       createHandler(context, route),
     );
