@@ -55,3 +55,29 @@ test("confirming is disabled offline", async ({ page, context, server, parent })
   await expect(page.getByRole("button", { name: "Confirm" })).toBeDisabled();
   await expect(page.getByText("Needs connection")).toBeVisible();
 });
+
+test("a title typed into a draft stays when it is saved as another kind", async ({
+  page,
+  server,
+  parent,
+}) => {
+  await openDrafts({ page, server, parent }, [DENTIST]);
+  await pressButton(page, "Edit");
+  await fillField(page, "Title", "Call the orthodontist");
+  await page.getByRole("radio", { name: "Task" }).click();
+  await pressButton(page, "Confirm");
+  await expect.poll(() => parent.list("/tasks")).toMatchObject([{ title: "Call the orthodontist" }]);
+});
+
+test("a field that the other kind lacks is still there after switching back", async ({
+  page,
+  server,
+  parent,
+}) => {
+  await openDrafts({ page, server, parent }, [DENTIST]);
+  await pressButton(page, "Edit");
+  await fillField(page, "Location", "Main Street");
+  await page.getByRole("radio", { name: "Task" }).click();
+  await page.getByRole("radio", { name: "Event" }).click();
+  await expect(page.getByRole("textbox", { name: "Location" })).toHaveValue("Main Street");
+});

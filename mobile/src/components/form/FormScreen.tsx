@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, type ReactNode } from "react";
-import { useFormState, type FieldValues } from "react-hook-form";
+import { FormProvider, useFormState, type FieldValues } from "react-hook-form";
 import { useDevice } from "../../hooks/useDevice";
 import { Button } from "../Button";
 import { OnlineButton } from "../OnlineButton";
@@ -14,7 +14,9 @@ export interface FormFrame {
   submitLabel: string;
   needsConnection?: boolean;
   headerActions?: ReactNode;
-  /** Shown above the fields. */
+  /** The form starts from input that was typed elsewhere and is not saved yet. */
+  hasUnsavedInput?: boolean;
+  /** Shown above the fields. It can read them through useFormContext. */
   introduction?: ReactNode;
 }
 
@@ -37,8 +39,9 @@ export function FormScreen<Values extends FieldValues>({ frame, form, children }
   const navigation = useNavigation();
   const { dialogs } = useDevice();
   const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
+  const hasUnsavedInput = (isDirty || frame.hasUnsavedInput === true) && !isSubmitSuccessful;
 
-  usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) => {
+  usePreventRemove(hasUnsavedInput, ({ data }) => {
     void dialogs
       .confirm({
         title: "Discard your changes?",
@@ -62,7 +65,7 @@ export function FormScreen<Values extends FieldValues>({ frame, form, children }
   );
   return (
     <Screen title={frame.title} headerActions={frame.headerActions} footer={footer}>
-      {frame.introduction}
+      <FormProvider {...form}>{frame.introduction}</FormProvider>
       {children}
     </Screen>
   );

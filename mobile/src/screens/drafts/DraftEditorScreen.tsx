@@ -11,6 +11,7 @@ import {
 import type { Collection, Draft, DraftKind, DraftPayload } from "@wrenhouse/domain";
 import { Card, Text } from "@wrenhouse/ui";
 import { useState } from "react";
+import { useFormContext } from "react-hook-form";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { SegmentedControl, type Option } from "../../components/SegmentedControl";
 import { useDraftActions } from "../../hooks/useDrafts";
@@ -34,14 +35,40 @@ function omitInvalidFields(collection: Collection, values: DraftPayload): DraftP
   return pickFields(values, (field) => values[field] !== undefined && !(field in fieldErrors));
 }
 
+interface KindSelectorProps {
+  options: Option<DraftKind>[];
+  value: DraftKind;
+  /** `editedValues` are those of the current kind's form, if the user changed any. */
+  onChange: (kind: DraftKind, editedValues: DraftPayload | undefined) => void;
+}
+
+function KindSelector({ onChange, ...controlProps }: KindSelectorProps) {
+  const { getValues, formState } = useFormContext();
+  const { isDirty } = formState;
+  return (
+    <SegmentedControl
+      label="Save as"
+      {...controlProps}
+      onChange={(kind) => onChange(kind, isDirty ? getValues() : undefined)}
+    />
+  );
+}
+
 function DraftEditor({ draft }: { draft: Draft }) {
   const { currentMember } = useHousehold();
   const { confirmDraft } = useDraftActions();
   const [target] = useState(useDraftTarget(draft));
   const [kind, setKind] = useState(draft.kind);
+  const [editsByKind, setEditsByKind] = useState<Partial<Record<DraftKind, DraftPayload>>>({});
   const presenter = DRAFT_PRESENTERS[kind];
   const collection = findDraftTarget(kind);
   if (!presenter?.Form || !collection) return <MissingRecordScreen noun="draft" />;
+
+  function changeKind(nextKind: DraftKind, editedValues = editsByKind[kind]) {
+    if (editedValues)
+      setEditsByKind({ [nextKind]: convertPayload(editedValues), ...editsByKind, [kind]: editedValues });
+    setKind(nextKind);
+  }
 
   const kindOptions = INTERCHANGEABLE_KINDS.filter((option) => canConfirmDraft(currentMember, option.value));
   const canChangeKind =
@@ -55,17 +82,21 @@ function DraftEditor({ draft }: { draft: Draft }) {
           </Text>
         </Card>
       )}
-      {canChangeKind && (
-        <SegmentedControl label="Save as" options={kindOptions} value={kind} onChange={setKind} />
-      )}
+      {canChangeKind && <KindSelector options={kindOptions} value={kind} onChange={changeKind} />}
     </>
   );
-  const payload = kind === draft.kind ? draft.payload : convertPayload(draft.payload);
+  const payload = editsByKind[kind] ?? (kind === draft.kind ? draft.payload : convertPayload(draft.payload));
 
   return (
     <presenter.Form
       key={kind}
-      frame={{ title: "Edit draft", submitLabel: "Confirm", needsConnection: true, introduction }}
+      frame={{
+        title: "Edit draft",
+        submitLabel: "Confirm",
+        needsConnection: true,
+        hasUnsavedInput: kind in editsByKind,
+        introduction,
+      }}
       initialValues={omitInvalidFields(collection, {
         title: draft.rawText.slice(0, MAX_TITLE_LENGTH),
         text: draft.rawText,
