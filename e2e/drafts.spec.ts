@@ -81,3 +81,11 @@ test("a field that the other kind lacks is still there after switching back", as
   await page.getByRole("radio", { name: "Event" }).click();
   await expect(page.getByRole("textbox", { name: "Location" })).toHaveValue("Main Street");
 });
+
+test("an open editor says so when another device confirms its draft", async ({ page, server, parent }) => {
+  await openDrafts({ page, server, parent }, [DENTIST]);
+  await pressButton(page, "Edit");
+  const [draft] = await parent.list("/drafts");
+  await parent.post(`/drafts/${draft.id}/confirm`);
+  await expect(page.getByRole("button", { name: /already confirmed/ })).toBeDisabled();
+});

@@ -13,6 +13,8 @@ export interface FormFrame {
   title: string;
   submitLabel: string;
   needsConnection?: boolean;
+  /** Why the form can no longer be submitted. */
+  disabledReason?: string;
   headerActions?: ReactNode;
   /** The form starts from input that was typed elsewhere and is not saved yet. */
   hasUnsavedInput?: boolean;
@@ -38,7 +40,7 @@ interface Props<Values extends FieldValues> {
 export function FormScreen<Values extends FieldValues>({ frame, form, children }: Props<Values>) {
   const navigation = useNavigation();
   const { dialogs } = useDevice();
-  const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const hasUnsavedInput = (isDirty || frame.hasUnsavedInput === true) && !isSubmitSuccessful;
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
@@ -56,11 +58,18 @@ export function FormScreen<Values extends FieldValues>({ frame, form, children }
     if (isSubmitSuccessful && navigation.isFocused()) navigation.goBack();
   }, [isSubmitSuccessful, navigation]);
 
+  // The form's own submission can be the cause, and then the screen is about to close.
+  const disabledReason = isSubmitting || isSubmitSuccessful ? undefined : frame.disabledReason;
   const SubmitButton = frame.needsConnection ? OnlineButton : Button;
   const footer = (
     <>
       <FormError control={form.control} />
-      <SubmitButton label={frame.submitLabel} onPress={form.submit} />
+      <SubmitButton
+        label={frame.submitLabel}
+        isDisabled={disabledReason !== undefined}
+        note={disabledReason}
+        onPress={form.submit}
+      />
     </>
   );
   return (

@@ -58,6 +58,8 @@ function DraftEditor({ draft }: { draft: Draft }) {
   const { currentMember } = useHousehold();
   const { confirmDraft } = useDraftActions();
   const [target] = useState(useDraftTarget(draft));
+  // The server ignores a second confirmation, and so the edits that it carries.
+  const isPending = useRecord(draftCollection, draft.id)?.status === "pending";
   const [kind, setKind] = useState(draft.kind);
   const [editsByKind, setEditsByKind] = useState<Partial<Record<DraftKind, DraftPayload>>>({});
   const presenter = DRAFT_PRESENTERS[kind];
@@ -94,6 +96,7 @@ function DraftEditor({ draft }: { draft: Draft }) {
         title: "Edit draft",
         submitLabel: "Confirm",
         needsConnection: true,
+        disabledReason: isPending ? undefined : "This draft was already confirmed or discarded",
         hasUnsavedInput: kind in editsByKind,
         introduction,
       }}
