@@ -92,6 +92,18 @@ test("a refused edit is explained, and its text can be copied", async ({ page, s
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain("Book the dentist");
 });
 
+test("dismissing a refused edit asks before its text is lost", async ({ page, server, parent }) => {
+  await openTasks(page, server, parent);
+  await page.context().setOffline(true);
+  await addTask(page, "Buy milk");
+  const headers = { "x-server-time": String(server.clock.now()) };
+  await page.route("**/tasks", (route) => route.fulfill({ status: 409, headers, json: {} }));
+  await page.context().setOffline(false);
+  await pressButton(page, /1 change couldn't be saved/);
+  await pressButton(page, "Dismiss");
+  await expect(page.getByText("Discard this text?")).toBeVisible();
+});
+
 test.describe("with the service worker", () => {
   test.use({ serviceWorkers: "allow" });
 

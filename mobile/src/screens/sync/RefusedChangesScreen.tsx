@@ -12,8 +12,20 @@ import { collectTypedText, type OutboxEntry } from "../../offline/outboxEntry";
 
 function RefusedChangeCard({ entry }: { entry: OutboxEntry }) {
   const { outbox, writer } = useSyncEngine();
-  const { copyText } = useDevice().textSharing;
+  const { dialogs, textSharing } = useDevice();
   const typedText = collectTypedText(entry.body).join("\n");
+
+  async function dismissEntry() {
+    const isConfirmed =
+      typedText === "" ||
+      (await dialogs.confirm({
+        title: "Discard this text?",
+        message: "It isn't saved anywhere else.",
+        confirmLabel: "Discard",
+      }));
+    if (isConfirmed) await outbox.remove([entry.id]);
+  }
+
   return (
     <Card>
       <Text variant="label" numberOfLines={2}>
@@ -22,12 +34,12 @@ function RefusedChangeCard({ entry }: { entry: OutboxEntry }) {
       {entry.refusalReason !== undefined && <Notice tone="danger" message={entry.refusalReason} />}
       {typedText !== "" && <Text selectable>{typedText}</Text>}
       <Row>
-        <Button label="Dismiss" variant="secondary" isFlexible onPress={() => outbox.remove([entry.id])} />
+        <Button label="Dismiss" variant="secondary" isFlexible onPress={dismissEntry} />
         {typedText !== "" && (
           <Button
             label="Copy text"
             isFlexible
-            onPress={() => copyText(typedText).then(() => showToast("Text copied"))}
+            onPress={() => textSharing.copyText(typedText).then(() => showToast("Text copied"))}
           />
         )}
       </Row>
