@@ -1,7 +1,7 @@
 import { createThemedStyles, MAX_CONTENT_WIDTH, SPACING } from "@wrenhouse/ui";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FLOATING_BUTTON_CLEARANCE } from "./FloatingButton";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { SyncStatusStrip } from "./SyncStatusStrip";
@@ -18,10 +18,18 @@ interface Props extends ScreenHeaderProps {
 /** The frame of every signed-in screen: safe areas, header, sync status, scrolling and the keyboard. */
 export function Screen({ children, isScrollable = true, footer, floatingButtons, ...headerProps }: Props) {
   const styles = useStyles();
+  // SafeAreaView finds no provider in an iOS modal, which is how a screen opens above a sheet.
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    // The tab bar has its own bottom inset.
+    paddingBottom: headerProps.isTab ? 0 : insets.bottom,
+  };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      {/* The tab bar has its own bottom inset. */}
-      <SafeAreaView edges={headerProps.isTab ? ["top", "left", "right"] : undefined} style={styles.page}>
+      <View style={[styles.page, safeAreaPadding]}>
         <View role="main" style={styles.column}>
           <ScreenHeader {...headerProps} />
           <SyncStatusStrip />
@@ -44,7 +52,7 @@ export function Screen({ children, isScrollable = true, footer, floatingButtons,
           </View>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-      </SafeAreaView>
+      </View>
     </KeyboardAvoidingView>
   );
 }

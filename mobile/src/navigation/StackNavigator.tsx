@@ -9,7 +9,7 @@ import { useState } from "react";
 import { useHousehold } from "../hooks/useHousehold";
 import { NotificationHost } from "../notifications/NotificationHost";
 import { UpgradePrompt } from "../screens/plans/UpgradePrompt";
-import { getCoveredScreenOptions } from "./coveredScreenOptions";
+import { getAboveSheetOptions, getCoveredScreenOptions } from "./screenOptions";
 import { SCREENS, type RouteParams } from "./routes";
 import type { ScreenRegistration } from "./screenRegistry";
 
@@ -43,7 +43,11 @@ export function StackNavigator() {
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE} onReady={() => setIsReady(true)}>
       <Stack.Navigator
         initialRouteName="Tabs"
-        screenOptions={(props) => ({ headerShown: false, ...getCoveredScreenOptions(props) })}
+        screenOptions={(props) => ({
+          headerShown: false,
+          ...getCoveredScreenOptions(props),
+          ...getAboveSheetOptions(props),
+        })}
       >
         {registrations
           .filter(([, { isAdultsOnly }]) => !isAdultsOnly || isAdult(currentMember))

@@ -20,3 +20,20 @@ export function getCoveredScreenOptions({
   const isCovered = routesAbove.some(({ name }) => !SCREENS[name].isSheet);
   return { presentation: "transparentModal", contentStyle: isCovered && INVISIBLE_STYLE };
 }
+
+/**
+ * On iOS the stack opens a screen above a sheet as a page sheet. That starts below the top of the window, which
+ * KeyboardAvoidingView does not allow for, so the keyboard would cover the screen's footer.
+ */
+export function getAboveSheetOptions({
+  navigation,
+  route,
+}: ScreenProps<keyof RouteParams>): NativeStackNavigationOptions {
+  if (Platform.OS !== "ios") return {};
+  const { routes } = navigation.getState();
+  const routesBelow = routes.slice(
+    0,
+    routes.findIndex(({ key }) => key === route.key),
+  );
+  return routesBelow.some(({ name }) => SCREENS[name].isSheet) ? { presentation: "fullScreenModal" } : {};
+}
