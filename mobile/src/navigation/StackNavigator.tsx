@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from "@react-navigation/native";
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -6,6 +6,7 @@ import {
 import { isAdult } from "@wrenhouse/domain";
 import { useTheme } from "@wrenhouse/ui";
 import { useState } from "react";
+import { Platform } from "react-native";
 import { useHousehold } from "../hooks/useHousehold";
 import { NotificationHost } from "../notifications/NotificationHost";
 import { UpgradePrompt } from "../screens/plans/UpgradePrompt";
@@ -17,6 +18,13 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = { presentation: "transparentModal", animation: "fade" };
 const DOCUMENT_TITLE = { formatter: () => "Wrenhouse" };
+/** Gives each screen a history entry, so that a browser's Back closes it. The path stays "/": the others are the API's. */
+const BROWSER_HISTORY: LinkingOptions<RouteParams> = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  getPathFromState: () => "/",
+  getStateFromPath: () => undefined,
+};
 
 type RouteName = keyof RouteParams;
 
@@ -40,7 +48,12 @@ export function StackNavigator() {
   const registrations = Object.entries(SCREENS) as [RouteName, ScreenRegistration<RouteName>][];
 
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      theme={theme}
+      linking={BROWSER_HISTORY}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator
         initialRouteName="Tabs"
         screenOptions={(props) => ({
