@@ -1,6 +1,11 @@
-import { EDITED_AT_HEADER, isAdult, PAIRING_PENDING_CODE, type Dashboard } from "@wrenhouse/domain";
+import {
+  EDITED_AT_HEADER,
+  isAdult,
+  isoDateTimeSchema,
+  PAIRING_PENDING_CODE,
+  type Dashboard,
+} from "@wrenhouse/domain";
 import type { Request } from "express";
-import { z } from "zod";
 import type { AccountScope, AppContext, Caller, FamilyScope } from "../context";
 import { ForbiddenError, HttpError, ValidationError } from "../errors";
 import { authenticateToken, isPairingPending, type Principal } from "../services/auth/principal";
@@ -31,13 +36,11 @@ export function authenticateRequest(context: AppContext, request: Request): Prin
   throw new HttpError(401, "unauthorized", "Please sign in again.");
 }
 
-// Any year is accepted, because an edit from a device with a wrong clock must not be refused.
-const editTimeSchema = z.iso.datetime({ offset: true });
-
 function readEditTime(request: Request, nowMs: number): number {
   const header = request.get(EDITED_AT_HEADER);
   if (header === undefined) return nowMs;
-  const result = editTimeSchema.safeParse(header);
+  // Any year is accepted, because an edit from a device with a wrong clock must not be refused.
+  const result = isoDateTimeSchema.safeParse(header);
   if (!result.success) throw new ValidationError({ "X-Edited-At": "Expected an ISO 8601 instant" });
   return Math.max(0, Math.min(Date.parse(result.data), nowMs));
 }

@@ -28,6 +28,11 @@ describe("a create", () => {
     });
   });
 
+  test("takes an instant with an offset and no seconds", async () => {
+    const created = await parent.post("/events", { ...DENTIST, start: "2027-03-12T15:00-06:00" });
+    expect(created.start).toBe(DENTIST.start);
+  });
+
   test("ignores fields that only the server writes", async () => {
     const task = await parent.post("/tasks", {
       title: "Dishes",
@@ -115,6 +120,7 @@ describe("invalid input", () => {
     ["an end before the start", { end: "2027-03-12T20:00:00Z" }, "end: The end must be after the start"],
     ["a day that does not exist", { start: "2027-02-30" }, "start: Use a date"],
     ["a time past the year 9999 in UTC", { start: "9999-12-31T23:00:00-10:00" }, "start: Choose a year"],
+    ["a time with no zone", { start: "2027-03-12T15:00:00" }, "start: Use a time"],
     ["a day in the year 27", { start: "0027-03-12" }, "start: Choose a year"],
   ])("such as %s is a 400 that names the field", async (_problem, fields, expectedMessage) => {
     const response = await parent.send("POST", "/events", { ...DENTIST, ...fields });

@@ -19,21 +19,29 @@ function isWithinYearRange(dayOrInstant: string): boolean {
 export const daySchema = z
   .string("Choose a date")
   .trim()
-  .pipe(z.iso.date({ error: "Use a date such as 2027-03-12", abort: true }))
+  .pipe(z.iso.date("Use a date such as 2027-03-12"))
   .refine(isWithinYearRange, YEAR_RANGE_MESSAGE);
+
+/** ISO 8601 with a zone, with or without seconds. */
+export const isoDateTimeSchema = z.union(
+  [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })],
+  "Use a time such as 2027-03-12T15:00:00Z",
+);
 
 /** Normalized to UTC with milliseconds, so that instants compare correctly as strings. */
 export const instantSchema = z
   .string("Choose a date and time")
   .trim()
-  .pipe(z.iso.datetime({ offset: true, error: "Use a time such as 2027-03-12T15:00:00Z" }))
+  .pipe(isoDateTimeSchema)
   .transform((text) => new Date(text).toISOString())
   .refine(isWithinYearRange, YEAR_RANGE_MESSAGE);
 
-export const dayOrInstantSchema = z.union(
-  [daySchema, instantSchema],
-  "Use a date such as 2027-03-12, or a time such as 2027-03-12T15:00:00Z",
-);
+/** The text's shape selects the schema, because a union would report a malformed time as a malformed date. */
+export const dayOrInstantSchema = z.string("Choose a date").transform((text, context) => {
+  const { data, error } = (text.includes(":") ? instantSchema : daySchema).safeParse(text);
+  for (const { message } of error?.issues ?? []) context.addIssue(message);
+  return data ?? z.NEVER;
+});
 
 function describeMaxLength(maxLength: number): string {
   return `Use ${maxLength} characters or fewer`;
