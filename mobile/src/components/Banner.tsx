@@ -1,9 +1,12 @@
 import { Card, SPACING } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
+import { toast, Toaster } from "sonner-native";
 import { IconButton } from "./IconButton";
 import { IconTile } from "./IconTile";
 import { Column } from "./layout";
 import { ListRow } from "./ListCard";
+
+const BANNER_TOASTER_ID = "banners";
 
 interface Props {
   title: string;
@@ -12,7 +15,7 @@ interface Props {
   onDismiss: () => void;
 }
 
-export function Banner({ title, body, onOpen, onDismiss }: Props) {
+function Banner({ title, body, onOpen, onDismiss }: Props) {
   return (
     <Card role="alert" style={styles.banner}>
       <Column isFlexible>
@@ -26,6 +29,22 @@ export function Banner({ title, body, onOpen, onDismiss }: Props) {
       </Column>
       <IconButton icon="close" label="Dismiss" color="secondary" onPress={onDismiss} />
     </Card>
+  );
+}
+
+export function BannerHost() {
+  return <Toaster id={BANNER_TOASTER_ID} position="top-center" visibleToasts={2} />;
+}
+
+/** Stands in for a system notification, so it stays until it is opened or dismissed. */
+export function showBanner(title: string, body: string, onOpen: () => void): void {
+  function handleOpen() {
+    toast.dismiss(toastId);
+    onOpen();
+  }
+  const toastId: string | number = toast.custom(
+    <Banner title={title} body={body} onOpen={handleOpen} onDismiss={() => toast.dismiss(toastId)} />,
+    { toasterId: BANNER_TOASTER_ID, duration: Infinity },
   );
 }
 

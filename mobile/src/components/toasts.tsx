@@ -2,17 +2,11 @@ import { useTheme } from "@wrenhouse/ui";
 import { toast, Toaster } from "sonner-native";
 import { describeError, hasStatus } from "../api/errors";
 import { UNDO_WINDOW_MS } from "../offline/recordWriter";
-import { Banner } from "./Banner";
 
 /** Clears the tab bar and the floating buttons. */
 const TOAST_BOTTOM_OFFSET = 150;
 /** The toast leaves this long before the held command is sent, so that a last-moment Undo still works. */
 const UNDO_MARGIN_MS = 500;
-const BANNER_TOASTER_ID = "banners";
-
-export function BannerHost() {
-  return <Toaster id={BANNER_TOASTER_ID} position="top-center" visibleToasts={2} />;
-}
 
 export function ToastHost() {
   const { colors } = useTheme();
@@ -46,18 +40,6 @@ export function showToast(message: string): void {
 export function showErrorToast(error: unknown): void {
   // The upgrade sheet explains a 402.
   if (!hasStatus(error, 402)) toast.error(describeError(error));
-}
-
-/** Stands in for a system notification, so it stays until it is opened or dismissed. */
-export function showBanner(title: string, body: string, onOpen: () => void): void {
-  function handleOpen() {
-    toast.dismiss(toastId);
-    onOpen();
-  }
-  const toastId: string | number = toast.custom(
-    <Banner title={title} body={body} onOpen={handleOpen} onDismiss={() => toast.dismiss(toastId)} />,
-    { toasterId: BANNER_TOASTER_ID, duration: Infinity },
-  );
 }
 
 export function dismissAllToasts(): void {

@@ -1,7 +1,8 @@
 import { HOUR_MS } from "@wrenhouse/domain";
 import { useEffect, useEffectEvent } from "react";
 import { readStoredSession } from "../auth/storedSession";
-import { dismissAllToasts, showBanner, showErrorToast } from "../components/toasts";
+import { showBanner } from "../components/Banner";
+import { dismissAllToasts, showErrorToast } from "../components/toasts";
 import { createTimerChannel } from "../device/notifications/timerChannel";
 import { useDevice } from "../hooks/useDevice";
 import { useOpenRecord } from "../hooks/useOpenRecord";
