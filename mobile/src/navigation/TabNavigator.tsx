@@ -36,7 +36,8 @@ export function TabNavigator() {
         headerShown: false,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: TYPOGRAPHY.grid,
+        // In a browser the navigator's own font stack can resolve to another typeface than the app's text.
+        tabBarLabelStyle: { ...TYPOGRAPHY.grid, fontFamily: "System" },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarIcon: ({ focused }) => (
           <Icon
