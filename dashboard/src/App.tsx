@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { ColorSchemeOverride, DARK_PALETTE } from "@wrenhouse/ui";
+import { DARK_PALETTE, ThemeProvider } from "@wrenhouse/ui";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -29,13 +29,13 @@ export function App({ device }: { device: Device }) {
   useWakeLock();
   return (
     <SafeAreaProvider style={{ backgroundColor: DARK_PALETTE.page, overflow: "hidden" }}>
-      <ColorSchemeOverride value="dark">
+      <ThemeProvider scheme="dark">
         <QueryClientProvider client={queryClient}>
           <ScaledCanvas>
             <CurrentScreen device={device} />
           </ScaledCanvas>
         </QueryClientProvider>
-      </ColorSchemeOverride>
+      </ThemeProvider>
       <StatusBar hidden />
     </SafeAreaProvider>
   );

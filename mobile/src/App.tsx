@@ -1,4 +1,4 @@
-import { useTheme } from "@wrenhouse/ui";
+import { ThemeProvider, useTheme } from "@wrenhouse/ui";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -17,7 +17,7 @@ interface Props {
   welcomeFooter?: ReactNode;
 }
 
-export function App({ device, welcomeFooter }: Props) {
+function ThemedApp({ device, welcomeFooter }: Props) {
   const { colors } = useTheme();
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
@@ -35,5 +35,13 @@ export function App({ device, welcomeFooter }: Props) {
         </DeviceContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function App(props: Props) {
+  return (
+    <ThemeProvider>
+      <ThemedApp {...props} />
+    </ThemeProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { photoCollection, sortNewestFirst, type Photo } from "@wrenhouse/domain";
-import { ColorSchemeOverride, Text } from "@wrenhouse/ui";
+import { Text, ThemeProvider } from "@wrenhouse/ui";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, useState } from "react";
 import { IconButton } from "../../components/IconButton";
@@ -76,7 +76,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<"PhotoViewe
     </>
   );
   return (
-    <ColorSchemeOverride value="dark">
+    <ThemeProvider scheme="dark">
       {isFocused && <StatusBar style="light" />}
       <Screen
         title={`${index + 1} of ${photos.length}`}
@@ -86,6 +86,6 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<"PhotoViewe
       >
         <PhotoPager photos={photos} currentIndex={index} onStep={showNeighbor} />
       </Screen>
-    </ColorSchemeOverride>
+    </ThemeProvider>
   );
 }

@@ -1,5 +1,5 @@
 import { MEMBER_COLORS } from "@wrenhouse/domain";
-import { createContext, useContext } from "react";
+import { createContext, useContext, type ReactNode } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./tokens";
 
@@ -22,13 +22,18 @@ const DARK_THEME: Theme = {
     MEMBER_COLORS.find(({ light }) => light === storedColor)?.dark ?? storedColor,
 };
 
-export function useTheme(): Theme {
+const ThemeContext = createContext(LIGHT_THEME);
+
+/** Follows the system's setting unless `scheme` is given. One subscription here is far cheaper than one in each text. */
+export function ThemeProvider({ scheme, children }: { scheme?: "light" | "dark"; children: ReactNode }) {
   const systemScheme = useColorScheme();
-  return (useContext(ColorSchemeOverride) ?? systemScheme) === "dark" ? DARK_THEME : LIGHT_THEME;
+  const theme = (scheme ?? systemScheme) === "dark" ? DARK_THEME : LIGHT_THEME;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
-/** Fixes the scheme for a subtree, whatever the system's setting. */
-export const ColorSchemeOverride = createContext<"light" | "dark" | null>(null);
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
 
 /** Returns a hook that gives the style sheet for the current theme. Both sheets are built once. */
 export function createThemedStyles<T extends StyleSheet.NamedStyles<T>>(
