@@ -8,7 +8,11 @@ import { createInMemoryBilling } from "./inMemoryBilling";
 import { TestLoginButtons } from "./TestLoginButtons";
 
 const realDevice = createDevice(getDevUrl(DEV_PORTS.server));
-const device: Device = { ...realDevice, billing: createInMemoryBilling(realDevice.createId) };
+const device: Device = {
+  ...realDevice,
+  wallUrl: getDevUrl(DEV_PORTS.wall),
+  billing: createInMemoryBilling(realDevice.createId),
+};
 
 registerBackgroundSync(device);
 registerRootComponent(() => <App device={device} welcomeFooter={<TestLoginButtons />} />);

@@ -34,6 +34,7 @@ export function createDevice(serverUrl: string) {
   const SheetTextInput: ComponentType<TextInputProps> = isBrowser ? TextInput : BottomSheetTextInput;
   return {
     serverUrl,
+    wallUrl: `${serverUrl}/dashboard`,
     clock,
     // Built from random bytes, because randomUUID is missing in a browser on plain HTTP.
     createId: (): string => formatRandomUuid({ random: getRandomBytes(16) }),

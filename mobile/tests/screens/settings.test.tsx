@@ -2,8 +2,8 @@ import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-na
 import { Alert } from "react-native";
 import { createFamily, joinFamily, renderApp } from "../support/renderApp";
 
-async function openSettings(user) {
-  await renderApp(user);
+async function openSettings(user, adapterOverrides = {}) {
+  await renderApp(user, adapterOverrides);
   await userEvent.press(screen.getByText("More"));
   await userEvent.press(await screen.findByText("Family & Settings"));
 }
@@ -49,4 +49,11 @@ test("a child is not offered Family & Settings", async () => {
   await userEvent.press(screen.getByText("More"));
   await screen.findByRole("heading", { name: "More" });
   expect(screen.queryByText("Family & Settings")).toBeNull();
+});
+
+test("the pairing form shows the wall address that the entry hands in", async () => {
+  await openSettings(await createFamily(), { wallUrl: "http://localhost:8082" });
+  await userEvent.press(await screen.findByText("Wall screens"));
+  await userEvent.press(await screen.findByText("Pair a screen"));
+  expect(await screen.findByText("http://localhost:8082")).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { useDevice } from "../../hooks/useDevice";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
 
 export function DashboardPairingScreen() {
-  const { serverUrl, createId } = useDevice();
+  const { wallUrl, createId } = useDevice();
   const engine = useSyncEngine();
   const [id] = useState(createId);
   const form = useSchemaForm(pairingRequestSchema, { id, code: "", name: "Kitchen" }, async (request) => {
@@ -21,7 +21,7 @@ export function DashboardPairingScreen() {
       <Card>
         <Text>On your tablet or TV, open the Wrenhouse Wall app, or this address in its browser:</Text>
         <Text variant="label" selectable>
-          {serverUrl}/dashboard
+          {wallUrl}
         </Text>
       </Card>
       <TextField
