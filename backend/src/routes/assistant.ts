@@ -1,5 +1,6 @@
 import { voiceRequestSchema } from "@wrenhouse/domain";
 import { respondToSpeech } from "../services/assistant/respondToSpeech";
+import { createDisconnectSignal } from "./disconnectSignal";
 import { defineRoute } from "./route";
 
 export const assistantEndpoints = [
@@ -8,6 +9,6 @@ export const assistantEndpoints = [
     path: "/ai/voice",
     access: "member",
     bodySchema: voiceRequestSchema,
-    handle: (caller, { body }) => respondToSpeech(caller, body),
+    handle: (caller, { body, response }) => respondToSpeech(caller, body, createDisconnectSignal(response)),
   }),
 ];

@@ -4,6 +4,7 @@ import { assignDrafts } from "../services/capture/assignDrafts";
 import { capturePhoto } from "../services/capture/capturePhoto";
 import { captureRules } from "../services/capture/captureRules";
 import { definePullRoute } from "./collectionRoutes";
+import { createDisconnectSignal } from "./disconnectSignal";
 import { defineRoute } from "./route";
 
 export const captureEndpoints = [
@@ -14,8 +15,8 @@ export const captureEndpoints = [
     access: "member",
     bodyParser: parseImageUpload,
     bodySchema: captureRequestSchema,
-    handle: async (caller, { body, request }) => ({
-      drafts: await capturePhoto(caller, body, getUploadedImage(request)),
+    handle: async (caller, { body, request, response }) => ({
+      drafts: await capturePhoto(caller, body, getUploadedImage(request), createDisconnectSignal(response)),
     }),
   }),
   defineRoute({

@@ -3,6 +3,7 @@ import { importRecipe } from "../services/meals/importRecipe";
 import { recipeRules } from "../services/meals/recipeRules";
 import { suggestIdeas } from "../services/meals/suggestIdeas";
 import { defineCollectionRoutes } from "./collectionRoutes";
+import { createDisconnectSignal } from "./disconnectSignal";
 import { defineRoute } from "./route";
 
 export const recipeEndpoints = [
@@ -19,6 +20,6 @@ export const recipeEndpoints = [
     path: "/recipes/ideas",
     access: "adult",
     bodySchema: ideaRequestSchema,
-    handle: (caller, { body }) => suggestIdeas(caller, body),
+    handle: (caller, { body, response }) => suggestIdeas(caller, body, createDisconnectSignal(response)),
   }),
 ];

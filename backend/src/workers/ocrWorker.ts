@@ -19,7 +19,13 @@ async function recognizeImage({ imageBytes, members }: { imageBytes: Uint8Array;
 async function readPhoto(input: { imageBytes: Uint8Array; intent: CaptureIntent; context: PageContext }) {
   const { imageBytes, intent, context } = input;
   const { lines, rotation, isTruncated } = await recognizeImage({ imageBytes, members: context.members });
-  return { proposals: readPage(lines, intent, context), text: getPageText(lines), rotation, isTruncated };
+  return {
+    proposals: readPage(lines, intent, context),
+    text: getPageText(lines),
+    lines,
+    rotation,
+    isTruncated,
+  };
 }
 
 export type RecognizeImage = typeof recognizeImage;

@@ -1,4 +1,7 @@
 import { getDayOf } from "@wrenhouse/domain";
+import type { EmailItemKind } from "../model/itemPrompts";
+import type { ModelItem } from "../model/itemSchemas";
+import { resolveEmailItems } from "../model/resolveEmailItems";
 import { findMemberIds } from "../names";
 import { readPage } from "../page";
 import type { Finding } from "../prose";
@@ -26,14 +29,15 @@ function applyDefaultMembers(finding: Finding, memberIds: string[]): Finding {
     : { ...finding, payload: { ...finding.payload, memberIds } };
 }
 
-/** The built-in reader. `context.referenceMs` is the time at which the email arrived. */
-export function readEmail({
-  content,
-  context,
-}: {
+interface EmailInput {
   content: EmailContent;
+  /** Its `referenceMs` is the time at which the email arrived. */
   context: ReadingContext;
-}): Finding[] {
+  /** What a model server read in the messages and pages. If any is usable, they replace the built-in reading of those. */
+  modelItems?: ModelItem<EmailItemKind>[];
+}
+
+export function readEmail({ content, context, modelItems }: EmailInput): Finding[] {
   const memberIds = findNotedMemberIds(content, context);
   const original = content.threads[0]?.[0];
   const originalContext = { ...getMessageContext(original, context), senderName: original?.senderName };
@@ -42,10 +46,13 @@ export function readEmail({
     ...content.invitations.flatMap((invitation) => readInvitation(invitation, originalContext)),
     ...readReservations(content.jsonLdScripts, context),
   ];
-  const textFindings = [
-    ...content.threads.flatMap((thread) => readThread(thread, context, memberIds)),
-    ...content.pages.flatMap((lines) => readPage(lines, "event", originalContext)).filter(getFindingDate),
-  ];
+  const modelFindings = modelItems && resolveEmailItems(modelItems, content, context);
+  const textFindings = modelFindings?.length
+    ? modelFindings
+    : [
+        ...content.threads.flatMap((thread) => readThread(thread, context, memberIds)),
+        ...content.pages.flatMap((lines) => readPage(lines, "event", originalContext)).filter(getFindingDate),
+      ];
   // The text around an invitation restates it less exactly, sometimes in another time zone.
   const getEventDay = (finding: Finding) =>
     finding.kind === "event" ? getDayOf(getFindingDate(finding), context.timeZone) : undefined;

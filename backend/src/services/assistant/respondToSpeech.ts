@@ -1,22 +1,20 @@
 import { randomUUID } from "node:crypto";
-import { HOUR_MS, type VoiceRequest, type VoiceResponse } from "@wrenhouse/domain";
+import type { VoiceRequest, VoiceResponse } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
-import { findConversation, saveConversation, type ConversationState } from "../../models/conversations";
-import type { SmallTalkTopic, SpeechIntent, SpeechReader } from "../../reading/speech/intents";
+import type { SmallTalkTopic, SpeechIntent } from "../../reading/speech/intents";
 import { readSpeech } from "../../reading/speech/readSpeech";
-import { getReferenceDay, type ReadingContext } from "../../reading/text";
-import { recipeRules } from "../meals/recipeRules";
+import { answerWithModel } from "../model/answerWithModel";
+import { startModelSession, type ModelSession } from "../model/modelSession";
+import { readSpeechWithModel } from "../model/readSpeechWithModel";
 import { runMeteredAction } from "../plans/planLimits";
-import { listVisibleRecords } from "../records/recordQueries";
 import { buildAnswerLinks } from "./answers/answerLinks";
 import { answerQuestion } from "./answers/answerQuestion";
+import { createTurn, saveTurnState } from "./conversationTurns";
 import { amendLatest, withdrawLatest } from "./followUps";
 import { proposeEdit, resumePendingEdit } from "./proposeEdit";
 import { proposeItems } from "./proposeItems";
-import { createReadingContext } from "./readingContext";
 import type { Outcome, Turn } from "./turn";
 
-const CONVERSATION_LIFETIME_MS = HOUR_MS;
 /** Each question or edit searches the family's records, so one request may hold only a few. */
 const MAX_INTENT_COUNT = 3;
 
@@ -57,53 +55,44 @@ function handleIntents(turn: Turn, intents: SpeechIntent[]): Outcome[] {
     : outcomes;
 }
 
-function runTurn(
-  caller: Caller,
-  readingContext: ReadingContext,
-  request: Pick<Turn, "conversationId" | "transcript">,
-  intents: SpeechIntent[],
-): Outcome[] {
-  const { database, member, clock } = caller;
-  return database.transaction(() => {
-    const context = { ...readingContext, listRecipes: () => listVisibleRecords(caller, recipeRules) };
-    const state = findConversation(database, member, request.conversationId, clock.now());
-    const outcomes = handleIntents(
-      { ...request, caller, context, state, today: getReferenceDay(context) },
-      intents,
-    );
-    if (outcomes.some((outcome) => outcome.state)) {
-      const nextState = outcomes.reduce<ConversationState>(
-        (merged, outcome) => ({ ...merged, ...outcome.state }),
-        {},
-      );
-      saveConversation(
-        database,
-        member,
-        request.conversationId,
-        nextState,
-        clock.now() + CONVERSATION_LIFETIME_MS,
-      );
-    }
-    return outcomes;
+async function readIntents(turn: Turn, model: ModelSession | undefined): Promise<SpeechIntent[]> {
+  const { transcript, context, state } = turn;
+  const { intents, isUnsure } = readSpeech(transcript, context);
+  // The answer to "which one?" means nothing outside its conversation.
+  const needsModel = isUnsure && !state.pendingEdit;
+  return model && needsModel ? readSpeechWithModel(model, transcript, context, intents) : intents;
+}
+
+async function runTurn(turn: Turn, model: ModelSession | undefined): Promise<Outcome[]> {
+  const intents = await readIntents(turn, model);
+  const outcomes = turn.caller.database.transaction(() => {
+    const builtInOutcomes = handleIntents(turn, intents);
+    saveTurnState(turn, builtInOutcomes);
+    return builtInOutcomes;
   });
+
+  // The model gets the transcript as the question, so the transcript must be one question that stands alone.
+  const [intent] = intents;
+  const isSoleQuestion = intents.length === 1 && intent?.type === "question" && !intent.question.isFollowUp;
+  if (!model || !isSoleQuestion || !outcomes[0]?.isUnanswered) return outcomes;
+  const answer = await answerWithModel(model, turn, intent.question);
+  if (!answer) return outcomes;
+  saveTurnState(turn, [answer]);
+  return [answer];
 }
 
 /** Answers one transcript. It changes only drafts and the conversation's state, never the family's records. */
 export async function respondToSpeech(
   caller: Caller,
   request: VoiceRequest,
-  readTranscript: SpeechReader = readSpeech,
+  cancelSignal?: AbortSignal,
 ): Promise<VoiceResponse> {
-  const { transcript } = request;
-  const conversationId = request.conversationId ?? randomUUID();
-  const context = createReadingContext(caller);
+  const turn = createTurn(caller, request.conversationId ?? randomUUID(), request.transcript);
+  const { conversationId, context } = turn;
   const outcomes = await runMeteredAction(
     caller,
     "aiActions",
-    async () => {
-      const { intents } = await readTranscript(transcript, context);
-      return runTurn(caller, context, { conversationId, transcript }, intents);
-    },
+    () => runTurn(turn, startModelSession(caller, cancelSignal)),
     (results) => results.some(({ isChargeable }) => isChargeable),
   );
   return {

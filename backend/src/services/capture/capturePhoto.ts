@@ -9,7 +9,10 @@ import {
 import type { Caller } from "../../context";
 import { captureTable } from "../../models/captures";
 import { draftTable } from "../../models/drafts";
+import { createReadingContext } from "../assistant/readingContext";
 import { prepareImage } from "../media/prepareImage";
+import { startModelSession } from "../model/modelSession";
+import { readPhotoWithModel } from "../model/readPhotoWithModel";
 import { runMeteredAction } from "../plans/planLimits";
 import { getRecord } from "../records/recordQueries";
 import { captureRules } from "./captureRules";
@@ -33,16 +36,22 @@ async function createCapture(
   id: string,
   intent: CaptureIntent,
   imageBytes: Uint8Array,
+  cancelSignal?: AbortSignal,
 ): Promise<Draft[]> {
+  const model = startModelSession(caller, cancelSignal);
   const preparedImage = await prepareImage(caller, imageBytes);
-  const { proposals, text, rotation, isTruncated } = await readPhoto(caller, imageBytes, intent);
+  const reading = await readPhoto(caller, imageBytes, intent);
+  const { text, lines, rotation } = reading;
   const image = rotation === 0 ? preparedImage : await prepareImage(caller, imageBytes, rotation);
+  const photo = { intent, jpegImage: image.full, text, lines };
+  const modelProposals = model && (await readPhotoWithModel(model, photo, createReadingContext(caller)));
+  const proposals = modelProposals?.length ? modelProposals : reading.proposals;
   // An empty payload fails its schema, and so becomes a "Couldn't read this" draft.
   const unreadable = { kind: MANUAL_KINDS[intent], payload: {}, rawText: text };
   return saveCapture(caller, {
     id,
     intent,
-    isTruncated,
+    isTruncated: reading.isTruncated,
     image,
     proposals: proposals.length > 0 ? proposals : [unreadable],
   });
@@ -53,6 +62,7 @@ export async function capturePhoto(
   caller: Caller,
   request: CaptureRequest,
   imageBytes: Uint8Array,
+  cancelSignal?: AbortSignal,
 ): Promise<Draft[]> {
   const { database, family, member } = caller;
   const { id = randomUUID(), intent } = request;
@@ -67,7 +77,7 @@ export async function capturePhoto(
     runMeteredAction(
       caller,
       "aiActions",
-      () => createCapture(caller, id, intent, imageBytes),
+      () => createCapture(caller, id, intent, imageBytes, cancelSignal),
       (results) => results.some(({ valid }) => valid),
     ).finally(() => activeCaptures.delete(key));
   activeCaptures.set(key, drafts);

@@ -2,6 +2,7 @@ import type { CaptureIntent, Proposal } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { HttpError } from "../../errors";
 import { recipeTable } from "../../models/meals";
+import type { PositionedLine } from "../../reading/page/positionedLine";
 import type { ReadPhoto } from "../../workers/ocrWorker";
 import { createReadingContext } from "../assistant/readingContext";
 import { OCR_WORKER } from "./recognizeText";
@@ -10,12 +11,13 @@ interface PhotoReading {
   /** Empty if nothing of the intended kind could be read. */
   proposals: Proposal[];
   text: string;
+  lines: PositionedLine[];
   /** The clockwise turn, in degrees, that makes the text upright. */
   rotation: number;
   isTruncated: boolean;
 }
 
-/** The only step of a capture that interprets the picture. Another reader replaces `proposals` here. */
+/** The built-in reader: OCR and page understanding, in the worker pool. */
 export async function readPhoto(
   caller: Caller,
   imageBytes: Uint8Array,

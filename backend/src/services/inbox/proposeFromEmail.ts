@@ -4,15 +4,20 @@ import type { EmailContent } from "../../reading/mail/emailContent";
 import type { readEmail } from "../../reading/mail/readEmail";
 import type { Finding } from "../../reading/prose";
 import { createReadingContext } from "../assistant/readingContext";
+import { startModelSession } from "../model/modelSession";
+import { readEmailWithModel } from "../model/readEmailWithModel";
 
 const READ_TASK = { script: "mailWorker", method: "readEmail", timeoutMs: 30_000 };
 
 /** The only step that depends on the reader: extraction comes before it, and the calendar comparison after it. */
-export function proposeFromEmail(
+export async function proposeFromEmail(
   caller: Caller,
   email: InboundEmail,
   content: EmailContent,
 ): Promise<Finding[]> {
   const context = createReadingContext(caller, Date.parse(email.receivedAt));
-  return caller.adapters.workerPool.run<typeof readEmail>(READ_TASK, caller.family.id, { content, context });
+  const model = startModelSession(caller);
+  const modelItems = model && (await readEmailWithModel(model, content, context));
+  const input = { content, context, modelItems };
+  return caller.adapters.workerPool.run<typeof readEmail>(READ_TASK, caller.family.id, input);
 }

@@ -4,6 +4,7 @@ import {
   type Draft,
   type IdeaRequest,
   type IdeaResponse,
+  type Proposal,
   type RecipeFields,
 } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
@@ -13,42 +14,64 @@ import { memberTable } from "../../models/members";
 import { selectIdeas } from "../../reading/ideas/selectIdeas";
 import { draftRules } from "../drafts/draftRules";
 import { proposeDrafts } from "../drafts/proposeDrafts";
+import { startModelSession, type ModelSession } from "../model/modelSession";
+import { suggestIdeasWithModel } from "../model/suggestIdeasWithModel";
 import { runMeteredAction } from "../plans/planLimits";
 import { removeRecord } from "../records/recordStore";
 
+function labelIdeas(recipes: RecipeFields[], sourceLabel: string): Proposal[] {
+  return recipes.map((payload) => ({ kind: "recipe", payload, rawText: sourceLabel }));
+}
+
 /** New ideas replace the member's undecided ones, so that browsing does not fill Needs you. */
-function replaceIdeaDrafts(caller: Caller, recipes: RecipeFields[], sourceLabel: string): Draft[] {
+function replaceIdeaDrafts(caller: Caller, proposals: Proposal[]): Draft[] {
   const { database, family, member } = caller;
   const batchId = deriveUuid(member.id, "meal-ideas");
   return database.transaction(() => {
     for (const draft of draftTable.listReferencing(database, family.id, "batchId", batchId)) {
       if (draft.status === "pending") removeRecord(caller, draftRules, draft);
     }
-    const proposals = recipes.map((payload) => ({ kind: "recipe" as const, payload, rawText: sourceLabel }));
     return proposeDrafts(caller, { origin: "app", batchId }, proposals);
   });
 }
 
-function buildIdeas(caller: Caller, request: IdeaRequest): IdeaResponse {
+async function buildIdeas(
+  caller: Caller,
+  request: IdeaRequest,
+  model: ModelSession | undefined,
+): Promise<IdeaResponse> {
   const { database, family, clock } = caller;
+  const familyRecipes = recipeTable.list(database, family.id);
   const { notes, familyIdeas, starterIdeas } = selectIdeas(request, {
-    familyRecipes: recipeTable.list(database, family.id),
+    familyRecipes,
     memberNames: memberTable.list(database, family.id).map(({ displayName }) => displayName),
     dayNumber: Math.floor(clock.now() / DAY_MS),
   });
+  const knownTitles = [...familyRecipes, ...starterIdeas].map(({ title }) => title);
+  const modelIdeas = model
+    ? await suggestIdeasWithModel(model, request, { notes, knownTitles, locale: family.locale })
+    : [];
+  const starterCount = Math.max(0, starterIdeas.length - modelIdeas.length);
   return {
     excludedFoods: notes.excludedFoods,
     unrecognizedNotes: notes.unrecognizedNotes,
     familyRecipes: familyIdeas.map(({ id, title }) => ({ id, title })),
-    drafts: replaceIdeaDrafts(caller, starterIdeas, "From the starter cookbook"),
+    drafts: replaceIdeaDrafts(caller, [
+      ...labelIdeas(modelIdeas, "Suggested by the AI server"),
+      ...labelIdeas(starterIdeas.slice(0, starterCount), "From the starter cookbook"),
+    ]),
   };
 }
 
-export function suggestIdeas(caller: Caller, request: IdeaRequest): Promise<IdeaResponse> {
+export function suggestIdeas(
+  caller: Caller,
+  request: IdeaRequest,
+  cancelSignal?: AbortSignal,
+): Promise<IdeaResponse> {
   return runMeteredAction(
     caller,
     "aiActions",
-    () => buildIdeas(caller, request),
+    () => buildIdeas(caller, request, startModelSession(caller, cancelSignal)),
     ({ drafts }) => drafts.length > 0,
   );
 }
