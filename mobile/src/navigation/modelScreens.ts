@@ -1,5 +1,10 @@
+import { AiServersScreen } from "../screens/model/AiServersScreen";
 import type { ScreenRegistry } from "./screenRegistry";
 
-export type ModelRouteParams = Record<never, never>;
+export type ModelRouteParams = {
+  AiServers: undefined;
+};
 
-export const modelScreens: ScreenRegistry<ModelRouteParams> = {};
+export const modelScreens: ScreenRegistry<ModelRouteParams> = {
+  AiServers: { component: AiServersScreen, isAdultsOnly: true },
+};

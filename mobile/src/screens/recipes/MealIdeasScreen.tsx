@@ -9,6 +9,7 @@ import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
 import { AiAllowancePill } from "../plans/AiAllowancePill";
+import { IdeaProgress } from "./IdeaProgress";
 import { IdeaResults } from "./IdeaResults";
 import { useDraftRequest } from "./useDraftRequest";
 
@@ -23,15 +24,25 @@ export function MealIdeasScreen() {
   const { storage } = useSyncEngine();
   const requestIdeas = useDraftRequest<IdeaResponse>("/recipes/ideas");
   const [result, setResult] = useState<{ response: IdeaResponse; nextRequest: IdeaRequest }>();
+  const [pendingRequest, setPendingRequest] = useState<AbortController>();
+  useEffect(() => () => pendingRequest?.abort(), [pendingRequest]);
 
   async function loadIdeas(request: IdeaRequest) {
     Keyboard.dismiss();
     await storage.setMany([[DIETARY_NOTES_KEY, request.dietaryNotes]]);
-    const response = await requestIdeas(request);
-    setResult({
-      response,
-      nextRequest: { ...request, excludedTitles: [...request.excludedTitles, ...listTitles(response)] },
-    });
+    const controller = new AbortController();
+    setPendingRequest(controller);
+    try {
+      const response = await requestIdeas(request, controller.signal);
+      setResult({
+        response,
+        nextRequest: { ...request, excludedTitles: [...request.excludedTitles, ...listTitles(response)] },
+      });
+    } catch (error) {
+      if (!controller.signal.aborted) throw error;
+    } finally {
+      setPendingRequest(undefined);
+    }
   }
 
   const { control, submit, setValue } = useSchemaForm(ideaRequestSchema, BLANK_REQUEST, loadIdeas);
@@ -41,7 +52,11 @@ export function MealIdeasScreen() {
   }, [storage, setValue]);
 
   return (
-    <Screen title="Meal ideas" headerActions={<AiAllowancePill />}>
+    <Screen
+      title="Meal ideas"
+      headerActions={<AiAllowancePill />}
+      footer={pendingRequest && <IdeaProgress onCancel={() => pendingRequest.abort()} />}
+    >
       <TextField
         control={control}
         name="dietaryNotes"
@@ -58,6 +73,7 @@ export function MealIdeasScreen() {
         label="Suggest ideas"
         icon="sparkles"
         variant={result ? "secondary" : "primary"}
+        isDisabled={pendingRequest !== undefined}
         onPress={submit}
       />
       <FormError control={control} />
@@ -71,7 +87,12 @@ export function MealIdeasScreen() {
         />
       )}
       {result && listTitles(result.response).length > 0 && (
-        <OnlineButton label="Show other ideas" variant="link" onPress={() => loadIdeas(result.nextRequest)} />
+        <OnlineButton
+          label="Show other ideas"
+          variant="link"
+          isDisabled={pendingRequest !== undefined}
+          onPress={() => loadIdeas(result.nextRequest)}
+        />
       )}
     </Screen>
   );
