@@ -14,6 +14,7 @@ import { startSmtpSink } from "./mailbox/smtpSink";
 import { DEV_PORTS } from "./ports";
 import { SOURCE_WORKERS } from "./sourceWorkers";
 import { startCalendarStandIn } from "./standIns/calendars";
+import { startIdentityStandIn } from "./standIns/identity";
 import { startInboxStandIn } from "./standIns/inbox";
 import { createPurchaseStandIn } from "./standIns/purchases";
 import type { StandIn } from "./standIns/standIn";
@@ -28,6 +29,7 @@ async function main(): Promise<void> {
   const smtpSink = await startSmtpSink(({ to, subject }) => console.log(`Mail to ${to}: ${subject}`));
   const standIns: StandIn[] = [
     await startCalendarStandIn(),
+    await startIdentityStandIn(),
     await startInboxStandIn(),
     createPurchaseStandIn(Date),
   ];

@@ -22,7 +22,7 @@ module.exports = {
   version: "0.1.0",
   icon: `${ASSET_DIRECTORY}/icon.png`,
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: "app.wrenhouse.phone", supportsTablet: true },
+  ios: { bundleIdentifier: "app.wrenhouse.phone", supportsTablet: true, usesAppleSignIn: true },
   android: {
     package: "app.wrenhouse.phone",
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
@@ -35,6 +35,7 @@ module.exports = {
     "expo-secure-store",
     "expo-localization",
     "expo-web-browser",
+    "expo-apple-authentication",
     "expo-background-task",
     "@react-native-community/datetimepicker",
     [

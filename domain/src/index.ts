@@ -7,6 +7,7 @@ export * from "./connections";
 export * from "./dashboards";
 export * from "./drafts";
 export * from "./family";
+export * from "./identity";
 export * from "./inbox";
 export * from "./meals";
 export * from "./media";

@@ -24,11 +24,13 @@ function isSecureOrLoopback(url: string): boolean {
   return /^(https:|http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:|\/|$))/i.test(url);
 }
 
+const secureUrlSchema = httpUrlSchema.refine(isSecureOrLoopback, "must use https://, except on loopback");
+
 const settingsSchema = z
   .object({
     HOST: z.string().default("127.0.0.1"),
     PORT: portSchema.default(4000),
-    PUBLIC_URL: httpUrlSchema.refine(isSecureOrLoopback, "must use https://, except on loopback").optional(),
+    PUBLIC_URL: secureUrlSchema.optional(),
     DATA_DIR: z
       .string()
       .default("data")
@@ -47,6 +49,15 @@ const settingsSchema = z
       .toLowerCase()
       .pipe(z.enum(["debug", "info", "warn", "error", "silent"]))
       .default("info"),
+
+    APPLE_CLIENT_IDS: listSchema,
+    APPLE_TEAM_ID: optionalSchema,
+    APPLE_KEY_ID: optionalSchema,
+    APPLE_KEY_FILE: optionalSchema,
+    OPENID_ISSUER: secureUrlSchema.optional(),
+    OPENID_CLIENT_ID: optionalSchema,
+    OPENID_CLIENT_SECRET: optionalSchema,
+    OPENID_NAME: optionalSchema,
 
     FETCH_ALLOW_HOSTS: listSchema,
     GOOGLE_CLIENT_ID: optionalSchema,
@@ -68,16 +79,18 @@ const settingsSchema = z
     IMAGE_SERVER_KEY: optionalSchema,
   })
   .superRefine((settings, context) => {
-    const pairs = [
+    const groups = [
+      ["APPLE_TEAM_ID", "APPLE_KEY_ID", "APPLE_KEY_FILE"],
+      ["OPENID_ISSUER", "OPENID_CLIENT_ID", "OPENID_CLIENT_SECRET"],
       ["GOOGLE_CLIENT_ID", "GOOGLE_CLIENT_SECRET"],
       ["MICROSOFT_CLIENT_ID", "MICROSOFT_CLIENT_SECRET"],
       ["MODEL_SERVER_URL", "MODEL_SERVER_MODEL"],
       ["INBOX_DOMAIN", "INBOX_SMTP_PORT"],
       ["INBOX_TLS_KEY_FILE", "INBOX_TLS_CERT_FILE"],
     ] as const;
-    for (const pair of pairs) {
-      const presentName = pair.find((name) => settings[name] !== undefined);
-      const missingName = pair.find((name) => settings[name] === undefined);
+    for (const group of groups) {
+      const presentName = group.find((name) => settings[name] !== undefined);
+      const missingName = group.find((name) => settings[name] === undefined);
       if (presentName && missingName) {
         context.addIssue({ code: "custom", path: [missingName], message: `is required with ${presentName}` });
       }

@@ -1,11 +1,7 @@
 import { calendarSignInSchema, oauthProviderSchema } from "@wrenhouse/domain";
 import { z } from "zod";
 import { parseOrThrow } from "../errors";
-import {
-  buildReturnUrl,
-  OAUTH_CALLBACK_PATH,
-  startAuthorization,
-} from "../services/connections/authorizations";
+import { startAuthorization } from "../services/connections/authorizations";
 import {
   assertCanAddConnection,
   createConnection,
@@ -40,13 +36,6 @@ const oauthEndpoints = [
       if (!body.isReconnect) assertCanAddConnection(caller);
       return startAuthorization(caller, body.provider, body.returnUrl);
     },
-  }),
-  defineRoute({
-    method: "get",
-    path: OAUTH_CALLBACK_PATH,
-    access: "public",
-    querySchema: z.object({ state: z.string(), code: z.string().optional(), error: z.string().optional() }),
-    handle: (context, { query, response }) => response.redirect(buildReturnUrl(context, query)),
   }),
 ];
 

@@ -1,11 +1,9 @@
 import { z } from "zod";
+import { oauthGrantSchema } from "../identity";
 import { createRequiredLineSchema } from "../records";
 
 const MAX_URL_LENGTH = 2000;
 const MAX_SECRET_LENGTH = 4000;
-
-/** Where the server sends the browser back to the phone app after an OAuth sign-in. */
-export const APP_OAUTH_RETURN_URL = "wrenhouse://calendar-sign-in";
 
 export const oauthProviderSchema = z.enum(["oauth_a", "oauth_b"]);
 export type OAuthProvider = z.infer<typeof oauthProviderSchema>;
@@ -49,12 +47,7 @@ export const caldavSignInSchema = z.object({
   password: z.string().trim().min(1, "Enter the app password").max(MAX_SECRET_LENGTH),
 });
 
-const oauthSignInSchema = z.object({
-  provider: oauthProviderSchema,
-  code: z.string().min(1).max(MAX_SECRET_LENGTH),
-  codeVerifier: z.string().min(1).max(MAX_SECRET_LENGTH),
-  state: z.string().min(1).max(MAX_SECRET_LENGTH),
-});
+const oauthSignInSchema = oauthGrantSchema.extend({ provider: oauthProviderSchema });
 
 /** What proves access to an outside calendar, when connecting it and when reconnecting. */
 export const calendarSignInSchema = z.discriminatedUnion("provider", [
@@ -66,13 +59,3 @@ export type CalendarSignIn = z.infer<typeof calendarSignInSchema>;
 export type FeedSignIn = z.infer<typeof feedSignInSchema>;
 export type CaldavSignIn = z.infer<typeof caldavSignInSchema>;
 export type OAuthSignIn = z.infer<typeof oauthSignInSchema>;
-
-/** The parameters of one OAuth authorization request. The app adds its PKCE challenge. */
-export interface OAuthAuthorization {
-  authorizationEndpoint: string;
-  clientId: string;
-  redirectUri: string;
-  scopes: string[];
-  extraParams: Record<string, string>;
-  state: string;
-}

@@ -8,7 +8,6 @@ import { createAxiosTransport } from "./axiosTransport";
 import type { Billing } from "./billing";
 import { createCaptureAdapters } from "./capture";
 import { createChoreAdapters } from "./chores";
-import { createConnectionAdapters } from "./connections";
 import { BrowserDateTimeInput } from "./dateTimeInput/BrowserDateTimeInput";
 import { NativeDateTimeInput } from "./dateTimeInput/NativeDateTimeInput";
 import { createBrowserDialogs } from "./dialogs/browserDialogs";
@@ -19,6 +18,7 @@ import { createLifecycle } from "./lifecycle";
 import { createBrowserNotifications } from "./notifications/browserNotifications";
 import { createNativeNotifications } from "./notifications/nativeNotifications";
 import { getDeviceRegionalSettings } from "./regionalSettings";
+import { createSignInAdapters } from "./signIn";
 import { createSocketConnector } from "./socketConnector";
 import { createBrowserStorage } from "./storage/browserStorage";
 import { nativeStorage } from "./storage/nativeStorage";
@@ -53,7 +53,7 @@ export function createDevice(serverUrl: string) {
     SheetTextInput,
     ...createVoiceAdapters(isBrowser),
     ...createChoreAdapters(isBrowser),
-    ...createConnectionAdapters(isBrowser),
+    ...createSignInAdapters(isBrowser),
     ...createCaptureAdapters(isBrowser),
   };
 }

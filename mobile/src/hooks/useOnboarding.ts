@@ -6,7 +6,7 @@ import { useSession } from "./useSession";
 
 /** The requests made before the user has a family, and so before there is a sync engine. */
 export function useOnboarding() {
-  const { transport, clock } = useDevice();
+  const { transport, clock, dialogs } = useDevice();
   const { session, openSession, clearSession } = useSession();
   const connection = new ServerConnection({ transport, clock, token: session?.token });
 
@@ -21,12 +21,20 @@ export function useOnboarding() {
     if (session) await openSession(session.token);
   }
 
+  async function deleteAccount(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: "Delete your account?",
+      message:
+        "Your email address is erased, with any notes and photos that you left in an earlier family. This can't be undone.",
+      confirmLabel: "Delete",
+    });
+    if (!isConfirmed) return;
+    await connection.request({ method: "DELETE", path: "/me" });
+    await clearSession();
+  }
+
   return {
-    requestCode: (email: string) => connection.post("/auth/code/request", { email }),
-    verifyCode: async (verification: { email: string; code: string }) => {
-      const { token } = await connection.post<{ token: string }>("/auth/code/verify", verification);
-      await openSession(token);
-    },
+    deleteAccount,
     createFamily: (newFamily: NewFamily) => enterFamily("/families", newFamily),
     joinFamily: (joinRequest: JoinRequest) => enterFamily("/families/join", joinRequest),
     cancelSetup: () => Promise.allSettled([connection.post("/auth/sign-out"), clearSession()]),

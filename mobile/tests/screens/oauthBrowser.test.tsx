@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 import { openAuthSessionAsync } from "expo-web-browser";
-import { createOAuthBrowser } from "../../src/device/connections/oauthBrowser";
+import { createOAuthBrowser } from "../../src/device/signIn/oauthBrowser";
 
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({
@@ -12,7 +12,7 @@ jest.mock("expo-crypto", () => ({
 const AUTHORIZATION = {
   authorizationEndpoint: "https://provider.example/authorize",
   clientId: "client",
-  redirectUri: "https://home.example/connections/callback",
+  redirectUri: "https://home.example/oauth/callback",
   scopes: ["calendar"],
   extraParams: {},
   state: "issued-state",
@@ -26,11 +26,11 @@ function requestCode(browserResult) {
 test("on a phone, the code returns by the app's scheme with the verifier of the challenge", async () => {
   const grant = await requestCode({
     type: "success",
-    url: "wrenhouse://calendar-sign-in?state=issued-state&code=abc",
+    url: "wrenhouse://oauth?state=issued-state&code=abc",
   });
   const [authorizationUrl, returnUrl] = openAuthSessionAsync.mock.lastCall;
 
-  expect([returnUrl, grant.code]).toEqual(["wrenhouse://calendar-sign-in", "abc"]);
+  expect([returnUrl, grant.code]).toEqual(["wrenhouse://oauth", "abc"]);
   expect(Object.fromEntries(new URL(authorizationUrl).searchParams)).toMatchObject({
     redirect_uri: AUTHORIZATION.redirectUri,
     code_challenge: hash("sha256", grant.codeVerifier, "base64url"),
@@ -38,9 +38,7 @@ test("on a phone, the code returns by the app's scheme with the verifier of the 
 });
 
 test("a code that returns with another state is ignored", async () => {
-  expect(
-    await requestCode({ type: "success", url: "wrenhouse://calendar-sign-in?state=other&code=abc" }),
-  ).toBeNull();
+  expect(await requestCode({ type: "success", url: "wrenhouse://oauth?state=other&code=abc" })).toBeNull();
 });
 
 test("closing the browser gives no code", async () => {

@@ -20,6 +20,11 @@ export async function getEmailedCode(email) {
   return (await controlTransport({ method: "GET", path: `/codes/${email}` })).body.code;
 }
 
+/** Returns an ID token with `claims` and an authorization code, both from the server's Apple stand-in. */
+export async function issueAppleCredential(claims) {
+  return (await controlTransport({ method: "POST", path: "/apple-credentials", body: claims })).body;
+}
+
 async function createUser(path, body) {
   const { token } = (await controlTransport({ method: "POST", path: "/sessions" })).body;
   const connection = new ServerConnection({ transport, clock, token });

@@ -23,12 +23,4 @@ CREATE TABLE connection_credentials (
   connection_id TEXT PRIMARY KEY REFERENCES connections (id) ON DELETE CASCADE,
   ciphertext BLOB NOT NULL
 ) STRICT;
-
-CREATE TABLE connection_authorizations (
-  state_hash TEXT PRIMARY KEY,
-  member_id TEXT NOT NULL REFERENCES members (id) ON DELETE CASCADE,
-  provider TEXT NOT NULL,
-  return_url TEXT NOT NULL,
-  expires_at_ms INTEGER NOT NULL
-) STRICT;
 `;

@@ -5,15 +5,20 @@ import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { Row } from "../../components/layout";
 import { showToast } from "../../components/toasts";
-import { useOnboarding } from "../../hooks/useOnboarding";
 import { OnboardingLayout } from "./OnboardingLayout";
 
-export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
-  const { requestCode, verifyCode } = useOnboarding();
-  const { control, submit, reset } = useSchemaForm(codeVerificationSchema, { email, code: "" }, verifyCode);
+interface Props {
+  email: string;
+  onVerify: (verification: { email: string; code: string }) => Promise<void>;
+  onResend: () => Promise<unknown>;
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ email, onVerify, onResend, onChangeEmail }: Props) {
+  const { control, submit, reset } = useSchemaForm(codeVerificationSchema, { email, code: "" }, onVerify);
 
   async function resendCode() {
-    await requestCode(email);
+    await onResend();
     reset();
     showToast("We sent a new code");
   }

@@ -5,7 +5,7 @@ import { Button } from "../../components/Button";
 import { FormError } from "../../components/form/FormError";
 import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
-import { Column } from "../../components/layout";
+import { Column, Row } from "../../components/layout";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { useDevice } from "../../hooks/useDevice";
 import { useOnboarding } from "../../hooks/useOnboarding";
@@ -19,7 +19,7 @@ const MODE_OPTIONS = [
 
 export function FamilySetupScreen({ session }: { session: StoredSession }) {
   const { getRegionalSettings } = useDevice();
-  const { createFamily, joinFamily, cancelSetup } = useOnboarding();
+  const { createFamily, joinFamily, cancelSetup, deleteAccount } = useOnboarding();
   const [mode, setMode] = useState("create");
   const createForm = useSchemaForm(
     newFamilySchema,
@@ -64,7 +64,10 @@ export function FamilySetupScreen({ session }: { session: StoredSession }) {
           <Button label="Join family" onPress={joinForm.submit} />
         </Column>
       )}
-      <Button label="Sign out" variant="plain" onPress={cancelSetup} />
+      <Row>
+        <Button label="Sign out" variant="plain" isFlexible onPress={cancelSetup} />
+        <Button label="Delete account" variant="plain" isFlexible onPress={deleteAccount} />
+      </Row>
     </OnboardingLayout>
   );
 }

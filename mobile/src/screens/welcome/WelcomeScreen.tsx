@@ -1,43 +1,38 @@
-import { codeRequestSchema } from "@wrenhouse/domain";
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import type { PendingLink } from "@wrenhouse/domain";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../components/Button";
-import { FormError } from "../../components/form/FormError";
-import { TextField } from "../../components/form/TextField";
-import { useSchemaForm } from "../../components/form/useSchemaForm";
-import { useOnboarding } from "../../hooks/useOnboarding";
-import { CodeStep } from "./CodeStep";
-import { OnboardingLayout } from "./OnboardingLayout";
+import { EmailSignIn } from "./EmailSignIn";
+import { ProviderButtons } from "./ProviderButtons";
 
 export function WelcomeScreen({ footer }: { footer: ReactNode }) {
-  const { requestCode } = useOnboarding();
-  const [emailedAddress, setEmailedAddress] = useState<string>();
-  const { control, submit } = useSchemaForm(codeRequestSchema, { email: "" }, async ({ email }) => {
-    await requestCode(email);
-    setEmailedAddress(email);
-  });
+  // The household's query client exists only after sign-in.
+  const [queryClient] = useState(() => new QueryClient());
+  const [pendingLink, setPendingLink] = useState<PendingLink>();
 
-  if (emailedAddress)
-    return <CodeStep email={emailedAddress} onChangeEmail={() => setEmailedAddress(undefined)} />;
+  if (pendingLink) {
+    return (
+      <EmailSignIn
+        key={pendingLink.linkToken}
+        title="Confirm your email"
+        message={`Just this once. After that, ${pendingLink.providerName} signs you straight in.`}
+        emailHint="Already use Wrenhouse? Enter the address that you sign in with."
+        pendingLink={pendingLink}
+      >
+        <Button label="Cancel" variant="plain" onPress={() => setPendingLink(undefined)} />
+      </EmailSignIn>
+    );
+  }
   return (
-    <OnboardingLayout
+    <EmailSignIn
       title="Wrenhouse"
       message="Say it, snap it or forward it. One tap puts it on every phone in the family."
+      emailHint="New or returning, we'll email you a code. There's no password."
     >
-      <TextField
-        control={control}
-        name="email"
-        label="Email address"
-        hint="New or returning, we'll email you a code. There's no password."
-        placeholder="name@example.com"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={() => void submit()}
-      />
-      <FormError control={control} />
-      <Button label="Email me a code" onPress={submit} />
+      <QueryClientProvider client={queryClient}>
+        <ProviderButtons onPendingLink={setPendingLink} />
+      </QueryClientProvider>
       {footer}
-    </OnboardingLayout>
+    </EmailSignIn>
   );
 }

@@ -1,5 +1,6 @@
 import { maybeCompleteAuthSession } from "expo-web-browser";
 import type { InstanceLock } from "../instanceLock";
+import { appleSignIn } from "./appleSignIn";
 import { createOAuthBrowser } from "./oauthBrowser";
 
 /** Never granted, so a sign-in popup stays on the splash view and its opener keeps running until it closes the popup. */
@@ -12,9 +13,10 @@ function completeSignInPopup(): boolean {
   return hasResult && maybeCompleteAuthSession().type === "success";
 }
 
-export function createConnectionAdapters(isBrowser: boolean) {
+export function createSignInAdapters(isBrowser: boolean) {
   const isSignInPopup = isBrowser && completeSignInPopup();
   return {
+    appleSignIn,
     oauthBrowser: createOAuthBrowser(isBrowser),
     ...(isSignInPopup && { instanceLock: popupInstanceLock }),
   };
