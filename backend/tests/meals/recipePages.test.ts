@@ -103,6 +103,20 @@ test.each([
      ${toItems([...EXPECTED.ingredients, ...EXPECTED.steps], "p")}`,
   ],
   [
+    "preformatted text",
+    `<h1>Mac &amp; peas</h1><pre>${["Serves 6", ...EXPECTED.ingredients, ...EXPECTED.steps].join("\n")}</pre>`,
+  ],
+  [
+    "a layout table that is shown only on wide screens",
+    `<h1>Mac &amp; peas</h1><p>Serves 6</p><table class="hidden md:block"><tr>
+     <td>Ingredients<br>${EXPECTED.ingredients.join("<br>")}<td>Method<br>${EXPECTED.steps.join("<br>")}</table>`,
+  ],
+  [
+    "a list that a subheading interrupts",
+    `<h1>Mac &amp; peas</h1><p>Serves 6</p><ul><li>2 cups macaroni</ul><h4>To finish</h4><ul><li>1 cup peas</ul>
+     <ol>${toItems(EXPECTED.steps)}</ol>`,
+  ],
+  [
     "lists with no headings",
     `<h1>Mac &amp; peas</h1><p>6 servings</p><ul>${toItems(EXPECTED.ingredients)}</ul><ol>${toItems(EXPECTED.steps)}</ol>`,
   ],
@@ -119,4 +133,11 @@ test("finds no recipe in a page of other lists", () => {
   expect(
     readRecipePage(`<h1>News</h1><ul>${toItems(["10 best parks", "5 rainy-day games"])}</ul>`),
   ).toBeNull();
+});
+
+test("an ingredient that ends with a period is not read as a step", () => {
+  expect(readRecipePage("<p>2 cups oats.<br>1 cup milk.<p>Simmer gently.")).toMatchObject({
+    ingredients: ["2 cups oats.", "1 cup milk."],
+    steps: ["Simmer gently."],
+  });
 });

@@ -76,8 +76,15 @@ function listContainerBlocks(
   );
 }
 
+/** A list that follows another of its kind under a subheading, such as "For the sauce", continues that list. */
 export function listBulletedAndNumberedBlocks(lines: HtmlLine[]): ContentBlock[] {
-  return listContainerBlocks(lines, (line) => line.ancestry.list);
+  const firstLists = new Map<Element | undefined, Element>();
+  for (const { text, index, ancestry } of lines) {
+    const [previousList, nextList] = [lines[index - 1]?.ancestry.list, lines[index + 1]?.ancestry.list];
+    if (!ancestry.list && previousList && previousList.name === nextList?.name && SUBHEADING.test(text))
+      firstLists.set(nextList, firstLists.get(previousList) ?? previousList);
+  }
+  return listContainerBlocks(lines, ({ ancestry }) => firstLists.get(ancestry.list) ?? ancestry.list);
 }
 
 function findNamedAncestor({ ancestry }: HtmlLine, namePattern: RegExp): Element | undefined {

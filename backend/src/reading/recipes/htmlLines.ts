@@ -27,11 +27,23 @@ const SKIPPED_TAGS = new Set(
   "button figcaption footer iframe nav noscript script select style svg template textarea title".split(" "),
 );
 const HIDING_CLASS = /(?:^| )(?:hide|hidden|sr-only|visually-hidden|screen-reader-text)(?: |$)/;
+/** Shows a hidden element on wide screens: "hidden md:block". */
+const RESPONSIVE_DISPLAY_CLASS = /:(?:block|flex|grid)\b/;
 /** Matches no single space, because replacing every one of them is most of the cost of a long page. */
 const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]|\u200b/g;
 
 function isSkipped({ name, attribs }: Element): boolean {
-  return SKIPPED_TAGS.has(name) || HIDING_CLASS.test(attribs.class ?? "");
+  const classNames = attribs.class ?? "";
+  return (
+    SKIPPED_TAGS.has(name) || (HIDING_CLASS.test(classNames) && !RESPONSIVE_DISPLAY_CLASS.test(classNames))
+  );
+}
+
+/** A table cell with line breaks is a column of the page's layout, not a part of its row's text. */
+function isBlockElement({ name, children }: Element): boolean {
+  return (
+    BLOCK_TAGS.has(name) || (name === "td" && children.some((child) => isTag(child) && child.name === "br"))
+  );
 }
 
 function enterBlock({ blocks, list, listItem, headingTag }: Ancestry, block: Element): Ancestry {
@@ -53,12 +65,20 @@ export function listHtmlLines(root: AnyNode): HtmlLine[] {
     pendingText = "";
   }
 
+  function appendText(text: string, ancestry: Ancestry) {
+    const segments = ancestry.blocks.at(-1)?.name === "pre" ? text.split("\n") : [text];
+    for (const [index, segment] of segments.entries()) {
+      if (index > 0) endLine(ancestry);
+      pendingText += segment;
+    }
+  }
+
   function visitNode(node: AnyNode, ancestry: Ancestry) {
-    if (isText(node)) pendingText += node.data;
+    if (isText(node)) appendText(node.data, ancestry);
     // A page that scales its amounts shows the servings in a field.
     if (isTag(node) && node.attribs.type === "number") pendingText += ` ${node.attribs.value ?? ""} `;
     if (!hasChildren(node) || (node !== root && isTag(node) && isSkipped(node))) return;
-    const isBlock = isTag(node) && BLOCK_TAGS.has(node.name);
+    const isBlock = isTag(node) && isBlockElement(node);
     const innerAncestry = isBlock ? enterBlock(ancestry, node) : ancestry;
     if (isBlock) endLine(ancestry);
     // Adjacent elements, such as table cells, are set apart by style alone.

@@ -26,6 +26,8 @@ const INGREDIENTS_ELEMENT_NAME = /ingredients/i;
 const STEPS_ELEMENT_NAME = /instructions|directions|method|preparation|steps/i;
 
 const isSentence = (text: string) => /[.!]\)?$/.test(text) || text.length > MAX_LABEL_LENGTH;
+const startsWithAmount = (text: string) =>
+  parseIngredient(removeListMarker(text).slice(0, MAX_ENTRY_LENGTH)).qty !== null;
 
 function countAmounts({ entries }: ContentBlock, field: "qty" | "unit"): number {
   return entries.filter((text) => text.length <= MAX_ENTRY_LENGTH && parseIngredient(text)[field]).length;
@@ -49,11 +51,11 @@ function findIngredientBlock(lines: HtmlLine[]): ContentBlock | undefined {
   );
 }
 
-/** Returns the first unbroken run of sentences in `lines`. */
+/** Returns the first unbroken run of sentences in `lines`. One that starts with an amount is an ingredient. */
 function listFirstSentences(lines: HtmlLine[]): string[] {
   const sentences: string[] = [];
   for (const { text } of lines) {
-    if (isSentence(text)) sentences.push(text);
+    if (isSentence(text) && !startsWithAmount(text)) sentences.push(text);
     else if (sentences.length > 0 || findRecipeSection(text) === "other") break;
   }
   return sentences;
