@@ -10,8 +10,6 @@ import {
 import type { AiConsent } from "./aiConsent";
 import { displayNameSchema } from "./member";
 
-export * from "./aiConsent";
-
 const MAX_URL_LENGTH = 2000;
 
 const timeZoneSchema = z

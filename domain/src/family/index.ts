@@ -1,4 +1,5 @@
 export * from "./account";
+export * from "./aiConsent";
 export * from "./family";
 export * from "./invite";
 export * from "./member";

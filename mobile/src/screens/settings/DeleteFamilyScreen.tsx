@@ -7,6 +7,7 @@ import { Screen } from "../../components/Screen";
 import { TextBox } from "../../components/TextBox";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSignOut } from "../../hooks/useSignOut";
+import { SubscriptionWarning } from "../plans/SubscriptionWarning";
 
 export function DeleteFamilyScreen() {
   const { family } = useHousehold();
@@ -32,6 +33,7 @@ export function DeleteFamilyScreen() {
         Every event, task, recipe, note and photo will be erased, and everyone will be signed out. This can't
         be undone, so export first if you want a copy.
       </Text>
+      <SubscriptionWarning />
       <Field label={label}>
         <TextBox label={label} value={typedName} onChangeText={setTypedName} autoCorrect={false} />
       </Field>

@@ -91,6 +91,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
             title="Subscription"
             detail={family.plan === "premium" ? "Premium" : "Free plan"}
           />
+          <LinkRow route="AiServers" icon="hardware-chip" title="AI server" detail="Choose what is sent" />
           <LinkRow route="YourData" icon="shield-checkmark" title="Your data" detail="Export or delete" />
           <ListRow
             title="Sign out"

@@ -9,6 +9,7 @@ import { useDownload } from "../../hooks/useDownload";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSignOut } from "../../hooks/useSignOut";
 import type { ScreenProps } from "../../navigation/screenRegistry";
+import { SubscriptionWarning } from "../plans/SubscriptionWarning";
 
 function ActionCard({ title, message, children }: { title: string; message: string; children: ReactNode }) {
   return (
@@ -58,6 +59,7 @@ export function YourDataScreen({ navigation }: ScreenProps<"YourData">) {
         title="Delete your account"
         message="Your notes, photos, emails and connected calendars are erased. Shared events, tasks and recipes stay, without your name."
       >
+        <SubscriptionWarning />
         {isLastParent(currentMember, members) ? (
           <Notice
             tone="neutral"

@@ -8,6 +8,7 @@ import { QueuedPhotosCard } from "../capture/QueuedPhotosCard";
 import { ChildTodayScreen } from "../child/ChildTodayScreen";
 import { ReconnectNotices } from "../connections/ReconnectNotices";
 import { DinnerSection } from "../meals/DinnerSection";
+import { AiConsentNotice } from "../model/AiConsentNotice";
 import { CaptureButtons } from "./CaptureButtons";
 import { ChildReminders } from "./ChildReminders";
 import { HomeTimeNotice } from "./HomeTimeNotice";
@@ -50,6 +51,7 @@ export function TodayScreen() {
     >
       <HomeTimeNotice />
       <ReconnectNotices />
+      <AiConsentNotice />
       <NeedsYouCard />
       <QueuedPhotosCard />
       <TodayAgenda />
