@@ -57,3 +57,10 @@ test("the pairing form shows the wall address that the entry hands in", async ()
   await userEvent.press(await screen.findByText("Pair a screen"));
   expect(await screen.findByText("http://localhost:8082")).toBeOnTheScreen();
 });
+
+test("a form with an invalid field says so beside its Save button", async () => {
+  await startNewMember(await createFamily());
+  await userEvent.clear(screen.getByLabelText("Name"));
+  await userEvent.press(screen.getByText("Save"));
+  expect(await screen.findByText("Not saved yet. Correct 1 field above.")).toBeOnTheScreen();
+});

@@ -1,4 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { formatCount } from "@wrenhouse/domain";
+import { Text } from "@wrenhouse/ui";
 import { useEffect, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues } from "react-hook-form";
 import { useDevice } from "../../hooks/useDevice";
@@ -40,7 +42,7 @@ interface Props<Values extends FieldValues> {
 export function FormScreen<Values extends FieldValues>({ frame, form, children }: Props<Values>) {
   const navigation = useNavigation();
   const { dialogs } = useDevice();
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const hasUnsavedInput = (isDirty || frame.hasUnsavedInput === true) && !isSubmitSuccessful;
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
@@ -60,10 +62,17 @@ export function FormScreen<Values extends FieldValues>({ frame, form, children }
 
   // The form's own submission can be the cause, and then the screen is about to close.
   const disabledReason = isSubmitting || isSubmitSuccessful ? undefined : frame.disabledReason;
+  // A field's own message can be scrolled out of view, and the button would then seem to do nothing.
+  const invalidFieldCount = Object.keys(errors).filter((name) => name !== "root").length;
   const SubmitButton = frame.needsConnection ? OnlineButton : Button;
   const footer = (
     <>
       <FormError control={form.control} />
+      {invalidFieldCount > 0 && (
+        <Text variant="caption" color="danger" align="center">
+          Not saved yet. Correct {formatCount(invalidFieldCount, "field")} above.
+        </Text>
+      )}
       <SubmitButton
         label={frame.submitLabel}
         isDisabled={disabledReason !== undefined}
