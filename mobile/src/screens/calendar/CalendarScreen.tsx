@@ -8,7 +8,7 @@ import {
   type Day,
   type Occurrence,
 } from "@wrenhouse/domain";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { Button } from "../../components/Button";
 import { LoadingView } from "../../components/EmptyView";
 import { FloatingButton } from "../../components/FloatingButton";
@@ -63,9 +63,7 @@ export function CalendarScreen({ route }: BottomTabScreenProps<TabParams, "Calen
   const { selectedDay, selectDay } = useSelectedDay(route.params);
   const { from, to } = getVisibleRange(view, selectedDay, family.locale);
   const range = useMemo(() => ({ from, to }), [from, to]);
-  // A month's dates are painted first, and its occurrences in the next render.
-  const deferredRange = useDeferredValue(range);
-  const allOccurrences = useOccurrences(view === "month" ? deferredRange : range);
+  const allOccurrences = useOccurrences(range);
   const occurrences = useMemo(() => filterByMembers(allOccurrences, memberIds), [allOccurrences, memberIds]);
   const canAddEvents = isAdult(currentMember);
 

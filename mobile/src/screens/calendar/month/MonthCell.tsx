@@ -1,5 +1,5 @@
 import { formatCount, formatDay, getMonthStart, type Day } from "@wrenhouse/domain";
-import { createThemedStyles, TYPOGRAPHY } from "@wrenhouse/ui";
+import { createThemedStyles } from "@wrenhouse/ui";
 import { createContext } from "react";
 import { View } from "react-native";
 import type { DateData } from "react-native-calendars";
@@ -70,12 +70,8 @@ export function MonthCell({ date }: { date?: DateData }) {
           .map((bar) => (
             <MonthBar key={bar.occurrence.key} bar={bar} />
           ))}
-        {hiddenCount > 0 && (
-          <GridText color="secondary" align="center">
-            +{hiddenCount}
-          </GridText>
-        )}
       </View>
+      {hiddenCount > 0 && <GridText color="secondary">+{hiddenCount}</GridText>}
     </Touchable>
   );
 }
@@ -91,9 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   lanes: {
     alignSelf: "stretch",
-    justifyContent: "flex-end",
-    // Always has room for the count, so that rows do not move when the occurrences are drawn.
-    height: VISIBLE_LANE_COUNT * LANE_HEIGHT + TYPOGRAPHY.grid.lineHeight,
+    height: VISIBLE_LANE_COUNT * LANE_HEIGHT,
     marginTop: 2,
     pointerEvents: "none",
   },

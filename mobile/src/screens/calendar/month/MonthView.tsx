@@ -73,8 +73,9 @@ export function MonthView({ range, selectedDay, occurrences, onSelectDay }: Prop
     () => buildCellContents(occurrences, range, timeZone),
     [occurrences, range, timeZone],
   );
-  // Deferred like `occurrences`, so that a new month does not begin with "Nothing planned".
+  // The grid is painted first, because most of the schedule is off screen.
   const scheduleDay = useDeferredValue(selectedDay);
+  const scheduleOccurrences = useDeferredValue(occurrences);
 
   return (
     <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
@@ -90,7 +91,7 @@ export function MonthView({ range, selectedDay, occurrences, onSelectDay }: Prop
           />
         </MonthContext>
       </Card>
-      <DaySchedule key={scheduleDay} day={scheduleDay} occurrences={occurrences} />
+      <DaySchedule key={scheduleDay} day={scheduleDay} occurrences={scheduleOccurrences} />
     </ScrollView>
   );
 }
