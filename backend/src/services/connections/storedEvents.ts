@@ -12,7 +12,7 @@ import { insertRecord, removeRecord, updateRecord } from "../records/recordStore
 import { matchEvents, type EventMatch } from "./matchEvents";
 
 const READ_PAGE_SIZE = 500;
-const MAX_TRANSACTION_MS = 20;
+const MAX_TRANSACTION_MS = 10;
 
 /** One sync of one connection. `signal` aborts it when the connection is edited or removed, or the server stops. */
 export interface SyncScope extends FamilyScope {
