@@ -1,7 +1,6 @@
 import {
   addDays,
   describeMonthlyWeekday,
-  formatCount,
   formatDay,
   FREQUENCY_WORDS,
   getDayOfMonth,
@@ -13,14 +12,14 @@ import {
   MAX_RECURRENCE_INTERVAL,
 } from "@wrenhouse/domain";
 import type { Day, RecurrenceRule } from "@wrenhouse/domain";
-import { Card } from "@wrenhouse/ui";
+import { Card, Text } from "@wrenhouse/ui";
 import { Chip } from "../../../components/Chip";
+import { CountStepper } from "../../../components/CountStepper";
 import { DayOrInstantInput } from "../../../components/form/DayOrInstantInput";
 import { Field } from "../../../components/form/Field";
 import { Row } from "../../../components/layout";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { useHousehold } from "../../../hooks/useHousehold";
-import { CountStepper } from "./CountStepper";
 
 const DEFAULT_COUNT = 10;
 const DEFAULT_DURATION_DAYS = 91;
@@ -107,13 +106,15 @@ export function RuleOptions(props: Props) {
 
   return (
     <Card>
-      <CountStepper
-        text={`Every ${rule.interval === 1 ? unit : formatCount(rule.interval, unit)}`}
-        unit={`${unit}s`}
-        value={rule.interval}
-        max={MAX_RECURRENCE_INTERVAL}
-        onChange={(interval) => onChange({ interval })}
-      />
+      <Row isWrapping>
+        <Text variant="label">Every</Text>
+        <CountStepper
+          noun={unit}
+          value={rule.interval}
+          max={MAX_RECURRENCE_INTERVAL}
+          onChange={(interval) => onChange({ interval })}
+        />
+      </Row>
       {rule.frequency === "weekly" && <WeekdayChips {...props} />}
       {rule.frequency === "monthly" && <MonthlyPattern {...props} />}
       <Field label="Stop repeating">
@@ -130,13 +131,14 @@ export function RuleOptions(props: Props) {
         </Row>
       )}
       {rule.count !== null && (
-        <CountStepper
-          text={formatCount(rule.count, "time")}
-          unit="times"
-          value={rule.count}
-          max={MAX_RECURRENCE_COUNT}
-          onChange={(count) => onChange({ count })}
-        />
+        <Row>
+          <CountStepper
+            noun="time"
+            value={rule.count}
+            max={MAX_RECURRENCE_COUNT}
+            onChange={(count) => onChange({ count })}
+          />
+        </Row>
       )}
     </Card>
   );
