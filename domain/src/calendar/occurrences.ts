@@ -44,21 +44,26 @@ function expandSeries(series: Series, range: DayRange, timeZone: string): Occurr
  * of one connection are distinct: its reader has already dropped its own duplicates.
  */
 function mergeExternalCopies(occurrences: Occurrence[]): Occurrence[] {
-  const mergedOccurrences = new Map<string, Occurrence>();
+  const mergedOccurrences: Occurrence[] = [];
+  const indexesByContent = new Map<string, number>();
   for (const occurrence of occurrences) {
-    const { source, title, start, end, location, key } = occurrence;
-    const contentKey = source === "external" ? [start, end, title, location].join("|").toLowerCase() : key;
-    const firstCopy = mergedOccurrences.get(contentKey);
-    if (!firstCopy) {
-      mergedOccurrences.set(contentKey, occurrence);
-    } else if (firstCopy.connectionId === occurrence.connectionId) {
-      mergedOccurrences.set(key, occurrence);
+    if (occurrence.source !== "external") {
+      mergedOccurrences.push(occurrence);
+      continue;
+    }
+    const { title, start, end, location } = occurrence;
+    const contentKey = [start, end, title, location].join("|").toLowerCase();
+    const index = indexesByContent.get(contentKey) ?? mergedOccurrences.length;
+    indexesByContent.set(contentKey, index);
+    const firstCopy = mergedOccurrences[index];
+    if (!firstCopy || firstCopy.connectionId === occurrence.connectionId) {
+      mergedOccurrences.push(occurrence);
     } else {
       const memberIds = [...new Set([...firstCopy.memberIds, ...occurrence.memberIds])];
-      mergedOccurrences.set(contentKey, { ...firstCopy, memberIds });
+      mergedOccurrences[index] = { ...firstCopy, memberIds };
     }
   }
-  return [...mergedOccurrences.values()];
+  return mergedOccurrences;
 }
 
 /** Sorts by day, with all-day occurrences before timed ones. */
