@@ -39,6 +39,8 @@ export class RecordTable<R extends RecordBase> {
   private readonly insertSql: string;
   private readonly updateSql: string;
   private readonly mutableColumns: Column[];
+  /** Copied for each row. V8 makes a slow dictionary of an object that gains many computed keys one by one. */
+  private readonly emptyRecord: Record<string, unknown>;
 
   constructor(
     readonly name: string,
@@ -47,6 +49,7 @@ export class RecordTable<R extends RecordBase> {
     this.columns = Object.entries<ColumnEncoding>({ ...BASE_ENCODINGS, ...encodings }).map(
       ([field, encoding]) => ({ field, name: `"${toSnakeCase(field)}"`, encoding }),
     );
+    this.emptyRecord = Object.fromEntries(this.columns.map(({ field }) => [field, null]));
     this.mutableColumns = this.columns.filter(
       ({ field }) => !["id", "familyId", "createdAt"].includes(field),
     );
@@ -131,7 +134,7 @@ export class RecordTable<R extends RecordBase> {
   }
 
   private decodeRow(row: unknown[]): R {
-    const record: Record<string, unknown> = {};
+    const record = { ...this.emptyRecord };
     this.columns.forEach(({ field, encoding }, index) => {
       record[field] = decodeValue(row[index], encoding);
     });
