@@ -25,6 +25,7 @@ test("the answer quotes and links the record that the model chose", async () => 
 test.each([
   ["no record", null],
   ["a record that was not offered", { recordNumber: 7, quote: "behind the dryer" }],
+  ["a quote of no words", { recordNumber: 0, quote: "..." }],
   ["words that are not in its record", { recordNumber: 0, quote: "under the kitchen sink" }],
 ])("an answer with %s finds nothing", async (_name, answer) => {
   fixture.model.queueReply({ answer });

@@ -19,8 +19,10 @@ export function createGroundingCheck(sourceText: string): GroundingCheck {
   const sourceTokens = new Set([...listWords(sourceText), ...listNumbers(sourceText)]);
   const isInSource = (token: string) => sourceTokens.has(token);
   return (text) => {
-    const words = listWords(text);
+    const [words, numbers] = [listWords(text), listNumbers(text)];
+    // An empty text claims nothing, but punctuation alone is no quote.
+    if (words.length + numbers.length === 0) return text === "";
     const sharedWordCount = words.filter(isInSource).length;
-    return sharedWordCount >= MIN_SHARED_WORD_RATIO * words.length && listNumbers(text).every(isInSource);
+    return sharedWordCount >= MIN_SHARED_WORD_RATIO * words.length && numbers.every(isInSource);
   };
 }

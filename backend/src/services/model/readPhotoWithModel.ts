@@ -17,9 +17,7 @@ interface RecognizedPhoto {
 
 function findSourceBoxes({ rawText }: Proposal, lines: PositionedLine[]): SourceBox[] {
   const isQuoted = createGroundingCheck(rawText);
-  return lines.flatMap(({ text, sourceBox }) =>
-    sourceBox && /\w/.test(text) && isQuoted(text) ? sourceBox : [],
-  );
+  return lines.flatMap(({ text, sourceBox }) => (sourceBox && isQuoted(text) ? sourceBox : []));
 }
 
 /** Sends the picture itself, or its OCR text to a model that takes no pictures. Returns no proposals on failure. */
