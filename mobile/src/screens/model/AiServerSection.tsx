@@ -15,14 +15,14 @@ const DISCLOSURES: Record<AiServerKind, Disclosure> = {
     rows: [
       {
         icon: "camera",
-        title: "Captured photos and forwarded email",
-        detail: "Each picture or email's text, and your members' names",
+        title: "Captured photos and email",
+        detail: "Each picture, the text of forwarded email, and your members' names",
       },
       {
         icon: "chatbubble-ellipses",
-        title: "What the assistant can't work out",
+        title: "Unclear requests",
         detail:
-          "The words anyone said, children too. With a question, the notes and plans that person can see.",
+          "What anyone told the assistant, children too. With a question, the notes and plans that person can see.",
       },
       {
         icon: "restaurant",
