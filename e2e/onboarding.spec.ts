@@ -63,13 +63,13 @@ test("removing a member can be undone", async ({ page, server, parent }) => {
   await parent.post("/members", { displayName: "Sam" });
   await openApp(page, server, parent);
   await openSettings(page);
-  await pressButton(page, /^Sam/);
+  await pressButton(page, /^Sam Child/);
   await pressButton(page, "Remove from family");
   await expectAccessibleScreen(page, "dialog");
   await pressButton(page, "Remove");
-  await expect(page.getByRole("button", { name: /^Sam/ })).toBeHidden();
+  await expect(page.getByRole("button", { name: /^Sam Child/ })).toBeHidden();
   await page.getByText("Undo").click();
-  await expect(page.getByRole("button", { name: /^Sam/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Sam Child/ })).toBeVisible();
 });
 
 test("the family's zone is found by a city's name", async ({ page, server, parent }) => {
