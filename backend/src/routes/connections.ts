@@ -47,6 +47,7 @@ export const connectionEndpoints = [
     path: "/connections",
     access: "adult",
     bodySchema: clientIdSchema,
+    storesIdempotencyKey: true,
     handle: (caller, { body, request }) =>
       createConnection(caller, parseOrThrow(calendarSignInSchema, body), body, getIdempotencyKey(request)),
   }),

@@ -101,6 +101,13 @@ describe("connecting", () => {
     });
   });
 
+  test("a repeated Idempotency-Key gets the connection as it is now", async () => {
+    const sendCreate = () =>
+      parent.send("POST", "/connections", buildFeedBody(), { "idempotency-key": "connect-soccer" });
+    await waitForSync(parent, (await sendCreate()).body);
+    expect((await sendCreate()).body.state).toBe("active");
+  });
+
   test("a repeated create adds no connection", async () => {
     const id = crypto.randomUUID();
     await connectFeed({ id });
