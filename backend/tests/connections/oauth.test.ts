@@ -79,6 +79,12 @@ describe.each([
     expect((await connectAccount()).eventCount).toBe(25);
   });
 
+  test("an event that ends in the year 9000 costs no other", async () => {
+    account.calendars[0].events = [MEETING, { ...HOLIDAY, end: "9000-01-01" }];
+    await connectAccount();
+    expect(await listEventTitles(parent)).toContain("Meeting");
+  });
+
   test("removes a cancelled event", async () => {
     const connection = await connectAccount();
     account.calendars[0].events = [{ ...MEETING, isCancelled: true }];

@@ -1,4 +1,4 @@
-import { daySchema, getDayStart, instantSchema } from "@wrenhouse/domain";
+import { getDayStart, isoDateTimeSchema, toInstant } from "@wrenhouse/domain";
 import { z } from "zod";
 import type { ProviderEvent } from "../../reading/calendars/externalEvent";
 import type { CalendarAccount } from "./calendarAccount";
@@ -20,9 +20,10 @@ const calendarSchema = z.object({
   primary: z.boolean().default(false),
 });
 
+// Accepts any year, because an event that fails the schema fails its whole page.
 const timeSchema = z
-  .object({ date: daySchema.optional(), dateTime: instantSchema.optional() })
-  .transform(({ date, dateTime }) => dateTime ?? date);
+  .object({ date: z.iso.date().optional(), dateTime: isoDateTimeSchema.optional() })
+  .transform(({ date, dateTime }) => (dateTime ? toInstant(Date.parse(dateTime)) : date));
 
 // A cancelled item may have only its id and status.
 const eventSchema = z.object({
