@@ -102,5 +102,5 @@ export function EventFacts({ occurrence }: { occurrence: Occurrence }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start", paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
 });
