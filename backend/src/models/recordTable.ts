@@ -134,7 +134,7 @@ export class RecordTable<R extends RecordBase> {
   }
 
   private decodeRow(row: unknown[]): R {
-    const record = { ...this.emptyRecord };
+    const record: Record<string, unknown> = { ...this.emptyRecord };
     this.columns.forEach(({ field, encoding }, index) => {
       record[field] = decodeValue(row[index], encoding);
     });
