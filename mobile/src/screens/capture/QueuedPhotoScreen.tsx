@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { Card, createThemedStyles, RADIUS, Text, useTheme } from "@wrenhouse/ui";
-import { ActivityIndicator, View } from "react-native";
+import { Card, Text, useTheme } from "@wrenhouse/ui";
+import { ActivityIndicator } from "react-native";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/layout";
+import { ProgressBar } from "../../components/ProgressBar";
 import { Screen } from "../../components/Screen";
 import { useDevice } from "../../hooks/useDevice";
 import { useIsOnline } from "../../hooks/useSyncEngine";
@@ -10,23 +11,6 @@ import { useUploadQueue } from "../../hooks/useUploads";
 import type { Upload } from "../../uploads/upload";
 import { PhotoPreview } from "./PhotoPreview";
 import { useUploadStatus } from "./useUploadStatus";
-
-function ProgressBar({ fraction }: { fraction: number }) {
-  const styles = useStyles();
-  const percent = Math.round(fraction * 100);
-  return (
-    <View
-      role="progressbar"
-      aria-label="Upload"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.bar, { width: `${percent}%` }]} />
-    </View>
-  );
-}
 
 function UploadActions({ upload }: { upload: Upload }) {
   const navigation = useNavigation();
@@ -71,7 +55,7 @@ export function QueuedPhotoScreen({ upload }: { upload: Upload }) {
             {status}
           </Text>
         </Row>
-        {isUnderWay && <ProgressBar fraction={upload.progress ?? 0} />}
+        {isUnderWay && <ProgressBar label="Upload" fraction={upload.progress ?? 0} />}
         <Text variant="caption" color="secondary">
           {upload.failureMessage ?? reassurance}
         </Text>
@@ -79,8 +63,3 @@ export function QueuedPhotoScreen({ upload }: { upload: Upload }) {
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  track: { height: 6, overflow: "hidden", borderRadius: RADIUS.round, backgroundColor: colors.fill },
-  bar: { height: "100%", backgroundColor: colors.accent },
-}));
