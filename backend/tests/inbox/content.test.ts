@@ -49,6 +49,16 @@ function drawFlyer() {
   return sharp(Buffer.from(svg)).flatten({ background: "white" });
 }
 
+function packBits(greyPixels, width) {
+  const bytesPerRow = Math.ceil(width / 8);
+  const bytes = Buffer.alloc(bytesPerRow * (greyPixels.length / width));
+  for (const [index, grey] of greyPixels.entries()) {
+    const [row, column] = [Math.floor(index / width), index % width];
+    if (grey > 127) bytes[row * bytesPerRow + Math.floor(column / 8)] |= 0x80 >> (column % 8);
+  }
+  return bytes;
+}
+
 function sendAttachment(content) {
   const attachments = [{ filename: "file", contentType: "application/octet-stream", content }];
   return sendAndWait(server, parent, {
@@ -73,6 +83,16 @@ describe("attachments labelled application/octet-stream", () => {
     const dictionary =
       "/Subtype /Image /Width 900 /Height 600 /ColorSpace /DeviceRGB /BitsPerComponent 8 /Filter /FlateDecode";
     const pdf = buildPdf("900 0 0 600 0 0 cm /Scan Do", dictionary, pixels);
+    expect((await sendAttachment(pdf)).drafts).toMatchObject([FLYER_DRAFT]);
+  });
+
+  test.each([
+    ["a 1-bit image", "/ColorSpace /DeviceGray"],
+    ["a stencil mask", "/ImageMask true"],
+  ])("a black-and-white scan that is stored as %s is read", async (_description, colorEntry) => {
+    const bits = deflateSync(packBits(await drawFlyer().greyscale().raw().toBuffer(), 900));
+    const dictionary = `/Subtype /Image /Width 900 /Height 600 ${colorEntry} /BitsPerComponent 1 /Filter /FlateDecode`;
+    const pdf = buildPdf("900 0 0 600 0 0 cm /Scan Do", dictionary, bits.toString("latin1"));
     expect((await sendAttachment(pdf)).drafts).toMatchObject([FLYER_DRAFT]);
   });
 

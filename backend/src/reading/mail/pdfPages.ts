@@ -1,15 +1,13 @@
-import { extractImages, getDocumentProxy } from "unpdf";
+import { getDocumentProxy } from "unpdf";
 import type { PositionedLine } from "../page/positionedLine";
+import { encodePageScan, type PdfPageProxy } from "./pdfScans";
 
 const MAX_IMAGE_PIXELS = 60_000_000;
-const MAX_SCAN_SIDE_PIXELS = 2400;
 /** A page with less text than this is treated as a scan, which can still carry a stamp or a page number. */
 const MIN_TEXT_LENGTH = 30;
 // Horizontal gaps between text items, as fractions of the font size.
 const MIN_WORD_GAP = 0.12;
 const MIN_CELL_GAP = 0.9;
-
-type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 
 /** A page has a text layer, or else a scanned image for OCR. */
 export type PdfPage = { lines: PositionedLine[] } | { image: Buffer };
@@ -26,8 +24,7 @@ function appendTextItem(lines: PositionedLine[], item: PositionedLine): void {
   }
 }
 
-async function readTextLayer(document: PdfDocument, pageNumber: number): Promise<PositionedLine[]> {
-  const page = await document.getPage(pageNumber);
+async function readTextLayer(page: PdfPageProxy): Promise<PositionedLine[]> {
   const viewport = page.getViewport({ scale: 1 });
   const lines: PositionedLine[] = [];
   for (const item of (await page.getTextContent()).items) {
@@ -42,17 +39,6 @@ async function readTextLayer(document: PdfDocument, pageNumber: number): Promise
   return lines;
 }
 
-async function encodeLargestImage(document: PdfDocument, pageNumber: number): Promise<Buffer | undefined> {
-  const images = await extractImages(document, pageNumber);
-  const [image] = images.sort((left, right) => right.data.length - left.data.length);
-  if (!image) return undefined;
-  const { default: sharp } = await import("sharp");
-  return sharp(image.data, { raw: image })
-    .resize(MAX_SCAN_SIDE_PIXELS, MAX_SCAN_SIDE_PIXELS, { fit: "inside", withoutEnlargement: true })
-    .png()
-    .toBuffer();
-}
-
 export async function readPdfPages({ bytes, maxPages }: { bytes: Uint8Array; maxPages: number }) {
   const document = await getDocumentProxy(new Uint8Array(bytes), {
     maxImageSize: MAX_IMAGE_PIXELS,
@@ -61,9 +47,10 @@ export async function readPdfPages({ bytes, maxPages }: { bytes: Uint8Array; max
   try {
     const pages: PdfPage[] = [];
     for (let pageNumber = 1; pageNumber <= Math.min(document.numPages, maxPages); pageNumber++) {
-      const lines = await readTextLayer(document, pageNumber);
+      const page = await document.getPage(pageNumber);
+      const lines = await readTextLayer(page);
       const hasText = lines.map(({ text }) => text).join("").length >= MIN_TEXT_LENGTH;
-      const image = hasText ? undefined : await encodeLargestImage(document, pageNumber);
+      const image = hasText ? undefined : await encodePageScan(page);
       pages.push(image ? { image } : { lines });
     }
     return { pages, pageCount: document.numPages };
