@@ -137,6 +137,14 @@ describe("calendar invitations", () => {
     ]);
   });
 
+  test.each([
+    ["is truncated", "END:VCALENDAR"],
+    ["has no date", "DTSTART:20270406T150000Z"],
+  ])("an invitation that %s gives a notice", async (_description, removedLine) => {
+    const { notices } = await unpackEmail(Buffer.from(composeInvitation("REQUEST").replace(removedLine, "")));
+    expect(notices).toEqual(["An attachment is a damaged invitation, so it wasn't read."]);
+  });
+
   test("a cancelled invitation is a cancellation", async () => {
     expect(await readFindings(composeInvitation("CANCEL"))).toMatchObject([{ update: { action: "cancel" } }]);
   });

@@ -1,5 +1,6 @@
 import type { Attachment } from "postal-mime";
 import { cleanLine } from "./characters";
+import { hasDatedEvent } from "./invitations";
 
 const MAX_ATTACHMENT_MEGABYTES = 10;
 /** Smaller images are logos, icons and tracking pixels. */
@@ -43,6 +44,8 @@ export function classifyAttachments(attachments: Attachment[]): { files: Attache
 
     if (bytes.length > MAX_ATTACHMENT_MEGABYTES * 1024 ** 2) {
       notices.push(`${label} is over ${MAX_ATTACHMENT_MEGABYTES} MB, so it was ignored.`);
+    } else if (kind === "invitation" && !hasDatedEvent(bytes)) {
+      notices.push(`${label} is a damaged invitation, so it wasn't read.`);
     } else if (kind) {
       files.push({ kind, label, bytes });
     } else {

@@ -10,6 +10,7 @@ import { getReferenceDay, type ReadingContext } from "../text";
 
 /** How far ahead the time zone rules of an invitation are worked out. */
 const ZONE_WINDOW_DAYS = 730;
+const ICS_DATE = /\d{8}/;
 const UNSUPPORTED_REPEAT_WARNING = {
   field: "rrule",
   message: "This repeats in an unusual way. Only its first date is here.",
@@ -48,6 +49,18 @@ function listFindings(icsText: string, context: ReadingContext): Finding[] {
       update: describeUpdate(event, isCancellation),
     };
   });
+}
+
+/** False for a calendar file that is truncated, or has no event with a date. */
+export function hasDatedEvent(icsBytes: Uint8Array): boolean {
+  try {
+    return parseComponents(icsBytes)
+      .filter(({ name }) => name === "vevent")
+      .some((event) => ICS_DATE.test(getValue(event, "dtstart") || getValue(event, "recurrence-id")));
+  } catch (error) {
+    if (error instanceof CalendarContentError) return false;
+    throw error;
+  }
 }
 
 /** A damaged invitation gives nothing, which leaves the text of its email to be read. */
