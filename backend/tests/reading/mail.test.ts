@@ -150,6 +150,17 @@ describe("calendar invitations", () => {
   });
 });
 
+test("a HEIC picture gives a notice that names the formats that are read", async () => {
+  const message = composeMultipart("Content-Type: image/heic\n\n\0\0\0\x18ftypheic");
+  expect((await unpackEmail(Buffer.from(message))).notices).toEqual([expect.stringContaining("JPEG, PNG")]);
+});
+
+test("a note keeps the event that precedes its instruction", async () => {
+  const note = "Recital is May 3 at 4 pm. Remind me to buy flowers on May 2 at 9 am.";
+  const message = composeMessage(`${note}\n\nFrom: Ines <ines@example.org>\nSubject: News\n\nHello.`);
+  expect(await summarizeEmail(message)).toEqual(["Buy flowers @ 05-02 09:00", "Recital @ 05-03 16:00"]);
+});
+
 test("an email with only a subject is read", async () => {
   expect(await summarizeEmail(composeMessage("", "text/plain", "Vet May 3 at 4"))).toEqual([
     "Vet @ 05-03 16:00",

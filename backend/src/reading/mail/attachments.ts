@@ -11,7 +11,7 @@ const SIGNATURE_BYTES = 32;
 /** Senders often label a file application/octet-stream, so its first bytes decide. They are matched as Latin-1. */
 const FILE_SIGNATURES = [
   { kind: "pdf", pattern: /^\s*%PDF-/ },
-  { kind: "image", pattern: /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftyp(hei|mif|avif))/s },
+  { kind: "image", pattern: /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP)/s },
   { kind: "invitation", pattern: /BEGIN:VCALENDAR/i },
 ] as const;
 
@@ -49,7 +49,7 @@ export function classifyAttachments(attachments: Attachment[]): { files: Attache
     } else if (kind) {
       files.push({ kind, label, bytes });
     } else {
-      notices.push(`${label} wasn't read. Only PDFs, pictures and invitations are.`);
+      notices.push(`${label} wasn't read. Only PDFs, invitations and JPEG, PNG, WebP or GIF pictures are.`);
     }
   }
   return { files, notices };

@@ -7,6 +7,7 @@ import type { EmailMessage } from "./emailContent";
 
 const INSTRUCTION = pattern`\b(?:remind \w+|(?:add|set) an? (?:task|reminder)|(?:i |we )?(?:need|have) to|don't forget|remember to)\b.*`;
 
+const SENTENCE_BOUNDARY = /(?<=[.!?]) /;
 const LEAD_TIME = pattern`\b(the|a|\d\d?) (day|night|week)s? before\b.*`;
 const REMINDER_REQUEST = pattern`^(?:please )?remind (?:me|us)\b`;
 
@@ -26,10 +27,17 @@ function replaceLeadTime(instruction: string, eventDay: Day): string {
   });
 }
 
+/** Keeps the sentences before the one that holds an instruction. */
+function removeInstruction(text: string): string {
+  const sentences = text.split(SENTENCE_BOUNDARY);
+  const instructionIndex = sentences.findIndex((sentence) => INSTRUCTION.test(sentence));
+  return instructionIndex < 0 ? text : sentences.slice(0, instructionIndex).join(" ");
+}
+
 /** A forwarder's instruction, such as "remind me to buy a card", is read as if it had been spoken. */
 export function readNote({ blocks }: EmailMessage, context: ReadingContext, eventDay?: Day): Finding[] {
   const instructions = blocks.flatMap(({ text }) => INSTRUCTION.exec(text)?.[0] ?? []);
-  const otherBlocks = blocks.filter(({ text }) => !INSTRUCTION.test(text));
+  const otherBlocks = blocks.map((block) => ({ ...block, text: removeInstruction(block.text) }));
   return [
     ...instructions.flatMap((instruction) =>
       readProposals(eventDay ? replaceLeadTime(instruction, eventDay) : instruction, context),
