@@ -2,7 +2,7 @@ import path from "node:path";
 import { pool as createProcessPool, type Pool } from "workerpool";
 import { FairQueue } from "./fairQueue";
 
-const IDLE_TIMEOUT_MS = 120_000;
+const DEFAULT_IDLE_TIMEOUT_MS = 120_000;
 const MAX_WORKER_HEAP_MB = 768;
 
 /** Where the scripts of src/workers are: built JavaScript in production, TypeScript under a loader elsewhere. */
@@ -18,6 +18,8 @@ export interface WorkerTask {
   method: string;
   /** Counted from when the task starts running. On timeout the process is killed. */
   timeoutMs: number;
+  /** How long the process stays loaded without work. It is read from the task that starts the process. */
+  idleTimeoutMs?: number;
 }
 
 type WorkerMethod = (input: never) => unknown;
@@ -34,6 +36,7 @@ export interface WorkerPool {
 interface ScriptRunner {
   processPool: Pool;
   queue: FairQueue;
+  idleTimeoutMs: number;
   idleTimer?: NodeJS.Timeout;
 }
 
@@ -54,7 +57,7 @@ async function executeTask(processPool: Pool, task: WorkerTask, input: unknown):
 export function createWorkerPool(scripts: WorkerScripts): WorkerPool {
   const runners = new Map<string, ScriptRunner>();
 
-  function startRunner(script: string): ScriptRunner {
+  function startRunner({ script, idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS }: WorkerTask): ScriptRunner {
     const processPool = createProcessPool(path.join(scripts.directory, script + scripts.extension), {
       workerType: "process",
       maxWorkers: 1,
@@ -63,7 +66,7 @@ export function createWorkerPool(scripts: WorkerScripts): WorkerPool {
         serialization: "advanced",
       },
     });
-    const runner = { processPool, queue: new FairQueue(1) };
+    const runner = { processPool, queue: new FairQueue(1), idleTimeoutMs };
     runners.set(script, runner);
     return runner;
   }
@@ -81,7 +84,7 @@ export function createWorkerPool(scripts: WorkerScripts): WorkerPool {
       familyId: string,
       input: Parameters<Method>[0],
     ): Promise<Awaited<ReturnType<Method>>> {
-      const runner = runners.get(task.script) ?? startRunner(task.script);
+      const runner = runners.get(task.script) ?? startRunner(task);
       const isCurrent = () => runners.get(task.script) === runner;
       clearTimeout(runner.idleTimer);
       try {
@@ -93,7 +96,7 @@ export function createWorkerPool(scripts: WorkerScripts): WorkerPool {
         return result as Awaited<ReturnType<Method>>;
       } finally {
         if (isCurrent() && runner.queue.isIdle) {
-          runner.idleTimer = setTimeout(() => void stopRunner(task.script), IDLE_TIMEOUT_MS).unref();
+          runner.idleTimer = setTimeout(() => void stopRunner(task.script), runner.idleTimeoutMs).unref();
         }
       }
     },

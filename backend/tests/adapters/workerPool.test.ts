@@ -1,4 +1,5 @@
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import { FairQueue } from "../../src/adapters/fairQueue";
 import { createWorkerPool } from "../../src/adapters/workerPool";
 
@@ -25,6 +26,13 @@ test("a task that times out does not block the next", async () => {
     runMethod("countBytes", Buffer.alloc(3)),
   ]);
   expect(results).toMatchObject([{ reason: { name: "TimeoutError" } }, { value: 3 }]);
+});
+
+test("a worker exits after its idleTimeoutMs", async () => {
+  const task = { script: "sampleWorker", method: "getProcessId", timeoutMs: 30_000, idleTimeoutMs: 1 };
+  const firstProcessId = await pool.run(task, "family");
+  await sleep(task.idleTimeoutMs);
+  expect(await pool.run(task, "family")).not.toBe(firstProcessId);
 });
 
 test("a family with one job does not wait for another family's backlog", async () => {

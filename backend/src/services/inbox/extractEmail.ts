@@ -1,4 +1,4 @@
-import type { EmailText, InboundEmail } from "@wrenhouse/domain";
+import { DAY_MS, type EmailText, type InboundEmail } from "@wrenhouse/domain";
 import type { Caller, FamilyScope } from "../../context";
 import { getRawEmail } from "../../models/inboundEmails";
 import type { AttachedFile } from "../../reading/mail/attachments";
@@ -12,8 +12,10 @@ import { emailRules } from "./emailRules";
 const MAX_FILES = 10;
 const MAX_PDF_PAGES = 20;
 
-const UNPACK_TASK = { script: "mailWorker", method: "unpackEmail", timeoutMs: 30_000 };
-const PLAIN_TEXT_TASK = { ...UNPACK_TASK, method: "extractPlainText" };
+// Emails arrive hours apart, and starting this worker takes longer than reading one.
+const MAIL_WORKER = { script: "mailWorker", timeoutMs: 30_000, idleTimeoutMs: DAY_MS };
+const UNPACK_TASK = { ...MAIL_WORKER, method: "unpackEmail" };
+const PLAIN_TEXT_TASK = { ...MAIL_WORKER, method: "extractPlainText" };
 const PDF_TASK = { script: "pdfWorker", method: "readPdfPages", timeoutMs: 30_000 };
 
 async function listPages(scope: FamilyScope, file: AttachedFile, content: EmailContent): Promise<PdfPage[]> {
