@@ -68,6 +68,12 @@ test("a message that is delivered twice counts once", async () => {
   expect(await parent.list("/drafts")).toHaveLength(1);
 });
 
+test("two messages that share a Message-ID but not a subject are both kept", async () => {
+  await sendEmail(server, parent, { messageId: "<reused@example.com>", subject: "Choir" });
+  await sendEmail(server, parent, { messageId: "<reused@example.com>", subject: "Chess" });
+  expect(await waitForSettledInbox(parent)).toMatchObject([{ subject: "Choir" }, { subject: "Chess" }]);
+});
+
 test("mail with nothing in it is parsed, and is not charged", async () => {
   const email = await sendAndWait(server, parent, { subject: "", text: "" });
   expect(email).toMatchObject({ status: "parsed", drafts: [] });

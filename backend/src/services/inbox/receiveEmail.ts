@@ -90,7 +90,9 @@ export async function startReceiving(context: AppContext): Promise<() => Promise
     await waitForTurn(delivery);
     const { subject, messageId } = await readHeaders(raw);
     const authentication = await authenticateSender(delivery);
-    const message = { raw, subject, authentication, fingerprint: messageId || hash("sha256", raw) };
+    // The subject is included because a faulty sender can reuse one Message-ID for different messages.
+    const fingerprint = messageId ? `${messageId} ${subject}` : hash("sha256", raw);
+    const message = { raw, subject, authentication, fingerprint };
     for (const recipient of recipients) {
       await waitForTurn(delivery);
       const family = findFamilyByInboxAddress(database, recipient);
