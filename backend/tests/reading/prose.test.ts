@@ -53,6 +53,11 @@ test.each([
   ["Consent forms are due on March 19.", "Return consent forms | 03-19"],
   ["Amount due: $41.10\nDue date: 3/19/2027", "Pay Hill Water bill ($41.10) | 03-19"],
   ["Your parking permit ends on March 19. Please renew the permit by then.", "Renew the permit | 03-19"],
+  ["Pupils have until March 19 to hand in the poster.", "Hand in the poster | 03-19"],
+  ["Your museum pass expires on March 19.", "Renew museum pass | 03-19"],
+  ["Team jerseys need to be back by March 19.", "Return team jerseys | 03-19"],
+  ["I need consent slips back no later than March 19.", "Send consent slips | 03-19"],
+  ["There's a $12 locker fee, due March 19.", "Pay $12 locker fee | 03-19"],
   ["Could you bring a spare jumper?", "Bring a spare jumper"],
 ])("a task is read from %j", (text, expected) => {
   expect(summarizeText(text, { senderName: "Hill Water" })).toEqual([`task | ${expected}`]);

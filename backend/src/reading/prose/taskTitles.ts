@@ -2,24 +2,36 @@ import { cleanTitle, createWordSet, foldText, pattern, splitWords } from "../tex
 import { listContextTitles } from "./contextTitles";
 import type { Passage, ProseDocument } from "./passage";
 import { joinTokens, splitRuns, type Token } from "./tokens";
-import { ACTION_VERBS, containsWord, EVENT_NOUNS, hasWord, MESSAGE_WORDS, PAYMENT_NOUNS } from "./vocabulary";
+import {
+  ACTION_VERBS,
+  containsWord,
+  EVENT_NOUNS,
+  hasWord,
+  MESSAGE_WORDS,
+  PAPERWORK_NOUNS,
+  PAYMENT_NOUNS,
+} from "./vocabulary";
 
 const MAX_ACTION_WORDS = 10;
 const REPLY_CUE = pattern`\b(?:rsvps?|r\.s\.v\.p|regrets|respond|reply|let(?: \S+){1,3} know|head ?count)\b`;
-export const MISSING_ITEM_CUE = pattern`\b(?:we|i)(?:'re|'ll| are| will)?(?: still| also)? (?:need|missing|require|(?:have not|haven't)(?: yet)? received)\b(?! to| your help| volunteers)`;
-const PAPERWORK = pattern`\w (?:form|slip|waiver)s?$`;
-const RETURN_CUE = pattern`\b(?:returned|(?:due|come) back)\b`;
+export const MISSING_ITEM_CUE = pattern`\b(?:we|i)(?:'re|'ll| are| will)?(?: still| also)? (?:need|missing|require|(?:have not|haven't)(?: yet)? received)\b(?! to| your help|(?: \w+){0,2} (?:volunteer|chaperone|helper|driver)s)`;
+const PAPERWORK = pattern`\w (?:${[...PAPERWORK_NOUNS].join("|")})s?$`;
+const EXPIRY_CUE = pattern`\bexpires?\b`;
+const RETURN_CUE = pattern`\b(?:returned|(?:due|come|be) back)\b`;
 const MONEY = String.raw`[$£€]\d[\d,]*(?:\.\d\d)?`;
 const AMOUNT_DUE = pattern`\b(?:amount due|total due|balance due|new balance|total|bill of|payment of)\W{0,4}(?:is )?(${MONEY})`;
 const WORDS_BEFORE_ACTION = createWordSet(
-  "please, kindly, to, you, must, should, can, and, also, just, so, him, her, them, child",
+  "please, kindly, to, you, must, should, can, could, would, and, also, just, so, him, her, them, child",
 );
 const ACTION_END_WORDS = createWordSet(
   "by, before, no, so, if, when, because, as, is, are, will, using, via, through, within, until, earliest, asap",
 );
 const SUBJECT_END_WORDS = createWordSet(
-  "due, deadline, by, before, that, closes, close, expires, expire, ends",
+  "due, deadline, back, no, by, before, that, closes, close, expires, expire, ends",
 );
+const RENEWABLE_NOUNS = createWordSet(`
+  card, certificate, coverage, insurance, lease, licence, license, membership, pass, passport, permit, plan, policy,
+  prescription, registration, subscription, warranty`);
 const DEADLINE_WORDS = createWordSet("date, reminder, friendly, note, later");
 /** Words that do not say what a task is about. */
 const VAGUE_WORDS = createWordSet(`
@@ -87,10 +99,17 @@ function appendTopic(title: string, topic: string): string {
   return foldText(topic).includes(foldText(title)) ? topic : `${cleanTitle(title)} for ${topic}`;
 }
 
+/** `subject` keeps its first capital only if it has others, as a name does. */
+function prependVerb(verb: string, subject: string): string {
+  return `${verb} ${subject.replace(/^\p{Lu}(?=\P{Lu}*$)/u, (letter) => letter.toLowerCase())}`;
+}
+
 function describeTask(passage: Passage, eventTitle: string | undefined): string {
   const { statement, document } = passage;
   const { tokens, text, fields } = statement;
-  const [topic = eventTitle ?? document.senderName] = listContextTitles(passage);
+  const [topic = eventTitle ?? document.senderName] = listContextTitles(passage).filter(
+    (title) => !isVague(title),
+  );
   if (REPLY_CUE.test(text)) return `RSVP for ${eventTitle ?? topic}`;
 
   const verb = findActionVerb(tokens);
@@ -110,7 +129,8 @@ function describeTask(passage: Passage, eventTitle: string | undefined): string 
   if (isPayment) return purpose ? `Pay ${subject} for ${purpose}` : describeBill(document);
   if (MISSING_ITEM_CUE.test(text) && !isVague(subject)) return `Send ${subject}`;
   if (PAPERWORK.test(subject) || (RETURN_CUE.test(text) && !isVague(subject)))
-    return `Return ${subject.replace(/^\p{Lu}(?=\P{Lu}*$)/u, (letter) => letter.toLowerCase())}`;
+    return prependVerb("Return", subject);
+  if (EXPIRY_CUE.test(text) && containsWord(subject, RENEWABLE_NOUNS)) return prependVerb("Renew", subject);
   return isVague(subject) ? appendTopic(subject, topic) : subject;
 }
 

@@ -7,9 +7,13 @@ import { findActionVerb, MISSING_ITEM_CUE, readTaskTitle } from "./taskTitles";
 import { getPrecedingWords, type Token } from "./tokens";
 import { containsWord, PAYMENT_NOUNS } from "./vocabulary";
 
-const DEADLINE_PREPOSITION = pattern`(?<!\b(?:stop|drop|come|swing|pop|followed|arrive|appear|delivered|there) )\b(?:by|before|later than)(?: the| end of day| on)*$`;
+/** After these words, "by" sets no deadline for the reader. */
+const NON_DEADLINE_WORD = toAlternation(`
+  (?:stop|drop|pop)(?:s|ping)?, com(?:es?|ing), swing(?:s|ing)?, arriv(?:es?|ing), followed, appear, delivered, there`);
+const DEADLINE_PREPOSITION = pattern`(?<!\b${NON_DEADLINE_WORD} )\b(?:by|before|later than)(?: the| end of day| on)*$`;
 const DEADLINE_CUE = pattern`\b${toAlternation(`
   due(?! to), (?:is|are) due, payable, deadline, rsvps?, overdue, (?:last|final) (?:day|chance) to, expires?, cut-?off,
+  ha(?:s|ve) until, hold (?:it|them|your \\w+) until,
   (?:must|should|needs? to|ha(?:s|ve) to) (?:come back|be (?:returned|submitted|paid|completed|\\w+ (?:in|back))),
   (?:registration|sign-?ups?|orders?|ordering|enrollment|entries|applications|sales|store)(?: \\w+){0,4} (?:closes?|ends?)`)}\b`;
 const REQUEST_CUE = pattern`\b${toAlternation(`

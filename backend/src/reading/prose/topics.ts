@@ -2,6 +2,7 @@ import { findDatePhrases, removeDatePhrases } from "../dates";
 import { cleanTitle, foldText, type ReadingContext } from "../text";
 import { containsWord, EVENT_NOUNS, hasWord, MESSAGE_WORDS } from "./vocabulary";
 
+const REQUEST_LEAD_IN = /^(it's )?time (to|for) /i;
 const TOPIC_SEPARATOR = /[:|!?()]| [-–—@] /;
 
 function trimMessageWords(text: string): string {
@@ -18,6 +19,10 @@ function trimMessageWords(text: string): string {
 /** Returns what a subject or heading is about: "Reminder: Swim gala is Friday!" gives "Swim gala". May be "". */
 export function extractTopic(text: string, context: ReadingContext): string {
   const undatedText = removeDatePhrases(text, findDatePhrases(text, context));
-  const parts = undatedText.split(TOPIC_SEPARATOR).map(trimMessageWords).filter(Boolean);
+  const parts = undatedText
+    .replace(REQUEST_LEAD_IN, "")
+    .split(TOPIC_SEPARATOR)
+    .map(trimMessageWords)
+    .filter(Boolean);
   return parts.find((part) => containsWord(part, EVENT_NOUNS)) ?? parts[0] ?? "";
 }

@@ -20,14 +20,17 @@ export const EVENT_NOUNS: ReadonlySet<string> = new Set([
     parade, photo, physical, picnic, picture, playdate, playoff, potluck, presentation, prom, quiz, rally, reception,
     recital, release, repair, retreat, reunion, screening, scrimmage, seminar, showcase, shower, sleepover, social, storytime,
     surgery, testing, therapy, tournament, tryout, tune-up, tutoring, vacation, vaccination, wedding,
-    baseball, basketball, football, hockey, judo, lacrosse, soccer, softball, swimming, tennis, volleyball, yoga`),
+    b-day, babysitting, bday, bonfire, camping, communion, excursion, lock-in, matinee, meetup, nativity, shoot, try-out,
+    badminton, baseball, basketball, bowling, cheerleading, climbing, cricket, football, golf, hockey, judo, lacrosse,
+    netball, rugby, skating, skiing, sledding, soccer, softball, swim, swimming, t-ball, taekwondo, tennis, volleyball,
+    wrestling, yoga`),
 ]);
 
 export const PLACE_NOUNS = createWordSet(`
   academy, airport, aquarium, arena, auditorium, beach, building, cafe, cafeteria, campground, campus, center, centre,
   chapel, church, classroom, clinic, clubhouse, college, commons, complex, court, courtyard, diamond, dojo,
   elementary, farm, field, fieldhouse, gallery, garden, ground, gym, gymnasium, hall, high, hospital, hotel, house, hs,
-  inn, lab, lake, lawn, library, lobby, lodge, lot, mosque, museum, office, park, pavilion, pitch, place, playground,
+  inn, lab, lake, lawn, library, lobby, lodge, lot, mosque, museum, office, orchard, park, pavilion, pitch, place, planetarium, playground,
   plaza, pool, restaurant, rink, room, school, shelter, stadium, station, studio, suite, synagogue, temple, theater,
   theatre, track, trailhead, university, ymca, zoo, zoom,
   ave, avenue, blvd, boulevard, ct, dr, drive, highway, hwy, lane, ln, parkway, rd, road, route, st, street, way`);
@@ -41,7 +44,9 @@ export const SCHEDULING_VERBS = createWordSet(`
 export const ACTION_VERBS = createWordSet(`
   add, apply, book, bring, buy, call, collect, complete, confirm, donate, drop, email, enroll, enrol, file, fill, finish,
   hand, label, mail, order, pack, pay, pick, pre-order, preorder, print, provide, purchase, register, renew, reserve, return,
-  schedule, send, sign, submit, turn, update, upload, verify, volunteer, vote`);
+  schedule, send, sign, submit, transfer, turn, update, upload, venmo, verify, volunteer, vote, zelle`);
+
+export const PAPERWORK_NOUNS = createWordSet("form, log, packet, sheet, slip, waiver");
 
 export const PAYMENT_NOUNS = createWordSet(`
   amount, balance, bill, cost, deposit, dues, fee, installment, instalment, invoice, minimum, money, payment, premium,
@@ -50,7 +55,7 @@ export const PAYMENT_NOUNS = createWordSet(`
 /** Words of subjects and headings that describe the message rather than what it is about. */
 export const MESSAGE_WORDS = createWordSet(`
   a, about, action, ahead, alert, all, an, announcement, are, at, available, been, booked, calendar, canceled,
-  cancellation, cancelled, change, changed, coming, confirm, confirmation, confirmed, date, detail, don't, due, enrolled, enrollment,
+  cancellation, cancelled, change, changed, coming, confirm, confirmation, confirmed, courtesy, date, detail, don't, due, enrolled, enrollment,
   event, few, for, forget, friendly, from, fyi, glance, has, heads, important, info, information, invitation,
   invite, invited, is, it's, join, key, looking, mark, message, month, moved, needed, new, news, newsletter, next, note,
   notice, notification, now, of, on, our, please, postponed, question, quick, ready, receipt, registered,

@@ -1,6 +1,6 @@
 import { createWordSet } from "../text";
 import type { Token } from "./tokens";
-import { ACTION_VERBS, EVENT_NOUNS, hasWord, SCHEDULING_VERBS } from "./vocabulary";
+import { ACTION_VERBS, EVENT_NOUNS, hasWord, PAPERWORK_NOUNS, SCHEDULING_VERBS } from "./vocabulary";
 
 const FUNCTION_TAGS = [
   "Determiner",
@@ -12,7 +12,7 @@ const FUNCTION_TAGS = [
   "Condition",
 ];
 const FUNCTION_WORDS = createWordSet(`
-  my, our, your, his, her, their, its, all, any, each, please, due, payable, there, here, just, also, now, still,
+  my, our, your, his, her, their, its, all, any, each, please, due, payable, there, there's, here, here's, just, also, now, still,
   again, only, upcoming, next, following, hi, hello, dear, yes, ok, okay, sure, itself, instead, year's, month's, season's, vs, versus, against, @`);
 const INTERJECTIONS = createWordSet("great, perfect, lovely, wonderful, sorry, thanks, congratulations");
 const LIGHT_VERBS = createWordSet("has, have, having, hosting, holding, need, needs, works, sounds");
@@ -23,6 +23,10 @@ const WORDS_BEFORE_NOUN = createWordSet("a, an, the, my, our, your, his, their, 
 
 export function isCapitalized({ text }: Token): boolean {
   return /^\p{Lu}/u.test(text);
+}
+
+export function isPersonalPronoun({ tags }: Token): boolean {
+  return tags.has("Pronoun") && !tags.has("Possessive");
 }
 
 function isFunctionWord({ word, tags }: Token): boolean {
@@ -58,12 +62,15 @@ function isVerb(token: Token, previous: Token | undefined, following: Token[]): 
   if (WORDS_BEFORE_VERB.has(previousWord)) return tags.has("Verb") || ACTION_VERBS.has(word);
   if (WORDS_BEFORE_NOUN.has(previousWord) || isPartOfName(token, previous, following)) return false;
   if (SCHEDULING_VERBS.has(word) || isAuxiliary(token)) return true;
+  if (!previous && following[0]?.tags.has("Copula")) return false;
   if (previousWord === "to") return tags.has("Verb");
 
   const followsNoun = previousWord !== "" && previous?.role === "content";
   if (word === "meet") return !followsNoun;
   // A singular noun cannot be the subject of a bare verb, so the "check" of "retainer check" is a noun.
-  const isCompoundNoun = followsNoun && tags.has("Infinitive") && !previous.tags.has("Plural");
+  const isCompoundNoun =
+    followsNoun &&
+    (hasWord(PAPERWORK_NOUNS, word) || (tags.has("Infinitive") && !previous.tags.has("Plural")));
   const modifiesNoun = (!followsNoun || tags.has("Gerund")) && continuesNounPhrase(following);
   return tags.has("Verb") && !hasWord(EVENT_NOUNS, word) && !isCompoundNoun && !modifiesNoun;
 }
