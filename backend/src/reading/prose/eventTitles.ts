@@ -1,9 +1,16 @@
 import { findMemberMentions } from "../names";
 import { createWordSet, pattern } from "../text";
 import { measureTitleOverlap } from "./duplicates";
-import { INVITATION_GOVERNOR, listNounPhrases, listPlaces, namesEvent, type NounPhrase } from "./nounPhrases";
+import {
+  findDestination,
+  INVITATION_GOVERNOR,
+  listNounPhrases,
+  listPlaces,
+  namesEvent,
+  type NounPhrase,
+} from "./nounPhrases";
 import type { ProseDocument } from "./passage";
-import { isFragment, type Statement } from "./statements";
+import { isFragment, removeReasonClause, type Statement } from "./statements";
 import { joinTokens, splitRuns, type Token } from "./tokens";
 import { hasWord, MESSAGE_WORDS, SCHEDULING_VERBS } from "./vocabulary";
 import { isCapitalized } from "./wordRoles";
@@ -25,6 +32,7 @@ const TIME_NOUNS = createWordSet("day, time, week, night, evening, morning, afte
 const REMINDER_LEAD_IN = pattern`^.*\b(?:reminder|confirmation|confirming) (?:about |of |for )?(?:the |your |our )?`;
 const DURATION_UNIT = pattern`^(?:min|minute|hr|hour)s?$`;
 const CLOSURE = pattern`\bno school\b|\b(?:is|are|be) closed\b`;
+const SIGN_UP_OPENING = pattern`\b(registration|sign-?ups?|enroll?ment|booking)(?: \S+){0,6} opens?\b`;
 export const OPPONENT = pattern`^(?:vs?\.?|versus|at|@) `;
 
 /** The words of a list line other than its date, its place and who it is for. */
@@ -111,6 +119,17 @@ export function readSentenceTitle(tokens: Token[], document: ProseDocument): str
   return isComplement ? joinTokens(withComplement) : best.text;
 }
 
+function readProseTitle({ text, tokens }: Statement, document: ProseDocument): string {
+  const title = readSentenceTitle(removeReasonClause(tokens), document);
+  const signUpNoun = SIGN_UP_OPENING.exec(text)?.[1];
+  if (signUpNoun)
+    return title.includes(signUpNoun)
+      ? `${title} opens`
+      : `${signUpNoun} opens for ${title || document.topic}`;
+  const destination = findDestination(tokens);
+  return title === "" && destination ? `${destination.text} trip` : title;
+}
+
 /** Returns the title that `statement` itself gives, or "". */
 export function readOwnTitle(statement: Statement, document: ProseDocument): string {
   const { text, tokens, fields } = statement;
@@ -123,5 +142,5 @@ export function readOwnTitle(statement: Statement, document: ProseDocument): str
     return /school/i.test(text)
       ? "No school"
       : `${listNounPhrases(tokens).find(({ governor }) => governor === "")?.text ?? document.senderName} closed`;
-  return readSentenceTitle(tokens, document);
+  return readProseTitle(statement, document);
 }

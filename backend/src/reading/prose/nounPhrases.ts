@@ -1,7 +1,7 @@
 import { createWordSet, pattern } from "../text";
 import { getPrecedingWords, joinTokens, splitRuns, type Token } from "./tokens";
 import { EVENT_NOUNS, hasWord, PLACE_NOUNS } from "./vocabulary";
-import { isCapitalized } from "./wordRoles";
+import { isCapitalized, isPersonalPronoun } from "./wordRoles";
 
 export interface NounPhrase {
   text: string;
@@ -18,6 +18,7 @@ const INVITATION = pattern`\b(?:(?:invit\w+|welcome)(?: \w+){0,2} to|(?:join \w+
 export const INVITATION_GOVERNOR = "invited to";
 /** "Dr. Lee", "no school" and "same field" contain a place noun without naming a place. */
 const NOT_A_PLACE = pattern`^(?:dr|no|same|usual)\b`;
+const OUTING_CUE = pattern`\b(?:(?:go|going|heading|headed|off) to|visit|visiting|do|doing)(?: the)?$`;
 const STREET_ADDRESS = /^\d+\w? \p{Lu}/u;
 
 function findGovernor(tokens: Token[], phraseIndex: number): string {
@@ -71,6 +72,15 @@ export function listPlaces(phrases: NounPhrase[]): NounPhrase[] {
   return phrases.filter((phrase, index) => isPlace(phrase, index === 0));
 }
 
+/** Finds the place of an outing, as in "We are going to the aquarium". */
+export function findDestination(tokens: Token[]): NounPhrase | undefined {
+  return listNounPhrases(tokens)
+    .filter(namesPlace)
+    .find(
+      ({ tokens: [firstToken] }) => firstToken && OUTING_CUE.test(getPrecedingWords(tokens, firstToken, 3)),
+    );
+}
+
 /** Whether a line of its own, such as "Galaxy Hall" or "12 Elm St", is a place. */
 export function isPlaceLine(tokens: Token[]): boolean {
   const [firstPhrase] = listNounPhrases(tokens);
@@ -79,6 +89,7 @@ export function isPlaceLine(tokens: Token[]): boolean {
   return (
     listNounPhrases(tokens).some(namesPlace) &&
     !startsWithEvent &&
+    !tokens.some(isPersonalPronoun) &&
     tokens.every(({ role }) => role !== "verb" && role !== "date")
   );
 }

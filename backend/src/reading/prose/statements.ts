@@ -4,6 +4,7 @@ import { isChange } from "./changes";
 import { groupFields, type FieldBlock, type Fields } from "./labelledFields";
 import type { TextBlock } from "./textBlock";
 import { getPrecedingWords, joinTokens, tokenizeSentences, type Token } from "./tokens";
+import { isPersonalPronoun } from "./wordRoles";
 
 /** A clause, list line or record that is about at most one date. */
 export interface Statement {
@@ -23,6 +24,7 @@ export interface Statement {
 /** Reading is quadratic in a sentence's length, so text goes in chunks that end at a sentence or word if they can. */
 const TEXT_CHUNK = /.{1,1000}$|.{1,1000}\p{Ll}{4}[.!?] |.{1,1000} |.{1,1000}/gsu;
 const CLAUSE_CONJUNCTION = pattern`^(?:and|but|then|while|so|followed|with)$`;
+const REASON_CUE = pattern`^(?:because|due to|owing to)\b`;
 const RANGE_END_CUE = pattern`\b(?:until|till|through|thru|ends?|ending|returning)(?: on)?$`;
 
 export function hasDay({ date }: Token): boolean {
@@ -36,8 +38,16 @@ export function isRangeEnd(tokens: Token[], token: Token): boolean {
 /** Whether `statement` is a line such as "May 3 – Bake sale", as opposed to a sentence. */
 export function isFragment({ tokens, isTableRow }: Statement): boolean {
   const startsWithDate = tokens[0]?.date !== undefined && /[-–—:]/.test(tokens[0].separator);
-  const hasPronoun = tokens.some(({ tags }) => tags.has("Pronoun") && !tags.has("Possessive"));
+  const hasPronoun = tokens.some(isPersonalPronoun);
   return !hasPronoun && (startsWithDate || isTableRow || tokens.every(({ role }) => role !== "verb"));
+}
+
+/** In "No choir on Friday because of the concert", the reason names another event. */
+export function removeReasonClause(tokens: Token[]): Token[] {
+  const reasonIndex = tokens.findIndex((_, index) =>
+    REASON_CUE.test(joinTokens(tokens.slice(index, index + 2))),
+  );
+  return reasonIndex > tokens.findLastIndex(({ date }) => date) ? tokens.slice(0, reasonIndex) : tokens;
 }
 
 /** Returns the index at which the clause of the day at `dayIndex` starts, given the index of the previous day. */

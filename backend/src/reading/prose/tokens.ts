@@ -22,6 +22,7 @@ export interface Token {
 
 const DATE_PLACEHOLDER = "xdatex";
 const LOOKAHEAD_TOKENS = 4;
+const POSSESSIVE_SUFFIX = /^['’]s\b/;
 const LIST_MARKER = /^\s*(?:\d{1,2}[.)]|[-*•·])\s+/;
 
 /** The period of "Elm Dr." ends a phrase, and that of "with Dr. Lee" does not. */
@@ -42,7 +43,7 @@ export function joinTokens(tokens: readonly Token[]): string {
 /** A date becomes one word, so that the periods of "Sat. Mar. 3, 5 p.m." end a sentence only before a capital. */
 function replaceDates(text: string, dates: DatePhrase[]): string {
   return dates.reduceRight((result, { startIndex, endIndex }) => {
-    const rest = result.slice(endIndex);
+    const rest = result.slice(endIndex).replace(POSSESSIVE_SUFFIX, "");
     const period = text[endIndex - 1] === "." && /^ \p{Lu}/u.test(rest) ? "." : "";
     return `${result.slice(0, startIndex)} ${DATE_PLACEHOLDER}${period}${rest.replace(/^[.,:;!?)]*/, "$& ")}`;
   }, text);
