@@ -43,6 +43,25 @@ test.each([
     "The disco is on April 9. Doors open at 5:30 and it starts at 6 pm.",
     "Disco | 04-09 18:00",
   ],
+  ["an outing", "We're going to the aquarium on April 9.", "Aquarium trip | 04-09 | Aquarium"],
+  [
+    "an address in a sentence",
+    "The picnic is on April 9. We're at 7 Birch Lane.",
+    "Picnic | 04-09 | 7 Birch Lane",
+  ],
+  ["a possessive date", "Tomorrow's rehearsal starts at 4 pm.", "Rehearsal | 03-11 16:00"],
+  ["a change in the past tense", "Judo got bumped to Friday at 5 pm.", "Judo | 03-12 17:00"],
+  [
+    "the opening of registration",
+    "Registration for tennis camp opens April 9 at 8 am.",
+    "Registration opens for tennis camp | 04-09 08:00",
+  ],
+  [
+    "a visit",
+    "The plumber is stopping by April 9 at 2 pm for the boiler inspection.",
+    "Boiler inspection | 04-09 14:00",
+  ],
+  ["a subject that could be a verb", "Retakes are April 9.", "Retakes | 04-09"],
   ["a closure", "Remember that there is no school on April 9.", "No school | 04-09"],
 ])("an event is read from %s", (_name, text, expected) => {
   expect(summarizeText(text)).toEqual([`event | ${expected}`]);
@@ -118,6 +137,8 @@ test.each([
   "The chess match has moved from March 16 to March 18.",
   "The chess match will be on March 18 instead of March 16.",
   "The chess match on March 16 is postponed. The new date is March 18.",
+  "We have to reschedule the chess match on March 16. It will be on March 18 instead.",
+  "There is no chess match on March 16 because the hall is booked for the Spring Concert. We'll make it up on March 18.",
 ])("a change separates the old date from the new one: %s", (text) => {
   expect(readText(text)).toMatchObject([
     {

@@ -1,6 +1,6 @@
 import { buildEventPayload, listDateWarnings, resolveWhen, type When } from "../dates";
 import { getReferenceDay, pattern } from "../text";
-import { isCancellation, isChange, listOldDates, splitMovedRange } from "./changes";
+import { isCancellation, isChange, isPostponement, listOldDates, splitMovedRange } from "./changes";
 import { completeTitle, listContextTitles } from "./contextTitles";
 import { combineDates, completeWhen, findLocation } from "./eventDetails";
 import { readOwnTitle } from "./eventTitles";
@@ -53,8 +53,7 @@ function readSchedule({ statement }: Passage): { when: When; action?: "change" |
       : { day: previous.day, daySource: previous.daySource };
     return { when: { ...unchanged, ...when }, action: "change", previous };
   }
-  const isPostponedIndefinitely = /\bpostponed\b(?! (to|until))/i.test(text);
-  if (isCancellation(text) || isPostponedIndefinitely) return { when, action: "cancel", previous: when };
+  if (isCancellation(text) || isPostponement(text)) return { when, action: "cancel", previous: when };
   return { when, action: isChange(text) ? "change" : undefined };
 }
 
@@ -71,8 +70,10 @@ export function readEvent(passage: Passage, previousEvent: Finding | undefined):
   const inheritedTitles = continuesPrevious ? [String(previousEvent.payload.title)] : [];
   const title = completeTitle(ownTitle, [...inheritedTitles, ...listContextTitles(passage)], document);
   const when = completeWhen(schedule.when, title, passage);
-  if (title === "" || (schedule.action !== "cancel" && !describesEvent(passage, when, ownTitle)))
-    return undefined;
+  const isReplacementDate =
+    schedule.action === "change" && previousEvent?.update?.action === "cancel" && when.daySource === "date";
+  const isKnownEvent = schedule.action === "cancel" || isReplacementDate;
+  if (title === "" || (!isKnownEvent && !describesEvent(passage, when, ownTitle))) return undefined;
 
   const fields = { title, when, location: findLocation(passage), memberIds: findPassageMemberIds(passage) };
   return {

@@ -1,5 +1,6 @@
 import { countDaysBetween } from "@wrenhouse/domain";
 import { getReferenceDay, pattern, toAlternation, toGlobal, type ReadingContext } from "../text";
+import { isCancellation, isChange } from "./changes";
 import { hasDay, type Statement } from "./statements";
 import { joinTokens, type Token } from "./tokens";
 import { SCHEDULING_VERBS } from "./vocabulary";
@@ -62,7 +63,8 @@ function isPastTense(tokens: Token[], dayToken: Token): boolean {
   if (
     !verb?.tags.has("PastTense") ||
     SCHEDULING_VERBS.has(verb.word) ||
-    /^(cancel|postpon|mov|resched)/.test(verb.word)
+    isChange(verb.word) ||
+    isCancellation(verb.word)
   ) {
     return false;
   }
