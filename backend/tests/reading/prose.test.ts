@@ -110,6 +110,21 @@ test("the entries of an agenda take the day above them", () => {
   ]);
 });
 
+test("the weekdays of a list fall in the week that is named above it", () => {
+  expect(summarizeText("Here is the plan for next week.\n\nMonday: Odd socks\nFriday: Hat parade")).toEqual([
+    "event | Odd socks | 03-15",
+    "event | Hat parade | 03-19",
+  ]);
+});
+
+test.each([
+  "If it snows, the chess match on March 16 will be cancelled.",
+  "The chess match on March 16 will be postponed if it snows.",
+  "The chess match is on March 16, call if you need to reschedule.",
+])("a condition cancels nothing: %s", (text) => {
+  expect(readText(text).map(({ update }) => update?.action)).not.toContain("cancel");
+});
+
 test("a weekly class is one event from its first to its last day", () => {
   const findings = readText(
     "Drama club meets on Mondays at 4 pm. The first session is April 5 and the last is May 24.",

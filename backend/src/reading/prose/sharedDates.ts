@@ -1,4 +1,7 @@
 // Steps that move a date into the statement that it belongs to, when the writer put it in another.
+import { countDaysBetween } from "@wrenhouse/domain";
+import type { When } from "../dates";
+import { findNextWeekday } from "../dates/calendarDays";
 import { pattern } from "../text";
 import { namesEvent } from "./nounPhrases";
 import { hasDay, isFragment, type Statement } from "./statements";
@@ -7,6 +10,7 @@ import { isSpecificEventNoun } from "./vocabulary";
 
 const PLACE_OR_TIME_WORD = pattern`^(?:at|in|until|to|sharp|\d.*)$`;
 const DATE_REFERENCE = pattern`\b(?:by|before) (?:then|th(?:at|is) date)\b`;
+const DAYS_PER_WEEK = 7;
 const SERIES_RADIUS = 3;
 const SERIES_START_CUE = pattern`\b(?:first|start\w*|begin\w*)\b`;
 const SERIES_END_CUE = pattern`\b(?:last|final|ends?|ending|through|until)\b`;
@@ -82,7 +86,38 @@ function applyDateReference(statement: Statement, previous: Statement | undefine
   return { ...statement, tokens: [...statement.tokens.slice(0, prepositionIndex + 1), dayToken] };
 }
 
+/** Returns the first day of a range of at most one week, such as "next week" or "May 3-7". */
+function findWeekStart({ tokens }: Statement): string | undefined {
+  const { day, lastDay } = tokens.find(({ date }) => date?.when.lastDay)?.date?.when ?? {};
+  return day && lastDay && countDaysBetween(day, lastDay) < DAYS_PER_WEEK ? day : undefined;
+}
+
+/** Dates list lines such as "Friday: Hat day" within the week that is named just above them. */
+function applyWeekHeadings(statements: Statement[]): Statement[] {
+  let weekStart: string | undefined;
+  return statements.map((statement) => {
+    const [firstToken, ...otherTokens] = statement.tokens;
+    const date = firstToken?.date;
+    if (
+      !weekStart ||
+      !firstToken ||
+      date?.when.daySource !== "weekday" ||
+      !date.when.weekday ||
+      !isFragment(statement)
+    ) {
+      if (statement.tokens.some((token) => token.date?.when.day)) weekStart = findWeekStart(statement);
+      return statement;
+    }
+    const when: When = {
+      ...date.when,
+      day: findNextWeekday(weekStart, date.when.weekday),
+      daySource: "date",
+    };
+    return { ...statement, tokens: [{ ...firstToken, date: { ...date, when } }, ...otherTokens] };
+  });
+}
+
 export function applySharedDates(statements: Statement[]): Statement[] {
   const dated = statements.map((statement, index) => applyDateReference(statement, statements[index - 1]));
-  return applySeriesBounds(applyDayHeadings(dated));
+  return applySeriesBounds(applyDayHeadings(applyWeekHeadings(dated)));
 }
