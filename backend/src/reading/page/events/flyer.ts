@@ -1,6 +1,7 @@
 import type { Proposal } from "@wrenhouse/domain";
 import { buildEventPayload, listDateWarnings, mergeWhens, type When } from "../../dates";
 import { findMemberIds } from "../../names";
+import { findChildIds } from "../../prose/passage";
 import { EVENING_ACTIVITY } from "../../speech/vocabulary/activities";
 import { cleanTitle, pattern, type ReadingContext } from "../../text";
 import { findMinimum, getDistance } from "../layout/bounds";
@@ -77,8 +78,7 @@ function readEvent(
   const impliedPeriod: When = EVENING_ACTIVITY.test(title) ? { dayPeriod: "evening" } : {};
   const when = mergeWhens([...scheduleLines.map((line) => line.when), impliedPeriod]);
 
-  const children = context.members.filter(({ role }) => role === "child");
-  const memberIds = [...new Set(panel.flatMap(({ text }) => findMemberIds(text, children)))];
+  const memberIds = [...new Set(panel.flatMap(({ text }) => findChildIds(text, context)))];
   const sources = new Set([...(headline?.segments ?? []), ...scheduleLines, ...(venue?.segments ?? [])]);
   return {
     kind: "event",

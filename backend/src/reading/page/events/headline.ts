@@ -1,4 +1,4 @@
-import { EVENT_NOUNS, hasWord } from "../../prose/vocabulary";
+import { containsWord, EVENT_NOUNS } from "../../prose/vocabulary";
 import { cleanTitle, pattern, splitWords, toAlternation } from "../../text";
 import { findMinimum, getMedian, getVerticalGap, groupStacks } from "../layout/bounds";
 import { estimateFontSize, type Segment } from "../layout/segments";
@@ -33,7 +33,7 @@ export interface Headline {
 }
 
 export function namesEvent(text: string): boolean {
-  return splitWords(text).some(({ folded }) => hasWord(EVENT_NOUNS, folded));
+  return containsWord(text, EVENT_NOUNS);
 }
 
 function getHeadlineText({ remainder }: DatedSegment): string {
