@@ -1,6 +1,11 @@
 import { MAX_IMAGE_SIDE_PIXELS } from "@wrenhouse/domain";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from "expo-image-picker";
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
 
 const JPEG_QUALITY = 0.85;
 
@@ -12,6 +17,12 @@ async function requestCameraAccess(): Promise<boolean> {
 async function takePhoto(): Promise<string | undefined> {
   const { assets } = await launchCameraAsync({ mediaTypes: ["images"] });
   return assets?.[0]?.uri;
+}
+
+/** Android may destroy the app's activity while the camera is open. Resolves, once, to the photo taken then. */
+async function recoverPhoto(): Promise<string | undefined> {
+  const result = await getPendingResultAsync();
+  return result && "assets" in result ? result.assets?.[0]?.uri : undefined;
 }
 
 /** Resolves to the URIs of up to `maxCount` photos. The system's picker needs no permission. */
@@ -39,4 +50,4 @@ async function compressPhoto(uri: string): Promise<string> {
   }
 }
 
-export const photos = { requestCameraAccess, takePhoto, pickPhotos, compressPhoto };
+export const photos = { requestCameraAccess, takePhoto, recoverPhoto, pickPhotos, compressPhoto };

@@ -1,11 +1,12 @@
 import { Card } from "@wrenhouse/ui";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { EmptyView } from "../../components/EmptyView";
 import { Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
+import { showErrorToast } from "../../components/toasts";
 import { useCapturePhoto } from "../../hooks/useCaptures";
 import { useDevice } from "../../hooks/useDevice";
 import { useIsOnline } from "../../hooks/useSyncEngine";
@@ -21,6 +22,10 @@ export function CaptureScreen({ route, navigation }: ScreenProps<"Capture">) {
   const [intent, setIntent] = useState(route.params?.intent ?? "auto");
   const [photoUri, setPhotoUri] = useState<string>();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
+
+  useEffect(() => {
+    photos.recoverPhoto().then((uri) => uri && setPhotoUri(uri), showErrorToast);
+  }, [photos]);
 
   async function pickPhoto() {
     const [uri] = await photos.pickPhotos(1);
