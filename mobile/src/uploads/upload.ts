@@ -39,12 +39,12 @@ export async function postUpload(
   { id, path, fields }: StoredUpload,
   imagePart: Blob,
   onProgress: (fraction: number) => void,
+  controller: AbortController,
 ): Promise<void> {
   const body = new FormData();
   for (const [name, value] of Object.entries({ ...fields, id })) body.append(name, value);
   body.append(IMAGE_FIELD_NAME, imagePart);
 
-  const controller = new AbortController();
   const startStallTimer = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
   let stallTimer = startStallTimer();
   function onUploadProgress(fraction: number) {

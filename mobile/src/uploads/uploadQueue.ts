@@ -14,6 +14,7 @@ export class UploadQueue {
   private readonly retryTimer = new RetryTimer(() => this.sendWaitingUploads());
   // Keeps the cleanup from deleting a file whose entry is about to be stored.
   private readonly runExclusively = createSerialQueue();
+  private readonly controllersByUploadId = new Map<string, AbortController>();
   private unsubscribe: (() => void) | undefined;
   private isRunning = false;
 
@@ -74,7 +75,9 @@ export class UploadQueue {
     this.sendWaitingUploads();
   }
 
+  /** Also aborts the request, if the upload is being sent. */
   async removeUpload(id: string): Promise<void> {
+    this.controllersByUploadId.get(id)?.abort();
     this.store.setState({ uploads: this.uploads.filter((upload) => upload.id !== id) });
     await this.storage.removeMany([id]);
     await this.files.deleteFile(id);
@@ -98,14 +101,24 @@ export class UploadQueue {
   /** Rejects if the upload must be sent again later. */
   private async sendUpload(upload: Upload): Promise<void> {
     const { id, collectionNames } = upload;
+    const controller = new AbortController();
+    this.controllersByUploadId.set(id, controller);
     try {
       const imagePart = await this.files.getFormPart(id);
-      await postUpload(this.engine.connection, upload, imagePart, (progress) =>
-        this.updateUpload(id, { progress }),
+      await postUpload(
+        this.engine.connection,
+        upload,
+        imagePart,
+        (progress) => this.updateUpload(id, { progress }),
+        controller,
       );
     } catch (error) {
+      const wasRemoved = !this.uploads.some((candidate) => candidate.id === id);
+      if (wasRemoved) return;
       if (isRetryable(error)) throw error;
       return this.setFailureMessage(id, describeError(error));
+    } finally {
+      this.controllersByUploadId.delete(id);
     }
     const isPulled = await this.engine.pull(collectionNames.map((name) => ({ name })));
     if (!isPulled)

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
 import { captureCollection, SERVER_TIME_HEADER } from "@wrenhouse/domain";
 import { startTestServer } from "../../../backend/tests/support/testServer";
 import { drawPage } from "../../../dev/pageImages";
@@ -29,7 +30,12 @@ beforeEach(async () => {
 afterEach(() => Promise.all(device.services.map((service) => service.stop())));
 afterAll(() => server.stop());
 
-async function sendRequest({ method, path, body, headers }) {
+async function sendRequest({ method, path, body, headers, signal }) {
+  if (device.network === "hangs") {
+    device.onHangingRequest(signal);
+    await once(signal, "abort");
+    throw new Error("The request was aborted");
+  }
   if (device.network === "offline") throw new Error("The network is down");
   const response = await server.anonymous.send(method, path, body, headers);
   if (device.network === "losesResponses") throw new Error("The response was lost");
@@ -109,6 +115,16 @@ test("a refused upload stays with its reason, and does not block the next", asyn
   expect(await waitUntilIdle(queue)).toMatchObject([
     { failureMessage: expect.stringContaining("isn't a JPEG") },
   ]);
+});
+
+test("discarding an upload aborts its request", async () => {
+  device.network = "hangs";
+  const signalPromise = new Promise((resolve) => (device.onHangingRequest = resolve));
+  const { queue } = await startQueue();
+  const id = await queue.enqueueUpload(REQUEST, "photo.jpg");
+  const signal = await signalPromise;
+  await queue.removeUpload(id);
+  expect(signal.aborted).toBe(true);
 });
 
 test("signing out deletes the queued photos", async () => {

@@ -12,7 +12,7 @@ import type { Upload } from "../../uploads/upload";
 import { PhotoPreview } from "./PhotoPreview";
 import { useUploadStatus } from "./useUploadStatus";
 
-function UploadActions({ upload }: { upload: Upload }) {
+function UploadActions({ upload, isUnderWay }: { upload: Upload; isUnderWay: boolean }) {
   const navigation = useNavigation();
   const { dialogs } = useDevice();
   const queue = useUploadQueue();
@@ -31,7 +31,7 @@ function UploadActions({ upload }: { upload: Upload }) {
   return (
     <Row>
       <Button label="Discard photo" variant="secondary" isFlexible onPress={discardPhoto} />
-      <Button label="Try again" isFlexible onPress={() => queue.retryUpload(upload.id)} />
+      {!isUnderWay && <Button label="Try again" isFlexible onPress={() => queue.retryUpload(upload.id)} />}
     </Row>
   );
 }
@@ -46,7 +46,7 @@ export function QueuedPhotoScreen({ upload }: { upload: Upload }) {
     : "The photo is saved on this device, and will be read as soon as you're back online.";
 
   return (
-    <Screen title="Your photo" footer={!isUnderWay && <UploadActions upload={upload} />}>
+    <Screen title="Your photo" footer={<UploadActions upload={upload} isUnderWay={isUnderWay} />}>
       <PhotoPreview uri={upload.previewUri} />
       <Card>
         <Row>
