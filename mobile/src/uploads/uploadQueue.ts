@@ -59,6 +59,7 @@ export class UploadQueue {
   /** Resolves to the upload's id once the photo is stored on the device. */
   enqueueUpload(request: UploadRequest, photoUri: string): Promise<string> {
     return this.runExclusively(async () => {
+      if (!this.isRunning) throw new Error(`Cannot queue an upload to ${request.path}: the queue is stopped`);
       const sequence = (this.uploads.at(-1)?.sequence ?? 0) + 1;
       const entry = { ...request, id: this.createId(), sequence, failureMessage: null };
       await this.files.saveFile(entry.id, photoUri);

@@ -133,3 +133,10 @@ test("signing out deletes the queued photos", async () => {
   await queue.stop();
   expect([device.values.size, device.files.size]).toEqual([0, 0]);
 });
+
+test("a photo that is queued after signing out is not stored", async () => {
+  const { queue } = await startQueue();
+  await queue.stop();
+  await expect(queue.enqueueUpload(REQUEST, "photo.jpg")).rejects.toThrow("stopped");
+  expect(device.files.size).toBe(0);
+});
