@@ -13,7 +13,7 @@ const MAX_FILES = 10;
 const MAX_PDF_PAGES = 20;
 
 // Emails arrive hours apart, and starting this worker takes longer than reading one.
-const MAIL_WORKER = { script: "mailWorker", timeoutMs: 30_000, idleTimeoutMs: DAY_MS };
+export const MAIL_WORKER = { script: "mailWorker", timeoutMs: 30_000, idleTimeoutMs: DAY_MS };
 const UNPACK_TASK = { ...MAIL_WORKER, method: "unpackEmail" };
 const PLAIN_TEXT_TASK = { ...MAIL_WORKER, method: "extractPlainText" };
 const PDF_TASK = { script: "pdfWorker", method: "readPdfPages", timeoutMs: 30_000 };

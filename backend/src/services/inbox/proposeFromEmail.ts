@@ -6,8 +6,9 @@ import type { Finding } from "../../reading/prose";
 import { createReadingContext } from "../assistant/readingContext";
 import { startModelSession } from "../model/modelSession";
 import { readEmailWithModel } from "../model/readEmailWithModel";
+import { MAIL_WORKER } from "./extractEmail";
 
-const READ_TASK = { script: "mailWorker", method: "readEmail", timeoutMs: 30_000 };
+const READ_TASK = { ...MAIL_WORKER, method: "readEmail" };
 
 /** The only step that depends on the reader: extraction comes before it, and the calendar comparison after it. */
 export async function proposeFromEmail(
