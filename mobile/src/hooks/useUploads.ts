@@ -22,7 +22,11 @@ export function useUploads(path?: string): Upload[] {
 
 /** Returns a function that compresses a picked photo, queues it, and resolves to the upload's id. */
 export function useUploadPhoto(): (request: UploadRequest, photoUri: string) => Promise<string> {
-  const { photos } = useDevice();
+  const { photos, deletePickedCopy } = useDevice();
   const queue = useUploadQueue();
-  return async (request, photoUri) => queue.enqueueUpload(request, await photos.compressPhoto(photoUri));
+  return async (request, photoUri) => {
+    const uploadId = await queue.enqueueUpload(request, await photos.compressPhoto(photoUri));
+    deletePickedCopy(photoUri);
+    return uploadId;
+  };
 }

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
 import { getPendingResultAsync, launchCameraAsync } from "expo-image-picker";
+import { photos } from "../../src/device/capture/photos";
 import { createFamily, renderApp } from "../support/renderApp";
 
 jest.mock("expo-image-picker", () => ({
@@ -22,4 +24,19 @@ test("a photo that was taken while Android destroyed the activity is offered aga
   await renderApp(await createFamily());
   fireEvent.press(screen.getByLabelText("Capture a photo"));
   expect(await screen.findByText("Read photo")).toBeOnTheScreen();
+});
+
+test("the picker's copy is deleted once the photo is queued", async () => {
+  const [pickedFile, compressedFile] = ["picked.jpg", "compressed.jpg"].map(
+    (name) => new File(Paths.cache, name),
+  );
+  for (const file of [pickedFile, compressedFile]) file.create({ intermediates: true });
+  jest.spyOn(photos, "pickPhotos").mockResolvedValueOnce([pickedFile.uri]);
+  jest.spyOn(photos, "compressPhoto").mockResolvedValueOnce(compressedFile.uri);
+  await renderApp(await createFamily());
+  fireEvent.press(screen.getByLabelText("Capture a photo"));
+  fireEvent.press(await screen.findByText("Choose from library"));
+  fireEvent.press(await screen.findByText("Read photo"));
+  await screen.findByText("Your photo");
+  expect(pickedFile.exists).toBe(false);
 });

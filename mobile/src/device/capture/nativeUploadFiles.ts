@@ -3,6 +3,11 @@ import type { UploadFiles } from "../../uploads/uploadFiles";
 
 const FILE_EXTENSION = ".jpg";
 
+export function deleteNativeFile(uri: string): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 /** URIs are built on each use, because iOS moves the app's directories when the app is updated. */
 export function openNativeUploadFiles(memberId: string): UploadFiles {
   const directory = new Directory(Paths.document, "uploads", memberId);
@@ -24,8 +29,7 @@ export function openNativeUploadFiles(memberId: string): UploadFiles {
       return Promise.resolve({ uri, name, type: "image/jpeg" } as unknown as Blob);
     },
     deleteFile(id) {
-      const file = getFile(id);
-      if (file.exists) file.delete();
+      deleteNativeFile(getFile(id).uri);
       return Promise.resolve();
     },
   };
