@@ -1,11 +1,13 @@
 import type { ReadingContext } from "../text";
 import { annotateTranscript, type Clause } from "./clause";
+import { removeLeadingAside } from "./cleanUp/asides";
 import { normalizeTranscript } from "./cleanUp/normalizeTranscript";
 import { applySelfCorrections } from "./cleanUp/selfCorrections";
 import { readEdit } from "./edits/readEdit";
 import type { SpeechIntent, SpeechReading, SpokenItem } from "./intents";
 import { restorePassword } from "./items/restorePassword";
 import { readItemsAfter, shareTrailingDetails } from "./items/shareDetails";
+import { trimRemarks } from "./items/trimRemarks";
 import { isQuestion, readQuestion } from "./questions/readQuestion";
 import { CONVERSATIONAL_TOPICS, ENDS_IN_WITHDRAWAL, findPleasantry } from "./smallTalk";
 import { splitClauses } from "./splitClauses";
@@ -27,7 +29,7 @@ function isDoubtful({ kind, title, when }: SpokenItem): boolean {
 
 /** The built-in SpeechReader: clean up, split, classify, fill in. */
 export function readSpeech(transcript: string, context: ReadingContext): SpeechReading {
-  const normalized = normalizeTranscript(transcript);
+  const normalized = normalizeTranscript(removeLeadingAside(transcript, context));
   if (ENDS_IN_WITHDRAWAL.test(normalized))
     return { intents: [{ type: "withdraw", isExplicit: false }], isUnsure: false };
 
@@ -37,7 +39,7 @@ export function readSpeech(transcript: string, context: ReadingContext): SpeechR
     const command = readCommand(clause);
     const continuesItem = command?.type === "amend" && items.length > 0;
     if (command && !continuesItem) intents.push(command);
-    else items.push(...readItemsAfter(clause, items.at(-1)));
+    else items.push(...readItemsAfter(trimRemarks(clause), items.at(-1)));
   }
   if (items.length > 0)
     intents.unshift({ type: "create", items: restorePassword(shareTrailingDetails(items), transcript) });

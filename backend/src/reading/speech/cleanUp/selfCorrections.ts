@@ -26,8 +26,6 @@ const MARKER = pattern`[ ,.—-]+(?:no\b(?: [a-z']+){1,5} (?:make (?:it|that)|it
 const SLOT_LEAD_IN = pattern`^ ?(?:(?:it is|that is|let's do|let's say|say) )?(?:(?:on|at|for|by|from) )?(?:the )?$`;
 /** "Add ham to the list, not ham, bacon": a phrase, the words after it, and its negation. */
 const NEGATED_PHRASE = pattern`\b((?:[\w']+ ){0,2}[\w']+)((?: [\w']+){0,4}?),? (?:${MARKER_WORD},? )*not \1\b,?(?: ${MARKER_WORD},?)* (.*)`;
-const SCOLDING = pattern`\b(?:stop|don't|quiet|shh+|honey|sweetie|buddy|guys|come here|(?:put|get|sit)\b.* (?:down|off|away|back))\b`;
-const REQUEST_WORD = pattern`\b(?:remind|add|remember|note|schedule|needs?|has|have|tell|say|list)\b`;
 /** A replaced phrase reaches back to the nearest of these words. */
 const PHRASE_BOUNDARIES =
   createWordSet(`add, put, need, buy, get, of, on, to, and, for, at, is, has, have, having, do,
@@ -99,11 +97,7 @@ function applyCorrection(text: string, marker: RegExpExecArray, context: Reading
     const addsDetail = findSlots(repair, context)[0]?.startIndex === 0;
     return addsDetail ? `${original} ${repair}` : replacePhrase(original, repair, context);
   }
-  const isAside =
-    (/sorry|anyway/i.test(marker[0]) || (/\bok/i.test(marker[0]) && SCOLDING.test(original))) &&
-    !REQUEST_WORD.test(original) &&
-    findSlots(original, context).every(({ type }) => type === "member");
-  return isAside ? repair : null;
+  return null;
 }
 
 function removeNegatedSlots(text: string, context: ReadingContext): string {
@@ -119,7 +113,7 @@ function removeNegatedSlots(text: string, context: ReadingContext): string {
   }, text);
 }
 
-/** Applies "Tuesday no wait Wednesday" and "Mia not Sam", and drops an aside that ends in "sorry". */
+/** Applies "Tuesday no wait Wednesday" and "Mia not Sam". */
 export function applySelfCorrections(transcript: string, context: ReadingContext): string {
   let text = transcript.replace(NEGATED_PHRASE, "$3$2");
   let skippedCount = 0;

@@ -1,0 +1,64 @@
+import { pattern, toAlternation } from "../../text";
+import { DATE, MEMBER, POINTS, type Clause } from "../clause";
+import { tagWords } from "../grammar";
+import { classifyClause } from "./classifyClause";
+import * as cues from "./cues";
+import { extractSubject } from "./itemSubject";
+
+const KIND_CUES = [
+  cues.NOTE_CUE,
+  cues.REMINDER_CUE,
+  cues.SHOPPING_LIST_CUE,
+  cues.TASK_LIST_CUE,
+  cues.ANY_LIST_CUE,
+  cues.CALENDAR_CUE,
+  cues.MEAL_PLAN_CUE,
+  cues.STORE_CUE,
+  cues.SHORTAGE_CUE,
+  cues.NEED_CUE,
+  cues.OBLIGATION_CUE,
+];
+const DETAIL = pattern`${DATE}|${POINTS}`;
+const STATEMENT_START = pattern` (?=${toAlternation(String.raw`(?:we|i|${MEMBER}) (?:needs?|has|have), we are, there is,
+  ${MEMBER}'s (?:\w+ ){1,3}(?:is|got|starts)`)}\b)`;
+const SHARED_SUBJECT = pattern`\b${cues.PEOPLE}(?: and|,)?$`;
+const OBJECT_PRONOUN = pattern`\b(?:it|that|them|him|some|more|one)(?:$| back\b| ${DATE})`;
+const TRAILING_REMARK = pattern`(?<=${DATE}),? (?:(?:and|but|so) )?(?:he|she|they|it|that|which|i)(?:'\w+| ${toAlternation(
+  "is, are, am, was, will, should be, can't, think, hope, keep, totally, really",
+)})\b(?!.*(?:${MEMBER}|\b(?:at|in) the\b)).*`;
+
+function holdsRequestPart(text: string): boolean {
+  return DETAIL.test(text) || KIND_CUES.some((cue) => cue.test(text));
+}
+
+/** A lead-in that ends in any other word, such as "if" or "that", is part of the statement after it. */
+function endsSentence(text: string): boolean {
+  const { tags } = tagWords(text.replace(/,? (?:and|so|but)$/i, "")).at(-1) ?? {};
+  return ["Noun", "PastTense", "Adjective", "Adverb"].some((tag) => tags?.has(tag));
+}
+
+function removeLeadIn(clause: Clause): Clause {
+  const index = clause.text.search(STATEMENT_START);
+  if (index < 0) return clause;
+  const leadIn = clause.text.slice(0, index);
+  const statement = { ...clause, text: clause.text.slice(index + 1) };
+  const isRemark =
+    !holdsRequestPart(leadIn) &&
+    !SHARED_SUBJECT.test(leadIn) &&
+    !OBJECT_PRONOUN.test(statement.text) &&
+    endsSentence(leadIn);
+  return isRemark && classifyClause(statement) ? statement : clause;
+}
+
+function removeTrailingRemark(clause: Clause): Clause {
+  const remark = TRAILING_REMARK.exec(clause.text);
+  if (!remark || holdsRequestPart(remark[0])) return clause;
+  const statement = { ...clause, text: clause.text.slice(0, remark.index) };
+  const kind = classifyClause(statement);
+  return kind && extractSubject(statement, kind) !== "" ? statement : clause;
+}
+
+/** Drops the narration around a request: "[the school called and] Mia has a test on Friday [she is nervous]". */
+export function trimRemarks(clause: Clause): Clause {
+  return removeTrailingRemark(removeLeadIn(clause));
+}
