@@ -24,6 +24,8 @@ export const CONVERSATIONAL_TOPICS: [SmallTalkTopic, RegExp][] = [
     pattern`^(?:yep|sure|correct|confirm(?: it| that)?|(?:save|do|add) (?:it|that)|that is (?:right|correct)|(?:sounds|looks) (?:good|right))$`,
   ],
   ["other", pattern`^what (?:time|day) is it(?: ${DATE})?$`],
+  // Commands for a smart speaker. With a date or a name they may be plans, so no placeholder may follow.
+  ["other", pattern`^(?:play(?! date)|pause|mute|dim|sing|turn (?:on|off|up|down))\b(?!.*\blist\b)[^_]*$`],
   [
     "completion",
     pattern`^(?:(?:mark|tick|check|cross)\b.* (?:done|off|complete|completed|finished)|(?:tick|check|cross) off .*)$`,
