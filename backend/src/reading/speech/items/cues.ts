@@ -10,30 +10,30 @@ export const ADD_VERB =
   insert, include, place, stick, pop, throw, toss, chuck, write, write down, jot, jot down, note down, save, pencil,
   pencil in, log, give me, new`);
 const OWNER = String.raw`(?:(?:my|the|our|a|his|her|their) |(?<=${MEMBER}'s ))`;
-const INTO = String.raw`(?:\b(?:(?:is|are|gets?|goes|go|added|put|down|to be added|to be put) )*(?:on ?to|in ?to|to|on|in|for) )`;
-const NEW = `(?:${ADD_VERB} |schedule |i (?:need|want|would like) )?(?:me )?(?:an? |another |the )?(?:(?:new|quick|repeating|recurring|calendar) )*`;
+const INTO = String.raw`(?:\b(?:(?:is|are|gets?|goes|go|added|put|down|(?:(?:needs?|has|have) to|should|to) (?:go|be)) )*(?:on ?to|in ?to|to|on|in|for) )`;
+const NEW = `(?:${ADD_VERB} |schedule |(?:get|send) (?=me |an? )|i (?:need|want|would like) )?(?:me )?(?:an? |another |the )?(?:(?:new|quick|repeating|recurring|calendar) )*`;
 
 export const NOTE_CUE = pattern`^(?:${toAlternation(`remember, note, note down, note to self, memo, memori[sz]e,
-  (?:make|take|add|save|create|leave|new) (?:a )?(?:note|memory), save(?! the date), store this, keep in mind,
+  (?:make|take|add|save|create|leave|keep|new) (?:a )?(?:note|memory), save(?! the date), store this, keep in mind,
   keep track, for the record, for (?:future )?reference, for later, fyi, (?:so )?you know, don't forget(?= (?:(?!to )\\S+ ){1,5}(?:is|are) ), (?:so )?(?:i|we) don't forget,
   (?:write|jot) (?:this |that |it )?down, don't (?:let me )?forget that`)})\b(?: (?:that|this|of|for me|for later|saying)\b)*[:,]?
-  |\b(?:(?:can you |please )?(?:remember|save|note) (?:that|this)|(?:write|jot) (?:that|this|it) down|make a note(?: of (?:that|it))?)$
+  |\b(?:(?:can you |please )?(?:remember|save|note) (?:that|this)|(?:write|jot|note) (?:that|this|it) down|keep (?:that|this) in mind|make a note(?: of (?:that|it))?)$
   |${INTO}${OWNER}?(?:notes|memory)\b`;
 
 export const REMINDER_CUE = pattern`\b(?:remind|alert|notify|ping|nudge|buzz|bug|nag) ${PEOPLE}
-  |\b${NEW}(?:reminders?(?: alert| set)?|notification|nudge)\b(?: for ${PEOPLE})?|\bset (?:an? )?(?:alarm|alert)\b|^remind\b
+  |\b${NEW}(?:reminders?(?: alert| set| list)?|notification|nudge)\b(?: for ${PEOPLE})?|\b(?:${ADD_VERB}|send me) (?:an? )?(?:alarm(?! code)|alert|heads up)\b|^remind\b
   |\b(?:i (?:need|want|would like) to )?be reminded(?: of| about)?\b|\b(?:tell me|let me know)(?= (?:${DATE} )?to\b)
-  |\b(?:don't|(?:i|we) (?:can't|mustn't|must not)|i don't want to) (?:let ${PEOPLE} )?forget\b
+  |\b(?:don't|(?:i|we) (?:can't|mustn't|must not)|i don't want to) (?:let ${PEOPLE} )?(?:forget|miss)\b|\b(?:i|we) (?:keep forgetting|always forget)(?= to\b)
   |\b(?:(?:i|we) (?:need to|have to|must) )?(?:remember|note to self|make a note)(?= (?:${DATE} )?to\b)|\bmake sure (?:that )?i\b`;
 
-const STORE = toAlternation(
+export const STORE = toAlternation(
   "store, shop, shops, supermarket, grocery store, market, costco, target, walmart, aldi, tesco, trader joe's",
 );
 export const SHOPPING_LIST_CUE = pattern`(?:\bupdate |${INTO})?\b${OWNER}?(?:(?:shopping|grocery|groceries|food|${STORE}) (?:shopping )?(?:list|cart|order)|list (?:for|of) (?:shopping|groceries|things to buy))\b(?: with\b)?
   |${INTO}${OWNER}?(?:groceries|cart|basket)\b|${INTO}the shopping$|^groceries\b(?! ${DATE})`;
 export const ANY_LIST_CUE = pattern`${INTO}?\b(?:${OWNER}|(?<=to ))list\b(?: (?:should|needs to) (?:also )?(?:have|include)| needs)?`;
-export const SHORTAGE_CUE = pattern`(?:\b(?:we|i) (?:are |am |have )?|^)(?:(?:all|almost|nearly|just|totally|completely|also|getting|running|ran|run) )*(?:out of(?! town| office| the office)|low on|short on)\b
-  |\b(?:we|i) (?:(?:just )?(?:used|finished|ate) (?:up )?(?:the last(?: of the)?|all (?:of )?the)|don't have any)\b|^(?:there is |we have )?no more\b
+export const SHORTAGE_CUE = pattern`(?:\b(?:we|i) (?:are |am |have )?|^)(?:(?:all|almost|nearly|just|totally|completely|also|getting|running|ran|run) )*(?:out of(?! town| office| the office)|low on|short on|down to (?:the|our|my) last)\b
+  |\b(?:we|i) don't have any\b|^.{1,20} (?:used|finished|ate|drank) (?:(?:up |off )?(?:the last(?: of the)?|all (?:of )?the)|(?:up|off) the)\b|^(?:there is |we have )?no more\b
   |\b(?:is|are) (?:(?:almost|all|nearly) (?:gone|out|empty)|running (?:low|out))\b|^(?:there is|we have) no(?= .* left$)`;
 export const NEED_CUE = pattern`^(?:(?:${PEOPLE}|he|she|they|the \w+) )?(?:(?:also|really|still|will|are going to) )*(?:needs?|could use|could do with)\b(?! to\b| ${PEOPLE} to\b)`;
 export const STORE_CUE = pattern`\b(?:(?:next time|when|while|if) (?:\w+ ){1,3})(?:at|to) (?:the )?${STORE}\b|\b(?:at|from) (?:the )?${STORE}\b`;
@@ -42,7 +42,7 @@ export const PURCHASE_CUE = pattern`^(?:${PEOPLE} )?(?:(?:need|have) to |should 
 export const TASK_LIST_CUE = pattern`${INTO}?\b${OWNER}?(?:(?:household|domestic|family|house) )?(?:(?:to[ -]?do|task|chore|job|honey[ -]do|errand)s? list|list of (?:\w+ )?(?:things (?:(?:that )?(?:i|we) (?:need|have) )?to (?:do|get done|accomplish|complete)|chores|tasks|to[ -]?do'?s))\b
   |${INTO}${OWNER}?(?:chores|tasks|to[ -]?do'?s?)\b
   |(?:^|\b(?=${ADD_VERB} |an? |another ))${NEW}(?:chores?|tasks?|(?:to-do|todo|to do)s?(?= |:|$)|job(?! interview| fair))\b`;
-export const OBLIGATION_CUE = pattern`(?:\b(?:${PEOPLE}|somebody|someone) |^)(?:(?:really|still|also|both|each|all|will) )*(?:(?:needs?|has|have|ought|(?:is|are|am) supposed) to|should|must|(?:is|are) in charge of|ha(?:s|ve)n't)\b(?: really| probably| also)?|${MEMBER}'s (?:job|chore|task|turn)(?: is)?\b`;
+export const OBLIGATION_CUE = pattern`(?:\b(?:${PEOPLE}|somebody|someone) |^)(?:(?:really|still|also|both|each|all|will) )*(?:(?:needs?|has|have|ought|(?:is|are|am) supposed) to|should|must|(?:is|are) in charge of|(?:promised|offered|agreed) to|said s?he(?:'d|'ll| would| will)|ha(?:s|ve)n't)\b(?: really| probably| also)?|${MEMBER}'s (?:job|chore|task|turn)(?: is)?\b`;
 export const DELEGATION_CUE = pattern`^(?:(?:have|make|assign) ${PEOPLE}|(?:tell|ask|get|(?:i|we) (?:need|want)) ${PEOPLE} to\b|assign\b|can ${MEMBER}\b)`;
 
 export const CALENDAR_CUE = pattern`${INTO}?\b${OWNER}?(?:(?:family|work|shared) )?(?:calend[ae]r|diary)\b(?: (?:event|entry|with)\b)?|${INTO}${OWNER}(?:schedule|agenda|planner)\b

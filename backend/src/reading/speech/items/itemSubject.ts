@@ -17,7 +17,7 @@ const LEADING_ADD_VERB = pattern`^(?:(?:i|we) (?:need|want|would like)(?: to)? (
   (?!(?:set|make|write) (?:the|his|her|their|your|dinner|lunch|bed)|(?:put|throw)\b.* (?:out|away|back)\b|new\b|make sure)${cues.ADD_VERB}\b[:,]?`;
 const LEADING_LINK = pattern`^(?:(?:to|that|about|of|for|as|towards|regarding|saying|later|each|both|called|titled|named|is|please)\b ?|[:,;] ?)+`;
 const LIST_OWNER = pattern`\b(?:on ?to|to|on) ${MEMBER}'s(?= (?:\S+ ){0,2}(?:list|chores|tasks|calendar|schedule))`;
-const REASON = pattern`[,;]? \b(?:because|since|cause|so (?:that|i|we|he|she|they|it)|or else|otherwise|while (?:i|you|we))\b.*`;
+const REASON = pattern`[,;]? \b(?:because|since|cause|so (?:that|i|we|he|she|they|it)|or else|otherwise|while (?:i|you|we)|(?:if|unless) (?:not|(?:it|they) (?:is|are)(?:n't)?))\b.*`;
 /** What is left of "make sure … is on the list" or "the list needs … added to it" once the list is removed. */
 const PASSIVE_FRAME = pattern`^(?:(?:make sure|ensure)(?: that)?(?: i have)?|if|i (?:need|want|would like)(?! to\b)|needs(?: to (?:have|include))?|should (?:also )?(?:have|include|show)|(?:can |needs to )?be updated with|update(?: with| to include)?|i (?:need|want) to show)\b
   |(?: (?:is|are|isn't|aren't|not|already|gets?|to be|add|added|included|put|listed|(?:to|on) (?:it|there)))+$`;
@@ -28,16 +28,16 @@ const WORDINGS: Record<SpokenKind, Wording> = {
   reminder: {
     cues: [cues.REMINDER_CUE, cues.CALENDAR_CUE, pattern`\bwhen it is(?= ${DATE})`],
     frames: [
-      pattern`^(?:add|remember|note to self|(?:set|create|make|send me|give me)(?: up)?(?: an?)?(?= (?:to|for|about)\b|$))\b`,
+      pattern`^(?:add|remember|note to self|put(?= .* (?:on|in|to) (?:my|the)$)|(?:set|create|make|send me|give me)(?: up)?(?: an?)?(?= (?:to|for|about)\b|$))\b`,
       LEADING_LINK,
-      pattern`^(?:(?:there|it) is|(?:i|we) (?:have|need|keep forgetting|always forget)(?: to)?)\b`,
-      pattern`^(?:the|an?|my|our)\b(?!-)|\b(?:about|of) (?:it|that|this)$`,
+      pattern`^(?:(?:there|it) is|(?:i|we) (?:have|need)(?: to)?)\b`,
+      pattern`^(?:the|an?|my|our)\b(?!-)|\b(?:about|of) (?:it|this)$|\bthat$`,
     ],
   },
   task: {
     cues: [cues.TASK_LIST_CUE, cues.ANY_LIST_CUE, cues.REMINDER_CUE, cues.NOTE_CUE],
     frames: [
-      pattern`^(?:give ${PEOPLE}|give(?= .* to ${PEOPLE}$))|\b(?:on ?to|to|on) ${MEMBER}'s$|^(?:(?:add )?to )?${MEMBER}'s(?= add| ?:)`,
+      pattern`^(?:give ${PEOPLE}|put ${PEOPLE} down|give(?= .* to ${PEOPLE}$))|\b(?:on ?to|to|on) ${MEMBER}'s$|^(?:(?:add )?to )?${MEMBER}'s(?= add| ?:)`,
       cues.DELEGATION_CUE,
       LEADING_ADD_VERB,
       pattern`^(?:it is )?(?:${cues.OBLIGATION_CUE.source})`,
@@ -57,7 +57,7 @@ const WORDINGS: Record<SpokenKind, Wording> = {
       pattern`^(?:${PEOPLE}|there|it|he|she|they)(?: (?:both|all|also))?(?: (?:has|have|is|are|am|will|be|got|been|needs?|having|(?:was |were )?invited to|about to|supposed to|going to|goes to|to be at|to go to|to|down for|in for)\b)+`,
       pattern`\b(?:down |in )?for ${PEOPLE}|^${PEOPLE}[:,]? (?!in\b|to\b)|^${MEMBER}'s(?! (?:\S+ )?(?:birthday|party))|(?<!shut|sit|wind) down$`,
       pattern`^(?:sign(?:ed)? ${PEOPLE} up )?for\b`,
-      pattern`^(?:the|an?|my|our|his|her)\b(?![-'])|\b(?:is|are)(?= in for| coming| visiting| closed| due)|\b(?:is )?(?:scheduled|booked|happening)$`,
+      pattern`^(?:the|an?|my|our|his|her)\b(?![-'])|\b(?:is|are)(?= in for| coming| visiting| closed| due)|\b(?:is |got |has been )?(?:scheduled|booked|happening)$`,
     ],
   },
   shopping: {

@@ -71,13 +71,12 @@ export function isMeal({ clause, words, hasDate, hasTime }: ClauseFeatures): boo
   return cues.COOKING_CUE.test(words) && !namesOccasion;
 }
 
-export function isPurchase({ words, hasDate }: ClauseFeatures): boolean {
+export function isPurchase({ clause, words, hasDate }: ClauseFeatures): boolean {
   if (cues.SHORTAGE_CUE.test(words)) return true;
-  if (cues.NEED_CUE.test(words))
-    return (
-      namesProduct(words) ||
-      !(hasDate || EVENT_NOUN.test(words.split(" ").at(-1) ?? "") || /^i\b.* an? /i.test(words))
-    );
+  if (cues.NEED_CUE.test(words)) {
+    const lastWord = extractSubject(clause, "shopping").split(" ").at(-1) ?? "";
+    return namesProduct(words) || !(hasDate || EVENT_NOUN.test(lastWord) || /^i\b.* an? /i.test(words));
+  }
   if (hasDate) return false;
   if (cues.PURCHASE_CUE.test(words) && /\bbuy (?!an? |.* for )/i.test(words)) return true;
   return (

@@ -11,7 +11,7 @@ const REMINDED_PEOPLE = pattern`\b(?:remind|alert|notify|ping|nudge|nag|let|remi
 /** The positions in which a name is the one who does a task, and not its object as in "pick up Sam". */
 const ASSIGNEE_POSITIONS = [
   pattern`\b(?:assign(?:ed)?|give)\b.* to (${PEOPLE})`,
-  pattern`(?:^(?:have|make|tell|ask|can|give|assign|remind|if|to|for)|\b(?:need|want)|^get(?= \S+ to)) (${PEOPLE})`,
+  pattern`(?:^(?:have|make|tell|ask|can|give|assign|remind|if|to|for)|\b(?:need|want)|^get(?= \S+ to)|^put(?= \S+ down)) (${PEOPLE})`,
   pattern`(${MEMBER})'s (?:\S+ ){0,2}(?:list|chores?|tasks?|job|turn)\b`,
   pattern`(?:^|\b(?:chores?|tasks?|job|do|list)[:,]? (?:for )?)(${PEOPLE})`,
   pattern`\b(${PEOPLE}) (?:needs?|has|have|should|must|gets?|earns?)\b`,
