@@ -39,6 +39,7 @@ test.each([
   ["where is judo", "Judo is tomorrow, 4:00 PM to 5:00 PM, at Town Hall. It's for Mia."],
   ["when's the lake trip", "Lake trip is from Monday, August 2 to Wednesday, August 4."],
   ["what's on next Thursday", "Judo is on Thursday, March 18, 4:00 PM"],
+  ["when do we need to be at the town hall", "Judo is tomorrow"],
   ["am I free Friday morning", "Yoga"],
   ["am I free Friday after 11", "Nothing is on the calendar for you"],
   ["who has to dust the shelves", "It's for Sam. It's worth 5 points."],

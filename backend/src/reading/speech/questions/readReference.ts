@@ -1,6 +1,7 @@
 import { pattern, toGlobal } from "../../text";
 import { getWhen, listEntities, MEMBER, removeDetails, type Clause } from "../clause";
 import type { RecordReference } from "../intents";
+import { STORE } from "../items/cues";
 import { listNamedPeople } from "../items/people";
 import { extractSearchTerms } from "./searchTerms";
 
@@ -11,7 +12,7 @@ const KIND_PHRASES: [NonNullable<RecordReference["kind"]>, RegExp][] = [
   ["reminder", pattern`\breminders?\b|\bbe reminded\b`],
   [
     "shopping",
-    pattern`\b(?:shopping|grocery) list\b|\bgroceries\b|\b(?:need|have) to (?:buy|get)\b.*|\bneed\b.* (?:from|at) the \w+( store)?|\bout of$`,
+    pattern`\b(?:shopping|grocery) list\b|\bgroceries\b|\b(?:need|have) to (?:buy\b.*|get$)|\b(?:from|at) (?:the )?${STORE}\b|\bout of$`,
   ],
   [
     "task",
