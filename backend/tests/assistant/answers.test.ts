@@ -28,6 +28,8 @@ beforeAll(async () => {
   await parent.post("/shopping-items", { name: "limes" });
   note = await parent.post("/notes", { text: "Shed code 9021" });
   await parent.post("/notes", { text: "Mia's coat size is 8" });
+  await parent.post("/notes", { text: "Mia's locker is number 214" });
+  await parent.post("/notes", { text: "Garage repairs: 555-0188" });
 });
 afterAll(() => server.stop());
 
@@ -57,6 +59,8 @@ test.each([
   "what's Sam's coat size",
   "what's my coat size",
   "what colour is the shed",
+  "what's Mia's phone number",
+  "what's the garage code",
 ])("quotes no note for '%s'", async (question) => {
   expect(await getReply(parent, question)).toBe("I can't find anything about that in your plans or notes.");
 });

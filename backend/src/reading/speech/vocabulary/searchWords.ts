@@ -62,10 +62,16 @@ export const RELATED_WORDS: Record<string, string> = {
   trip: "flight",
 };
 
+const PHONE_NUMBER = /\d(?:[ ().-]{0,2}\d){6}/;
+
 /** Properties that a note gives by their form: "555-0142" is a number although the note never says so. */
 export const PROPERTY_FORMS: Record<string, RegExp> = {
-  "number, phone, telephone, cell, mobile, contact, reach, call, code, pin, combination, combo":
-    /\d{3}|\d+-\d+/,
+  number: /\d{3}|\d+-\d+/,
+  "phone, telephone, cell, mobile, contact, reach, call": PHONE_NUMBER,
+  "code, pin, combination, combo": new RegExp(
+    String.raw`^(?!.*${PHONE_NUMBER.source}).*(?:\d{3}|\d-\d)`,
+    "s",
+  ),
   "cost, charge, rate, price, pay, fee, hourly": /[$£€]|\b(?:dollars|pounds|euros|bucks)\b/i,
   name: /\p{L}/u,
 };
