@@ -30,6 +30,9 @@ beforeAll(async () => {
   await parent.post("/notes", { text: "Mia's coat size is 8" });
   await parent.post("/notes", { text: "Mia's locker is number 214" });
   await parent.post("/notes", { text: "Garage repairs: 555-0188" });
+  await parent.post("/members", { displayName: "Jack" });
+  await parent.post("/notes", { text: "Jack helmet size 52" });
+  await parent.post("/notes", { text: "Mia's retainer is in the glovebox" });
 });
 afterAll(() => server.stop());
 
@@ -48,6 +51,7 @@ test.each([
   ["which chores are left for Sam", "1 task left for Sam:\n• Dust the shelves"],
   ["how many points does Mia have", "Mia has 40 points."],
   ["WHAT’S FOR DINNER?", "Dinner today is Ramen."],
+  ["where did I put the retainer", "glovebox"],
   ["what's on the list", "• limes"],
   ["what is the combination for the shed", "Your note says: “Shed code 9021”"],
 ])("answers '%s'", async (question, expected) => {
@@ -59,6 +63,7 @@ test.each([
   "what's Sam's coat size",
   "what's my coat size",
   "what colour is the shed",
+  "what's Mia's helmet size",
   "what's Mia's phone number",
   "what's the garage code",
 ])("quotes no note for '%s'", async (question) => {

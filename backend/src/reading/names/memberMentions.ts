@@ -90,3 +90,9 @@ export function findMemberMentions(text: string, members: readonly ReadingMember
 export function findMemberIds(text: string, members: readonly ReadingMember[]): string[] {
   return [...new Set(findMemberMentions(text, members).map(({ memberId }) => memberId))];
 }
+
+/** Like `findMemberIds`, for terse text with no grammar to go by: a name that opens "Jack shoe size 4" counts too. */
+export function findPossibleMemberIds(text: string, members: readonly ReadingMember[]): string[] {
+  const firstWord = splitWords(text)[0]?.text ?? "";
+  return [...findMemberIds(firstWord, members), ...findMemberIds(text, members)];
+}

@@ -1,4 +1,4 @@
-import { findMemberIds } from "../../../reading/names";
+import { findPossibleMemberIds } from "../../../reading/names";
 import type { Question } from "../../../reading/speech/intents";
 import { createTextScorer, findBestMatches } from "../../../reading/speech/questions/searchTerms";
 import { describeEntry, labelEntry } from "../entries/describeEntries";
@@ -40,10 +40,11 @@ function answerFromNotes(notes: Entry[], question: Question): Outcome {
   };
 }
 
-/** "What's my shoe size?" must not be answered with Sam's. */
-function isAnotherMembersNote({ context }: Turn, { link }: Entry, question: Question): boolean {
-  if (link.kind !== "memory" || !question.isAboutSpeaker || question.memberIds.length > 0) return false;
-  const namedIds = findMemberIds(link.label, context.members);
+/** "What's my shoe size?" must not be answered with Sam's, but "where did I put the inhaler?" may be. */
+function isAnotherMembersNote({ context, transcript }: Turn, { link }: Entry, question: Question): boolean {
+  if (link.kind !== "memory" || !/\b(?:my|am i|i wear)\b/i.test(transcript) || question.memberIds.length > 0)
+    return false;
+  const namedIds = findPossibleMemberIds(link.label, context.members);
   return namedIds.length > 0 && !namedIds.includes(context.speakerId);
 }
 

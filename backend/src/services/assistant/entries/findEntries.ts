@@ -1,7 +1,7 @@
 import { addDays, createDayRange, getDayOf, getSpanDays, toInstant, type DayRange } from "@wrenhouse/domain";
 import type { EntryLink } from "../../../models/conversations";
 import type { When } from "../../../reading/dates";
-import { findMemberIds } from "../../../reading/names";
+import { findMemberIds, findPossibleMemberIds } from "../../../reading/names";
 import type { RecordReference } from "../../../reading/speech/intents";
 import { createTextScorer, findBestMatches } from "../../../reading/speech/questions/searchTerms";
 import { getTimeWindow } from "../../../reading/speech/questions/timeWindow";
@@ -36,19 +36,18 @@ function createTimeFilter(turn: Turn, reference: RecordReference): (entry: Entry
   };
 }
 
+function listOwnerIds({ context: { members } }: Turn, { link, memberIds, searchText }: Entry): string[] {
+  if (link.kind === "memory") return findPossibleMemberIds(searchText, members);
+  return memberIds.length > 0 ? memberIds : findMemberIds(searchText, members);
+}
+
 /** Keeps the entries of the named members. An entry that names nobody may be anyone's. */
-function filterByMembers(
-  { context }: Turn,
-  entries: Entry[],
-  { memberIds, terms }: RecordReference,
-): Entry[] {
+function filterByMembers(turn: Turn, entries: Entry[], { memberIds, terms }: RecordReference): Entry[] {
   if (memberIds.length === 0) return entries;
-  const listOwnerIds = (entry: Entry) =>
-    entry.memberIds.length > 0 ? entry.memberIds : findMemberIds(entry.searchText, context.members);
-  const isOwn = (entry: Entry) => listOwnerIds(entry).some((id) => memberIds.includes(id));
+  const isOwn = (entry: Entry) => listOwnerIds(turn, entry).some((id) => memberIds.includes(id));
   if (terms.length > 0 && entries.some(isOwn)) return entries.filter(isOwn);
   const isShared = (entry: Entry) =>
-    listOwnerIds(entry).length === 0 && (terms.length > 0 || entry.link.kind !== "task");
+    listOwnerIds(turn, entry).length === 0 && (terms.length > 0 || entry.link.kind !== "task");
   return entries.filter((entry) => isOwn(entry) || isShared(entry));
 }
 
