@@ -42,6 +42,7 @@ test.each([
   ["Dec 30 - Jan 2", "2027-12-30 / 2028-01-03"],
   ["Fri, March 19, 6 pm - Sun, March 21, 2 pm", "2027-03-19 18:00 / 2027-03-21 14:00"],
   ["from the 5th to the 8th of June", "2027-06-05 / 2027-06-09"],
+  ["the week after next", "2027-03-22 / 2027-03-29"],
   ["February 2", "2028-02-02"],
   ["Mar 25 - 3rd Grade concert", "2027-03-25"],
   ["Monday 6:30ish", "2027-03-15 18:30"],

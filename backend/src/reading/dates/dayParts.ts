@@ -55,6 +55,16 @@ function readWeekday(
   return { day, daySource: "weekday", weekday };
 }
 
+/** Returns the weekend, week or month that is `offset` of them after the current one. */
+function readPeriod(unit: string | undefined, offset: number, today: Day): When {
+  const firstDay =
+    unit === "month"
+      ? getMonthStart(today, offset)
+      : getDayInWeek(today, offset, unit === "week" ? 1 : SATURDAY);
+  const lastDay = unit === "month" ? getMonthEnd(firstDay) : getDayInWeek(today, offset, SUNDAY);
+  return { day: offset === 0 && firstDay < today ? today : firstDay, lastDay, daySource: "period" };
+}
+
 /** Days that chrono-node does not read, or would read in part. They are found before it runs. */
 export const DESCRIBED_DAY_FINDERS = [
   createPartFinder(
@@ -98,6 +108,9 @@ export const DESCRIBED_DAY_FINDERS = [
     day: addDays(findNextWeekday(addDays(today, 1), toIsoWeekday(name)), 7),
     daySource: "relative",
   })),
+  createPartFinder(pattern`\b(?:the )?(?<unit>weekend|week) after next\b`, ({ unit }, { today }) =>
+    readPeriod(unit, 2, today),
+  ),
 ];
 
 export const NAMED_DAY_FINDERS = [
@@ -113,15 +126,7 @@ export const NAMED_DAY_FINDERS = [
   createPartFinder(pattern`\b(?<name>${SHORT_WEEKDAY})\b`, readWeekday, { isAmbiguous: true }),
   createPartFinder(
     pattern`\b(?<modifier>this|next|last|(?:over )?the(?= weekend)) (?:coming )?(?<unit>weekend|week|month)\b(?:['’]s)?`,
-    ({ modifier = "", unit }, { today }) => {
-      const offset = WEEK_OFFSETS[modifier] ?? 0;
-      const firstDay =
-        unit === "month"
-          ? getMonthStart(today, offset)
-          : getDayInWeek(today, offset, unit === "week" ? 1 : SATURDAY);
-      const lastDay = unit === "month" ? getMonthEnd(firstDay) : getDayInWeek(today, offset, SUNDAY);
-      return { day: offset === 0 && firstDay < today ? today : firstDay, lastDay, daySource: "period" };
-    },
+    ({ modifier = "", unit }, { today }) => readPeriod(unit, WEEK_OFFSETS[modifier] ?? 0, today),
   ),
   ...[String.raw`\bthe `, String.raw`\b`].map((prefix, index) =>
     createPartFinder(
