@@ -16,6 +16,7 @@ beforeEach(async () => {
 describe("mending the pending draft", () => {
   test.each([
     ["make that 4", { start: FRIDAY_AT_4, end: "2027-03-12T22:30:00.000Z" }],
+    ["move the checkup to 4", { start: FRIDAY_AT_4 }],
     ["no, Monday", { start: "2027-03-15T20:00:00.000Z" }],
     ["it's at the clinic", { location: "Clinic" }],
     ["call it eye test", { title: "Eye test" }],
@@ -58,6 +59,12 @@ describe("mending the pending draft", () => {
   test("never mind discards it", async () => {
     await sendTranscript("checkup Friday at 3");
     expect((await sendTranscript("never mind")).drafts).toMatchObject([{ status: "discarded" }]);
+  });
+
+  test("naming one of several drafts discards only that one", async () => {
+    await sendTranscript("we need rice and limes");
+    await sendTranscript("remove the limes");
+    expect(await parent.list("/drafts")).toMatchObject([{ status: "pending" }, { status: "discarded" }]);
   });
 
   test("another member cannot continue the conversation", async () => {

@@ -6,6 +6,7 @@ import { proposeDrafts } from "../drafts/proposeDrafts";
 import { labelEntry } from "./entries/describeEntries";
 import { filterEntries, findEntries, findLinkedEntry } from "./entries/findEntries";
 import type { Entry } from "./entries/listEntries";
+import { editNamedDraft } from "./pendingDrafts";
 import { proposeItems } from "./proposeItems";
 import type { Outcome, Turn } from "./turn";
 
@@ -48,6 +49,8 @@ export function proposeEntryEdit(turn: Turn, entry: Entry, edit: Edit): Outcome 
 }
 
 export function proposeEdit(turn: Turn, intent: EditIntent): Outcome {
+  const draftOutcome = editNamedDraft(turn, intent);
+  if (draftOutcome) return draftOutcome;
   const { target } = intent;
   const kinds = target.kind ? [target.kind] : (["event", "task", "reminder", "shopping"] as const);
   const entries = findEntries(turn, target, target.terms.length > 0 ? kinds : kinds.slice(0, 1));
