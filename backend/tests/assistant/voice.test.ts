@@ -54,6 +54,11 @@ test("small talk and unreadable requests cost nothing", async () => {
   expect(await countAiActions(parent)).toBe(0);
 });
 
+test("a question that finds nothing costs nothing", async () => {
+  await sendTranscript("what's the gate code");
+  expect(await countAiActions(parent)).toBe(0);
+});
+
 test("a free family at its limit gets 402", async () => {
   await spendAiActions(server, parent, 20);
   const response = await parent.send("POST", "/ai/voice", { transcript: "judo Monday at 4" });

@@ -53,5 +53,5 @@ export function answerQuestion(turn: Turn, spokenQuestion: Question): Outcome {
   const question = completeFollowUp(spokenQuestion, turn.state.question);
   const { reply, links = [], isUnanswered } = findAnswer(turn, question);
   const subject = links.length === 1 ? links[0] : undefined;
-  return { reply, links, isUnanswered, state: { question, subject }, isChargeable: true };
+  return { reply, links, isUnanswered, state: { question, subject }, isChargeable: !isUnanswered };
 }
