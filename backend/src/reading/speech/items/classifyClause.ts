@@ -1,5 +1,5 @@
 import { pattern } from "../../text";
-import { getPoints, getWhen, removeDetails, type Clause } from "../clause";
+import { getPoints, getWhen, MEMBER, removeDetails, type Clause } from "../clause";
 import type { SpokenKind } from "../intents";
 import { EVENT_NOUN, FACT_NOUN } from "../vocabulary/activities";
 import { REMARK_PHRASE } from "../vocabulary/remarks";
@@ -15,7 +15,8 @@ import {
   type ClauseFeatures,
 } from "./kindPredicates";
 
-const STATED_FACT = pattern`\b${FACT_NOUN}\b(?:(?: \S+){0,5} (?:is|are)\b|:? \S*\d)|\b(?:is|are) allergic to\b|\bwears (?:a )?size\b`;
+const STATED_FACT = pattern`\b${FACT_NOUN}\b(?:(?: \S+){0,5} (?:is|are)\b|:? \S*\d)|\b(?:is|are) allergic to\b|\bwears (?:a )?size\b|\b(?:is|are|was)\b.*\d{4}
+  |^(?:the|our|my|${MEMBER}'s) (?:\S+ ){1,3}(?:is|are) (?:in|inside|under|behind|on top of|next to) (?:the|my|our|his|her)\b`;
 
 /** The first rule that holds decides. Explicit requests come before the kinds that wording only suggests. */
 const KIND_RULES: [SpokenKind, (features: ClauseFeatures) => boolean][] = [
