@@ -11,7 +11,7 @@ export const ADD_VERB =
   pencil in, log, give me, new`);
 const OWNER = String.raw`(?:(?:my|the|our|a|his|her|their) |(?<=${MEMBER}'s ))`;
 const INTO = String.raw`(?:\b(?:(?:is|are|gets?|goes|go|added|put|down|(?:(?:needs?|has|have) to|should|to) (?:go|be)) )*(?:on ?to|in ?to|to|on|in|for) )`;
-const NEW = `(?:${ADD_VERB} |schedule |(?:get|send) (?=me |an? )|i (?:need|want|would like) )?(?:me )?(?:an? |another |the )?(?:(?:new|quick|repeating|recurring|calendar) )*`;
+const NEW = `(?:${ADD_VERB} |schedule |(?:get|send) (?=me |an? )|i (?:need|want|would like) )?(?:me )?(?:an? |another |the )?(?:(?:new|quick|repeating|recurring|calendar|${DATE}) )*`;
 
 export const NOTE_CUE = pattern`^(?:${toAlternation(`remember, note, note down, note to self, memo, memori[sz]e,
   (?:make|take|add|save|create|leave|keep|new) (?:a )?(?:note|memory), save(?! the date), store this, keep in mind,
@@ -35,14 +35,16 @@ export const ANY_LIST_CUE = pattern`${INTO}?\b(?:${OWNER}|(?<=to ))list\b(?: (?:
 export const SHORTAGE_CUE = pattern`(?:\b(?:we|i) (?:are |am |have )?|^)(?:(?:all|almost|nearly|just|totally|completely|also|getting|running|ran|run) )*(?:out of(?! town| office| the office)|low on|short on|down to (?:the|our|my) last)\b
   |\b(?:we|i) don't have any\b|^.{1,20} (?:used|finished|ate|drank) (?:(?:up |off )?(?:the last(?: of the)?|all (?:of )?the)|(?:up|off) the)\b|^(?:there is |we have )?no more\b
   |\b(?:is|are) (?:(?:almost|all|nearly) (?:gone|out|empty)|running (?:low|out))\b|^(?:there is|we have) no(?= .* left$)`;
-export const NEED_CUE = pattern`^(?:(?:${PEOPLE}|he|she|they|the \w+) )?(?:(?:also|really|still|will|are going to) )*(?:needs?|could use|could do with)\b(?! to\b| ${PEOPLE} to\b)`;
-export const STORE_CUE = pattern`\b(?:(?:next time|when|while|if) (?:\w+ ){1,3})(?:at|to) (?:the )?${STORE}\b|\b(?:at|from) (?:the )?${STORE}\b`;
+export const NEED_CUE = pattern`^(?:(?:${PEOPLE}|he|she|they|the \w+) )?(?:(?:also|really|still|will|are going to) )*(?:needs?|could use|could do with)\b(?! to\b| ${PEOPLE} to\b|(?<=^the .*) \w+ing\b(?! \w+s\b))`;
+export const STORE_CUE = pattern`\b(?:(?:(?:the )?next time|when|while|if) (?:\w+ ){1,3})(?:(?:at|to) (?:the )?${STORE}|shopping)\b|\b(?:at|from) (?:the )?${STORE}\b`;
 export const PURCHASE_CUE = pattern`^(?:${PEOPLE} )?(?:(?:need|have) to |should )?(?:buy|get|grab|pick up|order)\b`;
 
 export const TASK_LIST_CUE = pattern`${INTO}?\b${OWNER}?(?:(?:household|domestic|family|house) )?(?:(?:to[ -]?do|task|chore|job|honey[ -]do|errand)s? list|list of (?:\w+ )?(?:things (?:(?:that )?(?:i|we) (?:need|have) )?to (?:do|get done|accomplish|complete)|chores|tasks|to[ -]?do'?s))\b
   |${INTO}${OWNER}?(?:chores|tasks|to[ -]?do'?s?)\b
   |(?:^|\b(?=${ADD_VERB} |an? |another ))${NEW}(?:chores?|tasks?|(?:to-do|todo|to do)s?(?= |:|$)|job(?! interview| fair))\b`;
 export const OBLIGATION_CUE = pattern`(?:\b(?:${PEOPLE}|somebody|someone) |^)(?:(?:really|still|also|both|each|all|will) )*(?:(?:needs?|has|have|ought|(?:is|are|am) supposed) to|should|must|(?:is|are) in charge of|(?:promised|offered|agreed) to|said s?he(?:'d|'ll| would| will)|ha(?:s|ve)n't)\b(?: really| probably| also)?|${MEMBER}'s (?:job|chore|task|turn)(?: is)?\b`;
+/** "The porch needs to be swept" or "the porch needs sweeping". */
+export const PASSIVE_OBLIGATION = pattern`^(.+) (?:(?:needs?|has|have) to (?:be|get) |needs? (?=\w+ing\b))(\w+(?: (?:in|out|up|off|back|away)\b)?)`;
 export const DELEGATION_CUE = pattern`^(?:(?:have|make|assign) ${PEOPLE}|(?:tell|ask|get|(?:i|we) (?:need|want)) ${PEOPLE} to\b|assign\b|can ${MEMBER}\b)`;
 
 export const CALENDAR_CUE = pattern`${INTO}?\b${OWNER}?(?:(?:family|work|shared) )?(?:calend[ae]r|diary)\b(?: (?:event|entry|with)\b)?|${INTO}${OWNER}(?:schedule|agenda|planner)\b

@@ -98,7 +98,9 @@ export function isToDo({ clause, words, hasDate }: ClauseFeatures): boolean {
   const isAddressedToMember =
     pattern`^${MEMBER},? (?!to\b)|\b(?:your|that|it|me|you)\b`.test(words) && !hasDate;
   if (isAddressedToMember || REMARK_PHRASE.test(words)) return false;
-  return hasDeadline(clause) || isImperative(words.replace(/^add /i, ""));
+  return (
+    hasDeadline(clause) || cues.PASSIVE_OBLIGATION.test(words) || isImperative(words.replace(/^add /i, ""))
+  );
 }
 
 /** A remark such as "I am so tired today" has a date but plans nothing. */

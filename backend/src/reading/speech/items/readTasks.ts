@@ -3,19 +3,18 @@ import { getPoints, getWhen, removeMatches, restoreTitle, type Clause } from "..
 import { tagWords } from "../grammar";
 import type { SpokenItem } from "../intents";
 import { TASK_VERB } from "../vocabulary/activities";
-import { PEOPLE } from "./cues";
+import { PASSIVE_OBLIGATION, PEOPLE } from "./cues";
 import { extractSubject } from "./itemSubject";
 import { listAssignees, TRAILING_ASSIGNEE } from "./people";
 
 const STARTS_WITH_VERB = pattern`^${TASK_VERB}\b`;
 const ASSIGNED_TO = pattern`\bto ${PEOPLE}$`;
-const PASSIVE_VOICE = pattern`^(.+) (?:needs?|has|have) to (?:be|get) (\w+(?: (?:in|out|up|off|back|away)\b)?)`;
 /** "…and return the router" is a second task, but "…and ask about it" is not. */
 const NEXT_LIST_ENTRY = pattern`(?<=\S \S+)(?:,? and|,) (?=${TASK_VERB} (?!it\b|them\b|him\b))`;
 
 /** Turns "sweeps the porch", "sweeping the porch" and "porch needs to be swept" into "sweep the porch". */
 function toImperative(subject: string): string {
-  const [firstWord = "", ...rest] = subject.replace(PASSIVE_VOICE, "$2 the $1").split(" ");
+  const [firstWord = "", ...rest] = subject.replace(PASSIVE_OBLIGATION, "$2 the $1").split(" ");
   if (rest.length === 0 || STARTS_WITH_VERB.test(subject)) return subject;
   const imperative = [tagWords(`she ${firstWord} the`)[1]?.root, ...rest].join(" ");
   return STARTS_WITH_VERB.test(imperative) ? imperative : subject;
