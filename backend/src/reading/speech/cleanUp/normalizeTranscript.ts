@@ -53,6 +53,13 @@ const HOLIDAY_DATES = {
   "valentine'?s(?: day)?": "February 14",
   halloween: "October 31",
 };
+const PERIODS_BY_ROUTINE = {
+  "before (?:school|work)|(?:at|after) breakfast": "in the morning",
+  "(?:at|around) lunch(?: ?time)?": "at noon",
+  "after (?:lunch|school)": "in the afternoon",
+  "after work|(?:at|around) dinner(?: ?time)?": "in the evening",
+  "after dinner|(?:at|before) bed(?: ?time)?": "at night",
+};
 const HOUR = "(1[0-2]|[1-9])";
 const NOT_IN_A_CODE = String.raw`(?<!\b(?:code|combination|combo|number|pin|password|size)\b.{0,16}|\b(?:${MONTH}|room|flight) |[\d:.$-])`;
 
@@ -116,6 +123,10 @@ const TIME_REWRITES: Rewrite[] = [
   ...Object.entries(HOLIDAY_DATES).map(([name, date]): Rewrite => [
     pattern`(?<=\b(?:on|by|before|until) )${name}\b`,
     date,
+  ]),
+  ...Object.entries(PERIODS_BY_ROUTINE).map(([routine, period]): Rewrite => [
+    pattern`(?<=\bremind \S+ (?:\S+ ){0,2})(?:${routine})(?= to | about | that )`,
+    period,
   ]),
   [pattern`\bfirst thing (tomorrow|\w+day)(?: morning)?`, "$1 morning"],
 ];

@@ -16,7 +16,7 @@ export const UNSEARCHED_WORDS =
   she, should, show, so, some, something, stars, start, starts, still, stuff, supposed, task, tasks, tell, that, the,
   their, them, there, these, they, thing, things, this, those, through, time, to, todo, todos, dos, type, up, upcoming,
   us, use, want, was, we, were, what, when, where, whether, which, who, whose, why, will, with, wonder, worth, would,
-  yet, you, your, far, turn, anyway, whole`);
+  yet, you, your, far, early, late, soon, often, search, confirm, turn, anyway, whole`);
 
 /** Nouns that fit almost any event, so that a title need not contain them. */
 export const GENERIC_EVENT_WORDS = "appointment, appt, visit, session, activity, commitment, engagement";
