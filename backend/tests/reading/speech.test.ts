@@ -18,6 +18,10 @@ test.each([
     "yoga monday at six no wait thursday",
     [{ title: "Yoga", start: "2027-03-12T00:00:00.000Z" }],
   ],
+  ["an aside to a child", "shoes on honey um fencing on friday", [{ title: "Fencing" }]],
+  ["a pause before the day", "get the drill back uh tomorrow", [{ title: "Get the drill back" }]],
+  ["a remark after the day", "zoe has fencing friday she needs her mask", [{ title: "Fencing" }]],
+  ["a place in a second sentence", "fencing friday at 2 it's at oak hall", [{ location: "Oak hall" }]],
   ["a corrected name", "haircut for zoe sorry sam on friday", [{ title: "Haircut", memberIds: ["sam"] }]],
   [
     "a range and a place",

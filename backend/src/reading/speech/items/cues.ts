@@ -35,7 +35,7 @@ export const ANY_LIST_CUE = pattern`${INTO}?\b(?:${OWNER}|(?<=to ))list\b(?: (?:
 export const SHORTAGE_CUE = pattern`(?:\b(?:we|i) (?:are |am |have )?|^)(?:(?:all|almost|nearly|just|totally|completely|also|getting|running|ran|run) )*(?:out of(?! town| office| the office)|low on|short on|down to (?:the|our|my) last)\b
   |\b(?:we|i) don't have any\b|^.{1,20} (?:used|finished|ate|drank) (?:(?:up |off )?(?:the last(?: of the)?|all (?:of )?the)|(?:up|off) the)\b|^(?:there is |we have )?no more\b
   |\b(?:is|are) (?:(?:almost|all|nearly) (?:gone|out|empty)|running (?:low|out))\b|^(?:there is|we have) no(?= .* left$)`;
-export const NEED_CUE = pattern`^(?:(?:${PEOPLE}|he|she|they|the \w+) )?(?:(?:also|really|still|will|are going to) )*(?:needs?|could use|could do with)\b(?! to\b| ${PEOPLE} to\b|(?<=^the .*) \w+ing\b(?! \w+s\b))`;
+export const NEED_CUE = pattern`^(?:(?:${PEOPLE}|he|she|they|the \w+) )?(?:(?:also|really|still|will|are going to) )*(?:needs?|could use|could do with)\b(?! (?:to|his|her|their)\b| ${PEOPLE} to\b|(?<=^the .*) \w+ing\b(?! \w+s\b))`;
 export const STORE_CUE = pattern`\b(?:(?:(?:the )?next time|when|while|if) (?:\w+ ){1,3})(?:(?:at|to) (?:the )?${STORE}|shopping)\b|\b(?:at|from) (?:the )?${STORE}\b`;
 export const PURCHASE_CUE = pattern`^(?:${PEOPLE} )?(?:(?:need|have) to |should )?(?:buy|get|grab|pick up|order)\b`;
 

@@ -5,7 +5,9 @@ import { classifyClause } from "./classifyClause";
 import * as cues from "./cues";
 import { extractSubject } from "./itemSubject";
 
-const KIND_CUES = [
+/** Text that holds any of these is part of the request. */
+const REQUEST_PARTS = [
+  pattern`${DATE}|${POINTS}`,
   cues.NOTE_CUE,
   cues.REMINDER_CUE,
   cues.SHOPPING_LIST_CUE,
@@ -18,17 +20,16 @@ const KIND_CUES = [
   cues.NEED_CUE,
   cues.OBLIGATION_CUE,
 ];
-const DETAIL = pattern`${DATE}|${POINTS}`;
 const STATEMENT_START = pattern` (?=${toAlternation(String.raw`(?:we|i|${MEMBER}) (?:needs?|has|have), we are, there is,
   ${MEMBER}'s (?:\w+ ){1,3}(?:is|got|starts)`)}\b)`;
 const SHARED_SUBJECT = pattern`\b${cues.PEOPLE}(?: and|,)?$`;
 const OBJECT_PRONOUN = pattern`\b(?:it|that|them|him|some|more|one)(?:$| back\b| ${DATE})`;
 const TRAILING_REMARK = pattern`(?<=${DATE}),? (?:(?:and|but|so) )?(?:he|she|they|it|that|which|i)(?:'\w+| ${toAlternation(
-  "is, are, am, was, will, should be, can't, think, hope, keep, totally, really",
-)})\b(?!.*(?:${MEMBER}|\b(?:at|in) the\b)).*`;
+  "is, are, am, was, will, should be, can't, needs?, think, hope, keep, totally, really",
+)})\b(?!.*(?:${MEMBER}|\b(?:at|in the)\b)).*`;
 
-function holdsRequestPart(text: string): boolean {
-  return DETAIL.test(text) || KIND_CUES.some((cue) => cue.test(text));
+function hasRequestPart(text: string, endIndex = text.length): boolean {
+  return REQUEST_PARTS.some((regex) => (regex.exec(text)?.index ?? endIndex) < endIndex);
 }
 
 /** A lead-in that ends in any other word, such as "if" or "that", is part of the statement after it. */
@@ -43,7 +44,7 @@ function removeLeadIn(clause: Clause): Clause {
   const leadIn = clause.text.slice(0, index);
   const statement = { ...clause, text: clause.text.slice(index + 1) };
   const isRemark =
-    !holdsRequestPart(leadIn) &&
+    !hasRequestPart(clause.text, index) &&
     !SHARED_SUBJECT.test(leadIn) &&
     !OBJECT_PRONOUN.test(statement.text) &&
     endsSentence(leadIn);
@@ -52,7 +53,7 @@ function removeLeadIn(clause: Clause): Clause {
 
 function removeTrailingRemark(clause: Clause): Clause {
   const remark = TRAILING_REMARK.exec(clause.text);
-  if (!remark || holdsRequestPart(remark[0])) return clause;
+  if (!remark || hasRequestPart(remark[0])) return clause;
   const statement = { ...clause, text: clause.text.slice(0, remark.index) };
   const kind = classifyClause(statement);
   return kind && extractSubject(statement, kind) !== "" ? statement : clause;
