@@ -70,7 +70,7 @@ function formatMinutesBefore(minutes: string, hour: string): string {
 /** These expect digits, and produce the written forms that the date reader knows. */
 const TIME_REWRITES: Rewrite[] = [
   [
-    pattern`(?<![\d:.])\d(?: (?:\d|oh)\b){2,}(?<! oh \d)(?![:.]\d)`,
+    pattern`(?<![\d:.])(?!\d oh \d(?! \d| oh))\d(?: (?:\d|oh)\b){2,}(?![:.]\d)`,
     (digits) => digits.replace(/oh/gi, "0").replaceAll(" ", ""),
   ],
   [
