@@ -23,6 +23,7 @@ test.each([
   ["a remark after the day", "zoe has fencing friday she needs her mask", [{ title: "Fencing" }]],
   ["a place in a second sentence", "fencing friday at 2 it's at oak hall", [{ location: "Oak hall" }]],
   ["a code with a spoken zero", "the gate code is one two oh four", [{ text: "The gate code is 1204" }]],
+  ["a name in a reason", "call the nurse tomorrow because zoe has a rash", [{ assigneeId: undefined }]],
   ["a corrected name", "haircut for zoe sorry sam on friday", [{ title: "Haircut", memberIds: ["sam"] }]],
   [
     "a range and a place",

@@ -17,7 +17,7 @@ const LEADING_ADD_VERB = pattern`^(?:(?:i|we) (?:need|want|would like)(?: to)? (
   (?!(?:set|make|write) (?:the|his|her|their|your|dinner|lunch|bed)|(?:put|throw)\b.* (?:out|away|back)\b|new\b|make sure)${cues.ADD_VERB}\b[:,]?`;
 const LEADING_LINK = pattern`^(?:(?:to|that|about|of|for|as|towards|regarding|saying|later|each|both|called|titled|named|is|please)\b ?|[:,;] ?)+`;
 const LIST_OWNER = pattern`\b(?:on ?to|to|on) ${MEMBER}'s(?= (?:\S+ ){0,2}(?:list|chores|tasks|calendar|schedule))`;
-const REASON = pattern`[,;]? \b(?:because|since|cause|so (?:that|i|we|he|she|they|it)|or else|otherwise|while (?:i|you|we)|(?:if|unless) (?:not|(?:it|they) (?:is|are)(?:n't)?))\b.*`;
+export const REASON = pattern`[,;]? \b(?:because|since|cause|so (?:that|i|we|he|she|they|it)|or else|otherwise|while (?:i|you|we)|(?:if|unless) (?:not|(?:it|they) (?:is|are)(?:n't)?))\b.*`;
 /** What is left of "make sure … is on the list" or "the list needs … added to it" once the list is removed. */
 const PASSIVE_FRAME = pattern`^(?:(?:make sure|ensure)(?: that)?(?: i have)?|if|i (?:need|want|would like)(?! to\b)|needs(?: to (?:have|include))?|should (?:also )?(?:have|include|show)|(?:can |needs to )?be updated with|update(?: with| to include)?|i (?:need|want) to show)\b
   |(?: (?:is|are|isn't|aren't|not|already|gets?|to be|add|added|included|put|listed|(?:to|on) (?:it|there)))+$`;

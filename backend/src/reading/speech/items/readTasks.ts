@@ -4,7 +4,7 @@ import { tagWords } from "../grammar";
 import type { SpokenItem } from "../intents";
 import { TASK_VERB } from "../vocabulary/activities";
 import { PASSIVE_OBLIGATION, PEOPLE } from "./cues";
-import { extractSubject } from "./itemSubject";
+import { extractSubject, REASON } from "./itemSubject";
 import { listAssignees, TRAILING_ASSIGNEE } from "./people";
 
 const STARTS_WITH_VERB = pattern`^${TASK_VERB}\b`;
@@ -31,7 +31,7 @@ export function readTasks(clause: Clause): Pick<SpokenItem, "title" | "points" |
   // A task has no length of its own, so "read for 20 minutes" keeps it in the title.
   const { durationMinutes } = getWhen(clause);
   const duration = durationMinutes ? ` for ${durationMinutes} minutes` : "";
-  const assigneeIds = listAssignees(clause, subject);
+  const assigneeIds = listAssignees({ ...clause, text: removeMatches(clause.text, REASON) }, subject);
   const memberIdLists = assigneeIds.length === 0 ? [[]] : assigneeIds.map((id) => [id]);
   return entries.flatMap((entry) => {
     const title = restoreTitle({ ...clause, text: toImperative(entry) + duration });
