@@ -17,6 +17,10 @@ describe("mending the pending draft", () => {
   test.each([
     ["make that 4", { start: FRIDAY_AT_4, end: "2027-03-12T22:30:00.000Z" }],
     ["move the checkup to 4", { start: FRIDAY_AT_4 }],
+    ["make the checkup 4", { start: FRIDAY_AT_4 }],
+    ["the checkup is at 4 now", { start: FRIDAY_AT_4 }],
+    ["it ends at 4", { start: "2027-03-12T21:00:00.000Z", end: FRIDAY_AT_4 }],
+    ["it should be am", { start: "2027-03-12T09:00:00.000Z" }],
     ["no, Monday", { start: "2027-03-15T20:00:00.000Z" }],
     ["it's at the clinic", { location: "Clinic" }],
     ["call it eye test", { title: "Eye test" }],

@@ -24,6 +24,7 @@ test.each([
   ["a place in a second sentence", "fencing friday at 2 it's at oak hall", [{ location: "Oak hall" }]],
   ["a code with a spoken zero", "the gate code is one two oh four", [{ text: "The gate code is 1204" }]],
   ["a name in a reason", "call the nurse tomorrow because zoe has a rash", [{ assigneeId: undefined }]],
+  ["a changed code", "the gate code is now 1111", [{ kind: "memory" }]],
   ["a corrected name", "haircut for zoe sorry sam on friday", [{ title: "Haircut", memberIds: ["sam"] }]],
   [
     "a range and a place",

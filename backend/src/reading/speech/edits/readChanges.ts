@@ -1,3 +1,4 @@
+import type { When } from "../../dates";
 import { cleanTitle, pattern } from "../../text";
 import {
   getPoints,
@@ -24,8 +25,19 @@ const KINDS_BY_NOUN: Partial<Record<string, SpokenKind>> = {
 
 const KIND_NOUN = pattern`\ban? (event|task|chore|reminder)\b`;
 const ALL_DAY = pattern`\ball[ -]day\b`;
+const ENDING = pattern`\b(?:ends?|finishes|until|till)\b`;
+const MERIDIEM = pattern`^([ap])\.?m\b`;
 const ADDITION = pattern`\b(?:too|also|add|include|invite)\b`;
-const CONNECTORS = pattern`${PEOPLE}|${ADDITION.source}|\b(?:for|to|on|it|that|is|and|instead|coming|going|with|make|repeat)\b|[,.]`;
+const CONNECTORS = pattern`${PEOPLE}|${ADDITION.source}|\b(?:for|to|on|it|that|is|and|instead|coming|going|with|make|repeat|just|only|now|ends?|finishes|goes|runs)\b|[,.]`;
+
+/** Unlike a new item, a change may state only the end ("until 5") or only the half of the day ("pm"). */
+function readChangedWhen(clause: Clause): When {
+  const meridiem = MERIDIEM.exec(clause.text)?.[1]?.toLowerCase();
+  if (meridiem) return { dayPeriod: meridiem === "a" ? "morning" : "evening" };
+  const when = getWhen(clause);
+  const isEndOnly = when.time && !when.endTime && !when.day && ENDING.test(restoreText(clause));
+  return isEndOnly ? { endTime: when.time } : when;
+}
 
 /** Reads the new values in "Friday at 4", "for Mia" or "back an hour". Any other words become `title`. */
 export function readChanges(clause: Clause): SpokenChanges {
@@ -33,11 +45,11 @@ export function readChanges(clause: Clause): SpokenChanges {
   const { text } = remainder;
   const { durationMinutes, shiftMinutes } = readTimeAmount(text);
   const memberIds = listAttendees({ ...remainder, text: text.replace(/\b(?:to )?me\b/i, "for me") });
-  const words = removeMatches(removeDetails(text), TIME_AMOUNT, KIND_NOUN, ALL_DAY);
+  const words = removeMatches(removeDetails(text), TIME_AMOUNT, KIND_NOUN, ALL_DAY, MERIDIEM);
   const otherWords = removeMatches(words, CONNECTORS, MEAL_NAME);
   const isNumber = /^\d+$/.test(otherWords);
   return {
-    when: { ...getWhen(clause), ...(durationMinutes && { durationMinutes }) },
+    when: { ...readChangedWhen(clause), ...(durationMinutes && { durationMinutes }) },
     shiftMinutes,
     location,
     points: getPoints(clause),

@@ -9,6 +9,7 @@ import {
   type Clause,
 } from "../clause";
 import type { SpeechIntent, SpokenChanges } from "../intents";
+import { classifyClause } from "../items/classifyClause";
 import { REMINDER_CUE, NOTE_CUE } from "../items/cues";
 import { readItems } from "../items/readItems";
 import { readReference } from "../questions/readReference";
@@ -27,6 +28,7 @@ export const EDIT_VERB = pattern`^(?:${MOVE_VERB}|${CANCEL_VERB}|rename)\b`;
 const PRONOUN = pattern`^(?:it|that|this|them|those|(?:that|this|the last) one|the (?:time|day|date|name|title|place|location))?(?: back| up)?$`;
 const CANCEL_FORMS = [
   pattern`^${CANCEL_VERB}\b ?(?<target>.*)`,
+  pattern`^clear (?<target>.*\b(?:calendar|schedule)\b.*)`,
   pattern`^take (?<target>.+ off (?:of )?(?:the|my|our) (?:\S+ ){0,2}(?:list|calendar|schedule).*)`,
   pattern`^(?<target>.+ )(?:is|was|got|has been) (?:cancell?ed|called off)(?<suffix>.*)`,
   pattern`^(?<target>.*${EVENT_NOUN.source} )is off(?<suffix>.*)`,
@@ -38,6 +40,8 @@ const MOVE_FORMS = [
   pattern`^(?:${MOVE_VERB}|give|assign) (?<target>.+?) (?:to|until|till) (?<value>.+)`,
   pattern`^${MOVE_VERB} (?<target>.+) (?:to|until|till|for) (?<value>.+)`,
   pattern`^(?<target>.+?) (?:(?:(?:is|was|got|has been|has) )?(?:moved|changed|rescheduled|pushed|postponed)(?: back)? (?:to|until|for)|is now) (?<value>.+)`,
+  pattern`^(?<target>.+?) is (?<value>.+) (?:now|instead)$`,
+  pattern`^make (?<target>the .*${EVENT_NOUN.source}) (?<value>\d.*)`,
 ];
 const AMENDMENT_OPENING = pattern`^(?:(?:no|nope|wait|sorry|actually)\b[, ]*)*(?:(?<explicit>(?:let's )?make (?:it|that|this|them)|i (?:meant|mean|said))|(?:it|that|this)(?: one)? (?:is|was|should be|starts|will be)(?: actually)?|let's (?:do|say))?\b ?`;
 const SUBSCRIPTION = pattern`\b(?:subscription|membership|trial|account|order|service|policy|card)\b`;
@@ -104,7 +108,8 @@ function readAmendment(clause: Clause): SpeechIntent | undefined {
 /** Reads a request to change or cancel a record or the pending draft. Returns undefined for any other clause. */
 export function readEdit(clause: Clause): SpeechIntent | undefined {
   const isNewRequest =
-    !EDIT_VERB.test(clause.text) && (REMINDER_CUE.test(clause.text) || NOTE_CUE.test(clause.text));
+    !EDIT_VERB.test(clause.text) &&
+    (REMINDER_CUE.test(clause.text) || NOTE_CUE.test(clause.text) || classifyClause(clause) === "memory");
   if (isNewRequest || hasDeadline(clause)) return readAmendment(clause);
   return readCancellation(clause) ?? readChange(clause) ?? readAmendment(clause);
 }
