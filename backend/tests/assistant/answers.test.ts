@@ -75,6 +75,12 @@ test("an answer links to its record", async () => {
   expect(links).toMatchObject([{ collectionName: "notes", recordId: note.id }]);
 });
 
+test("'it' in a question is the record of the last answer", async () => {
+  const sendTranscript = startConversation(parent);
+  await sendTranscript("when is judo");
+  expect((await sendTranscript("where is it")).links).toMatchObject([{ label: "Judo" }]);
+});
+
 test("a follow-up keeps the rest of the question", async () => {
   const sendTranscript = startConversation(parent);
   await sendTranscript("what's for dinner tomorrow");

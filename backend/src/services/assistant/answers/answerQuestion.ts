@@ -1,4 +1,7 @@
 import type { Question } from "../../../reading/speech/intents";
+import { describeEntry } from "../entries/describeEntries";
+import { findLinkedEntry } from "../entries/findEntries";
+import type { Entry } from "../entries/listEntries";
 import type { Outcome, Turn } from "../turn";
 import { answerBalances, answerMeals, answerSchedule, answerShoppingList, answerToDos } from "./listAnswers";
 import { answerBySearch } from "./searchAnswers";
@@ -32,8 +35,17 @@ function answerByListing(turn: Turn, question: Question): Outcome {
   return kind === "meal" ? answerMeals(turn, question) : answerSchedule(turn, question);
 }
 
+/** Finds the event or to-do that "where is it?" is about. */
+function findPronounSubject(turn: Turn, { terms, when, kind }: Question): Entry | undefined {
+  const { subject } = turn.state;
+  const refersBack = terms.length === 0 && !when.day && !kind && /\b(?:it|that)\b/i.test(turn.transcript);
+  return subject && subject.kind !== "memory" && refersBack ? findLinkedEntry(turn, subject) : undefined;
+}
+
 function findAnswer(turn: Turn, question: Question): Outcome {
   const { terms, kind, aspect, when } = question;
+  const subject = findPronounSubject(turn, question);
+  if (subject) return { reply: describeEntry(turn, subject), links: [subject.link] };
   if (terms.length === 0) return answerByListing(turn, question);
   // Unknown verbs alone do not make it a search: "how is Saturday shaping up".
   const isListing =
