@@ -27,6 +27,11 @@ function isDoubtful({ kind, title, when }: SpokenItem): boolean {
   return title === "" || (kind !== "memory" && title.split(" ").length > MAX_CONFIDENT_WORD_COUNT);
 }
 
+/** "We're out of rice, so add rice" asks for one thing. */
+function removeRepeatedItems(items: SpokenItem[]): SpokenItem[] {
+  return [...new Map(items.map((item) => [JSON.stringify({ ...item, rawText: "" }), item])).values()];
+}
+
 /** The built-in SpeechReader: clean up, split, classify, fill in. */
 export function readSpeech(transcript: string, context: ReadingContext): SpeechReading {
   const normalized = normalizeTranscript(removeLeadingAside(transcript, context));
@@ -42,7 +47,10 @@ export function readSpeech(transcript: string, context: ReadingContext): SpeechR
     else items.push(...readItemsAfter(trimRemarks(clause), items.at(-1)));
   }
   if (items.length > 0)
-    intents.unshift({ type: "create", items: restorePassword(shareTrailingDetails(items), transcript) });
+    intents.unshift({
+      type: "create",
+      items: restorePassword(shareTrailingDetails(removeRepeatedItems(items)), transcript),
+    });
   if (intents.length > 0) return { intents, isUnsure: items.some(isDoubtful) };
 
   const topic = findPleasantry(normalized);
