@@ -40,7 +40,7 @@ function isUsedAsName(words: Word[], index: number, isAfterMention: boolean): bo
     word.folded.endsWith("'s") ||
     WORDS_BEFORE_PERSON.has(previous?.folded ?? "") ||
     (WORDS_AFTER_PERSON.has(next?.folded ?? "") &&
-      (!previous || ["has", "needs"].includes(next?.folded ?? "")))
+      (!previous || ["has", "needs", "is", "gets"].includes(next?.folded ?? "")))
   );
 }
 

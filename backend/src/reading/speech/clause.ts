@@ -37,7 +37,7 @@ export const POINTS = String.raw`_points\d+`;
 const PLACEHOLDER = /_(?:date|member|points)\d+/g;
 const POSSESSIVE_DATE = pattern`(${DATE})'s\b`;
 const DETAIL = pattern`${DATE}|${POINTS}`;
-const POINTS_PHRASE = pattern`\b(?:(?:and )?(?:it is |that is |make it )?worth |for )?(\d+)[ -](?:points?|pts|stars?)\b(?: points)?(?: each(?: time)?(?! \w*day| week| night| morning)| apiece)?`;
+const POINTS_PHRASE = pattern`\b(?:(?:and )?(?:it is |that is |make it )?worth |(?<=\w )(?:and )?that is |for )?(\d+)[ -](?:points?|pts|stars?)\b(?: points)?(?: each(?: time)?(?! \w*day| week| night| morning)| apiece)?`;
 
 export function annotateTranscript(transcript: string, context: ReadingContext): Clause {
   const entities = new Map<string, Entity>();

@@ -5,7 +5,7 @@ const OPENING =
   yes, hey, hi, hello, good morning, wrenhouse, assistant, and, also, then, plus, but, now, just, like, actually, sorry,
   anyway, listen, look(?! up| at| for| into), wait, shoot, quick, quickly, real quick, please, kindly, maybe,
   (?:can|could|would|will) you(?: be able to)?, (?:can|could) we, (?:would|do) you mind, are you able to,
-  (?:is it|would it be) possible (?:for you )?to, i (?:need|want|would like) (?:for )?you to, i (?:want|would like) to,
+  (?:is it|would it be) (?:possible|okay|ok) (?:for you )?to, what else(?= oh|,), i (?:need|want|would like) (?:for )?you to, i (?:want|would like) to,
   (?:(?:can|could|may) i|let's|let me)(?= (?:add|put|set|schedule|give|get an?|have an? reminder|see|hear)\b), go ahead and, help me(?! out),
   do me a favou?r and, i forgot(?! what| when| where| the \w+ (?:code|password)), (?:i )?(?:almost|nearly|totally|completely) forgot, i just (?:found out|heard|reali[sz]ed),
   (?:(?:the )?\w+ (?:just )?(?:called|rang|emailed|texted) (?:and )?(?:they |she |he )?(?:have )?(?:said|says|to say))(?: that)?,

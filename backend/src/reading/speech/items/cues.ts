@@ -48,7 +48,7 @@ export const PASSIVE_OBLIGATION = pattern`^(.+) (?:(?:needs?|has|have) to (?:be|
 export const DELEGATION_CUE = pattern`^(?:(?:have|make|assign) ${PEOPLE}|(?:tell|ask|get|(?:i|we) (?:need|want)) ${PEOPLE} to\b|assign\b|can ${MEMBER}\b)`;
 
 export const CALENDAR_CUE = pattern`${INTO}?\b${OWNER}?(?:(?:family|work|shared) )?(?:calend[ae]r|diary)\b(?: (?:event|entry|with)\b)?|${INTO}${OWNER}(?:schedule|agenda|planner)\b
-  |^${NEW}event\b|^(?:schedule|block(?: off| out)?|pencil in|save the date)\b`;
+  |^${NEW}(?:event|entry)\b|^(?:schedule|block(?: off| out)?|pencil in|save the date)\b`;
 
 export const MEAL_NAME = pattern`\b(?:breakfast|lunch|dinner|supper|snack|(?<=for )tea)\b`;
 export const MEAL_PLAN_CUE = pattern`${INTO}?\b${OWNER}?(?:meal plan(?:ner)?|menu)\b`;

@@ -52,7 +52,7 @@ const WORDINGS: Record<SpokenKind, Wording> = {
     cues: [LIST_OWNER, cues.CALENDAR_CUE, cues.NOTE_CUE],
     frames: [
       LEADING_ADD_VERB,
-      pattern`^(?:(?:i|we) (?:need|want)(?: to)? )?(?:schedule|arrange|plan|reserve|book(?! club| fair| group))\b|^(?:i|we) (?:need|want)\b|^new(?= appointment| meeting)|\b(?:is|are) (?:supposed|going|due) to (?:come|be here)\b(?: by| over| round)?`,
+      pattern`^(?:(?:i|we) (?:need|want)(?: to)? )?(?:schedule|arrange|plan|reserve|book(?! club| fair| group))\b|^(?:i|we) (?:need|want)\b|^new(?= appointment| meeting)|\b(?:is|are) (?:supposed|going|due) to (?:come|be here|show up|stop by|arrive)\b(?: by| over| round)?`,
       LEADING_LINK,
       pattern`^(?:${PEOPLE}|there|it|he|she|they)(?: (?:both|all|also))?(?: (?:has|have|is|are|am|will|be|got|been|needs?|having|(?:was |were )?invited to|about to|supposed to|going to|goes to|to be at|to go to|to|down for|in for)\b)+`,
       pattern`\b(?:down |in )?for ${PEOPLE}|^${PEOPLE}[:,]? (?!in\b|to\b)|^${MEMBER}'s(?! (?:\S+ )?(?:birthday|party))|(?<!shut|sit|wind) down$`,

@@ -108,7 +108,7 @@ export function isPlan(features: ClauseFeatures): boolean {
   const { clause, words, hasDate, hasTime } = features;
   if (!hasDate || EMPTY_SUBJECT.test(words)) return false;
   const [{ day }, today] = [getWhen(clause), getReferenceDay(clause.context)];
-  if (STARTS_WITH_ADD_VERB.test(words)) return true;
+  if (STARTS_WITH_ADD_VERB.test(words) || cues.BACK_REFERENCE.test(words)) return true;
   if ((day && day < today) || (isRemark(clause) && !(hasTime && EVENT_NOUN.test(words)))) return false;
   return hasTime || EVENT_NOUN.test(words) || day !== today || !hasTag(restoreText(clause), "Verb");
 }

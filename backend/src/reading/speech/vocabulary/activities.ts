@@ -34,4 +34,4 @@ export const TASK_VERB =
 /** Nouns whose value is worth remembering, as in "the gate code is 1234". */
 export const FACT_NOUN =
   toAlternation(`code, passcode, password, pin, combination, combo, number, size, address,
-  username, login, plate, blood type, teacher, pediatrician, dose, dosage, name`);
+  username, login, plate, blood type, teacher, pediatrician, dose, dosage, name, confirmation, email, id, model`);

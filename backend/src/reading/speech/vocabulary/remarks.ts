@@ -4,7 +4,7 @@ const FEELING =
   toAlternation(`believe, hope, wish, feel, feels, feeling, love, hate, miss, can't wait, tired, exhausted,
   glad, dreading, looking forward, don't know, don't want, ready for, roll on`);
 const PLEASANTRY = toAlternation(
-  "thank, see you, talk to you, have a (?:good|nice|great|lovely), happy(?! hour)",
+  "thank, (?:see|meet|to|with) you, have a (?:good|nice|great|lovely), happy(?! hour)",
 );
 const JUDGEMENT = toAlternation(`what a, already, so much, was, were, to (?:rain|snow),
   (?:is|are|am|be|been|being) (?:so|such|really|very|too|only|almost|finally|crazy|nuts|rough|busy|fun|great|awful),

@@ -8,7 +8,6 @@ import {
 } from "@wrenhouse/domain";
 import type { DayRange, DraftPayload, Occurrence } from "@wrenhouse/domain";
 import type { EntryLink } from "../../../models/conversations";
-
 import { memberTable } from "../../../models/members";
 import {
   searchEvents,
@@ -81,14 +80,10 @@ function listEventEntries({ caller: { database, family } }: Turn, { range, mayMa
     (occurrence) => {
       const { id, title, originalDay, memberIds, start, end, location, seriesId } = occurrence;
       const link: EntryLink = { kind: "event", id, label: title, originalDay };
-      const [searchText, readOnlyReason] = [
-        [title, location].filter(Boolean).join(" "),
-        describeReadOnly(occurrence),
-      ];
       return createEntry("event", occurrence, title, {
         link,
-        searchText,
-        readOnlyReason,
+        searchText: [title, location].filter(Boolean).join(" "),
+        readOnlyReason: describeReadOnly(occurrence),
         memberIds,
         start,
         end,
