@@ -1,4 +1,5 @@
 import type { Meal } from "@wrenhouse/domain";
+import { mergeWhens } from "../../dates";
 import { capitalize, pattern } from "../../text";
 import {
   DATE,
@@ -11,7 +12,6 @@ import {
   restoreTitle,
   type Clause,
 } from "../clause";
-
 import type { SpokenItem, SpokenKind } from "../intents";
 import { MEAL_NAME, REMINDER_CUE } from "./cues";
 import { extractSubject } from "./itemSubject";
@@ -50,7 +50,7 @@ function readReminder(clause: Clause): ItemFields[] {
   const otherDay =
     requestedWhen.day && listEntities(clause).find(({ when }) => when?.day && when.day !== requestedWhen.day);
   const title = toTitle(clause, `${extractSubject(clause, "reminder")} ${otherDay ? otherDay.text : ""}`);
-  const when = otherDay ? requestedWhen : { ...getWhen(clause), ...requestedWhen };
+  const when = otherDay ? requestedWhen : mergeWhens([requestedWhen, getWhen(clause)]);
   return [{ title, when, memberIds: listRemindedPeople(clause) }];
 }
 
