@@ -18,7 +18,7 @@ const WORDS_BEFORE_PERSON = createWordSet(
   signed, pick, up, drop, drive`,
 );
 const WORDS_AFTER_PERSON = createWordSet(
-  "has, have, had, is, needs, need, gets, got, should, must, will, can, wants, goes, does, to, and, still, also, hasn't, said, promised, starts",
+  "has, have, had, is, was, needs, need, gets, got, should, must, will, can, wants, goes, does, to, and, still, also, hasn't, said, promised, starts",
 );
 const DETERMINERS = createWordSet("the, a, an, my, our, your, his, their, some, this, in, of");
 

@@ -11,13 +11,13 @@ export const ADD_VERB =
   pencil in, log, give me, new`);
 const OWNER = String.raw`(?:(?:my|the|our|a|his|her|their) |(?<=${MEMBER}'s ))`;
 const INTO = String.raw`(?:\b(?:(?:is|are|gets?|goes|go|added|put|down|(?:(?:needs?|has|have) to|should|to) (?:go|be)) )*(?:on ?to|in ?to|to|on|in|for) )`;
-const NEW = `(?:${ADD_VERB} |schedule |(?:get|send) (?=me |an? )|i (?:need|want|would like) )?(?:me )?(?:an? |another |the )?(?:(?:new|quick|repeating|recurring|calendar|${DATE}) )*`;
+const NEW = `(?:${ADD_VERB} |schedule |(?:get|send) (?=me |an? )|i (?:am going to |will )?(?:need|want|would like) )?(?:me )?(?:an? |another |the )?(?:(?:new|quick|repeating|recurring|calendar|${DATE}) )*`;
 
 export const NOTE_CUE = pattern`^(?:${toAlternation(`remember, note, note down, note to self, memo, memori[sz]e,
   (?:make|take|add|save|create|leave|keep|new) (?:a )?(?:note|memory), save(?! the date), store this, keep in mind,
   keep track, for the record, for (?:future )?reference, for later, fyi, (?:so )?you know, don't forget(?= (?:(?!to )\\S+ ){1,5}(?:is|are) ), (?:so )?(?:i|we) don't forget,
   (?:write|jot) (?:this |that |it )?down, don't (?:let me )?forget that`)})\b(?: (?:that|this|of|for me|for later|saying)\b)*[:,]?
-  |\b(?:(?:can you |please )?(?:remember|save|note) (?:that|this)|(?:write|jot|note) (?:that|this|it) down|keep (?:that|this) in mind|make a note(?: of (?:that|it))?)$
+  |\b(?:(?:can you |please )?(?:remember|save|note|don't forget) (?:that|this)|(?:write|jot|note) (?:that|this|it) down|keep (?:that|this) in mind|make a note(?: of (?:that|it))?)$
   |${INTO}${OWNER}?(?:notes|memory)\b`;
 
 export const REMINDER_CUE = pattern`\b(?:remind|alert|notify|ping|nudge|buzz|bug|nag) ${PEOPLE}
@@ -31,7 +31,7 @@ export const STORE = toAlternation(
 );
 export const SHOPPING_LIST_CUE = pattern`(?:\bupdate |${INTO})?\b${OWNER}?(?:(?:shopping|grocery|groceries|food|${STORE}) (?:shopping )?(?:list|cart|order)|list (?:for|of) (?:shopping|groceries|things to buy))\b(?: with\b)?
   |${INTO}${OWNER}?(?:groceries|cart|basket)\b|${INTO}the shopping$|^groceries\b(?! ${DATE})`;
-export const ANY_LIST_CUE = pattern`${INTO}?\b(?:${OWNER}|(?<=to ))list\b(?: (?:should|needs to) (?:also )?(?:have|include)| needs)?`;
+export const ANY_LIST_CUE = pattern`${INTO}?\b(?:${OWNER}|(?<=to ))list\b(?: (?:should|needs to) (?:also )?(?:have|include)| needs)?|(?<=^${ADD_VERB} .*)\bon there\b`;
 export const SHORTAGE_CUE = pattern`(?:\b(?:we|i) (?:are |am |have )?|^)(?:(?:all|almost|nearly|just|totally|completely|also|getting|running|ran|run) )*(?:out of(?! town| office| the office)|low on|short on|down to (?:the|our|my) last)\b
   |\b(?:we|i) don't have any\b|^.{1,20} (?:used|finished|ate|drank) (?:(?:up |off )?(?:the last(?: of the)?|all (?:of )?the)|(?:up|off) the)\b|^(?:there is |we have )?no more\b
   |\b(?:is|are) (?:(?:almost|all|nearly) (?:gone|out|empty)|running (?:low|out))\b|^(?:there is|we have) no(?= .* left$)`;

@@ -55,7 +55,7 @@ const WORDINGS: Record<SpokenKind, Wording> = {
       pattern`^(?:(?:i|we) (?:need|want)(?: to)? )?(?:schedule|arrange|plan|reserve|book(?! club| fair| group))\b|^(?:i|we) (?:need|want)\b|^new(?= appointment| meeting)|\b(?:is|are) (?:supposed|going|due) to (?:come|be here|show up|stop by|arrive)\b(?: by| over| round)?`,
       LEADING_LINK,
       pattern`^(?:${PEOPLE}|there|it|he|she|they)(?: (?:both|all|also))?(?: (?:has|have|is|are|am|will|be|got|been|needs?|having|(?:was |were )?invited to|about to|supposed to|going to|goes to|to be at|to go to|to|down for|in for)\b)+`,
-      pattern`\b(?:down |in )?for ${PEOPLE}|^${PEOPLE}[:,]? (?!in\b|to\b)|^${MEMBER}'s(?! (?:\S+ )?(?:birthday|party))|(?<!shut|sit|wind) down$`,
+      pattern`\b(?:down |in )?for ${PEOPLE}|^${PEOPLE}[:,]?(?:$| (?!in\b|to\b))|^${MEMBER}'s(?! (?:\S+ )?(?:birthday|party))|(?<!shut|sit|wind) down$`,
       pattern`^(?:sign(?:ed)? ${PEOPLE} up )?for\b`,
       pattern`^(?:the|an?|my|our|his|her)\b(?![-'])|\b(?:is|are)(?= in for| coming| visiting| closed| due)|\b(?:is |got |has been )?(?:scheduled|booked|happening)$`,
     ],

@@ -2,7 +2,7 @@ import { cleanTitle, pattern, toAlternation } from "../../text";
 import { DATE, MEMBER, restoreText, type Clause } from "../clause";
 
 const NOT_A_PLACE = toAlternation(
-  "calend[ae]r, diary, schedule, agenda, planner, least, some point, all, once, same, latest, moment, usual time, lunchtime",
+  "me, calend[ae]r, diary, schedule, agenda, planner, least, some point, all, once, same, latest, moment, usual time, lunchtime",
 );
 const PLACE_WORD = String.raw`(?!${DATE})[^\s,;]+`;
 const PLACE_END = `(?=$|[,;]| (?:${DATE}|for|with|and (?:${MEMBER}|i|we)|(?:to|on|in) (?:my|the|our) (?:calend|diary|sched)\\w+|put|add|please|because|so)\\b)`;
