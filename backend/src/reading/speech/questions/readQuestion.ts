@@ -12,10 +12,10 @@ const OVERVIEW =
 const QUESTION_OPENING =
   toAlternation(String.raw`${QUESTION_WORD}(?! an? ), is, are, am, was, does, did, any, anything,
   (?:do|have|will|should|can) (?:i|we|you|they|the kids), (?:has|will) (?:${MEMBER}|anyone|there), can ${MEMBER} (?:have|eat),
-  (?:tell|show|read) (?:me|us)(?! to\b), give me (?:the|my|our|a rundown|a list), let me (?:hear|see|know)(?! to\b),
-  (?:show|read|read out|read back|list|check|open|display|pull up|go over|go through|run through|recite|repeat|review|hear|see|i (?:need|want) to (?:hear|see|check))(?: (?!add|put)\S+){0,3} ${OVERVIEW}, look up, search,
+  (?:tell|show|read) (?:me|us)(?! to\b), give me (?:the|my|our|a rundown|a list), let me know(?! to\b), hear, see (?:all|every\w*),
+  (?:show|read|read out|read back|list|check|open|display|pull up|go over|go through|run through|recite|repeat|review|see|i (?:need|want) to (?:hear|see|check))(?: (?!add|put)\S+){0,3} ${OVERVIEW}, look up, search,
   (?:details|info|information) (?:about|on|of|for), (?:confirm|verify)(?= .* (?:is|are)\b), find(?= .*\b${OVERVIEW}),
-  (?:check|see|hear|confirm|find out|know|wonder|forgot|forget) (?:if|whether|${QUESTION_WORD}), i (?:need to know|wonder|forgot|forget|can't remember),
+  (?:check|see|confirm|find out|know|wonder|forgot|forget) (?:if|whether|${QUESTION_WORD}), i (?:need to know|wonder|forgot|forget|can't remember),
   remind me (?:again )?(?:what|where|who|which|how|when(?!.* to\b)), remind me (?:of )?(?:the|my|our|${MEMBER}'s) (?:\S+ )*(?:${FACT_NOUN}|${OVERVIEW})$`);
 const QUESTION = pattern`^${QUESTION_OPENING}\b|^(?:(?:my|our|the|${MEMBER}'s) )?(?:upcoming )?${OVERVIEW}$|\b${QUESTION_WORD}(?: time)? is (?:it|that)$|\bwhat (?:\w+ )?(?:is|are|(?:do )?(?:i|we) have) (?:\w+ )?on (?:my|the|our) ${OVERVIEW}`;
 const BARE_LOOKUP = pattern`^(?:the )?\S+ (?:code|password|combination|(?:shoe )?size)$`;
