@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { ExpoSpeechRecognitionModule as recognizerMock } from "expo-speech-recognition";
+import { createNodeTransport } from "../support/nodeTransport";
 import { createFamily, renderApp } from "../support/renderApp";
 
 async function openAssistant(adapterOverrides = {}) {
@@ -28,6 +29,25 @@ test("the segments heard while the mic is held are sent as one transcript, and t
   fireEvent(micButton, "pressOut");
   await screen.findByLabelText("Draft: Haircut");
   await waitFor(() => expect(speechSynthesizer.speak).toHaveBeenCalledWith("Here's an event.", "en-US"));
+});
+
+test("a request that times out after 30 seconds says so, and returns its text to the box", async () => {
+  let nowMs = Date.parse("2027-03-10T15:00:00.000Z");
+  const serverTransport = createNodeTransport(process.env.TEST_SERVER_URL);
+  const failWithTimeout = jest.fn(async ({ timeoutMs }) => {
+    nowMs += timeoutMs;
+    throw new Error("timeout");
+  });
+  await openAssistant({
+    clock: { now: () => nowMs },
+    transport: (request) => (request.path === "/ai/voice" ? failWithTimeout : serverTransport)(request),
+  });
+  await userEvent.type(screen.getByLabelText("Message"), "judo Monday");
+  await userEvent.press(await screen.findByLabelText("Send"));
+
+  expect(await screen.findByText(/That took too long/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("judo Monday");
+  expect(failWithTimeout).toHaveBeenCalledWith(expect.objectContaining({ timeoutMs: 30_000 }));
 });
 
 test("a refused permission says to type instead", async () => {
