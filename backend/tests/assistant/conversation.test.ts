@@ -65,6 +65,12 @@ describe("mending the pending draft", () => {
     expect((await sendTranscript("never mind")).drafts).toMatchObject([{ status: "discarded" }]);
   });
 
+  test("giving up on a new request keeps the earlier draft", async () => {
+    await sendTranscript("checkup Friday at 3");
+    await sendTranscript("remind me to, oh never mind");
+    expect(await parent.list("/drafts")).toMatchObject([{ status: "pending" }]);
+  });
+
   test("naming one of several drafts discards only that one", async () => {
     await sendTranscript("we need rice and limes");
     await sendTranscript("remove the limes");

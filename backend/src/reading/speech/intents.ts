@@ -56,7 +56,7 @@ export interface Question extends RecordReference {
 }
 
 export type SmallTalkTopic =
-  "greeting" | "thanks" | "farewell" | "help" | "confirmation" | "completion" | "other";
+  "greeting" | "thanks" | "farewell" | "help" | "confirmation" | "completion" | "abandoned" | "other";
 
 export type Edit = { type: "change"; changes: SpokenChanges } | { type: "cancel"; isWholeSeries: boolean };
 

@@ -9,7 +9,7 @@ import { restorePassword } from "./items/restorePassword";
 import { readItemsAfter, shareTrailingDetails } from "./items/shareDetails";
 import { trimRemarks } from "./items/trimRemarks";
 import { isQuestion, readQuestion } from "./questions/readQuestion";
-import { CONVERSATIONAL_TOPICS, ENDS_IN_WITHDRAWAL, findPleasantry } from "./smallTalk";
+import { CONVERSATIONAL_TOPICS, findPleasantry, readWithdrawal } from "./smallTalk";
 import { splitClauses } from "./splitClauses";
 
 /** A longer title usually still holds words that the reader did not understand. */
@@ -35,8 +35,8 @@ function removeRepeatedItems(items: SpokenItem[]): SpokenItem[] {
 /** The built-in SpeechReader: clean up, split, classify, fill in. */
 export function readSpeech(transcript: string, context: ReadingContext): SpeechReading {
   const normalized = normalizeTranscript(removeLeadingAside(transcript, context));
-  if (ENDS_IN_WITHDRAWAL.test(normalized))
-    return { intents: [{ type: "withdraw", isExplicit: false }], isUnsure: false };
+  const withdrawal = readWithdrawal(normalized);
+  if (withdrawal) return { intents: [withdrawal], isUnsure: false };
 
   const intents: SpeechIntent[] = [];
   const items: SpokenItem[] = [];

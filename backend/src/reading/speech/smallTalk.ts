@@ -1,13 +1,14 @@
 import { pattern, toAlternation } from "../text";
 import { DATE } from "./clause";
-import type { SmallTalkTopic } from "./intents";
+import { stripCourtesies } from "./cleanUp/courtesies";
+import type { SmallTalkTopic, SpeechIntent } from "./intents";
 
 const WITHDRAWAL = toAlternation(
   "never ?mind(?: that)?, forget (?:about )?(?:it|that), scratch that, scrap that, don't bother, no thanks, leave it",
 );
 
 /** Ends a transcript that the speaker gave up on. */
-export const ENDS_IN_WITHDRAWAL = pattern`(?<!(?:don't|not|me|i|we|will|always) )\b${WITHDRAWAL}(?:[ ,]+(?:thanks|then|sorry|i will do it \w+))?[.!]*$`;
+const ENDS_IN_WITHDRAWAL = pattern`(?<!(?:don't|not|me|i|we|will|always) )\b${WITHDRAWAL}(?:[ ,]+(?:thanks|then|sorry|i will do it \w+))?[.!]*$`;
 
 /** These are never requests, even where they look like a question or an order. */
 export const CONVERSATIONAL_TOPICS: [SmallTalkTopic, RegExp][] = [
@@ -38,6 +39,16 @@ const PLEASANTRIES: [SmallTalkTopic, RegExp][] = [
   ["greeting", pattern`^(?:hi|hey|hello|good (?:morning|afternoon|evening))\b`],
   ["confirmation", pattern`^(?:yes|yeah|ok|okay)(?: please)?[.!]?$`],
 ];
+
+/** "Never mind" alone withdraws the pending drafts. After other words, it withdraws only those words. */
+export function readWithdrawal(transcript: string): SpeechIntent | undefined {
+  const match = ENDS_IN_WITHDRAWAL.exec(transcript);
+  if (!match) return undefined;
+  const earlierWords = stripCourtesies(transcript.slice(0, match.index).replace(/\b(?:no|nope|nah)\b/gi, ""));
+  return earlierWords === ""
+    ? { type: "withdraw", isExplicit: false }
+    : { type: "smallTalk", topic: "abandoned" };
+}
 
 /** Names the topic of a transcript in which no request was found. */
 export function findPleasantry(transcript: string): SmallTalkTopic {
