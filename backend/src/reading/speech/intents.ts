@@ -1,6 +1,5 @@
 import type { DraftKind, Meal } from "@wrenhouse/domain";
 import type { When } from "../dates";
-import type { ReadingContext } from "../text";
 
 export type SpokenKind = Exclude<DraftKind, "recipe" | "artwork">;
 
@@ -78,8 +77,3 @@ export interface SpeechReading {
   /** Whether part of the transcript was guessed at or not understood, so that another reader may do better. */
   isUnsure: boolean;
 }
-
-export type SpeechReader = (
-  transcript: string,
-  context: ReadingContext,
-) => SpeechReading | Promise<SpeechReading>;

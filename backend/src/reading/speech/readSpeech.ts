@@ -32,7 +32,7 @@ function removeRepeatedItems(items: SpokenItem[]): SpokenItem[] {
   return [...new Map(items.map((item) => [JSON.stringify({ ...item, rawText: "" }), item])).values()];
 }
 
-/** The built-in SpeechReader: clean up, split, classify, fill in. */
+/** The built-in reader: clean up, split, classify, fill in. */
 export function readSpeech(transcript: string, context: ReadingContext): SpeechReading {
   const normalized = normalizeTranscript(removeLeadingAside(transcript, context));
   const withdrawal = readWithdrawal(normalized);

@@ -81,7 +81,7 @@ function listUnreadDateWarnings({ title, location = "" }: SpokenItem, field: str
   return unreadText ? [{ field, message: `Couldn't read “${unreadText}”, so check the day and time` }] : [];
 }
 
-/** Resolves an item from any SpeechReader into the payload of its draft. */
+/** Resolves an item from any reader into the payload of its draft. */
 export function buildProposal(item: SpokenItem, context: ProposalContext): Proposal {
   const { kind, rawText } = item;
   const dateField = DATE_FIELDS[kind];
