@@ -62,6 +62,12 @@ test("an appointment card is named after the practice and is for its patient", (
   expect(readPayloads(rows)).toMatchObject([{ title: "Elm Orthodontics appointment", memberIds: ["zoe"] }]);
 });
 
+test("a date line that lost its spaces is read", () => {
+  expect(readTitlesAndStarts(["# Quiz Night", "Thurs5/6/27at7:30pm"])).toEqual([
+    ["Quiz Night", toInstantIn2027("05-06", "19:30")],
+  ]);
+});
+
 test("events side by side keep their own titles", () => {
   const rows = ["Friday, June 4          Sunday, June 20", "Ice Cream Social        Kite Festival"];
   expect(readTitlesAndStarts(rows)).toEqual([

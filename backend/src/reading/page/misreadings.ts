@@ -1,5 +1,5 @@
 import { Info } from "luxon";
-import { MONTH, WEEKDAY } from "../dates/calendarDays";
+import { MONTH, SHORT_WEEKDAY, WEEKDAY } from "../dates/calendarDays";
 import { pattern, toGlobal } from "../text";
 
 /** Letters that OCR returns for digits. A crossed 7 looks like a z. */
@@ -20,8 +20,10 @@ const NUMBER_POSITION = pattern`
   |[il](?= (?:tsp|tbsp|teaspoon|tablespoon|cup|lb)\b))`;
 const ZERO_IN_WORD = /(?<=\b[A-Za-z]+)0(?=[A-Za-z]*\b)/g;
 const MISREAD_POUND = /(?<=\d ?)[I1](?=bs?\b)/g;
+const TIME_PREPOSITION = "(?:at|by|from|on|to)";
 const MISSING_SPACE = pattern`
-  (?<=[a-z][,;])(?=\w)|(?<=\d,)(?=\d{4}\b|[a-z])|(?<=\b${MONTH}\.?)(?=\d)|(?<=\b${MONTH} \d\d?\.)(?=\d)|(?<=^\W*\d+)(?=[a-z]{3})`;
+  (?<=[a-z][,;])(?=\w)|(?<=\d,)(?=\d{4}\b|[a-z])|(?<=\b${MONTH}\.?)(?=\d)|(?<=\b${MONTH} \d\d?\.)(?=\d)|(?<=^\W*\d+)(?=[a-z]{3})
+  |(?<=\b(?:${WEEKDAY}|${SHORT_WEEKDAY})\.?)(?=\d)|(?<=\d)(?=${TIME_PREPOSITION} ?\d)|(?<=(?:\b|\d)${TIME_PREPOSITION})(?=\d)`;
 const MISSING_SENTENCE_SPACE = /(?<=[a-z]{2}[.!?:]|^\d\.)(?=[A-Z])/g;
 
 const WORD_IN_MONTH_POSITION = pattern`(?<=${WEEKDAY},? )(?!${MONTH} )[a-z]+(?= \d)`;
