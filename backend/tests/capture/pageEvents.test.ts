@@ -81,6 +81,11 @@ test("several showings share the headline", () => {
   expect(readPayloads(rows).map(({ title }) => title)).toEqual(["The Tin Forest", "The Tin Forest"]);
 });
 
+test("small print under the last showing is not its title", () => {
+  const rows = ["# The Tin Forest", "May 7 at 7 pm", "May 8 at 2 pm", "Seats are limited"];
+  expect(readPayloads(rows).map(({ title }) => title)).toEqual(["The Tin Forest", "The Tin Forest"]);
+});
+
 test("a table's empty cell does not shift the cells after it", () => {
   const rows = [
     "Date      Time       Event           Location",

@@ -14,6 +14,8 @@ import { findVenue } from "./venue";
 /** In line heights: how much nearer to the date a time must be to make up for each other word beside it. */
 const EXTRA_WORD_PENALTY = 2;
 const PRELIMINARY_TIME_PENALTY = 50;
+/** Text that is smaller than this fraction of another panel's title is small print, not a title. */
+const MIN_PANEL_TITLE_RATIO = 0.55;
 const APPOINTMENT = pattern`\b(?:appointment|appt|next visit)\b`;
 
 function findTimeLine(dateLine: DatedSegment, segments: DatedSegment[]): DatedSegment | undefined {
@@ -93,7 +95,8 @@ function readEvent(
 /** Dates that do not each have a title are several showings of one event, and keep only their own times. */
 function splitPanels(segments: DatedSegment[], dateLines: DatedSegment[]): DatedSegment[][] {
   const panels = dateLines.map((line) => findPanel(line, dateLines, segments));
-  return panels.every(findHeadline)
+  const titleSizes = panels.map((panel) => findHeadline(panel)?.fontSize ?? 0);
+  return Math.min(...titleSizes) > MIN_PANEL_TITLE_RATIO * Math.max(...titleSizes)
     ? panels
     : panels.map((panel) => panel.filter(({ when }) => when.day ?? when.time));
 }
