@@ -62,6 +62,7 @@ test.each([
     "Boiler inspection | 04-09 14:00",
   ],
   ["a subject that could be a verb", "Retakes are April 9.", "Retakes | 04-09"],
+  ["a numbered entry", "Week 3 | July 12-16 | Clay Creatures", "Week 3 Clay Creatures | 07-12"],
   ["a closure", "Remember that there is no school on April 9.", "No school | 04-09"],
 ])("an event is read from %s", (_name, text, expected) => {
   expect(summarizeText(text)).toEqual([`event | ${expected}`]);

@@ -31,6 +31,7 @@ const MIN_SCORE_WITH_TIME = 1.5;
 const TIME_NOUNS = createWordSet("day, time, week, night, evening, morning, afternoon, year");
 const REMINDER_LEAD_IN = pattern`^.*\b(?:reminder|confirmation|confirming) (?:about |of |for )?(?:the |your |our )?`;
 const DURATION_UNIT = pattern`^(?:min|minute|hr|hour)s?$`;
+const ENTRY_NUMBER = pattern`^(?:week|session|day|round) \d+$`;
 const CLOSURE = pattern`\bno school\b|\b(?:is|are|be) closed\b`;
 const SIGN_UP_OPENING = pattern`\b(registration|sign-?ups?|enroll?ment|booking)(?: \S+){0,6} opens?\b`;
 export const OPPONENT = pattern`^(?:vs?\.?|versus|at|@) `;
@@ -50,8 +51,12 @@ function readFragmentTitle(tokens: Token[], { context }: ProseDocument): string 
     run.some(isInformative),
   );
   const [first = [], ...others] = runs;
+  const isNumberedEntry = ENTRY_NUMBER.test(joinTokens(first));
   const addition = others.find(
-    (run) => OPPONENT.test(joinTokens(run)) || (!namesEvent(first) && namesEvent(run)),
+    (run) =>
+      OPPONENT.test(joinTokens(run)) ||
+      (!namesEvent(first) && namesEvent(run)) ||
+      (isNumberedEntry && run.every(isCapitalized)),
   );
   return `${joinTokens(first)} ${joinTokens(addition ?? [])}`.trim();
 }
