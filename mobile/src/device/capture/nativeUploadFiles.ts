@@ -20,7 +20,7 @@ export function openNativeUploadFiles(memberId: string): UploadFiles {
     },
     listIds() {
       const files = directory.exists ? directory.list() : [];
-      return Promise.resolve(files.map((file) => Paths.basename(file.uri, FILE_EXTENSION)));
+      return Promise.resolve(files.map((file) => file.name.slice(0, -FILE_EXTENSION.length)));
     },
     getUri: (id) => Promise.resolve(getFile(id).uri),
     getFormPart(id) {
