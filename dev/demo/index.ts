@@ -31,6 +31,7 @@ export async function seedDemoFamilies(
   timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
 ): Promise<void> {
   if (Object.values(TEST_LOGINS).some(({ email }) => findUserByEmail(context.database, email))) return;
+  console.log("Creating the demo family. This takes a moment, and only on the first run.");
   const demo = await createDemoFamily(context, serverUrl, timeZone);
   for (const seedArea of SEEDERS) await seedArea(demo);
 }
