@@ -22,7 +22,15 @@ module.exports = {
   version: "0.1.0",
   icon: `${ASSET_DIRECTORY}/icon.png`,
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: "app.wrenhouse.phone", supportsTablet: true, usesAppleSignIn: true },
+  ios: {
+    bundleIdentifier: "app.wrenhouse.phone",
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    infoPlist: {
+      // The share sheet's Save Image action requires this key, and no plugin below adds it.
+      NSPhotoLibraryAddUsageDescription: "Wrenhouse saves the album pictures that you choose to your photos.",
+    },
+  },
   android: {
     package: "app.wrenhouse.phone",
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
