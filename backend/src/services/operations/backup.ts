@@ -1,18 +1,22 @@
-import { existsSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import { cp, mkdir, readdir, rename } from "node:fs/promises";
 import path from "node:path";
 import { DATABASE_FILE_NAME } from "../../models/database";
 import { copyDatabase, renewDatabaseEpoch } from "../../models/snapshots";
 
-/** Copies the files that `targetDirectory` lacks. Media files never change, so existing ones are skipped. */
+function getFileSize(filePath: string): number | undefined {
+  return statSync(filePath, { throwIfNoEntry: false })?.size;
+}
+
+/** Skips a file whose copy has the same size. A media file only grows while it is written, and then never changes. */
 async function copyMediaFiles(sourceDirectory: string, targetDirectory: string): Promise<void> {
   for (const entry of await readdir(sourceDirectory, { recursive: true, withFileTypes: true })) {
     if (!entry.isFile() || entry.name.startsWith(DATABASE_FILE_NAME)) continue;
     const sourcePath = path.join(entry.parentPath, entry.name);
+    const targetPath = path.join(targetDirectory, path.relative(sourceDirectory, sourcePath));
+    if (getFileSize(targetPath) === getFileSize(sourcePath)) continue;
     try {
-      await cp(sourcePath, path.join(targetDirectory, path.relative(sourceDirectory, sourcePath)), {
-        force: false,
-      });
+      await cp(sourcePath, targetPath);
     } catch (error) {
       // The running server may delete a photo between the listing and the copy.
       if (existsSync(sourcePath)) throw error;
