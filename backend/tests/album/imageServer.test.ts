@@ -1,3 +1,4 @@
+import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
 import { createImageServer } from "../../src/adapters/artwork/imageServer";
 import { setUpSharedWorkerPool } from "../connections/sharedWorkerPool";
 import { decideAiConsent } from "../support/aiConsent";
@@ -54,6 +55,15 @@ test("a family that has not consented sends nothing, and gets the built-in style
   photo = await addPhoto(parent);
   expect(await createDraft()).toMatchObject({ payload: { isGenerated: false }, warnings: [] });
   expect(standIn.requests).toEqual([]);
+});
+
+test("a redirect does not carry the photo to a server that has no consent", async () => {
+  const handleRequest = jest.fn((_request, response) => response.end());
+  const otherServer = await startLoopbackServer(handleRequest);
+  standIn.respond = (response) => response.redirect(307, `${otherServer.url}/images/edits`);
+  await createDraft();
+  await otherServer.stop();
+  expect(handleRequest).toHaveBeenCalledTimes(0);
 });
 
 test.each([

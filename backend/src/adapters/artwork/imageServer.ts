@@ -49,6 +49,8 @@ export function createImageServer({
         method: "POST",
         headers: apiKey ? { authorization: `Bearer ${apiKey}` } : {},
         body,
+        // A parent's consent covers this host only.
+        redirect: "error",
         signal: AbortSignal.timeout(timeoutMs),
       });
       if (!response.ok) {
