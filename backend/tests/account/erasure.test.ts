@@ -57,6 +57,19 @@ describe("deleting an account", () => {
     ).toEqual(["A shared picnic"]);
   });
 
+  test("leaves none of the person's media files", async () => {
+    await createEveryRecord(server, adult);
+    await adult.delete("/me");
+    expect((await listFilesAfterAMonth()).filter((filePath) => filePath.endsWith(".jpg"))).toEqual([]);
+  });
+
+  test("erases the reminders that were for the person alone", async () => {
+    await adult.post("/reminders", { title: "Take the pills", memberIds: [adult.member.id] });
+    await adult.post("/reminders", { title: "Bins out", memberIds: [adult.member.id, parent.member.id] });
+    await adult.delete("/me");
+    expect(await parent.list("/reminders")).toMatchObject([{ title: "Bins out" }]);
+  });
+
   test("also erases notes that stayed with a family that the person was removed from", async () => {
     await adult.post("/notes", { text: "A private remark" });
     await parent.delete(`/members/${adult.member.id}`);

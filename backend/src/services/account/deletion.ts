@@ -17,7 +17,7 @@ import { revokeAppleGrants } from "../identity/appleGrants";
 import { listVisibleRecords } from "../records/recordQueries";
 import { removeRecord } from "../records/recordStore";
 import { createFamilyScope } from "../scopes";
-import { erasePersonalRecords } from "./personalRecords";
+import { erasePersonalRecords, erasePersonalReminders } from "./personalRecords";
 
 /** `eraseRecords` returns the ids of the users to delete in the same transaction. */
 async function runErasure(context: AppContext, eraseRecords: () => string[]): Promise<void> {
@@ -44,6 +44,7 @@ export function eraseAccount(account: AccountScope): Promise<void> {
       if (isLastParent(member, listMembers(scope))) {
         throw new ConflictError("last_parent", "First make someone else a parent, or delete the family.");
       }
+      erasePersonalReminders(scope, member);
       removeRecord(scope, memberRules, member);
     }
     erasePersonalRecords(account, session.userId);
