@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { photoCollection, type Photo } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { photoTable } from "../../models/photos";
+import { memberRules } from "../family/memberRules";
 import { storeImage } from "../media/imageStore";
 import { prepareImage } from "../media/prepareImage";
 import { isDeleted } from "../records/recordCommands";
@@ -28,6 +29,8 @@ export async function uploadPhoto(
     // A retry can overlap the first attempt. The cleanup job deletes the files of the one that finishes second.
     const concurrentUpload = findEarlierUpload(caller, id);
     if (concurrentUpload) return concurrentUpload.photo;
-    return insertPhoto(caller, id, { ...image, storagePath: path });
+    // Throws 404 if the account was deleted meanwhile, so that no photo escapes its erasure.
+    const uploader = getRecord(caller, memberRules, caller.member.id);
+    return insertPhoto(caller, id, { ...image, storagePath: path, uploadedBy: uploader.id });
   });
 }

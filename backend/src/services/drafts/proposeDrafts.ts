@@ -5,6 +5,7 @@ import type { Draft, DraftOrigin, DraftPayload, Proposal } from "@wrenhouse/doma
 import type { Caller } from "../../context";
 import { getRecord } from "../records/recordQueries";
 import { insertRecord, updateRecord } from "../records/recordStore";
+import { resolveReferences } from "../records/references";
 import { draftRules, getTargetRules } from "./draftRules";
 
 type Assessment = Pick<Draft, "valid" | "payload" | "duplicateOfId">;
@@ -30,6 +31,8 @@ export function proposeDrafts(
 ): Draft[] {
   const { database, family, member, clock } = caller;
   const nowMs = clock.now();
+  // Throws 404 if the member was deleted while a reader ran, so that no draft escapes their erasure.
+  resolveReferences(caller, draftRules.references ?? [], { createdBy: member.id });
   return database.transaction(() =>
     proposals.map((proposal, index) => {
       // Creation times are 1 ms apart, so that sorting by them keeps the reader's order.
