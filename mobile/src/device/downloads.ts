@@ -10,24 +10,31 @@ interface Download {
 }
 
 /** Hands a file from the server to the user: the share sheet on a phone, a download in a browser. */
-export type SaveDownload = (download: Download) => Promise<void>;
+type SaveDownload = (download: Download) => Promise<void>;
 
 function throwConnectionError(cause: unknown): never {
   throw new ConnectionError("The download failed", { cause });
 }
 
-export const shareDownload: SaveDownload = async ({ url, headers, fileName, mimeType }) => {
-  // The previous file is deleted only now, because the receiving app may read it after the share sheet has closed.
-  const directory = new Directory(Paths.cache, "downloads");
-  if (directory.exists) directory.delete();
-  directory.create();
-  const file = await File.downloadFileAsync(url, new File(directory, fileName), { headers }).catch(
-    throwConnectionError,
-  );
+function getDownloadDirectory(): Directory {
+  return new Directory(Paths.cache, "downloads");
+}
+
+/** Keeps the file until the session ends, because the receiving app may read it after the share sheet has closed. */
+const shareDownload: SaveDownload = async ({ url, headers, fileName, mimeType }) => {
+  const directory = getDownloadDirectory();
+  directory.create({ idempotent: true });
+  const file = new File(directory, fileName);
+  await File.downloadFileAsync(url, file, { headers, idempotent: true }).catch(throwConnectionError);
   await shareAsync(file.uri, { mimeType });
 };
 
-export const saveDownloadInBrowser: SaveDownload = async ({ url, headers, fileName }) => {
+function deleteCachedDownloads(): void {
+  const directory = getDownloadDirectory();
+  if (directory.exists) directory.delete();
+}
+
+const saveDownloadInBrowser: SaveDownload = async ({ url, headers, fileName }) => {
   const response = await fetch(url, { headers }).catch(throwConnectionError);
   if (!response.ok) throw new Error(`GET ${url} returned ${response.status}`);
   const link = document.createElement("a");
@@ -36,3 +43,9 @@ export const saveDownloadInBrowser: SaveDownload = async ({ url, headers, fileNa
   link.click();
   URL.revokeObjectURL(link.href);
 };
+
+export function createDownloadAdapters(isBrowser: boolean) {
+  return isBrowser
+    ? { saveDownload: saveDownloadInBrowser, deleteCachedDownloads: () => {} }
+    : { saveDownload: shareDownload, deleteCachedDownloads };
+}

@@ -12,7 +12,7 @@ import { BrowserDateTimeInput } from "./dateTimeInput/BrowserDateTimeInput";
 import { NativeDateTimeInput } from "./dateTimeInput/NativeDateTimeInput";
 import { createBrowserDialogs } from "./dialogs/browserDialogs";
 import { nativeDialogs } from "./dialogs/dialogs";
-import { saveDownloadInBrowser, shareDownload } from "./downloads";
+import { createDownloadAdapters } from "./downloads";
 import { browserInstanceLock, nativeInstanceLock } from "./instanceLock";
 import { createLifecycle } from "./lifecycle";
 import { createBrowserNotifications } from "./notifications/browserNotifications";
@@ -47,7 +47,6 @@ export function createDevice(serverUrl: string) {
     instanceLock: isBrowser ? browserInstanceLock : nativeInstanceLock,
     dialogs: isBrowser ? createBrowserDialogs() : nativeDialogs,
     notifications: isBrowser ? createBrowserNotifications(clock) : createNativeNotifications(clock),
-    saveDownload: isBrowser ? saveDownloadInBrowser : shareDownload,
     textSharing: createTextSharing(isBrowser),
     DateTimeInput: isBrowser ? BrowserDateTimeInput : NativeDateTimeInput,
     SheetTextInput,
@@ -55,6 +54,7 @@ export function createDevice(serverUrl: string) {
     ...createChoreAdapters(isBrowser),
     ...createSignInAdapters(isBrowser),
     ...createCaptureAdapters(isBrowser),
+    ...createDownloadAdapters(isBrowser),
   };
 }
 

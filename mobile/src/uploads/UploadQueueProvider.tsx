@@ -7,7 +7,7 @@ import { UploadQueueContext } from "../hooks/useUploads";
 import { UploadQueue } from "./uploadQueue";
 
 export function UploadQueueProvider({ children }: { children: ReactNode }) {
-  const { openUploadFiles, createId } = useDevice();
+  const { openUploadFiles, createId, deleteCachedDownloads } = useDevice();
   const engine = useSyncEngine();
   const [queue] = useState(
     () => new UploadQueue(engine, openUploadFiles(engine.identity.memberId), createId),
@@ -18,6 +18,7 @@ export function UploadQueueProvider({ children }: { children: ReactNode }) {
     // This unmounts when the member's session ends, and their cached pictures must not outlive it.
     return () => void Promise.allSettled([queue.stop(), Image.clearDiskCache(), Image.clearMemoryCache()]);
   }, [queue]);
+  useEffect(() => deleteCachedDownloads, [deleteCachedDownloads]);
 
   return <UploadQueueContext value={queue}>{children}</UploadQueueContext>;
 }
