@@ -2,13 +2,14 @@ import { formatCount } from "@wrenhouse/domain";
 import { useDevice } from "./useDevice";
 import { useSession } from "./useSession";
 import { useSyncEngine } from "./useSyncEngine";
-import { useUploads } from "./useUploads";
+import { useUploadQueue, useUploads } from "./useUploads";
 
 /** The ways in which a session ends on purpose. Each erases the member's data from this device. */
 export function useSignOut() {
   const { dialogs } = useDevice();
   const { clearSession } = useSession();
   const engine = useSyncEngine();
+  const uploadQueue = useUploadQueue();
   const uploads = useUploads();
 
   function confirmSignOut(title: string): Promise<boolean> {
@@ -23,6 +24,8 @@ export function useSignOut() {
 
   async function clearDevice(): Promise<void> {
     await engine.wipe();
+    // A 401 can end the session before the response arrives. The queue has then stopped once, and kept its files.
+    await uploadQueue.stop();
     await clearSession();
   }
 
