@@ -47,6 +47,14 @@ test.each(stylePairs)("%s and %s differ as thumbnails", async (style, otherStyle
   expect(measureMeanDifference(...thumbnails)).toBeGreaterThan(MIN_THUMBNAIL_DIFFERENCE);
 });
 
+test("watercolor dilutes a dark blue", async () => {
+  const navyImage = sharp({ create: { width: SIDE_PIXELS, height: 200, channels: 3, background: "navy" } });
+  const artwork = await paintImage(await navyImage.png().toBuffer(), "watercolor");
+  const center = { left: 100, top: 60, width: 400, height: 80 };
+  const [meanRed] = await sharp(artwork).extract(center).resize(1, 1).raw().toBuffer();
+  expect(meanRed).toBeGreaterThan(50);
+});
+
 describe.each(ARTWORK_STYLES)("%s", (style) => {
   test.each(FRIENDS)("keeps the skin tone $skin", async (face) => {
     const colors = await Promise.all([photo, artworks[style]].map((image) => readCheekColor(image, face)));
