@@ -30,8 +30,8 @@ export function DeleteFamilyScreen() {
       }
     >
       <Text>
-        Every event, task, recipe, note and photo will be erased, and everyone will be signed out. This can't
-        be undone, so export first if you want a copy.
+        Every event, task, recipe, note and photo will be erased, with everyone's accounts. This can't be
+        undone, so export first if you want a copy.
       </Text>
       <SubscriptionWarning />
       <Field label={label}>
