@@ -64,10 +64,26 @@ function inheritDetails(override: IcsEvent, master: IcsEvent | undefined): IcsEv
   return { ...override, details };
 }
 
+function hasRecurrenceProperties({
+  recurrenceId,
+  rules,
+  addedTimes,
+  exclusionRules,
+  excludedTimes,
+}: IcsEvent): boolean {
+  return (
+    recurrenceId !== undefined ||
+    [rules, addedTimes, exclusionRules, excludedTimes].some((list) => list.length > 0)
+  );
+}
+
 /** Expands the VEVENTs that share one UID. The result covers `window`, and may exceed it. */
 export function expandSeries(events: IcsEvent[], window: SyncWindow): Instance[] {
   const masters = selectLatestRevisions(events.filter((event) => !event.recurrenceId));
   if (masters.length > 0 && masters.every((master) => master.isCancelled)) return [];
+  if (!events.some(hasRecurrenceProperties))
+    return masters.filter((event) => !event.isCancelled).map((event) => ({ event, start: event.start }));
+
   const overrides = indexOverrides(events, masters[0]?.start);
   const rangeOverrides = [...overrides].filter(([, override]) => override.overridesLaterInstances);
   const instances: Instance[] = [];

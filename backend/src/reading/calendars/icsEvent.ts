@@ -56,22 +56,32 @@ function measureDuration(start: IcsTime, end: IcsTime | undefined): EventDuratio
 
 /** An unquoted TZID such as "(UTC+01:00) Oslo" ends at its own colon, which leaves its remainder in the value. */
 function splitTzidFromValue({ parameters: { tzid }, value }: IcsProperty) {
-  const [, tzidRemainder, times] = /^(.+):(\d{8}.*)$/.exec(value) ?? [];
-  return tzid && times ? { tzid: `${tzid}:${tzidRemainder}`, value: times } : { tzid, value };
+  const match = tzid && /^(.+):(\d{8}.*)$/.exec(value);
+  if (!match) return { tzid, value };
+  const [, tzidRemainder, times = ""] = match;
+  return { tzid: `${tzid}:${tzidRemainder}`, value: times };
 }
 
-function parseTimeList(property: IcsProperty, zones: ZoneResolver, fallbackZone: Zone): ListedTime[] {
-  const { tzid, value } = splitTzidFromValue(property);
-  const zone = (tzid === undefined ? undefined : zones.findZone(tzid)) ?? fallbackZone;
-  return value.split(",").flatMap((text) => {
-    const [startText = "", periodText] = text.split("/");
-    const time = parseIcsTime(startText, zone);
-    if (!time || periodText === undefined) return time ?? [];
-    return {
-      ...time,
-      duration: measureDuration(time, parseIcsTime(periodText, zone)) ?? parseDuration(periodText),
-    };
-  });
+function parseListedTime(text: string, zone: Zone): ListedTime | undefined {
+  if (!text.includes("/")) return parseIcsTime(text, zone);
+  const [startText = "", periodText = ""] = text.split("/");
+  const time = parseIcsTime(startText, zone);
+  if (!time) return undefined;
+  const duration = measureDuration(time, parseIcsTime(periodText, zone)) ?? parseDuration(periodText);
+  return { ...time, duration };
+}
+
+function parseTimes(properties: IcsProperty[], zones: ZoneResolver, fallbackZone: Zone): ListedTime[] {
+  const times: ListedTime[] = [];
+  for (const property of properties) {
+    const { tzid, value } = splitTzidFromValue(property);
+    const zone = (tzid === undefined ? undefined : zones.findZone(tzid)) ?? fallbackZone;
+    for (const text of value.split(",")) {
+      const time = parseListedTime(text, zone);
+      if (time) times.push(time);
+    }
+  }
+  return times;
 }
 
 /** A local time other than midnight stays as it is. */
@@ -83,7 +93,7 @@ function convertToDate(time: IcsTime, zone: Zone): IcsTime {
 /** Returns undefined if `component` has no valid start. Its other floating times take the zone of its start. */
 export function parseEvent(component: IcsComponent, zones: ZoneResolver): IcsEvent | undefined {
   const listTimes = (name: string, fallbackZone: Zone) =>
-    listProperties(component, name).flatMap((property) => parseTimeList(property, zones, fallbackZone));
+    parseTimes(listProperties(component, name), zones, fallbackZone);
   // Outlook can write an all-day event as the midnights of its author's zone, with this flag.
   const isFlaggedAllDay = getValue(component, "x-microsoft-cdo-alldayevent").toUpperCase() === "TRUE";
   const findBound = (name: string, fallbackZone: Zone) => {

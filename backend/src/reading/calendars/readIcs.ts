@@ -36,7 +36,9 @@ export function formatTimes({ event, start }: Instance): Pick<ProviderEvent, "st
 function convertInstance(instance: Instance): ProviderEvent {
   const { event, key } = instance;
   const externalId = key === undefined ? event.uid : `${event.uid}/${key}`;
-  return { externalId, ...event.details, ...formatTimes(instance) };
+  const { title, location, notes, isPrivate } = event.details;
+  const { start, end } = formatTimes(instance);
+  return { externalId, title, location, notes, isPrivate, start, end };
 }
 
 function createWindowFilter({ from, to, timeZone }: SyncWindow): (event: ProviderEvent) => boolean {
@@ -58,7 +60,9 @@ export function readIcs(
 
   for (const group of groupEventsByUid(components)) {
     try {
-      const series = group.flatMap((component) => parseEvent(component, zones) ?? []);
+      const series = group
+        .map((component) => parseEvent(component, zones))
+        .filter((event) => event !== undefined);
       const occurrences = expandSeries(series, window).map(convertInstance).filter(isInWindow);
       // An override does not always repeat the CLASS of its series.
       const isPrivateSeries = series.some((event) => !event.recurrenceId && event.details.isPrivate);

@@ -35,20 +35,24 @@ export function parseOffsetMs(text: string): number | undefined {
 }
 
 /** A skipped or repeated wall time takes the offset from before the transition (RFC 5545, section 3.3.5). */
-export function createZone(getOffsetMs: (epochMs: number) => number): Zone {
-  const offsetsByMidnight = new Map<number, number>();
+export function createZone(computeOffsetMs: (epochMs: number) => number): Zone {
+  const offsetsByEpochMs = new Map<number, number>();
 
-  function getMidnightOffsetMs(epochMs: number): number {
-    const midnightMs = floorToUnit(epochMs, DAY_MS);
-    const offsetMs = offsetsByMidnight.get(midnightMs) ?? getOffsetMs(midnightMs);
-    offsetsByMidnight.set(midnightMs, offsetMs);
+  // Cached, because each offset of an IANA zone costs an Intl call.
+  function getOffsetMs(epochMs: number): number {
+    let offsetMs = offsetsByEpochMs.get(epochMs);
+    if (offsetMs === undefined) {
+      offsetMs = computeOffsetMs(epochMs);
+      offsetsByEpochMs.set(epochMs, offsetMs);
+    }
     return offsetMs;
   }
 
   return {
     toEpochMs(wallMs) {
-      const earlierOffsetMs = getMidnightOffsetMs(wallMs - DAY_MS);
-      const laterOffsetMs = getMidnightOffsetMs(wallMs + 2 * DAY_MS);
+      const midnightMs = floorToUnit(wallMs, DAY_MS);
+      const earlierOffsetMs = getOffsetMs(midnightMs - DAY_MS);
+      const laterOffsetMs = getOffsetMs(midnightMs + 2 * DAY_MS);
       const isInEffect = (offsetMs: number) => getOffsetMs(wallMs - offsetMs) === offsetMs;
       const isAfterTransition =
         earlierOffsetMs !== laterOffsetMs && !isInEffect(earlierOffsetMs) && isInEffect(laterOffsetMs);
