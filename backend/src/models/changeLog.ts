@@ -13,11 +13,12 @@ export function getLatestChangeNumber(database: Database, familyId: string): num
   );
 }
 
-export function allocateChangeNumber(database: Database, familyId: string): number {
-  const sql = `INSERT INTO change_counters (family_id, change_number) VALUES (?, 1)
-    ON CONFLICT DO UPDATE SET change_number = change_number + 1`;
-  database.prepare(sql).run(familyId);
-  return getLatestChangeNumber(database, familyId);
+/** Allocates `count` consecutive change numbers, and returns the first. */
+export function allocateChangeNumber(database: Database, familyId: string, count = 1): number {
+  const sql = `INSERT INTO change_counters (family_id, change_number) VALUES (?, ?)
+    ON CONFLICT DO UPDATE SET change_number = change_number + excluded.change_number`;
+  database.prepare(sql).run(familyId, count);
+  return getLatestChangeNumber(database, familyId) - count + 1;
 }
 
 export function insertTombstone(
@@ -31,15 +32,15 @@ export function insertTombstone(
     .run(familyId, collection, recordId, allocateChangeNumber(database, familyId));
 }
 
-export function deleteTombstone(
+export function deleteTombstones(
   database: Database,
   familyId: string,
   collection: string,
-  recordId: string,
+  recordIds: string[],
 ): void {
-  database
-    .prepare("DELETE FROM tombstones WHERE family_id = ? AND collection = ? AND record_id = ?")
-    .run(familyId, collection, recordId);
+  const sql = `DELETE FROM tombstones
+    WHERE family_id = ? AND collection = ? AND record_id IN (SELECT value FROM json_each(?))`;
+  database.prepare(sql).run(familyId, collection, JSON.stringify(recordIds));
 }
 
 export function hasTombstone(

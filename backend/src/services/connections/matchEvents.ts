@@ -1,14 +1,14 @@
 import type { CalendarEvent } from "@wrenhouse/domain";
 import { getContentKey, type ExternalEvent } from "../../reading/calendars/externalEvent";
 
-/** `stored` is absent for a new event, and `incoming` for one that has left the calendar. */
-export interface EventMatch {
-  stored?: CalendarEvent;
-  incoming?: ExternalEvent;
+interface EventMatches {
+  pairs: { stored: CalendarEvent; incoming: ExternalEvent }[];
+  addedEvents: ExternalEvent[];
+  removedEvents: CalendarEvent[];
 }
 
 /** Pairs events by external id, and the rest by title and times, because some feeds change every UID on each fetch. */
-export function matchEvents(storedEvents: CalendarEvent[], incomingEvents: ExternalEvent[]): EventMatch[] {
+export function matchEvents(storedEvents: CalendarEvent[], incomingEvents: ExternalEvent[]): EventMatches {
   const incomingIds = new Set<string | null>(incomingEvents.map((event) => event.externalId));
   const storedById = new Map(storedEvents.map((event) => [event.externalId, event]));
 
@@ -19,10 +19,13 @@ export function matchEvents(storedEvents: CalendarEvent[], incomingEvents: Exter
     unmatchedByContent.set(getContentKey(stored), group);
   }
 
-  const matches = incomingEvents.map((incoming) => ({
-    incoming,
-    stored: storedById.get(incoming.externalId) ?? unmatchedByContent.get(getContentKey(incoming))?.shift(),
-  }));
-  const removals = [...unmatchedByContent.values()].flat().map((stored) => ({ stored }));
-  return [...removals, ...matches];
+  const pairs: EventMatches["pairs"] = [];
+  const addedEvents: ExternalEvent[] = [];
+  for (const incoming of incomingEvents) {
+    const stored =
+      storedById.get(incoming.externalId) ?? unmatchedByContent.get(getContentKey(incoming))?.shift();
+    if (stored) pairs.push({ stored, incoming });
+    else addedEvents.push(incoming);
+  }
+  return { pairs, addedEvents, removedEvents: [...unmatchedByContent.values()].flat() };
 }

@@ -1,18 +1,19 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
-import { buildNewRecord, eventCollection, isDay } from "@wrenhouse/domain";
+import { buildNewRecord, compareStrings, eventCollection, isDay } from "@wrenhouse/domain";
 import type { CalendarConnection, CalendarEvent } from "@wrenhouse/domain";
 import type { FamilyScope } from "../../context";
 import { NotFoundError } from "../../errors";
 import { connectionTable, listConnectionEvents } from "../../models/connections";
 import { BUSY_DETAILS, type ExternalEvent } from "../../reading/calendars/externalEvent";
 import { eventRules } from "../calendar/eventRules";
-import { insertRecord, removeRecord, updateRecord } from "../records/recordStore";
-import { matchEvents, type EventMatch } from "./matchEvents";
+import { insertRecords, removeRecord, updateRecord } from "../records/recordStore";
+import { matchEvents } from "./matchEvents";
 
 const READ_PAGE_SIZE = 500;
-const MAX_TRANSACTION_MS = 10;
+const WRITE_BATCH_SIZE = 50;
+const MAX_TRANSACTION_MS = 20;
 
 /** One sync of one connection. `signal` aborts it when the connection is edited or removed, or the server stops. */
 export interface SyncScope extends FamilyScope {
@@ -49,22 +50,27 @@ async function listStoredEvents(scope: SyncScope): Promise<CalendarEvent[]> {
   return events;
 }
 
-/** Calls `write` for every item, in short transactions between which the server answers other requests. */
+/** Passes `items` to `writeBatch` in batches, in short transactions between which the server answers other requests. */
 async function writeInBatches<Item>(
   scope: SyncScope,
   items: Item[],
-  write: (item: Item, connection: CalendarConnection) => void,
+  writeBatch: (batch: Item[], connection: CalendarConnection) => void,
 ): Promise<void> {
-  const remainingItems = items.toReversed();
+  const remainingItems = [...items];
   while (remainingItems.length > 0) {
     await yieldToEventLoop();
     scope.database.transaction(() => {
       const connection = getCurrentConnection(scope);
       const deadlineMs = performance.now() + MAX_TRANSACTION_MS;
       while (remainingItems.length > 0 && performance.now() < deadlineMs)
-        write(remainingItems.pop() as Item, connection);
+        writeBatch(remainingItems.splice(0, WRITE_BATCH_SIZE), connection);
     });
   }
+}
+
+/** Returns the fields of an event that its provider decides. */
+function getProviderFields({ calendarId, title, start, end, location, notes }: ExternalEvent) {
+  return { calendarId, title, start, end, allDay: isDay(start), location, notes };
 }
 
 /** Returns the fields of an event that the settings of its connection decide. */
@@ -79,56 +85,58 @@ function updateIfChanged(scope: SyncScope, stored: CalendarEvent, fields: Partia
   if (isChanged) updateRecord(scope, eventRules, stored, fields);
 }
 
-function writeMatch(
+function buildEvent(
   scope: SyncScope,
   connection: CalendarConnection,
-  { stored, incoming }: EventMatch,
-): void {
-  if (!incoming) return stored && removeRecord(scope, eventRules, stored);
-  const { calendarId, externalId, title, start, end, location, notes } = incoming;
-  const fields = {
-    calendarId,
-    title,
-    start,
-    end,
-    allDay: isDay(start),
-    location,
-    notes,
-    ...getSettingFields(connection),
-  };
-  if (stored) return updateIfChanged(scope, stored, fields);
-
+  id: string,
+  incoming: ExternalEvent,
+): CalendarEvent {
+  const { familyId, memberId } = connection;
+  const { calendarId, externalId } = incoming;
   const event = buildNewRecord(
     eventCollection,
-    { ...fields, reminderMinutes: null, rrule: null },
-    {
-      id: randomUUID(),
-      familyId: connection.familyId,
-      memberId: connection.memberId,
-      source: "external",
-      nowMs: scope.clock.now(),
-    },
+    { memberIds: connection.memberIds, reminderMinutes: null, rrule: null, ...getProviderFields(incoming) },
+    { id, familyId, memberId, source: "external", nowMs: scope.clock.now() },
   );
-  insertRecord(scope, eventRules, {
-    ...event,
-    connectionId: connection.id,
-    calendarId,
-    externalId,
-    sourceName: fields.sourceName,
+  return Object.assign(
+    event,
+    { connectionId: connection.id, calendarId, externalId },
+    getSettingFields(connection),
+  );
+}
+
+async function insertEvents(scope: SyncScope, incomingEvents: ExternalEvent[]): Promise<void> {
+  // With ids and ends both ascending, a commit writes a few adjacent pages of their indexes instead of most pages.
+  const ids = incomingEvents.map(() => randomUUID()).sort();
+  const entries = incomingEvents
+    .toSorted((left, right) => compareStrings(left.end, right.end))
+    .map((incoming, index) => ({ id: ids[index] as string, incoming }));
+  await writeInBatches(scope, entries, (batch, connection) => {
+    const events = batch.map(({ id, incoming }) => buildEvent(scope, connection, id, incoming));
+    insertRecords(scope, eventRules, events);
   });
 }
 
 /** Needs no provider, so what the owner stops sharing is erased even while the provider is down. */
 export async function applyConnectionSettings(scope: SyncScope): Promise<void> {
-  await writeInBatches(scope, await listStoredEvents(scope), (stored, connection) => {
-    const isChosen = connection.calendarIds.some((id) => id === stored.calendarId);
-    if (isChosen) updateIfChanged(scope, stored, getSettingFields(connection));
-    else removeRecord(scope, eventRules, stored);
+  await writeInBatches(scope, await listStoredEvents(scope), (batch, connection) => {
+    for (const stored of batch) {
+      const isChosen = connection.calendarIds.some((id) => id === stored.calendarId);
+      if (isChosen) updateIfChanged(scope, stored, getSettingFields(connection));
+      else removeRecord(scope, eventRules, stored);
+    }
   });
 }
 
 /** Makes the stored events equal to `incomingEvents`, writing only the rows that differ. */
 export async function reconcileEvents(scope: SyncScope, incomingEvents: ExternalEvent[]): Promise<void> {
-  const matches = matchEvents(await listStoredEvents(scope), incomingEvents);
-  await writeInBatches(scope, matches, (match, connection) => writeMatch(scope, connection, match));
+  const { pairs, addedEvents, removedEvents } = matchEvents(await listStoredEvents(scope), incomingEvents);
+  await writeInBatches(scope, removedEvents, (batch) => {
+    for (const stored of batch) removeRecord(scope, eventRules, stored);
+  });
+  await writeInBatches(scope, pairs, (batch, connection) => {
+    for (const { stored, incoming } of batch)
+      updateIfChanged(scope, stored, { ...getProviderFields(incoming), ...getSettingFields(connection) });
+  });
+  await insertEvents(scope, addedEvents);
 }

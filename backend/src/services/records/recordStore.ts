@@ -2,7 +2,7 @@
 // rule and advances no edit time: members write through recordCommands.ts, and the server writes here.
 import { getHintName, type Collection, type RecordOf } from "@wrenhouse/domain";
 import type { FamilyScope } from "../../context";
-import { allocateChangeNumber, deleteTombstone, insertTombstone } from "../../models/changeLog";
+import { allocateChangeNumber, deleteTombstones, insertTombstone } from "../../models/changeLog";
 import type { CollectionRules, Reference } from "./collectionRules";
 import { omitReferencedIds } from "./references";
 
@@ -12,19 +12,29 @@ function publishHintAfterCommit({ database, family, realtime }: FamilyScope, col
 }
 
 /** The server may bring back an id that it derived and deleted earlier; a member's create cannot. */
+export function insertRecords<C extends Collection>(
+  scope: FamilyScope,
+  rules: CollectionRules<C>,
+  records: RecordOf<C>[],
+): void {
+  const { database, family } = scope;
+  const recordIds = records.map(({ id }) => id);
+  database.transaction(() => {
+    deleteTombstones(database, family.id, rules.collection.name, recordIds);
+    const firstChangeNumber = allocateChangeNumber(database, family.id, records.length);
+    records.forEach((record, index) => rules.table.insert(database, record, firstChangeNumber + index));
+    publishHintAfterCommit(scope, rules.collection);
+    for (const record of records) rules.afterSave?.(scope, record, undefined);
+  });
+}
+
 export function insertRecord<C extends Collection>(
   scope: FamilyScope,
   rules: CollectionRules<C>,
   record: RecordOf<C>,
 ): RecordOf<C> {
-  const { database, family } = scope;
-  return database.transaction(() => {
-    deleteTombstone(database, family.id, rules.collection.name, record.id);
-    rules.table.insert(database, record, allocateChangeNumber(database, family.id));
-    publishHintAfterCommit(scope, rules.collection);
-    rules.afterSave?.(scope, record, undefined);
-    return record;
-  });
+  insertRecords(scope, rules, [record]);
+  return record;
 }
 
 /** Writes every column, so `record` must be the current row: read it in the same transaction. */
