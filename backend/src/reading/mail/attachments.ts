@@ -8,7 +8,10 @@ const MIN_IMAGE_BYTES = 8 * 1024;
 const MAX_NAME_LENGTH = 80;
 const SIGNATURE_BYTES = 32;
 
-/** Senders often label a file application/octet-stream, so its first bytes decide. They are matched as Latin-1. */
+/**
+ * Senders often label a file application/octet-stream, so its first bytes decide. They are matched as
+ * Latin-1.
+ */
 const FILE_SIGNATURES = [
   { kind: "pdf", pattern: /^\s*%PDF-/ },
   { kind: "image", pattern: /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP)/s },

@@ -1,6 +1,9 @@
 const windows1252Decoder = new TextDecoder("windows-1252");
 
-/** Node 20 decodes windows-1252 as Latin-1 unless `stream` is set, which turns dashes and quotes into C1 controls. */
+/**
+ * Node 20 decodes windows-1252 as Latin-1 unless `stream` is set, which turns dashes and quotes into C1
+ * controls.
+ */
 function decodeC1Control(character: string): string {
   return windows1252Decoder.decode(Uint8Array.of(character.charCodeAt(0)), { stream: true });
 }

@@ -75,7 +75,10 @@ function splitSections(message: EmailMessage): Section[] {
   }));
 }
 
-/** Separates what each forwarder wrote on top from the innermost message and the earlier messages that it quotes. */
+/**
+ * Separates what each forwarder wrote on top from the innermost message and the earlier messages that it
+ * quotes.
+ */
 export function splitForwards(message: EmailMessage): { notes: EmailMessage[]; thread: EmailThread } {
   const sections = splitSections(message);
   const originalIndex = sections.findIndex((_, index) => !sections[index + 1]?.isForwarded);

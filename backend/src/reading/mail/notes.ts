@@ -2,10 +2,12 @@ import { addDays, formatDay, type Day } from "@wrenhouse/domain";
 import { listProseFindings, type Finding } from "../prose";
 import { getFindingDate } from "../prose/duplicates";
 import { readProposals } from "../speech/proposals/readProposals";
-import { pattern, type ReadingContext } from "../text";
+import { pattern, toAlternation, type ReadingContext } from "../text";
 import type { EmailMessage } from "./emailContent";
 
-const INSTRUCTION = pattern`\b(?:remind \w+|(?:add|set) an? (?:task|reminder)|(?:i |we )?(?:need|have) to|don't forget|remember to)\b.*`;
+const INSTRUCTION_LEAD_IN = toAlternation(`
+  remind \\w+, (?:add|set) an? (?:task|reminder), (?:i |we )?(?:need|have) to, don't forget, remember to`);
+const INSTRUCTION = pattern`\b${INSTRUCTION_LEAD_IN}\b.*`;
 
 const SENTENCE_BOUNDARY = /(?<=[.!?]) /;
 const LEAD_TIME = pattern`\b(the|a|\d\d?) (day|night|week)s? before\b.*`;

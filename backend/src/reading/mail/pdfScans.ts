@@ -13,7 +13,10 @@ interface PdfImage {
   height: number;
 }
 
-/** unpdf's `extractImages` omits 1-bit images and stencil masks, which are what black-and-white scanners write. */
+/**
+ * unpdf's `extractImages` omits 1-bit images and stencil masks, which are what black-and-white scanners
+ * write.
+ */
 async function listImages(page: PdfPageProxy): Promise<PdfImage[]> {
   const { OPS } = await getResolvedPDFJS();
   const { fnArray, argsArray } = await page.getOperatorList();

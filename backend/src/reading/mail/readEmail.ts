@@ -13,7 +13,10 @@ import { readNote } from "./notes";
 import { getMessageContext, readThread } from "./readThread";
 import { readReservations } from "./reservations";
 
-/** "This is for Mia" on top of a forward. The forwarder is left out, because their name is usually a signature. */
+/**
+ * "This is for Mia" on top of a forward. The forwarder is left out, because their name is usually a
+ * signature.
+ */
 function findNotedMemberIds(
   { notes: [note] }: EmailContent,
   { members, speakerId }: ReadingContext,
@@ -33,7 +36,10 @@ interface EmailInput {
   content: EmailContent;
   /** Its `referenceMs` is the time at which the email arrived. */
   context: ReadingContext;
-  /** What a model server read in the messages and pages. If any is usable, they replace the built-in reading of those. */
+  /**
+   * What a model server read in the messages and pages. If any is usable, they replace the built-in reading
+   * of those.
+   */
   modelItems?: ModelItem<EmailItemKind>[];
 }
 

@@ -58,7 +58,10 @@ function readAnyPage(fragments: Segment[], context: PageContext): Proposal[] {
   return fragments.some(({ text }) => /\bmenu\b/i.test(text)) ? readMenu(fragments, context.recipes) : [];
 }
 
-/** Reads one page as `intent` says. Returns no proposals if the page is illegible or holds nothing of that kind. */
+/**
+ * Reads one page as `intent` says. Returns no proposals if the page is illegible or holds nothing of that
+ * kind.
+ */
 export function readPage(lines: PositionedLine[], intent: CaptureIntent, context: PageContext): Proposal[] {
   const fragments = lines.map((line) =>
     toSegment(line.confidence < 1 ? { ...line, text: repairMisreadings(line.text) } : line),

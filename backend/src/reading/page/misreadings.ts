@@ -14,16 +14,29 @@ const DIGITS_BY_LOOKALIKE: Partial<Record<string, string>> = {
 };
 const DIGIT_LIKE = String.raw`[\d${Object.keys(DIGITS_BY_LOOKALIKE).join("")}]`;
 
-/** Ordinals, temperatures, clock times and amounts, in which only digits can stand. */
-const NUMBER_POSITION = pattern`
-  \b(?:[\dl]?${DIGIT_LIKE}(?=th\b)(?<!\bli)|\d${DIGIT_LIKE}+(?=°)|[\dlo]{1,2}:[\do]{2}(?![a-z]{3})|\d[lo](?= ?[ap]m\b)
-  |[il](?= (?:tsp|tbsp|teaspoon|tablespoon|cup|lb)\b))`;
+/** Positions in which only digits can stand. */
+const NUMBER_POSITIONS = {
+  ordinal: String.raw`[\dl]?${DIGIT_LIKE}(?=th\b)(?<!\bli)`,
+  temperature: String.raw`\d${DIGIT_LIKE}+(?=°)`,
+  clockTime: String.raw`[\dlo]{1,2}:[\do]{2}(?![a-z]{3})`,
+  hour: String.raw`\d[lo](?= ?[ap]m\b)`,
+  amount: String.raw`[il](?= (?:tsp|tbsp|teaspoon|tablespoon|cup|lb)\b)`,
+};
+const NUMBER_POSITION = pattern`\b(?:${Object.values(NUMBER_POSITIONS).join("|")})`;
 const ZERO_IN_WORD = /(?<=\b[A-Za-z]+)0(?=[A-Za-z]*\b)/g;
 const MISREAD_POUND = /(?<=\d ?)[I1](?=bs?\b)/g;
 const TIME_PREPOSITION = "(?:at|by|from|on|to)";
-const MISSING_SPACE = pattern`
-  (?<=[a-z][,;])(?=\w)|(?<=\d,)(?=\d{4}\b|[a-z])|(?<=\b${MONTH}\.?)(?=\d)|(?<=\b${MONTH} \d\d?\.)(?=\d)|(?<=^\W*\d+)(?=[a-z]{3})
-  |(?<=\b(?:${WEEKDAY}|${SHORT_WEEKDAY})\.?)(?=\d)|(?<=\d)(?=${TIME_PREPOSITION} ?\d)|(?<=(?:\b|\d)${TIME_PREPOSITION})(?=\d)`;
+const MISSING_SPACE_POSITIONS = {
+  afterClause: String.raw`(?<=[a-z][,;])(?=\w)`,
+  afterNumberAndComma: String.raw`(?<=\d,)(?=\d{4}\b|[a-z])`,
+  afterMonth: String.raw`(?<=\b${MONTH}\.?)(?=\d)`,
+  afterDayOfMonth: String.raw`(?<=\b${MONTH} \d\d?\.)(?=\d)`,
+  afterLeadingNumber: String.raw`(?<=^\W*\d+)(?=[a-z]{3})`,
+  afterWeekday: String.raw`(?<=\b(?:${WEEKDAY}|${SHORT_WEEKDAY})\.?)(?=\d)`,
+  beforePreposition: String.raw`(?<=\d)(?=${TIME_PREPOSITION} ?\d)`,
+  afterPreposition: String.raw`(?<=(?:\b|\d)${TIME_PREPOSITION})(?=\d)`,
+};
+const MISSING_SPACE = pattern`${Object.values(MISSING_SPACE_POSITIONS).join("|")}`;
 const MISSING_SENTENCE_SPACE = /(?<=[a-z]{2}[.!?:]|^\d\.)(?=[A-Z])/g;
 
 const WORD_IN_MONTH_POSITION = pattern`(?<=${WEEKDAY},? )(?!${MONTH} )[a-z]+(?= \d)`;

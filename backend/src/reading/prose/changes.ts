@@ -4,17 +4,19 @@ import { getPrecedingWords, type Token } from "./tokens";
 import { EVENT_NOUNS } from "./vocabulary";
 
 const CHANGE_CUE = pattern`\b${toAlternation(`
-  moved?, moves, moving, reschedul(?:ed|ing), postponed?, postponing, changed, pushed, pushing, switched, shifted,
-  bumped, delayed, relocated, instead, rather than, (?:is|are|will) now, now (?:starts|begins|at|on), originally,
-  new (?:date|time|location), (?:we'll|will) make (?:it|this|that) up`)}\b`;
+  moved?, moves, moving, reschedul(?:ed|ing), postponed?, postponing, changed, pushed, pushing, switched,
+  shifted, bumped, delayed, relocated, instead, rather than, (?:is|are|will) now, now (?:starts|begins|at|on),
+  originally, new (?:date|time|location), (?:we'll|will) make (?:it|this|that) up`)}\b`;
 
+const OCCURRENCE_VERB = toAlternation("held, hold, run, meet, tak\\w+ place, happen, go\\w* ahead");
 const CANCELLATION_CUE = pattern`\b${toAlternation(`
   cancell?ed, cancell?ing, (?:have|has|had|need|decided) to cancel, called off, rained out, is off,
-  (?:will not|won't|not) (?:be )?(?:able to )?(?:held|hold|run|meet|tak\\w+ place|happen|go\\w* ahead)(?:n?ing)?,
+  (?:will not|won't|not) (?:be )?(?:able to )?${OCCURRENCE_VERB}(?:n?ing)?,
   no (?:(?!school)\\w+ )?(?:${[...EVENT_NOUNS].join("|")})(?:e?s)?`)}\b`;
 
 const INTENDED_MOVE = toAlternation(`
-  (?:we|i)(?:'ll| will)? (?:need|have|had) to (?:move|reschedule|postpone), (?:will|needs to|has to) be rescheduled`);
+  (?:we|i)(?:'ll| will)? (?:need|have|had) to (?:move|reschedule|postpone),
+  (?:will|needs to|has to) be rescheduled`);
 const MOVE_TARGET = toAlternation(
   "to, until, for, up, back, earlier, later, indoors, inside, outdoors, outside, online",
 );
@@ -25,8 +27,12 @@ const CONDITION_BEFORE_CUE = pattern`\b${CONDITION}\b`;
 const CONDITION_AFTER_CUE = pattern`^ (?:only )?${CONDITION}\b`;
 
 const MOVED_FROM = pattern`${CHANGE_CUE.source}(?<!now)(?: (?!to )\w+){0,2} from$`;
-const NEW_DATE_CUE = pattern`\b(?:to|until|now(?: \w+){0,3}|rescheduled for|new \w+(?: \w+){0,3}|will(?: \w+){1,3})$`;
-const OLD_DATE_CUE = pattern`\b(?:from|instead of|rather than|not|was|original\w*|previous\w*|usual|old)(?: \w+)?(?: for| on| at)?$`;
+const NEW_DATE_LEAD_IN = toAlternation(`
+  to, until, rescheduled for, now(?: \\w+){0,3}, new \\w+(?: \\w+){0,3}, will(?: \\w+){1,3}`);
+const NEW_DATE_CUE = pattern`\b${NEW_DATE_LEAD_IN}$`;
+const OLD_DATE_LEAD_IN = toAlternation(`
+  from, instead of, rather than, not, was, original\\w*, previous\\w*, usual, old`);
+const OLD_DATE_CUE = pattern`\b${OLD_DATE_LEAD_IN}(?: \w+)?(?: for| on| at)?$`;
 
 /** False for "cancelled if it rains" and "if it rains, it is cancelled". */
 function hasUnconditionalCue(text: string, cue: RegExp): boolean {
@@ -51,7 +57,10 @@ export function isPostponement(text: string): boolean {
   return hasUnconditionalCue(text, POSTPONEMENT_CUE);
 }
 
-/** In "moved from 4 to 5" and "moved from May 3 to May 10", what was read as a range is an old and a new value. */
+/**
+ * In "moved from 4 to 5" and "moved from May 3 to May 10", what was read as a range is an old and a new
+ * value.
+ */
 export function splitMovedRange(tokens: Token[]): Token[] {
   return tokens.flatMap((token) => {
     const { date } = token;

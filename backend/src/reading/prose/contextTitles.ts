@@ -1,9 +1,10 @@
 import { findMemberMentions } from "../names";
 import { cleanTitle, createWordSet, foldText, pattern, removeSpans, splitWords } from "../text";
 import { measureTitleOverlap } from "./duplicates";
-import { OPPONENT, readSentenceTitle, sumEvidence } from "./eventTitles";
+import { OPPONENT } from "./eventTitles";
 import { isPlaceLine, namesEvent } from "./nounPhrases";
 import type { Passage, ProseDocument } from "./passage";
+import { readSentenceTitle, sumEvidence } from "./sentenceTitles";
 import { isFragment, type Statement } from "./statements";
 import { extractTopic } from "./topics";
 import {

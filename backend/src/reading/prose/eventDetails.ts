@@ -1,16 +1,20 @@
 import { MAX_TITLE_LENGTH } from "@wrenhouse/domain";
 import { mergeWhens, type When } from "../dates";
 import { EVENING_ACTIVITY, USUALLY_EVENING_ACTIVITY } from "../speech/vocabulary/activities";
-import { capitalize, pattern } from "../text";
+import { capitalize, pattern, toAlternation } from "../text";
 import { isPlaceLine, listNounPhrases, listPlaces } from "./nounPhrases";
 import type { Passage } from "./passage";
 import { hasDay, isFragment, isRangeEnd, type Statement } from "./statements";
 import { getPrecedingWords, type Token } from "./tokens";
 
 const CUE_WORD_COUNT = 6;
-const PRELIMINARY_TIME_CUE = pattern`\b(?:arriv\w+|doors|gates|check-?in|warm-?ups?|call time|be there|set-?up|report)\b`;
+const PRELIMINARY_WORD = toAlternation(`
+  arriv\\w+, doors, gates, check-?in, warm-?ups?, call time, be there, set-?up, report`);
+const PRELIMINARY_TIME_CUE = pattern`\b${PRELIMINARY_WORD}\b`;
 const START_TIME_CUE = pattern`\b(?:starts?|begins?|kick-?off|for an?|for the)(?: \w+){0,2}$`;
-const END_TIME_CUE = pattern`\b(?:until|till|ends?|ending|finish\w*|return\w*|back|pick-? ?up|wraps? up|over by|done)\b`;
+const ENDING_WORD = toAlternation(`
+  until, till, ends?, ending, finish\\w*, return\\w*, back, pick-? ?up, wraps? up, over by, done`);
+const END_TIME_CUE = pattern`\b${ENDING_WORD}\b`;
 const LAST_EVENING_HOUR = 8;
 
 function getWhen(tokens: Token[], token: Token): When {
@@ -41,7 +45,10 @@ export function combineDates(
   return mergeWhens([...main, ...preliminary]);
 }
 
-/** Returns how many paragraphs away from its date a detail can be. A line with a label of its own is about something else. */
+/**
+ * Returns how many paragraphs away from its date a detail can be. A line with a label of its own is about
+ * something else.
+ */
 function getMaxDistance(statement: Statement): number {
   if (statement.tokens.slice(0, 3).some(({ separator }) => separator.includes(":"))) return 0;
   return isFragment(statement) ? 2 : 1;

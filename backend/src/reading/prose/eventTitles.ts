@@ -1,35 +1,15 @@
 import { findMemberMentions } from "../names";
-import { createWordSet, pattern } from "../text";
-import { measureTitleOverlap } from "./duplicates";
-import {
-  findDestination,
-  INVITATION_GOVERNOR,
-  listNounPhrases,
-  listPlaces,
-  namesEvent,
-  type NounPhrase,
-} from "./nounPhrases";
+import { pattern, toAlternation } from "../text";
+import { findDestination, listNounPhrases, listPlaces, namesEvent } from "./nounPhrases";
 import type { ProseDocument } from "./passage";
+import { readSentenceTitle } from "./sentenceTitles";
 import { isFragment, removeReasonClause, type Statement } from "./statements";
 import { joinTokens, splitRuns, type Token } from "./tokens";
-import { hasWord, MESSAGE_WORDS, SCHEDULING_VERBS } from "./vocabulary";
+import { hasWord, MESSAGE_WORDS } from "./vocabulary";
 import { isCapitalized } from "./wordRoles";
 
-/** Prepositions whose object completes a title, as in "trip to the zoo". */
-const COMPLEMENT_PREPOSITIONS = createWordSet("to, with, vs, versus, against, of, from, for");
-const ADVERBIAL_PREPOSITIONS = createWordSet("after, before, during, since, until, from");
-/** Words whose object tends to be the event, as in "has a hearing check" and "for your boiler repair". */
-const OBJECT_GOVERNORS = createWordSet(
-  "has, have, for, about, take, welcome, celebrate, booked, scheduled, confirm, present, perform",
-);
-const PEOPLE_NOUNS = createWordSet(`
-  student, parent, family, families, kid, child, children, everyone, team, crew, technician, teacher, volunteer,
-  friend, grader, staff, bus, door`);
-const MIN_SCORE = 2.5;
-/** A stated time already shows that the sentence is about an event, so its name needs less evidence. */
-const MIN_SCORE_WITH_TIME = 1.5;
-const TIME_NOUNS = createWordSet("day, time, week, night, evening, morning, afternoon, year");
-const REMINDER_LEAD_IN = pattern`^.*\b(?:reminder|confirmation|confirming) (?:about |of |for )?(?:the |your |our )?`;
+const REMINDER_WORD = toAlternation("reminder, confirmation, confirming");
+const REMINDER_LEAD_IN = pattern`^.*\b${REMINDER_WORD} (?:about |of |for )?(?:the |your |our )?`;
 const DURATION_UNIT = pattern`^(?:min|minute|hr|hour)s?$`;
 const ENTRY_NUMBER = pattern`^(?:week|session|day|round) \d+$`;
 const CLOSURE = pattern`\bno school\b|\b(?:is|are|be) closed\b`;
@@ -61,67 +41,10 @@ function readFragmentTitle(tokens: Token[], { context }: ProseDocument): string 
   return `${joinTokens(first)} ${joinTokens(addition ?? [])}`.trim();
 }
 
-/** Whether `phrase` is what "is on", "starts" or "will be held on" the date. */
-function isScheduledSubject({ tokens }: NounPhrase, sentence: Token[]): boolean {
-  const rest = sentence.slice(sentence.findIndex((token) => token === tokens.at(-1)) + 1);
-  const [verbs = []] = splitRuns(rest, ({ role }) => role === "verb");
-  const isSubject = rest[0] === verbs[0] || COMPLEMENT_PREPOSITIONS.has(rest[0]?.word ?? "");
-  const nextToken = rest[rest.findIndex((token) => token === verbs.at(-1)) + 1];
-  const hasOtherPredicate =
-    nextToken?.word !== "place" && (nextToken?.role === "content" || /^an?$/.test(nextToken?.word ?? ""));
-  return isSubject && SCHEDULING_VERBS.has(verbs.at(-1)?.word ?? "") && !hasOtherPredicate;
-}
-
-export function sumEvidence(evidence: [isPresent: boolean, weight: number][]): number {
-  return evidence.reduce((score, [isPresent, weight]) => score + (isPresent ? weight : 0), 0);
-}
-
-/** Adds up the evidence that `phrase` names the event of `sentence`. */
-function scorePhrase(phrase: NounPhrase, sentence: Token[], { topic }: ProseDocument): number {
-  const { text, tokens, governor } = phrase;
-  const headWord = tokens.at(-1)?.word ?? "";
-  const isPerson =
-    governor === "with" || hasWord(PEOPLE_NOUNS, headWord) || tokens.every(({ tags }) => tags.has("Person"));
-  const isFiller = tokens.every(
-    ({ word, tags }) => tags.has("Value") || hasWord(MESSAGE_WORDS, word) || hasWord(TIME_NOUNS, word),
-  );
-  if (isFiller || ADVERBIAL_PREPOSITIONS.has(governor) || (isPerson && !namesEvent(tokens))) return 0;
-  // In "our class will perform", the class is the children.
-  if (headWord === "class" && governor === "" && !isScheduledSubject(phrase, sentence) && tokens.length === 1)
-    return 0;
-  const isCompound = tokens.length > 1;
-  return sumEvidence([
-    [namesEvent(tokens), 3],
-    [namesEvent(tokens.slice(-1)), 1],
-    [isCompound, 0.5],
-    [isCompound && OBJECT_GOVERNORS.has(governor), 1.5],
-    [governor === INVITATION_GOVERNOR, 3],
-    [tokens.filter(isCapitalized).length > 1, 2],
-    [isScheduledSubject(phrase, sentence), 2.5],
-    [measureTitleOverlap(text, topic) > 0.5, 1.5],
-  ]);
-}
-
-/** The noun phrase that most likely names the event, with its complement. */
-export function readSentenceTitle(tokens: Token[], document: ProseDocument): string {
-  const phrases = listNounPhrases(tokens);
-  const places = listPlaces(phrases);
-  const scores = phrases.map((phrase) =>
-    places.includes(phrase) ? 0 : scorePhrase(phrase, tokens, document),
-  );
-  const minScore = tokens.some(({ date }) => date?.when.time) ? MIN_SCORE_WITH_TIME : MIN_SCORE;
-  const bestIndex = scores.indexOf(Math.max(minScore, ...scores));
-  const [best, next] = [phrases[bestIndex], phrases[bestIndex + 1]];
-  if (!best) return "";
-  const startIndex = tokens.findIndex((token) => token === best.tokens[0]);
-  const withComplement = tokens.slice(
-    startIndex,
-    tokens.findIndex((token) => token === next?.tokens.at(-1)) + 1,
-  );
-  const isComplement =
-    COMPLEMENT_PREPOSITIONS.has(next?.governor ?? "") &&
-    withComplement[best.tokens.length]?.word === next?.governor;
-  return isComplement ? joinTokens(withComplement) : best.text;
+function readClosureTitle({ text, tokens }: Statement, { senderName }: ProseDocument): string {
+  if (/school/i.test(text)) return "No school";
+  const subject = listNounPhrases(tokens).find(({ governor }) => governor === "");
+  return `${subject?.text ?? senderName} closed`;
 }
 
 function readProseTitle({ text, tokens }: Statement, document: ProseDocument): string {
@@ -143,9 +66,6 @@ export function readOwnTitle(statement: Statement, document: ProseDocument): str
   if (fields.title) return fields.title;
   if (fields.date ?? fields.time) return namesEvent(tokens) ? readFragmentTitle(tokens, document) : "";
   if (isFragment(statement)) return readFragmentTitle(tokens, document).replace(REMINDER_LEAD_IN, "");
-  if (CLOSURE.test(text))
-    return /school/i.test(text)
-      ? "No school"
-      : `${listNounPhrases(tokens).find(({ governor }) => governor === "")?.text ?? document.senderName} closed`;
+  if (CLOSURE.test(text)) return readClosureTitle(statement, document);
   return readProseTitle(statement, document);
 }

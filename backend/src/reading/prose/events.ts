@@ -1,5 +1,5 @@
 import { buildEventPayload, listDateWarnings, resolveWhen, type When } from "../dates";
-import { getReferenceDay, pattern } from "../text";
+import { getReferenceDay, pattern, toAlternation } from "../text";
 import { isCancellation, isChange, isPostponement, listOldDates, splitMovedRange } from "./changes";
 import { completeTitle, listContextTitles } from "./contextTitles";
 import { combineDates, completeWhen, findLocation } from "./eventDetails";
@@ -10,8 +10,13 @@ import { isFragment } from "./statements";
 import { getPrecedingWords } from "./tokens";
 import { hasWord, PAYMENT_NOUNS } from "./vocabulary";
 
-const NOT_AN_EVENT = pattern`^(?:if|unless|in case)\b|\bbye\b|, off$|\b(?:can't|cannot|doesn't work|won't work|unavailable)\b(?! wait)`;
-const INVITATION_CUE = pattern`\b(?:join us|save the date|mark your calendars?|see you|(?:it|this) (?:is|will)|it's|date is)\b`;
+const LEADING_CONDITION = String.raw`^(?:if|unless|in case)\b`;
+const BYE_WEEK = String.raw`\bbye\b|, off$`;
+const REFUSAL = toAlternation("can't, cannot, doesn't work, won't work, unavailable");
+const NOT_AN_EVENT = pattern`${LEADING_CONDITION}|${BYE_WEEK}|\b${REFUSAL}\b(?! wait)`;
+const INVITATION_PHRASE = toAlternation(`
+  join us, save the date, mark your calendars?, see you, (?:it|this) (?:is|will), it's, date is`);
+const INVITATION_CUE = pattern`\b${INVITATION_PHRASE}\b`;
 const LIMIT_PREPOSITION = pattern`^(?:until|through|thru|after|since)$`;
 const PROPER_NAME = /^\p{Lu}\S* \p{Lu}/u;
 const CANCELLATION_WORDS = /^no |\b(is |are )?(cancell?ed|postponed|moved|rescheduled)\b.*/gi;
@@ -57,7 +62,10 @@ function readSchedule({ statement }: Passage): { when: When; action?: "change" |
   return { when, action: isChange(text) ? "change" : undefined };
 }
 
-/** `previousEvent` is the event read just before this one; "It will now be on Friday" takes its title from there. */
+/**
+ * `previousEvent` is the event read just before this one; "It will now be on Friday" takes its title from
+ * there.
+ */
 export function readEvent(passage: Passage, previousEvent: Finding | undefined): Finding | undefined {
   const { statement, before, document } = passage;
   const { context } = document;

@@ -81,7 +81,10 @@ function readPassages(passages: Passage[]): Finding[] {
   });
 }
 
-/** A request with no date counts only in a text that has nothing else, since most letters have incidental ones. */
+/**
+ * A request with no date counts only in a text that has nothing else, since most letters have incidental
+ * ones.
+ */
 function readUndatedRequest(passages: Passage[]): Finding[] {
   const passage = passages.find(({ statement }) => isRequest(statement));
   const task = passage && readTask(passage, undefined);
@@ -114,7 +117,10 @@ export function listProseFindings(
   return findings.length > 0 ? findings : readUndatedRequest(passages);
 }
 
-/** For callers that do not compare with the calendar: a moved event is proposed as new, and a cancelled one is not. */
+/**
+ * For callers that do not compare with the calendar: a moved event is proposed as new, and a cancelled one is
+ * not.
+ */
 export function readProse(blocks: TextBlock[], context: ReadingContext, source?: ProseSource): Proposal[] {
   return listProseFindings(blocks, context, source).flatMap(({ update, ...proposal }) =>
     update?.action === "cancel" ? [] : proposal,

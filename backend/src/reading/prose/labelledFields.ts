@@ -2,9 +2,9 @@ import { createWordSet, splitWords } from "../text";
 import type { TextBlock } from "./textBlock";
 
 const LABELS = {
-  date: createWordSet(
-    "when, date, dates, date time, date and time, day date, start date, starts, begins, scheduled for, departs, check in",
-  ),
+  date: createWordSet(`
+    when, date, dates, date time, date and time, day date, start date, starts, begins, scheduled for, departs,
+    check in`),
   weekday: createWordSet("day, days, day time, days times, meets, schedule"),
   time: createWordSet(
     "time, times, start time, start, kickoff, kick off, tip off, first pitch, arrival window, time slot, slot",
@@ -12,8 +12,8 @@ const LABELS = {
   endTime: createWordSet("end time, end, ends, end date, check out"),
   due: createWordSet("due, due date, date due, due by, due on, pay by, deadline"),
   location: createWordSet(`
-    where, location, place, venue, address, field, room, court, site, gym, rink, pool, park, arena, pitch, facility,
-    office, clinic, store`),
+    where, location, place, venue, address, field, room, court, site, gym, rink, pool, park, arena, pitch,
+    facility, office, clinic, store`),
   title: createWordSet(`
     what, event, activity, title, class, course, program, session, camp, service, visit, type, reason,
     reason for visit, topic, description, assignment, item, meet, procedure`),
@@ -25,8 +25,8 @@ const LABELS = {
   ),
 };
 const LABEL_QUALIFIERS = createWordSet(`
-  event, appointment, appt, visit, session, class, game, match, meeting, party, program, reservation, payment, name,
-  drop, off, pickup, delivery, scheduled, show, performance, practice, lesson, concert, race`);
+  event, appointment, appt, visit, session, class, game, match, meeting, party, program, reservation, payment,
+  name, drop, off, pickup, delivery, scheduled, show, performance, practice, lesson, concert, race`);
 
 type FieldName = keyof typeof LABELS;
 export type Fields = Partial<Record<FieldName, string>>;

@@ -1,4 +1,4 @@
-import { createWordSet, pattern } from "../text";
+import { createWordSet, pattern, toAlternation } from "../text";
 import { getPrecedingWords, joinTokens, splitRuns, type Token } from "./tokens";
 import { EVENT_NOUNS, hasWord, PLACE_NOUNS } from "./vocabulary";
 import { isCapitalized, isPersonalPronoun } from "./wordRoles";
@@ -13,7 +13,10 @@ export interface NounPhrase {
 const ARTICLES = createWordSet("a, an, the, my, our, your, his, her, their, this, next, upcoming");
 const PLACE_PREPOSITIONS = createWordSet("at, in, @, inside, outside, behind");
 const DIRECTION_PREPOSITIONS = createWordSet("on, via, visit, visiting");
-const INVITATION = pattern`\b(?:(?:invit\w+|welcome)(?: \w+){0,2} to|(?:join \w+(?: \w+){0,2}|register\w*|signed up) for|enrolled in|attend|host\w*|holding|having)$`;
+const INVITATION_VERB = toAlternation(`
+  (?:invit\\w+|welcome)(?: \\w+){0,2} to, join(?: \\w+){1,3} for, register\\w* for, signed up for,
+  enrolled in, attend, host\\w*, holding, having`);
+const INVITATION = pattern`\b${INVITATION_VERB}$`;
 /** Stands for "invited to", "join us for" and the like, whose object is the event itself. */
 export const INVITATION_GOVERNOR = "invited to";
 /** "Dr. Lee", "no school" and "same field" contain a place noun without naming a place. */

@@ -12,27 +12,39 @@ const MAX_DOUBTFUL_DAYS_AHEAD = 150;
 const COMMON_FRACTION = /^[1-3]\/[2-4]$/;
 
 const OPENING_HOURS = toAlternation(`
-  hours:, (?:office|business|opening|store|our|regular|desk|library|clinic) hours, hours are, hours of operation,
-  m-f, m-th, open daily, (?:we're|we are|is|are) open, open (?:mon|tue|weekdays|\\d)\\w*, in the office mon\\w*, customer (?:care|service)`);
+  hours:, (?:office|business|opening|store|our|regular|desk|library|clinic) hours, hours are,
+  hours of operation, m-f, m-th, open daily, (?:we're|we are|is|are) open, open (?:mon|tue|weekdays|\\d)\\w*,
+  in the office mon\\w*, customer (?:care|service)`);
 const FOOTER = toAlternation(`
-  unsubscribe, all rights reserved, privacy policy, copyright, sent from my, get outlook for, you are receiving,
-  you received this, view (?:this email )?in (?:your )?browser, do not reply, this (?:email|message) was sent`);
+  unsubscribe, all rights reserved, privacy policy, copyright, sent from my, get outlook for,
+  you are receiving, you received this, view (?:this email )?in (?:your )?browser, do not reply,
+  this (?:email|message) was sent`);
+const RECORD_DATE_KIND = toAlternation(`
+  order, statement, invoice, bill, billing, issue, purchase, transaction, birth, rain, notice, read, original,
+  previous, old`);
 const RECORD_DATE = toAlternation(`
-  (?:order|statement|invoice|bill|billing|issue|purchase|transaction|birth|rain|notice|read|original|previous|old) date, date of birth, dob,
-  (?:billing|service|statement|policy|coverage) (?:period|cycle|term), last (?:updated|payment|visit), issued, printed, dated, posted on,
-  as of, week of, volume \\d+, issue \\d+, estimated delivery, has shipped, (?:to|will) ship, ^arriving, effective, meter read\\w*,
-  next (?:bill|statement)`);
+  ${RECORD_DATE_KIND} date, date of birth, dob,
+  (?:billing|service|statement|policy|coverage) (?:period|cycle|term), last (?:updated|payment|visit), issued,
+  printed, dated, posted on, as of, week of, volume \\d+, issue \\d+, estimated delivery, has shipped,
+  (?:to|will) ship, ^arriving, effective, meter read\\w*, next (?:bill|statement)`);
 const PROMOTION = toAlternation(`
-  \\d+% off, \\d+ off, shop now, shop the, buy now, free shipping, promo code, (?:use|with) code, coupon, sale ends, flash sale,
-  offer (?:valid|ends|expires), limited time, while supplies last, clearance, deals?, save up to, new arrivals,
-  watch now, upgrade (?:now|today|by), months? free, free trial, special offer, exclusive, bonus points, buy one`);
+  \\d+% off, \\d+ off, shop now, shop the, buy now, free shipping, promo code, (?:use|with) code, coupon,
+  sale ends, flash sale, offer (?:valid|ends|expires), limited time, while supplies last, clearance, deals?,
+  save up to, new arrivals, watch now, upgrade (?:now|today|by), months? free, free trial, special offer,
+  exclusive, bonus points, buy one`);
 
 const OPENING_HOURS_CUE = pattern`\b${OPENING_HOURS}(?!\w)`;
 const BOILERPLATE = pattern`©|\b(?:${FOOTER}|${RECORD_DATE}|${PROMOTION})(?!\w)`;
-const TERMS_AND_CONDITIONS = pattern`^(?:\w+ )?(?:late (?:fee|charge)s?|cancellations|refunds?|returns)\b|free cancellation`;
-const PROMOTION_CUE = pattern`\b(?:${PROMOTION}|order now|buy tickets|save \d+|(?:just|only) [$£€]\d+|hurry|terms apply|from [$£€]\d+|offer|promotions?|discounts?|savings)\b`;
+const POLICY_TOPIC = toAlternation("late fees?, late charges?, cancellations, refunds?, returns");
+const TERMS_AND_CONDITIONS = pattern`^(?:\w+ )?${POLICY_TOPIC}\b|free cancellation`;
+/** Sales language that a real announcement can have too. */
+const WEAK_PROMOTION = toAlternation(`
+  order now, buy tickets, save \\d+, (?:just|only|from) [$£€]\\d+, hurry, terms apply, offer, promotions?,
+  discounts?, savings`);
+const PROMOTION_CUE = pattern`\b(?:${PROMOTION}|${WEAK_PROMOTION})\b`;
 const MAX_LENGTH_PER_PROMOTION_CUE = 300;
-const PRESENT_AUXILIARY = pattern`^(?:is|are|am|be|been|being|has|have|will|(?:it|that|s?he)'s|\w+'(?:re|ve|ll))$`;
+const PRESENT_CONTRACTION = toAlternation("it's, that's, s?he's, \\w+'(?:re|ve|ll)");
+const PRESENT_AUXILIARY = pattern`^(?:is|are|am|be|been|being|has|have|will|${PRESENT_CONTRACTION})$`;
 
 /** Goes by the density of sales language, since a long school newsletter can also mention a discount. */
 export function isAdvertisement(text: string): boolean {
@@ -83,7 +95,10 @@ function isPastDay(tokens: Token[], dayToken: Token, context: ReadingContext): b
   return daySource !== "date" || daysAhead === 0 || daysAhead > MAX_DOUBTFUL_DAYS_AHEAD;
 }
 
-/** False for footers, opening hours, the dates of records, and anything that was over when the text was written. */
+/**
+ * False for footers, opening hours, the dates of records, and anything that was over when the text was
+ * written.
+ */
 export function isRelevant({ text, tokens, sentence }: Statement, context: ReadingContext): boolean {
   const dayTokens = tokens.filter(hasDay);
   const isPast = dayTokens.length > 0 && dayTokens.every((token) => isPastDay(tokens, token, context));

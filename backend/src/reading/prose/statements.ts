@@ -21,7 +21,10 @@ export interface Statement {
   paragraphIndex: number;
 }
 
-/** Reading is quadratic in a sentence's length, so text goes in chunks that end at a sentence or word if they can. */
+/**
+ * Reading is quadratic in a sentence's length, so text goes in chunks that end at a sentence or word if they
+ * can.
+ */
 const TEXT_CHUNK = /.{1,1000}$|.{1,1000}\p{Ll}{4}[.!?] |.{1,1000} |.{1,1000}/gsu;
 const CLAUSE_CONJUNCTION = pattern`^(?:and|but|then|while|so|followed|with)$`;
 const REASON_CUE = pattern`^(?:because|due to|owing to)\b`;
@@ -50,7 +53,9 @@ export function removeReasonClause(tokens: Token[]): Token[] {
   return reasonIndex > tokens.findLastIndex(({ date }) => date) ? tokens.slice(0, reasonIndex) : tokens;
 }
 
-/** Returns the index at which the clause of the day at `dayIndex` starts, given the index of the previous day. */
+/**
+ * Returns the index at which the clause of the day at `dayIndex` starts, given the index of the previous day.
+ */
 function findClauseStart(tokens: Token[], previousDayIndex: number, dayIndex: number): number {
   const between = tokens.slice(previousDayIndex, dayIndex);
   const isConjunction = (token: Token | undefined) => CLAUSE_CONJUNCTION.test(token?.word ?? "");

@@ -1,4 +1,4 @@
-import { cleanTitle, createWordSet, foldText, pattern, splitWords } from "../text";
+import { cleanTitle, createWordSet, foldText, pattern, splitWords, toAlternation } from "../text";
 import { listContextTitles } from "./contextTitles";
 import type { Passage, ProseDocument } from "./passage";
 import { joinTokens, splitRuns, type Token } from "./tokens";
@@ -14,29 +14,34 @@ import {
 
 const MAX_ACTION_WORDS = 10;
 const REPLY_CUE = pattern`\b(?:rsvps?|r\.s\.v\.p|regrets|respond|reply|let(?: \S+){1,3} know|head ?count)\b`;
-export const MISSING_ITEM_CUE = pattern`\b(?:we|i)(?:'re|'ll| are| will)?(?: still| also)? (?:need|missing|require|(?:have not|haven't)(?: yet)? received)\b(?! to| your help|(?: \w+){0,2} (?:volunteer|chaperone|helper|driver)s)`;
+const SENDER_SUBJECT = "(?:we|i)(?:'re|'ll| are| will)?(?: still| also)?";
+const NEED_VERB = toAlternation("need, missing, require, (?:have not|haven't)(?: yet)? received");
+const VOLUNTEER_OBJECT = String.raw` your help|(?: \w+){0,2} (?:volunteer|chaperone|helper|driver)s`;
+export const MISSING_ITEM_CUE = pattern`\b${SENDER_SUBJECT} ${NEED_VERB}\b(?! to|${VOLUNTEER_OBJECT})`;
 const PAPERWORK = pattern`\w (?:${[...PAPERWORK_NOUNS].join("|")})s?$`;
 const EXPIRY_CUE = pattern`\bexpires?\b`;
 const RETURN_CUE = pattern`\b(?:returned|(?:due|come|be) back)\b`;
 const MONEY = String.raw`[$£€]\d[\d,]*(?:\.\d\d)?`;
-const AMOUNT_DUE = pattern`\b(?:amount due|total due|balance due|new balance|total|bill of|payment of)\W{0,4}(?:is )?(${MONEY})`;
+const AMOUNT_LABEL = toAlternation(`
+  amount due, total due, balance due, new balance, total, bill of, payment of`);
+const AMOUNT_DUE = pattern`\b${AMOUNT_LABEL}\W{0,4}(?:is )?(${MONEY})`;
 const WORDS_BEFORE_ACTION = createWordSet(
   "please, kindly, to, you, must, should, can, could, would, and, also, just, so, him, her, them, child",
 );
-const ACTION_END_WORDS = createWordSet(
-  "by, before, no, so, if, when, because, as, is, are, will, using, via, through, within, until, earliest, asap",
-);
+const ACTION_END_WORDS = createWordSet(`
+  by, before, no, so, if, when, because, as, is, are, will, using, via, through, within, until, earliest,
+  asap`);
 const SUBJECT_END_WORDS = createWordSet(
   "due, deadline, back, no, by, before, that, closes, close, expires, expire, ends",
 );
 const RENEWABLE_NOUNS = createWordSet(`
-  card, certificate, coverage, insurance, lease, licence, license, membership, pass, passport, permit, plan, policy,
-  prescription, registration, subscription, warranty`);
+  card, certificate, coverage, insurance, lease, licence, license, membership, pass, passport, permit, plan,
+  policy, prescription, registration, subscription, warranty`);
 const DEADLINE_WORDS = createWordSet("date, reminder, friendly, note, later");
 /** Words that do not say what a task is about. */
 const VAGUE_WORDS = createWordSet(`
-  it, them, they, these, those, one, yours, following, item, form, online, here, back, in, out, off, early, today, and,
-  or, remaining, current, final, full, child, spot, order, last, day`);
+  it, them, they, these, those, one, yours, following, item, form, online, here, back, in, out, off, early,
+  today, and, or, remaining, current, final, full, child, spot, order, last, day`);
 
 /** Finds a verb that is addressed to the reader. */
 export function findActionVerb(tokens: Token[]): Token | undefined {
@@ -69,7 +74,10 @@ function readAction(tokens: Token[], verb: Token): string {
   return joinTokens(action.slice(0, action.findLastIndex(({ word }) => word !== "your") + 1));
 }
 
-/** What is due: the "Health forms" of "Health forms must be in by Friday" and of "The deadline for health forms". */
+/**
+ * What is due: the "Health forms" of "Health forms must be in by Friday" and of "The deadline for health
+ * forms".
+ */
 function readSubject(tokens: Token[]): string {
   const isSubjectWord = ({ role, word }: Token) =>
     role !== "verb" && role !== "date" && !SUBJECT_END_WORDS.has(word);

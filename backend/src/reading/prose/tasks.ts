@@ -9,15 +9,22 @@ import { containsWord, PAYMENT_NOUNS } from "./vocabulary";
 
 /** After these words, "by" sets no deadline for the reader. */
 const NON_DEADLINE_WORD = toAlternation(`
-  (?:stop|drop|pop)(?:s|ping)?, com(?:es?|ing), swing(?:s|ing)?, arriv(?:es?|ing), followed, appear, delivered, there`);
-const DEADLINE_PREPOSITION = pattern`(?<!\b${NON_DEADLINE_WORD} )\b(?:by|before|later than)(?: the| end of day| on)*$`;
+  (?:stop|drop|pop)(?:s|ping)?, com(?:es?|ing), swing(?:s|ing)?, arriv(?:es?|ing), followed, appear,
+  delivered, there`);
+const DEADLINE_FILLER = toAlternation("the, end of day, on");
+const DEADLINE_PREPOSITION = pattern`
+  (?<!\b${NON_DEADLINE_WORD} )\b(?:by|before|later than)(?: ${DEADLINE_FILLER})*$`;
+const OBLIGATION = toAlternation("must, should, needs? to, has to, have to");
+const CLOSING_NOUN = toAlternation(`
+  registration, sign-?ups?, orders?, ordering, enrollment, entries, applications, sales, store`);
 const DEADLINE_CUE = pattern`\b${toAlternation(`
-  due(?! to), (?:is|are) due, payable, deadline, rsvps?, overdue, (?:last|final) (?:day|chance) to, expires?, cut-?off,
-  ha(?:s|ve) until, hold (?:it|them|your \\w+) until,
-  (?:must|should|needs? to|ha(?:s|ve) to) (?:come back|be (?:returned|submitted|paid|completed|\\w+ (?:in|back))),
-  (?:registration|sign-?ups?|orders?|ordering|enrollment|entries|applications|sales|store)(?: \\w+){0,4} (?:closes?|ends?)`)}\b`;
+  due(?! to), (?:is|are) due, payable, deadline, rsvps?, overdue, (?:last|final) (?:day|chance) to, expires?,
+  cut-?off, ha(?:s|ve) until, hold (?:it|them|your \\w+) until,
+  ${OBLIGATION} (?:come back|be (?:returned|submitted|paid|completed|\\w+ (?:in|back))),
+  ${CLOSING_NOUN}(?: \\w+){0,4} (?:closes?|ends?)`)}\b`;
 const REQUEST_CUE = pattern`\b${toAlternation(`
-  please, kindly, needs? to, forget to, remember to, sure to, (?:could|can|would) you, ask that, must, time to`)}\b`;
+  please, kindly, needs? to, forget to, remember to, sure to, (?:could|can|would) you, ask that, must,
+  time to`)}\b`;
 /** Offers of help and instructions for special cases, which ask for nothing. */
 const COURTESY = pattern`\b(?:if|questions?|feel free|hesitate|unless|to (?:cancel|reschedule))\b`;
 const SETTLED_PAYMENT = pattern`\b${toAlternation(`

@@ -40,7 +40,9 @@ export function joinTokens(tokens: readonly Token[]): string {
     .replace(/\([^)]*$/, "$&)");
 }
 
-/** A date becomes one word, so that the periods of "Sat. Mar. 3, 5 p.m." end a sentence only before a capital. */
+/**
+ * A date becomes one word, so that the periods of "Sat. Mar. 3, 5 p.m." end a sentence only before a capital.
+ */
 function replaceDates(text: string, dates: DatePhrase[]): string {
   return dates.reduceRight((result, { startIndex, endIndex }) => {
     const rest = result.slice(endIndex).replace(POSSESSIVE_SUFFIX, "");

@@ -16,7 +16,9 @@ function trimMessageWords(text: string): string {
   return keptWords.some(isInformative) ? cleanTitle(keptWords.join(" ")) : "";
 }
 
-/** Returns what a subject or heading is about: "Reminder: Swim gala is Friday!" gives "Swim gala". May be "". */
+/**
+ * Returns what a subject or heading is about: "Reminder: Swim gala is Friday!" gives "Swim gala". May be "".
+ */
 export function extractTopic(text: string, context: ReadingContext): string {
   const undatedText = removeDatePhrases(text, findDatePhrases(text, context));
   const parts = undatedText

@@ -12,8 +12,9 @@ const FUNCTION_TAGS = [
   "Condition",
 ];
 const FUNCTION_WORDS = createWordSet(`
-  my, our, your, his, her, their, its, all, any, each, please, due, payable, there, there's, here, here's, just, also, now, still,
-  again, only, upcoming, next, following, hi, hello, dear, yes, ok, okay, sure, itself, instead, year's, month's, season's, vs, versus, against, @`);
+  my, our, your, his, her, their, its, all, any, each, please, due, payable, there, there's, here, here's,
+  just, also, now, still, again, only, upcoming, next, following, hi, hello, dear, yes, ok, okay, sure,
+  itself, instead, year's, month's, season's, vs, versus, against, @`);
 const INTERJECTIONS = createWordSet("great, perfect, lovely, wonderful, sorry, thanks, congratulations");
 const LIGHT_VERBS = createWordSet("has, have, having, hosting, holding, need, needs, works, sounds");
 const WORDS_BEFORE_VERB = createWordSet(
@@ -37,7 +38,10 @@ function isAuxiliary({ word, tags }: Token): boolean {
   return tags.has("Copula") || tags.has("Modal") || LIGHT_VERBS.has(word);
 }
 
-/** Whether `following` continues a noun phrase, as after the first word of "Swim practice" or "Book orders are due". */
+/**
+ * Whether `following` continues a noun phrase, as after the first word of "Swim practice" or "Book orders are
+ * due".
+ */
 function continuesNounPhrase(following: Token[]): boolean {
   const boundary = following.find((token) => token.date ?? (isFunctionWord(token) || isAuxiliary(token)));
   const startsPredicate = boundary !== undefined && (boundary.word === "due" || isAuxiliary(boundary));

@@ -16,8 +16,8 @@ const MAX_DAYS_AHEAD = 305;
 const MINUTE_STEP = 5;
 
 const FILLER_WORDS = createWordSet(`
-  when, time, day, where, free, only, and, or, rain, shine, come, starts, starting, begins, held, be, will, it, am, pm,
-  presents, everyone, here, mon, tue, wed, thu, fri, sat, sun`);
+  when, time, day, where, free, only, and, or, rain, shine, come, starts, starting, begins, held, be, will,
+  it, am, pm, presents, everyone, here, mon, tue, wed, thu, fri, sat, sun`);
 const DEADLINE_CUE = pattern`\b${toAlternation(`
   due, deadline, rsvp, r\\.s\\.v\\.p, by, before, until, regrets, closes?, ends, expires?, on sale`)}\b`;
 const PRELIMINARY_TIME_CUE = pattern`\b(?:doors|gates|arriv\w+|check-?in|registration|hours)\b`;

@@ -31,7 +31,10 @@ function findColumn(fragment: Segment, headers: Segment[]): { weekday: number; c
   return { weekday, columnIndex: (weekday - getHeaderWeekday(headers[0]) + DAYS_PER_WEEK) % DAYS_PER_WEEK };
 }
 
-/** Leaves out misread numbers and those of other months, which disagree with the rest on the month's first weekday. */
+/**
+ * Leaves out misread numbers and those of other months, which disagree with the rest on the month's first
+ * weekday.
+ */
 function findDayNumbers(fragments: Segment[], headers: Segment[]): DayNumber[] {
   const numbers = fragments
     .filter(({ text }) => /^\d{1,2}$/.test(text))
@@ -55,8 +58,8 @@ function estimateRowHeight(numbers: DayNumber[]): number {
 }
 
 /**
- * Sorts the text of a month grid into its days, or returns undefined if the page is no such grid. OCR misses many
- * lone digits, so a cell's day is counted from the nearest number that it did find.
+ * Sorts the text of a month grid into its days, or returns undefined if the page is no such grid. OCR misses
+ * many lone digits, so a cell's day is counted from the nearest number that it did find.
  */
 export function findGridCells(fragments: Segment[]): GridCell[] | undefined {
   const headerRows = groupRows(fragments.filter(({ text }) => WEEKDAY_HEADER.test(text)));

@@ -20,8 +20,8 @@ const INVITATION = toAlternation(`
   mark your calendars?, come to`);
 const INTRODUCTION = pattern`^.*\b${INVITATION}\b[\s!:.]*(?:(?:to|for|at|in) )?(?:(?:the|our|an?)\b)?`;
 const ORGANIZER = pattern`\b${toAlternation(`
-  association, pta, pto, ptsa, elementary, school, academy, church, library, department, council, society, foundation,
-  committee, district, center, centre`)}$`;
+  association, pta, pto, ptsa, elementary, school, academy, church, library, department, council, society,
+  foundation, committee, district, center, centre`)}$`;
 export const LETTER_FORMULA = pattern`^(?:dear\b|sincerely|(?:kind|best|warm) regards)`;
 const CONTACT_DETAILS = /\w@|@\w|www\.|\.(?:com|org)\b|#\p{L}|\d{3}-\d{4}|\$\d/iu;
 

@@ -45,7 +45,10 @@ function readEntry(entry: Segment, day: Day, weekday: number, context: ReadingCo
   ];
 }
 
-/** Reads the entries of a one-month calendar that are not yet past. Returns undefined if the page is no such grid. */
+/**
+ * Reads the entries of a one-month calendar that are not yet past. Returns undefined if the page is no such
+ * grid.
+ */
 export function readMonthGrid(fragments: Segment[], context: ReadingContext): Proposal[] | undefined {
   const cells = findGridCells(fragments);
   const monthStart = cells && findMonthStart(fragments, context);

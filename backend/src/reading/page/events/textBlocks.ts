@@ -62,7 +62,10 @@ function alignCells(row: Segment[], header: Segment[]): string[] {
   return header.map((headerCell) => joinTexts(row.filter((cell) => findHeaderCell(cell) === headerCell)));
 }
 
-/** Each paragraph keeps the bounds of its first line, so that it stays in the row of the cells beside that line. */
+/**
+ * Each paragraph keeps the bounds of its first line, so that it stays in the row of the cells beside that
+ * line.
+ */
 function joinParagraphs(segments: DatedSegment[]): DatedSegment[] {
   const hasDateBeside = (line: DatedSegment) =>
     segments.some(

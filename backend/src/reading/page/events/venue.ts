@@ -1,5 +1,5 @@
 import { EVENT_NOUNS, hasWord, PLACE_NOUNS } from "../../prose/vocabulary";
-import { cleanTitle, pattern, splitWords } from "../../text";
+import { cleanTitle, pattern, splitWords, toAlternation } from "../../text";
 import { findItemAbove, findMinimum, getDistance, getVerticalGap, isAbove } from "../layout/bounds";
 import type { Segment } from "../layout/segments";
 import type { DatedSegment } from "./datedSegments";
@@ -9,9 +9,13 @@ const SCORES = { label: 5, address: 2.5, preposition: 1.5, placeNoun: 1 };
 const MAX_VENUE_WORD_COUNT = 12;
 /** Each line height between a place and the date takes this much from the place's score. */
 const DISTANCE_PENALTY = 0.1;
-const LEADING_PREPOSITION = pattern`^[^\w@]*(?:(?:.*\b(?:meet|held|we're|we are|it's) )?(?:at|in|on) |@ )(?:the )?`;
+const VENUE_LEAD_IN = toAlternation("meet, held, we're, we are, it's");
+const LEADING_PREPOSITION = pattern`^[^\w@]*(?:(?:.*\b${VENUE_LEAD_IN} )?(?:at|in|on) |@ )(?:the )?`;
 const STREET_NUMBER = /(?:^|[\s,])\d{1,5} \p{L}/u;
-const NOT_A_VENUE = pattern`\b(?:presents?|invites?|sponsored|hosted|proceeds|benefits?|support|pt[aos]+|call|questions)\b|\w@|\.(?:com|org)\b|#[a-z]`;
+const ORGANIZER_WORD = toAlternation(`
+  presents?, invites?, sponsored, hosted, proceeds, benefits?, support, pt[aos]+, call, questions`);
+const ONLINE_ADDRESS = String.raw`\w@|\.(?:com|org)\b|#[a-z]`;
+const NOT_A_VENUE = pattern`\b${ORGANIZER_WORD}\b|${ONLINE_ADDRESS}`;
 
 interface Venue {
   name: string;

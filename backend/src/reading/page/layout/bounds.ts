@@ -56,8 +56,8 @@ export function findItemAbove<T extends Bounds>(item: Bounds, items: readonly T[
 }
 
 /**
- * Returns rows from top to bottom, each from left to right. An item is compared with its left neighbor, so that a
- * row may slope, as it does in a photo taken at an angle.
+ * Returns rows from top to bottom, each from left to right. An item is compared with its left neighbor, so
+ * that a row may slope, as it does in a photo taken at an angle.
  */
 export function groupRows<T extends Bounds>(items: readonly T[]): T[][] {
   const rows: { members: T[]; last: T }[] = [];

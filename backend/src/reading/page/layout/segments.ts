@@ -52,8 +52,8 @@ function continuesLine(left: Segment, right: Segment): boolean {
 }
 
 /**
- * Joins the pieces of each line that OCR found separately, and returns the segments in reading order. A piece that
- * `isIncomplete` accepts is joined to the next across any gap.
+ * Joins the pieces of each line that OCR found separately, and returns the segments in reading order. A piece
+ * that `isIncomplete` accepts is joined to the next across any gap.
  */
 export function joinFragments(
   fragments: readonly Segment[],

@@ -3,15 +3,15 @@ import { findMemberMentions } from "../../names";
 import { createWordSet, removeSpans, splitWords, type ReadingContext } from "../../text";
 
 const SHOPPING_WORDS = createWordSet(`
-  shopping, grocery, groceries, buy, supermarket, store, market, costco, walmart, target, aldi, lidl, tesco, kroger,
-  safeway, produce, dairy, frozen, pantry, bakery`);
+  shopping, grocery, groceries, buy, supermarket, store, market, costco, walmart, target, aldi, lidl, tesco,
+  kroger, safeway, produce, dairy, frozen, pantry, bakery`);
 const TASK_WORDS = createWordSet(
   "do, dos, do's, todo, todos, chore, chores, job, jobs, task, tasks, errands, checklist",
 );
 const NEUTRAL_WORDS = createWordSet(`
-  to, list, chart, things, stuff, my, our, the, for, and, family, house, home, household, daily, weekly, week, weekend,
-  morning, evening, don't, dont, forget, remember, reminder, reminders, note, notes, important, honey, need, needed,
-  get, who, what, when, day, points, name, done, due, kids`);
+  to, list, chart, things, stuff, my, our, the, for, and, family, house, home, household, daily, weekly, week,
+  weekend, morning, evening, don't, dont, forget, remember, reminder, reminders, note, notes, important,
+  honey, need, needed, get, who, what, when, day, points, name, done, due, kids`);
 
 /** What a heading says about the items under it. */
 export interface ListScope {

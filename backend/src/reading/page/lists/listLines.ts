@@ -1,7 +1,7 @@
 import { findAisle, parseShoppingLine, AISLES } from "@wrenhouse/domain";
 import { tagWords } from "../../speech/grammar";
 import { TASK_VERB } from "../../speech/vocabulary/activities";
-import { pattern } from "../../text";
+import { pattern, toAlternation } from "../../text";
 import { getRight } from "../layout/bounds";
 import { mergeSegments, type Segment } from "../layout/segments";
 
@@ -9,8 +9,9 @@ import { mergeSegments, type Segment } from "../layout/segments";
 const BULLET = /^(?:[^\p{L}\p{N}]+|[oO0DQxXvV] (?=\S)|\[[ xX]?\])+/u;
 const ITEM_NUMBER = /^\W*\d{1,2} ?[.):](?!\d)/;
 const STARTS_WITH_TASK_VERB = pattern`^${TASK_VERB}\b`;
-const UNFINISHED_PHRASE = pattern`(?:[,&+]|\b(?:the|an?|and|or|for|to|of|with|from|at|by|about|my|our|his|her))$`;
-const STARTS_WITH_CONNECTOR = pattern`^(?:\(|(?:the|and|or|for|to|of|with|from|at|by|about|before|after|on|in)\b)`;
+const CONNECTOR = toAlternation("the, and, or, for, to, of, with, from, at, by, about");
+const UNFINISHED_PHRASE = pattern`(?:[,&+]|\b(?:${CONNECTOR}|an?|my|our|his|her))$`;
+const STARTS_WITH_CONNECTOR = pattern`^(?:\(|(?:${CONNECTOR}|before|after|on|in)\b)`;
 /** In line heights. */
 const MIN_HANGING_INDENT = 0.7;
 /** A line that reaches this fraction of the list's width may have wrapped. */

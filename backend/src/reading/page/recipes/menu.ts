@@ -4,8 +4,10 @@ import { getStarterRecipes } from "../../ideas/selectIdeas";
 import { cleanTitle, pattern, toGlobal } from "../../text";
 import { describeSource, joinFragments, type Segment } from "../layout/segments";
 
-/** A price, a weekday, or the sides and description after a dish's name. */
-const NOT_THE_DISH = pattern`^\W*(?:${WEEKDAY}|${SHORT_WEEKDAY})\b\W*|[$£€]?\d[\d.,]*|\.{2,}|(?: (?:served )?with | w/|,| [-–] ).*`;
+const LEADING_WEEKDAY = String.raw`^\W*(?:${WEEKDAY}|${SHORT_WEEKDAY})\b\W*`;
+const PRICE_OR_DOT_LEADER = String.raw`[$£€]?\d[\d.,]*|\.{2,}`;
+const ACCOMPANIMENT = "(?: (?:served )?with | w/|,| [-–] ).*";
+const NOT_THE_DISH = pattern`${LEADING_WEEKDAY}|${PRICE_OR_DOT_LEADER}|${ACCOMPANIMENT}`;
 
 /** For each dish of a menu, proposes the family's own recipe, or else one from the starter cookbook. */
 export function readMenu(fragments: Segment[], familyRecipes: readonly RecipeFields[] = []): Proposal[] {

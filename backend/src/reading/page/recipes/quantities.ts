@@ -1,6 +1,9 @@
 import { parseIngredient, type DraftWarning } from "@wrenhouse/domain";
 
-/** The OCR alphabet has no ½, ¼ or ¾. It drops them, returns one of these marks, or runs their digits together. */
+/**
+ * The OCR alphabet has no ½, ¼ or ¾. It drops them, returns one of these marks, or runs their digits
+ * together.
+ */
 const FRACTION_MARK = /^(\d?) ?[%VYyz/] ?(?=\p{L})/u;
 const JOINED_FRACTION = /^\d?(?:12|13|14|18|23|34)$/;
 const SMALL_UNITS = ["teaspoon", "tablespoon", "cup"];
@@ -21,7 +24,9 @@ export function hasAmount(line: string): boolean {
   return /^\d/.test(text) || hasUnit(text) || hasUnit(`1 ${text}`);
 }
 
-/** Whether `line` is a cell of a column of amounts, such as "6" or "1 cup", with its ingredient to the right. */
+/**
+ * Whether `line` is a cell of a column of amounts, such as "6" or "1 cup", with its ingredient to the right.
+ */
 export function isBareAmount(line: string): boolean {
   const [, amount, word] = /^([\d/. %]+)(\p{L}*)\.?$/u.exec(line) ?? [];
   return amount !== undefined && (!word || hasUnit(`1 ${word} salt`));

@@ -11,15 +11,19 @@ const MAX_WRAP_GAP = 0.8;
 const MIN_HANGING_INDENT = 0.2;
 
 const COOKING_VERB = toAlternation(`
-  add, arrange, bake, beat, blend, boil, bring, broil, brown(?! (?:sugar|rice)), brush, chill, chop, coat, combine, cook,
-  cool, cover, cream(?= (?:the|together|butter)), cut, dice, dissolve, divide, drain, drizzle, drop, fold, fry, garnish,
-  grate, grease, grill, heat, knead, ladle, layer, let, line, marinate, mash, melt, mix, peel, place, pour, preheat,
-  press, put, reduce, refrigerate, remove, rinse, roast, roll, saute, scoop, season, serve, set, shape, sift, simmer,
-  slice(?! of), soak, spoon, spread, sprinkle, stir, toast, top, toss, transfer, turn, whip, whisk, in an?, meanwhile`);
+  add, arrange, bake, beat, blend, boil, bring, broil, brown(?! (?:sugar|rice)), brush, chill, chop, coat,
+  combine, cook, cool, cover, cream(?= (?:the|together|butter)), cut, dice, dissolve, divide, drain, drizzle,
+  drop, fold, fry, garnish, grate, grease, grill, heat, knead, ladle, layer, let, line, marinate, mash, melt,
+  mix, peel, place, pour, preheat, press, put, reduce, refrigerate, remove, rinse, roast, roll, saute, scoop,
+  season, serve, set, shape, sift, simmer, slice(?! of), soak, spoon, spread, sprinkle, stir, toast, top,
+  toss, transfer, turn, whip, whisk, in an?, meanwhile`);
 const STEP_START = pattern`^${COOKING_VERB}\b`;
 const STEP_NUMBER = pattern`^(?:step ?\d|\d{1,2}[.)](?!\d))`;
 const UNPUNCTUATED_STEP_NUMBER = pattern`^\d{1,2} (?=${COOKING_VERB}\b)`;
-const METADATA = pattern`^(?:(?:prep|cook|cooking|total|active|bake)(?: time\b|:? \d+ ?(?:min|h)\w*(?: ?[|·]|$))|(?:recipe )?from\b|by\b|ready in|per serving|page \d)|^\d+$`;
+const COOKING_STAGE = toAlternation("prep, cook, cooking, total, active, bake");
+const STAGE_DURATION = String.raw`${COOKING_STAGE}(?: time\b|:? \d+ ?(?:min|h)\w*(?: ?[|·]|$))`;
+const ATTRIBUTION = String.raw`(?:recipe )?from\b|by\b`;
+const METADATA = pattern`^(?:${STAGE_DURATION}|${ATTRIBUTION}|ready in|per serving|page \d)|^\d+$`;
 
 export interface RecipeLine extends Segment {
   /** "text" is a line that could be a title, a remark, or the rest of the line above it. */
