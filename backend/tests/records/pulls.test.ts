@@ -1,4 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { createRecord } from "../../src/services/records/recordCommands";
+import { insertRecords } from "../../src/services/records/recordStore";
 import { reminderRules } from "../../src/services/reminders/reminderRules";
 import { createCaller } from "../../src/services/scopes";
 import { setUpServer } from "../support/setUpServer";
@@ -29,6 +31,22 @@ test("a large collection arrives in pages, each record once", async () => {
   const titles = (await parent.list("/reminders")).map((reminder) => reminder.title);
   expect((await parent.get("/reminders")).more).toBe(true);
   expect([titles.length, new Set(titles).size]).toEqual([2100, 2100]);
+});
+
+test("a bulk insert that is larger than a page arrives complete after an earlier cursor", async () => {
+  const caller = createCaller(server.context, parent.member);
+  const reminder = createRecord(caller, reminderRules, { title: "Water the plants" });
+  const { cursor } = await parent.get("/reminders");
+  const copies = Array.from({ length: 2100 }, () => ({ ...reminder, id: randomUUID() }));
+  insertRecords(caller, reminderRules, copies);
+
+  const pulledIds = [];
+  let page = { cursor, more: true, items: [] };
+  while (page.more) {
+    page = await parent.get(`/reminders?since=${page.cursor}`);
+    pulledIds.push(...page.items.map(({ id }) => id));
+  }
+  expect(pulledIds).toEqual(copies.map(({ id }) => id));
 });
 
 test("a record that a child may no longer see arrives in removed", async () => {
