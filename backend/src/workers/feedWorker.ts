@@ -1,4 +1,5 @@
 import { worker } from "workerpool";
 import { readCalendars } from "../reading/calendars/readCalendars";
 
-worker({ readCalendars });
+// A call of `startWorker` only makes the pool load this script.
+worker({ readCalendars, startWorker: () => undefined });

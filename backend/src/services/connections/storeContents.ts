@@ -8,6 +8,13 @@ import { reconcileEvents, type SyncScope } from "./storedEvents";
 
 const READ_TASK: WorkerTask = { script: "feedWorker", method: "readCalendars", timeoutMs: 30_000 };
 
+/** Loads the worker process in the background. If it cannot start, the read that follows reports the error. */
+export function startFeedWorker({ adapters, family }: SyncScope): void {
+  adapters.workerPool
+    .run<(input: null) => void>({ ...READ_TASK, method: "startWorker" }, family.id, null)
+    .catch(() => undefined);
+}
+
 async function hashRequest(request: ReadRequest): Promise<string> {
   return Buffer.from(await subtle.digest("SHA-256", serialize(request))).toString("base64url");
 }
