@@ -2,8 +2,8 @@ import { getDateFormatter, type Day } from "@wrenhouse/domain";
 import type * as chronoNode from "chrono-node";
 import type { ParsedComponents, ParsedResult } from "chrono-node";
 import { DateTime } from "luxon";
-import { loadOnFirstUse, pattern } from "../text";
-import { findNextDate, MONTH } from "./calendarDays";
+import { loadOnFirstUse, pattern, toAlternation } from "../text";
+import { findNextDate, MONTH, ORDINAL_SUFFIX } from "./calendarDays";
 import type { DateContext, DatePart, PartFinder } from "./dateParts";
 import { RANKED_NOUN } from "./dayParts";
 import { joinDayRange } from "./dayRanges";
@@ -14,10 +14,14 @@ const getChronoNode = loadOnFirstUse<typeof chronoNode>("chrono-node");
 const CALENDAR_DATE = pattern`${MONTH}|\d[/.-]\d`;
 const RELATIVE_DATE = pattern`^(?:today|tomorrow|tmrw?|yesterday|(?:in|within) .+|.+ from now)$`;
 /** chrono-node reads the "20" of "March 3 20 points" as a year. */
-const TWO_DIGIT_YEAR = pattern`(?<=\d(?:st|nd|rd|th)?|\d.*${MONTH}\.?),? \d\d$`;
+const TWO_DIGIT_YEAR = pattern`(?<=\d${ORDINAL_SUFFIX}?|\d.*${MONTH}\.?),? \d\d$`;
 const RANK_SUFFIX = pattern`^ ?${RANKED_NOUN}\b`;
 const ALWAYS_OPEN_IDIOM = "24/7";
-const FRACTION_UNIT = pattern`^ ?(?:cups?|tsp|tbsp|teaspoons?|tablespoons?|lbs?|pounds?|oz|inch|gallon|day|hour|mile|price|off)\b`;
+const MEASURE = toAlternation(
+  "cups?, tsp, tbsp, teaspoons?, tablespoons?, lbs?, pounds?, oz, inch, gallon, day, hour, mile, price, off",
+);
+/** The " cup" of "1/2 cup". */
+const FRACTION_UNIT = pattern`^ ?${MEASURE}\b`;
 
 function isDayFirstLocale(locale: string): boolean {
   return getDateFormatter(locale, { month: "numeric", day: "numeric" }).formatToParts(0)[0]?.type === "day";

@@ -15,7 +15,7 @@ export interface DateContext extends ReadingContext {
 
 export type PartFinder = (text: string, context: DateContext) => DatePart[];
 
-type MatchGroups = Partial<Record<string, string>>;
+export type MatchGroups = Partial<Record<string, string>>;
 
 /** Builds a finder from a regex. `readGroups` gets its named groups in lower case, and returns null to reject. */
 export function createPartFinder(

@@ -3,6 +3,7 @@ import {
   maskSpans,
   pattern,
   removeSpans,
+  toAlternation,
   type ReadingContext,
   type TextSpan,
 } from "../text";
@@ -41,7 +42,9 @@ const PART_FINDERS = [
 
 /** Not a space, so that no later finder matches across a part that has been taken. */
 const MASK_CHARACTER = "¤";
-const LEADING_PREPOSITIONS = pattern`(?:(?:\b(?:the|on|at|by|from|for|before|after|between|around|about|due|until|till|starting|starts|beginning|no later than)|@)\s*){1,3}$`;
+const PREPOSITION = toAlternation(`the, on, at, by, from, for, before, after, between, around, about, due,
+  until, till, starting, starts, beginning, no later than`);
+const LEADING_PREPOSITIONS = pattern`(?:(?:\b${PREPOSITION}|@)\s*){1,3}$`;
 
 /** Keeps every index, so that spans in the result are spans in `text`. */
 function normalizeSeparators(text: string): string {

@@ -1,10 +1,17 @@
 import { addDays, getDayOfMonth } from "@wrenhouse/domain";
-import { pattern } from "../text";
-import { getMonth } from "./calendarDays";
+import { joinAlternatives, pattern } from "../text";
+import { getMonth, ORDINAL_SUFFIX } from "./calendarDays";
 import type { DatePart, PartFinder } from "./dateParts";
 
-/** The number must end the list or lead to its next entry, so "April 6, 20 children" lists no day. */
-const LISTED_DAY = pattern`^(?<separator>,? (?:and|&) (?:the )?|, ?)(?<date>\d\d?)(?:st|nd|rd|th)?(?!\w| ?-|[.:/]\d| (?!(?:and|at|from|in|for)\b)[a-z])`;
+const LIST_SEPARATOR = pattern`,? (?:and|&) (?:the )?|, ?`;
+/** What follows a number that neither ends the list nor leads to its next entry. */
+const NON_DAY_SUFFIX = joinAlternatives(
+  pattern`\w`, // "April 6, 7pm"
+  pattern` ?-`, // "April 6, 7-9"
+  pattern`[.:/]\d`, // "April 6, 7:30"
+  pattern` (?!(?:and|at|from|in|for)\b)[a-z]`, // "April 6, 20 children"
+);
+const LISTED_DAY = pattern`^(?<separator>${LIST_SEPARATOR})(?<date>\d\d?)${ORDINAL_SUFFIX}?(?!${NON_DAY_SUFFIX})`;
 
 function expandList(part: DatePart, text: string): DatePart[] {
   const { day, lastDay = day, daySource } = part.when;

@@ -1,5 +1,5 @@
 import { addDays, getMonthStart, getWeekday, type Day } from "@wrenhouse/domain";
-import { pattern } from "../text";
+import { pattern, toAlternation } from "../text";
 import {
   findInComingMonths,
   findNextDate,
@@ -8,6 +8,7 @@ import {
   getMonthEnd,
   getWeekdayOfMonth,
   MONTH,
+  ORDINAL_SUFFIX,
   parseMonth,
   toIsoWeekday,
   parseWeekOrdinal,
@@ -15,7 +16,7 @@ import {
   WEEK_ORDINAL,
   WEEKDAY,
 } from "./calendarDays";
-import { createPartFinder, type DateContext } from "./dateParts";
+import { createPartFinder, type DateContext, type MatchGroups } from "./dateParts";
 import type { When } from "./when";
 
 const FRIDAY = 5;
@@ -24,15 +25,17 @@ const SUNDAY = 7;
 const WEEK_OFFSETS: Partial<Record<string, number>> = { last: -1, next: 1 };
 const MONTH_REFERENCE = `(?:(?<month>${MONTH})|(?:the |this |(?<next>next ))?month)`;
 /** Nouns after which an ordinal is a rank and not a day of the month. */
-export const RANKED_NOUN =
-  "(?:grade|graders?|birthday|anniversary|annual|floor|street|st|avenue|ave|place|period|time|one|aid|half|round|dose)";
+export const RANKED_NOUN = toAlternation(`grade, graders?, birthday, anniversary, annual, floor, street, st,
+  avenue, ave, place, period, time, one, aid, half, round, dose`);
+/** "3rd", but not "3rd grade". */
+const ORDINAL_DATE = pattern`(?<date>\d\d?)${ORDINAL_SUFFIX}\b(?![ -]${RANKED_NOUN}\b)`;
 
 function getDayInWeek(today: Day, weekOffset: number, weekday: number): Day {
   return addDays(today, weekOffset * 7 + weekday - getWeekday(today));
 }
 
 function readDayInMonth(
-  { month, next }: Partial<Record<string, string>>,
+  { month, next }: MatchGroups,
   today: Day,
   pickDay: (monthStart: Day) => Day,
 ): When | null {
@@ -43,16 +46,18 @@ function readDayInMonth(
   return day ? { day, daySource: "date" } : null;
 }
 
-function readWeekday(
-  { name = "", before, after }: Partial<Record<string, string>>,
-  { today }: DateContext,
-): When {
+function readWeekday({ name = "", before, after }: MatchGroups, { today }: DateContext): When {
   const weekday = toIsoWeekday(name);
   const modifier = before ?? after;
   if (modifier === "last")
     return { day: findNextWeekday(addDays(today, -7), weekday), daySource: "relative", weekday };
   const day = modifier === "next" ? getDayInWeek(today, 1, weekday) : findNextWeekday(today, weekday);
   return { day, daySource: "weekday", weekday };
+}
+
+function readDayOfMonth({ date }: MatchGroups, { today }: DateContext): When | null {
+  const day = findNextDate(today, Number(date));
+  return day ? { day, daySource: "dayOfMonth" } : null;
 }
 
 /** Returns the weekend, week or month that is `offset` of them after the current one. */
@@ -78,7 +83,7 @@ export const DESCRIBED_DAY_FINDERS = [
     readDayInMonth(groups, today, getMonthEnd),
   ),
   createPartFinder(
-    pattern`\b(?:the )?(?<date>\d\d?)(?:st|nd|rd|th) of (?:the|this|(?<next>next)) month\b`,
+    pattern`\b(?:the )?(?<date>\d\d?)${ORDINAL_SUFFIX} of (?:the|this|(?<next>next)) month\b`,
     (groups, { today }) => readDayInMonth(groups, today, (start) => addDays(start, Number(groups.date) - 1)),
   ),
   createPartFinder(
@@ -128,14 +133,6 @@ export const NAMED_DAY_FINDERS = [
     pattern`\b(?<modifier>this|next|last|(?:over )?the(?= weekend)) (?:coming )?(?<unit>weekend|week|month)\b(?:['’]s)?`,
     ({ modifier = "", unit }, { today }) => readPeriod(unit, WEEK_OFFSETS[modifier] ?? 0, today),
   ),
-  ...[String.raw`\bthe `, String.raw`\b`].map((prefix, index) =>
-    createPartFinder(
-      pattern`${prefix}(?<date>\d\d?)(?:st|nd|rd|th)\b(?![ -]${RANKED_NOUN}\b)`,
-      ({ date }, { today }) => {
-        const day = findNextDate(today, Number(date));
-        return day ? { day, daySource: "dayOfMonth" } : null;
-      },
-      { isAmbiguous: index > 0 },
-    ),
-  ),
+  createPartFinder(pattern`\bthe ${ORDINAL_DATE}`, readDayOfMonth),
+  createPartFinder(pattern`\b${ORDINAL_DATE}`, readDayOfMonth, { isAmbiguous: true }),
 ];

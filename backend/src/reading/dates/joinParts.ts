@@ -1,10 +1,16 @@
-import { pattern } from "../text";
+import { pattern, toAlternation } from "../text";
 import type { DatePart } from "./dateParts";
 import { joinDayRange } from "./dayRanges";
 import { mergeWhens, type When } from "./when";
 
-const RANGE_GAP = pattern`^[.,]? *(?:-+|to|till?|until|through|thru) *(?:the )?$`;
-const ADJACENT_GAP = pattern`^(?:[\s,.·•|@:()/-]|\b(?:at|on|the|from|between|by|before|after|around|about|like|starting|starts|beginning)\b){0,12}$`;
+const RANGE_CONNECTOR = toAlternation("-+, to, till?, until, through, thru");
+/** The " to the " of "May 3 to the 7th". */
+const RANGE_GAP = pattern`^[.,]? *${RANGE_CONNECTOR} *(?:the )?$`;
+const PART_CONNECTOR = toAlternation(
+  "at, on, the, from, between, by, before, after, around, about, like, starting, starts, beginning",
+);
+/** The ", starting at " of "Friday, starting at 5". */
+const ADJACENT_GAP = pattern`^(?:[\s,.·•|@:()/-]|\b${PART_CONNECTOR}\b){0,12}$`;
 
 /** Returns the joined value of two neighbouring parts, or null if they are separate. */
 type JoinRule = (left: DatePart, right: DatePart, text: string) => When | null;
@@ -69,7 +75,7 @@ function applyRule(parts: DatePart[], rule: JoinRule, text: string): DatePart[] 
   return joined;
 }
 
-/** Joins `parts`, which are in text order, from the tightest bond ("5-7 pm") to the loosest ("Fri 6 pm - Sun 2 pm"). */
+/** Joins `parts`, which are in text order, from the highest precedence ("5-7 pm") to the lowest ("Fri 6 pm - Sun 2 pm"). */
 export function joinParts(parts: DatePart[], text: string): DatePart[] {
   return [joinTimes, joinWeekdays, joinComplements, joinDays].reduce(
     (joined, rule) => applyRule(joined, rule, text),

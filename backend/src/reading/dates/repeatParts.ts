@@ -1,12 +1,14 @@
 import { createRule, type Frequency } from "@wrenhouse/domain";
 import { pattern, toGlobal } from "../text";
 import { toIsoWeekday, parseWeekOrdinal, SHORT_WEEKDAY, WEEK_ORDINAL, WEEKDAY } from "./calendarDays";
-import { createPartFinder } from "./dateParts";
+import { createPartFinder, type MatchGroups } from "./dateParts";
 import type { DayPeriod, When } from "./when";
 
 const ANY_WEEKDAY = pattern`\b(?:${WEEKDAY}|${SHORT_WEEKDAY})s?\b`;
-const MORE_WEEKDAYS = `(?:(?:,? and |,? | ?[&/] ?)${ANY_WEEKDAY.source})*`;
-const EVERY = String.raw`\b(?:(?:and )?repeat(?:s|ing)? (?:it )?|of )?(?:every|each) ?(?:(?<interval>other|\d\d?) )?`;
+/** The ", Wednesday and Friday" after a first weekday. */
+const MORE_WEEKDAYS = pattern`(?:(?:,? and |,? | ?[&/] ?)${ANY_WEEKDAY})*`;
+/** "Every other ", "and repeat it each ". */
+const EVERY = pattern`\b(?:(?:and )?repeat(?:s|ing)? (?:it )?|of )?(?:every|each) ?(?:(?<interval>other|\d\d?) )?`;
 
 function createRepeat(frequency: Frequency, interval = 1, weekdays: number[] = []): When {
   return { repeat: createRule(frequency, { interval, weekdays: [...new Set(weekdays)].sort() }) };
@@ -16,9 +18,11 @@ function createDailyRepeat(dayPeriod: DayPeriod): When {
   return { ...createRepeat("daily"), dayPeriod };
 }
 
+const MONDAY_TO_FRIDAY = createRepeat("weekly", 1, [1, 2, 3, 4, 5]);
+
 const REPEATS_BY_UNIT: Record<string, When> = {
-  weekday: createRepeat("weekly", 1, [1, 2, 3, 4, 5]),
-  "school day": createRepeat("weekly", 1, [1, 2, 3, 4, 5]),
+  weekday: MONDAY_TO_FRIDAY,
+  "school day": MONDAY_TO_FRIDAY,
   weekend: createRepeat("weekly", 1, [6]),
   day: createRepeat("daily"),
   week: createRepeat("weekly"),
@@ -35,7 +39,7 @@ const REPEATS_BY_ADVERB: Record<string, When> = {
   daily: createRepeat("daily"),
   nightly: createDailyRepeat("night"),
   weekly: createRepeat("weekly"),
-  weekdays: createRepeat("weekly", 1, [1, 2, 3, 4, 5]),
+  weekdays: MONDAY_TO_FRIDAY,
   biweekly: createRepeat("weekly", 2),
   fortnightly: createRepeat("weekly", 2),
   monthly: createRepeat("monthly"),
@@ -48,7 +52,7 @@ function parseInterval(interval = "1"): number {
   return interval === "other" ? 2 : Math.max(1, Number(interval));
 }
 
-function readWeeklyRepeat({ names = "", interval }: Partial<Record<string, string>>): When {
+function readWeeklyRepeat({ names = "", interval }: MatchGroups): When {
   const weekdays = [...names.matchAll(toGlobal(ANY_WEEKDAY))].map(([name]) => toIsoWeekday(name));
   return createRepeat("weekly", parseInterval(interval), weekdays);
 }
@@ -62,7 +66,7 @@ export const REPEAT_FINDERS = [
       return { repeat: createRule("monthly", { weekdays: [toIsoWeekday(name)], weekOfMonth }) };
     },
   ),
-  createPartFinder(pattern`${EVERY}(?<names>${ANY_WEEKDAY.source}${MORE_WEEKDAYS})`, readWeeklyRepeat),
+  createPartFinder(pattern`${EVERY}(?<names>${ANY_WEEKDAY}${MORE_WEEKDAYS})`, readWeeklyRepeat),
   createPartFinder(pattern`\b(?<names>${WEEKDAY}s\b${MORE_WEEKDAYS})`, readWeeklyRepeat),
   createPartFinder(
     pattern`(?:${EVERY}|\bonce a )(?:single )?(?<unit>${Object.keys(REPEATS_BY_UNIT).join("|")})s?\b`,

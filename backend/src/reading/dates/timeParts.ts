@@ -1,6 +1,6 @@
 import { pattern, toAlternation } from "../text";
 import { MONTH } from "./calendarDays";
-import { createPartFinder } from "./dateParts";
+import { createPartFinder, type MatchGroups } from "./dateParts";
 import type { DayPeriod, When } from "./when";
 
 const STREET_TYPE = toAlternation(
@@ -10,8 +10,15 @@ const STREET_TYPE = toAlternation(
 const COUNTED_NOUN = toAlternation(`
   points?, pts, stars?, dollars?, bucks, pounds?, euros?, percent, years?, months?, weeks?, days?, hours?, minutes?,
   people, kids, guests, times, things, miles?`);
-const NOT_A_QUANTITY = String.raw`(?![\w%/]|[.,:]\d|-[a-z]| ${COUNTED_NOUN}\b| (?!(?:at|on|in|for|to) )(?:\w+ ){1,2}${STREET_TYPE}\b)`;
-const NUMBER_START = String.raw`(?<![\w$£€#/]|\d[.:])`;
+/** The "Elm Street" of "12 Elm Street". */
+const STREET_NAME = pattern`(?!(?:at|on|in|for|to) )(?:\w+ ){1,2}${STREET_TYPE}`;
+/** What continues the number in "5%", "5.25" or "5-year". */
+const NUMBER_CONTINUATION = pattern`[\w%/]|[.,:]\d|-[a-z]`;
+const NOT_A_QUANTITY = pattern`(?!${NUMBER_CONTINUATION}| (?:${COUNTED_NOUN}|${STREET_NAME})\b)`;
+const NUMBER_START = pattern`(?<![\w$£€#/]|\d[.:])`;
+const HOUR = pattern`(?<hour>\d{1,2})`;
+/** " pm", "a.m.", or the "p" of "5:30p". */
+const MERIDIEM = pattern`(?<meridiem> ?[ap](?:\. ?m\b\.?|m\b)|(?<=:\d\d)[ap]\b)`;
 
 const ZONES_BY_NAME: Record<string, string> = {
   "e[sd]?t|eastern": "America/New_York",
@@ -23,7 +30,7 @@ const ZONES_BY_NAME: Record<string, string> = {
   "ces?t": "Europe/Paris",
 };
 
-function readClockTime({ hour = "", minute = "0", meridiem }: Partial<Record<string, string>>): When | null {
+function readClockTime({ hour = "", minute = "0", meridiem }: MatchGroups): When | null {
   const [statedHour, statedMinute] = [Number(hour), Number(minute)];
   if (statedHour > 23 || statedMinute > 59) return null;
   const is24Hour = statedHour > 12 || (!meridiem && hour.startsWith("0"));
@@ -32,31 +39,31 @@ function readClockTime({ hour = "", minute = "0", meridiem }: Partial<Record<str
   return { time: { hour: resolvedHour, minute: statedMinute, isExact: is24Hour || meridiem !== undefined } };
 }
 
+/** "5pm", "5.30 p.m.". */
+const TIME_WITH_MERIDIEM = pattern`${NUMBER_START}${HOUR}(?:[:.]?(?<minute>\d\d))?(?::00)?${MERIDIEM}`;
+/** "17:30", "17h30". */
+const TIME_WITH_MINUTES = pattern`${NUMBER_START}${HOUR}[:h](?<minute>\d\d)(?::\d\d)?(?:-?ish)?\b`;
+/** "5 o'clock", "5ish". */
+const FULL_HOUR = pattern`${NUMBER_START}${HOUR}(?: ?o['’ ]?clock|-?ish)\b`;
+/** "At 5", "at 530". */
+const TIME_AFTER_AT = pattern`(?<=(?:\bat|@) ?)${HOUR}(?:[. ]?(?<minute>[0-5][05]))?${NOT_A_QUANTITY}`;
+
 /**
  * Times that cannot be anything else. They are found before dates, because chrono-node otherwise reads the day of
  * "March 13 - 5 pm" as the start of a time range.
  */
 export const CLOCK_TIME_FINDERS = [
-  createPartFinder(
-    pattern`${NUMBER_START}(?<hour>\d{1,2})(?:[:.]?(?<minute>\d\d))?(?::00)?(?<meridiem> ?[ap](?:\. ?m\b\.?|m\b)|(?<=:\d\d)[ap]\b)`,
-    readClockTime,
-  ),
-  createPartFinder(
-    pattern`${NUMBER_START}(?<hour>\d{1,2})[:h](?<minute>\d\d)(?::\d\d)?(?:-?ish)?\b`,
-    readClockTime,
-  ),
-  createPartFinder(pattern`${NUMBER_START}(?<hour>\d{1,2})(?: ?o['’ ]?clock|-?ish)\b`, readClockTime),
+  createPartFinder(TIME_WITH_MERIDIEM, readClockTime),
+  createPartFinder(TIME_WITH_MINUTES, readClockTime),
+  createPartFinder(FULL_HOUR, readClockTime),
   createPartFinder(pattern`\b(?:12 ?)?(?:noon|midday|(?<midnight>midnight))\b`, ({ midnight }) => ({
     // "Friday at midnight" means the end of Friday.
     time: midnight ? { hour: 24, minute: 0, isExact: true } : { hour: 12, minute: 0, isExact: true },
   })),
-  createPartFinder(
-    pattern`(?<=(?:\bat|@) ?)(?<hour>\d{1,2})(?:[. ]?(?<minute>[0-5][05]))?${NOT_A_QUANTITY}`,
-    readClockTime,
-  ),
+  createPartFinder(TIME_AFTER_AT, readClockTime),
 ];
 
-const BARE_HOUR = String.raw`(?<hour>\d{1,2})(?:\.(?<minute>\d\d))?${NOT_A_QUANTITY}`;
+const BARE_HOUR = pattern`${HOUR}(?:\.(?<minute>\d\d))?${NOT_A_QUANTITY}`;
 
 /** Numbers that are hours only if no date has claimed them. */
 export const BARE_HOUR_FINDERS = [
@@ -67,9 +74,7 @@ export const BARE_HOUR_FINDERS = [
   createPartFinder(
     pattern`${NUMBER_START}(?<!\b(?:${MONTH}|room|field|grades?|ages?|gate) )${BARE_HOUR}`,
     readClockTime,
-    {
-      isAmbiguous: true,
-    },
+    { isAmbiguous: true },
   ),
 ];
 
@@ -110,8 +115,6 @@ export const TIME_ZONE_FINDERS = Object.entries(ZONES_BY_NAME).map(([names, time
   createPartFinder(
     pattern`(?<=(?:\d|\d ?[ap]\.?m\.?|noon) \(?)(?:${names})(?: time)?\b`,
     () => ({ timeZone }),
-    {
-      isAmbiguous: true,
-    },
+    { isAmbiguous: true },
   ),
 );

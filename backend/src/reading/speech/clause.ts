@@ -4,6 +4,7 @@ import {
   cleanTitle,
   collapseSpaces,
   getMatchSpan,
+  joinAlternatives,
   pattern,
   toGlobal,
   type ReadingContext,
@@ -37,7 +38,16 @@ export const POINTS = String.raw`_points\d+`;
 const PLACEHOLDER = /_(?:date|member|points)\d+/g;
 const POSSESSIVE_DATE = pattern`(${DATE})'s\b`;
 const DETAIL = pattern`${DATE}|${POINTS}`;
-const POINTS_PHRASE = pattern`\b(?:(?:and )?(?:it is |that is |make it )?worth |(?<=\w )(?:and )?that is |for )?(\d+)[ -](?:points?|pts|stars?)\b(?: points)?(?: each(?: time)?(?! \w*day| week| night| morning)| apiece)?`;
+
+const POINTS_PREFIX = joinAlternatives(
+  pattern`(?:and )?(?:it is |that is |make it )?worth `, // "and make it worth"
+  pattern`(?<=\w )(?:and )?that is `,
+  pattern`for `,
+);
+/** "Each time", but not the "each" of "each Monday". */
+const POINTS_SUFFIX = pattern` each(?: time)?(?! \w*day| week| night| morning)| apiece`;
+/** "Worth 5 points each". Group 1 is the number. */
+const POINTS_PHRASE = pattern`\b${POINTS_PREFIX}?(\d+)[ -](?:points?|pts|stars?)\b(?: points)?${POINTS_SUFFIX}?`;
 
 export function annotateTranscript(transcript: string, context: ReadingContext): Clause {
   const entities = new Map<string, Entity>();

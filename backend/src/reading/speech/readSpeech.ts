@@ -8,8 +8,9 @@ import type { SpeechIntent, SpeechReading, SpokenItem } from "./intents";
 import { restorePassword } from "./items/restorePassword";
 import { readItemsAfter, shareTrailingDetails } from "./items/shareDetails";
 import { trimRemarks } from "./items/trimRemarks";
-import { isQuestion, readQuestion } from "./questions/readQuestion";
-import { CONVERSATIONAL_TOPICS, findPleasantry, readWithdrawal } from "./smallTalk";
+import { isQuestion } from "./questions/isQuestion";
+import { readQuestion } from "./questions/readQuestion";
+import { findPleasantry, findSmallTalk, readWithdrawal } from "./smallTalk";
 import { splitClauses } from "./splitClauses";
 
 /** A longer title usually still holds words that the reader did not understand. */
@@ -17,12 +18,12 @@ const MAX_CONFIDENT_WORD_COUNT = 8;
 
 /** Reads a clause that adds nothing new: small talk, a question or an edit. */
 function readCommand(clause: Clause): SpeechIntent | undefined {
-  const topic = CONVERSATIONAL_TOPICS.find(([, regex]) => regex.test(clause.text))?.[0];
+  const topic = findSmallTalk(clause.text);
   if (topic) return { type: "smallTalk", topic };
   return isQuestion(clause) ? { type: "question", question: readQuestion(clause) } : readEdit(clause);
 }
 
-function isDoubtful({ kind, title, when }: SpokenItem): boolean {
+function isLowConfidence({ kind, title, when }: SpokenItem): boolean {
   if (kind === "event" && !when.day && !when.time && !when.repeat) return true;
   return title === "" || (kind !== "memory" && title.split(" ").length > MAX_CONFIDENT_WORD_COUNT);
 }
@@ -51,7 +52,7 @@ export function readSpeech(transcript: string, context: ReadingContext): SpeechR
       type: "create",
       items: restorePassword(shareTrailingDetails(removeRepeatedItems(items)), transcript),
     });
-  if (intents.length > 0) return { intents, isUnsure: items.some(isDoubtful) };
+  if (intents.length > 0) return { intents, isUnsure: items.some(isLowConfidence) };
 
   const topic = findPleasantry(normalized);
   return { intents: [{ type: "smallTalk", topic }], isUnsure: topic === "other" };

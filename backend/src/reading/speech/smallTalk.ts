@@ -1,4 +1,4 @@
-import { pattern, toAlternation } from "../text";
+import { joinAlternatives, pattern, toAlternation } from "../text";
 import { DATE } from "./clause";
 import { stripCourtesies } from "./cleanUp/courtesies";
 import type { SmallTalkTopic, SpeechIntent } from "./intents";
@@ -7,30 +7,47 @@ const WITHDRAWAL = toAlternation(
   "never ?mind(?: that)?, forget (?:about )?(?:it|that), scratch that, scrap that, don't bother, no thanks, leave it",
 );
 
+/** After these, a withdrawal's words are part of a sentence: "don't let me forget it". */
+const WORD_BEFORE_VERB = toAlternation("don't, not, me, i, we, will, always");
+const WITHDRAWAL_SUFFIX = pattern`[ ,]+(?:thanks|then|sorry|i will do it \w+)`;
 /** Ends a transcript that the speaker gave up on. */
-const ENDS_IN_WITHDRAWAL = pattern`(?<!(?:don't|not|me|i|we|will|always) )\b${WITHDRAWAL}(?:[ ,]+(?:thanks|then|sorry|i will do it \w+))?[.!]*$`;
+const ENDS_IN_WITHDRAWAL = pattern`(?<!${WORD_BEFORE_VERB} )\b${WITHDRAWAL}${WITHDRAWAL_SUFFIX}?[.!]*$`;
 
-/** These are never requests, even where they look like a question or an order. */
-export const CONVERSATIONAL_TOPICS: [SmallTalkTopic, RegExp][] = [
-  [
-    "help",
-    pattern`^(?:help|what (?:else )?(?:can|do) (?:you|i) (?:do|say|ask|help)(?: \w+){0,2}|how (?:does this|do you) work|(?:who|what) are you|what is your name)$`,
-  ],
-  [
-    "greeting",
-    pattern`^(?:what is (?:up|new)|how (?:are|is|was) (?:you|your|it going|things)\b.*|(?:are you|you) (?:there|listening|still there)|hear me|there|testing\b.*|is this (?:thing )?(?:on|working))$`,
-  ],
-  [
-    "confirmation",
-    pattern`^(?:yep|sure|correct|confirm(?: it| that)?|(?:save|do|add) (?:it|that)|that is (?:right|correct)|(?:sounds|looks) (?:good|right))$`,
-  ],
-  ["other", pattern`^what (?:time|day) is it(?: ${DATE})?$`],
-  // Commands for a smart speaker. With a date or a name they may be plans, so no placeholder may follow.
-  ["other", pattern`^(?:play(?! date)|pause|mute|dim|sing|turn (?:on|off|up|down))\b(?!.*\blist\b)[^_]*$`],
-  [
-    "completion",
-    pattern`^(?:(?:mark|tick|check|cross)\b.* (?:done|off|complete|completed|finished)|(?:tick|check|cross) off .*)$`,
-  ],
+const HELP_REQUEST = joinAlternatives(
+  pattern`what (?:else )?(?:can|do) (?:you|i) (?:do|say|ask|help)(?: \w+){0,2}`, // "what can you help me with"
+  toAlternation("help, how does this work, how do you work, who are you, what are you, what is your name"),
+);
+const GREETING = joinAlternatives(
+  toAlternation("what is up, what is new, hear me, there"),
+  pattern`how (?:are|is|was) (?:you|your|it going|things)\b.*`, // "how was your day"
+  pattern`(?:are )?you (?:there|listening|still there)`,
+  pattern`is this (?:thing )?(?:on|working)`,
+  pattern`testing\b.*`,
+);
+const CONFIRMATION = joinAlternatives(
+  toAlternation("yep, sure, correct, confirm, that is right, that is correct"),
+  pattern`(?:confirm|save|do|add) (?:it|that)`,
+  pattern`(?:sounds|looks) (?:good|right)`,
+);
+const CLOCK_QUESTION = pattern`what (?:time|day) is it(?: ${DATE})?`;
+const DEVICE_VERB = toAlternation(
+  "play(?! date), pause, mute, dim, sing, turn on, turn off, turn up, turn down",
+);
+/** A command for a smart speaker. With a date or a name it may be a plan, so no placeholder may follow. */
+const DEVICE_COMMAND = pattern`${DEVICE_VERB}\b(?!.*\blist\b)[^_]*`;
+const COMPLETED_STATE = toAlternation("done, off, complete, completed, finished");
+const COMPLETION = joinAlternatives(
+  pattern`(?:mark|tick|check|cross)\b.* ${COMPLETED_STATE}`, // "mark the dishes done"
+  pattern`(?:tick|check|cross) off .*`,
+);
+
+/** A whole clause of these forms is never a request, even where it looks like a question or an order. */
+const SMALL_TALK_CLAUSES: [SmallTalkTopic, RegExp][] = [
+  ["help", pattern`^${HELP_REQUEST}$`],
+  ["greeting", pattern`^${GREETING}$`],
+  ["confirmation", pattern`^${CONFIRMATION}$`],
+  ["other", pattern`^(?:${CLOCK_QUESTION}|${DEVICE_COMMAND})$`],
+  ["completion", pattern`^${COMPLETION}$`],
 ];
 
 const PLEASANTRIES: [SmallTalkTopic, RegExp][] = [
@@ -48,6 +65,10 @@ export function readWithdrawal(transcript: string): SpeechIntent | undefined {
   return earlierWords === ""
     ? { type: "withdraw", isExplicit: false }
     : { type: "smallTalk", topic: "abandoned" };
+}
+
+export function findSmallTalk(clauseText: string): SmallTalkTopic | undefined {
+  return SMALL_TALK_CLAUSES.find(([, regex]) => regex.test(clauseText))?.[0];
 }
 
 /** Names the topic of a transcript in which no request was found. */

@@ -1,4 +1,4 @@
-import { getMatchSpan, pattern, toGlobal, type TextSpan } from "../text";
+import { getMatchSpan, pattern, toAlternation, toGlobal, type TextSpan } from "../text";
 
 const DAY_MINUTES = 24 * 60;
 const MINUTES_BY_UNIT: Partial<Record<string, number>> = {
@@ -7,12 +7,16 @@ const MINUTES_BY_UNIT: Partial<Record<string, number>> = {
   week: 7 * DAY_MINUTES,
 };
 
-const DIRECTION = "(?:back|later|forward|up|earlier|out)";
+const DIRECTION = toAlternation("back, later, forward, up, earlier, out");
 const UNIT = "(?<unit>minute|hour|day|week)s?";
 /** "Back an hour" or "30 minutes earlier". With no direction and no "by" it is a length. */
 export const TIME_AMOUNT = pattern`\b(?<before>${DIRECTION} )?(?<by>by )?(?<count>\d+|an?) ${UNIT}(?: (?<after>${DIRECTION})| long)?\b`;
-const REMINDER_OFFSET = pattern`\b(?:and )?(?:(?:remind|alert|notify) me|(?:with|set|add) an? (?:reminder|alert)(?: for)?)
-  \s(?<count>\d+|an?|the) ${UNIT} (?:before(?:hand)?|ahead|earlier|in advance)(?: it| that)?(?=$|[,.]| and| please)`;
+
+const REMINDER_REQUEST = pattern`(?:remind|alert|notify) me|(?:with|set|add) an? (?:reminder|alert)(?: for)?`;
+const IN_ADVANCE = toAlternation("before, beforehand, ahead, earlier, in advance");
+/** "2 days before it". */
+const LEAD_TIME = pattern`(?<count>\d+|an?|the) ${UNIT} ${IN_ADVANCE}(?: it| that)?`;
+const REMINDER_OFFSET = pattern`\b(?:and )?${REMINDER_REQUEST}\s${LEAD_TIME}(?=$|[,.]| and| please)`;
 
 function toMinutes({ count, unit = "" }: Partial<Record<string, string>>): number {
   return (Number(count) || 1) * (MINUTES_BY_UNIT[unit.toLowerCase()] ?? 1);

@@ -36,9 +36,21 @@ export function toAlternation(list: string): string {
   return `(?:${entries.join("|")})`;
 }
 
-/** A template tag for a case-insensitive regex built from other regex sources. Line breaks are ignored. */
-export function pattern(strings: TemplateStringsArray, ...sources: string[]): RegExp {
-  return new RegExp(String.raw(strings, ...sources).replace(/\n\s*/g, ""), "i");
+/** A regex source, or a regex that is embedded as one non-capturing group. */
+type PatternPart = string | RegExp;
+
+function toSource(part: PatternPart): string {
+  return typeof part === "string" ? part : `(?:${part.source})`;
+}
+
+/** A template tag for a case-insensitive regex built from `parts`. Line breaks are ignored. */
+export function pattern(strings: TemplateStringsArray, ...parts: PatternPart[]): RegExp {
+  return new RegExp(String.raw(strings, ...parts.map(toSource)).replace(/\n\s*/g, ""), "i");
+}
+
+/** Returns a case-insensitive regex that matches any of `alternatives`. At one index, the earliest listed wins. */
+export function joinAlternatives(...alternatives: PatternPart[]): RegExp {
+  return new RegExp(alternatives.map(toSource).join("|"), "i");
 }
 
 const globalPatterns = new WeakMap<RegExp, RegExp>();

@@ -1,15 +1,25 @@
 import { findDatePhrases, removeDatePhrases } from "../../dates";
 import { findMemberMentions } from "../../names";
-import { pattern, toAlternation, type ReadingContext } from "../../text";
+import { joinAlternatives, pattern, toAlternation, type ReadingContext } from "../../text";
 import { normalizeTranscript } from "./normalizeTranscript";
 
 const APOLOGY = pattern`\b${toAlternation("(?<!no,? )sorry, anyway, where was i")}\b`;
-const PAUSE = `(?:${APOLOGY.source}|${toAlternation("okay, ok, alright, um+, uh+, erm")})`;
-const LEADING_ASIDE = pattern`^(?<aside>.{1,120}?)(?<pause>(?:[ ,.!]+${PAUSE}\b)+)[ ,.]+(?!i mean|make (?:it|that))(?=\w)`;
-const BYSTANDER_PHRASE = pattern`\b${toAlternation(String.raw`stop(?! by| at| for), don't(?! let| forget), quiet, shh+, honey, sweetie,
-  sweetheart, buddy, guys, come here, not now, your, you (?:can|2|may), quit, (?:put \w+|get|sit)\b.* (?:down|off|away|back)`)}\b`;
-const REQUEST_WORD = pattern`\b${toAlternation(`remind, reminder, add, remember, note, schedule, calendar, needs?, has,
-  (?<!can |can't |may )have, tell, say, list, out of, what, when, where, points`)}\b|\d\d`;
+const PAUSE = pattern`${APOLOGY}|${toAlternation("okay, ok, alright, um+, uh+, erm")}`;
+const CORRECTION_OPENING = toAlternation("i mean, make it, make that");
+/** The text up to and including the first pause, unless a correction follows. */
+const LEADING_ASIDE = pattern`^(?<aside>.{1,120}?)(?<pause>(?:[ ,.!]+${PAUSE}\b)+)[ ,.]+(?!${CORRECTION_OPENING})(?=\w)`;
+
+const ENDEARMENT = toAlternation("honey, sweetie, sweetheart, buddy, guys");
+const SECOND_PERSON = toAlternation("your, you can, you may, you 2");
+const COMMAND_TO_CHILD = joinAlternatives(
+  toAlternation("stop(?! by| at| for), don't(?! let| forget), quiet, shh+, come here, not now, quit"),
+  pattern`(?:put \w+|get|sit)\b.* (?:down|off|away|back)`, // "put that down"
+);
+const BYSTANDER_PHRASE = pattern`\b(?:${ENDEARMENT}|${SECOND_PERSON}|${COMMAND_TO_CHILD})\b`;
+
+const REQUEST_WORD = toAlternation(`remind, reminder, add, remember, note, schedule, calendar, needs?, has,
+  (?<!can |can't |may )have, tell, say, list, out of, what, when, where, points`);
+const REQUEST_INDICATOR = pattern`\b${REQUEST_WORD}\b|\d\d`;
 
 function namesSubject(text: string, context: ReadingContext): boolean {
   return /\w/.test(removeDatePhrases(text, findDatePhrases(text, context)));
@@ -24,7 +34,7 @@ export function removeLeadingAside(transcript: string, context: ReadingContext):
   const endsInName = findMemberMentions(aside, context.members).at(-1)?.endIndex === aside.length;
   const isAside =
     ((APOLOGY.test(match.groups?.pause ?? "") && !endsInName) || BYSTANDER_PHRASE.test(aside)) &&
-    !REQUEST_WORD.test(aside) &&
+    !REQUEST_INDICATOR.test(aside) &&
     findDatePhrases(aside, context).length === 0;
   const request = transcript.slice(match[0].length);
   return isAside && namesSubject(normalizeTranscript(request), context) ? request : transcript;

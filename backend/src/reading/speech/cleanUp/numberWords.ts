@@ -1,5 +1,5 @@
 import { MONTH, WEEKDAY } from "../../dates/calendarDays";
-import { parseWordList, pattern, toGlobal } from "../../text";
+import { joinAlternatives, parseWordList, pattern, toAlternation, toGlobal } from "../../text";
 
 const SMALL_CARDINALS =
   parseWordList(`zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve,
@@ -21,11 +21,25 @@ const BELOW_HUNDRED = `(?:(?:${TENS.join("|")})(?:[ -](?:${SMALL_CARDINALS.slice
 const CARDINAL = pattern`\b(?:(?:a|${BELOW_HUNDRED}) hundred(?: (?:and )?${BELOW_HUNDRED})?|${BELOW_HUNDRED})\b`;
 const ORDINAL = pattern`\b(?:(?:(?:twenty|thirty)[ -])?(?:${SMALL_ORDINALS.join("|")})|thirtieth)\b`;
 
-/** In these patterns "#" stands for the number word. */
-const ONE_AS_PRONOUN = pattern`\b(?:no|this|(?<!make )that|which|the|any|other|another|first|second|third|last|next|new|little|one on) #|# (?:of|more|on one|sec|second|moment)\b|\bthe \w+ #$`;
-const ORDINAL_AS_DATE = pattern`\b${MONTH} (?:the )?#(?! thing| aid| grade)|# (?:of )?${MONTH}\b|# of (?:the|every|each|next|this) month
-  |\b(?:on|by|until|till|through|before|due|${WEEKDAY}) the #(?! (?:${WEEKDAY}|day|week))
-  |\bthe #(?:$|[,.?]| (?:at|to|from|through|and|for|in|is|no|i|we|\d+)\b)`;
+const WORD_BEFORE_PRONOUN = toAlternation(`no, this, (?<!make )that, which, the, any, other, another, first,
+  second, third, last, next, new, little, one on`);
+const WORD_AFTER_PRONOUN = toAlternation("of, more, on one, sec, second, moment");
+const DATE_PREPOSITION = toAlternation("on, by, until, till, through, before, due");
+const WORD_AFTER_DATE = toAlternation("at, to, from, through, and, for, in, is, no, i, we");
+
+// In these two patterns "#" stands for the number word.
+const ONE_AS_PRONOUN = joinAlternatives(
+  pattern`\b${WORD_BEFORE_PRONOUN} #`, // "another one"
+  pattern`# ${WORD_AFTER_PRONOUN}\b`, // "one of"
+  pattern`\bthe \w+ #$`, // "the blue one"
+);
+const ORDINAL_AS_DATE = joinAlternatives(
+  pattern`\b${MONTH} (?:the )?#(?! thing| aid| grade)`, // "May the third"
+  pattern`# (?:of )?${MONTH}\b`, // "third of May"
+  pattern`# of (?:the|every|each|next|this) month`,
+  pattern`\b(?:${DATE_PREPOSITION}|${WEEKDAY}) the #(?! (?:${WEEKDAY}|day|week))`, // not "on the third Monday"
+  pattern`\bthe #(?:$|[,.?]| (?:${WORD_AFTER_DATE}|\d+)\b)`, // "the third at 5"
+);
 const ORDINAL_SUFFIXES: Partial<Record<Intl.LDMLPluralRule, string>> = { one: "st", two: "nd", few: "rd" };
 const ordinalRules = new Intl.PluralRules("en", { type: "ordinal" });
 const SURROUNDING_LENGTH = 24;

@@ -21,9 +21,16 @@ const MAX_CORRECTION_COUNT = 6;
 const REPLACING_MARKER = toAlternation(
   "i mean, i meant, make it, make that, or rather, scratch that, no wait, wait no, no sorry, no actually, actually no",
 );
-const MARKER_WORD = `(?:${REPLACING_MARKER}|${toAlternation("no, nope, wait, sorry, actually, oops, oh, okay, ok, anyway, hold on, hang on")})`;
-const MARKER = pattern`[ ,.—-]+(?:no\b(?: [a-z']+){1,5} (?:make (?:it|that)|it is)|${MARKER_WORD}(?:[ ,]+${MARKER_WORD})*)\b[ ,]*`;
-const SLOT_LEAD_IN = pattern`^ ?(?:(?:it is|that is|let's do|let's say|say) )?(?:(?:on|at|for|by|from) )?(?:the )?$`;
+const HESITATION = toAlternation(
+  "no, nope, wait, sorry, actually, oops, oh, okay, ok, anyway, hold on, hang on",
+);
+const MARKER_WORD = pattern`${REPLACING_MARKER}|${HESITATION}`;
+/** "No that's too early make it". */
+const EXPLAINED_MARKER = pattern`no\b(?: [a-z']+){1,5} (?:make (?:it|that)|it is)`;
+const MARKER = pattern`[ ,.—-]+(?:${EXPLAINED_MARKER}|${MARKER_WORD}(?:[ ,]+${MARKER_WORD})*)\b[ ,]*`;
+const RESTATEMENT = toAlternation("it is, that is, let's do, let's say, say");
+/** The words that may stand between a marker and its slot: "let's say on the". */
+const SLOT_LEAD_IN = pattern`^ ?(?:${RESTATEMENT} )?(?:(?:on|at|for|by|from) )?(?:the )?$`;
 /** "Add ham to the list, not ham, bacon": a phrase, the words after it, and its negation. */
 const NEGATED_PHRASE = pattern`\b((?:[\w']+ ){0,2}[\w']+)((?: [\w']+){0,4}?),? (?:${MARKER_WORD},? )*not \1\b,?(?: ${MARKER_WORD},?)* (.*)`;
 /** A replaced phrase reaches back to the nearest of these words. */

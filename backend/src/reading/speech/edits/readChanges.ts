@@ -1,5 +1,5 @@
 import type { When } from "../../dates";
-import { cleanTitle, pattern } from "../../text";
+import { cleanTitle, pattern, toAlternation } from "../../text";
 import {
   getPoints,
   getReminderMinutes,
@@ -28,7 +28,10 @@ const ALL_DAY = pattern`\ball[ -]day\b`;
 const ENDING = pattern`\b(?:ends?|finishes|until|till)\b`;
 const MERIDIEM = pattern`^([ap])\.?m\b`;
 const ADDITION = pattern`\b(?:too|also|add|include|invite)\b`;
-const CONNECTORS = pattern`${PEOPLE}|${ADDITION.source}|\b(?:for|to|on|it|that|is|and|instead|coming|going|with|make|repeat|just|only|now|ends?|finishes|goes|runs)\b|[,.]`;
+const CONNECTOR = toAlternation(`for, to, on, it, that, is, and, instead, coming, going, with, make, repeat,
+  just, only, now, ends?, finishes, goes, runs`);
+/** Text that alone does not make a new title. */
+const NON_TITLE_TEXT = pattern`${PEOPLE}|${ADDITION}|\b${CONNECTOR}\b|[,.]`;
 
 /** Unlike a new item, a change may state only the end ("until 5") or only the half of the day ("pm"). */
 function readChangedWhen(clause: Clause): When {
@@ -46,7 +49,7 @@ export function readChanges(clause: Clause): SpokenChanges {
   const { durationMinutes, shiftMinutes } = readTimeAmount(text);
   const memberIds = listAttendees({ ...remainder, text: text.replace(/\b(?:to )?me\b/i, "for me") });
   const words = removeMatches(removeDetails(text), TIME_AMOUNT, KIND_NOUN, ALL_DAY, MERIDIEM);
-  const otherWords = removeMatches(words, CONNECTORS, MEAL_NAME);
+  const otherWords = removeMatches(words, NON_TITLE_TEXT, MEAL_NAME);
   const isNumber = /^\d+$/.test(otherWords);
   return {
     when: { ...readChangedWhen(clause), ...(durationMinutes && { durationMinutes }) },

@@ -3,7 +3,7 @@ import { annotateTranscript } from "../clause";
 import { stripCourtesies } from "../cleanUp/courtesies";
 import { normalizeTranscript } from "../cleanUp/normalizeTranscript";
 import type { RecordReference } from "../intents";
-import { isQuestion } from "../questions/readQuestion";
+import { isQuestion } from "../questions/isQuestion";
 import { readReference } from "../questions/readReference";
 
 const INDEXES_BY_WORD: Record<string, number> = {

@@ -13,45 +13,25 @@ import { classifyClause } from "../items/classifyClause";
 import { REMINDER_CUE, NOTE_CUE } from "../items/cues";
 import { readItems } from "../items/readItems";
 import { readReference } from "../questions/readReference";
-import { TIME_AMOUNT } from "../timeAmounts";
 import { EVENT_NOUN } from "../vocabulary/activities";
+import { AMENDMENT_OPENING, CANCEL_FORMS, EDIT_VERB, MOVE_FORMS, RENAME_FORM } from "./editForms";
 import { hasChanges, readChanges } from "./readChanges";
 
-const MOVE_VERB = toAlternation(
-  "move, reschedule, push, change, shift, bump, postpone, switch, delay, bring, reassign, update",
+const PRONOUN = toAlternation("it, that, this, them, those, that one, this one, the last one");
+const FIELD_NAME = toAlternation("time, day, date, name, title, place, location");
+/** A target that means whatever the conversation last mentioned: "it", "the time", or no words at all. */
+const LATEST_REFERENCE = pattern`^(?:${PRONOUN}|the ${FIELD_NAME})?(?: back| up)?$`;
+const SUBSCRIPTION_NOUN = toAlternation(
+  "subscription, membership, trial, account, order, service, policy, card",
 );
-const CANCEL_VERB = toAlternation(
-  "cancel, delete, remove, erase, call off, skip, scrap, get rid of, discard, undo",
-);
-export const EDIT_VERB = pattern`^(?:${MOVE_VERB}|${CANCEL_VERB}|rename)\b`;
-
-const PRONOUN = pattern`^(?:it|that|this|them|those|(?:that|this|the last) one|the (?:time|day|date|name|title|place|location))?(?: back| up)?$`;
-const CANCEL_FORMS = [
-  pattern`^${CANCEL_VERB}\b ?(?<target>.*)`,
-  pattern`^clear (?<target>.*\b(?:calendar|schedule)\b.*)`,
-  pattern`^take (?<target>.+ off (?:of )?(?:the|my|our) (?:\S+ ){0,2}(?:list|calendar|schedule).*)`,
-  pattern`^(?<target>.+ )(?:is|was|got|has been) (?:cancell?ed|called off)(?<suffix>.*)`,
-  pattern`^(?<target>.*${EVENT_NOUN.source} )is off(?<suffix>.*)`,
-];
-const RENAME_FORM = pattern`^(?:rename (?<target>.+?) (?:to|as)|(?:call|name) (?:it|that)|change the (?:name|title) to) (?<value>.+)`;
-/** These match the spoken words, since "from Monday to Friday" is here two days and not a range. */
-const MOVE_FORMS = [
-  pattern`^${MOVE_VERB} (?<target>.+?) (?<value>${TIME_AMOUNT.source})$`,
-  pattern`^(?:${MOVE_VERB}|give|assign) (?<target>.+?) (?:to|until|till) (?<value>.+)`,
-  pattern`^${MOVE_VERB} (?<target>.+) (?:to|until|till|for) (?<value>.+)`,
-  pattern`^(?<target>.+?) (?:(?:(?:is|was|got|has been|has) )?(?:moved|changed|rescheduled|pushed|postponed)(?: back)? (?:to|until|for)|is now) (?<value>.+)`,
-  pattern`^(?<target>.+?) is (?<value>.+) (?:now|instead)$`,
-  pattern`^make (?<target>the .*${EVENT_NOUN.source}) (?<value>\d.*)`,
-];
-const AMENDMENT_OPENING = pattern`^(?:(?:no|nope|wait|sorry|actually)\b[, ]*)*(?:(?<explicit>(?:let's )?make (?:it|that|this|them)|i (?:meant|mean|said))|(?:it|that|this)(?: one)? (?:is|was|should be|starts|will be)(?: actually)?|let's (?:do|say))?\b ?`;
-const SUBSCRIPTION = pattern`\b(?:subscription|membership|trial|account|order|service|policy|card)\b`;
+const SUBSCRIPTION = pattern`\b${SUBSCRIPTION_NOUN}\b`;
 const NAMES_DETAIL = pattern`${DATE}|${MEMBER}`;
 
 function readCancellation(clause: Clause): SpeechIntent | undefined {
   const groups = CANCEL_FORMS.map((form) => form.exec(clause.text)?.groups).find(Boolean);
   if (!groups || getPoints(clause) !== undefined) return undefined;
   const text = `${groups.target}${groups.suffix ?? ""}`.trim();
-  if (PRONOUN.test(text)) return { type: "withdraw", isExplicit: true };
+  if (LATEST_REFERENCE.test(text)) return { type: "withdraw", isExplicit: true };
   const target = readReference({ ...clause, text: text.replace(/\b(?:series|for good|every)\b/i, "") });
   // "Cancel the gym membership" is something to do.
   if (SUBSCRIPTION.test(text) && !target.kind && !NAMES_DETAIL.test(text)) return undefined;
@@ -70,7 +50,7 @@ function readCancellation(clause: Clause): SpeechIntent | undefined {
 }
 
 function toChangeIntent(target: Clause, changes: SpokenChanges): SpeechIntent {
-  return PRONOUN.test(target.text)
+  return LATEST_REFERENCE.test(target.text)
     ? { type: "amend", changes }
     : { type: "change", target: readReference(target), changes };
 }

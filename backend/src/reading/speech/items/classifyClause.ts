@@ -1,7 +1,8 @@
-import { pattern } from "../../text";
+import { joinAlternatives, pattern, toAlternation } from "../../text";
 import { getPoints, getWhen, MEMBER, removeDetails, type Clause } from "../clause";
 import type { SpokenKind } from "../intents";
 import { EVENT_NOUN, FACT_NOUN } from "../vocabulary/activities";
+import { DEFINITE_DETERMINER } from "../vocabulary/functionWords";
 import { REMARK_PHRASE } from "../vocabulary/remarks";
 import * as cues from "./cues";
 import {
@@ -15,19 +16,37 @@ import {
   type ClauseFeatures,
 } from "./kindPredicates";
 
-const STATED_FACT = pattern`\b${FACT_NOUN}\b(?:(?: \S+){0,5} (?:is|are)\b|:? \S*\d)|\b(?:is|are) allergic to\b|\bwears (?:a )?size\b|\b(?:is|are|was)\b.*\d{4}
-  |^(?:the|our|my|${MEMBER}'s) (?:\S+ ){1,3}(?:is|are) (?:in|inside|under|behind|on top of|next to) (?:the|my|our|his|her)\b`;
+const POSITION_PREPOSITION = toAlternation("in, inside, under, behind, on top of, next to");
+const POSITION = pattern`${POSITION_PREPOSITION} (?:${DEFINITE_DETERMINER}|his|her)\b`;
+const STATED_FACT = joinAlternatives(
+  pattern`\b${FACT_NOUN}\b(?: \S+){0,5} (?:is|are)\b`, // "the code for the gate is"
+  pattern`\b${FACT_NOUN}\b:? \S*\d`, // "gate code 12"
+  pattern`\b(?:is|are) allergic to\b`,
+  pattern`\bwears (?:a )?size\b`,
+  pattern`\b(?:is|are|was)\b.*\d{4}`, // "the bike lock is 4821"
+  pattern`^(?:${DEFINITE_DETERMINER}|${MEMBER}'s) (?:\S+ ){1,3}(?:is|are) ${POSITION}`, // "the key is under the"
+);
+const STARTS_WITH_REMEMBER = pattern`^(?:remember|note to self)\b`;
+/** "Put the recital at 5", but not "put the bins out at 5". */
+const STARTS_WITH_BOOKING_VERB = pattern`^(?:put|book|pencil|mark)\b(?!.* (?:out|away)\b)`;
+
+function isReminder({ clause: { text } }: ClauseFeatures): boolean {
+  return cues.REMINDER_CUE.test(text) && !cues.SHOPPING_LIST_CUE.test(text) && !cues.TASK_LIST_CUE.test(text);
+}
+
+/** This becomes a "Couldn't read this" draft, which the next sentence can complete with a date. */
+function isUndatedEvent({ words }: ClauseFeatures): boolean {
+  return (
+    cues.CALENDAR_CUE.test(words) ||
+    /^add\b/i.test(words) ||
+    (EVENT_NOUN.test(words) && !REMARK_PHRASE.test(words))
+  );
+}
 
 /** The first rule that holds decides. Explicit requests come before the kinds that wording only suggests. */
 const KIND_RULES: [SpokenKind, (features: ClauseFeatures) => boolean][] = [
   ["memory", isNote],
-  [
-    "reminder",
-    ({ clause }) =>
-      cues.REMINDER_CUE.test(clause.text) &&
-      !cues.SHOPPING_LIST_CUE.test(clause.text) &&
-      !cues.TASK_LIST_CUE.test(clause.text),
-  ],
+  ["reminder", isReminder],
   ["shopping", ({ clause }) => cues.SHOPPING_LIST_CUE.test(clause.text)],
   ["task", ({ clause, words }) => cues.TASK_LIST_CUE.test(words) || getPoints(clause) !== undefined],
   ["meal", ({ words }) => cues.MEAL_PLAN_CUE.test(words)],
@@ -38,21 +57,11 @@ const KIND_RULES: [SpokenKind, (features: ClauseFeatures) => boolean][] = [
   ["task", ({ words }) => cues.OBLIGATION_CUE.test(words) || cues.DELEGATION_CUE.test(words)],
   ["meal", isMeal],
   ["memory", ({ words, hasDate }) => STATED_FACT.test(words) && !hasDate],
-  ["reminder", ({ words }) => /^(?:remember|note to self)\b/i.test(words) && !EVENT_NOUN.test(words)],
-  [
-    "event",
-    ({ words, hasTime }) => hasTime && /^(?:put|book|pencil|mark)\b(?!.* (?:out|away)\b)/i.test(words),
-  ],
+  ["reminder", ({ words }) => STARTS_WITH_REMEMBER.test(words) && !EVENT_NOUN.test(words)],
+  ["event", ({ words, hasTime }) => hasTime && STARTS_WITH_BOOKING_VERB.test(words)],
   ["task", isToDo],
   ["event", isPlan],
-  // With no date this becomes a "Couldn't read this" draft, which the next sentence can complete.
-  [
-    "event",
-    ({ words }) =>
-      cues.CALENDAR_CUE.test(words) ||
-      /^add\b/i.test(words) ||
-      (EVENT_NOUN.test(words) && !REMARK_PHRASE.test(words)),
-  ],
+  ["event", isUndatedEvent],
 ];
 
 /** Returns the kind of record that `clause` asks for, or undefined if it asks for none. */

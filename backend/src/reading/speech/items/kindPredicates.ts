@@ -1,7 +1,7 @@
 import { getReferenceDay, pattern, toAlternation } from "../../text";
 import { getWhen, hasDeadline, MEMBER, removeMatches, restoreText, type Clause } from "../clause";
 import { hasTag, tagWords } from "../grammar";
-import { EVENT_NOUN, TASK_VERB } from "../vocabulary/activities";
+import { EVENT_NOUN, SOCIAL_MEAL_WORD, TASK_VERB } from "../vocabulary/activities";
 import { REMARK_PHRASE } from "../vocabulary/remarks";
 import * as cues from "./cues";
 import { extractSubject } from "./itemSubject";
@@ -17,13 +17,21 @@ export interface ClauseFeatures {
 
 /** These turn a verb before them into part of a name: "bake sale", "paint night". */
 const OCCASION = toAlternation("sale, class, club, fair, night, day, lessons?, group, session, a thon");
+/** "Sweep …" or "Sam will sweep …". */
 const STARTS_WITH_TASK_VERB = pattern`^(?:${cues.PEOPLE},? (?:to |can |will )?)?${TASK_VERB}(?:e?s)?\b(?! ${OCCASION}\b)`;
 const STARTS_WITH_ADD_VERB = pattern`^(?:${cues.ADD_VERB}|book|plan|arrange)\b`;
-const ATTENDANCE = pattern`\b(?:be at|attend|go to|meet|(?:take|drive|bring) (?:${cues.PEOPLE}|the \w+) to)\b`;
-const SOCIAL_MEAL = pattern`\b${toAlternation(`with, at, out, over, coming, meet, meeting, reservations?, party, date,
-  team, work, family, birthday, anniversary, club, duty, money, church, school, business, awards, rehearsal, hosting,
-  going, joining, here, home, table, christmas, thanksgiving, easter`)}\b|${MEMBER}`;
-const EMPTY_SUBJECT = pattern`^(?:(?:it|that|this|is|not|no|you|i|we|am|are|something|anything|nothing|${MEMBER})\b ?)*$`;
+/** "Drive Sam to", "take the dog to". */
+const TRANSPORT = pattern`(?:take|drive|bring) (?:${cues.PEOPLE}|the \w+) to`;
+const ATTENDANCE = pattern`\b(?:be at|attend|go to|meet|${TRANSPORT})\b`;
+const SOCIAL_MEAL = pattern`\b${SOCIAL_MEAL_WORD}\b|${MEMBER}`;
+const FUNCTION_WORD = toAlternation(
+  "it, that, this, is, not, no, you, i, we, am, are, something, anything, nothing",
+);
+const EMPTY_SUBJECT = pattern`^(?:(?:${FUNCTION_WORD}|${MEMBER})\b ?)*$`;
+const FACT_VERB = pattern`\b${toAlternation("is, are, expires?, comes?, closes, opens, ends")}\b(?! going| coming)`;
+/** "Sam, tidy up" or "tidy your room". */
+const DIRECT_ADDRESS = pattern`^${MEMBER},? (?!to\b)|\b(?:your|that|it|me|you)\b`;
+const PERSONAL_LIST = pattern`(?:${MEMBER}'s|\bhis|\bher) list`;
 
 function isRemark(clause: Clause): boolean {
   return REMARK_PHRASE.test(restoreText(clause));
@@ -40,7 +48,7 @@ export function isNote(features: ClauseFeatures): boolean {
   if ([cues.SHOPPING_LIST_CUE, cues.TASK_LIST_CUE, cues.CALENDAR_CUE].some((cue) => cue.test(words)))
     return false;
   if (!hasDate || getWhen(clause).repeat || !getWhen(clause).day || isPast(features)) return true;
-  return !hasTime && /\b(?:is|are|expires?|comes?|closes|opens|ends)\b(?! going| coming)/i.test(words);
+  return !hasTime && FACT_VERB.test(words);
 }
 
 function isImperative(text: string): boolean {
@@ -95,8 +103,7 @@ export function isAppointment({ clause, words, hasDate, hasTime }: ClauseFeature
 
 export function isToDo({ clause, words, hasDate }: ClauseFeatures): boolean {
   // With no day, a name and an order is a parent talking to a child in the room.
-  const isAddressedToMember =
-    pattern`^${MEMBER},? (?!to\b)|\b(?:your|that|it|me|you)\b`.test(words) && !hasDate;
+  const isAddressedToMember = DIRECT_ADDRESS.test(words) && !hasDate;
   if (isAddressedToMember || REMARK_PHRASE.test(words)) return false;
   return (
     hasDeadline(clause) || cues.PASSIVE_OBLIGATION.test(words) || isImperative(words.replace(/^add /i, ""))
@@ -117,7 +124,7 @@ export function isPlan(features: ClauseFeatures): boolean {
 export function isListedToDo(clause: Clause): boolean {
   const entry = extractSubject(clause, "task");
   return (
-    pattern`(?:${MEMBER}'s|\bhis|\bher) list`.test(clause.text) ||
+    PERSONAL_LIST.test(clause.text) ||
     (isImperative(entry) && !/^(?:buy|get|grab)\b/i.test(entry) && !namesDish(entry))
   );
 }

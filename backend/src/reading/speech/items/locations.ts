@@ -1,12 +1,25 @@
-import { cleanTitle, pattern, toAlternation } from "../../text";
+import { cleanTitle, joinAlternatives, pattern, toAlternation } from "../../text";
 import { DATE, MEMBER, restoreText, type Clause } from "../clause";
+import { DEFINITE_DETERMINER } from "../vocabulary/functionWords";
 
-const NOT_A_PLACE = toAlternation(
-  "me, calend[ae]r, diary, schedule, agenda, planner, least, some point, all, once, same, latest, moment, usual time, lunchtime",
+const LOCATION_PREPOSITION = joinAlternatives(
+  pattern`\b(?:over )?at`,
+  pattern`@`,
+  pattern`(?<!\b(?:put|pencil|add) )\bin(?= the | room )`, // "in the gym", but not "pencil in the recital"
 );
-const PLACE_WORD = String.raw`(?!${DATE})[^\s,;]+`;
-const PLACE_END = `(?=$|[,;]| (?:${DATE}|for|with|and (?:${MEMBER}|i|we)|(?:to|on|in) (?:my|the|our) (?:calend|diary|sched)\\w+|put|add|please|because|so)\\b)`;
-const LOCATION = pattern`(?:\b(?:over )?at|@|(?<!\b(?:put|pencil|add) )\bin(?= the | room )) (?!(?:my |the |our )?(?:family )?${NOT_A_PLACE}\b)(?:the )?(${PLACE_WORD}(?: ${PLACE_WORD}){0,6}?)${PLACE_END}`;
+const NON_LOCATION_NOUN = toAlternation(`me, calend[ae]r, diary, schedule, agenda, planner, least, some point,
+  all, once, same, latest, moment, usual time, lunchtime`);
+/** What follows the preposition in "in the family calendar" or "at the latest". */
+const NON_LOCATION = pattern`(?:${DEFINITE_DETERMINER} )?(?:family )?${NON_LOCATION_NOUN}\b`;
+const NAME_WORD = pattern`(?!${DATE})[^\s,;]+`;
+/** One to seven words, as few as possible. */
+const LOCATION_NAME = pattern`${NAME_WORD}(?: ${NAME_WORD}){0,6}?`;
+const NEXT_PHRASE = joinAlternatives(
+  pattern`${DATE}|${toAlternation("for, with, put, add, please, because, so")}`,
+  pattern`and (?:${MEMBER}|i|we)`,
+  pattern`(?:to|on|in) ${DEFINITE_DETERMINER} (?:calend|diary|sched)\w+`, // "on my calendar"
+);
+const LOCATION = pattern`${LOCATION_PREPOSITION} (?!${NON_LOCATION})(?:the )?(${LOCATION_NAME})(?=$|[,;]| ${NEXT_PHRASE}\b)`;
 
 /** Separates "at the rec center" from the rest of `clause`. */
 export function extractLocation(clause: Clause): { location?: string; remainder: Clause } {

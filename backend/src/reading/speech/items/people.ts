@@ -1,4 +1,4 @@
-import { pattern } from "../../text";
+import { joinAlternatives, pattern, toAlternation } from "../../text";
 import { getMemberIds, MEMBER, removeDetails, type Clause } from "../clause";
 import { PEOPLE } from "./cues";
 
@@ -6,18 +6,36 @@ const CHILDREN = pattern`\b(?:the|both) (?:kids|children)\b`;
 const WHOLE_FAMILY = pattern`\b(?:everyone|everybody|whole family|all of us)\b`;
 const SPEAKER = pattern`\b(?:i|me)\b`;
 const SPEAKER_ATTENDS = pattern`\bi (?:have|am)\b|\b(?:for|and) me\b|\bme and\b|\band i\b`;
-const REMINDED_PEOPLE = pattern`\b(?:remind|alert|notify|ping|nudge|nag|let|reminder for) (${PEOPLE})`;
+const WORD_BEFORE_RECIPIENT = toAlternation("remind, alert, notify, ping, nudge, nag, let, reminder for");
+const REMINDED_PEOPLE = pattern`\b${WORD_BEFORE_RECIPIENT} (${PEOPLE})`;
 
+const OPENING_BEFORE_ASSIGNEE = toAlternation(
+  "have, make, tell, ask, can, give, assign, remind, if, to, for",
+);
+const DELEGATING_WORD = joinAlternatives(
+  pattern`^${OPENING_BEFORE_ASSIGNEE}`,
+  pattern`\b(?:need|want)`,
+  pattern`^get(?= \S+ to)`, // "get Sam to"
+  pattern`^put(?= \S+ down)`, // "put Sam down"
+);
+const TASK_NOUN = toAlternation("chores?, tasks?, job, list");
 /** The positions in which a name is the one who does a task, and not its object as in "pick up Sam". */
 const ASSIGNEE_POSITIONS = [
-  pattern`\b(?:assign(?:ed)?|give)\b.* to (${PEOPLE})`,
-  pattern`(?:^(?:have|make|tell|ask|can|give|assign|remind|if|to|for)|\b(?:need|want)|^get(?= \S+ to)|^put(?= \S+ down)) (${PEOPLE})`,
-  pattern`(${MEMBER})'s (?:\S+ ){0,2}(?:list|chores?|tasks?|job|turn)\b`,
-  pattern`(?:^|\b(?:chores?|tasks?|job|do|list)[:,]? (?:for )?)(${PEOPLE})`,
-  pattern`\b(${PEOPLE}) (?:needs?|has|have|should|must|gets?|earns?)\b`,
+  pattern`\b(?:assign(?:ed)?|give)\b.* to (${PEOPLE})`, // "give the dishes to Sam"
+  pattern`${DELEGATING_WORD} (${PEOPLE})`, // "ask Sam"
+  pattern`(${MEMBER})'s (?:\S+ ){0,2}(?:${TASK_NOUN}|turn)\b`, // "Sam's chore list"
+  pattern`(?:^|\b(?:${TASK_NOUN}|do)[:,]? (?:for )?)(${PEOPLE})`, // "a chore for Sam"
+  pattern`\b(${PEOPLE}) ${toAlternation("needs?, has, have, should, must, gets?, earns?")}\b`, // "Sam should"
 ];
-/** "Rake the leaves, Sam" or "… for Sam", unless the task is done for that member's benefit. */
-export const TRAILING_ASSIGNEE = pattern`(?<!^(?:buy|get|order|book|find|schedule|make an?|call|pick up) .*)\bfor (${PEOPLE})|(?<=\S \S+(?<!\b(?:up|off|with|to|for|from|about|and))),? (${MEMBER})$`;
+
+/** After these, "for Sam" names who benefits: "buy boots for Sam". */
+const ERRAND_VERB = toAlternation("buy, get, order, book, find, schedule, make an?, call, pick up");
+/** After these, a name is the task's object: "read with Sam". */
+const WORD_BEFORE_OBJECT = toAlternation("up, off, with, to, for, from, about, and");
+export const TRAILING_ASSIGNEE = joinAlternatives(
+  pattern`(?<!^${ERRAND_VERB} .*)\bfor ${PEOPLE}`, // "rake the leaves for Sam"
+  pattern`(?<=\S \S+(?<!\b${WORD_BEFORE_OBJECT})),? ${MEMBER}$`, // "rake the leaves, Sam"
+);
 
 /** Resolves names, "the kids" and "everyone". */
 export function listNamedPeople(clause: Clause): string[] {
@@ -47,6 +65,9 @@ export function listRemindedPeople(clause: Clause): string[] {
 export function listAssignees(clause: Clause, subject: string): string[] {
   const words = removeDetails(clause.text);
   const trailingMatch = TRAILING_ASSIGNEE.exec(subject);
-  const namings = [...ASSIGNEE_POSITIONS.map((position) => position.exec(words)?.[1]), trailingMatch?.[0]];
-  return listPeopleWithSpeaker({ ...clause, text: namings.find(Boolean) ?? "" }, SPEAKER);
+  const assigneePhrases = [
+    ...ASSIGNEE_POSITIONS.map((position) => position.exec(words)?.[1]),
+    trailingMatch?.[0],
+  ];
+  return listPeopleWithSpeaker({ ...clause, text: assigneePhrases.find(Boolean) ?? "" }, SPEAKER);
 }

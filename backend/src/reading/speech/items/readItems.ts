@@ -1,6 +1,6 @@
 import type { Meal } from "@wrenhouse/domain";
 import { mergeWhens } from "../../dates";
-import { capitalize, pattern } from "../../text";
+import { capitalize, pattern, toAlternation } from "../../text";
 import {
   DATE,
   getReminderMinutes,
@@ -22,9 +22,12 @@ import { splitShoppingItems } from "./shoppingItems";
 
 type ItemFields = Partial<SpokenItem> & { title: string };
 
-const REMINDER_REQUEST = pattern`(?:^${DATE},? )?(?:${REMINDER_CUE.source})(?: ${DATE})*`;
+/** The cue with the dates beside it: "tomorrow remind me at 5". */
+const REMINDER_REQUEST = pattern`(?:^${DATE},? )?${REMINDER_CUE}(?: ${DATE})*`;
 const WHEREABOUTS = pattern`^(?:in|away|out|off|home)\b`;
-const TRAILING_NAME = pattern`(?<!\b(?:with|and|up|off|to|take|see|visit|meet))(?: ${MEMBER})+$`;
+const WORD_BEFORE_OBJECT = toAlternation("with, and, up, off, to, take, see, visit, meet");
+/** The attendee in "dentist Sam", but not the object in "visit Sam". */
+const TRAILING_NAME = pattern`(?<!\b${WORD_BEFORE_OBJECT})(?: ${MEMBER})+$`;
 
 function toTitle(clause: Clause, text: string): string {
   return restoreTitle({ ...clause, text });

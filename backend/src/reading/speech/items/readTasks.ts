@@ -23,10 +23,10 @@ function toImperative(subject: string): string {
 /** A task has one assignee, so several names give one task each. So do several entries for a list. */
 export function readTasks(clause: Clause): Pick<SpokenItem, "title" | "points" | "memberIds">[] {
   const subject = extractSubject(clause, "task");
-  const namings = /^(?:assign|give)\b/i.test(clause.text)
+  const assigneePatterns = /^(?:assign|give)\b/i.test(clause.text)
     ? [ASSIGNED_TO, TRAILING_ASSIGNEE]
     : [TRAILING_ASSIGNEE];
-  const wording = removeMatches(subject, ...namings);
+  const wording = removeMatches(subject, ...assigneePatterns);
   const entries = /\blist\b/i.test(clause.text) ? wording.split(NEXT_LIST_ENTRY) : [wording];
   // A task has no length of its own, so "read for 20 minutes" keeps it in the title.
   const { durationMinutes } = getWhen(clause);

@@ -1,17 +1,21 @@
 import { addDays } from "@wrenhouse/domain";
-import { cleanTitle, pattern } from "../../text";
+import { ORDINAL_SUFFIX } from "../../dates/calendarDays";
+import { cleanTitle, pattern, toAlternation } from "../../text";
 import { getMemberIds, type Clause } from "../clause";
+import { opensRequest } from "../clauseBoundaries";
 import type { SpokenItem } from "../intents";
-import { opensRequest } from "../splitClauses";
 import { EVENT_NOUN } from "../vocabulary/activities";
+import { THIRD_PERSON_PRONOUN } from "../vocabulary/functionWords";
 import { classifyClause } from "./classifyClause";
 import { readItems } from "./readItems";
 
 const DAY_BEFORE = pattern`\b(?:the )?(?:day|(?<night>night|evening)) before\b`;
-const ENDS_WITH_DAY = pattern`(?:day|tomorrow|\d(?:st|nd|rd|th))$`;
+const ENDS_WITH_DAY = pattern`(?:day|tomorrow|\d${ORDINAL_SUFFIX})$`;
 const SHARED_VERB = pattern`\b(?:has|have|needs?|remind)\b`;
-const THIRD_PERSON = pattern`\b(?:he|she|they)\b`;
-const POSSESSIVE_PRONOUN = pattern`\b(?:his|her(?= (?!to|up|at|a|the|about|back|from)\b\w))\b`;
+const THIRD_PERSON = pattern`\b${THIRD_PERSON_PRONOUN}\b`;
+/** Before these, "her" is an object: "pick her up". */
+const WORD_AFTER_OBJECT = toAlternation("to, up, at, a, the, about, back, from");
+const POSSESSIVE_PRONOUN = pattern`\b(?:his|her(?= (?!${WORD_AFTER_OBJECT})\w))\b`;
 
 /** "…and pay the rent on Friday" has no request of its own, so it continues the one before it. */
 function continuesKind(clause: Clause, previous: SpokenItem): boolean {
@@ -24,12 +28,12 @@ function continuesKind(clause: Clause, previous: SpokenItem): boolean {
 function inheritDay(item: SpokenItem, previous: SpokenItem): SpokenItem {
   const { day, daySource } = previous.when;
   if (!day || item.when.day || item.when.repeat) return item;
-  const eve = DAY_BEFORE.exec(item.title);
-  if (eve) {
+  const dayBefore = DAY_BEFORE.exec(item.title);
+  if (dayBefore) {
     const when = {
       ...item.when,
       day: addDays(day, -1),
-      dayPeriod: eve.groups?.night ? ("night" as const) : undefined,
+      dayPeriod: dayBefore.groups?.night ? ("night" as const) : undefined,
     };
     return { ...item, when, title: cleanTitle(item.title.replace(DAY_BEFORE, "")) };
   }
@@ -59,7 +63,7 @@ function inheritDetails(item: SpokenItem, previous: SpokenItem, clause: Clause):
   return { ...inheritPeople(inheritDay(item, previous), previous, clause), meal: item.meal ?? previous.meal };
 }
 
-/** Reads the items of `clause`, which takes what it leaves unsaid from the `previous` item of the same breath. */
+/** Reads the items of `clause`, which takes what it leaves unsaid from the `previous` item of the same transcript. */
 export function readItemsAfter(clause: Clause, previous: SpokenItem | undefined): SpokenItem[] {
   const kind = previous && continuesKind(clause, previous) ? previous.kind : classifyClause(clause);
   const items = kind ? readItems(clause, kind) : [];

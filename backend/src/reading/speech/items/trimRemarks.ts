@@ -1,4 +1,4 @@
-import { pattern, toAlternation } from "../../text";
+import { joinAlternatives, pattern, toAlternation } from "../../text";
 import { DATE, MEMBER, POINTS, type Clause } from "../clause";
 import { tagWords } from "../grammar";
 import { classifyClause } from "./classifyClause";
@@ -20,13 +20,25 @@ const REQUEST_PARTS = [
   cues.NEED_CUE,
   cues.OBLIGATION_CUE,
 ];
-const STATEMENT_START = pattern` (?=${toAlternation(String.raw`(?:we|i|${MEMBER}) (?:needs?|has|have), we are, there is,
-  ${MEMBER}'s (?:\w+ ){1,3}(?:is|got|starts)`)}\b)`;
+const STATEMENT_OPENING = joinAlternatives(
+  pattern`(?:we|i|${MEMBER}) (?:needs?|has|have)`, // "Mia has"
+  pattern`we are|there is`,
+  pattern`${MEMBER}'s (?:\w+ ){1,3}(?:is|got|starts)`, // "Mia's swim class starts"
+);
+const STATEMENT_START = pattern` (?=${STATEMENT_OPENING}\b)`;
+/** The "Sam and" of "Sam and Mia have …". */
 const SHARED_SUBJECT = pattern`\b${cues.PEOPLE}(?: and|,)?$`;
-const OBJECT_PRONOUN = pattern`\b(?:it|that|them|him|some|more|one)(?:$| back\b| ${DATE})`;
-const TRAILING_REMARK = pattern`(?<=${DATE}),? (?:(?:and|but|so) )?(?:he|she|they|it|that|which|i)(?:'\w+| ${toAlternation(
+/** In "… we need more" the pronoun refers to the lead-in, which must then stay. */
+const OBJECT_PRONOUN = pattern`\b${toAlternation("it, that, them, him, some, more, one")}(?:$| back\b| ${DATE})`;
+
+const REMARK_SUBJECT = toAlternation("he, she, they, it, that, which, i");
+const REMARK_VERB = toAlternation(
   "is, are, am, was, will, should be, can't, needs?, think, hope, keep, totally, really",
-)})\b(?!.*(?:${MEMBER}|\b(?:at|in the)\b)).*`;
+);
+/** "And she is", "it'll". */
+const REMARK_OPENING = pattern`(?:(?:and|but|so) )?${REMARK_SUBJECT}(?:'\w+| ${REMARK_VERB})\b`;
+const MEMBER_OR_LOCATION = pattern`${MEMBER}|\b(?:at|in the)\b`;
+const TRAILING_REMARK = pattern`(?<=${DATE}),? ${REMARK_OPENING}(?!.*${MEMBER_OR_LOCATION}).*`;
 
 function hasRequestPart(text: string, endIndex = text.length): boolean {
   return REQUEST_PARTS.some((regex) => (regex.exec(text)?.index ?? endIndex) < endIndex);

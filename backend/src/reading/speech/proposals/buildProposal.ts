@@ -9,7 +9,7 @@ import {
   toWhen,
   type When,
 } from "../../dates";
-import { MONTH } from "../../dates/calendarDays";
+import { MONTH, ORDINAL_SUFFIX } from "../../dates/calendarDays";
 import { getReferenceDay, pattern, type ReadingContext } from "../../text";
 import type { SpokenItem, SpokenKind } from "../intents";
 import { EVENING_ACTIVITY, USUALLY_EVENING_ACTIVITY } from "../vocabulary/activities";
@@ -26,7 +26,7 @@ export const DATE_FIELDS: Partial<Record<string, string>> = {
   meal: "date",
 };
 
-const DATE_OR_TIME = pattern`\b${MONTH} \d\d?(?:st|nd|rd|th)?\b|\b\d\d:\d\d\b`;
+const DATE_OR_TIME = pattern`\b${MONTH} \d\d?${ORDINAL_SUFFIX}?\b|\b\d\d:\d\d\b`;
 const LAST_LIKELY_EVENING_HOUR = 8;
 
 /** Settles what only the subject can: "dinner at 7" is in the evening, and a reminder "for 10 minutes" is a timer. */

@@ -1,31 +1,47 @@
-import { pattern, toGlobal } from "../../text";
+import { joinAlternatives, pattern, toAlternation, toGlobal } from "../../text";
 import { getWhen, listEntities, MEMBER, removeDetails, type Clause } from "../clause";
 import type { RecordReference } from "../intents";
-import { STORE } from "../items/cues";
+import { AT_STORE, MEAL_NAME } from "../items/cues";
 import { listNamedPeople } from "../items/people";
 import { extractSearchTerms } from "./searchTerms";
 
 const MEMBER_WORD = pattern`${MEMBER}(?:'s)?`;
 
+const SHOPPING_PHRASE = joinAlternatives(
+  pattern`\b(?:shopping list|grocery list|groceries)\b`,
+  pattern`\b(?:need|have) to (?:buy\b.*|get$)`, // "what do we need to get"
+  AT_STORE,
+  pattern`\bout of$`, // "what are we out of"
+);
+const TASK_WORD = toAlternation("chores?, tasks?, jobs, to-?dos?, to dos, to do list, overdue, due");
+const OBLIGATION_WORD = toAlternation("needs?, have, has, left, things, supposed, got");
+const TASK_PHRASE = joinAlternatives(
+  pattern`\b${TASK_WORD}\b`,
+  pattern`\b${OBLIGATION_WORD} to (?:do|get done)\b`, // "left to do"
+  pattern`\bneeds? (?:doing|to be done)\b`,
+  pattern`(?:${MEMBER}'s|\bmy) list\b`, // "Sam's list"
+);
+/** The shopping list is meant only if no task phrase is present. */
+const UNNAMED_LIST_PHRASE = pattern`\b(?:the|our) list\b|^what do we need$`;
+const RECIPE_PHRASE = pattern`\brecipes?\b|\bhow do (?:i|we|you) (?:make|cook)\b`;
+const MEAL_PHRASE = joinAlternatives(
+  pattern`\bfor ${MEAL_NAME}`,
+  pattern`\b(?:meals?|menu|dinners)\b`,
+  pattern`(?<=^what (?:are|am) (?:we|i) )(?:eating|cooking|making|having)\b`, // "what are we eating"
+  pattern`(?<=^what is )(?:breakfast|lunch|dinner)$`,
+);
+const EVENT_WORD = toAlternation("calend[ae]r, schedule, agenda, diary, events?, appointments?, meetings");
+
 /** Phrases that name a kind of record. The first that matches decides, and is not searched for. */
 const KIND_PHRASES: [NonNullable<RecordReference["kind"]>, RegExp][] = [
-  ["reminder", pattern`\breminders?\b|\bbe reminded\b`],
-  [
-    "shopping",
-    pattern`\b(?:shopping|grocery) list\b|\bgroceries\b|\b(?:need|have) to (?:buy\b.*|get$)|\b(?:from|at) (?:the )?${STORE}\b|\bout of$`,
-  ],
-  [
-    "task",
-    pattern`\b(?:chores?|tasks?|jobs|to-?dos?|to dos|to do list|overdue|due)\b|\b(?:needs?|have|has|left|things|supposed|got) to (?:do|get done)\b|\bneeds? (?:doing|to be done)\b|(?:${MEMBER}'s|\bmy) list\b`,
-  ],
-  ["shopping", pattern`\b(?:the|our) list\b|^what do we need$`],
-  ["recipe", pattern`\brecipes?\b|\bhow do (?:i|we|you) (?:make|cook)\b`],
-  [
-    "meal",
-    pattern`\bfor (?:breakfast|lunch|dinner|supper|tea|snack)\b|\bmeals?\b|\bmenu\b|(?<=^what (?:are|am) (?:we|i) )(?:eating|cooking|making|having)\b|(?<=^what is )(?:breakfast|lunch|dinner)$|\bdinners\b`,
-  ],
+  ["reminder", pattern`\b(?:reminders?|be reminded)\b`],
+  ["shopping", SHOPPING_PHRASE],
+  ["task", TASK_PHRASE],
+  ["shopping", UNNAMED_LIST_PHRASE],
+  ["recipe", RECIPE_PHRASE],
+  ["meal", MEAL_PHRASE],
   ["memory", pattern`\bnotes?\b`],
-  ["event", pattern`\b(?:calend[ae]r|schedule|agenda|diary|events?|appointments?|meetings)\b`],
+  ["event", pattern`\b${EVENT_WORD}\b`],
 ];
 
 /** Reads which existing records `clause` describes. */

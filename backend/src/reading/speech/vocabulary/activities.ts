@@ -20,6 +20,11 @@ export const USUALLY_EVENING_ACTIVITY = pattern`\b${toAlternation(`party, concer
   show, musical, recital, book club, babysitter, sitter, pta, gala, banquet, reservation, bowling, choir, rehearsal,
   scouts?, bath, date, quiz`)}\b`;
 
+/** With these, a meal is an event and not a dish: "team lunch". */
+export const SOCIAL_MEAL_WORD = toAlternation(`with, at, out, over, coming, meet, meeting, reservations?,
+  party, date, team, work, family, birthday, anniversary, club, duty, money, church, school, business, awards,
+  rehearsal, hosting, going, joining, here, home, table, christmas, thanksgiving, easter`);
+
 /** Verbs that start a to-do. Many are nouns too, and a tagger reads "sign form" or "feed cat" as two nouns. */
 export const TASK_VERB =
   toAlternation(`apply, arrange, bake, book(?! club| fair| group| report), bring, brush, buy,

@@ -1,0 +1,5 @@
+import { toAlternation } from "../../text";
+
+export const DEFINITE_DETERMINER = toAlternation("the, my, our");
+export const THIRD_PERSON_PRONOUN = toAlternation("he, she, they");
+export const QUESTION_WORD = toAlternation("what, when, where, who, whose, which, how, why");
