@@ -77,6 +77,32 @@ describe("mending the pending draft", () => {
     expect(await parent.list("/drafts")).toMatchObject([{ status: "pending" }, { status: "discarded" }]);
   });
 
+  test.each(["not milk, bread", "not milk bread", "No, not the milk. I meant bread."])(
+    "'%s' replaces only the named item",
+    async (correction) => {
+      await sendTranscript("we need milk and limes");
+      await sendTranscript(correction);
+      const drafts = await parent.list("/drafts");
+      expect(drafts.map(({ payload }) => payload.name).sort()).toEqual(["bread", "limes"]);
+    },
+  );
+
+  test("a replaced word leaves the rest of the title and the time", async () => {
+    await sendTranscript("remind me Friday at 4 to buy milk");
+    expect((await sendTranscript("not milk, bread")).drafts).toMatchObject([
+      { payload: { title: "Buy bread", remindAt: FRIDAY_AT_4 } },
+    ]);
+  });
+
+  test.each(["not rice, bread", "not milk", "not milk anymore"])(
+    "'%s' does not rename a draft for milk",
+    async (transcript) => {
+      await sendTranscript("we need milk");
+      await sendTranscript(transcript);
+      expect(await parent.list("/drafts")).toMatchObject([{ payload: { name: "milk" } }]);
+    },
+  );
+
   test("another member cannot continue the conversation", async () => {
     const { conversationId } = await sendTranscript("checkup Friday at 3");
     const child = await server.joinFamily(parent, "child", "Sam");
@@ -117,6 +143,19 @@ describe("changing saved records", () => {
       expect(await sendTranscript("cancel piano")).toMatchObject({ drafts: [], choices: { length: 2 } });
       expect((await sendTranscript(answer)).drafts).toMatchObject([
         { action: "cancel", targetId: lesson.id },
+      ]);
+    },
+  );
+
+  test.each(["both", "Both of them, please."])(
+    "where two records fit, '%s' picks the two",
+    async (answer) => {
+      const firstLesson = await parent.post("/events", { title: "Piano", start: THURSDAY_AT_4 });
+      const secondLesson = await parent.post("/events", { title: "Piano", start: FRIDAY_AT_4 });
+      await sendTranscript("cancel piano");
+      expect((await sendTranscript(answer)).drafts).toMatchObject([
+        { action: "cancel", targetId: firstLesson.id },
+        { action: "cancel", targetId: secondLesson.id },
       ]);
     },
   );

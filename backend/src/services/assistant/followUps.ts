@@ -1,8 +1,16 @@
+import { readTitleCorrection } from "../../reading/speech/edits/readTitleCorrection";
 import type { SpokenChanges } from "../../reading/speech/intents";
 import { answerQuestion } from "./answers/answerQuestion";
 import { findLinkedEntry } from "./entries/findEntries";
 import type { Entry } from "./entries/listEntries";
-import { amendLastDraft, discardDrafts, findDraftEntry, listLatestDrafts } from "./pendingDrafts";
+import {
+  amendLastDraft,
+  discardDrafts,
+  findDraftEntry,
+  getDraftTitle,
+  listLatestDrafts,
+  type SpokenDraft,
+} from "./pendingDrafts";
 import { proposeEntryEdit } from "./proposeEdit";
 import type { Outcome, Turn } from "./turn";
 
@@ -31,6 +39,15 @@ export function amendLatest(turn: Turn, changes: SpokenChanges): Outcome {
   const subject = findSubject(turn);
   if (!subject) return { reply: "What should I change? Say its name, such as “move the dentist to Friday”." };
   return proposeEntryEdit(turn, subject, { type: "change", changes });
+}
+
+/** Finds the last pending draft whose title "not milk, bread" corrects. */
+export function findTitleCorrection(turn: Turn): { draft: SpokenDraft; changes: SpokenChanges } | undefined {
+  for (const draft of listLatestDrafts(turn, "pending").toReversed()) {
+    const title = readTitleCorrection(turn.transcript, getDraftTitle(draft), turn.context);
+    if (title) return { draft, changes: { when: {}, title } };
+  }
+  return undefined;
 }
 
 export function withdrawLatest(turn: Turn, isExplicit: boolean): Outcome {

@@ -10,7 +10,12 @@ import type { Entry } from "./entries/listEntries";
 import { KIND_NOUNS } from "./proposeItems";
 import type { Outcome, Turn } from "./turn";
 
-type SpokenDraft = Draft & { kind: SpokenKind };
+export type SpokenDraft = Draft & { kind: SpokenKind };
+
+/** Each kind keeps its title in a different field of the payload. */
+export function getDraftTitle({ payload: { title, name, note, text } }: SpokenDraft): string {
+  return [title, name, note, text].find((value) => typeof value === "string") ?? "";
+}
 
 export function listLatestDrafts(
   { caller: { database, family }, state }: Turn,
@@ -78,7 +83,7 @@ export function editNamedDraft(turn: Turn, intent: EditIntent): Outcome | undefi
   const scoreText = createTextScorer(terms);
   const drafts = findBestMatches(
     listLatestDrafts(turn, "pending").filter(({ action }) => action === "create"),
-    ({ payload: { title, name, note, text } }) => scoreText([title, name, note, text].join(" ")),
+    (draft) => scoreText(getDraftTitle(draft)),
   ).slice(-1);
   if (drafts.length === 0) return undefined;
   return intent.type === "change"

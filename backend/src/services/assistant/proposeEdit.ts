@@ -1,5 +1,5 @@
 import type { DraftPayload } from "@wrenhouse/domain";
-import { readChoice } from "../../reading/speech/edits/readChoice";
+import { choosesBoth, readChoice } from "../../reading/speech/edits/readChoice";
 import type { Edit, EditIntent } from "../../reading/speech/intents";
 import { buildChangedFields } from "../../reading/speech/proposals/buildChangedFields";
 import { proposeDrafts } from "../drafts/proposeDrafts";
@@ -85,11 +85,28 @@ function findChosenEntry(turn: Turn, candidates: Entry[]): Entry | undefined {
   return matches.length === 1 ? matches[0] : undefined;
 }
 
-/** Completes the edit that asked "which one?", if the transcript selects exactly one of its candidates. */
+function proposeBothEdits(turn: Turn, entries: Entry[], edit: Edit): Outcome {
+  const outcomes = entries.map((entry) => proposeEntryEdit(turn, entry, edit));
+  const drafts = outcomes.flatMap((outcome) => outcome.drafts ?? []);
+  return {
+    reply:
+      drafts.length === entries.length
+        ? "Here are both. Nothing changes until they're confirmed."
+        : [...new Set(outcomes.map(({ reply }) => reply))].join(" "),
+    drafts,
+    links: outcomes.flatMap(({ links = [] }) => links),
+    state: { draftIds: drafts.map(({ id }) => id) },
+    isChargeable: outcomes.some(({ isChargeable }) => isChargeable),
+  };
+}
+
+/** Completes the edit that asked "which one?", if the transcript selects one of its candidates, or both of two. */
 export function resumePendingEdit(turn: Turn): Outcome | undefined {
   const { pendingEdit } = turn.state;
   if (!pendingEdit) return undefined;
   const candidates = pendingEdit.candidates.flatMap((link) => findLinkedEntry(turn, link) ?? []);
+  if (candidates.length === 2 && choosesBoth(turn.transcript))
+    return proposeBothEdits(turn, candidates, pendingEdit.intent);
   const entry = findChosenEntry(turn, candidates);
   return entry && proposeEntryEdit(turn, entry, pendingEdit.intent);
 }

@@ -10,7 +10,8 @@ import { runMeteredAction } from "../plans/planLimits";
 import { buildAnswerLinks } from "./answers/answerLinks";
 import { answerQuestion } from "./answers/answerQuestion";
 import { createTurn, saveTurnState } from "./conversationTurns";
-import { amendLatest, withdrawLatest } from "./followUps";
+import { amendLatest, findTitleCorrection, withdrawLatest } from "./followUps";
+import { amendLastDraft } from "./pendingDrafts";
 import { proposeEdit, resumePendingEdit } from "./proposeEdit";
 import { proposeItems } from "./proposeItems";
 import type { Outcome, Turn } from "./turn";
@@ -50,6 +51,8 @@ function handleIntent(turn: Turn, intent: SpeechIntent): Outcome {
 function handleIntents(turn: Turn, intents: SpeechIntent[]): Outcome[] {
   const resumed = resumePendingEdit(turn);
   if (resumed) return [resumed];
+  const correction = findTitleCorrection(turn);
+  if (correction) return [amendLastDraft(turn, [correction.draft], correction.changes)];
   const outcomes = intents.slice(0, MAX_INTENT_COUNT).map((intent) => handleIntent(turn, intent));
   return intents.length > MAX_INTENT_COUNT
     ? [...outcomes, { reply: "That's all I can take at once. Say the rest again." }]
@@ -59,8 +62,8 @@ function handleIntents(turn: Turn, intents: SpeechIntent[]): Outcome[] {
 async function readIntents(turn: Turn, model: ModelSession | undefined): Promise<SpeechIntent[]> {
   const { transcript, context, state } = turn;
   const { intents, isUnsure } = readSpeech(transcript, context);
-  // The answer to "which one?" means nothing outside its conversation.
-  const needsModel = isUnsure && !state.pendingEdit;
+  // The answer to "which one?" and a correction mean nothing outside their conversation.
+  const needsModel = isUnsure && !state.pendingEdit && !findTitleCorrection(turn);
   return model && needsModel ? readSpeechWithModel(model, transcript, context, intents) : intents;
 }
 

@@ -17,6 +17,11 @@ const INDEXES_BY_WORD: Record<string, number> = {
   later: -1,
 };
 const POSITION = pattern`^(?:the )?(${Object.keys(INDEXES_BY_WORD).join("|")})(?: one)?$`;
+const BOTH = pattern`^both(?: of (?:them|those))?$`;
+
+export function choosesBoth(transcript: string): boolean {
+  return BOTH.test(stripCourtesies(normalizeTranscript(transcript)));
+}
 
 /** Reads an answer to "which one?": an index for "the second one", or a reference for "Mia's". A question is neither. */
 export function readChoice(
