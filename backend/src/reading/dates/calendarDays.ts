@@ -12,7 +12,9 @@ export const WEEKDAY = `(?:${WEEKDAY_NAMES.join("|")})`;
 export const SHORT_WEEKDAY = "(?:mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)";
 export const MONTH = `(?:${MONTH_NAMES.join("|")}|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)`;
 export const ORDINAL_SUFFIX = "(?:st|nd|rd|th)";
-export const WEEK_ORDINAL = `(?:${WEEK_ORDINALS.join("|")}|1st|2nd|3rd|4th|last)`;
+const WEEK_ORDINAL = `(?:${WEEK_ORDINALS.join("|")}|1st|2nd|3rd|4th|last)`;
+/** "Second Tuesday", in the groups `ordinal` and `name`. */
+export const NTH_WEEKDAY = `(?<ordinal>${WEEK_ORDINAL}) (?<name>${WEEKDAY})`;
 
 export function toIsoWeekday(name: string): number {
   return WEEKDAY_NAMES.findIndex((weekday) => weekday.startsWith(name.slice(0, 3))) + 1;

@@ -8,12 +8,12 @@ import {
   getMonthEnd,
   getWeekdayOfMonth,
   MONTH,
+  NTH_WEEKDAY,
   ORDINAL_SUFFIX,
   parseMonth,
   toIsoWeekday,
   parseWeekOrdinal,
   SHORT_WEEKDAY,
-  WEEK_ORDINAL,
   WEEKDAY,
 } from "./calendarDays";
 import { createPartFinder, type DateContext, type MatchGroups } from "./dateParts";
@@ -73,7 +73,7 @@ function readPeriod(unit: string | undefined, offset: number, today: Day): When 
 /** Days that chrono-node does not read, or would read in part. They are found before it runs. */
 export const DESCRIBED_DAY_FINDERS = [
   createPartFinder(
-    pattern`\b(?:the )?(?<ordinal>${WEEK_ORDINAL}) (?<name>${WEEKDAY}) (?:of|in) ${MONTH_REFERENCE}\b`,
+    pattern`\b(?:the )?${NTH_WEEKDAY} (?:of|in) ${MONTH_REFERENCE}\b`,
     ({ ordinal = "", name = "", ...groups }, { today }) =>
       readDayInMonth(groups, today, (start) =>
         getWeekdayOfMonth(start, toIsoWeekday(name), parseWeekOrdinal(ordinal)),
@@ -118,10 +118,16 @@ export const DESCRIBED_DAY_FINDERS = [
   ),
 ];
 
+/** "Next ", "this coming ", "next week on ". */
+const WEEK_PREFIX = pattern`(?<before>this|next|last) (?:coming |week,? (?:on )?)?`;
+/** " of next week". */
+const WEEK_SUFFIX = pattern` (?:of )?(?<after>this|next) week\b`;
+/** Unlike "sat" and "sun", these abbreviations are no other word. */
+const UNAMBIGUOUS_WEEKDAY = pattern`${WEEKDAY}|tues?|thu(?:rs?)?|fri`;
+
 export const NAMED_DAY_FINDERS = [
   createPartFinder(
-    pattern`\b(?:(?<before>this|next|last) (?:coming |week,? (?:on )?)?)?(?<name>${WEEKDAY}|tues?|thu(?:rs?)?|fri)\b(?:['’]s)?
-      (?: (?:of )?(?<after>this|next) week\b)?`,
+    pattern`\b${WEEK_PREFIX}?(?<name>${UNAMBIGUOUS_WEEKDAY})\b(?:['’]s)?${WEEK_SUFFIX}?`,
     readWeekday,
   ),
   createPartFinder(

@@ -1,6 +1,6 @@
 import { createRule, type Frequency } from "@wrenhouse/domain";
 import { pattern, toGlobal } from "../text";
-import { toIsoWeekday, parseWeekOrdinal, SHORT_WEEKDAY, WEEK_ORDINAL, WEEKDAY } from "./calendarDays";
+import { toIsoWeekday, parseWeekOrdinal, NTH_WEEKDAY, SHORT_WEEKDAY, WEEKDAY } from "./calendarDays";
 import { createPartFinder, type MatchGroups } from "./dateParts";
 import type { DayPeriod, When } from "./when";
 
@@ -59,7 +59,7 @@ function readWeeklyRepeat({ names = "", interval }: MatchGroups): When {
 
 export const REPEAT_FINDERS = [
   createPartFinder(
-    pattern`\b(?:(?<every>every )|the )?(?<ordinal>${WEEK_ORDINAL}) (?<name>${WEEKDAY})(?: of (?:the|(?<each>every|each)) month)?\b`,
+    pattern`\b(?:(?<every>every )|the )?${NTH_WEEKDAY}(?: of (?:the|(?<each>every|each)) month)?\b`,
     ({ every, each, ordinal = "", name = "" }) => {
       if (!every && !each) return null;
       const weekOfMonth = parseWeekOrdinal(ordinal);

@@ -17,9 +17,9 @@ const WORDS_BEFORE_PERSON = createWordSet(
   `for, with, remind, tell, ask, give, assign, take, have, does, is, can, should, mean, not, has, did, sorry, sign,
   signed, pick, up, drop, drive`,
 );
-const WORDS_AFTER_PERSON = createWordSet(
-  "has, have, had, is, was, needs, need, gets, got, should, must, will, can, wants, goes, does, to, and, still, also, hasn't, said, promised, starts",
-);
+const WORDS_AFTER_PERSON = createWordSet(`
+  has, have, had, is, was, needs, need, gets, got, should, must, will, can, wants, goes, does, to, and, still,
+  also, hasn't, said, promised, starts`);
 const DETERMINERS = createWordSet("the, a, an, my, our, your, his, their, some, this, in, of");
 
 function stripPossessive(word: string): string {

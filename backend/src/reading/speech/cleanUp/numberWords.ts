@@ -16,8 +16,10 @@ const VALUES_BY_WORD = new Map([
   ["thirtieth", 30],
 ]);
 
+/** "Forty" or "forty-five". */
+const TENS_AND_UNITS = pattern`(?:${TENS.join("|")})(?:[ -](?:${SMALL_CARDINALS.slice(1, 10).join("|")}))?`;
 // One match is one number, so "four thirty" stays two numbers and can become a clock time.
-const BELOW_HUNDRED = `(?:(?:${TENS.join("|")})(?:[ -](?:${SMALL_CARDINALS.slice(1, 10).join("|")}))?|${SMALL_CARDINALS.join("|")})`;
+const BELOW_HUNDRED = joinAlternatives(TENS_AND_UNITS, ...SMALL_CARDINALS);
 const CARDINAL = pattern`\b(?:(?:a|${BELOW_HUNDRED}) hundred(?: (?:and )?${BELOW_HUNDRED})?|${BELOW_HUNDRED})\b`;
 const ORDINAL = pattern`\b(?:(?:(?:twenty|thirty)[ -])?(?:${SMALL_ORDINALS.join("|")})|thirtieth)\b`;
 

@@ -24,15 +24,20 @@ const REPLACING_MARKER = toAlternation(
 const HESITATION = toAlternation(
   "no, nope, wait, sorry, actually, oops, oh, okay, ok, anyway, hold on, hang on",
 );
-const MARKER_WORD = pattern`${REPLACING_MARKER}|${HESITATION}`;
+const MARKER_WORD = `(?:${REPLACING_MARKER}|${HESITATION})`;
 /** "No that's too early make it". */
 const EXPLAINED_MARKER = pattern`no\b(?: [a-z']+){1,5} (?:make (?:it|that)|it is)`;
 const MARKER = pattern`[ ,.—-]+(?:${EXPLAINED_MARKER}|${MARKER_WORD}(?:[ ,]+${MARKER_WORD})*)\b[ ,]*`;
 const RESTATEMENT = toAlternation("it is, that is, let's do, let's say, say");
 /** The words that may stand between a marker and its slot: "let's say on the". */
 const SLOT_LEAD_IN = pattern`^ ?(?:${RESTATEMENT} )?(?:(?:on|at|for|by|from) )?(?:the )?$`;
-/** "Add ham to the list, not ham, bacon": a phrase, the words after it, and its negation. */
-const NEGATED_PHRASE = pattern`\b((?:[\w']+ ){0,2}[\w']+)((?: [\w']+){0,4}?),? (?:${MARKER_WORD},? )*not \1\b,?(?: ${MARKER_WORD},?)* (.*)`;
+const WORD = pattern`[\w']+`;
+const SHORT_PHRASE = pattern`(?:${WORD} ){0,2}${WORD}`;
+/** "Sorry, not ham, I mean", where "ham" repeats group `phrase`. */
+const PHRASE_NEGATION = String.raw`(?:${MARKER_WORD},? )*not \k<phrase>\b,?(?: ${MARKER_WORD},?)*`;
+/** "Add ham to the list, not ham, bacon". */
+const NEGATED_PHRASE = pattern`\b(?<phrase>${SHORT_PHRASE})(?<following>(?: ${WORD}){0,4}?),?
+  \s${PHRASE_NEGATION} (?<replacement>.*)`;
 /** A replaced phrase reaches back to the nearest of these words. */
 const PHRASE_BOUNDARIES =
   createWordSet(`add, put, need, buy, get, of, on, to, and, for, at, is, has, have, having, do,
@@ -122,7 +127,7 @@ function removeNegatedSlots(text: string, context: ReadingContext): string {
 
 /** Applies "Tuesday no wait Wednesday" and "Mia not Sam". */
 export function applySelfCorrections(transcript: string, context: ReadingContext): string {
-  let text = transcript.replace(NEGATED_PHRASE, "$3$2");
+  let text = transcript.replace(NEGATED_PHRASE, "$<replacement>$<following>");
   let skippedCount = 0;
   for (let attemptCount = 0; attemptCount < MAX_CORRECTION_COUNT; attemptCount++) {
     const marker = [...text.matchAll(toGlobal(MARKER))][skippedCount];

@@ -1,5 +1,5 @@
 import { MONTH } from "../../dates/calendarDays";
-import { pattern, toAlternation } from "../../text";
+import { joinAlternatives, pattern, toAlternation } from "../../text";
 import type { Rewrite } from "./rewrites";
 
 const NUMBERED_NOUN = toAlternation("number, room, code, pin, flight, unit");
@@ -85,15 +85,18 @@ const PERIODS_BY_ROUTINE = {
   "after dinner|(?:at|before) bed(?: ?time)?": "at night",
 };
 
+const CURRENT_WEEK = joinAlternatives(
+  pattern`\b(?:my|our|for the|(?:the )?rest of the) (week(?:end)?)\b(?! of)`, // "the rest of the weekend"
+  pattern`\bthe week ahead\b`,
+);
+const CURRENT_DAY = joinAlternatives(
+  pattern`(?<=\b(?:is|does|about) )(?:my|our|the) day\b(?! after| before)`, // "how does my day look"
+  pattern`\b(?:the )?rest of (?:the|my) day\b`,
+);
+
 const NAMED_PERIOD_REWRITES: Rewrite[] = [
-  [
-    pattern`\b(?:my|our|for the|(?:the )?rest of the) (week(?:end)?)\b(?! of)|\bthe week ahead\b`,
-    (_, unit = "week") => `this ${unit}`,
-  ],
-  [
-    pattern`(?<=\b(?:is|does|about) )(?:my|our|the) day\b(?! after| before)|\b(?:the )?rest of (?:the|my) day\b`,
-    "today",
-  ],
+  [CURRENT_WEEK, (_, unit = "week") => `this ${unit}`],
+  [CURRENT_DAY, "today"],
   ...Object.entries(HOLIDAY_DATES).map(([name, date]): Rewrite => [
     pattern`(?<=\b(?:on|by|before|until) )${name}\b`,
     date,

@@ -45,10 +45,10 @@ const INDIRECT_REQUEST = joinAlternatives(
   pattern`(?: ${PASSIVE_ENDING})+$`,
 );
 
-const FILLER = toAlternation(
+const ADVERBIAL = toAlternation(
   "too, also, instead, all day, sometime, at some point, later, each, repeating, recurring",
 );
-const TRAILING_FILLERS = pattern`(?: ${FILLER})+$`;
+const TRAILING_ADVERBIALS = pattern`(?: ${ADVERBIAL})+$`;
 
 /** Returns what `clause` is about, without the words that request it. Members remain placeholders. */
 export function extractSubject({ text }: Clause, kind: SpokenKind): string {
@@ -59,5 +59,5 @@ export function extractSubject({ text }: Clause, kind: SpokenKind): string {
   const words = stripCourtesies(removeDetails(removeMatches(withoutCues, BACK_REFERENCE, REASON)));
   const mayBeIndirect = withoutCues !== text && kind !== "reminder";
   const request = mayBeIndirect ? removeMatches(words, INDIRECT_REQUEST) : words;
-  return removeMatches(request, ...affixes, TRAILING_FILLERS);
+  return removeMatches(request, ...affixes, TRAILING_ADVERBIALS);
 }

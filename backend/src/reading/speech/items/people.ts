@@ -18,13 +18,13 @@ const DELEGATING_WORD = joinAlternatives(
   pattern`^get(?= \S+ to)`, // "get Sam to"
   pattern`^put(?= \S+ down)`, // "put Sam down"
 );
-const TASK_NOUN = toAlternation("chores?, tasks?, job, list");
+const ASSIGNMENT_WORD = toAlternation("chores?, tasks?, job, list");
 /** The positions in which a name is the one who does a task, and not its object as in "pick up Sam". */
 const ASSIGNEE_POSITIONS = [
   pattern`\b(?:assign(?:ed)?|give)\b.* to (${PEOPLE})`, // "give the dishes to Sam"
   pattern`${DELEGATING_WORD} (${PEOPLE})`, // "ask Sam"
-  pattern`(${MEMBER})'s (?:\S+ ){0,2}(?:${TASK_NOUN}|turn)\b`, // "Sam's chore list"
-  pattern`(?:^|\b(?:${TASK_NOUN}|do)[:,]? (?:for )?)(${PEOPLE})`, // "a chore for Sam"
+  pattern`(${MEMBER})'s (?:\S+ ){0,2}(?:${ASSIGNMENT_WORD}|turn)\b`, // "Sam's chore list"
+  pattern`(?:^|\b(?:${ASSIGNMENT_WORD}|do)[:,]? (?:for )?)(${PEOPLE})`, // "a chore for Sam"
   pattern`\b(${PEOPLE}) ${toAlternation("needs?, has, have, should, must, gets?, earns?")}\b`, // "Sam should"
 ];
 

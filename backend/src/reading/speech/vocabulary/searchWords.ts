@@ -1,22 +1,24 @@
 import { createWordSet } from "../../text";
 
 /** Words that shape a question without saying which record it is about. */
-export const UNSEARCHED_WORDS =
-  createWordSet(`a, about, after, again, agenda, ahead, all, already, am, an, and, any,
-  anybody, anyone, anything, anywhere, are, around, as, at, available, be, been, before, begin, begins, between, booked,
-  both, busy, by, calendar, calender, called, can, can't, cannot, check, children, chore, chores, clear, coming, could,
-  current, currently, date, day, days, details, diary, did, do, does, doesn't, doing, don't, done, due, earned, else,
-  end, ends, event, events, ever, everybody, everyone, everything, exactly, family, find, finish, finished, finishes,
-  first, for, forget, forgot, free, from, get, gets, give, go, goes, going, got, guests, people, had, happen, happening, happens, has,
-  have, having, he, hear, her, him, his, how, i, if, in, into, info, information, is, isn't, it, item, items, its, hasn't, haven't, didn't, last, job, jobs, just,
-  keep, kept, kid, kid's, kids, kind, know, later, left, let, like, lined, list, lists, located, location, venue, long, look, looking, looks, many,
-  me, mine, much, must, my, need, needed, needs, next, not, note, notes, now, of, off, on, one, ones, open, or, our, out,
-  outstanding, over, overdue, pending, plan, planned, plans, plate, please, point, points, pull, put, read, remaining,
-  remember, remind, reminder, reminders, rest, right, run, rundown, said, saved, say, schedule, scheduled, see, set,
-  she, should, show, so, some, something, stars, start, starts, still, stuff, supposed, task, tasks, tell, that, the,
-  their, them, there, these, they, thing, things, this, those, through, time, to, todo, todos, dos, type, up, upcoming,
-  us, use, want, was, we, were, what, when, where, whether, which, who, whose, why, will, with, wonder, worth, would,
-  yet, you, your, far, early, late, soon, often, search, confirm, turn, anyway, whole`);
+export const UNSEARCHED_WORDS = createWordSet(`
+  a, about, after, again, agenda, ahead, all, already, am, an, and, any, anybody, anyone, anything, anyway,
+  anywhere, are, around, as, at, available, be, been, before, begin, begins, between, booked, both, busy, by,
+  calendar, calender, called, can, can't, cannot, check, children, chore, chores, clear, coming, confirm,
+  could, current, currently, date, day, days, details, diary, did, didn't, do, does, doesn't, doing, don't,
+  done, dos, due, early, earned, else, end, ends, event, events, ever, everybody, everyone, everything,
+  exactly, family, far, find, finish, finished, finishes, first, for, forget, forgot, free, from, get, gets,
+  give, go, goes, going, got, guests, had, happen, happening, happens, has, hasn't, have, haven't, having, he,
+  hear, her, him, his, how, i, if, in, info, information, into, is, isn't, it, item, items, its, job, jobs,
+  just, keep, kept, kid, kid's, kids, kind, know, last, late, later, left, let, like, lined, list, lists,
+  located, location, long, look, looking, looks, many, me, mine, much, must, my, need, needed, needs, next,
+  not, note, notes, now, of, off, often, on, one, ones, open, or, our, out, outstanding, over, overdue,
+  pending, people, plan, planned, plans, plate, please, point, points, pull, put, read, remaining, remember,
+  remind, reminder, reminders, rest, right, run, rundown, said, saved, say, schedule, scheduled, search, see,
+  set, she, should, show, so, some, something, soon, stars, start, starts, still, stuff, supposed, task,
+  tasks, tell, that, the, their, them, there, these, they, thing, things, this, those, through, time, to,
+  todo, todos, turn, type, up, upcoming, us, use, venue, want, was, we, were, what, when, where, whether,
+  which, who, whole, whose, why, will, with, wonder, worth, would, yet, you, your`);
 
 /** Nouns that fit almost any event, so that a title need not contain them. */
 export const GENERIC_EVENT_WORDS = "appointment, appt, visit, session, activity, commitment, engagement";

@@ -40,7 +40,8 @@ function getOnlyDay(range: DayRange | undefined) {
   return range && addDays(range.from, 1) === range.to ? range.from : undefined;
 }
 
-function describeOwners(turn: Turn, { memberIds }: Question): string {
+function describeOwners(turn: Turn, { memberIds }: Question, isPersonal: boolean): string {
+  if (isPersonal) return " for you";
   return memberIds.length > 0 ? ` for ${formatNames(turn, memberIds)}` : "";
 }
 
@@ -68,7 +69,7 @@ export function answerSchedule(turn: Turn, question: Question): Outcome {
   const period = `${when.time || when.dayPeriod ? "at that time " : ""}${describeRange(turn, range)}`;
   if (!firstEntry)
     return {
-      reply: `Nothing is on the calendar${isPersonal ? " for you" : describeOwners(turn, question)} ${period}.`,
+      reply: `Nothing is on the calendar${describeOwners(turn, question, isPersonal)} ${period}.`,
     };
   if (aspect === "next" || entries.length === 1)
     return { reply: describeEntry(turn, firstEntry), links: [firstEntry.link] };
@@ -85,7 +86,7 @@ export function answerToDos(turn: Turn, question: Question, kind: "task" | "remi
   const entries = findEntries(turn, question, [kind]).filter(
     (entry) => !isPersonal || isForSpeaker(turn, entry),
   );
-  const scope = `${isPersonal ? " for you" : describeOwners(turn, question)}${range ? ` ${describeRange(turn, range)}` : ""}`;
+  const scope = `${describeOwners(turn, question, isPersonal)}${range ? ` ${describeRange(turn, range)}` : ""}`;
   if (entries.length === 0) {
     // "What do I have to do today?" may as well mean the calendar.
     const schedule = range && answerSchedule(turn, question);

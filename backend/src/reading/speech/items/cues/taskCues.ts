@@ -10,12 +10,12 @@ const TASK_LIST_NAME = joinAlternatives(
   pattern`${LIST_TYPE}s? list`, // "chore list"
   pattern`list of (?:\w+ )?(?:${THINGS_TO_DO}|chores|tasks|to[ -]?do'?s)`, // "list of things I need to do"
 );
-const TASK_NOUN = toAlternation("chores?, tasks?, to[ -]?dos?(?= |:|$), job(?! interview| fair)");
+const TO_DO_WORD = toAlternation("chores?, tasks?, to[ -]?dos?(?= |:|$), job(?! interview| fair)");
 
 export const TASK_LIST_CUE = joinAlternatives(
   pattern`${INTO}?\b${OWNER}?(?:${HOUSEHOLD_ADJECTIVE} )?${TASK_LIST_NAME}\b`, // "on the family chore list"
   pattern`${INTO}${OWNER}?(?:chores|tasks|to[ -]?do'?s?)\b`, // "to Sam's chores"
-  pattern`(?:^|\b(?=${ADD_VERB} |an? |another ))${CREATION_PREFIX}${TASK_NOUN}\b`, // "add a new task"
+  pattern`(?:^|\b(?=${ADD_VERB} |an? |another ))${CREATION_PREFIX}${TO_DO_WORD}\b`, // "add a new task"
 );
 
 const OBLIGATION_SUBJECT = pattern`\b(?:${PEOPLE}|somebody|someone) `;
