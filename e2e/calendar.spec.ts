@@ -100,7 +100,7 @@ test("tapping an empty slot adds a weekly event there, after a clash warning", a
   parent,
 }) => {
   await openCalendar(page, server, parent);
-  await page.getByTestId("slot-2027-03-09-14").click();
+  await page.getByTestId("column-2027-03-09").getByTestId("slot-14").click();
   await fillField(page, "Title", "Art class");
   await page.getByLabel("Start time").fill("15:00");
   await page.getByRole("checkbox", { name: "Mia" }).click();

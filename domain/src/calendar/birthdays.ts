@@ -40,8 +40,7 @@ export function listSchedule(
   range: DayRange,
   timeZone: string,
 ): Occurrence[] {
-  return sortOccurrences(
-    [...listBirthdays(members, range), ...listOccurrences(events, range, timeZone)],
-    timeZone,
-  );
+  const birthdays = listBirthdays(members, range);
+  const occurrences = listOccurrences(events, range, timeZone);
+  return birthdays.length === 0 ? occurrences : sortOccurrences([...birthdays, ...occurrences], timeZone);
 }

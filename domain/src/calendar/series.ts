@@ -9,7 +9,7 @@ import {
 } from "../recurrence";
 import type { Day } from "../time";
 import type { CalendarEvent } from "./event";
-import { memoize } from "./memoize";
+import { memoize } from "../time/memoize";
 import { getWallClock } from "./timeSpan";
 
 /** Every record of one series, in no particular order. */

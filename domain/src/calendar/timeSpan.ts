@@ -12,7 +12,7 @@ import {
   toInstant,
 } from "../time";
 import type { Day } from "../time";
-import { memoize } from "./memoize";
+import { memoize } from "../time/memoize";
 
 /** Two days or two instants. `end` is exclusive. */
 export interface TimeSpan {

@@ -1,5 +1,6 @@
 import { addDays, countDaysBetween, DAY_MS, getDayOf, getWeekday, HOUR_MS, isDay, MINUTE_MS } from "./days";
 import type { Day } from "./days";
+import { memoize } from "./memoize";
 
 /** The family's settings that decide how dates and times are written. A Family is one. */
 export interface RegionalSettings {
@@ -17,6 +18,8 @@ const DAY_STYLES = {
   shortWeekday: { weekday: "short" },
   narrowWeekday: { weekday: "narrow" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DayStyle = keyof typeof DAY_STYLES;
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
@@ -38,8 +41,13 @@ export function getDateFormatter(locale: string, options: Intl.DateTimeFormatOpt
   return formatter;
 }
 
-export function formatDay(day: Day, locale: string, style: keyof typeof DAY_STYLES = "short"): string {
-  return getDateFormatter(locale, { ...DAY_STYLES[style], timeZone: "UTC" }).format(Date.parse(day));
+// A calendar labels every cell and tile with its day, and Intl is slow even with a cached formatter.
+const getCachedDayText = memoize((day: Day, locale: string, style: DayStyle) =>
+  getDateFormatter(locale, { ...DAY_STYLES[style], timeZone: "UTC" }).format(Date.parse(day)),
+);
+
+export function formatDay(day: Day, locale: string, style: DayStyle = "short"): string {
+  return getCachedDayText(day, locale, style);
 }
 
 export function formatTime(instant: string, { locale, timeZone }: RegionalSettings): string {

@@ -1,9 +1,13 @@
-import { getDayAt, MINUTE_MS, type Day } from "@wrenhouse/domain";
+import { getWallClock, MINUTE_MS, toInstant, type Day } from "@wrenhouse/domain";
 import { useCallback, useSyncExternalStore } from "react";
 import { useDevice } from "./useDevice";
 import { useHousehold } from "./useHousehold";
 
 const CLOCK_POLL_INTERVAL_MS = 5000;
+
+function truncateToMinute(epochMs: number): number {
+  return epochMs - (epochMs % MINUTE_MS);
+}
 
 /** Re-renders only when the value that `select` derives from the time changes. */
 function useClockValue<T extends string | number>(select: (nowMs: number) => T): T {
@@ -24,11 +28,12 @@ function useClockValue<T extends string | number>(select: (nowMs: number) => T):
 
 /** Returns the start of the current minute, in epoch milliseconds. */
 export function useNow(): number {
-  return useClockValue((nowMs) => nowMs - (nowMs % MINUTE_MS));
+  return useClockValue(truncateToMinute);
 }
 
 /** Returns the current day in the family's zone. */
 export function useToday(): Day {
   const { timeZone } = useHousehold().family;
-  return useClockValue((nowMs) => getDayAt(nowMs, timeZone));
+  // Every render reads the value, and getWallClock caches its zone lookup for each instant.
+  return useClockValue((nowMs) => getWallClock(toInstant(truncateToMinute(nowMs)), timeZone).day);
 }

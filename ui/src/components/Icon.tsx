@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { useTheme } from "../theme/theme";
 import type { ColorName } from "../theme/tokens";
 
@@ -11,6 +12,6 @@ interface Props {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ name, size = 22, color = "accent" }: Props) {
+export const Icon = memo(function Icon({ name, size = 22, color = "accent" }: Props) {
   return <Ionicons name={name} size={size} color={useTheme().colors[color]} aria-hidden />;
-}
+});

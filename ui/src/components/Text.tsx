@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps } from "react-native";
-import { useTheme } from "../theme/theme";
+import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { createThemedStyles } from "../theme/theme";
 import { TYPOGRAPHY, type ColorName } from "../theme/tokens";
 
 interface Props extends TextProps {
@@ -9,11 +9,17 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = "body", color = "text", align, style, ...textProps }: Props) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...textProps}
-      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+const alignStyles = StyleSheet.create({ center: { textAlign: "center" }, right: { textAlign: "right" } });
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -1,4 +1,5 @@
 import { SPACING } from "@wrenhouse/ui";
+import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Chip } from "../../components/Chip";
 import { useMemberOptions } from "../../components/form/useMemberOptions";
@@ -9,7 +10,7 @@ interface Props {
   onChange: (selectedIds: string[]) => void;
 }
 
-export function MemberFilter({ selectedIds, onChange }: Props) {
+export const MemberFilter = memo(function MemberFilter({ selectedIds, onChange }: Props) {
   function toggleMember(id: string) {
     onChange(
       selectedIds.includes(id) ? selectedIds.filter((otherId) => otherId !== id) : [...selectedIds, id],
@@ -37,7 +38,7 @@ export function MemberFilter({ selectedIds, onChange }: Props) {
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },

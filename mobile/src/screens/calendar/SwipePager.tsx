@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { useStableCallback } from "../../hooks/useStableCallback";
 
 const ACTIVATION_DISTANCE = 16;
 const PAGING_DISTANCE = 56;
@@ -19,14 +20,19 @@ interface Props {
 export function SwipePager({ onPage, children }: Props) {
   const offsetX = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  const panGesture = Gesture.Pan()
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onUpdate(({ translationX }) => offsetX.set(translationX * DRAG_RATIO))
-    .onEnd(({ translationX }) => {
-      offsetX.set(withTiming(0));
-      if (Math.abs(translationX) >= PAGING_DISTANCE) scheduleOnRN(onPage, -Math.sign(translationX));
-    });
+  const changePage = useStableCallback(onPage);
+  const panGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onUpdate(({ translationX }) => offsetX.set(translationX * DRAG_RATIO))
+        .onEnd(({ translationX }) => {
+          offsetX.set(withTiming(0));
+          if (Math.abs(translationX) >= PAGING_DISTANCE) scheduleOnRN(changePage, -Math.sign(translationX));
+        }),
+    [offsetX, changePage],
+  );
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">

@@ -6,7 +6,7 @@ import {
   reminderCollection,
   taskCollection,
 } from "@wrenhouse/domain";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { Button } from "../../components/Button";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { ListCard, ListRow } from "../../components/ListCard";
@@ -21,6 +21,7 @@ import { ReminderRow } from "../reminders/ReminderRow";
 import { TaskRow } from "../tasks/TaskRow";
 
 const MAX_TASK_ROWS = 12;
+const FIRST_PAINT_OCCURRENCE_COUNT = 12;
 
 export function TodayAgenda() {
   const navigation = useNavigation();
@@ -28,6 +29,8 @@ export function TodayAgenda() {
   const today = useToday();
   const isLoaded = useIsLoaded(eventCollection, taskCollection, reminderCollection);
   const occurrences = useOccurrences(createDayRange(today));
+  // The rows below the first screenful are rendered after the first paint.
+  const occurrenceLimit = useDeferredValue(Infinity, FIRST_PAINT_OCCURRENCE_COUNT);
   const allTasks = useRecords(taskCollection);
   const tasks = useMemo(() => listTasksDueToday(allTasks, today, timeZone), [allTasks, today, timeZone]);
   const reminders = useRemindersForToday();
@@ -60,7 +63,7 @@ export function TodayAgenda() {
     <>
       {occurrences.length > 0 && (
         <Section title="Schedule">
-          <OccurrenceList occurrences={occurrences} day={today} />
+          <OccurrenceList occurrences={occurrences.slice(0, occurrenceLimit)} day={today} />
         </Section>
       )}
       {hasThingsToDo && (

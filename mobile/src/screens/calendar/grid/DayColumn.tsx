@@ -1,11 +1,13 @@
 import { toInstant, type Day, type Occurrence } from "@wrenhouse/domain";
 import { createThemedStyles, RADIUS } from "@wrenhouse/ui";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useNow } from "../../../hooks/useNow";
+import { useStableCallback } from "../../../hooks/useStableCallback";
 import { getMinuteOfDay, layOutBlocks } from "../layout/blocks";
 import { EventBlock } from "./EventBlock";
-import { GRID_METRICS, HOURS, type GridView } from "./gridMetrics";
+import { GRID_METRICS, type GridView } from "./gridMetrics";
+import { HourSlots } from "./HourSlots";
 
 function NowLine({ day, hourHeight }: { day: Day; hourHeight: number }) {
   const styles = useStyles();
@@ -31,28 +33,12 @@ export function DayColumn({ day, isToday, view, occurrences, onPressHour, onOpen
   const styles = useStyles();
   const { timeZone } = useHousehold().family;
   const { hourHeight, maxLaneCount } = GRID_METRICS[view];
+  const pressHour = useStableCallback((hour: number) => onPressHour?.(day, hour));
   return (
-    <View style={styles.column}>
-      {/* Screen readers and keyboards skip the slots, which would be 168 stops, and use the Add button. */}
-      <View aria-hidden>
-        {HOURS.map((hour) => (
-          <Pressable
-            key={hour}
-            testID={`slot-${day}-${hour}`}
-            tabIndex={-1}
-            disabled={!onPressHour}
-            onPress={() => onPressHour?.(day, hour)}
-            style={({ pressed }) => [styles.slot, { height: hourHeight }, pressed && styles.pressedSlot]}
-          />
-        ))}
-      </View>
-      {layOutBlocks(occurrences, day, timeZone, maxLaneCount).map((block) => (
-        <EventBlock
-          key={block.occurrences[0].key}
-          block={block}
-          view={view}
-          onShowMore={() => onOpenDay(day)}
-        />
+    <View testID={`column-${day}`} style={styles.column}>
+      <HourSlots hourHeight={hourHeight} isDisabled={!onPressHour} onPressHour={pressHour} />
+      {layOutBlocks(occurrences, day, timeZone, maxLaneCount).map((block, blockIndex) => (
+        <EventBlock key={blockIndex} block={block} view={view} onShowMore={() => onOpenDay(day)} />
       ))}
       {isToday && <NowLine day={day} hourHeight={hourHeight} />}
     </View>
@@ -61,8 +47,6 @@ export function DayColumn({ day, isToday, view, occurrences, onPressHour, onOpen
 
 const useStyles = createThemedStyles((colors) => ({
   column: { flex: 1 },
-  slot: { borderTopWidth: 1, borderTopColor: colors.edge },
-  pressedSlot: { backgroundColor: colors.accentTint },
   nowLine: {
     position: "absolute",
     left: 0,

@@ -8,7 +8,7 @@ import {
 } from "@wrenhouse/domain";
 import type { Day, DayRange, Occurrence } from "@wrenhouse/domain";
 import { Card, SPACING, TYPOGRAPHY } from "@wrenhouse/ui";
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../components/FloatingButton";
 import { useDevice } from "../../../hooks/useDevice";
@@ -29,7 +29,7 @@ function formatHourLabel(hour: number, is24Hour: boolean): string {
   return is24Hour ? formatWallHour(hour) : `${hour % 12 || 12}${hour < 12 ? "am" : "pm"}`;
 }
 
-function HourLabels({ hourHeight }: { hourHeight: number }) {
+const HourLabels = memo(function HourLabels({ hourHeight }: { hourHeight: number }) {
   const is24Hour = uses24HourClock(useHousehold().family.locale);
   return (
     <View aria-hidden style={styles.gutter}>
@@ -46,7 +46,7 @@ function HourLabels({ hourHeight }: { hourHeight: number }) {
       ))}
     </View>
   );
-}
+});
 
 interface Props {
   view: GridView;
@@ -92,9 +92,10 @@ export function TimeGrid({ view, range, selectedDay, occurrences, onOpenDay, onP
         contentContainerStyle={styles.hours}
       >
         <HourLabels hourHeight={hourHeight} />
-        {days.map((day) => (
+        {/* Keyed by position, so that paging updates the views instead of mounting new ones. */}
+        {days.map((day, columnIndex) => (
           <DayColumn
-            key={day}
+            key={columnIndex}
             day={day}
             isToday={day === today}
             view={view}

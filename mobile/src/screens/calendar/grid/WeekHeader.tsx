@@ -20,9 +20,9 @@ export function WeekHeader({ view, selectedDay, onOpenDay }: Props) {
   const highlightedDay = view === "day" ? selectedDay : today;
   return (
     <View style={[styles.header, view === "week" && styles.besideGutter]}>
-      {listDays(getWeekStart(selectedDay, locale), 7).map((day) => (
+      {listDays(getWeekStart(selectedDay, locale), 7).map((day, columnIndex) => (
         <Touchable
-          key={day}
+          key={columnIndex}
           aria-label={formatDay(day, locale, "long")}
           onPress={() => onOpenDay(day)}
           style={styles.day}

@@ -1,4 +1,4 @@
-import { formatCount, formatDay, getMonthStart, type Day } from "@wrenhouse/domain";
+import { countMonthsBetween, formatCount, formatDay, type Day } from "@wrenhouse/domain";
 import { createThemedStyles } from "@wrenhouse/ui";
 import { createContext } from "react";
 import { View } from "react-native";
@@ -7,7 +7,6 @@ import { Touchable } from "../../../components/Touchable";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useRequiredContext } from "../../../hooks/useRequiredContext";
 import { DayNumber } from "../grid/DayNumber";
-import { getColumnSpanStyle } from "../grid/gridMetrics";
 import { ClippedLine, GridText } from "../grid/GridText";
 import { useTileStyle } from "../grid/OccurrenceTile";
 import type { Bar } from "../layout/bars";
@@ -34,11 +33,13 @@ export const MonthContext = createContext<MonthContextValue | null>(null);
 
 function MonthBar({ bar }: { bar: Bar }) {
   const styles = useStyles();
+  const tileStyle = useTileStyle(bar.occurrence);
+  const overhangPercent = (bar.dayCount - 1) * 100;
   return (
-    <View style={[styles.bar, { top: bar.laneIndex * LANE_HEIGHT }, getColumnSpanStyle(0, bar.dayCount, 1)]}>
-      <View style={useTileStyle(bar.occurrence)}>
-        <ClippedLine text={bar.occurrence.title} />
-      </View>
+    <View
+      style={[tileStyle, styles.bar, { top: bar.laneIndex * LANE_HEIGHT, right: `${-overhangPercent}%` }]}
+    >
+      <ClippedLine text={bar.occurrence.title} />
     </View>
   );
 }
@@ -62,7 +63,7 @@ export function MonthCell({ date }: { date?: DateData }) {
         day={day}
         isToday={day === today}
         isSelected={day === selectedDay}
-        isMuted={getMonthStart(day) !== getMonthStart(selectedDay)}
+        isMuted={countMonthsBetween(day, selectedDay) !== 0}
       />
       <View style={styles.lanes}>
         {content.startingBars
@@ -91,5 +92,5 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: 2,
     pointerEvents: "none",
   },
-  bar: { position: "absolute", height: LANE_HEIGHT, paddingRight: 2, paddingBottom: 1 },
+  bar: { position: "absolute", left: 0, height: LANE_HEIGHT - 1, marginRight: 2 },
 }));
