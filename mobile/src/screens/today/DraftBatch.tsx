@@ -4,6 +4,7 @@ import { Button } from "../../components/Button";
 import { Section } from "../../components/Section";
 import { useRecord } from "../../hooks/useRecords";
 import { DraftCard } from "../drafts/DraftCard";
+import { formatSubject } from "../inbox/emailStatus";
 
 /** A photographed schedule can give dozens of drafts, which its review screen confirms at once. */
 const MAX_REVIEWABLE_CARDS = 3;
@@ -46,7 +47,7 @@ export function DraftBatch({ origin, sourceId, drafts }: Batch) {
   const reviewLabel = shownDrafts.length < drafts.length ? `Review all ${drafts.length}` : `See ${origin}`;
   return (
     <Section
-      title={email?.subject || ORIGIN_TITLES[origin]}
+      title={email ? formatSubject(email) : ORIGIN_TITLES[origin]}
       trailing={
         sourceId !== null && (
           <Button label={reviewLabel} variant="secondary" isCompact onPress={() => openReview(sourceId)} />
