@@ -59,14 +59,13 @@ export function buildNewRecord<C extends Collection>(
   fields: FieldsOf<C>,
   origin: RecordAuthor & { id: string; familyId: string; nowMs: number },
 ): RecordOf<C> {
-  return {
-    ...fields,
-    ...collection.getInitialState(origin),
+  // In Node 20, a literal that starts with a spread and then adds keys takes ten times as long.
+  return Object.assign({}, fields, collection.getInitialState(origin), {
     id: origin.id,
     familyId: origin.familyId,
     createdAt: new Date(origin.nowMs).toISOString(),
     editedAt: NEVER_EDITED,
-  } as RecordOf<C>;
+  }) as RecordOf<C>;
 }
 
 export function getHintName(collection: Collection): string {
