@@ -29,7 +29,7 @@ export default defineConfig(
   forbidImports(["backend/src/services/**/*.ts"], ["**/routes/**", "**/middleware/**", "**/features/**"]),
   forbidImports(["backend/src/{models,adapters}/**/*.ts"], ["**/routes/**", "**/services/**"]),
   forbidImports(["backend/src/reading/**/*.ts"], ["**/routes/**", "**/services/**", "**/models/**"]),
-  forbidImports(["mobile/src/{offline,api,device,hooks}/**/*.{ts,tsx}"], ["**/screens/**"]),
+  forbidImports(["mobile/src/{offline,device,hooks}/**/*.{ts,tsx}"], ["**/screens/**"]),
   {
     files: [
       "**/tests/**/*.{ts,tsx}",

@@ -3,16 +3,12 @@
 //   records:  for each collection, a function that creates one record and returns its id
 //   bodies:   a valid body for each route that needs one
 //   serverOptions (optional): what startTestServer needs for the above
-import { readdirSync } from "node:fs";
-import path from "node:path";
 import { createApp } from "../../src/app";
 import { FEATURES } from "../../src/features";
 import { pairDashboard } from "../support/dashboards";
+import { FULL_SERVER_OPTIONS, mergeAreas } from "../support/fullFamily";
 import { startTestServer } from "../support/testServer";
 
-const AREA_DIRECTORY = path.join(__dirname, "areas");
-const areas = readdirSync(AREA_DIRECTORY).map((fileName) => require(path.join(AREA_DIRECTORY, fileName)));
-const mergeAreas = (select) => Object.assign({}, ...areas.map(select));
 const expectedAccess = mergeAreas((area) => area.access);
 const recordFactories = mergeAreas((area) => area.records);
 const validBodies = mergeAreas((area) => area.bodies);
@@ -37,10 +33,7 @@ let server;
 let callers;
 let otherParent;
 beforeAll(async () => {
-  server = await startTestServer({
-    settings: { DEFAULT_PLAN: "premium", ...mergeAreas((area) => area.serverOptions?.settings) },
-    adapters: mergeAreas((area) => area.serverOptions?.adapters),
-  });
+  server = await startTestServer(FULL_SERVER_OPTIONS);
   const parent = await server.createFamily();
   callers = {
     parent,

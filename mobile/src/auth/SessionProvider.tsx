@@ -1,6 +1,6 @@
+import { ServerConnection } from "@wrenhouse/client";
 import type { Account } from "@wrenhouse/domain";
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from "react";
-import { ServerConnection } from "../api/serverConnection";
 import { SplashView } from "../components/SplashView";
 import { useDevice } from "../hooks/useDevice";
 import { SessionContext } from "../hooks/useSession";

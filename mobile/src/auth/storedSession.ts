@@ -1,5 +1,5 @@
+import type { SecretStorage } from "@wrenhouse/client/src/platform";
 import type { Account } from "@wrenhouse/domain";
-import type { SecretStorage } from "../device/storage/secretStorage";
 
 const SESSION_KEY = "wrenhouse.session";
 

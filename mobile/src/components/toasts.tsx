@@ -1,6 +1,6 @@
+import { describeError, hasStatus } from "@wrenhouse/client";
 import { useTheme } from "@wrenhouse/ui";
 import { toast, Toaster } from "sonner-native";
-import { describeError, hasStatus } from "../api/errors";
 import { UNDO_WINDOW_MS } from "../offline/recordWriter";
 
 /** Clears the tab bar and the floating buttons. */

@@ -1,10 +1,11 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { createAxiosTransport, createSocketConnector } from "@wrenhouse/client";
+import { browserSecretStorage, nativeSecretStorage } from "@wrenhouse/client/src/platform";
 import type { Clock } from "@wrenhouse/domain";
 import { getRandomBytes } from "expo-crypto";
 import type { ComponentType } from "react";
 import { Platform, TextInput, type TextInputProps } from "react-native";
 import { v4 as formatRandomUuid } from "uuid";
-import { createAxiosTransport } from "./axiosTransport";
 import type { Billing } from "./billing";
 import { createCaptureAdapters } from "./capture";
 import { createChoreAdapters } from "./chores";
@@ -19,10 +20,8 @@ import { createBrowserNotifications } from "./notifications/browserNotifications
 import { createNativeNotifications } from "./notifications/nativeNotifications";
 import { getDeviceRegionalSettings } from "./regionalSettings";
 import { createSignInAdapters } from "./signIn";
-import { createSocketConnector } from "./socketConnector";
 import { createBrowserStorage } from "./storage/browserStorage";
 import { nativeStorage } from "./storage/nativeStorage";
-import { browserSecretStorage, nativeSecretStorage } from "./storage/secretStorage";
 import { createTextSharing } from "./textSharing";
 import { createVoiceAdapters } from "./voice";
 

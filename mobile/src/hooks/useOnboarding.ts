@@ -1,6 +1,5 @@
+import { hasStatus, ResponseError, ServerConnection } from "@wrenhouse/client";
 import type { JoinRequest, NewFamily } from "@wrenhouse/domain";
-import { hasStatus, ResponseError } from "../api/errors";
-import { ServerConnection } from "../api/serverConnection";
 import { useDevice } from "./useDevice";
 import { useSession } from "./useSession";
 

@@ -1,3 +1,4 @@
+import { coalesceRuns } from "@wrenhouse/client";
 import {
   eventCollection,
   familyCollection,
@@ -11,7 +12,6 @@ import {
 import type { PlannedNotification } from "@wrenhouse/domain";
 import type { Device } from "../device";
 import type { NotificationChannel } from "../device/notifications/notifications";
-import { coalesceRuns } from "../offline/concurrency";
 import type { SyncEngine } from "../offline/syncEngine";
 import { readNotificationSetting, writeNotificationSetting } from "./notificationSettings";
 

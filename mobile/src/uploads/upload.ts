@@ -1,6 +1,5 @@
+import { ConnectionError, ResponseError, type ServerConnection } from "@wrenhouse/client";
 import { IMAGE_FIELD_NAME } from "@wrenhouse/domain";
-import { ConnectionError, ResponseError } from "../api/errors";
-import type { ServerConnection } from "../api/serverConnection";
 
 /** Counted from the latest progress, so that a slow but moving upload is never cut off. */
 const STALL_TIMEOUT_MS = 30_000;

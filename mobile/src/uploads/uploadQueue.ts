@@ -1,6 +1,5 @@
+import { ConnectionError, createSerialQueue, describeError } from "@wrenhouse/client";
 import { createStore } from "zustand/vanilla";
-import { ConnectionError, describeError } from "../api/errors";
-import { createSerialQueue } from "../offline/concurrency";
 import { createNamespace, readAllJson, type KeyValueStorage } from "../offline/keyValueStorage";
 import { RetryTimer } from "../offline/retryTimer";
 import type { SyncEngine } from "../offline/syncEngine";

@@ -1,6 +1,6 @@
+import { describeError } from "@wrenhouse/client";
 import { draftCollection, type VoiceResponse } from "@wrenhouse/domain";
 import { useRef, useState } from "react";
-import { describeError } from "../api/errors";
 import { useDevice } from "../hooks/useDevice";
 import { useSyncEngine } from "../hooks/useSyncEngine";
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { configure, render, screen } from "@testing-library/react-native";
-import { ServerConnection } from "../../src/api/serverConnection";
+import { ServerConnection } from "@wrenhouse/client";
 import { App } from "../../src/App";
 import { buildSession, writeStoredSession } from "../../src/auth/storedSession";
 import { createDevice } from "../../src/device";

@@ -3,7 +3,7 @@ import { startTestServer } from "../../support/testServer";
 import { startModelServer } from "./modelServer";
 
 /** The built-in reader finds nothing to add in this, and is unsure. */
-export const UNCLEAR_TRANSCRIPT = "the weather is lovely";
+const UNCLEAR_TRANSCRIPT = "the weather is lovely";
 export const BUILT_IN_REPLY = /^I didn't hear anything/;
 
 /** Starts both servers once for the file, and makes a new family that has consented before each test. */

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { describeError, ResponseError } from "@wrenhouse/client";
 import {
   useForm,
   type DefaultValues,
@@ -7,7 +8,6 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 import type { z } from "zod";
-import { describeError, ResponseError } from "../../api/errors";
 
 export interface SchemaForm<Values extends FieldValues> extends UseFormReturn<Values> {
   /** Validates, then calls `onSubmit`. A failure is shown beside its field, or else in `errors.root`. */

@@ -1,8 +1,8 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
+import { NEEDS_CONNECTION } from "@wrenhouse/client";
 import { SPACING } from "@wrenhouse/ui";
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import { NEEDS_CONNECTION } from "../../api/errors";
 import { Column } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { SheetScreen } from "../../components/SheetScreen";

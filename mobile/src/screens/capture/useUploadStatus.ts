@@ -1,4 +1,4 @@
-import { NEEDS_CONNECTION } from "../../api/errors";
+import { NEEDS_CONNECTION } from "@wrenhouse/client";
 import { useIsOnline } from "../../hooks/useSyncEngine";
 import type { Upload } from "../../uploads/upload";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { NEEDS_CONNECTION } from "@wrenhouse/client";
 import { canConfirmDraft, type Draft } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
-import { NEEDS_CONNECTION } from "../../api/errors";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/layout";
 import { useDraftActions } from "../../hooks/useDrafts";

@@ -1,5 +1,5 @@
+import { describeError, NEEDS_CONNECTION } from "@wrenhouse/client";
 import { Card, Text } from "@wrenhouse/ui";
-import { describeError, NEEDS_CONNECTION } from "../../api/errors";
 import { LoadingView } from "../../components/EmptyView";
 import { Notice } from "../../components/Notice";
 import { useEmailText } from "../../hooks/useInbox";

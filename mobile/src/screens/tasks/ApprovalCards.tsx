@@ -1,8 +1,8 @@
+import { describeError } from "@wrenhouse/client";
 import { formatElapsed, memberCollection, rewardCollection } from "@wrenhouse/domain";
 import type { Redemption, Task } from "@wrenhouse/domain";
 import { Avatar, Card, Text } from "@wrenhouse/ui";
 import { useState, type ReactNode } from "react";
-import { describeError } from "../../api/errors";
 import { Column, Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { OnlineButton } from "../../components/OnlineButton";

@@ -1,7 +1,0 @@
-export {
-  ConnectionError,
-  describeError,
-  hasStatus,
-  NEEDS_CONNECTION,
-  ResponseError,
-} from "@wrenhouse/client";

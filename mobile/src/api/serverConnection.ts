@@ -1,1 +1,0 @@
-export { ServerConnection } from "@wrenhouse/client";

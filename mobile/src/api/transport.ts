@@ -1,1 +1,0 @@
-export type { HttpRequest, HttpResponse, SocketConnector, Transport } from "@wrenhouse/client";

@@ -1,1 +1,0 @@
-export { createAxiosTransport } from "@wrenhouse/client";

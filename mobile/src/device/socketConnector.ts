@@ -1,1 +1,0 @@
-export { createSocketConnector } from "@wrenhouse/client";

@@ -1,5 +1,0 @@
-export {
-  browserSecretStorage,
-  nativeSecretStorage,
-  type SecretStorage,
-} from "@wrenhouse/client/src/platform";

@@ -1,1 +1,0 @@
-export { coalesceRuns, createSerialQueue } from "@wrenhouse/client";
