@@ -24,7 +24,7 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
-async function listen(httpServer: Server, { HOST, PORT }: Settings): Promise<number> {
+async function startListening(httpServer: Server, { HOST, PORT }: Settings): Promise<number> {
   try {
     await once(httpServer.listen(PORT, HOST), "listening");
   } catch (cause) {
@@ -60,7 +60,7 @@ export async function startServer({ webRoots, ...dependencies }: ServerOptions):
   // HTTP listens last, so a 200 from /health means that everything above is ready.
   const httpServer = createServer(createApp(context, webRoots));
   realtime.attach(httpServer);
-  const port = await listen(httpServer, context.settings);
+  const port = await startListening(httpServer, context.settings);
 
   async function stop(): Promise<void> {
     const closed = realtime.close();

@@ -11,13 +11,13 @@ const STYLE = `
   label { display: grid; gap: 12px; padding: 24px; margin-top: 8px; border: 2px dashed #888; border-radius: 16px; }`;
 
 const SCRIPT = `
-  async function forward(path, body) {
+  async function forwardEmail(path, body) {
     const response = await fetch(path, { method: "POST", headers: { "content-type": "message/rfc822" }, body });
     document.querySelector("output").textContent = await response.text();
   }
-  const forwardFiles = (files) => [...files].forEach((file) => forward("/forward/file", file));
+  const forwardFiles = (files) => [...files].forEach((file) => forwardEmail("/forward/file", file));
   for (const button of document.querySelectorAll("button")) {
-    button.onclick = () => forward("/forward/samples/" + encodeURIComponent(button.textContent));
+    button.onclick = () => forwardEmail("/forward/samples/" + encodeURIComponent(button.textContent));
   }
   document.querySelector("input").onchange = ({ target }) => forwardFiles(target.files);
   document.ondragover = (event) => event.preventDefault();

@@ -34,14 +34,14 @@ for (const [words, alternatives] of [
   }
 }
 
-function respell(text: string): string {
+function normalizeSpelling(text: string): string {
   return foldText(text)
     .replace(/\bwi[ -]fi\b/g, "wifi")
     .replace(/\b(?:house|door) key/g, "key");
 }
 
 function listSearchWords(text: string): string[] {
-  return (respell(text).match(WORD_PATTERN) ?? []).map((word) => word.replace(/'s$/, ""));
+  return (normalizeSpelling(text).match(WORD_PATTERN) ?? []).map((word) => word.replace(/'s$/, ""));
 }
 
 /** The word before outweighs the tag: "we meeting" holds a verb, and "the alarm" a noun. */
@@ -98,7 +98,7 @@ export function createTextScorer(terms: readonly SearchTerm[]): (text: string) =
   );
   const scoresByText = new Map<string, number>();
   return (text) => {
-    const folded = respell(text);
+    const folded = normalizeSpelling(text);
     const isInText = (prefixPattern: RegExp) => prefixPattern.test(folded);
     if (!requiredPatterns.every(isInText) || !prefixPatterns.some(isInText)) return 0;
     const score = scoresByText.get(text) ?? scoreText(terms, text);
