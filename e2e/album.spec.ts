@@ -108,6 +108,10 @@ test.describe("the viewer", () => {
     await openAlbum(page, server, parent);
     await getTiles(page).first().click();
     await page.getByRole("img", { name: "Photo by Dana" }).waitFor();
+    // The zoomable view measures its centre a few frames after it appears, and gestures depend on that.
+    await page.evaluate(async () => {
+      for (let frameIndex = 0; frameIndex < 10; frameIndex++) await new Promise(requestAnimationFrame);
+    });
   });
 
   test("shows the next photo after a swipe", async ({ page }) => {
