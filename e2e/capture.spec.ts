@@ -16,7 +16,7 @@ async function choosePhoto(page, texts, intentLabel) {
 
 const getDraftCard = (page, title) => page.getByRole("group", { name: `Draft: ${title}` });
 
-test("a photographed flyer is edited, confirmed and saved as an event from a photo", async ({
+test("acceptance 3: a photographed flyer is edited, confirmed and saved as an event from a photo", async ({
   page,
   server,
   parent,

@@ -32,6 +32,7 @@ test("acceptance 6: a chore's points arrive only after approval", async ({
   await openTasks(secondPage, server, parent);
   await expect(secondPage.getByText("Sam finished Tidy bedroom")).toBeVisible();
   await expect(getBalanceButton(page, 0)).toBeVisible();
+  expect((await sam.get("/me")).member.pointsBalance).toBe(0);
   await expectAccessibleScreen(secondPage, "approval-queue");
 
   await pressButton(secondPage, "Approve Tidy bedroom");

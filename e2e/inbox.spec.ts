@@ -27,7 +27,7 @@ async function openInbox(page, server, parent) {
   await pressButton(page, /Inbox/);
 }
 
-test("a forwarded party invitation appears live, and its draft becomes an event", async ({
+test("acceptance 4: a forwarded party invitation is listed as parsed, and its draft becomes an event", async ({
   page,
   server,
   parent,
@@ -40,6 +40,7 @@ test("a forwarded party invitation appears live, and its draft becomes an event"
   const attachments = [{ filename: "directions-to-the-bowling-alley.docx", content: "PK" }];
   await sendEmail(server, parent, { ...composeTestForward({ text }, "this is for Mia"), attachments });
   await page.getByRole("button", { name: /2 drafts to review/ }).click(PARSING_TIMEOUT);
+  expect(await parent.list("/inbox")).toMatchObject([{ status: "parsed" }]);
 
   const card = page.getByRole("group", { name: "Draft: Arjun's bowling party" });
   await expect(card).toContainText(PARTY_INVITATION.text);
@@ -48,7 +49,7 @@ test("a forwarded party invitation appears live, and its draft becomes an event"
   await expect.poll(() => parent.list("/events")).toMatchObject([{ source: "email", memberIds: [mia.id] }]);
 });
 
-test("mail from an unknown address is listed as rejected, and can be read as text", async ({
+test("acceptance 5: mail from an unknown address is listed as rejected, and makes no draft", async ({
   page,
   server,
   parent,
@@ -61,6 +62,7 @@ test("mail from an unknown address is listed as rejected, and can be read as tex
 
   await expect(page.getByText(text)).toBeVisible(PARSING_TIMEOUT);
   await expectAccessibleScreen(page, "inbox-rejected");
+  expect(await parent.list("/inbox")).toMatchObject([{ status: "rejected" }]);
   expect(await parent.list("/drafts")).toEqual([]);
 });
 

@@ -25,7 +25,11 @@ async function addItems(page, text) {
   await page.keyboard.press("Enter");
 }
 
-test("two planned recipes that each need 2 eggs give one item, eggs 4", async ({ page, server, parent }) => {
+test("acceptance 8: two planned recipes that each need 2 eggs give one item, eggs 4", async ({
+  page,
+  server,
+  parent,
+}) => {
   await planTwoEggDishes(parent);
   await openApp(page, server, parent);
   await openTab(page, "Meals");
