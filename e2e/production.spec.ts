@@ -5,7 +5,7 @@ import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { test as base, expect } from "@playwright/test";
 import Sqlite from "better-sqlite3";
-import { findFreePort } from "../backend/tests/support/testServer";
+import { findFreePort } from "../dev/freePort";
 import { startSmtpSink } from "../dev/mailbox/smtpSink";
 import { RestClient } from "../dev/restClient";
 

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { findFreePort } from "../tests/support/testServer";
+import { findFreePort } from "../../dev/freePort";
 
 function waitUntilReady(serverProcess) {
   let log = "";

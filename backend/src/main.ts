@@ -6,8 +6,6 @@ import { startServer } from "./server";
 async function main(): Promise<void> {
   const settings = loadSettings(process.env);
   const projectRoot = path.join(__dirname, "../..");
-  // Loading the HTTP client blocks the event loop for about 100 ms, so it happens before requests can wait.
-  await import("undici");
   const server = await startServer({
     ...createProductionDependencies(settings),
     webRoots: {

@@ -1,5 +1,5 @@
 import { lookup as lookupWithSystemResolver } from "node:dns/promises";
-import type { Dispatcher, RequestInit, Response } from "undici";
+import { fetch, type RequestInit, type Response } from "undici";
 import { FetchError } from "./fetchError";
 import { createPublicAddressAgent, type AddressLookup } from "./publicAddressAgent";
 import { createTimeoutSignal } from "./timeoutSignal";
@@ -64,19 +64,15 @@ export function createGuardedFetch(
   lookupAddresses: AddressLookup = (hostname) => lookupWithSystemResolver(hostname, { all: true }),
 ): GuardedFetch {
   const allowedHosts = new Set(allowedHostNames.map(normalizeHost));
-  let dispatcher: Promise<Dispatcher> | undefined;
+  const dispatcher = createPublicAddressAgent(allowedHosts, lookupAddresses);
 
   return async (url, { maxBytes = DEFAULT_MAX_BYTES, timeoutMs = DEFAULT_TIMEOUT_MS, ...request } = {}) => {
-    // Loaded on first use, to keep it out of start-up time and idle memory.
-    const { fetch } = await import("undici");
-    dispatcher ??= createPublicAddressAgent(allowedHosts, lookupAddresses);
-
     const { signal, clearTimer } = createTimeoutSignal(timeoutMs, request.signal);
     try {
       const response = await fetch(resolveRequestUrl(url, allowedHosts).href, {
         ...request,
         headers: { "user-agent": USER_AGENT, ...request.headers },
-        dispatcher: await dispatcher,
+        dispatcher,
         signal,
       });
       const { ok, status, headers } = response;

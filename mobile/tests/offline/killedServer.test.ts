@@ -1,7 +1,8 @@
 import { rmSync } from "node:fs";
 import { loadSettings } from "../../../backend/src/config/settings";
 import { seedHousehold } from "../../../bench/harness/household";
-import { createDataDirectory, findFreePort, spawnServer } from "../../../bench/harness/serverProcess";
+import { createDataDirectory, spawnServer } from "../../../bench/harness/serverProcess";
+import { findFreePort } from "../../../dev/freePort";
 import { RestClient } from "../../../dev/restClient";
 import { listTitles, NETWORKS, startDevice } from "./support/testDevice";
 
