@@ -12,14 +12,17 @@ export interface WorkerScripts {
   execArgv: string[];
 }
 
-export interface WorkerTask {
+interface WorkerOptions {
   /** A file in src/workers, such as "feedWorker". That file calls `worker({ ... })` from workerpool. */
   script: string;
-  method: string;
   /** Counted from when the task starts running. On timeout the process is killed. */
   timeoutMs: number;
   /** How long the process stays loaded without work. It is read from the task that starts the process. */
   idleTimeoutMs?: number;
+}
+
+export interface WorkerTask extends WorkerOptions {
+  method: string;
 }
 
 type WorkerMethod = (input: never) => unknown;
@@ -30,6 +33,11 @@ export interface WorkerPool {
     familyId: string,
     input: Parameters<Method>[0],
   ): Promise<Awaited<ReturnType<Method>>>;
+  /**
+   * Prepares for a task that is about to come. Starts the process in the background and calls its script's `warmUp`
+   * method or, if the process is running, restarts its idle timeout.
+   */
+  warmUp(worker: WorkerOptions): void;
   close(): Promise<void>;
 }
 
@@ -78,28 +86,37 @@ export function createWorkerPool(scripts: WorkerScripts): WorkerPool {
     await runner?.processPool.terminate(true);
   }
 
-  return {
-    async run<Method extends WorkerMethod>(
-      task: WorkerTask,
-      familyId: string,
-      input: Parameters<Method>[0],
-    ): Promise<Awaited<ReturnType<Method>>> {
-      const runner = runners.get(task.script) ?? startRunner(task);
-      const isCurrent = () => runners.get(task.script) === runner;
-      clearTimeout(runner.idleTimer);
-      try {
-        const result = await runner.queue.run<unknown>(familyId, async () => {
-          if (!isCurrent())
-            throw new Error(`Worker pool closed before ${task.script}.${task.method} started`);
-          return executeTask(runner.processPool, task, input);
-        });
-        return result as Awaited<ReturnType<Method>>;
-      } finally {
-        if (isCurrent() && runner.queue.isIdle) {
-          runner.idleTimer = setTimeout(() => void stopRunner(task.script), runner.idleTimeoutMs).unref();
-        }
+  async function run<Method extends WorkerMethod>(
+    task: WorkerTask,
+    familyId: string,
+    input: Parameters<Method>[0],
+  ): Promise<Awaited<ReturnType<Method>>> {
+    const runner = runners.get(task.script) ?? startRunner(task);
+    const isCurrent = () => runners.get(task.script) === runner;
+    clearTimeout(runner.idleTimer);
+    try {
+      const result = await runner.queue.run<unknown>(familyId, async () => {
+        if (!isCurrent()) throw new Error(`Worker pool closed before ${task.script}.${task.method} started`);
+        return executeTask(runner.processPool, task, input);
+      });
+      return result as Awaited<ReturnType<Method>>;
+    } finally {
+      if (isCurrent() && runner.queue.isIdle) {
+        runner.idleTimer = setTimeout(() => void stopRunner(task.script), runner.idleTimeoutMs).unref();
       }
-    },
+    }
+  }
+
+  function warmUp(worker: WorkerOptions): void {
+    const runner = runners.get(worker.script);
+    // If the process cannot start, the task that follows fails too and reports it.
+    if (!runner) run<(input: null) => void>({ ...worker, method: "warmUp" }, "", null).catch(() => undefined);
+    else if (runner.queue.isIdle) runner.idleTimer?.refresh();
+  }
+
+  return {
+    run,
+    warmUp,
     async close() {
       await Promise.all([...runners.keys()].map(stopRunner));
     },

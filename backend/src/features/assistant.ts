@@ -1,4 +1,5 @@
 import { assistantEndpoints } from "../routes/assistant";
+import { warmUpEndpoints } from "../routes/warmUp";
 import type { Feature } from "./feature";
 
-export const assistantFeature: Feature = { routes: assistantEndpoints };
+export const assistantFeature: Feature = { routes: [...assistantEndpoints, ...warmUpEndpoints] };

@@ -1,4 +1,4 @@
 import { worker } from "workerpool";
 import { encodeImage } from "../adapters/media/imageCodec";
 
-worker({ encodeImage });
+worker({ encodeImage, warmUp: () => undefined });

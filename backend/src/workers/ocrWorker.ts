@@ -4,6 +4,7 @@ import { loadPageRecognizer, type PageRecognizer } from "../adapters/ocr/pageRec
 import { decodeRaster } from "../adapters/ocr/raster";
 import { getPageText, readPage } from "../reading/page";
 import type { PageContext } from "../reading/page/pageContext";
+import { warmUpReader } from "../reading/speech/warmUpReader";
 import type { ReadingMember } from "../reading/text";
 
 let pageRecognizer: PageRecognizer | undefined;
@@ -28,7 +29,12 @@ async function readPhoto(input: { imageBytes: Uint8Array; intent: CaptureIntent;
   };
 }
 
+async function warmUp(): Promise<void> {
+  pageRecognizer ??= await loadPageRecognizer();
+  warmUpReader();
+}
+
 export type RecognizeImage = typeof recognizeImage;
 export type ReadPhoto = typeof readPhoto;
 
-worker({ recognizeImage, readPhoto });
+worker({ recognizeImage, readPhoto, warmUp });

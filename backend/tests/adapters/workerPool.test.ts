@@ -35,6 +35,13 @@ test("a worker exits after its idleTimeoutMs", async () => {
   expect(await pool.run(task, "family")).not.toBe(firstProcessId);
 });
 
+test("a process is warmed up once, before its first task", async () => {
+  const worker = { script: "sampleWorker", timeoutMs: 30_000 };
+  pool.warmUp(worker);
+  pool.warmUp(worker);
+  expect(await runMethod("getWarmUpCount")).toBe(1);
+});
+
 test("a family with one job does not wait for another family's backlog", async () => {
   const queue = new FairQueue(1);
   const startOrder = [];

@@ -5,5 +5,5 @@ import { createWorkerPool } from "../../src/adapters/workerPool";
 export function setUpSharedWorkerPool() {
   const pool = createWorkerPool(SOURCE_WORKERS);
   afterAll(() => pool.close());
-  return { run: pool.run, close: async () => {} };
+  return { ...pool, close: async () => {} };
 }

@@ -1,9 +1,8 @@
-import { once } from "node:events";
 import { mkdtempSync, rmSync } from "node:fs";
-import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import pino from "pino";
+import { findFreePort } from "../../../dev/freePort";
 import { startSmtpSink } from "../../../dev/mailbox/smtpSink";
 import { RestClient } from "../../../dev/restClient";
 import { SOURCE_WORKERS } from "../../../dev/sourceWorkers";
@@ -12,6 +11,7 @@ import { createAdapters } from "../../src/adapters";
 import { loadSettings } from "../../src/config/settings";
 import { openDatabase } from "../../src/models/database";
 import { startServer } from "../../src/server";
+import { createTestWorkerPool } from "./testWorkerPool";
 
 export const TEST_TIME_ZONE = "America/Chicago";
 /** Wednesday 10 March 2027, 09:00 in TEST_TIME_ZONE, four days before its clocks change. */
@@ -26,14 +26,6 @@ export function createTestClock(startInstant = TEST_NOW, isRunning = false) {
     advance: (durationMs) => void (baseMs += durationMs),
     set: (instant) => void (baseMs = Date.parse(instant) - getElapsedMs()),
   };
-}
-
-export async function findFreePort() {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address();
-  await once(probe.close(), "close");
-  return port;
 }
 
 /**
@@ -55,12 +47,13 @@ export async function startTestServer(options = {}) {
     MAIL_FROM: "hello@example.com",
     ...options.settings,
   });
+  const adapters = createAdapters(settings, SOURCE_WORKERS);
   const server = await startServer({
     settings,
     clock,
     logger: pino({ level: "error" }),
     database: openDatabase(databasePath),
-    adapters: { ...createAdapters(settings, SOURCE_WORKERS), ...options.adapters },
+    adapters: { ...adapters, workerPool: createTestWorkerPool(adapters.workerPool), ...options.adapters },
     webRoots: options.webRoots,
   });
   let userCount = 0;

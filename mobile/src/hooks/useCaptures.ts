@@ -1,5 +1,6 @@
 import { captureCollection, draftCollection, type CaptureIntent } from "@wrenhouse/domain";
 import type { Upload } from "../uploads/upload";
+import { useReaderWarmUp } from "./useReaderWarmUp";
 import { useUploadPhoto, useUploads } from "./useUploads";
 
 const CAPTURE_PATH = "/ai/photo";
@@ -11,6 +12,7 @@ export function useQueuedCaptures(): Upload[] {
 
 /** Returns a function that queues a photo for reading, and resolves to the id that its capture will have. */
 export function useCapturePhoto(): (photoUri: string, intent: CaptureIntent) => Promise<string> {
+  useReaderWarmUp("photo");
   const uploadPhoto = useUploadPhoto();
   const collectionNames = [captureCollection.name, draftCollection.name];
   return (photoUri, intent) =>

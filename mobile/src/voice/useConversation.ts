@@ -2,6 +2,7 @@ import { describeError } from "@wrenhouse/client";
 import { draftCollection, type VoiceResponse } from "@wrenhouse/domain";
 import { useRef, useState } from "react";
 import { useDevice } from "../hooks/useDevice";
+import { useReaderWarmUp } from "../hooks/useReaderWarmUp";
 import { useSyncEngine } from "../hooks/useSyncEngine";
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -20,6 +21,7 @@ export function useConversation(onUnsent: (transcript: string) => void) {
   const [pendingTranscript, setPendingTranscript] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
   const controllerRef = useRef<AbortController | null>(null);
+  useReaderWarmUp("voice");
 
   async function send(transcript: string): Promise<void> {
     if (controllerRef.current) return onUnsent(transcript);

@@ -6,14 +6,8 @@ import { getContentHash, setContentHash } from "../../models/connections";
 import type { readCalendars, ReadRequest } from "../../reading/calendars/readCalendars";
 import { reconcileEvents, type SyncScope } from "./storedEvents";
 
-const READ_TASK: WorkerTask = { script: "feedWorker", method: "readCalendars", timeoutMs: 30_000 };
-
-/** Loads the worker process in the background. If it cannot start, the read that follows reports the error. */
-export function startFeedWorker({ adapters, family }: SyncScope): void {
-  adapters.workerPool
-    .run<(input: null) => void>({ ...READ_TASK, method: "startWorker" }, family.id, null)
-    .catch(() => undefined);
-}
+export const FEED_WORKER = { script: "feedWorker", timeoutMs: 30_000 };
+const READ_TASK: WorkerTask = { ...FEED_WORKER, method: "readCalendars" };
 
 async function hashRequest(request: ReadRequest): Promise<string> {
   return Buffer.from(await subtle.digest("SHA-256", serialize(request))).toString("base64url");

@@ -12,7 +12,7 @@ import { updateRecord } from "../records/recordStore";
 import { listRemoteCalendars, openAccount, presentCalendar } from "./accounts";
 import { connectionRules } from "./connectionRules";
 import { loadCredential, saveCredential } from "./credentials";
-import { startFeedWorker, storeContents } from "./storeContents";
+import { FEED_WORKER, storeContents } from "./storeContents";
 import { applyConnectionSettings, getCurrentConnection, type SyncScope } from "./storedEvents";
 
 const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
@@ -104,7 +104,7 @@ export async function syncConnection(scope: SyncScope): Promise<void> {
       getContentHash(scope.database, scope.connectionId) === null;
     if (mayBeEdited) {
       // Without a hash the download is always read, so the worker can load while it arrives.
-      startFeedWorker(scope);
+      scope.adapters.workerPool.warmUp(FEED_WORKER);
       await applyConnectionSettings(scope);
     }
     saveOutcome(scope, { ...(await pullEvents(scope)), state: "active", error: null }, SYNC_INTERVAL_MS);

@@ -14,6 +14,7 @@ import { findFamilyByInboxAddress } from "../../models/inboxAddresses";
 import { readHeaders } from "../../reading/mail/headers";
 import { insertRecord, removeRecord } from "../records/recordStore";
 import { emailRules } from "./emailRules";
+import { MAIL_WORKER } from "./extractEmail";
 import { startParsing } from "./parsingQueue";
 import { decideSender } from "./senders";
 
@@ -87,6 +88,8 @@ export async function startReceiving(context: AppContext): Promise<() => Promise
 
   async function receiveDelivery(delivery: Delivery): Promise<void> {
     const { raw, recipients } = delivery;
+    // The worker loads while the sender's DNS records are looked up.
+    adapters.workerPool.warmUp(MAIL_WORKER);
     await waitForTurn(delivery);
     const { subject, messageId } = await readHeaders(raw);
     const authentication = await authenticateSender(delivery);

@@ -3,7 +3,8 @@ import type { EncodedImage, encodeImage, ImageProblem } from "../../adapters/med
 import type { FamilyScope } from "../../context";
 import { HttpError } from "../../errors";
 
-const ENCODE_TASK = { script: "imageWorker", method: "encodeImage", timeoutMs: 30_000 };
+export const IMAGE_WORKER = { script: "imageWorker", timeoutMs: 30_000 };
+const ENCODE_TASK = { ...IMAGE_WORKER, method: "encodeImage" };
 
 const REFUSALS: Record<ImageProblem, { status: number; message: string }> = {
   unsupported_image: { status: 415, message: "That file isn't a JPEG, PNG, WebP or GIF picture." },

@@ -2,15 +2,17 @@ import { buildAnswerPrompt } from "../../reading/model/answerPrompt";
 import { createGroundingCheck } from "../../reading/model/grounding";
 import { MAX_PROMPT_TEXT_LENGTH } from "../../reading/model/prompt";
 import type { Question } from "../../reading/speech/intents";
-import { createTextScorer, extractSearchTerms } from "../../reading/speech/questions/searchTerms";
+import { createTextScorer, type extractSearchTerms } from "../../reading/speech/questions/searchTerms";
 import { answerFromEntries, listSearchedKinds } from "../assistant/answers/searchAnswers";
 import { labelEntry } from "../assistant/entries/describeEntries";
 import { findEntries } from "../assistant/entries/findEntries";
 import type { Entry } from "../assistant/entries/listEntries";
+import { SPEECH_WORKER } from "../assistant/readTranscript";
 import type { Outcome, Turn } from "../assistant/turn";
 import type { ModelSession } from "./modelSession";
 
 const MAX_CANDIDATE_COUNT = 150;
+const SEARCH_TERMS_TASK = { ...SPEECH_WORKER, method: "extractSearchTerms" };
 
 interface Candidate {
   entry: Entry;
@@ -59,8 +61,13 @@ export async function answerWithModel(
   const chosen = answer && candidates[answer.recordNumber];
   if (!chosen || !createGroundingCheck(chosen.text)(answer.quote)) return undefined;
 
+  const { adapters, family } = turn.caller;
   // The quote's terms select the sentences that are read out from a long note.
-  const terms = extractSearchTerms(answer.quote);
+  const terms = await adapters.workerPool.run<typeof extractSearchTerms>(
+    SEARCH_TERMS_TASK,
+    family.id,
+    answer.quote,
+  );
   const outcome = answerFromEntries(turn, { ...question, terms }, [chosen.entry]);
   return (
     outcome && {
