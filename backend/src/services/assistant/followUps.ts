@@ -1,5 +1,5 @@
-import { readTitleCorrection } from "../../reading/speech/edits/readTitleCorrection";
 import type { SpokenChanges } from "../../reading/speech/intents";
+import type { UtteranceReading } from "../../reading/speech/readUtterance";
 import { answerQuestion } from "./answers/answerQuestion";
 import { findLinkedEntry } from "./entries/findEntries";
 import type { Entry } from "./entries/listEntries";
@@ -42,9 +42,12 @@ export function amendLatest(turn: Turn, changes: SpokenChanges): Outcome {
 }
 
 /** Finds the last pending draft whose title "not milk, bread" corrects. */
-export function findTitleCorrection(turn: Turn): { draft: SpokenDraft; changes: SpokenChanges } | undefined {
+export function findTitleCorrection(
+  turn: Turn,
+  { correctedTitles }: UtteranceReading,
+): { draft: SpokenDraft; changes: SpokenChanges } | undefined {
   for (const draft of listLatestDrafts(turn, "pending").toReversed()) {
-    const title = readTitleCorrection(turn.transcript, getDraftTitle(draft), turn.context);
+    const title = correctedTitles.get(getDraftTitle(draft));
     if (title) return { draft, changes: { when: {}, title } };
   }
   return undefined;

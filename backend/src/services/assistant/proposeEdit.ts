@@ -1,7 +1,8 @@
 import type { DraftPayload } from "@wrenhouse/domain";
-import { choosesBoth, readChoice } from "../../reading/speech/edits/readChoice";
+import { choosesBoth } from "../../reading/speech/edits/readChoice";
 import type { Edit, EditIntent } from "../../reading/speech/intents";
 import { buildChangedFields } from "../../reading/speech/proposals/buildChangedFields";
+import type { UtteranceReading } from "../../reading/speech/readUtterance";
 import { proposeDrafts } from "../drafts/proposeDrafts";
 import { labelEntry } from "./entries/describeEntries";
 import { filterEntries, findEntries, findLinkedEntry } from "./entries/findEntries";
@@ -73,9 +74,8 @@ export function proposeEdit(turn: Turn, intent: EditIntent): Outcome {
   };
 }
 
-function findChosenEntry(turn: Turn, candidates: Entry[]): Entry | undefined {
+function findChosenEntry(turn: Turn, candidates: Entry[], { choice }: UtteranceReading): Entry | undefined {
   const tappedEntry = candidates.find((candidate) => labelEntry(turn, candidate) === turn.transcript);
-  const choice = readChoice(turn.transcript, turn.context);
   if (tappedEntry || choice === undefined) return tappedEntry;
   if (typeof choice === "number") return candidates.at(choice);
   const ownedEntries = candidates.filter(({ memberIds }) =>
@@ -101,12 +101,12 @@ function proposeBothEdits(turn: Turn, entries: Entry[], edit: Edit): Outcome {
 }
 
 /** Completes the edit that asked "which one?", if the transcript selects one of its candidates, or both of two. */
-export function resumePendingEdit(turn: Turn): Outcome | undefined {
+export function resumePendingEdit(turn: Turn, reading: UtteranceReading): Outcome | undefined {
   const { pendingEdit } = turn.state;
   if (!pendingEdit) return undefined;
   const candidates = pendingEdit.candidates.flatMap((link) => findLinkedEntry(turn, link) ?? []);
   if (candidates.length === 2 && choosesBoth(turn.transcript))
     return proposeBothEdits(turn, candidates, pendingEdit.intent);
-  const entry = findChosenEntry(turn, candidates);
+  const entry = findChosenEntry(turn, candidates, reading);
   return entry && proposeEntryEdit(turn, entry, pendingEdit.intent);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { VoiceRequest, VoiceResponse } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import type { SmallTalkTopic, SpeechIntent } from "../../reading/speech/intents";
-import { readSpeech } from "../../reading/speech/readSpeech";
+import type { UtteranceReading } from "../../reading/speech/readUtterance";
 import { answerWithModel } from "../model/answerWithModel";
 import { startModelSession, type ModelSession } from "../model/modelSession";
 import { readSpeechWithModel } from "../model/readSpeechWithModel";
@@ -14,6 +14,7 @@ import { amendLatest, findTitleCorrection, withdrawLatest } from "./followUps";
 import { amendLastDraft } from "./pendingDrafts";
 import { proposeEdit, resumePendingEdit } from "./proposeEdit";
 import { proposeItems } from "./proposeItems";
+import { readTranscript } from "./readTranscript";
 import type { Outcome, Turn } from "./turn";
 
 /** Each question or edit searches the family's records, so one request may hold only a few. */
@@ -48,10 +49,10 @@ function handleIntent(turn: Turn, intent: SpeechIntent): Outcome {
   }
 }
 
-function handleIntents(turn: Turn, intents: SpeechIntent[]): Outcome[] {
-  const resumed = resumePendingEdit(turn);
+function handleIntents(turn: Turn, reading: UtteranceReading, intents: SpeechIntent[]): Outcome[] {
+  const resumed = resumePendingEdit(turn, reading);
   if (resumed) return [resumed];
-  const correction = findTitleCorrection(turn);
+  const correction = findTitleCorrection(turn, reading);
   if (correction) return [amendLastDraft(turn, [correction.draft], correction.changes)];
   const outcomes = intents.slice(0, MAX_INTENT_COUNT).map((intent) => handleIntent(turn, intent));
   return intents.length > MAX_INTENT_COUNT
@@ -59,18 +60,23 @@ function handleIntents(turn: Turn, intents: SpeechIntent[]): Outcome[] {
     : outcomes;
 }
 
-async function readIntents(turn: Turn, model: ModelSession | undefined): Promise<SpeechIntent[]> {
+async function readIntents(
+  turn: Turn,
+  reading: UtteranceReading,
+  model: ModelSession | undefined,
+): Promise<SpeechIntent[]> {
   const { transcript, context, state } = turn;
-  const { intents, isUnsure } = readSpeech(transcript, context);
+  const { intents, isUnsure } = reading;
   // The answer to "which one?" and a correction mean nothing outside their conversation.
-  const needsModel = isUnsure && !state.pendingEdit && !findTitleCorrection(turn);
+  const needsModel = isUnsure && !state.pendingEdit && !findTitleCorrection(turn, reading);
   return model && needsModel ? readSpeechWithModel(model, transcript, context, intents) : intents;
 }
 
 async function runTurn(turn: Turn, model: ModelSession | undefined): Promise<Outcome[]> {
-  const intents = await readIntents(turn, model);
+  const reading = await readTranscript(turn);
+  const intents = await readIntents(turn, reading, model);
   const outcomes = turn.caller.database.transaction(() => {
-    const builtInOutcomes = handleIntents(turn, intents);
+    const builtInOutcomes = handleIntents(turn, reading, intents);
     saveTurnState(turn, builtInOutcomes);
     return builtInOutcomes;
   });

@@ -30,13 +30,6 @@ async function fetchPage({ adapters }: Caller, url: string): Promise<GuardedResp
     : new ImportError("site_refused", "That site wouldn't let us read the page.");
 }
 
-/** Starts the worker process while the page downloads. If that fails, `readPage` fails too and reports it. */
-function warmUpWorker({ adapters, family }: Caller): void {
-  adapters.workerPool
-    .run<(input: null) => void>({ ...READ_TASK, method: "warmUp" }, family.id, null)
-    .catch(() => undefined);
-}
-
 async function readPage({ adapters, family, logger }: Caller, page: GuardedResponse): Promise<RecipeText> {
   const charset = /charset="?([\w-]+)/i.exec(page.headers.get("content-type") ?? "")?.[1];
   const recipe = await adapters.workerPool
@@ -60,7 +53,8 @@ function listWarnings({ servings, steps }: RecipeText): DraftWarning[] {
 }
 
 export async function importRecipe(caller: Caller, url: string): Promise<Draft[]> {
-  warmUpWorker(caller);
+  // The worker loads while the page downloads.
+  caller.adapters.workerPool.warmUp(READ_TASK);
   const recipe = await readPage(caller, await fetchPage(caller, url));
   return proposeDrafts(caller, { origin: "app", batchId: null }, [
     {
