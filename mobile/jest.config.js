@@ -21,6 +21,7 @@ module.exports = {
   resolver: "react-native-worklets/jest/resolver.js",
   transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_SHIPPED_AS_SOURCE.join("|")}))`],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/tests/support/setPhoneWindow.ts"],
   globalSetup: "<rootDir>/tests/support/startSharedServer.js",
   globalTeardown: "<rootDir>/tests/support/stopSharedServer.js",
 };

@@ -5,6 +5,7 @@ import { IconButton } from "./IconButton";
 import { IconTile } from "./IconTile";
 import { Column } from "./layout";
 import { ListRow } from "./ListCard";
+import { TOAST_CONTAINER_STYLE } from "./toasts";
 
 const BANNER_TOASTER_ID = "banners";
 
@@ -33,7 +34,14 @@ function Banner({ title, body, onOpen, onDismiss }: Props) {
 }
 
 export function BannerHost() {
-  return <Toaster id={BANNER_TOASTER_ID} position="top-center" visibleToasts={2} />;
+  return (
+    <Toaster
+      id={BANNER_TOASTER_ID}
+      position="top-center"
+      visibleToasts={2}
+      toastOptions={{ toastContainerStyle: TOAST_CONTAINER_STYLE }}
+    />
+  );
 }
 
 /** Stands in for a system notification, so it stays until it is opened or dismissed. */

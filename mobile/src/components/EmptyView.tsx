@@ -1,4 +1,4 @@
-import { SPACING, Text, useTheme, type IconName } from "@wrenhouse/ui";
+import { MAX_WIDTH, SPACING, Text, useTheme, type IconName } from "@wrenhouse/ui";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { IconTile } from "./IconTile";
@@ -20,7 +20,7 @@ export function EmptyView({ icon, title, message, children }: Props) {
       <Text variant="heading" align="center">
         {title}
       </Text>
-      <Text color="secondary" align="center">
+      <Text color="secondary" align="center" style={styles.message}>
         {message}
       </Text>
       <Row isWrapping style={styles.actions}>
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
+  message: { maxWidth: MAX_WIDTH.message },
   actions: { justifyContent: "center" },
 });

@@ -1,4 +1,4 @@
-import { createThemedStyles, MAX_CONTENT_WIDTH, SPACING } from "@wrenhouse/ui";
+import { createThemedStyles, MAX_WIDTH, SPACING, useIsWideWindow } from "@wrenhouse/ui";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,48 +10,76 @@ interface Props extends ScreenHeaderProps {
   children: ReactNode;
   /** Set to false when the content scrolls itself, as a FlashList does. */
   isScrollable?: boolean;
+  /** For grids, pictures and panes, and the default for a tab. Other screens are one centered column. */
+  isFullWidth?: boolean;
   /** Stays under the content and above the keyboard. */
   footer?: ReactNode;
   floatingButtons?: ReactNode;
 }
 
 /** The frame of every signed-in screen: safe areas, header, sync status, scrolling and the keyboard. */
-export function Screen({ children, isScrollable = true, footer, floatingButtons, ...headerProps }: Props) {
+export function Screen({
+  children,
+  isScrollable = true,
+  isTab,
+  isFullWidth = isTab,
+  footer,
+  floatingButtons,
+  ...headerProps
+}: Props) {
   const styles = useStyles();
+  const isWideWindow = useIsWideWindow();
   // SafeAreaView finds no provider in an iOS modal, which is how a screen opens above a sheet.
   const insets = useSafeAreaInsets();
+  const margin = isWideWindow ? SPACING.sm : 0;
   const safeAreaPadding = {
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
+    paddingTop: insets.top + margin,
+    paddingLeft: insets.left + margin,
+    paddingRight: insets.right + margin,
     // The tab bar has its own bottom inset.
-    paddingBottom: headerProps.isTab ? 0 : insets.bottom,
+    paddingBottom: isTab ? 0 : insets.bottom,
   };
+  const widthStyle = isFullWidth ? styles.fullWidth : styles.columnWidth;
+  // At the bottom of a tablet, the button of a short form would be far from its fields.
+  const isFooterInline = isWideWindow && isScrollable && !isFullWidth && Boolean(footer);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={[styles.page, safeAreaPadding]}>
-        <View role="main" style={styles.column}>
-          <ScreenHeader {...headerProps} />
+      <View role="main" style={[styles.flexible, safeAreaPadding]}>
+        <View style={widthStyle}>
+          <ScreenHeader {...headerProps} isTab={isTab} />
           <SyncStatusStrip />
-          <View style={styles.page}>
-            {isScrollable ? (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[
-                  styles.content,
-                  { paddingBottom: floatingButtons ? FLOATING_BUTTON_CLEARANCE : SPACING.xl },
-                ]}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.page, styles.content]}>{children}</View>
-            )}
-            {floatingButtons && <View style={styles.floatingButtons}>{floatingButtons}</View>}
-          </View>
-          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
+        <View style={isFooterInline ? styles.shrinkable : styles.flexible}>
+          {isScrollable ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                widthStyle,
+                styles.content,
+                { paddingBottom: floatingButtons ? FLOATING_BUTTON_CLEARANCE : SPACING.xl },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[widthStyle, styles.flexible, styles.content]}>{children}</View>
+          )}
+          {floatingButtons && <View style={[widthStyle, styles.floatingButtons]}>{floatingButtons}</View>}
+        </View>
+        {footer && (
+          <View
+            style={[
+              styles.columnWidth,
+              styles.footer,
+              !isWideWindow && styles.separated,
+              isWideWindow && isFullWidth && styles.narrowFooter,
+            ]}
+          >
+            {footer}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -59,21 +87,22 @@ export function Screen({ children, isScrollable = true, footer, floatingButtons,
 
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  flexible: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
+  columnWidth: { width: "100%", maxWidth: MAX_WIDTH.column, alignSelf: "center" },
+  fullWidth: { width: "100%", maxWidth: MAX_WIDTH.page, alignSelf: "center" },
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, gap: SPACING.lg },
   floatingButtons: {
     position: "absolute",
-    right: SPACING.lg,
     bottom: SPACING.lg,
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "flex-end",
     gap: SPACING.md,
+    paddingRight: SPACING.lg,
+    pointerEvents: "box-none",
   },
-  footer: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    gap: SPACING.sm,
-    borderTopColor: colors.edge,
-    borderTopWidth: 1,
-  },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
+  narrowFooter: { maxWidth: MAX_WIDTH.dialog },
+  separated: { borderTopColor: colors.edge, borderTopWidth: 1 },
 }));

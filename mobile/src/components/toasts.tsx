@@ -1,5 +1,5 @@
 import { describeError, hasStatus } from "@wrenhouse/client";
-import { useTheme } from "@wrenhouse/ui";
+import { MAX_WIDTH, useTheme } from "@wrenhouse/ui";
 import { toast, Toaster } from "sonner-native";
 import { UNDO_WINDOW_MS } from "../offline/recordWriter";
 
@@ -7,6 +7,12 @@ import { UNDO_WINDOW_MS } from "../offline/recordWriter";
 const TOAST_BOTTOM_OFFSET = 150;
 /** The toast leaves this long before the held command is sent, so that a last-moment Undo still works. */
 const UNDO_MARGIN_MS = 500;
+
+export const TOAST_CONTAINER_STYLE = {
+  width: "100%",
+  maxWidth: MAX_WIDTH.dialog,
+  alignSelf: "center",
+} as const;
 
 export function ToastHost() {
   const { colors } = useTheme();
@@ -16,6 +22,7 @@ export function ToastHost() {
       offset={TOAST_BOTTOM_OFFSET}
       visibleToasts={2}
       toastOptions={{
+        toastContainerStyle: TOAST_CONTAINER_STYLE,
         style: { backgroundColor: colors.card, borderColor: colors.outline, borderWidth: 1 },
         titleStyle: { color: colors.text },
         textContainerStyle: {

@@ -1,6 +1,7 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import type { Day } from "@wrenhouse/domain";
-import { Icon, TYPOGRAPHY, useTheme } from "@wrenhouse/ui";
+import { Icon, TYPOGRAPHY, useIsWideWindow, useTheme } from "@wrenhouse/ui";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CalendarScreen } from "../screens/calendar/CalendarScreen";
 import { MealsScreen } from "../screens/meals/MealsScreen";
@@ -27,18 +28,27 @@ const TAB_ICONS = {
   More: "grid",
 } as const;
 
+/** The tabs are a rail at the side of a wide landscape window, and a bar at the bottom of any other. */
+function useTabBarLayout(): BottomTabNavigationOptions {
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  return useIsWideWindow() && width > height
+    ? { tabBarPosition: "left", tabBarVariant: "material" }
+    : { tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom } };
+}
+
 export function TabNavigator() {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const tabBarLayout = useTabBarLayout();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
+        ...tabBarLayout,
         headerShown: false,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: "below-icon",
         // In a browser the navigator's own font stack can resolve to another typeface than the app's text.
         tabBarLabelStyle: { ...TYPOGRAPHY.grid, fontFamily: "System" },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={focused ? TAB_ICONS[route.name] : `${TAB_ICONS[route.name]}-outline`}

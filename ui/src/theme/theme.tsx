@@ -1,12 +1,12 @@
 import { MEMBER_COLORS } from "@wrenhouse/domain";
 import { createContext, useContext, type ReactNode } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./tokens";
+import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
+import { DARK_PALETTE, LIGHT_PALETTE, WIDE_WINDOW_MIN_WIDTH, type Palette } from "./tokens";
 
 export interface Theme {
   isDark: boolean;
   colors: Palette;
-  /** Maps a member's stored colour to the one that this theme draws. */
+  /** Maps a member's stored color to the one that this theme draws. */
   getMemberColor: (storedColor: string) => string;
 }
 
@@ -23,12 +23,22 @@ const DARK_THEME: Theme = {
 };
 
 const ThemeContext = createContext(LIGHT_THEME);
+const WideWindowContext = createContext(false);
 
 /** Follows the system's setting unless `scheme` is given. One subscription here is far cheaper than one in each text. */
 export function ThemeProvider({ scheme, children }: { scheme?: "light" | "dark"; children: ReactNode }) {
   const systemScheme = useColorScheme();
   const theme = (scheme ?? systemScheme) === "dark" ? DARK_THEME : LIGHT_THEME;
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  const isWideWindow = useWindowDimensions().width >= WIDE_WINDOW_MIN_WIDTH;
+  return (
+    <ThemeContext value={theme}>
+      <WideWindowContext value={isWideWindow}>{children}</WideWindowContext>
+    </ThemeContext>
+  );
+}
+
+export function useIsWideWindow(): boolean {
+  return useContext(WideWindowContext);
 }
 
 export function useTheme(): Theme {

@@ -10,7 +10,7 @@ export const LIGHT_PALETTE = {
   secondary: "#5F6375",
   accent: "#4642D0",
   accentTint: "#ECEBFD",
-  /** Text on the accent, on a status colour and on a member's colour. */
+  /** Text on the accent, on a status color and on a member's color. */
   onAccent: "#FFFFFF",
   success: "#14743A",
   successTint: "#E2F5E9",
@@ -47,8 +47,10 @@ export const DARK_PALETTE: Palette = {
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { small: 8, control: 12, card: 16, sheet: 24, round: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
-/** Keeps lines readable on tablets and in desktop browsers. */
-export const MAX_CONTENT_WIDTH = 720;
+/** A window of this width or more gets the tablet layout. */
+export const WIDE_WINDOW_MIN_WIDTH = 720;
+/** Keeps lines readable and controls in proportion in a wide window. */
+export const MAX_WIDTH = { message: 420, dialog: 560, column: 680, page: 1280 } as const;
 
 export const TYPOGRAPHY = {
   largeTitle: { fontSize: 28, lineHeight: 34, fontWeight: "700", letterSpacing: -0.4 },

@@ -32,6 +32,7 @@ export function AlbumScreen() {
     <Screen
       title="Album"
       isScrollable={false}
+      isFullWidth
       floatingButtons={<FloatingButton icon="add" label="Add photos" onPress={addPhotos} />}
     >
       {skippedCount > 0 && (

@@ -35,7 +35,7 @@ export function ArtworkProgress({ photo, style }: { photo: Photo; style: Artwork
     </>
   );
   return (
-    <Screen title={STYLE_LABELS[style]} footer={footer}>
+    <Screen title={STYLE_LABELS[style]} isFullWidth footer={footer}>
       <FittedImage path={photo.storagePath} label="Your photo" />
     </Screen>
   );

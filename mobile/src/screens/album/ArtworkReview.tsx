@@ -24,7 +24,7 @@ export function ArtworkReview({ draft, onKeep }: { draft: Draft; onKeep: (draft:
     </Row>
   );
   return (
-    <Screen title={describeKind(fields)} footer={footer}>
+    <Screen title={describeKind(fields)} isFullWidth footer={footer}>
       {draft.warnings.map(({ message }) => (
         <Notice key={message} message={message} />
       ))}

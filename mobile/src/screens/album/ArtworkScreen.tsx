@@ -56,7 +56,7 @@ export function ArtworkScreen({ navigation, route }: ScreenProps<"Artwork">) {
     </>
   );
   return (
-    <Screen title="Pick a style" footer={footer}>
+    <Screen title="Pick a style" isFullWidth footer={footer}>
       <FittedImage path={photo.storagePath} label="Your photo" />
       <StylePicker photo={photo} value={style} onChange={setStyle} />
     </Screen>

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { formatCount, formatDay, groupPhotosByMonth, type Day, type Photo } from "@wrenhouse/domain";
-import { MAX_CONTENT_WIDTH, SPACING, Text } from "@wrenhouse/ui";
+import { MAX_WIDTH, SPACING, Text } from "@wrenhouse/ui";
 import { useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { FLOATING_BUTTON_CLEARANCE } from "../../components/FloatingButton";
@@ -9,8 +9,8 @@ import { Section } from "../../components/Section";
 import { useHousehold } from "../../hooks/useHousehold";
 import { PhotoTile } from "./PhotoTile";
 
-const PHONE_COLUMN_COUNT = 3;
-const TABLET_COLUMN_COUNT = 5;
+const MIN_COLUMN_COUNT = 3;
+const MAX_TILE_WIDTH = 180;
 /** About one row. Every mounted tile fetches its thumbnail. */
 const DRAW_DISTANCE = 100;
 
@@ -63,8 +63,8 @@ function GridRowView({ row }: { row: GridRow }) {
 
 export function PhotoGrid({ photos }: { photos: readonly Photo[] }) {
   const { timeZone } = useHousehold().family;
-  const columnCount =
-    useWindowDimensions().width < MAX_CONTENT_WIDTH ? PHONE_COLUMN_COUNT : TABLET_COLUMN_COUNT;
+  const gridWidth = Math.min(useWindowDimensions().width, MAX_WIDTH.page);
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(gridWidth / MAX_TILE_WIDTH));
   const rows = useMemo(() => buildGridRows(photos, timeZone, columnCount), [photos, timeZone, columnCount]);
   return (
     <FlashList

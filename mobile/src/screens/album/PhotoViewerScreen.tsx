@@ -81,6 +81,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<"PhotoViewe
       <Screen
         title={`${index + 1} of ${photos.length}`}
         isScrollable={false}
+        isFullWidth
         headerActions={<PhotoActions photo={photo} onBeforeDelete={leavePhoto} />}
         footer={footer}
       >

@@ -1,5 +1,5 @@
 import { ARTWORK_STYLES, getStylePreviewPath, type ArtworkStyle, type Photo } from "@wrenhouse/domain";
-import { createThemedStyles, Icon, RADIUS, SPACING, Text } from "@wrenhouse/ui";
+import { createThemedStyles, Icon, RADIUS, SPACING, Text, useIsWideWindow } from "@wrenhouse/ui";
 import { View } from "react-native";
 import { Row } from "../../components/layout";
 import { Touchable } from "../../components/Touchable";
@@ -14,6 +14,7 @@ interface Props {
 
 export function StylePicker({ photo, value, onChange }: Props) {
   const styles = useStyles();
+  const isWideWindow = useIsWideWindow();
   return (
     <View role="radiogroup" aria-label="Style" style={styles.grid}>
       {ARTWORK_STYLES.map((style) => (
@@ -23,7 +24,7 @@ export function StylePicker({ photo, value, onChange }: Props) {
           aria-label={STYLE_LABELS[style]}
           aria-checked={style === value}
           onPress={() => onChange(style)}
-          style={[styles.option, style === value && styles.selected]}
+          style={[styles.option, isWideWindow && styles.inOneRow, style === value && styles.selected]}
         >
           <FramedImage
             path={getStylePreviewPath({ photoId: photo.id, style })}
@@ -53,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.card,
   },
+  inOneRow: { flexBasis: 0 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   caption: { padding: SPACING.sm },
   label: { flex: 1 },

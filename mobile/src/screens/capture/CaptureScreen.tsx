@@ -60,7 +60,7 @@ export function CaptureScreen({ route, navigation }: ScreenProps<"Capture">) {
   );
 
   return (
-    <Screen title="Add from a photo" headerActions={<AiAllowancePill />} footer={footer}>
+    <Screen title="Add from a photo" headerActions={<AiAllowancePill />} isFullWidth footer={footer}>
       {photoUri ? (
         <PhotoPreview uri={photoUri} />
       ) : (

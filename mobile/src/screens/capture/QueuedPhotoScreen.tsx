@@ -46,7 +46,7 @@ export function QueuedPhotoScreen({ upload }: { upload: Upload }) {
     : "The photo is saved on this device, and will be read as soon as you're back online.";
 
   return (
-    <Screen title="Your photo" footer={<UploadActions upload={upload} isUnderWay={isUnderWay} />}>
+    <Screen isFullWidth title="Your photo" footer={<UploadActions upload={upload} isUnderWay={isUnderWay} />}>
       <PhotoPreview uri={upload.previewUri} />
       <Card>
         <Row>

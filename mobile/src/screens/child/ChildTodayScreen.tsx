@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { createDayRange, formatDay } from "@wrenhouse/domain";
 import type { ReactNode } from "react";
 import { Button } from "../../components/Button";
+import { Pane, Panes } from "../../components/Panes";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { useHousehold } from "../../hooks/useHousehold";
@@ -67,15 +68,21 @@ export function ChildTodayScreen({ floatingButtons, children }: Props) {
       headerActions={<ProfileButton />}
       floatingButtons={floatingButtons}
     >
-      <PointsBanner
-        member={currentMember}
-        onPress={() => navigation.navigate("PointHistory", { memberId: currentMember.id })}
-      />
-      <NeedsYouCard />
-      <ChildTasksSection />
-      <RewardsPreview />
-      <OwnSchedule />
-      {children}
+      <Panes>
+        <Pane>
+          <PointsBanner
+            member={currentMember}
+            onPress={() => navigation.navigate("PointHistory", { memberId: currentMember.id })}
+          />
+          <NeedsYouCard />
+          <ChildTasksSection />
+        </Pane>
+        <Pane>
+          <RewardsPreview />
+          <OwnSchedule />
+          {children}
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

@@ -3,9 +3,10 @@ import { Icon, SPACING, Text } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { IconTile } from "../../components/IconTile";
-import { Column, Row } from "../../components/layout";
+import { Row } from "../../components/layout";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { MemberAvatars } from "../../components/MemberAvatars";
+import { Pane, Panes } from "../../components/Panes";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { Touchable } from "../../components/Touchable";
@@ -46,29 +47,33 @@ function ConnectionList({ onOpen }: { onOpen: (connectionId: string) => void }) 
 export function ConnectionsScreen({ navigation }: ScreenProps<"Connections">) {
   const providers: CalendarProvider[] = ["ics_feed", "caldav", ...useOAuthProviders()];
   return (
-    <Screen title="Connected Calendars">
-      <Column>
-        <ConnectionList
-          onOpen={(connectionId) => navigation.navigate("ConnectionDetail", { connectionId })}
-        />
-      </Column>
-      <Section title="Add a calendar">
-        <ListCard>
-          {providers.map((provider) => (
-            <ListRow
-              key={provider}
-              title={PROVIDER_NAMES[provider]}
-              detail={PROVIDERS[provider].description}
-              leading={<IconTile icon={PROVIDERS[provider].icon} tone="neutral" />}
-              trailing={<Icon name="add-circle" size={24} color="accent" />}
-              onPress={() => navigation.navigate("ConnectCalendar", { provider })}
-            />
-          ))}
-        </ListCard>
-        <Text variant="caption" color="secondary">
-          Wrenhouse checks for changes every 15 minutes. It never edits these calendars.
-        </Text>
-      </Section>
+    <Screen title="Connected Calendars" isFullWidth>
+      <Panes>
+        <Pane>
+          <ConnectionList
+            onOpen={(connectionId) => navigation.navigate("ConnectionDetail", { connectionId })}
+          />
+        </Pane>
+        <Pane>
+          <Section title="Add a calendar">
+            <ListCard>
+              {providers.map((provider) => (
+                <ListRow
+                  key={provider}
+                  title={PROVIDER_NAMES[provider]}
+                  detail={PROVIDERS[provider].description}
+                  leading={<IconTile icon={PROVIDERS[provider].icon} tone="neutral" />}
+                  trailing={<Icon name="add-circle" size={24} color="accent" />}
+                  onPress={() => navigation.navigate("ConnectCalendar", { provider })}
+                />
+              ))}
+            </ListCard>
+            <Text variant="caption" color="secondary">
+              Wrenhouse checks for changes every 15 minutes. It never edits these calendars.
+            </Text>
+          </Section>
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

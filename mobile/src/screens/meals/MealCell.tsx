@@ -1,5 +1,5 @@
 import type { SlotKey } from "@wrenhouse/domain";
-import { createThemedStyles, Icon, RADIUS, SPACING, Text } from "@wrenhouse/ui";
+import { createThemedStyles, Icon, RADIUS, SPACING, Text, useIsWideWindow } from "@wrenhouse/ui";
 import { View } from "react-native";
 import { Touchable } from "../../components/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
@@ -20,18 +20,20 @@ interface Props extends MealCellActions {
 
 export function MealCell({ slotKey, isToday, isSelected, isReadOnly, onPressSlot }: Props) {
   const styles = useStyles();
+  const isWideWindow = useIsWideWindow();
   const { locale } = useHousehold().family;
   const plannedMeal = usePlannedMeal(slotKey);
   const label = `${formatSlotName(slotKey, locale)}: ${plannedMeal?.title ?? "nothing planned"}`;
   const style = [
     styles.cell,
+    isWideWindow && styles.wide,
     plannedMeal ? styles.filled : styles.empty,
     plannedMeal && isToday && styles.today,
     isSelected && styles.selected,
   ];
   const title = plannedMeal && (
-    <Text variant="grid" numberOfLines={3} android_hyphenationFrequency="normal">
-      {hyphenateLongWords(plannedMeal.title)}
+    <Text variant={isWideWindow ? "label" : "grid"} numberOfLines={3} android_hyphenationFrequency="normal">
+      {isWideWindow ? plannedMeal.title : hyphenateLongWords(plannedMeal.title)}
     </Text>
   );
 
@@ -48,6 +50,7 @@ export function MealCell({ slotKey, isToday, isSelected, isReadOnly, onPressSlot
 
 const useStyles = createThemedStyles((colors) => ({
   cell: { flex: 1, minHeight: 52, padding: SPACING.xs, borderRadius: RADIUS.small, borderWidth: 1 },
+  wide: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADIUS.control },
   empty: {
     alignItems: "center",
     justifyContent: "center",

@@ -22,7 +22,7 @@ export function MoveMealScreen({ route: { params: source }, navigation }: Screen
   }
 
   return (
-    <Screen title="Move meal">
+    <Screen isFullWidth title="Move meal">
       <Notice
         tone="accent"
         icon="swap-horizontal"
@@ -61,7 +61,7 @@ export function PlanRecipeScreen({ route, navigation }: ScreenProps<"PlanRecipe"
   }
 
   return (
-    <Screen title="Add to plan">
+    <Screen isFullWidth title="Add to plan">
       <Notice tone="accent" icon="restaurant" message={`Tap a meal for ${recipe.title}.`} />
       <MealWeekGrid {...week} onPressSlot={planRecipe} />
     </Screen>

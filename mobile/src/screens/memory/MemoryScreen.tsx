@@ -1,6 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import { compareByCreation, noteCollection } from "@wrenhouse/domain";
+import { MAX_WIDTH, SPACING } from "@wrenhouse/ui";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/FloatingButton";
 import { Screen } from "../../components/Screen";
@@ -9,6 +11,8 @@ import { useIsLoaded, useRecords } from "../../hooks/useRecords";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 import { searchNotes } from "../search/recordSearches";
 import { NoteCard } from "./NoteCard";
+
+const MIN_CARD_WIDTH = 340;
 
 function NoNotesView({ isSearching }: { isSearching: boolean }) {
   if (!useIsLoaded(noteCollection)) return <LoadingView />;
@@ -26,6 +30,8 @@ function NoNotesView({ isSearching }: { isSearching: boolean }) {
 export function MemoryScreen({ navigation }: ScreenProps<"Memory">) {
   const [query, setQuery] = useState("");
   const notes = searchNotes(useRecords(noteCollection), query).sort(compareByCreation).reverse();
+  const gridWidth = Math.min(useWindowDimensions().width, MAX_WIDTH.page);
+  const columnCount = Math.max(1, Math.floor(gridWidth / MIN_CARD_WIDTH));
   const floatingButtons = (
     <>
       <FloatingButton
@@ -44,7 +50,7 @@ export function MemoryScreen({ navigation }: ScreenProps<"Memory">) {
     </>
   );
   return (
-    <Screen title="Memory" isScrollable={false} floatingButtons={floatingButtons}>
+    <Screen title="Memory" isScrollable={false} isFullWidth floatingButtons={floatingButtons}>
       <TextBox
         label="Search notes"
         placeholder="Search notes and tags"
@@ -55,6 +61,10 @@ export function MemoryScreen({ navigation }: ScreenProps<"Memory">) {
       />
       <FlashList
         data={notes}
+        masonry
+        numColumns={columnCount}
+        // Offsets the side margins of the cards.
+        style={{ marginHorizontal: -SPACING.xs }}
         keyExtractor={(note) => note.id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

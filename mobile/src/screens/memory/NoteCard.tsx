@@ -45,7 +45,7 @@ export function NoteCard({ note }: { note: MemoryNote }) {
 }
 
 const styles = StyleSheet.create({
-  spacing: { marginBottom: SPACING.sm },
+  spacing: { marginBottom: SPACING.sm, marginHorizontal: SPACING.xs },
   flexible: { flex: 1 },
   thumbnail: { width: 64, height: 64, borderRadius: RADIUS.small },
 });

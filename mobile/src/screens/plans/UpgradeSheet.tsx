@@ -31,7 +31,7 @@ export function UpgradeSheet({ navigation, route }: ScreenProps<"Upgrade">) {
         <EmptyView
           icon="sparkles"
           title="Your family has Premium"
-          message="You can carry on where you left off."
+          message="You can pick up where you left off."
         >
           <Button label="Continue" onPress={() => navigation.goBack()} />
         </EmptyView>

@@ -8,6 +8,7 @@ import { CountStepper } from "../../components/CountStepper";
 import { EmptyView } from "../../components/EmptyView";
 import { IconButton } from "../../components/IconButton";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
+import { Pane, Panes } from "../../components/Panes";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { StoredImage } from "../../components/StoredImage";
@@ -39,6 +40,7 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDet
   return (
     <Screen
       title={title}
+      isFullWidth
       headerActions={
         canEdit && (
           <IconButton
@@ -58,44 +60,61 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDet
         )
       }
     >
-      {photoPath !== null && (
-        <StoredImage path={photoPath} label={`Photo of ${title}`} contentFit="contain" style={styles.photo} />
-      )}
-      {ingredients.length > 0 && (
-        <Section
-          title="Ingredients"
-          trailing={
-            <CountStepper noun="serving" max={MAX_SERVINGS} value={servings} onChange={setSelectedServings} />
-          }
-        >
-          <IngredientChecklist ingredients={ingredients} factor={servings / recipe.servings} />
-        </Section>
-      )}
-      {steps.length > 0 && (
-        <Section title="Steps">
-          <Card>
-            <RecipeSteps steps={steps} />
-          </Card>
-        </Section>
-      )}
-      {ingredients.length + steps.length === 0 && (
-        <EmptyView
-          icon="book-outline"
-          title="Only a name so far"
-          message="With ingredients, it can fill the shopping list."
-        />
-      )}
-      {sourceUrl !== null && (
-        <Button
-          label="Open the original page"
-          icon="open-outline"
-          variant="secondary"
-          onPress={() => Linking.openURL(sourceUrl)}
-        />
-      )}
-      {canEdit && (
-        <Button label="Delete recipe" icon="trash-outline" variant="plain" onPress={deleteRecipe} />
-      )}
+      <Panes>
+        <Pane>
+          {photoPath !== null && (
+            <StoredImage
+              path={photoPath}
+              label={`Photo of ${title}`}
+              contentFit="contain"
+              style={styles.photo}
+            />
+          )}
+          {ingredients.length > 0 && (
+            <Section
+              title="Ingredients"
+              trailing={
+                <CountStepper
+                  noun="serving"
+                  max={MAX_SERVINGS}
+                  value={servings}
+                  onChange={setSelectedServings}
+                />
+              }
+            >
+              <IngredientChecklist ingredients={ingredients} factor={servings / recipe.servings} />
+            </Section>
+          )}
+          {ingredients.length + steps.length === 0 && (
+            <EmptyView
+              icon="book-outline"
+              title="Only a name so far"
+              message="With ingredients, it can fill the shopping list."
+            />
+          )}
+        </Pane>
+        <Pane>
+          {" "}
+          {steps.length > 0 && (
+            <Section title="Steps">
+              <Card>
+                <RecipeSteps steps={steps} />
+              </Card>
+            </Section>
+          )}
+          {sourceUrl !== null && (
+            <Button
+              label="Open the original page"
+              icon="open-outline"
+              variant="secondary"
+              onPress={() => Linking.openURL(sourceUrl)}
+            />
+          )}
+          {canEdit && (
+            <Button label="Delete recipe" icon="trash-outline" variant="plain" onPress={deleteRecipe} />
+          )}
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

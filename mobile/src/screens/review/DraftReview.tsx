@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { canConfirmDraft, formatCount, type Draft } from "@wrenhouse/domain";
-import { SPACING } from "@wrenhouse/ui";
+import { SPACING, useIsWideWindow } from "@wrenhouse/ui";
 import { useState, type ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
@@ -44,7 +44,7 @@ interface Props {
   headerActions?: ReactNode;
   /** Draws the photo or email that the drafts came from. */
   renderSource: (selectedDraft: Draft | undefined) => ReactNode;
-  /** Keeps the source in view while the cards scroll. */
+  /** Keeps the source in view while the cards scroll: above them, or beside them in a wide window. */
   isSourcePinned?: boolean;
   /** Draws further content on a pending draft's card. */
   renderCardContent?: (draft: Draft) => ReactNode;
@@ -66,30 +66,47 @@ export function DraftReview({
   const [selectedId, setSelectedId] = useState<string>();
   const selectedDraft = drafts.find(({ id }) => id === selectedId) ?? drafts.find(isPending);
   const source = renderSource(selectedDraft);
+  const isSideBySide = useIsWideWindow() && isSourcePinned;
 
   return (
     <Screen
       title={title ?? `Review ${formatCount(drafts.length, "draft")}`}
       headerActions={headerActions}
       isScrollable={false}
+      isFullWidth={isSideBySide}
       footer={<ConfirmAllButton drafts={drafts} />}
     >
-      {isSourcePinned && source}
-      <ScrollView tabIndex={0} contentContainerStyle={styles.cards}>
-        {!isSourcePinned && source}
-        <BatchMembers batchId={batchId} drafts={drafts} />
-        {drafts.map((draft) => (
-          // Selecting only moves the marks on the source, so screen readers go straight to the card's controls.
-          <Pressable key={draft.id} accessible={false} tabIndex={-1} onPress={() => setSelectedId(draft.id)}>
-            <DraftCard draft={draft} isHighlighted={draft === selectedDraft && draft.sourceBoxes.length > 0}>
-              {renderCardContent?.(draft)}
-            </DraftCard>
-          </Pressable>
-        ))}
-        {children}
-      </ScrollView>
+      <View style={[styles.body, isSideBySide && styles.sideBySide]}>
+        {isSourcePinned && <View style={isSideBySide && styles.flexible}>{source}</View>}
+        <ScrollView tabIndex={0} style={styles.flexible} contentContainerStyle={styles.cards}>
+          {!isSourcePinned && source}
+          <BatchMembers batchId={batchId} drafts={drafts} />
+          {drafts.map((draft) => (
+            // Selecting only moves the marks on the source, so screen readers go straight to the card's controls.
+            <Pressable
+              key={draft.id}
+              accessible={false}
+              tabIndex={-1}
+              onPress={() => setSelectedId(draft.id)}
+            >
+              <DraftCard
+                draft={draft}
+                isHighlighted={draft === selectedDraft && draft.sourceBoxes.length > 0}
+              >
+                {renderCardContent?.(draft)}
+              </DraftCard>
+            </Pressable>
+          ))}
+          {children}
+        </ScrollView>
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ cards: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.xl } });
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: SPACING.lg },
+  sideBySide: { flexDirection: "row", gap: SPACING.xl },
+  flexible: { flex: 1 },
+  cards: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.xl },
+});

@@ -1,4 +1,5 @@
 import { captureCollection, type Capture, type CaptureIntent, type Draft } from "@wrenhouse/domain";
+import { useIsWideWindow } from "@wrenhouse/ui";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { Button } from "../../components/Button";
@@ -26,7 +27,7 @@ const MISSING_CONTENT: Record<CaptureIntent, string> = {
 };
 
 function SourcePhoto({ capture, selectedDraft }: { capture: Capture; selectedDraft: Draft | undefined }) {
-  const [isEnlarged, setIsEnlarged] = useState(false);
+  const [isEnlarged, setIsEnlarged] = useState(useIsWideWindow());
   const height = useWindowDimensions().height * PHOTO_HEIGHTS[isEnlarged ? "enlarged" : "normal"];
   return (
     <Touchable

@@ -15,7 +15,7 @@ function FamilyForm({ frame, onSubmit }: RecordFormProps<FieldsOf<typeof familyC
         control={form.control}
         name="timeZone"
         label="Time zone"
-        hint="Every phone shows home times, even while travelling."
+        hint="Every phone shows home times, even while traveling."
       />
       <LocaleField
         control={form.control}

@@ -90,7 +90,7 @@ export function MemberForm({
         options={roleOptions}
         hint={roleLockReason ?? ROLE_DESCRIPTIONS[role]}
       />
-      <SingleChoiceField control={control} name="color" label="Colour" options={colorOptions} />
+      <SingleChoiceField control={control} name="color" label="Color" options={colorOptions} />
       <OptionalDateField control={control} name="birthday" label="Birthday" />
       {member?.userId === null && !roleLockReason && (
         <Button

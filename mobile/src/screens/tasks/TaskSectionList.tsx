@@ -6,7 +6,6 @@ import { StyleSheet, View } from "react-native";
 import { CardSegment } from "../../components/CardSegment";
 import { FLOATING_BUTTON_CLEARANCE } from "../../components/FloatingButton";
 import { Section } from "../../components/Section";
-import { ApprovalQueue } from "./ApprovalQueue";
 import { TaskRow } from "./TaskRow";
 import type { TaskSection } from "./taskSections";
 
@@ -40,13 +39,13 @@ function renderListItem({ item: { section, task } }: { item: ListItem }) {
   );
 }
 
-export function TaskSectionList({
-  sections,
-  emptyView,
-}: {
+interface Props {
   sections: TaskSection[];
+  header?: ReactElement;
   emptyView: ReactElement;
-}) {
+}
+
+export function TaskSectionList({ sections, header, emptyView }: Props) {
   const items = useMemo(
     () =>
       sections.flatMap((section): ListItem[] => [
@@ -61,7 +60,7 @@ export function TaskSectionList({
       renderItem={renderListItem}
       keyExtractor={({ section, task }) => task?.id ?? section.key}
       getItemType={({ task }) => (task ? "task" : "heading")}
-      ListHeaderComponent={<ApprovalQueue collapsedCount={1} />}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyView}
       // By default the list would scroll past a section or an approval that arrives at its top.
       maintainVisibleContentPosition={{ disabled: true }}

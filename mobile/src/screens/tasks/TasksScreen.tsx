@@ -1,16 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { isAdult, taskCollection } from "@wrenhouse/domain";
+import { SPACING, useIsWideWindow } from "@wrenhouse/ui";
 import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { FloatingButton } from "../../components/FloatingButton";
+import { Column } from "../../components/layout";
 import { Screen } from "../../components/Screen";
 import { SegmentedControl, type Option } from "../../components/SegmentedControl";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";
+import { ApprovalQueue } from "./ApprovalQueue";
 import { TaskSectionList } from "./TaskSectionList";
 import { buildSectionsByDate, buildSectionsByPerson } from "./taskSections";
+import { TasksSidebar } from "./TasksSidebar";
 
 type Grouping = "person" | "date";
 
@@ -41,6 +46,7 @@ function GroupedTasks({ canManage }: { canManage: boolean }) {
   const household = useHousehold();
   const today = useToday();
   const tasks = useRecords(taskCollection);
+  const hasSidebar = useIsWideWindow() && !household.members.every(isAdult);
   const [grouping, setGrouping] = useState<Grouping>(canManage ? "person" : "date");
   const sections = useMemo(
     () => SECTION_BUILDERS[grouping](tasks, household, today),
@@ -48,21 +54,25 @@ function GroupedTasks({ canManage }: { canManage: boolean }) {
   );
 
   return (
-    <>
-      {canManage && (
-        <SegmentedControl
-          label="Group tasks"
-          options={GROUPING_OPTIONS}
-          value={grouping}
-          onChange={setGrouping}
+    <View style={styles.body}>
+      <Column isFlexible gap="lg">
+        {canManage && (
+          <SegmentedControl
+            label="Group tasks"
+            options={GROUPING_OPTIONS}
+            value={grouping}
+            onChange={setGrouping}
+          />
+        )}
+        <TaskSectionList
+          key={grouping}
+          sections={sections}
+          header={hasSidebar ? undefined : <ApprovalQueue collapsedCount={1} />}
+          emptyView={<EmptyTasksView canManage={canManage} hasHistory={tasks.length > 0} />}
         />
-      )}
-      <TaskSectionList
-        key={grouping}
-        sections={sections}
-        emptyView={<EmptyTasksView canManage={canManage} hasHistory={tasks.length > 0} />}
-      />
-    </>
+      </Column>
+      {hasSidebar && <TasksSidebar />}
+    </View>
   );
 }
 
@@ -93,3 +103,5 @@ export function TasksScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { flex: 1, flexDirection: "row", gap: SPACING.xl } });

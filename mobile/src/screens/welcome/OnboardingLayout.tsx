@@ -1,4 +1,4 @@
-import { Logo, SPACING, Text } from "@wrenhouse/ui";
+import { Logo, MAX_WIDTH, SPACING, Text } from "@wrenhouse/ui";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
@@ -38,6 +38,6 @@ export function OnboardingLayout({
 const styles = StyleSheet.create({
   page: { flex: 1 },
   content: { flexGrow: 1, justifyContent: "center", padding: SPACING.xl },
-  column: { width: "100%", maxWidth: 420, alignSelf: "center" },
+  column: { width: "100%", maxWidth: MAX_WIDTH.message, alignSelf: "center" },
   introduction: { alignItems: "center", marginBottom: SPACING.sm },
 });

@@ -1,0 +1,45 @@
+import { fillField, openApp, openTab, pressButton } from "./support/app";
+import { expect, test } from "./support/fixtures";
+
+const LANDSCAPE = { width: 1180, height: 820 };
+const PORTRAIT = { width: 820, height: 1180 };
+const SPLIT_VIEW = { width: 375, height: 820 };
+
+async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };
+}
+
+test.use({ viewport: LANDSCAPE });
+
+test("a sheet stays centered when the tablet rotates", async ({ page, server, parent }) => {
+  await openApp(page, server, parent);
+  await pressButton(page, "Open the assistant");
+  const dialog = page.getByRole("dialog", { name: "Assistant" });
+  await expect.poll(() => getCenter(dialog)).toEqual({ x: 590, y: 410 });
+
+  await page.setViewportSize(PORTRAIT);
+  await expect.poll(() => getCenter(dialog)).toEqual({ x: 410, y: 590 });
+});
+
+test("a form keeps its text when the window narrows to a phone's width", async ({ page, server, parent }) => {
+  await openApp(page, server, parent);
+  await pressButton(page, "Add task");
+  await fillField(page, "Title", "Book the dentist");
+  await page.setViewportSize(SPLIT_VIEW);
+  await pressButton(page, "Save");
+
+  await expect.poll(() => parent.list("/tasks")).toMatchObject([{ title: "Book the dentist" }]);
+});
+
+test("an approval beside the task list updates the child's balance", async ({ page, server, parent }) => {
+  const mia = await server.joinFamily(parent, "child", "Mia");
+  const fields = { title: "Feed the dog", assigneeId: mia.member.id, points: 10, requiresApproval: true };
+  const task = await parent.post("/tasks", fields);
+  await mia.post(`/tasks/${task.id}/complete`);
+  await openApp(page, server, parent);
+  await openTab(page, "Tasks");
+  await pressButton(page, "Approve Feed the dog");
+
+  await expect(page.getByRole("button", { name: /^Mia 10 points/ })).toBeVisible();
+});
