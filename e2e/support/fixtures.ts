@@ -40,23 +40,27 @@ export const test = base.extend({
   },
 });
 
-/** Runs axe in both themes, and saves `<name>-light.png` and `<name>-dark.png` with the test's results. */
-export async function expectAccessibleScreen(page, name) {
+/** Runs axe in both themes, saves `<pathPrefix>-light.png` and `<pathPrefix>-dark.png`, and returns the violations. */
+export async function inspectScreen(page, pathPrefix) {
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  const descriptions = [];
   for (const colorScheme of ["dark", "light"]) {
     await page.emulateMedia({ colorScheme });
-    await page.screenshot({
-      path: test.info().outputPath(`${name}-${colorScheme}.png`),
-      animations: "disabled",
-    });
+    await page.screenshot({ path: `${pathPrefix}-${colorScheme}.png`, animations: "disabled" });
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()
+      .options({ resultTypes: ["violations"] })
       .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
       .analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id} (${colorScheme}): ${node.html} ${node.failureSummary}`),
-      ),
-    ).toEqual([]);
+    for (const { id, nodes } of violations)
+      descriptions.push(
+        ...nodes.map((node) => `${id} (${colorScheme}): ${node.html} ${node.failureSummary}`),
+      );
   }
+  return descriptions;
+}
+
+/** Saves the screenshots with the test's results. */
+export async function expectAccessibleScreen(page, name) {
+  expect(await inspectScreen(page, test.info().outputPath(name))).toEqual([]);
 }
