@@ -1,5 +1,5 @@
 import type { DateTime } from "luxon";
-import { composeForward } from "./mailSender";
+import { composeForward } from "./forwards";
 
 /** Returns forwards of typical family email, dated from `now`. */
 export function composeSampleEmails(now: DateTime) {
