@@ -1,17 +1,15 @@
 import { pattern, toAlternation } from "../text";
+import { STREET_TYPES } from "../vocabulary";
 import { MONTH } from "./calendarDays";
 import { createPartFinder, type MatchGroups } from "./dateParts";
 import type { DayPeriod, When } from "./when";
 
-const STREET_TYPE = toAlternation(
-  "street, st, avenue, ave, road, rd, lane, ln, drive, boulevard, blvd, court, way, terrace, close, crescent",
-);
 /** Words after which a number is a quantity and not an hour. */
 const COUNTED_NOUN = toAlternation(`
   points?, pts, stars?, dollars?, bucks, pounds?, euros?, percent, years?, months?, weeks?, days?, hours?, minutes?,
   people, kids, guests, times, things, miles?`);
 /** The "Elm Street" of "12 Elm Street". */
-const STREET_NAME = pattern`(?!(?:at|on|in|for|to) )(?:\w+ ){1,2}${STREET_TYPE}`;
+const STREET_NAME = pattern`(?!(?:at|on|in|for|to) )(?:\w+ ){1,2}${toAlternation(STREET_TYPES)}`;
 /** What continues the number in "5%", "5.25" or "5-year". */
 const NUMBER_CONTINUATION = pattern`[\w%/]|[.,:]\d|-[a-z]`;
 const NOT_A_QUANTITY = pattern`(?!${NUMBER_CONTINUATION}| (?:${COUNTED_NOUN}|${STREET_NAME})\b)`;

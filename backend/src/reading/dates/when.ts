@@ -1,4 +1,8 @@
 import { getWallClock, isDay, type Day, type RecurrenceRule } from "@wrenhouse/domain";
+import { impliesEvening } from "../vocabulary";
+
+/** In writing, a date with no year that is further ahead than this is the one just past. */
+export const MAX_DAYS_AHEAD = 305;
 
 export interface ClockTime {
   hour: number;
@@ -35,6 +39,13 @@ export function toWhen(dayOrInstant: string, timeZone: string): When & { day: Da
   const { day, time } = getWallClock(dayOrInstant, timeZone);
   const [hour = 0, minute = 0] = time.split(":").map(Number);
   return isDay(dayOrInstant) ? { day } : { day, time: { hour, minute, isExact: true } };
+}
+
+/** Puts an hour with no am or pm in the evening if `title` calls for it: "dinner at 7". */
+export function applyImpliedPeriod(when: When, title: string): When {
+  return when.time && !when.dayPeriod && impliesEvening(title, when.time.hour)
+    ? { ...when, dayPeriod: "evening" }
+    : when;
 }
 
 function rankDaySource({ daySource }: When): number {

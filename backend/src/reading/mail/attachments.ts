@@ -1,4 +1,5 @@
 import type { Attachment } from "postal-mime";
+import { pattern } from "../text";
 import { cleanLine } from "./characters";
 import { hasDatedEvent } from "./invitations";
 

@@ -1,7 +1,7 @@
 import type { When } from "../dates";
 import { pattern, toAlternation } from "../text";
+import { EVENT_NOUNS } from "../vocabulary";
 import { getPrecedingWords, type Token } from "./tokens";
-import { EVENT_NOUNS } from "./vocabulary";
 
 const CHANGE_CUE = pattern`\b${toAlternation(`
   moved?, moves, moving, reschedul(?:ed|ing), postponed?, postponing, changed, pushed, pushing, switched,

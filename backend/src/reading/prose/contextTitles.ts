@@ -1,20 +1,13 @@
 import { findMemberMentions } from "../names";
-import { cleanTitle, createWordSet, foldText, pattern, removeSpans, splitWords } from "../text";
+import { cleanTitle, createWordSet, foldText, hasWord, pattern, removeSpans, splitWords } from "../text";
+import { GENERIC_EVENT_NOUNS, isSpecificEventNoun, MESSAGE_WORDS, namesEvent } from "../vocabulary";
 import { measureTitleOverlap } from "./duplicates";
 import { OPPONENT } from "./eventTitles";
-import { isPlaceLine, namesEvent } from "./nounPhrases";
+import { isPlaceLine, hasEventNoun } from "./nounPhrases";
 import type { Passage, ProseDocument } from "./passage";
 import { readSentenceTitle, sumEvidence } from "./sentenceTitles";
 import { isFragment, type Statement } from "./statements";
 import { extractTopic } from "./topics";
-import {
-  containsWord,
-  EVENT_NOUNS,
-  GENERIC_EVENT_NOUNS,
-  hasWord,
-  isSpecificEventNoun,
-  MESSAGE_WORDS,
-} from "./vocabulary";
 
 const MAX_HEADING_WORDS = 9;
 /** A nearby line must score above this to be a better title than the topic. */
@@ -35,7 +28,7 @@ function readNeighbourTitle(statement: Statement, document: ProseDocument): stri
   const { tokens, text, rawText, fields } = statement;
   if (fields.title) return fields.title;
   if (!isFragment(statement)) return readSentenceTitle(tokens, document);
-  const isOtherKindOfLine = !namesEvent(tokens) && (GREETING.test(rawText) || /: ./.test(rawText));
+  const isOtherKindOfLine = !hasEventNoun(tokens) && (GREETING.test(rawText) || /: ./.test(rawText));
   return tokens.length > MAX_HEADING_WORDS || isOtherKindOfLine || isPlaceLine(tokens)
     ? ""
     : extractTopic(text, document.context);
@@ -49,7 +42,7 @@ export function listContextTitles({ statement, before, document }: Passage): str
     const isTitleLine =
       neighbour.fields.title !== undefined || (isFragment(neighbour) && !/[.?]$/.test(neighbour.rawText));
     const score = sumEvidence([
-      [namesEvent(neighbour.tokens), 2],
+      [hasEventNoun(neighbour.tokens), 2],
       [neighbour.isHeading, 1],
       [isTitleLine, 1],
       [isTitleLine && index === 0, 1],
@@ -82,8 +75,7 @@ export function addTopicToTitle(title: string, document: ProseDocument): string 
   const hasSpecificName = splitWords(title).some(
     ({ text, folded }, index) => isSpecificEventNoun(folded) || (index > 0 && /^\p{Lu}/u.test(text)),
   );
-  const isMoreSpecific =
-    containsWord(topic, EVENT_NOUNS) || !containsWord(title, EVENT_NOUNS) || !hasSpecificName;
+  const isMoreSpecific = namesEvent(topic) || !namesEvent(title) || !hasSpecificName;
   const isNew = !isGenericTitle(topic, document) && measureTitleOverlap(title, topic) === 0;
   return isMoreSpecific && isNew ? cleanTitle(`${topic}: ${title}`) : title;
 }

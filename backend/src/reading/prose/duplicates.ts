@@ -1,7 +1,7 @@
 import { DAY_MS, getDayOf, isDay } from "@wrenhouse/domain";
-import { splitWords } from "../text";
+import { hasWord, splitWords } from "../text";
+import { MESSAGE_WORDS } from "../vocabulary";
 import type { Finding } from "./passage";
-import { hasWord, MESSAGE_WORDS } from "./vocabulary";
 
 function listKeywords(title: string): string[] {
   const words = splitWords(title).filter(({ folded }) => !hasWord(MESSAGE_WORDS, folded));

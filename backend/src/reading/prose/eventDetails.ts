@@ -1,21 +1,17 @@
 import { MAX_TITLE_LENGTH } from "@wrenhouse/domain";
-import { mergeWhens, type When } from "../dates";
-import { EVENING_ACTIVITY, USUALLY_EVENING_ACTIVITY } from "../speech/vocabulary/activities";
+import { applyImpliedPeriod, mergeWhens, type When } from "../dates";
 import { capitalize, pattern, toAlternation } from "../text";
+import { PRELIMINARY_TIME_CUE } from "../vocabulary";
 import { isPlaceLine, listNounPhrases, listPlaces } from "./nounPhrases";
 import type { Passage } from "./passage";
 import { hasDay, isFragment, isRangeEnd, type Statement } from "./statements";
 import { getPrecedingWords, type Token } from "./tokens";
 
 const CUE_WORD_COUNT = 6;
-const PRELIMINARY_WORD = toAlternation(`
-  arriv\\w+, doors, gates, check-?in, warm-?ups?, call time, be there, set-?up, report`);
-const PRELIMINARY_TIME_CUE = pattern`\b${PRELIMINARY_WORD}\b`;
 const START_TIME_CUE = pattern`\b(?:starts?|begins?|kick-?off|for an?|for the)(?: \w+){0,2}$`;
 const ENDING_WORD = toAlternation(`
   until, till, ends?, ending, finish\\w*, return\\w*, back, pick-? ?up, wraps? up, over by, done`);
 const END_TIME_CUE = pattern`\b${ENDING_WORD}\b`;
-const LAST_EVENING_HOUR = 8;
 
 function getWhen(tokens: Token[], token: Token): When {
   const when = token.date?.when ?? {};
@@ -69,11 +65,7 @@ export function completeWhen(ownWhen: When, title: string, passage: Passage): Wh
   const { time, endTime, timeZone, repeat } = combineDates(listDetailStatements(passage), () => true);
   const isDayRange = ownWhen.lastDay !== undefined && !ownWhen.repeat && !repeat?.weekdays.length;
   const details = time && !ownWhen.time && !isDayRange ? { time, endTime, timeZone, repeat } : {};
-  const when: When = { ...details, ...ownWhen };
-  const isEvening =
-    EVENING_ACTIVITY.test(title) ||
-    (USUALLY_EVENING_ACTIVITY.test(title) && (when.time?.hour ?? 0) <= LAST_EVENING_HOUR);
-  return isEvening ? { dayPeriod: "evening", ...when } : when;
+  return applyImpliedPeriod({ ...details, ...ownWhen }, title);
 }
 
 function readOwnLocation({ tokens, fields }: Statement): string {

@@ -1,11 +1,11 @@
 import { findMemberMentions } from "../names";
-import { pattern, toAlternation } from "../text";
-import { findDestination, listNounPhrases, listPlaces, namesEvent } from "./nounPhrases";
+import { hasWord, pattern, toAlternation } from "../text";
+import { MESSAGE_WORDS } from "../vocabulary";
+import { findDestination, listNounPhrases, listPlaces, hasEventNoun } from "./nounPhrases";
 import type { ProseDocument } from "./passage";
 import { readSentenceTitle } from "./sentenceTitles";
 import { isFragment, removeReasonClause, type Statement } from "./statements";
 import { joinTokens, splitRuns, type Token } from "./tokens";
-import { hasWord, MESSAGE_WORDS } from "./vocabulary";
 import { isCapitalized } from "./wordRoles";
 
 const REMINDER_WORD = toAlternation("reminder, confirmation, confirming");
@@ -35,7 +35,7 @@ function readFragmentTitle(tokens: Token[], { context }: ProseDocument): string 
   const addition = others.find(
     (run) =>
       OPPONENT.test(joinTokens(run)) ||
-      (!namesEvent(first) && namesEvent(run)) ||
+      (!hasEventNoun(first) && hasEventNoun(run)) ||
       (isNumberedEntry && run.every(isCapitalized)),
   );
   return `${joinTokens(first)} ${joinTokens(addition ?? [])}`.trim();
@@ -64,7 +64,7 @@ export function readOwnTitle(statement: Statement, document: ProseDocument): str
   if (fields.opponent) return OPPONENT.test(fields.opponent) ? fields.opponent : `vs. ${fields.opponent}`;
   if (fields.homeTeam && fields.awayTeam) return `${fields.homeTeam} vs. ${fields.awayTeam}`;
   if (fields.title) return fields.title;
-  if (fields.date ?? fields.time) return namesEvent(tokens) ? readFragmentTitle(tokens, document) : "";
+  if (fields.date ?? fields.time) return hasEventNoun(tokens) ? readFragmentTitle(tokens, document) : "";
   if (isFragment(statement)) return readFragmentTitle(tokens, document).replace(REMINDER_LEAD_IN, "");
   if (CLOSURE.test(text)) return readClosureTitle(statement, document);
   return readProseTitle(statement, document);

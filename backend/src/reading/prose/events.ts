@@ -1,14 +1,14 @@
 import { buildEventPayload, listDateWarnings, resolveWhen, type When } from "../dates";
-import { getReferenceDay, pattern, toAlternation } from "../text";
+import { getReferenceDay, hasWord, pattern, toAlternation } from "../text";
+import { PAYMENT_NOUNS } from "../vocabulary";
 import { isCancellation, isChange, isPostponement, listOldDates, splitMovedRange } from "./changes";
 import { completeTitle, listContextTitles } from "./contextTitles";
 import { combineDates, completeWhen, findLocation } from "./eventDetails";
 import { readOwnTitle } from "./eventTitles";
-import { namesEvent } from "./nounPhrases";
+import { hasEventNoun } from "./nounPhrases";
 import { findPassageMemberIds, type Finding, type Passage } from "./passage";
 import { isFragment } from "./statements";
 import { getPrecedingWords } from "./tokens";
-import { hasWord, PAYMENT_NOUNS } from "./vocabulary";
 
 const LEADING_CONDITION = String.raw`^(?:if|unless|in case)\b`;
 const BYE_WEEK = String.raw`\bbye\b|, off$`;
@@ -24,11 +24,11 @@ const CANCELLATION_WORDS = /^no |\b(is |are )?(cancell?ed|postponed|moved|resche
 /** A date alone does not make an event: the vaguer the date, the more the statement itself must say. */
 function describesEvent({ statement, document }: Passage, when: When, ownTitle: string): boolean {
   const isToday = when.day === getReferenceDay(document.context);
-  const hasEventNoun = ownTitle !== "" && (namesEvent(statement.tokens) || /school|closed/i.test(ownTitle));
+  const isNamedEvent = ownTitle !== "" && (hasEventNoun(statement.tokens) || /school|closed/i.test(ownTitle));
   if (NOT_AN_EVENT.test(statement.text) || NOT_AN_EVENT.test(ownTitle)) return false;
-  if (!hasEventNoun && statement.tokens.some(({ word }) => hasWord(PAYMENT_NOUNS, word))) return false;
+  if (!isNamedEvent && statement.tokens.some(({ word }) => hasWord(PAYMENT_NOUNS, word))) return false;
   if (!when.day || when.daySource === "period") return when.repeat !== undefined && when.time !== undefined;
-  if (isToday) return when.time !== undefined && (hasEventNoun || when.daySource === "relative");
+  if (isToday) return when.time !== undefined && (isNamedEvent || when.daySource === "relative");
   if (when.time) return true;
   if (
     statement.tokens.some(
@@ -37,7 +37,7 @@ function describesEvent({ statement, document }: Passage, when: When, ownTitle: 
     !when.lastDay
   )
     return false;
-  if (hasEventNoun || PROPER_NAME.test(ownTitle)) return true;
+  if (isNamedEvent || PROPER_NAME.test(ownTitle)) return true;
   return (
     when.daySource === "date" &&
     (ownTitle !== "" || isFragment(statement) || INVITATION_CUE.test(statement.text))

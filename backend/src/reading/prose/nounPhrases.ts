@@ -1,6 +1,6 @@
 import { createWordSet, pattern, toAlternation } from "../text";
+import { hasPlaceHead, isEventNoun } from "../vocabulary";
 import { getPrecedingWords, joinTokens, splitRuns, type Token } from "./tokens";
-import { EVENT_NOUNS, hasWord, PLACE_NOUNS } from "./vocabulary";
 import { isCapitalized, isPersonalPronoun } from "./wordRoles";
 
 export interface NounPhrase {
@@ -46,20 +46,19 @@ export function listNounPhrases(tokens: Token[]): NounPhrase[] {
   }));
 }
 
-export function namesEvent(tokens: Token[]): boolean {
-  return tokens.some(({ word }) => hasWord(EVENT_NOUNS, word) || word.endsWith("thon"));
+export function hasEventNoun(tokens: Token[]): boolean {
+  return tokens.some(({ word }) => isEventNoun(word));
 }
 
-/** The last noun decides: "Book Fair Room" is a place, and "Library Night" is not. */
 function namesPlace({ text, tokens }: NounPhrase): boolean {
-  const placeIndex = tokens.findLastIndex(({ word }) => hasWord(PLACE_NOUNS, word));
-  if (NOT_A_PLACE.test(text)) return false;
-  return STREET_ADDRESS.test(text) || (placeIndex >= 0 && !namesEvent(tokens.slice(placeIndex + 1)));
+  return (
+    !NOT_A_PLACE.test(text) && (STREET_ADDRESS.test(text) || hasPlaceHead(tokens.map(({ word }) => word)))
+  );
 }
 
 function isProperName({ tokens }: NounPhrase): boolean {
   return (
-    tokens.some((token) => isCapitalized(token) && !token.tags.has("Date")) && !namesEvent(tokens.slice(-1))
+    tokens.some((token) => isCapitalized(token) && !token.tags.has("Date")) && !hasEventNoun(tokens.slice(-1))
   );
 }
 
@@ -88,7 +87,7 @@ export function findDestination(tokens: Token[]): NounPhrase | undefined {
 export function isPlaceLine(tokens: Token[]): boolean {
   const [firstPhrase] = listNounPhrases(tokens);
   const startsWithEvent =
-    firstPhrase !== undefined && namesEvent(firstPhrase.tokens) && !namesPlace(firstPhrase);
+    firstPhrase !== undefined && hasEventNoun(firstPhrase.tokens) && !namesPlace(firstPhrase);
   return (
     listNounPhrases(tokens).some(namesPlace) &&
     !startsWithEvent &&

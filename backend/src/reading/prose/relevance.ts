@@ -1,13 +1,12 @@
 import { countDaysBetween } from "@wrenhouse/domain";
+import { MAX_DAYS_AHEAD } from "../dates";
 import { getReferenceDay, pattern, toAlternation, toGlobal, type ReadingContext } from "../text";
+import { SCHEDULING_VERBS } from "../vocabulary";
 import { isCancellation, isChange } from "./changes";
 import { hasDay, type Statement } from "./statements";
 import { joinTokens, type Token } from "./tokens";
-import { SCHEDULING_VERBS } from "./vocabulary";
 
-/** A date with no year that is further ahead than this is taken to be the one just past. */
-const MAX_DAYS_AHEAD = 305;
-/** The same limit for a date in a past-tense sentence, and for one that may be a fraction. */
+/** Replaces MAX_DAYS_AHEAD for a date in a past-tense sentence, and for one that may be a fraction. */
 const MAX_DOUBTFUL_DAYS_AHEAD = 150;
 const COMMON_FRACTION = /^[1-3]\/[2-4]$/;
 

@@ -1,9 +1,15 @@
-import { createWordSet } from "../text";
+import { createWordSet, hasWord } from "../text";
+import { MESSAGE_WORDS, SCHEDULING_VERBS } from "../vocabulary";
 import { measureTitleOverlap } from "./duplicates";
-import { INVITATION_GOVERNOR, listNounPhrases, listPlaces, namesEvent, type NounPhrase } from "./nounPhrases";
+import {
+  INVITATION_GOVERNOR,
+  listNounPhrases,
+  listPlaces,
+  hasEventNoun,
+  type NounPhrase,
+} from "./nounPhrases";
 import type { ProseDocument } from "./passage";
 import { joinTokens, splitRuns, type Token } from "./tokens";
-import { hasWord, MESSAGE_WORDS, SCHEDULING_VERBS } from "./vocabulary";
 import { isCapitalized } from "./wordRoles";
 
 /** Prepositions whose object completes a title, as in "trip to the zoo". */
@@ -45,14 +51,14 @@ function scorePhrase(phrase: NounPhrase, sentence: Token[], { topic }: ProseDocu
   const isFiller = tokens.every(
     ({ word, tags }) => tags.has("Value") || hasWord(MESSAGE_WORDS, word) || hasWord(TIME_NOUNS, word),
   );
-  if (isFiller || ADVERBIAL_PREPOSITIONS.has(governor) || (isPerson && !namesEvent(tokens))) return 0;
+  if (isFiller || ADVERBIAL_PREPOSITIONS.has(governor) || (isPerson && !hasEventNoun(tokens))) return 0;
   // In "our class will perform", the class is the children.
   if (headWord === "class" && governor === "" && !isScheduledSubject(phrase, sentence) && tokens.length === 1)
     return 0;
   const isCompound = tokens.length > 1;
   return sumEvidence([
-    [namesEvent(tokens), 3],
-    [namesEvent(tokens.slice(-1)), 1],
+    [hasEventNoun(tokens), 3],
+    [hasEventNoun(tokens.slice(-1)), 1],
     [isCompound, 0.5],
     [isCompound && OBJECT_GOVERNORS.has(governor), 1.5],
     [governor === INVITATION_GOVERNOR, 3],

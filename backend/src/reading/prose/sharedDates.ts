@@ -3,10 +3,10 @@ import { countDaysBetween } from "@wrenhouse/domain";
 import type { When } from "../dates";
 import { findNextWeekday } from "../dates/calendarDays";
 import { pattern } from "../text";
-import { namesEvent } from "./nounPhrases";
+import { isSpecificEventNoun } from "../vocabulary";
+import { hasEventNoun } from "./nounPhrases";
 import { hasDay, isFragment, type Statement } from "./statements";
 import type { Token } from "./tokens";
-import { isSpecificEventNoun } from "./vocabulary";
 
 const PLACE_OR_TIME_WORD = pattern`^(?:at|in|until|to|sharp|\d.*)$`;
 const DATE_REFERENCE = pattern`\b(?:by|before) (?:then|th(?:at|is) date)\b`;
@@ -24,7 +24,7 @@ function applyDayHeadings(statements: Statement[]): Statement[] {
     const isEntry =
       isFragment(statement) &&
       !tokens.some(hasDay) &&
-      (namesEvent(tokens) ||
+      (hasEventNoun(tokens) ||
         (tokens[0]?.date && tokens.length > 1 && !PLACE_OR_TIME_WORD.test(tokens[1]?.word ?? "")));
     if (heading && isEntry && (heading.isHeading || heading.paragraphIndex === paragraphIndex)) {
       usedHeadings.add(heading);

@@ -1,16 +1,17 @@
-import { cleanTitle, createWordSet, foldText, pattern, splitWords, toAlternation } from "../text";
+import {
+  cleanTitle,
+  containsWord,
+  createWordSet,
+  foldText,
+  hasWord,
+  pattern,
+  splitWords,
+  toAlternation,
+} from "../text";
+import { ACTION_VERBS, MESSAGE_WORDS, namesEvent, PAPERWORK_NOUNS, PAYMENT_NOUNS } from "../vocabulary";
 import { listContextTitles } from "./contextTitles";
 import type { Passage, ProseDocument } from "./passage";
 import { joinTokens, splitRuns, type Token } from "./tokens";
-import {
-  ACTION_VERBS,
-  containsWord,
-  EVENT_NOUNS,
-  hasWord,
-  MESSAGE_WORDS,
-  PAPERWORK_NOUNS,
-  PAYMENT_NOUNS,
-} from "./vocabulary";
 
 const MAX_ACTION_WORDS = 10;
 const REPLY_CUE = pattern`\b(?:rsvps?|r\.s\.v\.p|regrets|respond|reply|let(?: \S+){1,3} know|head ?count)\b`;
@@ -133,7 +134,7 @@ function describeTask(passage: Passage, eventTitle: string | undefined): string 
   const isPayment = subject === "" ? mentionsPayment(document.text) : mentionsPayment(subject);
   if (isPayment && !isVague(subject, PAYMENT_NOUNS))
     return / and /.test(subject) ? subject : `Pay ${subject}`;
-  const purpose = eventTitle ?? (containsWord(topic, EVENT_NOUNS) ? topic : undefined);
+  const purpose = eventTitle ?? (namesEvent(topic) ? topic : undefined);
   if (isPayment) return purpose ? `Pay ${subject} for ${purpose}` : describeBill(document);
   if (MISSING_ITEM_CUE.test(text) && !isVague(subject)) return `Send ${subject}`;
   if (PAPERWORK.test(subject) || (RETURN_CUE.test(text) && !isVague(subject)))

@@ -1,11 +1,11 @@
 import { buildTaskPayload, listDateWarnings, type When } from "../dates";
-import { getReferenceDay, pattern, toAlternation } from "../text";
-import { namesEvent } from "./nounPhrases";
+import { containsWord, getReferenceDay, pattern, toAlternation } from "../text";
+import { PAYMENT_NOUNS } from "../vocabulary";
+import { hasEventNoun } from "./nounPhrases";
 import type { Finding, Passage } from "./passage";
 import { hasDay, isFragment, type Statement } from "./statements";
 import { findActionVerb, MISSING_ITEM_CUE, readTaskTitle } from "./taskTitles";
 import { getPrecedingWords, type Token } from "./tokens";
-import { containsWord, PAYMENT_NOUNS } from "./vocabulary";
 
 /** After these words, "by" sets no deadline for the reader. */
 const NON_DEADLINE_WORD = toAlternation(`
@@ -46,7 +46,7 @@ export function isRequest({ text, tokens }: Statement): boolean {
 export function isTask(statement: Statement): boolean {
   const { text, tokens } = statement;
   if (findDeadline(statement) || DEADLINE_CUE.test(text)) return true;
-  if (namesEvent(tokens) || tokens.some(({ date }) => date?.when.time)) return false;
+  if (hasEventNoun(tokens) || tokens.some(({ date }) => date?.when.time)) return false;
   if (isFragment(statement))
     return containsWord(text, PAYMENT_NOUNS) && tokens.some(({ tags }) => tags.has("Money"));
   return (tokens[0] === findActionVerb(tokens) && !tokens[1]?.tags.has("Value")) || isRequest(statement);

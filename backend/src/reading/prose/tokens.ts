@@ -2,7 +2,7 @@ import { addDays } from "@wrenhouse/domain";
 import nlp from "compromise/two";
 import { findDatePhrases, type DatePhrase } from "../dates";
 import { collapseSpaces, foldText, getReferenceDay, type ReadingContext } from "../text";
-import { PLACE_NOUNS } from "./vocabulary";
+import { PLACE_NOUNS } from "../vocabulary";
 import { getWordRole } from "./wordRoles";
 
 /** A word, or a whole date phrase. */

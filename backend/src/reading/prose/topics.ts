@@ -1,6 +1,6 @@
 import { findDatePhrases, removeDatePhrases } from "../dates";
-import { cleanTitle, foldText, type ReadingContext } from "../text";
-import { containsWord, EVENT_NOUNS, hasWord, MESSAGE_WORDS } from "./vocabulary";
+import { cleanTitle, foldText, hasWord, type ReadingContext } from "../text";
+import { MESSAGE_WORDS, namesEvent } from "../vocabulary";
 
 const REQUEST_LEAD_IN = /^(it's )?time (to|for) /i;
 const TOPIC_SEPARATOR = /[:|!?()]| [-–—@] /;
@@ -26,5 +26,5 @@ export function extractTopic(text: string, context: ReadingContext): string {
     .split(TOPIC_SEPARATOR)
     .map(trimMessageWords)
     .filter(Boolean);
-  return parts.find((part) => containsWord(part, EVENT_NOUNS)) ?? parts[0] ?? "";
+  return parts.find((part) => namesEvent(part)) ?? parts[0] ?? "";
 }

@@ -1,6 +1,6 @@
-import { createWordSet } from "../text";
+import { createWordSet, hasWord } from "../text";
+import { ACTION_VERBS, isEventNoun, PAPERWORK_NOUNS, SCHEDULING_VERBS } from "../vocabulary";
 import type { Token } from "./tokens";
-import { ACTION_VERBS, EVENT_NOUNS, hasWord, PAPERWORK_NOUNS, SCHEDULING_VERBS } from "./vocabulary";
 
 const FUNCTION_TAGS = [
   "Determiner",
@@ -45,7 +45,7 @@ function isAuxiliary({ word, tags }: Token): boolean {
 function continuesNounPhrase(following: Token[]): boolean {
   const boundary = following.find((token) => token.date ?? (isFunctionWord(token) || isAuxiliary(token)));
   const startsPredicate = boundary !== undefined && (boundary.word === "due" || isAuxiliary(boundary));
-  return (startsPredicate && boundary !== following[0]) || hasWord(EVENT_NOUNS, following[0]?.word ?? "");
+  return (startsPredicate && boundary !== following[0]) || isEventNoun(following[0]?.word ?? "");
 }
 
 /** A capital marks a name, except on the first word of a sentence, which needs further evidence. */
@@ -76,7 +76,7 @@ function isVerb(token: Token, previous: Token | undefined, following: Token[]): 
     followsNoun &&
     (hasWord(PAPERWORK_NOUNS, word) || (tags.has("Infinitive") && !previous.tags.has("Plural")));
   const modifiesNoun = (!followsNoun || tags.has("Gerund")) && continuesNounPhrase(following);
-  return tags.has("Verb") && !hasWord(EVENT_NOUNS, word) && !isCompoundNoun && !modifiesNoun;
+  return tags.has("Verb") && !isEventNoun(word) && !isCompoundNoun && !modifiesNoun;
 }
 
 export function getWordRole(token: Token, previous: Token | undefined, following: Token[]): Token["role"] {

@@ -1,12 +1,11 @@
 import { joinAlternatives, pattern, toAlternation } from "../text";
+import { DEFINITE_DETERMINER, TASK_VERB } from "../vocabulary";
 import { DATE, getMemberIds, getPoints, getWhen, MEMBER, removeDetails, type Clause } from "./clause";
 import { EDIT_VERB } from "./edits/editForms";
 import { classifyClause } from "./items/classifyClause";
 import { MEAL_NAME } from "./items/cues";
 import { extractSubject } from "./items/itemSubject";
 import { isQuestion } from "./questions/isQuestion";
-import { TASK_VERB } from "./vocabulary/activities";
-import { DEFINITE_DETERMINER } from "./vocabulary/functionWords";
 
 const REQUEST_PHRASE = toAlternation(`remind, set a reminder, don't forget, don't let me, add, put, schedule,
   remember, note that, make a note, new chore, new task, let's, we are, i am`);

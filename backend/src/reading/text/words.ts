@@ -26,13 +26,22 @@ export function parseWordList(list: string): string[] {
   return list.split(/,\s/).map((entry) => entry.trim().replace(/\s+/g, " "));
 }
 
-export function createWordSet(list: string): ReadonlySet<string> {
-  return new Set(parseWordList(list));
+export function createWordSet(...lists: string[]): ReadonlySet<string> {
+  return new Set(lists.flatMap(parseWordList));
 }
 
-/** Returns the source of a regex group that matches any entry of a comma-separated list, longest first. */
-export function toAlternation(list: string): string {
-  const entries = parseWordList(list).sort((left, right) => right.length - left.length);
+/** Also matches the plural of an entry. */
+export function hasWord(words: ReadonlySet<string>, word: string): boolean {
+  return words.has(word) || words.has(word.replace(/s$/, "")) || words.has(word.replace(/es$/, ""));
+}
+
+export function containsWord(text: string, words: ReadonlySet<string>): boolean {
+  return splitWords(text).some(({ folded }) => hasWord(words, folded));
+}
+
+/** Returns the source of a regex group that matches any entry of the comma-separated `lists`, longest first. */
+export function toAlternation(...lists: string[]): string {
+  const entries = lists.flatMap(parseWordList).sort((left, right) => right.length - left.length);
   return `(?:${entries.join("|")})`;
 }
 

@@ -14,7 +14,7 @@ export const AISLE_WORDS = {
   "Meat and fish": `bacon, beef, brisket, burger, chicken, chorizo, clam, cod, crab, duck, fish, haddock, halibut,
     ham, hot dog, lamb, lobster, meat, meatball, mince, mussel, pancetta, pepperoni, pork, prawn, prosciutto, salami,
     salmon, sausage, scallop, shrimp, steak, tilapia, trout, turkey, veal`,
-  "Dairy and eggs": `brie, butter, buttermilk, cheddar, cheese, cream, creme fraiche, egg, feta, gruyere,
+  "Dairy and eggs": `brie, butter, buttermilk, cheddar, cheese, cream, creamer, creme fraiche, egg, feta, gruyere,
     half and half, halloumi, hummus, margarine, mascarpone, milk, mozzarella, paneer, parmesan, ricotta, yogurt`,
   Pantry: `almond, anchovy, applesauce, barley, bean, bread crumb, breadcrumb, broth, caper, cashew, cereal, chickpea,
     coconut milk, couscous, crushed tomato, dressing, gnocchi, granola, hazelnut, honey, jam, jelly, ketchup, lasagna,
@@ -28,7 +28,9 @@ export const AISLE_WORDS = {
     granola bar, juice, lemonade, popcorn, pretzel, seltzer, snack, soda, tea, water, wine`,
   Frozen:
     "edamame, fish finger, fish stick, fries, ice, ice cream, nugget, pastry, pea, pizza, popsicle, waffle",
-  Household: `bag, bandage, battery, bleach, cat food, cleaner, conditioner, deodorant, detergent, diaper, dog food,
-    floss, foil, kitchen roll, light bulb, litter, lotion, napkin, nappy, paper, plastic wrap, razor, shampoo,
-    shaving cream, soap, sponge, sunscreen, tissue, toilet roll, toothbrush, toothpaste, towel, vitamin, wipe`,
+  Household: `bag, band aid, bandage, bandaid, battery, bleach, body wash, cat food, cleaner, conditioner,
+    deodorant, detergent, diaper, dog food, floss, foil, glue, ibuprofen, kitchen roll, light bulb, litter, lotion, medicine,
+    mouthwash, napkin, nappy, paper, paracetamol, plastic wrap, razor, sanitizer, shampoo, shaving cream, soap,
+    softener, sponge, sunscreen, tape, tissue, toilet roll, toothbrush, toothpaste, towel, tylenol, vitamin,
+    washing up liquid, wipe`,
 };

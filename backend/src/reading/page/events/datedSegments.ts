@@ -1,18 +1,17 @@
 import { countDaysBetween } from "@wrenhouse/domain";
-import { findDatePhrases, mergeWhens, removeDatePhrases, type When } from "../../dates";
-import { hasWord, MESSAGE_WORDS } from "../../prose/vocabulary";
+import { findDatePhrases, MAX_DAYS_AHEAD, mergeWhens, removeDatePhrases, type When } from "../../dates";
 import {
   createWordSet,
   getReferenceDay,
+  hasWord,
   pattern,
   splitWords,
   toAlternation,
   type ReadingContext,
 } from "../../text";
+import { MESSAGE_WORDS, PRELIMINARY_TIME_CUE } from "../../vocabulary";
 import type { Segment } from "../layout/segments";
 
-/** A date with no year that is further ahead than this is the one just past. */
-const MAX_DAYS_AHEAD = 305;
 const MINUTE_STEP = 5;
 
 const FILLER_WORDS = createWordSet(`
@@ -20,7 +19,7 @@ const FILLER_WORDS = createWordSet(`
   it, am, pm, presents, everyone, here, mon, tue, wed, thu, fri, sat, sun`);
 const DEADLINE_CUE = pattern`\b${toAlternation(`
   due, deadline, rsvp, r\\.s\\.v\\.p, by, before, until, regrets, closes?, ends, expires?, on sale`)}\b`;
-const PRELIMINARY_TIME_CUE = pattern`\b(?:doors|gates|arriv\w+|check-?in|registration|hours)\b`;
+const NON_START_TIME_CUE = pattern`${PRELIMINARY_TIME_CUE}|\bhours\b`;
 const ALTERNATIVE_DATE_CUE = pattern`\b(?:rain|snow|weather|back-?up) ?(?:date|day)\b|\bin case of\b`;
 
 export interface DatedSegment extends Segment {
@@ -38,8 +37,7 @@ export function annotateDates(segment: Segment, context: ReadingContext): DatedS
   const { text } = segment;
   const phrases = findDatePhrases(text, context);
   const mainPhrases = phrases.filter(
-    ({ startIndex }, index) =>
-      !PRELIMINARY_TIME_CUE.test(text.slice(phrases[index - 1]?.endIndex, startIndex)),
+    ({ startIndex }, index) => !NON_START_TIME_CUE.test(text.slice(phrases[index - 1]?.endIndex, startIndex)),
   );
   return {
     ...segment,

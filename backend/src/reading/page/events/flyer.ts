@@ -1,13 +1,13 @@
 import type { Proposal } from "@wrenhouse/domain";
-import { buildEventPayload, listDateWarnings, mergeWhens, type When } from "../../dates";
+import { applyImpliedPeriod, buildEventPayload, listDateWarnings, mergeWhens } from "../../dates";
 import { findMemberIds } from "../../names";
 import { findChildIds } from "../../prose/passage";
-import { EVENING_ACTIVITY } from "../../speech/vocabulary/activities";
 import { cleanTitle, pattern, type ReadingContext } from "../../text";
+import { namesEvent } from "../../vocabulary";
 import { findMinimum, getDistance } from "../layout/bounds";
 import { describeSource, joinTexts } from "../layout/segments";
 import { hasCalendarDate, isDeadline, listContentWords, type DatedSegment } from "./datedSegments";
-import { findHeadline, namesEvent, type Headline } from "./headline";
+import { findHeadline, type Headline } from "./headline";
 import { findPanel } from "./panels";
 import { findVenue } from "./venue";
 
@@ -77,8 +77,7 @@ function readEvent(
   const scheduleLines = [dateLine, timeLine, findWeekdayLine(dateLine, panel)].filter(
     (line) => line !== undefined,
   );
-  const impliedPeriod: When = EVENING_ACTIVITY.test(title) ? { dayPeriod: "evening" } : {};
-  const when = mergeWhens([...scheduleLines.map((line) => line.when), impliedPeriod]);
+  const when = applyImpliedPeriod(mergeWhens(scheduleLines.map((line) => line.when)), title);
 
   const memberIds = [...new Set(panel.flatMap(({ text }) => findChildIds(text, context)))];
   const sources = new Set([...(headline?.segments ?? []), ...scheduleLines, ...(venue?.segments ?? [])]);

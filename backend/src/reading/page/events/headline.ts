@@ -1,5 +1,5 @@
-import { containsWord, EVENT_NOUNS } from "../../prose/vocabulary";
 import { cleanTitle, pattern, splitWords, toAlternation } from "../../text";
+import { namesEvent } from "../../vocabulary";
 import { findMinimum, getMedian, getVerticalGap, groupStacks } from "../layout/bounds";
 import { estimateFontSize, type Segment } from "../layout/segments";
 import { isDeadline, listContentWords, type DatedSegment } from "./datedSegments";
@@ -30,10 +30,6 @@ export interface Headline {
   segments: Segment[];
   fontSize: number;
   venueName?: string;
-}
-
-export function namesEvent(text: string): boolean {
-  return containsWord(text, EVENT_NOUNS);
 }
 
 function getHeadlineText({ remainder }: DatedSegment): string {

@@ -1,5 +1,5 @@
-import { EVENT_NOUNS, hasWord, PLACE_NOUNS } from "../../prose/vocabulary";
 import { cleanTitle, pattern, splitWords, toAlternation } from "../../text";
+import { hasPlaceHead } from "../../vocabulary";
 import { findItemAbove, findMinimum, getDistance, getVerticalGap, isAbove } from "../layout/bounds";
 import type { Segment } from "../layout/segments";
 import type { DatedSegment } from "./datedSegments";
@@ -33,12 +33,8 @@ export function scoreVenue(segment: DatedSegment): number {
   const words = splitWords(text).map(({ folded }) => folded);
   if (words.length > MAX_VENUE_WORD_COUNT || NOT_A_VENUE.test(text)) return 0;
 
-  const placeIndex = words.findLastIndex((word) => hasWord(PLACE_NOUNS, word));
-  // The last noun decides: "School Fair" is an event, and "Concert Hall" is a place.
-  const namesPlace =
-    placeIndex >= 0 && placeIndex >= words.findLastIndex((word) => hasWord(EVENT_NOUNS, word));
   const placeScore = STREET_NUMBER.test(text) ? SCORES.address : SCORES.placeNoun;
-  return (namesPlace ? placeScore : 0) + (LEADING_PREPOSITION.test(text) ? SCORES.preposition : 0);
+  return (hasPlaceHead(words) ? placeScore : 0) + (LEADING_PREPOSITION.test(text) ? SCORES.preposition : 0);
 }
 
 function readVenueName(segment: DatedSegment): string {

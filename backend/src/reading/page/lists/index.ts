@@ -8,11 +8,11 @@ import {
 } from "../../dates";
 import { findMemberMentions, type MemberMention } from "../../names";
 import { cleanTitle, removeSpans, type ReadingContext } from "../../text";
-import { namesEvent } from "../events/headline";
+import { namesEvent, namesProduct } from "../../vocabulary";
 import { describeSource, type Segment } from "../layout/segments";
 import { readListHeading } from "./listHeadings";
 import { findListItems, isMajority, type ListItem } from "./listItems";
-import { namesProduct, startsWithVerb } from "./listLines";
+import { startsWithVerb } from "./listLines";
 
 const POINTS = /\(?\b(\d{1,3}) ?(?:points?|pts?|stars?)\b\)?/i;
 

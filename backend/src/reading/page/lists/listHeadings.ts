@@ -1,10 +1,12 @@
 import { findDatePhrases, mergeWhens, removeDatePhrases, type When } from "../../dates";
 import { findMemberMentions } from "../../names";
 import { createWordSet, removeSpans, splitWords, type ReadingContext } from "../../text";
+import { STORES } from "../../vocabulary";
 
-const SHOPPING_WORDS = createWordSet(`
-  shopping, grocery, groceries, buy, supermarket, store, market, costco, walmart, target, aldi, lidl, tesco,
-  kroger, safeway, produce, dairy, frozen, pantry, bakery`);
+const SHOPPING_WORDS = createWordSet(
+  "shopping, grocery, groceries, buy, produce, dairy, frozen, pantry, bakery",
+  STORES,
+);
 const TASK_WORDS = createWordSet(
   "do, dos, do's, todo, todos, chore, chores, job, jobs, task, tasks, errands, checklist",
 );

@@ -1,16 +1,10 @@
 import { findMemberIds } from "../../names";
 import type { ReadingContext } from "../../text";
+import { namesProduct } from "../../vocabulary";
 import { getMedian, groupColumns, groupRows } from "../layout/bounds";
 import { estimateFontSize, joinFragments, joinTexts, mergeSegments, type Segment } from "../layout/segments";
 import { readListHeading, type ListScope } from "./listHeadings";
-import {
-  hasListMarker,
-  isNumbered,
-  joinWrappedItems,
-  namesProduct,
-  removeMarker,
-  startsWithVerb,
-} from "./listLines";
+import { hasListMarker, isNumbered, joinWrappedItems, removeMarker, startsWithVerb } from "./listLines";
 
 const MIN_TITLE_PROMINENCE = 1.25;
 const COUNT_AND_UNIT = /^\d[\d./]* ?\p{L}+$/u;

@@ -1,7 +1,5 @@
-import { findAisle, parseShoppingLine, AISLES } from "@wrenhouse/domain";
-import { tagWords } from "../../speech/grammar";
-import { TASK_VERB } from "../../speech/vocabulary/activities";
-import { pattern, toAlternation } from "../../text";
+import { pattern, tagWords, toAlternation } from "../../text";
+import { namesProduct, TASK_VERB } from "../../vocabulary";
 import { getRight } from "../layout/bounds";
 import { mergeSegments, type Segment } from "../layout/segments";
 
@@ -26,10 +24,6 @@ export function startsWithVerb(text: string): boolean {
     STARTS_WITH_TASK_VERB.test(text) ||
     (text.includes(" ") && tagWords(text)[0]?.tags.has("Infinitive") === true)
   );
-}
-
-export function namesProduct(text: string): boolean {
-  return findAisle(parseShoppingLine(text), []) !== AISLES.at(-1);
 }
 
 /** In a numbered list, a leading number is a marker even where OCR lost its period. */

@@ -1,8 +1,8 @@
 import { findRecipeSection, findServings, removeListMarker } from "@wrenhouse/domain";
 import { pattern, splitWords, toAlternation } from "../../text";
+import { namesProduct } from "../../vocabulary";
 import { findItemAbove, getVerticalGap, groupStacks } from "../layout/bounds";
 import { mergeSegments, type Segment } from "../layout/segments";
-import { namesProduct } from "../lists/listLines";
 import { hasAmount } from "./quantities";
 
 const MAX_INGREDIENT_WORD_COUNT = 6;

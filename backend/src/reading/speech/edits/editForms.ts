@@ -1,8 +1,7 @@
 // The sentence forms of an edit. Group `target` describes the record, and group `value` its new values.
 import { pattern, toAlternation } from "../../text";
+import { DEFINITE_DETERMINER, SPOKEN_EVENT_NOUN } from "../../vocabulary";
 import { TIME_AMOUNT } from "../timeAmounts";
-import { EVENT_NOUN } from "../vocabulary/activities";
-import { DEFINITE_DETERMINER } from "../vocabulary/functionWords";
 
 const MOVE_VERB = toAlternation(
   "move, reschedule, push, change, shift, bump, postpone, switch, delay, bring, reassign, update",
@@ -21,7 +20,7 @@ export const CANCEL_FORMS = [
   pattern`^clear (?<target>.*\b(?:calendar|schedule)\b.*)`, // "clear my calendar"
   pattern`^take (?<target>.+ ${OFF_LIST}.*)`, // "take rice off the list"
   pattern`^(?<target>.+ )${PASSIVE_AUXILIARY} (?:cancell?ed|called off)(?<suffix>.*)`, // "piano got cancelled"
-  pattern`^(?<target>.*${EVENT_NOUN} )is off(?<suffix>.*)`, // "piano is off"
+  pattern`^(?<target>.*${SPOKEN_EVENT_NOUN} )is off(?<suffix>.*)`, // "piano is off"
 ];
 
 const RENAME_LATEST = pattern`(?:call|name) (?:it|that)|change the (?:name|title) to`;
@@ -38,7 +37,7 @@ export const MOVE_FORMS = [
   pattern`^${MOVE_VERB} (?<target>.+) (?:to|until|till|for) (?<value>.+)`, // "move the trip to Ohio to May"
   pattern`^(?<target>.+?) (?:${REPORTED_MOVE}|is now) (?<value>.+)`, // "piano got moved to 4"
   pattern`^(?<target>.+?) is (?<value>.+) (?:now|instead)$`, // "piano is at 4 now"
-  pattern`^make (?<target>the .*${EVENT_NOUN}) (?<value>\d.*)`, // "make the lesson 4"
+  pattern`^make (?<target>the .*${SPOKEN_EVENT_NOUN}) (?<value>\d.*)`, // "make the lesson 4"
 ];
 
 const CORRECTION_MARKERS = pattern`(?:${toAlternation("no, nope, wait, sorry, actually")}\b[, ]*)*`;

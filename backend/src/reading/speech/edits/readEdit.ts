@@ -1,4 +1,5 @@
 import { cleanTitle, pattern, toAlternation } from "../../text";
+import { SPOKEN_EVENT_NOUN } from "../../vocabulary";
 import {
   annotateTranscript,
   DATE,
@@ -13,7 +14,6 @@ import { classifyClause } from "../items/classifyClause";
 import { REMINDER_CUE, NOTE_CUE } from "../items/cues";
 import { readItems } from "../items/readItems";
 import { readReference } from "../questions/readReference";
-import { EVENT_NOUN } from "../vocabulary/activities";
 import { AMENDMENT_OPENING, CANCEL_FORMS, EDIT_VERB, MOVE_FORMS, RENAME_FORM } from "./editForms";
 import { hasChanges, readChanges } from "./readChanges";
 
@@ -39,7 +39,7 @@ function readCancellation(clause: Clause): SpeechIntent | undefined {
     /^(?:cancel|remove)\b/i.test(clause.text) &&
     target.terms.length > 0 &&
     !target.kind &&
-    !EVENT_NOUN.test(text);
+    !SPOKEN_EVENT_NOUN.test(text);
   const fallbackItems = mayBeNewTask ? readItems(clause, "task") : undefined;
   return {
     type: "cancel",

@@ -1,9 +1,16 @@
-import { capitalize, pattern, splitWords, toAlternation, type ReadingContext, type Word } from "../../text";
+import {
+  capitalize,
+  hasTag,
+  pattern,
+  splitWords,
+  toAlternation,
+  type ReadingContext,
+  type Word,
+} from "../../text";
 import { annotateTranscript, listEntities } from "../clause";
 import { opensRequest } from "../clauseBoundaries";
 import { stripCourtesies } from "../cleanUp/courtesies";
 import { normalizeTranscript } from "../cleanUp/normalizeTranscript";
-import { hasTag } from "../grammar";
 import { isQuestion } from "../questions/isQuestion";
 
 /** "No, not the ". */

@@ -1,9 +1,7 @@
 import { joinAlternatives, pattern, toAlternation } from "../../text";
+import { DEFINITE_DETERMINER, SPOKEN_EVENT_NOUN } from "../../vocabulary";
 import { getPoints, getWhen, MEMBER, removeDetails, type Clause } from "../clause";
 import type { SpokenKind } from "../intents";
-import { EVENT_NOUN, FACT_NOUN } from "../vocabulary/activities";
-import { DEFINITE_DETERMINER } from "../vocabulary/functionWords";
-import { REMARK_PHRASE } from "../vocabulary/remarks";
 import * as cues from "./cues";
 import {
   isAppointment,
@@ -15,12 +13,13 @@ import {
   isToDo,
   type ClauseFeatures,
 } from "./kindPredicates";
+import { REMARK_PHRASE } from "./remarks";
 
 const POSITION_PREPOSITION = toAlternation("in, inside, under, behind, on top of, next to");
 const POSITION = pattern`${POSITION_PREPOSITION} (?:${DEFINITE_DETERMINER}|his|her)\b`;
 const STATED_FACT = joinAlternatives(
-  pattern`\b${FACT_NOUN}\b(?: \S+){0,5} (?:is|are)\b`, // "the code for the gate is"
-  pattern`\b${FACT_NOUN}\b:? \S*\d`, // "gate code 12"
+  pattern`\b${cues.FACT_NOUN}\b(?: \S+){0,5} (?:is|are)\b`, // "the code for the gate is"
+  pattern`\b${cues.FACT_NOUN}\b:? \S*\d`, // "gate code 12"
   pattern`\b(?:is|are) allergic to\b`,
   pattern`\bwears (?:a )?size\b`,
   pattern`\b(?:is|are|was)\b.*\d{4}`, // "the bike lock is 4821"
@@ -39,7 +38,7 @@ function isUndatedEvent({ words }: ClauseFeatures): boolean {
   return (
     cues.CALENDAR_CUE.test(words) ||
     /^add\b/i.test(words) ||
-    (EVENT_NOUN.test(words) && !REMARK_PHRASE.test(words))
+    (SPOKEN_EVENT_NOUN.test(words) && !REMARK_PHRASE.test(words))
   );
 }
 
@@ -57,7 +56,7 @@ const KIND_RULES: [SpokenKind, (features: ClauseFeatures) => boolean][] = [
   ["task", ({ words }) => cues.OBLIGATION_CUE.test(words) || cues.DELEGATION_CUE.test(words)],
   ["meal", isMeal],
   ["memory", ({ words, hasDate }) => STATED_FACT.test(words) && !hasDate],
-  ["reminder", ({ words }) => STARTS_WITH_REMEMBER.test(words) && !EVENT_NOUN.test(words)],
+  ["reminder", ({ words }) => STARTS_WITH_REMEMBER.test(words) && !SPOKEN_EVENT_NOUN.test(words)],
   ["event", ({ words, hasTime }) => hasTime && STARTS_WITH_BOOKING_VERB.test(words)],
   ["task", isToDo],
   ["event", isPlan],

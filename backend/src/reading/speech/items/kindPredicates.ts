@@ -1,11 +1,9 @@
-import { getReferenceDay, pattern, toAlternation } from "../../text";
+import { getReferenceDay, hasTag, pattern, tagWords, toAlternation } from "../../text";
+import { namesDish, namesProduct, SPOKEN_EVENT_NOUN, TASK_VERB } from "../../vocabulary";
 import { getWhen, hasDeadline, MEMBER, removeMatches, restoreText, type Clause } from "../clause";
-import { hasTag, tagWords } from "../grammar";
-import { EVENT_NOUN, SOCIAL_MEAL_WORD, TASK_VERB } from "../vocabulary/activities";
-import { REMARK_PHRASE } from "../vocabulary/remarks";
 import * as cues from "./cues";
 import { extractSubject } from "./itemSubject";
-import { namesDish, namesProduct } from "./shoppingItems";
+import { REMARK_PHRASE } from "./remarks";
 
 export interface ClauseFeatures {
   clause: Clause;
@@ -23,6 +21,10 @@ const STARTS_WITH_ADD_VERB = pattern`^(?:${cues.ADD_VERB}|book|plan|arrange)\b`;
 /** "Drive Sam to", "take the dog to". */
 const TRANSPORT = pattern`(?:take|drive|bring) (?:${cues.PEOPLE}|the \w+) to`;
 const ATTENDANCE = pattern`\b(?:be at|attend|go to|meet|${TRANSPORT})\b`;
+/** With these, a meal is an event and not a dish: "team lunch". */
+const SOCIAL_MEAL_WORD = toAlternation(`with, at, out, over, coming, meet, meeting, reservations?,
+  party, date, team, work, family, birthday, anniversary, club, duty, money, church, school, business, awards,
+  rehearsal, hosting, going, joining, here, home, table, christmas, thanksgiving, easter`);
 const SOCIAL_MEAL = pattern`\b${SOCIAL_MEAL_WORD}\b|${MEMBER}`;
 const FUNCTION_WORD = toAlternation(
   "it, that, this, is, not, no, you, i, we, am, are, something, anything, nothing",
@@ -58,7 +60,7 @@ function isImperative(text: string): boolean {
   return (
     verb?.tags.has("Infinitive") === true &&
     takesObject &&
-    !EVENT_NOUN.test(text) &&
+    !SPOKEN_EVENT_NOUN.test(text) &&
     !REMARK_PHRASE.test(text)
   );
 }
@@ -75,7 +77,10 @@ export function isMeal({ clause, words, hasDate, hasTime }: ClauseFeatures): boo
   if (namesDish(dish)) return cues.COOKING_CUE.test(words) || (!hasTime && dish.split(" ").length <= 3);
   // A dish that no list knows still takes no article: "we are having pierogi", but "we are having a party".
   const namesOccasion =
-    hasTime || SOCIAL_MEAL.test(dish) || EVENT_NOUN.test(dish) || /\b(?:an?|the|my|our)\b/i.test(words);
+    hasTime ||
+    SOCIAL_MEAL.test(dish) ||
+    SPOKEN_EVENT_NOUN.test(dish) ||
+    /\b(?:an?|the|my|our)\b/i.test(words);
   return cues.COOKING_CUE.test(words) && !namesOccasion;
 }
 
@@ -83,7 +88,9 @@ export function isPurchase({ clause, words, hasDate }: ClauseFeatures): boolean 
   if (cues.SHORTAGE_CUE.test(words)) return true;
   if (cues.NEED_CUE.test(words)) {
     const lastWord = extractSubject(clause, "shopping").split(" ").at(-1) ?? "";
-    return namesProduct(words) || !(hasDate || EVENT_NOUN.test(lastWord) || /^i\b.* an? /i.test(words));
+    return (
+      namesProduct(words) || !(hasDate || SPOKEN_EVENT_NOUN.test(lastWord) || /^i\b.* an? /i.test(words))
+    );
   }
   if (hasDate) return false;
   if (cues.PURCHASE_CUE.test(words) && /\bbuy (?!an? |.* for )/i.test(words)) return true;
@@ -97,7 +104,7 @@ export function isAppointment({ clause, words, hasDate, hasTime }: ClauseFeature
   if (hasDeadline(clause)) return false;
   return (
     (hasTime && ATTENDANCE.test(words)) ||
-    (hasDate && EVENT_NOUN.test(words) && (STARTS_WITH_ADD_VERB.test(words) || ATTENDANCE.test(words)))
+    (hasDate && SPOKEN_EVENT_NOUN.test(words) && (STARTS_WITH_ADD_VERB.test(words) || ATTENDANCE.test(words)))
   );
 }
 
@@ -116,8 +123,8 @@ export function isPlan(features: ClauseFeatures): boolean {
   if (!hasDate || EMPTY_SUBJECT.test(words)) return false;
   const [{ day }, today] = [getWhen(clause), getReferenceDay(clause.context)];
   if (STARTS_WITH_ADD_VERB.test(words) || cues.BACK_REFERENCE.test(words)) return true;
-  if ((day && day < today) || (isRemark(clause) && !(hasTime && EVENT_NOUN.test(words)))) return false;
-  return hasTime || EVENT_NOUN.test(words) || day !== today || !hasTag(restoreText(clause), "Verb");
+  if ((day && day < today) || (isRemark(clause) && !(hasTime && SPOKEN_EVENT_NOUN.test(words)))) return false;
+  return hasTime || SPOKEN_EVENT_NOUN.test(words) || day !== today || !hasTag(restoreText(clause), "Verb");
 }
 
 /** "The list" is the shopping list, unless it is a member's or the entry is something to do. */

@@ -1,6 +1,6 @@
 import { cleanTitle, joinAlternatives, pattern, toAlternation } from "../../text";
+import { DEFINITE_DETERMINER } from "../../vocabulary";
 import { DATE, MEMBER, restoreText, type Clause } from "../clause";
-import { DEFINITE_DETERMINER } from "../vocabulary/functionWords";
 
 const LOCATION_PREPOSITION = joinAlternatives(
   pattern`\b(?:over )?at`,

@@ -1,8 +1,7 @@
-import { pattern } from "../../text";
+import { pattern, tagWords } from "../../text";
+import { TASK_VERB } from "../../vocabulary";
 import { getPoints, getWhen, removeMatches, restoreTitle, type Clause } from "../clause";
-import { tagWords } from "../grammar";
 import type { SpokenItem } from "../intents";
-import { TASK_VERB } from "../vocabulary/activities";
 import { PASSIVE_OBLIGATION, PEOPLE } from "./cues";
 import { extractSubject, REASON } from "./itemSubject";
 import { listAssignees, TRAILING_ASSIGNEE } from "./people";

@@ -1,11 +1,10 @@
 import { addDays } from "@wrenhouse/domain";
 import { ORDINAL_SUFFIX } from "../../dates/calendarDays";
 import { cleanTitle, pattern, toAlternation } from "../../text";
+import { SPOKEN_EVENT_NOUN, THIRD_PERSON_PRONOUN } from "../../vocabulary";
 import { getMemberIds, type Clause } from "../clause";
 import { opensRequest } from "../clauseBoundaries";
 import type { SpokenItem } from "../intents";
-import { EVENT_NOUN } from "../vocabulary/activities";
-import { THIRD_PERSON_PRONOUN } from "../vocabulary/functionWords";
 import { classifyClause } from "./classifyClause";
 import { readItems } from "./readItems";
 
@@ -21,7 +20,7 @@ const POSSESSIVE_PRONOUN = pattern`\b(?:his|her(?= (?!${WORD_AFTER_OBJECT})\w))\
 function continuesKind(clause: Clause, previous: SpokenItem): boolean {
   if (opensRequest(clause) || previous.kind === "shopping" || previous.kind === "memory") return false;
   const ownKind = classifyClause(clause);
-  if (ownKind === "event") return !EVENT_NOUN.test(clause.text);
+  if (ownKind === "event") return !SPOKEN_EVENT_NOUN.test(clause.text);
   return ownKind === undefined || (ownKind === "task" && previous.kind === "reminder");
 }
 

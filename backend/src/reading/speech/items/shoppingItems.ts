@@ -1,35 +1,16 @@
 import { parseShoppingLine } from "@wrenhouse/domain";
-import { createWordSet, foldText, pattern, splitWords } from "../../text";
-import {
-  COMPOUND_PRODUCTS,
-  COUNTED_PRODUCTS,
-  DISHES,
-  PRODUCT_FORMS,
-  UNCOUNTED_PRODUCTS,
-} from "../vocabulary/groceries";
+import { createWordSet, foldText, pattern } from "../../text";
+import { COMPOUND_PRODUCTS, namesProduct, PRODUCT_FORMS, UNCOUNTED_PRODUCTS } from "../../vocabulary";
 
 const SEPARATORS = createWordSet("and, also, plus, then, oh, &");
 const LINKING_WORDS = createWordSet("of, for, with, in, on, size, number, double, triple, half, kids, the");
 const AMOUNT_START = /^(?:\d+|an?|some|more)$/;
 const VAGUE_AMOUNT = pattern`^(?:(?:some|more|the|any|new|another|maybe|like|a few|an?(?= new)|get|buy|grab) )+`;
 
-function isProduct(word: string): boolean {
-  return UNCOUNTED_PRODUCTS.has(word) || COUNTED_PRODUCTS.has(word);
-}
-
-export function namesProduct(text: string): boolean {
-  return splitWords(text).some(({ folded }) => isProduct(folded));
-}
-
-export function namesDish(text: string): boolean {
-  const lastWord = splitWords(text).at(-1)?.folded ?? "";
-  return DISHES.has(lastWord) || isProduct(lastWord) || (PRODUCT_FORMS.has(lastWord) && namesProduct(text));
-}
-
 function endsItem(word: string, nextWord: string): boolean {
   if (LINKING_WORDS.has(word) || COMPOUND_PRODUCTS.has(`${word} ${nextWord}`)) return false;
   if (LINKING_WORDS.has(nextWord) && !["half", "double", "triple"].includes(nextWord)) return false;
-  const isUnit = parseShoppingLine(`2 ${word} ${nextWord}`).unit !== null && !isProduct(word);
+  const isUnit = parseShoppingLine(`2 ${word} ${nextWord}`).unit !== null && !namesProduct(word);
   if (/[^su']s$/.test(word)) return !isUnit;
   return UNCOUNTED_PRODUCTS.has(word) && (AMOUNT_START.test(nextWord) || !PRODUCT_FORMS.has(nextWord));
 }

@@ -1,6 +1,5 @@
-import { joinAlternatives, pattern, toAlternation } from "../../text";
+import { joinAlternatives, pattern, tagWords, toAlternation } from "../../text";
 import { DATE, MEMBER, POINTS, type Clause } from "../clause";
-import { tagWords } from "../grammar";
 import { classifyClause } from "./classifyClause";
 import * as cues from "./cues";
 import { extractSubject } from "./itemSubject";

@@ -1,6 +1,7 @@
 import { findRecipesForDish, MINUTE_MS, parseShoppingLine, toFoodKey, toInstant } from "@wrenhouse/domain";
 import type { DraftPayload, DraftWarning, Proposal } from "@wrenhouse/domain";
 import {
+  applyImpliedPeriod,
   buildEventPayload,
   buildReminderPayload,
   buildTaskPayload,
@@ -12,7 +13,6 @@ import {
 import { MONTH, ORDINAL_SUFFIX } from "../../dates/calendarDays";
 import { getReferenceDay, pattern, type ReadingContext } from "../../text";
 import type { SpokenItem, SpokenKind } from "../intents";
-import { EVENING_ACTIVITY, USUALLY_EVENING_ACTIVITY } from "../vocabulary/activities";
 
 export interface ProposalContext extends ReadingContext {
   listRecipes: () => { id: string; title: string }[];
@@ -27,18 +27,13 @@ export const DATE_FIELDS: Partial<Record<string, string>> = {
 };
 
 const DATE_OR_TIME = pattern`\b${MONTH} \d\d?${ORDINAL_SUFFIX}?\b|\b\d\d:\d\d\b`;
-const LAST_LIKELY_EVENING_HOUR = 8;
 
 /** Settles what only the subject can: "dinner at 7" is in the evening, and a reminder "for 10 minutes" is a timer. */
 function refineWhen({ kind, title, when }: SpokenItem, context: ReadingContext): When {
   if (kind === "reminder" && when.durationMinutes && !when.time && !when.day && !when.repeat) {
     return toWhen(toInstant(context.referenceMs + when.durationMinutes * MINUTE_MS), context.timeZone);
   }
-  if (!when.time || when.dayPeriod) return when;
-  const isEvening =
-    EVENING_ACTIVITY.test(title) ||
-    (USUALLY_EVENING_ACTIVITY.test(title) && when.time.hour <= LAST_LIKELY_EVENING_HOUR);
-  return isEvening ? { ...when, dayPeriod: "evening" } : when;
+  return applyImpliedPeriod(when, title);
 }
 
 /** Uses a recipe only if it has the dish's exact name or is the only one that fits. */

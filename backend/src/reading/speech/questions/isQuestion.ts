@@ -1,8 +1,8 @@
 import { joinAlternatives, pattern, toAlternation } from "../../text";
+import { DEFINITE_DETERMINER, QUESTION_WORD } from "../../vocabulary";
 import { DATE, MEMBER, removeDetails, type Clause } from "../clause";
 import { stripCourtesies } from "../cleanUp/courtesies";
-import { FACT_NOUN } from "../vocabulary/activities";
-import { DEFINITE_DETERMINER, QUESTION_WORD } from "../vocabulary/functionWords";
+import { FACT_NOUN } from "../items/cues";
 
 const COLLECTION_NAME = toAlternation(`schedule, agenda, calendar, plans, events, appointments, chores, tasks,
   reminders, menu, meal plan, points, list, shopping list, grocery list, to[ -]?do list`);

@@ -1,15 +1,14 @@
 import { stemmer } from "stemmer";
-import { foldText, parseWordList, WORD_PATTERN } from "../../text";
-import { tagWords, type TaggedWord } from "../grammar";
+import { foldText, parseWordList, tagWords, WORD_PATTERN, type TaggedWord } from "../../text";
+import { SPOKEN_EVENT_NOUN } from "../../vocabulary";
 import type { SearchTerm } from "../intents";
-import { EVENT_NOUN } from "../vocabulary/activities";
 import {
   GENERIC_EVENT_WORDS,
   PROPERTY_FORMS,
   UNSEARCHED_WORDS,
   RELATED_WORDS,
   SYNONYM_GROUPS,
-} from "../vocabulary/searchWords";
+} from "./searchWords";
 
 const MAX_TERM_COUNT = 12;
 const OPTIONAL_TAGS = ["Verb", "Adverb", "Preposition", "Conjunction", "Determiner", "Expression"];
@@ -47,7 +46,7 @@ function listSearchWords(text: string): string[] {
 /** The word before outweighs the tag: "we meeting" holds a verb, and "the alarm" a noun. */
 function isOptional({ text, tags }: TaggedWord, previousWord: string): boolean {
   if (/^(?:i|we|they)$/.test(previousWord)) return true;
-  if (/^(?:the|my|our|an?|.*'s)$/.test(previousWord) || EVENT_NOUN.test(text)) return false;
+  if (/^(?:the|my|our|an?|.*'s)$/.test(previousWord) || SPOKEN_EVENT_NOUN.test(text)) return false;
   return OPTIONAL_TAGS.some((tag) => tags.has(tag));
 }
 

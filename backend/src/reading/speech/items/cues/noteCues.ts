@@ -1,6 +1,11 @@
 import { joinAlternatives, pattern, toAlternation } from "../../../text";
 import { INTO, OWNER } from "./sharedPhrases";
 
+/** Nouns whose value is worth remembering, as in "the gate code is 1234". */
+export const FACT_NOUN =
+  toAlternation(`code, passcode, password, pin, combination, combo, number, size, address,
+  username, login, plate, blood type, teacher, pediatrician, dose, dosage, name, confirmation, email, id, model`);
+
 /** Follows "don't forget" in "don't forget the gate code is 12", but not in "don't forget to pay". */
 const BEFORE_FACT = String.raw`(?= (?:(?!to )\S+ ){1,5}(?:is|are) )`;
 const NOTE_VERB = toAlternation("make, take, add, save, create, leave, keep, new");

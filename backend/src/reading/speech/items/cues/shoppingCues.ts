@@ -1,11 +1,9 @@
 import { joinAlternatives, pattern, toAlternation } from "../../../text";
+import { STORES, THIRD_PERSON_PRONOUN } from "../../../vocabulary";
 import { DATE } from "../../clause";
-import { THIRD_PERSON_PRONOUN } from "../../vocabulary/functionWords";
 import { ADD_VERB, INTO, OWNER, PEOPLE } from "./sharedPhrases";
 
-const STORE = toAlternation(
-  "store, shop, shops, supermarket, grocery store, market, costco, target, walmart, aldi, tesco, trader joe's",
-);
+const STORE = toAlternation(STORES);
 const SHOPPING_WORD = toAlternation("shopping, grocery, groceries, food");
 const SHOPPING_LIST_NAME = joinAlternatives(
   pattern`(?:${SHOPPING_WORD}|${STORE}) (?:shopping )?(?:list|cart|order)`, // "grocery list"

@@ -1,6 +1,6 @@
 import { joinAlternatives, pattern, toAlternation } from "../../../text";
+import { THIRD_PERSON_PRONOUN } from "../../../vocabulary";
 import { MEMBER } from "../../clause";
-import { THIRD_PERSON_PRONOUN } from "../../vocabulary/functionWords";
 import { CALENDAR_CUE, NOTE_CUE, PEOPLE } from "../cues";
 import { LEADING_ADD_VERB, LEADING_CONNECTORS, ONTO_MEMBERS, type Wording } from "./wording";
 

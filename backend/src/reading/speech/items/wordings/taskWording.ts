@@ -1,6 +1,6 @@
 import { joinAlternatives, pattern } from "../../../text";
+import { THIRD_PERSON_PRONOUN } from "../../../vocabulary";
 import { MEMBER } from "../../clause";
-import { THIRD_PERSON_PRONOUN } from "../../vocabulary/functionWords";
 import {
   ANY_LIST_CUE,
   DELEGATION_CUE,

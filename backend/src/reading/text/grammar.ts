@@ -1,5 +1,5 @@
 import type nlp from "compromise/two";
-import { loadOnFirstUse } from "../text";
+import { loadOnFirstUse } from "./lazyLibrary";
 
 const getCompromise = loadOnFirstUse<typeof nlp>("compromise/two");
 

@@ -1,4 +1,5 @@
-import { createWordSet } from "../../text";
+import { isKnownProduct, listPhrases, toFoodTerms } from "@wrenhouse/domain";
+import { createWordSet, splitWords } from "../text";
 
 /** Products that are named in the singular. In a list with no commas, one of these or a plural ends an item. */
 export const UNCOUNTED_PRODUCTS =
@@ -13,13 +14,6 @@ export const UNCOUNTED_PRODUCTS =
   sauce, sausage, seltzer, shampoo, shrimp, soap, soda, softener, soup, spaghetti, spinach, spray, squash, steak, stock,
   sugar, sunscreen, syrup, tape, tea, tofu, toothpaste, tuna, turkey, tylenol, vinegar, wash, water, watermelon, wine,
   wrap, yeast, yoghurt, yogurt, zucchini`);
-
-export const COUNTED_PRODUCTS =
-  createWordSet(`almonds, apples, avocados, bagels, bags, bananas, bandaids, bars,
-  batteries, beans, berries, biscuits, blueberries, bulbs, buns, carrots, cheerios, cherries, chips, cookies, crackers,
-  crisps, cucumbers, diapers, eggs, grapes, lemons, lentils, limes, muffins, mushrooms, napkins, nappies, noodles, nuts,
-  oats, olives, onions, oranges, peaches, pears, peas, peppers, pickles, pods, potatoes, pretzels, raisins, raspberries,
-  sausages, snacks, sponges, strawberries, tissues, tomatoes, tortillas, towels, vitamins, waffles, wipes`);
 
 /** Nouns that continue the singular product before them: "chicken broth", "coffee filters". */
 export const PRODUCT_FORMS =
@@ -38,7 +32,17 @@ export const COMPOUND_PRODUCTS = createWordSet(`cream cheese, cheddar cheese, fe
   sports drinks, salad greens, pepperoni pizza, cheese pizza, cheese crackers, mac and cheese, macaroni and cheese,
   half and half, salt and vinegar, sweet and sour, pork and beans, cookies and cream`);
 
-export const DISHES = createWordSet(`bolognese, burgers, burritos, casserole, chili, chilli, curry, dumplings,
+const DISHES = createWordSet(`bolognese, burgers, burritos, casserole, chili, chilli, curry, dumplings,
   enchiladas, fajitas, fry, hamburgers, kebabs, lasagna, lasagne, leftovers, meatballs, meatloaf, nachos, omelets,
   omelettes, paella, pancakes, pie, pizza, quesadillas, quiche, ramen, ravioli, ribs, risotto, roast, sandwiches, stew,
   sushi, tacos, takeaway, takeout, toast, wraps, ziti`);
+
+/** Whether `text` holds the name of anything that has an aisle. */
+export function namesProduct(text: string): boolean {
+  return listPhrases(toFoodTerms(text)).some(isKnownProduct);
+}
+
+export function namesDish(text: string): boolean {
+  const lastWord = splitWords(text).at(-1)?.folded ?? "";
+  return DISHES.has(lastWord) || namesProduct(PRODUCT_FORMS.has(lastWord) ? text : lastWord);
+}

@@ -1,4 +1,4 @@
-import { toAlternation } from "../../text";
+import { toAlternation } from "../text";
 
 export const DEFINITE_DETERMINER = toAlternation("the, my, our");
 export const THIRD_PERSON_PRONOUN = toAlternation("he, she, they");

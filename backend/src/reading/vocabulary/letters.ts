@@ -1,0 +1,25 @@
+import { createWordSet } from "../text";
+
+/** Verbs that put their subject on a date. */
+export const SCHEDULING_VERBS = createWordSet(`
+  is, are, be, begin, begins, start, starts, run, runs, meets, held, hosted, happen, happens, happening, take,
+  takes, kick, kicks, off, up, opens, resume, resumes, returns, moves, falls, scheduled, planned, booked,
+  confirmed, set, coming, departs, leaves`);
+
+export const PAPERWORK_NOUNS = createWordSet("form, log, packet, sheet, slip, waiver");
+
+export const PAYMENT_NOUNS = createWordSet(`
+  amount, balance, bill, cost, deposit, dues, fee, installment, instalment, invoice, minimum, money, payment,
+  premium, rent, tax, total, tuition`);
+
+/** Words of subjects and headings that describe the message rather than what it is about. */
+export const MESSAGE_WORDS = createWordSet(`
+  a, about, action, ahead, alert, all, an, announcement, are, at, available, been, booked, calendar, canceled,
+  cancellation, cancelled, change, changed, coming, confirm, confirmation, confirmed, courtesy, date, detail,
+  don't, due, enrolled, enrollment, event, few, for, forget, friendly, from, fyi, glance, has, heads,
+  important, info, information, invitation, invite, invited, is, it's, join, key, looking, mark, message,
+  month, moved, needed, new, news, newsletter, next, note, notice, notification, now, of, on, our, please,
+  postponed, question, quick, ready, receipt, registered, registration, remember, reminder, required,
+  rescheduled, rsvp, save, schedule, scheduled, set, sign, signed, signup, soon, tba, tbd, thank, the, thing,
+  this, to, up, upcoming, update, updated, urgent, us, we're, weekly, welcome, what's, you, you're,
+  your`);
