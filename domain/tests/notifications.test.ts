@@ -100,6 +100,16 @@ test("only the nearest 45 are scheduled", () => {
   expect([fireTimes.length, fireTimes.at(-1)]).toEqual([45, "2027-03-18T15:00:00.000Z"]);
 });
 
+test("a distant event with a long offset is among the nearest of a full schedule", () => {
+  const reminders = Array.from({ length: 45 }, () => createReminder());
+  const event = buildRecord(eventCollection, {
+    title: "Passports expire",
+    start: "2027-04-07T15:30:00Z",
+    reminderMinutes: 28 * 24 * 60,
+  });
+  expect(planFor(dana, { reminders, events: [event] }).scheduled[0].title).toBe("Passports expire");
+});
+
 test("a kind that is switched off is left out", () => {
   expect(listFireTimes({ reminders: [createReminder()], disabledKinds: ["reminders"] })).toEqual([]);
 });

@@ -5,9 +5,11 @@ import { findNextRepeat, reminderCollection, scheduleReminders } from "../remind
 import {
   addDays,
   combineDayAndTime,
+  DAY_MS,
   formatTime,
   getDayAt,
   getDayOf,
+  getDayStart,
   isDay,
   MINUTE_MS,
   type Day,
@@ -16,13 +18,14 @@ import type { NotificationSources, PlannedNotification } from "./notification";
 
 /** Android keeps 50 pending notifications for an app, and iOS 64. */
 const MAX_SCHEDULED_COUNT = 45;
-/** Long enough for an event's four-week offset. */
-const HORIZON_DAYS = 45;
+/** Tried in order until one fills the schedule, so that a busy family's distant days are never expanded. */
+const HORIZON_DAY_COUNTS = [2, 10, 45];
 /** When something that has a day but no time is announced. */
 const ALL_DAY_ALERT_TIME = "09:00";
 
 type Planning = NotificationSources & { today: Day };
-type Candidate = Omit<PlannedNotification, "id">;
+/** The body is built only for the candidates that are kept, because formatting a time is slow on a phone. */
+type Candidate = Omit<PlannedNotification, "id" | "body"> & { getBody: () => string };
 
 function getAlertTime(dayOrInstant: string, timeZone: string): number {
   return Date.parse(
@@ -46,15 +49,17 @@ function buildBody(
   return [...details, others.map((member) => member.displayName).join(", ")].filter(Boolean).join(" · ");
 }
 
-function planReminders(planning: Planning): Candidate[] {
+function planReminders(planning: Planning, dayCount: number): Candidate[] {
   const { today, family } = planning;
+  // The extra day covers an instant whose UTC date is later than its date in the zone.
+  const latestDay = addDays(today, dayCount + 1);
   const ownReminders = planning.reminders.filter((reminder) =>
     isAddressedToMember(planning, reminder.memberIds),
   );
   return scheduleReminders(ownReminders, today, family.timeZone).flatMap((reminder) => {
     const dueTimes = new Set(reminder.isDone || reminder.dueAt === null ? [] : [reminder.dueAt]);
     let repeat = findNextRepeat(reminder, today, family.timeZone);
-    while (repeat !== null && repeat < addDays(today, HORIZON_DAYS)) {
+    while (repeat !== null && repeat < latestDay) {
       dueTimes.add(repeat);
       repeat = findNextRepeat(reminder, getDayOf(repeat, family.timeZone), family.timeZone);
     }
@@ -62,40 +67,40 @@ function planReminders(planning: Planning): Candidate[] {
       kind: "reminders",
       fireAtMs: getAlertTime(dueAt, family.timeZone),
       title: reminder.title,
-      body: buildBody(planning, reminder.memberIds, "Reminder"),
+      getBody: () => buildBody(planning, reminder.memberIds, "Reminder"),
       link: { collectionName: reminderCollection.name, recordId: reminder.id },
     }));
   });
 }
 
-function planEvents(planning: Planning): Candidate[] {
-  const { today, family } = planning;
-  return listOccurrences(planning.events, createDayRange(today, HORIZON_DAYS), family.timeZone).flatMap(
-    (occurrence) => {
-      if (occurrence.reminderMinutes === null || !isAddressedToMember(planning, occurrence.memberIds))
-        return [];
-      const fireAtMs =
-        getAlertTime(occurrence.start, family.timeZone) - occurrence.reminderMinutes * MINUTE_MS;
-      const timeText = formatTimeSpan(occurrence, getDayAt(fireAtMs, family.timeZone), family);
-      return {
-        kind: "events",
-        fireAtMs,
-        title: occurrence.title,
-        body: buildBody(planning, occurrence.memberIds, timeText, occurrence.location),
-        link: {
-          collectionName: eventCollection.name,
-          recordId: occurrence.id,
-          originalDay: occurrence.originalDay,
-        },
-      };
-    },
-  );
+function planEvents(planning: Planning, dayCount: number): Candidate[] {
+  const { today, family, events } = planning;
+  const maxReminderMinutes = events.reduce((max, event) => Math.max(max, event.reminderMinutes ?? 0), 0);
+  // The extra day covers a clock change between a notification and its event.
+  const range = createDayRange(today, dayCount + Math.ceil((maxReminderMinutes * MINUTE_MS) / DAY_MS) + 1);
+  return listOccurrences(events, range, family.timeZone).flatMap((occurrence) => {
+    if (occurrence.reminderMinutes === null || !isAddressedToMember(planning, occurrence.memberIds))
+      return [];
+    const fireAtMs = getAlertTime(occurrence.start, family.timeZone) - occurrence.reminderMinutes * MINUTE_MS;
+    const timeText = formatTimeSpan(occurrence, getDayAt(fireAtMs, family.timeZone), family);
+    return {
+      kind: "events",
+      fireAtMs,
+      title: occurrence.title,
+      getBody: () => buildBody(planning, occurrence.memberIds, timeText, occurrence.location),
+      link: {
+        collectionName: eventCollection.name,
+        recordId: occurrence.id,
+        originalDay: occurrence.originalDay,
+      },
+    };
+  });
 }
 
-function planTasks(planning: Planning): Candidate[] {
+function planTasks(planning: Planning, dayCount: number): Candidate[] {
   const { today, family } = planning;
   // Compared as strings with a day of slack, which is much cheaper than converting thousands of times to the zone.
-  const [earliestDay, latestDay] = [addDays(today, -1), addDays(today, HORIZON_DAYS)];
+  const [earliestDay, latestDay] = [addDays(today, -1), addDays(today, dayCount + 1)];
   return planning.tasks.flatMap((task) => {
     const { dueAt, assigneeId } = task;
     if (dueAt === null || dueAt < earliestDay || dueAt > latestDay) return [];
@@ -104,11 +109,8 @@ function planTasks(planning: Planning): Candidate[] {
       kind: "tasks",
       fireAtMs: getAlertTime(dueAt, family.timeZone),
       title: task.title,
-      body: buildBody(
-        planning,
-        [assigneeId],
-        isDay(dueAt) ? "Due today" : `Due at ${formatTime(dueAt, family)}`,
-      ),
+      getBody: () =>
+        buildBody(planning, [assigneeId], isDay(dueAt) ? "Due today" : `Due at ${formatTime(dueAt, family)}`),
       link: { collectionName: taskCollection.name, recordId: task.id },
     };
   });
@@ -135,8 +137,35 @@ function planApprovals({ currentMember, members, tasks, rewards, redemptions }: 
   return [...finishedTasks, ...requests].map((approval) => ({
     ...approval,
     kind: "approvals",
-    body: "Waiting for your approval",
+    getBody: () => "Waiting for your approval",
   }));
+}
+
+function selectEnabled({ disabledKinds }: Planning, candidates: Candidate[]): Candidate[] {
+  return candidates.filter(({ kind }) => !disabledKinds.includes(kind));
+}
+
+/** The result is complete for `dayCount` days, the first of which is today, and may hold some later candidates. */
+function listCandidates(planning: Planning, dayCount: number): Candidate[] {
+  const candidates = [planReminders, planEvents, planTasks].flatMap((planKind) =>
+    planKind(planning, dayCount),
+  );
+  return selectEnabled(planning, candidates).filter(({ fireAtMs }) => fireAtMs > planning.nowMs);
+}
+
+function listNearestCandidates(planning: Planning): Candidate[] {
+  let candidates: Candidate[] = [];
+  for (const dayCount of HORIZON_DAY_COUNTS) {
+    candidates = listCandidates(planning, dayCount);
+    const horizonMs = Date.parse(getDayStart(addDays(planning.today, dayCount), planning.family.timeZone));
+    if (candidates.filter(({ fireAtMs }) => fireAtMs < horizonMs).length >= MAX_SCHEDULED_COUNT) break;
+  }
+  return candidates.sort((left, right) => left.fireAtMs - right.fireAtMs).slice(0, MAX_SCHEDULED_COUNT);
+}
+
+function buildNotification({ getBody, ...candidate }: Candidate): PlannedNotification {
+  const id = `${candidate.kind}.${candidate.link.recordId}.${candidate.fireAtMs}`;
+  return { ...candidate, id, body: getBody() };
 }
 
 /**
@@ -148,18 +177,8 @@ export function planNotifications(sources: NotificationSources): {
   approvals: PlannedNotification[];
 } {
   const planning = { ...sources, today: getDayAt(sources.nowMs, sources.family.timeZone) };
-  const isEnabled = ({ kind }: Candidate) => !sources.disabledKinds.includes(kind);
-  const assignId = (candidate: Candidate) => ({
-    ...candidate,
-    id: `${candidate.kind}.${candidate.link.recordId}.${candidate.fireAtMs}`,
-  });
-
-  const scheduled = [...planReminders(planning), ...planEvents(planning), ...planTasks(planning)]
-    .filter((candidate) => isEnabled(candidate) && candidate.fireAtMs > sources.nowMs)
-    .sort((left, right) => left.fireAtMs - right.fireAtMs)
-    .slice(0, MAX_SCHEDULED_COUNT);
   return {
-    scheduled: scheduled.map(assignId),
-    approvals: planApprovals(planning).filter(isEnabled).map(assignId),
+    scheduled: listNearestCandidates(planning).map(buildNotification),
+    approvals: selectEnabled(planning, planApprovals(planning)).map(buildNotification),
   };
 }
