@@ -7,7 +7,7 @@ import {
 } from "@wrenhouse/client";
 import {
   browserSecretStorage,
-  nativeSecretStorage,
+  createNativeSecretStorage,
   type SecretStorage,
 } from "@wrenhouse/client/src/platform";
 import type { Clock } from "@wrenhouse/domain";
@@ -27,7 +27,7 @@ export function createDevice(serverUrl: string): Device {
     clock: Date,
     transport: createAxiosTransport(serverUrl),
     connectSocket: createSocketConnector(serverUrl),
-    secretStorage: Platform.OS === "web" ? browserSecretStorage : nativeSecretStorage,
+    secretStorage: Platform.OS === "web" ? browserSecretStorage : createNativeSecretStorage(AsyncStorage),
     cacheStorage: AsyncStorage,
   };
 }

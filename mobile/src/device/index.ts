@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAxiosTransport, createSocketConnector } from "@wrenhouse/client";
-import { browserSecretStorage, nativeSecretStorage } from "@wrenhouse/client/src/platform";
+import { browserSecretStorage, createNativeSecretStorage } from "@wrenhouse/client/src/platform";
 import type { Clock } from "@wrenhouse/domain";
 import { getRandomBytes } from "expo-crypto";
 import type { ComponentType } from "react";
@@ -42,7 +43,7 @@ export function createDevice(serverUrl: string) {
     connectSocket: createSocketConnector(serverUrl),
     lifecycle: createLifecycle(serverUrl, isBrowser),
     storage: isBrowser ? createBrowserStorage() : nativeStorage,
-    secretStorage: isBrowser ? browserSecretStorage : nativeSecretStorage,
+    secretStorage: isBrowser ? browserSecretStorage : createNativeSecretStorage(AsyncStorage),
     instanceLock: isBrowser ? browserInstanceLock : nativeInstanceLock,
     dialogs: isBrowser ? createBrowserDialogs() : nativeDialogs,
     notifications: isBrowser ? createBrowserNotifications(clock) : createNativeNotifications(clock),
