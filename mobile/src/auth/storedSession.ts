@@ -25,6 +25,11 @@ export async function readStoredSession(secretStorage: SecretStorage): Promise<S
   return JSON.parse((await secretStorage.get(SESSION_KEY)) ?? "null") as StoredSession | null;
 }
 
+/** Tells a sign-out from other unmounts: Android also unmounts the app whenever it destroys its activity. */
+export async function hasSessionEnded(secretStorage: SecretStorage, memberId: string): Promise<boolean> {
+  return (await readStoredSession(secretStorage))?.membership?.memberId !== memberId;
+}
+
 export function writeStoredSession(
   secretStorage: SecretStorage,
   session: StoredSession | null,

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { NotificationKind } from "@wrenhouse/domain";
 import { useEffect } from "react";
-import { activeScheduler } from "../notifications/backgroundSync";
+import { mountedApp } from "../notifications/mountedApp";
 import { readNotificationSetting, writeNotificationSetting } from "../notifications/notificationSettings";
 import { useDevice } from "./useDevice";
 import { useSyncEngine } from "./useSyncEngine";
@@ -19,7 +19,7 @@ export function useNotificationSettings() {
   // The user may come back from changing the permission in the system's settings.
   useEffect(() => lifecycle.onResume(() => void refetch()), [lifecycle, refetch]);
 
-  const applyChange = () => Promise.all([refetch(), activeScheduler.current?.refresh()]);
+  const applyChange = () => Promise.all([refetch(), mountedApp.getState().scheduler?.refresh()]);
 
   return {
     settings,

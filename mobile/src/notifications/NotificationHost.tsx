@@ -1,15 +1,17 @@
 import { HOUR_MS } from "@wrenhouse/domain";
 import { useEffect, useEffectEvent } from "react";
-import { readStoredSession } from "../auth/storedSession";
+import { hasSessionEnded } from "../auth/storedSession";
 import { showBanner } from "../components/Banner";
 import { dismissAllToasts, showErrorToast } from "../components/toasts";
 import { createTimerChannel } from "../device/notifications/timerChannel";
 import { useDevice } from "../hooks/useDevice";
 import { useOpenRecord } from "../hooks/useOpenRecord";
 import { useSyncEngine } from "../hooks/useSyncEngine";
-import { activeScheduler } from "./backgroundSync";
+import { mountedApp } from "./mountedApp";
 import { NotificationScheduler } from "./notificationScheduler";
 
+/** Keeps planning out of start-up. A phone still holds the previous schedule meanwhile. */
+const FIRST_REFRESH_DELAY_MS = 2000;
 /** Gathers a burst of changes into one refresh, and keeps planning out of the frame that paints a tap. */
 const REFRESH_DELAY_MS = 500;
 
@@ -24,18 +26,30 @@ export function NotificationHost() {
       showBanner(title, body, () => openRecord(link)),
     );
     const scheduler = new NotificationScheduler(device, engine, bannerChannel);
-    activeScheduler.current = scheduler;
+    mountedApp.setState({ scheduler });
 
-    let refreshTimer: ReturnType<typeof setTimeout> | undefined;
-    function requestRefresh() {
+    let refreshTimer: ReturnType<typeof setTimeout> | undefined = setTimeout(
+      refreshNow,
+      FIRST_REFRESH_DELAY_MS,
+    );
+    function refreshNow() {
       clearTimeout(refreshTimer);
-      refreshTimer = setTimeout(() => void scheduler.refresh().catch(showErrorToast), REFRESH_DELAY_MS);
+      refreshTimer = undefined;
+      if (scheduler.isStale()) scheduler.refresh().catch(showErrorToast);
     }
-    requestRefresh();
-    const refillTimer = setInterval(requestRefresh, HOUR_MS);
+    function requestRefresh() {
+      refreshTimer ??= setTimeout(refreshNow, REFRESH_DELAY_MS);
+    }
+    function invalidateSchedule() {
+      scheduler.markStale();
+      requestRefresh();
+    }
+
+    const refillTimer = setInterval(invalidateSchedule, HOUR_MS);
     const unsubscribeFunctions = [
       engine.views.subscribe(requestRefresh),
-      device.lifecycle.onResume(requestRefresh),
+      device.lifecycle.onResume(invalidateSchedule),
+      device.lifecycle.onSuspend(refreshNow),
       device.notifications.onOpen((link) => openRecord(link)),
     ];
 
@@ -43,13 +57,12 @@ export function NotificationHost() {
       clearTimeout(refreshTimer);
       clearInterval(refillTimer);
       for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-      activeScheduler.current = undefined;
+      mountedApp.setState({ scheduler: undefined });
       void bannerChannel.replaceSchedule([]);
       dismissAllToasts();
-      // Android also unmounts the app when its activity closes, and then the schedule must stay.
-      void readStoredSession(device.secretStorage).then((session) =>
-        session?.membership?.memberId === engine.identity.memberId ? undefined : scheduler.cancel(),
-      );
+      void hasSessionEnded(device.secretStorage, engine.identity.memberId).then(async (hasEnded) => {
+        if (hasEnded) await scheduler.cancel();
+      });
     };
   }, [device, engine]);
 

@@ -10,12 +10,15 @@ import {
   taskCollection,
 } from "@wrenhouse/domain";
 import type { PlannedNotification } from "@wrenhouse/domain";
+import { shallow } from "zustand/vanilla/shallow";
 import type { Device } from "../device";
 import type { NotificationChannel } from "../device/notifications/notifications";
 import type { SyncEngine } from "../offline/syncEngine";
 import { readNotificationSetting, writeNotificationSetting } from "./notificationSettings";
 
 const SOURCE_COLLECTIONS = [
+  familyCollection,
+  memberCollection,
   eventCollection,
   taskCollection,
   reminderCollection,
@@ -26,6 +29,8 @@ const SOURCE_COLLECTIONS = [
 /** Keeps the device's notifications equal to what the member's cached records call for. */
 export class NotificationScheduler {
   private scheduledFingerprint = "";
+  /** The views that the last plan was built from. A view keeps its identity until its records change. */
+  private plannedViews: unknown[] = [];
   private isCancelled = false;
 
   /** `bannerChannel` takes over while the system's permission is denied. A background run has none. */
@@ -35,13 +40,25 @@ export class NotificationScheduler {
     private readonly bannerChannel?: NotificationChannel,
   ) {}
 
+  /** Returns whether a record that notifications depend on has changed since the last refresh. */
+  isStale(): boolean {
+    return !shallow(this.plannedViews, this.getSourceViews());
+  }
+
+  /** For when something other than the records may have changed: the time, the permission or the phone's zone. */
+  markStale(): void {
+    this.plannedViews = [];
+  }
+
   readonly refresh = coalesceRuns(async () => {
     const plan = this.isCancelled ? { scheduled: [], approvals: [] } : await this.buildPlan();
     if (!plan) return;
     const { notifications } = this.device;
     const permission = await notifications.getPermission();
 
-    const fingerprint = JSON.stringify([permission, plan.scheduled]);
+    // On iOS notifee schedules by the phone's wall-clock time, so every trigger is wrong after a change of zone.
+    const { timeZone } = this.device.getRegionalSettings();
+    const fingerprint = JSON.stringify([permission, timeZone, plan.scheduled]);
     if (fingerprint !== this.scheduledFingerprint) {
       await notifications.replaceSchedule(permission.isGranted ? plan.scheduled : []);
       await this.bannerChannel?.replaceSchedule(permission.isGranted ? [] : plan.scheduled);
@@ -59,7 +76,11 @@ export class NotificationScheduler {
   async cancel(): Promise<void> {
     this.isCancelled = true;
     await this.refresh();
-    await this.device.notifications.dismissDelivered?.();
+    await this.device.notifications.dismissDue?.();
+  }
+
+  private getSourceViews() {
+    return SOURCE_COLLECTIONS.map((collection) => this.engine.views.getView(collection));
   }
 
   /** Returns undefined until the records have loaded, because an empty plan would cancel real notifications. */
@@ -68,12 +89,9 @@ export class NotificationScheduler {
     const disabledKinds = await readNotificationSetting(storage, "disabledKinds");
     const family = views.getView(familyCollection).recordsById.get(identity.familyId);
     const currentMember = views.getView(memberCollection).recordsById.get(identity.memberId);
-    if (
-      !family ||
-      !currentMember ||
-      !SOURCE_COLLECTIONS.every((collection) => views.getView(collection).isLoaded)
-    )
-      return undefined;
+    const sourceViews = this.getSourceViews();
+    this.plannedViews = sourceViews;
+    if (!family || !currentMember || !sourceViews.every((view) => view.isLoaded)) return undefined;
     return planNotifications({
       nowMs: this.device.clock.now(),
       family,

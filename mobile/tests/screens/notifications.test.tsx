@@ -4,9 +4,14 @@ import notifee, {
   AuthorizationStatus,
   EventType,
 } from "@notifee/react-native";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { HOUR_MS, MINUTE_MS, noteCollection, taskCollection } from "@wrenhouse/domain";
 import { defineTask } from "expo-task-manager";
+import { AppState } from "react-native";
+import { App } from "../../src/App";
+import { createNativeNotifications } from "../../src/device/notifications/nativeNotifications";
 import { registerBackgroundSync } from "../../src/notifications/backgroundSync";
+import { mountedApp } from "../../src/notifications/mountedApp";
 import { createNodeTransport } from "../support/nodeTransport";
 import { createFamily, renderApp } from "../support/renderApp";
 
@@ -24,22 +29,45 @@ function setExactAlarmSetting(alarm) {
   });
 }
 
+let nowMs;
+const clock = { now: () => nowMs };
+
 let parent;
 let task;
 beforeEach(async () => {
+  nowMs = Date.parse(DUE_AT) - HOUR_MS;
   triggersById.clear();
   notifee.createTriggerNotification.mockImplementation(async (notification, trigger) =>
     triggersById.set(notification.id, { ...notification, trigger }),
   );
   notifee.cancelTriggerNotification.mockImplementation(async (id) => triggersById.delete(id));
-  notifee.getTriggerNotificationIds.mockImplementation(async () => [...triggersById.keys()]);
+  notifee.getTriggerNotifications.mockImplementation(async () =>
+    [...triggersById.values()].map(({ trigger, ...notification }) => ({ notification, trigger })),
+  );
+  notifee.onBackgroundEvent.mockClear();
+  AppState.addEventListener.mockClear();
   setExactAlarmSetting(AndroidNotificationSetting.ENABLED);
   parent = await createFamily();
   task = await parent.post("/tasks", { title: "Pay the water bill", dueAt: DUE_AT });
 });
 
+function emitAppState(state) {
+  for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+    if (eventName === "change") listener(state);
+  }
+}
+
+const getScheduler = () => mountedApp.getState().scheduler;
+
 async function renderUntilScheduled(adapterOverrides = {}) {
-  const device = await renderApp(parent, adapterOverrides);
+  const device = await renderApp(parent, {
+    clock,
+    notifications: createNativeNotifications(clock),
+    ...adapterOverrides,
+  });
+  await waitFor(() => expect(getScheduler()).toBeDefined());
+  // Skips the start-up delay.
+  emitAppState("background");
   await waitFor(() => expect(listScheduledTitles()).toEqual(["Pay the water bill"]));
   return device;
 }
@@ -65,10 +93,69 @@ test("a task finished on another phone no longer alarms after a background run",
   expect(listScheduledTitles()).toEqual([]);
 });
 
+test("a background run sends no request of its own while the app is still loading", async () => {
+  const device = await renderUntilScheduled();
+  screen.unmount();
+  await parent.post(`/tasks/${task.id}/complete`);
+  const backgroundTransport = jest.fn(device.transport);
+  registerBackgroundSync({ ...device, transport: backgroundTransport });
+
+  // The run starts while the app reads its cache.
+  let backgroundRun;
+  function listKeys() {
+    backgroundRun ??= defineTask.mock.lastCall[1]();
+    return device.storage.listKeys();
+  }
+  render(<App device={{ ...device, storage: { ...device.storage, listKeys } }} />);
+  await screen.findByText("More");
+  await backgroundRun;
+  expect(listScheduledTitles()).toEqual([]);
+  expect(backgroundTransport).not.toHaveBeenCalled();
+});
+
+test.each([
+  { overdueMs: 5 * MINUTE_MS, expectedTitles: ["Pay the water bill"] },
+  { overdueMs: 2 * HOUR_MS, expectedTitles: [] },
+])(
+  "a refresh $overdueMs ms after an undelivered alarm leaves $expectedTitles",
+  async ({ overdueMs, expectedTitles }) => {
+    await renderUntilScheduled();
+    nowMs = Date.parse(DUE_AT) + overdueMs;
+    await getScheduler().refresh();
+    expect(listScheduledTitles()).toEqual(expectedTitles);
+  },
+);
+
+test("a change of the phone's zone creates the triggers again", async () => {
+  const regionalSettings = { timeZone: "America/Chicago", locale: "en-US" };
+  await renderUntilScheduled({ getRegionalSettings: () => regionalSettings });
+  notifee.createTriggerNotification.mockClear();
+  regionalSettings.timeZone = "America/Denver";
+  emitAppState("active");
+  await waitFor(() => expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(1));
+});
+
+test("leaving the app refreshes the schedule without waiting for a timer", async () => {
+  await renderUntilScheduled();
+  await parent.post(`/tasks/${task.id}/complete`);
+  await getScheduler().engine.pull([taskCollection]);
+  emitAppState("background");
+  await new Promise(setImmediate);
+  expect(listScheduledTitles()).toEqual([]);
+});
+
+test("a change to a collection that no notification reads leaves the plan current", async () => {
+  await renderUntilScheduled();
+  await parent.post("/notes", { text: "Locker code 4417" });
+  await getScheduler().engine.pull([noteCollection]);
+  expect(getScheduler().isStale()).toBe(false);
+});
+
 test("tapping a notification opens its record", async () => {
   await renderUntilScheduled();
   const [notification] = triggersById.values();
-  await notifee.onBackgroundEvent.mock.lastCall[0]({ type: EventType.PRESS, detail: { notification } });
+  const [[emitBackgroundEvent]] = notifee.onBackgroundEvent.mock.calls;
+  await emitBackgroundEvent({ type: EventType.PRESS, detail: { notification } });
   expect(await screen.findByRole("heading", { name: "Task" })).toBeOnTheScreen();
 });
 

@@ -6,8 +6,9 @@ import notifee, {
   EventType,
   TriggerType,
 } from "@notifee/react-native";
-import type { Event, Notification } from "@notifee/react-native";
-import type { Clock, PlannedNotification, RecordLink } from "@wrenhouse/domain";
+import type { Event, Notification, TimestampTrigger } from "@notifee/react-native";
+import { HOUR_MS, type Clock, type PlannedNotification, type RecordLink } from "@wrenhouse/domain";
+import { LIGHT_PALETTE } from "@wrenhouse/ui";
 import { Linking, Platform } from "react-native";
 import type { NotificationPermission, Notifications } from "./notifications";
 
@@ -17,6 +18,18 @@ const ANDROID_CHANNEL = {
   importance: AndroidImportance.HIGH,
   sound: "default",
 };
+
+const ANDROID_OPTIONS = {
+  channelId: ANDROID_CHANNEL.id,
+  // app.config.js adds this drawable. Android would draw the default, the launcher icon, as a blank shape.
+  smallIcon: "notification_icon",
+  color: LIGHT_PALETTE.accent,
+  // Without a press action, a tap does not open the app.
+  pressAction: { id: "default" },
+};
+
+/** Android delivers an inexact alarm within this time after it is due. */
+const MAX_ALARM_DELAY_MS = HOUR_MS;
 
 /** On Android, notifee renders a notification's text as HTML. */
 function escapeForAndroid(text: string): string {
@@ -29,8 +42,7 @@ function toNotifeeNotification({ id, title, body, link }: PlannedNotification): 
     title: escapeForAndroid(title),
     body: escapeForAndroid(body),
     data: { link: JSON.stringify(link) },
-    // Without a press action, a tap on Android does not open the app.
-    android: { channelId: ANDROID_CHANNEL.id, pressAction: { id: "default" } },
+    android: ANDROID_OPTIONS,
     ios: { sound: "default" },
   };
 }
@@ -43,16 +55,23 @@ async function getPermission(): Promise<NotificationPermission> {
   };
 }
 
+async function cancelTriggers(shouldCancel: (id: string, fireAtMs: number) => boolean): Promise<void> {
+  for (const { notification, trigger } of await notifee.getTriggerNotifications()) {
+    if (notification.id && shouldCancel(notification.id, (trigger as TimestampTrigger).timestamp))
+      await notifee.cancelTriggerNotification(notification.id);
+  }
+}
+
 /** Call this once, while the entry file loads: notifee needs its background handler by then. */
 export function createNativeNotifications(clock: Clock): Notifications {
   let openListener: ((link: RecordLink) => void) | undefined;
   let undeliveredLink: RecordLink | undefined;
-  let lastOpenedId: string | undefined;
+  const openedIds = new Set<string | undefined>();
 
-  // A tap that launches the app is reported both as an event and as the initial notification.
+  // A tap that launches the app is reported as an event, and again by each call of getInitialNotification.
   function openNotification(notification: Notification | undefined): void {
-    if (typeof notification?.data?.link !== "string" || notification.id === lastOpenedId) return;
-    lastOpenedId = notification.id;
+    if (typeof notification?.data?.link !== "string" || openedIds.has(notification.id)) return;
+    openedIds.add(notification.id);
     const link = JSON.parse(notification.data.link) as RecordLink;
     if (openListener) openListener(link);
     else undeliveredLink = link;
@@ -74,10 +93,12 @@ export function createNativeNotifications(clock: Clock): Notifications {
       page === "exactAlarms" ? notifee.openAlarmPermissionSettings() : Linking.openSettings(),
 
     async replaceSchedule(notifications) {
-      const staleIds = (await notifee.getTriggerNotificationIds()).filter(
-        (id) => !notifications.some((planned) => planned.id === id),
-      );
-      await Promise.all(staleIds.map((id) => notifee.cancelTriggerNotification(id)));
+      await cancelTriggers((id, fireAtMs) => {
+        // A trigger that is due has dropped out of the plan, but its alarm may not have been delivered yet.
+        const overdueMs = clock.now() - fireAtMs;
+        const isAwaitingDelivery = overdueMs >= 0 && overdueMs <= MAX_ALARM_DELAY_MS;
+        return !isAwaitingDelivery && !notifications.some((planned) => planned.id === id);
+      });
       await notifee.createChannel(ANDROID_CHANNEL);
       // Without the permission, notifee drops an exact alarm silently.
       const alarmType = (await getPermission()).isTimingExact
@@ -99,7 +120,10 @@ export function createNativeNotifications(clock: Clock): Notifications {
       await notifee.displayNotification(toNotifeeNotification(notification));
     },
 
-    dismissDelivered: () => notifee.cancelDisplayedNotifications(),
+    async dismissDue() {
+      await cancelTriggers((_id, fireAtMs) => fireAtMs <= clock.now());
+      await notifee.cancelDisplayedNotifications();
+    },
 
     onOpen(listener) {
       openListener = listener;

@@ -17,8 +17,8 @@ export interface Notifications extends NotificationChannel {
   requestPermission: () => Promise<void>;
   /** Absent in browsers, which do not let a page open their settings. */
   openSystemSettings?: (page: "notifications" | "exactAlarms") => Promise<void>;
-  /** Removes delivered notifications from the notification centre. Absent in browsers. */
-  dismissDelivered?: () => Promise<void>;
+  /** Removes the notifications whose time has come, whether delivered or still pending. Absent in browsers. */
+  dismissDue?: () => Promise<void>;
   /** Also reports a tap that launched the app. Returns the function that unsubscribes. */
   onOpen: (listener: (link: RecordLink) => void) => () => void;
 }
