@@ -4,7 +4,7 @@ import type { Transport } from "./transport";
 
 export function createAxiosTransport(serverUrl: string): Transport {
   const client = axios.create({ baseURL: serverUrl, allowAbsoluteUrls: false, validateStatus: () => true });
-  return async ({ method, path, body, headers, timeoutMs, signal, responseType, onUploadProgress }) => {
+  return async ({ method, path, body, headers, timeoutMs, signal, onUploadProgress }) => {
     const response = await client.request<unknown>({
       method,
       url: path,
@@ -12,7 +12,6 @@ export function createAxiosTransport(serverUrl: string): Transport {
       headers,
       timeout: timeoutMs,
       signal,
-      responseType,
       onUploadProgress: onUploadProgress && ((event) => onUploadProgress(event.progress ?? 0)),
     });
     return {

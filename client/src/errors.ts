@@ -22,6 +22,22 @@ export class ResponseError extends Error {
   }
 }
 
+/** A file transfer failed. `status` is set if the server answered with an error status. */
+export class DownloadError extends Error {
+  readonly status: number | undefined;
+
+  constructor(url: string, { status, cause }: { status?: number; cause?: unknown }) {
+    super(`The download of ${url} failed`, { cause });
+    this.status = status;
+  }
+}
+
+function describeDownloadError({ status }: DownloadError): string {
+  if (status === undefined) return "The download stopped. Check this device's free space and try again.";
+  if (status === 404) return "That file is no longer available.";
+  return "The server couldn't send the file. Please try again later.";
+}
+
 export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ResponseError && error.status === status;
 }
@@ -30,5 +46,6 @@ export function hasStatus(error: unknown, status: number): boolean {
 export function describeError(error: unknown): string {
   if (error instanceof ConnectionError) return `${NEEDS_CONNECTION}. Check your network and try again.`;
   if (error instanceof ResponseError) return Object.values(error.fields ?? {})[0] ?? error.message;
+  if (error instanceof DownloadError) return describeDownloadError(error);
   return "That didn't work on this device. Please try again.";
 }

@@ -5,7 +5,6 @@ export interface HttpRequest {
   headers?: Record<string, string>;
   timeoutMs?: number;
   signal?: AbortSignal;
-  responseType?: "blob";
   onUploadProgress?: (fraction: number) => void;
 }
 

@@ -10,7 +10,7 @@ import { useRecord } from "../../hooks/useRecords";
 
 export function PhotoActions({ photo, onBeforeDelete }: { photo: Photo; onBeforeDelete: () => void }) {
   const { currentMember, family } = useHousehold();
-  const downloadFile = useDownload();
+  const { downloadFile } = useDownload();
   const deleteWithUndo = useDeleteWithUndo();
   const fileName = `wrenhouse-${photo.kind}-${getDayOf(photo.createdAt, family.timeZone)}.jpg`;
 
@@ -24,7 +24,7 @@ export function PhotoActions({ photo, onBeforeDelete }: { photo: Photo; onBefore
       <IconButton
         icon="share-outline"
         label="Save or share"
-        onPress={() => downloadFile(photo.storagePath, fileName, "image/jpeg")}
+        onPress={() => downloadFile({ path: photo.storagePath, fileName, mimeType: "image/jpeg" })}
       />
       {canDeletePhoto(currentMember, photo) && (
         <IconButton icon="trash-outline" label="Delete" onPress={deletePhoto} />

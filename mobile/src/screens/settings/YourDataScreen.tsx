@@ -5,11 +5,11 @@ import { Notice } from "../../components/Notice";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { useDevice } from "../../hooks/useDevice";
-import { useDownload } from "../../hooks/useDownload";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSignOut } from "../../hooks/useSignOut";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 import { SubscriptionWarning } from "../plans/SubscriptionWarning";
+import { ExportButton } from "./ExportButton";
 
 function ActionCard({ title, message, children }: { title: string; message: string; children: ReactNode }) {
   return (
@@ -27,7 +27,6 @@ export function YourDataScreen({ navigation }: ScreenProps<"YourData">) {
   const { currentMember, members } = useHousehold();
   const { dialogs } = useDevice();
   const { signOutEverywhere, signOutWithRequest } = useSignOut();
-  const download = useDownload();
 
   async function deleteAccount() {
     const confirmation = {
@@ -45,11 +44,7 @@ export function YourDataScreen({ navigation }: ScreenProps<"YourData">) {
           title="Export"
           message="One zip file with your family's calendar, lists, notes, recipes and photos."
         >
-          <OnlineButton
-            label="Export everything"
-            icon="download-outline"
-            onPress={() => download("/export", "wrenhouse-export.zip", "application/zip")}
-          />
+          <ExportButton />
         </ActionCard>
       )}
       <ActionCard title="Lost a phone?" message="Sign out on every device, including this one.">
