@@ -6,6 +6,8 @@ const emitter = new EventEmitter();
 exports.ExpoSpeechRecognitionModule = {
   isRecognitionAvailable: () => true,
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  setAudioSessionActiveIOS: jest.fn(),
   start: jest.fn(),
   stop: () => emitter.emit("end", null),
   abort: () => emitter.emit("end", null),

@@ -10,6 +10,7 @@ import {
   type Tone,
 } from "@wrenhouse/ui";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import type { PressHandler } from "../hooks/useAsyncPress";
 import { Touchable } from "./Touchable";
 
@@ -23,6 +24,8 @@ interface Props {
 /** A tinted line of status, warning or error text. */
 export function Notice({ message, tone = "warning", icon = "alert-circle", onPress }: Props) {
   const { foreground, background } = TONES[tone];
+  const isError = tone === "danger";
+  useAnnouncement(isError && !onPress ? message : undefined);
   const style = [styles.notice, { backgroundColor: useTheme().colors[background] }];
   const content = (
     <>
@@ -35,7 +38,7 @@ export function Notice({ message, tone = "warning", icon = "alert-circle", onPre
 
   if (!onPress)
     return (
-      <View role={tone === "danger" ? "alert" : "status"} aria-live="polite" style={style}>
+      <View role={isError ? "alert" : "status"} aria-live={isError ? undefined : "polite"} style={style}>
         {content}
       </View>
     );

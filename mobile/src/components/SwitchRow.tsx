@@ -25,7 +25,8 @@ export function SwitchRow({ label, hint, value, onChange }: Props) {
         )}
       </Column>
       <Switch
-        aria-label={label}
+        // On a phone, Switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.outline, true: colors.accent }}

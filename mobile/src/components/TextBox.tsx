@@ -1,4 +1,4 @@
-import { createThemedStyles, RADIUS, SPACING, useTheme } from "@wrenhouse/ui";
+import { createThemedStyles, MAX_FONT_SCALE, RADIUS, SPACING, useTheme } from "@wrenhouse/ui";
 import type { Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { useDevice } from "../hooks/useDevice";
@@ -20,6 +20,7 @@ export function TextBox({ label, isInvalid, isInSheet, style, ...inputProps }: T
     <Input
       aria-label={label}
       placeholderTextColor={colors.secondary}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[styles.input, inputProps.multiline && styles.multiline, isInvalid && styles.invalid, style]}
     />

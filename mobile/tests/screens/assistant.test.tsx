@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { ExpoSpeechRecognitionModule as recognizerMock } from "expo-speech-recognition";
+import { AccessibilityInfo } from "react-native";
 import { createNodeTransport } from "../support/nodeTransport";
 import { createFamily, renderApp } from "../support/renderApp";
 
@@ -48,6 +49,45 @@ test("a request that times out after 30 seconds says so, and returns its text to
   expect(await screen.findByText(/That took too long/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("judo Monday");
   expect(failWithTimeout).toHaveBeenCalledWith(expect.objectContaining({ timeoutMs: 30_000 }));
+});
+
+async function startListening() {
+  recognizerMock.start.mockClear();
+  await userEvent.press(await openAssistant());
+  await waitFor(() => expect(recognizerMock.start).toHaveBeenCalled());
+}
+
+test.each(["Stop and send", "Close"])(
+  "%j releases iOS's audio session to other apps",
+  async (buttonLabel) => {
+    await startListening();
+    recognizerMock.setAudioSessionActiveIOS.mockClear();
+    await userEvent.press(screen.getByLabelText(buttonLabel));
+    await waitFor(() =>
+      expect(recognizerMock.setAudioSessionActiveIOS).toHaveBeenCalledWith(false, {
+        notifyOthersOnDeactivation: true,
+      }),
+    );
+  },
+);
+
+test("a granted permission is not requested again", async () => {
+  recognizerMock.getPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  recognizerMock.requestPermissionsAsync.mockClear();
+  await startListening();
+  expect(recognizerMock.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test("a reply is announced to the screen reader", async () => {
+  await openAssistant();
+  await userEvent.paste(screen.getByLabelText("Message"), "haircut on Friday");
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  await userEvent.press(await screen.findByLabelText("Send"));
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith("Here's an event.", {
+      queue: true,
+    }),
+  );
 });
 
 test("a refused permission says to type instead", async () => {

@@ -1,4 +1,5 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo, BackHandler } from "react-native";
 import { getEmailedCode, renderApp } from "../support/renderApp";
 
 async function submitEmail(email) {
@@ -15,6 +16,27 @@ async function submitCode(code) {
 test("a malformed address gets a message beside the field", async () => {
   await submitEmail("dana");
   expect(await screen.findByText("Enter an email address like name@example.com")).toBeOnTheScreen();
+});
+
+test("a field's error is announced to the screen reader", async () => {
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  await submitEmail("dana");
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      "Enter an email address like name@example.com",
+      { queue: true },
+    ),
+  );
+});
+
+test("Android's Back returns from the code to the email address", async () => {
+  const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+  await submitEmail("back-button@example.com");
+  await screen.findByText("Check your email");
+  await waitFor(() => expect(addBackListener).toHaveBeenCalled());
+  const [, pressBack] = addBackListener.mock.lastCall;
+  await act(pressBack);
+  expect(await screen.findByLabelText("Email address")).toHaveDisplayValue("back-button@example.com");
 });
 
 test("a wrong code stays on the code screen and says so", async () => {

@@ -2,6 +2,9 @@ import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { createThemedStyles } from "../theme/theme";
 import { TYPOGRAPHY, type ColorName } from "../theme/tokens";
 
+/** iOS would scale text up to 3.6 times, at which one word of a title is wider than a phone. Android stops at 2. */
+export const MAX_FONT_SCALE = 2;
+
 interface Props extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
@@ -12,6 +15,9 @@ export function Text({ variant = "body", color = "text", align, style, ...textPr
   const colorStyles = useColorStyles();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // On a phone, Text ignores aria-live.
+      accessibilityLiveRegion={textProps["aria-live"] === "polite" ? "polite" : undefined}
       {...textProps}
       style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
     />

@@ -1,6 +1,7 @@
 import { Text } from "@wrenhouse/ui";
 import type { ReactNode } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Column } from "../layout";
 
 export interface FieldProps<Values extends FieldValues> {
@@ -34,6 +35,7 @@ interface Props {
 
 /** A control with its label above it, and its error or hint below. */
 export function Field({ label, hint, error, children }: Props) {
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Text variant="smallLabel" color="secondary">

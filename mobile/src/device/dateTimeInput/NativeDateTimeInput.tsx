@@ -1,5 +1,15 @@
-import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { formatDay, formatTime, getDayOf, getWallTime, uses24HourClock } from "@wrenhouse/domain";
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from "@react-native-community/datetimepicker";
+import {
+  formatDay,
+  formatTime,
+  getDayOf,
+  getFirstWeekday,
+  getWallTime,
+  uses24HourClock,
+} from "@wrenhouse/domain";
 import { useTheme } from "@wrenhouse/ui";
 import { Platform } from "react-native";
 import { Button } from "../../components/Button";
@@ -30,6 +40,12 @@ export function NativeDateTimeInput({ mode, value, onChange, label, locale }: Da
       />
     );
   }
+  const androidProps = {
+    ...pickerProps,
+    is24Hour: uses24HourClock(locale),
+    // The picker numbers Sunday 0, where the ISO weekday is 7.
+    firstDayOfWeek: (getFirstWeekday(locale) % 7) as AndroidNativeProps["firstDayOfWeek"],
+  };
   const valueText =
     mode === "date"
       ? formatDay(value, locale, "withYear")
@@ -39,7 +55,7 @@ export function NativeDateTimeInput({ mode, value, onChange, label, locale }: Da
       label={valueText}
       accessibilityLabel={`${label}, ${valueText}`}
       variant="secondary"
-      onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: uses24HourClock(locale) })}
+      onPress={() => DateTimePickerAndroid.open(androidProps)}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { ExpoSpeechRecognitionModule, type ExpoSpeechRecognitionErrorCode } from "expo-speech-recognition";
+import { Platform } from "react-native";
 
 export type RecognitionFailure = "denied" | "unavailable" | "noSpeech" | "interrupted";
 
@@ -26,6 +27,16 @@ const FAILURES_BY_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, Recogniti
   "speech-timeout": "noSpeech",
 };
 
+/** Recognition activates iOS's audio session, which pauses other apps' audio, and the library never deactivates it. */
+function releaseAudioSession(): void {
+  if (Platform.OS !== "ios") return;
+  try {
+    ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+  } catch {
+    // iOS throws while the session is in use, as during a call. That must not cost the transcript.
+  }
+}
+
 function startSession({
   language,
   expectedWords,
@@ -36,6 +47,7 @@ function startSession({
   let finalSegments = "";
   let transcript = "";
   let failure: RecognitionFailure | undefined;
+  let isAborted = false;
 
   const subscriptions = [
     ExpoSpeechRecognitionModule.addListener("result", ({ results, isFinal }) => {
@@ -47,13 +59,11 @@ function startSession({
       failure = FAILURES_BY_CODE[error] ?? "interrupted";
     }),
     ExpoSpeechRecognitionModule.addListener("end", () => {
-      removeListeners();
-      onEnd(transcript, failure);
+      for (const subscription of subscriptions) subscription.remove();
+      releaseAudioSession();
+      if (!isAborted) onEnd(transcript, failure);
     }),
   ];
-  function removeListeners() {
-    for (const subscription of subscriptions) subscription.remove();
-  }
 
   ExpoSpeechRecognitionModule.start({
     lang: language,
@@ -65,7 +75,7 @@ function startSession({
   return {
     stop: () => ExpoSpeechRecognitionModule.stop(),
     abort() {
-      removeListeners();
+      isAborted = true;
       ExpoSpeechRecognitionModule.abort();
     },
   };
@@ -78,6 +88,8 @@ export function createSpeechRecognizer(isBrowser: boolean) {
       if (!ExpoSpeechRecognitionModule.isRecognitionAvailable()) return "unavailable";
       // A browser asks when recognition starts, and reports a refusal as an error event.
       if (isBrowser) return undefined;
+      // On Android even a request that is already granted opens a system activity, which can end the press on the mic.
+      if ((await ExpoSpeechRecognitionModule.getPermissionsAsync()).granted) return undefined;
       return (await ExpoSpeechRecognitionModule.requestPermissionsAsync()).granted ? undefined : "denied";
     },
     startSession,

@@ -7,6 +7,7 @@ import { Column } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { SheetScreen } from "../../components/SheetScreen";
 import type { RecognitionFailure } from "../../device/voice/speechRecognizer";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useDevice } from "../../hooks/useDevice";
 import { useIsOnline } from "../../hooks/useSyncEngine";
 import type { ScreenProps } from "../../navigation/screenRegistry";
@@ -44,6 +45,7 @@ export function AssistantSheet({ route }: ScreenProps<"Assistant">) {
   const dictation = useDictation(sendText);
   const { liveTranscript, failure } = dictation;
   const isIdle = pendingTranscript === null && liveTranscript === null;
+  useAnnouncement(failure && FAILURE_MESSAGES[failure]);
 
   const footer = (
     <>
@@ -88,7 +90,6 @@ export function AssistantSheet({ route }: ScreenProps<"Assistant">) {
         <Column
           gap="md"
           role="log"
-          aria-live="polite"
           onLayout={() => (exchanges.length > 0 || !isIdle) && scrollRef.current?.scrollToEnd()}
         >
           <ExchangeList exchanges={exchanges} onChoose={isIdle && isOnline ? conversation.send : undefined} />

@@ -2,6 +2,7 @@ import { createThemedStyles, RADIUS, SPACING, Text, useTheme } from "@wrenhouse/
 import { ActivityIndicator, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/layout";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 
 const BULLET = "• ";
 
@@ -17,6 +18,7 @@ export function SpeakerBubble({ text, isLive }: { text: string; isLive?: boolean
 
 export function ReplyBubble({ text }: { text: string }) {
   const styles = useStyles();
+  useAnnouncement(text);
   return (
     <View style={[styles.bubble, styles.reply]}>
       {text.split(/\n+/).map((line, index) => (

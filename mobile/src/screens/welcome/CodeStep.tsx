@@ -1,10 +1,12 @@
 import { codeVerificationSchema, SIGN_IN_CODE_LENGTH } from "@wrenhouse/domain";
+import { useEffect } from "react";
 import { Button } from "../../components/Button";
 import { FormError } from "../../components/form/FormError";
 import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { Row } from "../../components/layout";
 import { showToast } from "../../components/toasts";
+import { useDevice } from "../../hooks/useDevice";
 import { OnboardingLayout } from "./OnboardingLayout";
 
 interface Props {
@@ -16,6 +18,8 @@ interface Props {
 
 export function CodeStep({ email, onVerify, onResend, onChangeEmail }: Props) {
   const { control, submit, reset } = useSchemaForm(codeVerificationSchema, { email, code: "" }, onVerify);
+  const { lifecycle } = useDevice();
+  useEffect(() => lifecycle.onBackButton(onChangeEmail), [lifecycle, onChangeEmail]);
 
   async function resendCode() {
     await onResend();
