@@ -23,14 +23,19 @@ export interface FamilyScope extends AppContext {
   family: Family;
 }
 
+export interface KeyedRequest {
+  /** Set if the request carries an Idempotency-Key. */
+  idempotencyKeyHash?: string;
+}
+
 /** Work done by or for a member, under that member's access rules. */
-export interface Caller extends FamilyScope {
+export interface Caller extends FamilyScope, KeyedRequest {
   member: Member;
   /** When the member made the edit, in epoch milliseconds; never later than the server's clock. */
   editedAtMs: number;
 }
 
 /** A signed-in user, who may not have a family yet. */
-export interface AccountScope extends AppContext {
+export interface AccountScope extends AppContext, KeyedRequest {
   session: Session;
 }

@@ -1,17 +1,23 @@
 import type { Database } from "./database";
 
-export function findIdempotencyKey(database: Database, familyId: string, keyHash: string) {
-  const sql = "SELECT record_id AS recordId FROM idempotency_keys WHERE family_id = ? AND key_hash = ?";
-  return database.prepare<{ recordId: string | null }>(sql).get(familyId, keyHash);
+/** Returns the ids that were stored with the key, or undefined if the key is unused. */
+export function findIdempotencyKey(
+  database: Database,
+  familyId: string,
+  keyHash: string,
+): string[] | undefined {
+  const sql = "SELECT record_ids FROM idempotency_keys WHERE family_id = ? AND key_hash = ?";
+  const recordIds = database.prepare<string | null>(sql).pluck().get(familyId, keyHash);
+  return recordIds === null ? [] : recordIds?.split(" ");
 }
 
 export function insertIdempotencyKey(
   database: Database,
   familyId: string,
   keyHash: string,
-  recordId: string | null,
+  recordIds: string[],
 ): void {
   database
-    .prepare("INSERT INTO idempotency_keys (family_id, key_hash, record_id) VALUES (?, ?, ?)")
-    .run(familyId, keyHash, recordId);
+    .prepare("INSERT INTO idempotency_keys (family_id, key_hash, record_ids) VALUES (?, ?, ?)")
+    .run(familyId, keyHash, recordIds.length > 0 ? recordIds.join(" ") : null);
 }

@@ -1,6 +1,7 @@
 import { aiConsentRequestSchema } from "@wrenhouse/domain";
+import { familyRules } from "../services/family/familyRules";
 import { getAiServerHosts, saveAiConsent } from "../services/model/aiConsent";
-import { defineRoute } from "./route";
+import { defineCommand, defineRoute } from "./route";
 
 export const aiServerEndpoints = [
   defineRoute({
@@ -9,11 +10,12 @@ export const aiServerEndpoints = [
     access: "member",
     handle: ({ settings }) => getAiServerHosts(settings),
   }),
-  defineRoute({
+  defineCommand({
     method: "post",
     path: "/ai/consent",
     access: "parent",
     bodySchema: aiConsentRequestSchema,
-    handle: (caller, { body }) => saveAiConsent(caller, body),
+    rules: familyRules,
+    execute: (caller, { body }) => saveAiConsent(caller, body),
   }),
 ];

@@ -1,4 +1,5 @@
 import { voiceRequestSchema } from "@wrenhouse/domain";
+import { replayTurn } from "../services/assistant/repeatedTurns";
 import { respondToSpeech } from "../services/assistant/respondToSpeech";
 import { createDisconnectSignal } from "./disconnectSignal";
 import { defineRoute } from "./route";
@@ -10,5 +11,6 @@ export const assistantEndpoints = [
     access: "member",
     bodySchema: voiceRequestSchema,
     handle: (caller, { body, response }) => respondToSpeech(caller, body, createDisconnectSignal(response)),
+    replay: replayTurn,
   }),
 ];

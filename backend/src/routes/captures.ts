@@ -3,9 +3,11 @@ import { getUploadedImage, parseImageUpload } from "../middleware/imageUpload";
 import { assignDrafts } from "../services/capture/assignDrafts";
 import { capturePhoto } from "../services/capture/capturePhoto";
 import { captureRules } from "../services/capture/captureRules";
+import { draftRules } from "../services/drafts/draftRules";
 import { definePullRoute } from "./collectionRoutes";
 import { createDisconnectSignal } from "./disconnectSignal";
-import { defineRoute } from "./route";
+import { replayDrafts } from "./drafts";
+import { defineCommand, defineRoute } from "./route";
 
 export const captureEndpoints = [
   definePullRoute(captureRules),
@@ -18,12 +20,14 @@ export const captureEndpoints = [
     handle: async (caller, { body, request, response }) => ({
       drafts: await capturePhoto(caller, body, getUploadedImage(request), createDisconnectSignal(response)),
     }),
+    replay: replayDrafts,
   }),
-  defineRoute({
+  defineCommand({
     method: "post",
     path: "/drafts/assign",
     access: "adult",
     bodySchema: draftMembersSchema,
-    handle: (caller, { body }) => assignDrafts(caller, body),
+    rules: draftRules,
+    execute: (caller, { body }) => assignDrafts(caller, body),
   }),
 ];

@@ -13,7 +13,7 @@ import {
 import { connectionRules } from "../services/connections/connectionRules";
 import { clientIdSchema } from "../services/records/recordCommands";
 import { definePullRoute } from "./collectionRoutes";
-import { defineCommand, defineRoute, getIdempotencyKey } from "./route";
+import { createRecordReplay, defineCommand, defineRoute } from "./route";
 
 const oauthEndpoints = [
   defineRoute({
@@ -47,9 +47,8 @@ export const connectionEndpoints = [
     path: "/connections",
     access: "adult",
     bodySchema: clientIdSchema,
-    storesIdempotencyKey: true,
-    handle: (caller, { body, request }) =>
-      createConnection(caller, parseOrThrow(calendarSignInSchema, body), body, getIdempotencyKey(request)),
+    handle: (caller, { body }) => createConnection(caller, parseOrThrow(calendarSignInSchema, body), body),
+    replay: createRecordReplay(connectionRules),
   }),
   defineCommand({
     method: "patch",
@@ -72,6 +71,7 @@ export const connectionEndpoints = [
     access: "adult",
     bodySchema: calendarSignInSchema,
     handle: (caller, { id, body }) => reconnectConnection(caller, id, body),
+    replay: createRecordReplay(connectionRules),
   }),
   defineRoute({
     method: "delete",

@@ -3,7 +3,7 @@ import { dashboardRules } from "../services/dashboards/dashboardRules";
 import { getDashboardView } from "../services/dashboards/dashboardView";
 import { pairDashboard, startPairing } from "../services/dashboards/pairing";
 import { defineDeleteRoute, defineEditRoute, definePullRoute } from "./collectionRoutes";
-import { defineRoute, getIdempotencyKey } from "./route";
+import { createRecordReplay, defineRoute } from "./route";
 
 export const dashboardEndpoints = [
   definePullRoute(dashboardRules),
@@ -21,9 +21,8 @@ export const dashboardEndpoints = [
     path: "/dashboards",
     access: "adult",
     bodySchema: pairingRequestSchema,
-    storesIdempotencyKey: true,
-    handle: (caller, { body, clientAddress, request }) =>
-      pairDashboard(caller, body, clientAddress, getIdempotencyKey(request)),
+    handle: (caller, { body, clientAddress }) => pairDashboard(caller, body, clientAddress),
+    replay: createRecordReplay(dashboardRules),
   }),
   defineRoute({
     method: "get",

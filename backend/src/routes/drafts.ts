@@ -1,8 +1,15 @@
 import { draftConfirmationSchema } from "@wrenhouse/domain";
+import type { Caller } from "../context";
 import { confirmDraft, discardDraft } from "../services/drafts/decideDraft";
 import { draftRules } from "../services/drafts/draftRules";
+import { presentCurrentRecords } from "../services/records/idempotency";
 import { definePullRoute } from "./collectionRoutes";
 import { defineCommand } from "./route";
+
+/** The `replay` of a route that responds with `{ drafts }`. */
+export function replayDrafts(caller: Caller, draftIds: string[]) {
+  return { drafts: presentCurrentRecords(caller, draftRules, draftIds) };
+}
 
 export const draftEndpoints = [
   definePullRoute(draftRules),

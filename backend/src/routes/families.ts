@@ -1,7 +1,7 @@
 import { inviteRequestSchema, joinRequestSchema, newFamilySchema } from "@wrenhouse/domain";
 import { familyRules } from "../services/family/familyRules";
-import { createInvite, joinFamily } from "../services/family/invites";
-import { createFamily } from "../services/family/membership";
+import { createInvite, joinFamily, replayInvite } from "../services/family/invites";
+import { createFamily, getAccount } from "../services/family/membership";
 import { defineEditRoute, definePullRoute } from "./collectionRoutes";
 import { defineRoute } from "./route";
 
@@ -14,6 +14,7 @@ export const familyEndpoints = [
     access: "account",
     bodySchema: newFamilySchema,
     handle: (account, { body }) => createFamily(account, body),
+    replay: getAccount,
   }),
   defineRoute({
     method: "post",
@@ -21,6 +22,7 @@ export const familyEndpoints = [
     access: "adult",
     bodySchema: inviteRequestSchema,
     handle: (caller, { body }) => createInvite(caller, body),
+    replay: replayInvite,
   }),
   defineRoute({
     method: "post",
@@ -28,5 +30,6 @@ export const familyEndpoints = [
     access: "account",
     bodySchema: joinRequestSchema,
     handle: (account, { body, clientAddress }) => joinFamily(account, body, clientAddress),
+    replay: getAccount,
   }),
 ];

@@ -1,3 +1,4 @@
+import type { Caller } from "../context";
 import {
   authenticateFeed,
   disableFamilyFeed,
@@ -5,12 +6,26 @@ import {
   issueFeedAddress,
 } from "../services/calendar/feedAddress";
 import { buildFeedDocument } from "../services/calendar/feedDocument";
-import { defineRoute } from "./route";
+import { commitWithKey } from "../services/records/idempotency";
+import { defineRoute, type Route } from "./route";
+
+function defineFeedWrite(method: "post" | "delete", changeFeed: (caller: Caller) => unknown): Route {
+  return defineRoute({
+    method,
+    path: "/family-feed",
+    access: "adult",
+    handle(caller) {
+      commitWithKey(caller, () => void changeFeed(caller));
+      return getFamilyFeed(caller);
+    },
+    replay: getFamilyFeed,
+  });
+}
 
 export const familyFeedEndpoints = [
   defineRoute({ method: "get", path: "/family-feed", access: "adult", handle: getFamilyFeed }),
-  defineRoute({ method: "post", path: "/family-feed", access: "adult", handle: issueFeedAddress }),
-  defineRoute({ method: "delete", path: "/family-feed", access: "adult", handle: disableFamilyFeed }),
+  defineFeedWrite("post", issueFeedAddress),
+  defineFeedWrite("delete", disableFamilyFeed),
   defineRoute({
     method: "get",
     path: "/family-feed/:id/:signature.ics",

@@ -6,7 +6,7 @@ import { replaceInboxAddress } from "../services/inbox/inboxAddress";
 import { retryEmail } from "../services/inbox/parsingQueue";
 import { addSender, requestSenderCode, senderRules } from "../services/inbox/senders";
 import { defineDeleteRoute, definePullRoute } from "./collectionRoutes";
-import { defineCommand, defineRoute } from "./route";
+import { createRecordReplay, defineCommand, defineRoute } from "./route";
 
 export const inboxEndpoints = [
   definePullRoute(emailRules),
@@ -40,6 +40,7 @@ export const inboxEndpoints = [
     access: "adult",
     bodySchema: codeRequestSchema,
     handle: (caller, { body, clientAddress }) => requestSenderCode(caller, body.email, clientAddress),
+    replay: () => undefined,
   }),
   defineRoute({
     method: "post",
@@ -47,5 +48,6 @@ export const inboxEndpoints = [
     access: "adult",
     bodySchema: codeVerificationSchema,
     handle: (caller, { body, clientAddress }) => addSender(caller, body, clientAddress),
+    replay: createRecordReplay(senderRules),
   }),
 ];

@@ -1,11 +1,11 @@
-import { IMAGE_PATH_PREFIX, MINUTE_MS } from "@wrenhouse/domain";
-import express, { type Express, type Request, type RequestHandler } from "express";
+import { IDEMPOTENCY_KEY_HEADER, IMAGE_PATH_PREFIX, MINUTE_MS } from "@wrenhouse/domain";
+import express, { type Express, type RequestHandler } from "express";
 import { ipKeyGenerator, rateLimit } from "express-rate-limit";
-import type { AppContext } from "../context";
+import type { AccountScope, AppContext } from "../context";
 import { HttpError, parseOrThrow, RateLimitError } from "../errors";
 import { authenticateRequest, authorizeRequest } from "../middleware/access";
-import { ResponseCache } from "./responseCache";
-import { getIdempotencyKey, type Route } from "./route";
+import { ReplayGuard } from "../services/records/replayGuard";
+import type { Route, RouteInput } from "./route";
 
 const MAX_JSON_BODY = "1mb";
 /** Image reads are counted apart, so that scrolling through a large album cannot stop a device from syncing. */
@@ -41,19 +41,20 @@ function createRateLimiter(requestsPerMinute: number): RequestHandler {
   });
 }
 
-/** Public routes have no key, because their callers cannot be told apart. */
-function getResponseCacheKey(
-  route: Route,
-  request: Request,
-  deviceId: string | undefined,
-): string | undefined {
-  if (route.method === "get" || route.storesIdempotencyKey || deviceId === undefined) return undefined;
-  const idempotencyKey = getIdempotencyKey(request);
-  return idempotencyKey && `${deviceId} ${idempotencyKey}`;
-}
-
 function createHandler(context: AppContext, route: Route): RequestHandler {
-  const responseCache = new ResponseCache();
+  const replayGuard = new ReplayGuard();
+
+  function handleOrReplay(scope: AppContext, input: RouteInput<unknown, unknown>): unknown {
+    const { request } = input;
+    const header = request.get(IDEMPOTENCY_KEY_HEADER);
+    if (!header || !route.replay) return route.handle(scope, input);
+    // A key counts only for the method and path that it was sent with.
+    return replayGuard.runOnce(scope as AccountScope, `${request.method} ${request.path} ${header}`, {
+      run: (keyedScope) => route.handle(keyedScope, input),
+      replay: (keyedScope, recordIds) => route.replay?.(keyedScope, recordIds, input),
+    });
+  }
+
   return async (request, response) => {
     const scope = (response.locals.scope as AppContext | undefined) ?? context;
     const input = {
@@ -64,9 +65,7 @@ function createHandler(context: AppContext, route: Route): RequestHandler {
       request,
       response,
     };
-    const handleRequest = () => Promise.resolve(route.handle(scope, input));
-    const cacheKey = getResponseCacheKey(route, request, response.locals.deviceId as string | undefined);
-    const result = await (cacheKey ? responseCache.runOnce(cacheKey, handleRequest) : handleRequest());
+    const result = await handleOrReplay(scope, input);
     if (response.headersSent) return;
     if (result === undefined) response.status(204).end();
     else response.json(result);

@@ -6,7 +6,8 @@ import { renderStylePreview } from "../services/album/renderArtwork";
 import { uploadPhoto } from "../services/album/uploadPhoto";
 import { clientIdSchema } from "../services/records/recordCommands";
 import { defineDeleteRoute, definePullRoute } from "./collectionRoutes";
-import { defineRoute } from "./route";
+import { replayDrafts } from "./drafts";
+import { createRecordReplay, defineRoute } from "./route";
 
 export const photoEndpoints = [
   definePullRoute(photoRules),
@@ -18,6 +19,7 @@ export const photoEndpoints = [
     bodyParser: parseImageUpload,
     bodySchema: clientIdSchema,
     handle: (caller, { body, request }) => uploadPhoto(caller, getUploadedImage(request), body.id),
+    replay: createRecordReplay(photoRules),
   }),
   defineRoute({
     method: "get",
@@ -34,5 +36,6 @@ export const photoEndpoints = [
     access: "member",
     bodySchema: artworkRequestSchema,
     handle: async (caller, { body }) => ({ drafts: await proposeArtwork(caller, body) }),
+    replay: replayDrafts,
   }),
 ];

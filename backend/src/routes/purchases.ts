@@ -17,5 +17,6 @@ export const purchaseEndpoints = [
     access: "parent",
     bodySchema: z.object({ proof: z.string().min(1).max(MAX_PROOF_LENGTH) }),
     handle: (caller, { body }) => redeemPurchase(caller, body.proof),
+    replay: ({ family }) => ({ plan: family.plan }),
   }),
 ];

@@ -1,9 +1,10 @@
 import { ideaRequestSchema, recipeImportSchema } from "@wrenhouse/domain";
 import { importRecipe } from "../services/meals/importRecipe";
 import { recipeRules } from "../services/meals/recipeRules";
-import { suggestIdeas } from "../services/meals/suggestIdeas";
+import { replayIdeas, suggestIdeas } from "../services/meals/suggestIdeas";
 import { defineCollectionRoutes } from "./collectionRoutes";
 import { createDisconnectSignal } from "./disconnectSignal";
+import { replayDrafts } from "./drafts";
 import { defineRoute } from "./route";
 
 export const recipeEndpoints = [
@@ -14,6 +15,7 @@ export const recipeEndpoints = [
     access: "adult",
     bodySchema: recipeImportSchema,
     handle: async (caller, { body }) => ({ drafts: await importRecipe(caller, body.url) }),
+    replay: replayDrafts,
   }),
   defineRoute({
     method: "post",
@@ -21,5 +23,6 @@ export const recipeEndpoints = [
     access: "adult",
     bodySchema: ideaRequestSchema,
     handle: (caller, { body, response }) => suggestIdeas(caller, body, createDisconnectSignal(response)),
+    replay: (caller, draftIds, { body }) => replayIdeas(caller, body, draftIds),
   }),
 ];

@@ -1,9 +1,10 @@
-import { IDEMPOTENCY_KEY_HEADER, type Collection } from "@wrenhouse/domain";
+import type { Collection } from "@wrenhouse/domain";
 import type { Request, RequestHandler, Response } from "express";
 import type { z } from "zod";
+import type { Caller } from "../context";
 import type { Access, ScopeByAccess } from "../middleware/access";
 import type { CollectionRules } from "../services/records/collectionRules";
-import { runCommandOnce } from "../services/records/idempotency";
+import { commitWithKey, presentCurrentRecords } from "../services/records/idempotency";
 
 export interface RouteInput<Body, Query> {
   body: Body;
@@ -24,20 +25,19 @@ export interface Route<A extends Access = Access, Body = unknown, Query = unknow
   querySchema?: z.ZodType<Query>;
   /** Replaces the JSON parser, as for multipart uploads. It runs after the access check. */
   bodyParser?: RequestHandler;
-  /** Set if `handle` calls runCommandOnce. Otherwise a repeated Idempotency-Key gets the first response again. */
-  storesIdempotencyKey?: boolean;
   /** The result is sent as JSON. Undefined gives 204, unless the handler has written the response itself. */
   handle(scope: ScopeByAccess[A], input: RouteInput<Body, Query>): unknown;
+  /** Runs in place of `handle` for a repeated Idempotency-Key, with the ids that `handle` stored under that key. */
+  replay?(scope: ScopeByAccess[A], recordIds: string[], input: RouteInput<Body, Query>): unknown;
 }
 
 export function defineRoute<A extends Access, Body, Query>(route: Route<A, Body, Query>): Route {
   return route;
 }
 
-/** A key counts only for the method and path that it was sent with. */
-export function getIdempotencyKey(request: Request): string | undefined {
-  const header = request.get(IDEMPOTENCY_KEY_HEADER);
-  return header && `${request.method} ${request.path} ${header}`;
+/** The `replay` of a route that responds with one record, or with 204 once that record is gone. */
+export function createRecordReplay(rules: CollectionRules) {
+  return (caller: Caller, recordIds: string[]) => presentCurrentRecords(caller, rules, recordIds)[0];
 }
 
 export type MemberAccess = "member" | "adult" | "parent";
@@ -56,11 +56,13 @@ export function defineCommand<C extends Collection, Body, Query>({
   execute,
   ...route
 }: Command<C, Body, Query>): Route {
+  const replay = createRecordReplay(rules);
   return defineRoute({
     ...route,
-    storesIdempotencyKey: true,
     handle(caller, input) {
-      return runCommandOnce(caller, rules, getIdempotencyKey(input.request), () => execute(caller, input));
+      const record = commitWithKey(caller, () => execute(caller, input));
+      return replay(caller, record ? [record.id] : []);
     },
+    replay,
   });
 }

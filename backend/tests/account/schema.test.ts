@@ -20,7 +20,7 @@ const TABLES_NOT_EXPORTED = {
   ],
   "accounts, which are not the family's": ["users", "identities", "former_member_records"],
   "the store's proofs; the plan itself is on the family": ["purchases", "base_plans"],
-  "temporary working data": ["conversations", "raw_emails", "compaction_requests"],
+  "temporary working data": ["conversations", "assistant_replies", "raw_emails", "compaction_requests"],
   "the index of media files, which are exported themselves": ["images"],
 };
 const TABLES_WITHOUT_USER_DATA = ["database_epoch", "compaction_requests"];

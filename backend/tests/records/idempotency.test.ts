@@ -1,3 +1,7 @@
+import { DAY_MS } from "@wrenhouse/domain";
+import { buildImageForm } from "../../../dev/pageImages";
+import { FEATURES } from "../../src/features";
+import { drawStrip } from "../support/album";
 import { setUpServer } from "../support/setUpServer";
 
 const server = setUpServer();
@@ -49,4 +53,76 @@ test("a transcript sent twice at once makes one draft", async () => {
   const sendTranscript = () => parent.post("/ai/voice", { transcript: "dentist Friday at 3" }, KEY_HEADER);
   await Promise.all([sendTranscript(), sendTranscript()]);
   expect(await parent.list("/drafts")).toHaveLength(1);
+});
+
+test("a repeated invite gives no code once its code has been used", async () => {
+  const parent = await server.createFamily();
+  const { code } = await parent.post("/families/invite", {}, KEY_HEADER);
+  await server.signIn().post("/families/join", { code });
+  expect((await parent.send("POST", "/families/invite", {}, KEY_HEADER)).status).toBe(204);
+});
+
+test("a repeated transcript gets the first reply", async () => {
+  const parent = await server.createFamily();
+  const [first, repeat] = await postTwice(parent, "/ai/voice", { transcript: "dentist Friday at 3" });
+  expect(repeat).toEqual(first);
+});
+
+test("a transcript repeated a day later, from another device, returns its draft as it is now", async () => {
+  const parent = await server.createFamily();
+  const body = { transcript: "dentist Friday at 3" };
+  const [{ id }] = (await parent.post("/ai/voice", body, KEY_HEADER)).drafts;
+  await parent.post(`/drafts/${id}/confirm`);
+  server.clock.advance(DAY_MS);
+  await server.runJobs();
+  const repeat = await server.signIn(parent.email).post("/ai/voice", body, KEY_HEADER);
+  expect(repeat.drafts).toMatchObject([{ id, status: "confirmed" }]);
+});
+
+test("a repeated request for ideas returns the same ideas", async () => {
+  const [first, repeat] = await postTwice(await server.createFamily(), "/recipes/ideas", {});
+  expect(repeat).toEqual(first);
+});
+
+test("a repeated AI action is counted once", async () => {
+  const parent = await server.createFamily();
+  await postTwice(parent, "/recipes/ideas", {});
+  expect(await parent.list("/ai-usage")).toMatchObject([{ aiActions: 1 }]);
+});
+
+test("an upload repeated after its photo was deleted revives nothing", async () => {
+  const parent = await server.createFamily();
+  const uploadPhoto = async () => parent.post("/photos", buildImageForm(await drawStrip()), KEY_HEADER);
+  await parent.delete(`/photos/${(await uploadPhoto()).id}`);
+  await uploadPhoto();
+  expect(await parent.list("/photos")).toEqual([]);
+});
+
+test("a late repeat does not turn the family's feed on again", async () => {
+  const parent = await server.createFamily();
+  await parent.post("/family-feed", undefined, KEY_HEADER);
+  await parent.delete("/family-feed");
+  expect(await parent.post("/family-feed", undefined, KEY_HEADER)).toEqual({ url: null });
+});
+
+test("a repeated request for a sender's code sends one email", async () => {
+  await postTwice(await server.createFamily(), "/inbox-senders/code", { email: "work@example.com" });
+  expect(server.sentMail).toHaveLength(1);
+});
+
+test("a signed-in write has a replay, unless it destroys its own session or record", () => {
+  const routesWithoutReplay = FEATURES.flatMap((feature) => feature.routes ?? [])
+    .filter(({ method, access, replay }) => method !== "get" && access !== "public" && !replay)
+    .map(({ method, path }) => `${method} ${path}`);
+  expect(routesWithoutReplay.toSorted()).toEqual([
+    "delete /connections/:id",
+    "delete /families/:id",
+    "delete /me",
+    "post /auth/sign-out",
+    "post /auth/sign-out-everywhere",
+    "post /child-mode/enter",
+    "post /child-mode/leave",
+    // Changes no record: it only issues a single-use OAuth state.
+    "post /connections/authorizations",
+  ]);
 });

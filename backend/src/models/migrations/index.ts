@@ -16,6 +16,7 @@ import erasure from "./014_erasure";
 import album from "./015_album";
 import model from "./016_model";
 import identity from "./017_identity";
+import idempotency from "./018_idempotency";
 
 /** Append only: a database's `user_version` is the number of these that it has run. */
 const MIGRATIONS = [
@@ -36,6 +37,7 @@ const MIGRATIONS = [
   album,
   model,
   identity,
+  idempotency,
 ];
 
 export function applyMigrations(connection: Sqlite.Database): void {

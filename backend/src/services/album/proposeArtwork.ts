@@ -3,6 +3,7 @@ import type { Caller } from "../../context";
 import { proposeDrafts } from "../drafts/proposeDrafts";
 import { storeImage } from "../media/imageStore";
 import { runMeteredAction } from "../plans/planLimits";
+import { commitWithKey } from "../records/idempotency";
 import { getRecord } from "../records/recordQueries";
 import { photoRules } from "./photoRules";
 import { renderArtwork } from "./renderArtwork";
@@ -20,9 +21,11 @@ export function proposeArtwork(caller: Caller, { photoId, style }: ArtworkReques
         style,
         isGenerated,
       };
-      return proposeDrafts(caller, { origin: "app", batchId: null }, [
-        { kind: "artwork", payload, rawText: "", imagePath: path, warnings },
-      ]);
+      return commitWithKey(caller, () =>
+        proposeDrafts(caller, { origin: "app", batchId: null }, [
+          { kind: "artwork", payload, rawText: "", imagePath: path, warnings },
+        ]),
+      );
     });
   });
 }

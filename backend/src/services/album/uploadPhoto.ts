@@ -5,6 +5,7 @@ import { photoTable } from "../../models/photos";
 import { memberRules } from "../family/memberRules";
 import { storeImage } from "../media/imageStore";
 import { prepareImage } from "../media/prepareImage";
+import { commitWithKey } from "../records/idempotency";
 import { isDeleted } from "../records/recordCommands";
 import { getRecord } from "../records/recordQueries";
 import { insertPhoto, photoRules } from "./photoRules";
@@ -31,6 +32,8 @@ export async function uploadPhoto(
     if (concurrentUpload) return concurrentUpload.photo;
     // Throws 404 if the account was deleted meanwhile, so that no photo escapes its erasure.
     const uploader = getRecord(caller, memberRules, caller.member.id);
-    return insertPhoto(caller, id, { ...image, storagePath: path, uploadedBy: uploader.id });
+    return commitWithKey(caller, () =>
+      insertPhoto(caller, id, { ...image, storagePath: path, uploadedBy: uploader.id }),
+    );
   });
 }

@@ -7,6 +7,7 @@ import { answerWithModel } from "../model/answerWithModel";
 import { startModelSession, type ModelSession } from "../model/modelSession";
 import { readSpeechWithModel } from "../model/readSpeechWithModel";
 import { runMeteredAction } from "../plans/planLimits";
+import { saveIdempotencyKey } from "../records/idempotency";
 import { buildAnswerLinks } from "./answers/answerLinks";
 import { answerQuestion } from "./answers/answerQuestion";
 import { createTurn, saveTurnState } from "./conversationTurns";
@@ -15,6 +16,7 @@ import { amendLastDraft } from "./pendingDrafts";
 import { proposeEdit, resumePendingEdit } from "./proposeEdit";
 import { proposeItems } from "./proposeItems";
 import { readTranscript } from "./readTranscript";
+import { saveReplyForRepeat } from "./repeatedTurns";
 import type { Outcome, Turn } from "./turn";
 
 /** Each question or edit searches the family's records, so one request may hold only a few. */
@@ -78,6 +80,8 @@ async function runTurn(turn: Turn, model: ModelSession | undefined): Promise<Out
   const outcomes = turn.caller.database.transaction(() => {
     const builtInOutcomes = handleIntents(turn, reading, intents);
     saveTurnState(turn, builtInOutcomes);
+    const draftIds = builtInOutcomes.flatMap(({ drafts = [] }) => drafts.map(({ id }) => id));
+    saveIdempotencyKey(turn.caller, [turn.conversationId, ...draftIds]);
     return builtInOutcomes;
   });
 
@@ -105,11 +109,11 @@ export async function respondToSpeech(
     () => runTurn(turn, startModelSession(caller, cancelSignal)),
     (results) => results.some(({ isChargeable }) => isChargeable),
   );
-  return {
-    conversationId,
+  const assistantReply = {
     reply: outcomes.map(({ reply }) => reply).join("\n\n"),
-    drafts: outcomes.flatMap(({ drafts = [] }) => drafts),
     links: outcomes.flatMap(({ links = [] }) => buildAnswerLinks(links, context)),
     choices: outcomes.findLast(({ choices }) => choices)?.choices ?? [],
   };
+  saveReplyForRepeat(caller, assistantReply);
+  return { ...assistantReply, conversationId, drafts: outcomes.flatMap(({ drafts = [] }) => drafts) };
 }

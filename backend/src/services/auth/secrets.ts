@@ -30,6 +30,15 @@ export function deriveKey(settings: Settings, purpose: string): Buffer {
   return Buffer.from(hkdfSync("sha256", settings.APP_SECRET, "wrenhouse", purpose, 32));
 }
 
+/** Returns a code like those of generateReadableCode, and the same one for the same `seed` and APP_SECRET. */
+export function deriveReadableCode(settings: Settings, seed: string): string {
+  const bytes = deriveKey(settings, `readable code ${seed}`);
+  return Array.from(
+    { length: READABLE_CODE_LENGTH },
+    (_, index) => READABLE_ALPHABET[bytes.readUInt32BE(index * 4) % READABLE_ALPHABET.length],
+  ).join("");
+}
+
 /** Keyed, because a short code or an email address could be recovered from a plain hash by trying them all. */
 export function hashWithSecret(settings: Settings, purpose: string, value: string): string {
   return createHmac("sha256", deriveKey(settings, purpose)).update(value).digest("base64url");

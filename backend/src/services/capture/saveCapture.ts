@@ -4,6 +4,7 @@ import type { EncodedImage } from "../../adapters/media/imageCodec";
 import type { Caller } from "../../context";
 import { proposeDrafts } from "../drafts/proposeDrafts";
 import { storeImage } from "../media/imageStore";
+import { commitWithKey } from "../records/idempotency";
 import { insertRecord } from "../records/recordStore";
 import { captureRules } from "./captureRules";
 
@@ -22,6 +23,8 @@ export function saveCapture(caller: Caller, { image, proposals, ...fields }: New
       { id: fields.id, familyId: family.id, memberId: member.id, source: "photo", nowMs: clock.now() },
     );
     insertRecord(caller, captureRules, { ...defaults, ...fields, imagePath: path, width, height });
-    return proposeDrafts(caller, { origin: "photo", batchId: fields.id }, proposals);
+    return commitWithKey(caller, () =>
+      proposeDrafts(caller, { origin: "photo", batchId: fields.id }, proposals),
+    );
   });
 }

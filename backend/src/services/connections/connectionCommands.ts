@@ -7,7 +7,7 @@ import { connectionTable, listConnectionEvents, setContentHash } from "../../mod
 import { memberTable } from "../../models/members";
 import { eventRules } from "../calendar/eventRules";
 import { assertWithinPlan } from "../plans/planLimits";
-import { runCommandOnce } from "../records/idempotency";
+import { commitWithKey } from "../records/idempotency";
 import { createRecord, deleteRecord, editRecord, isDeleted } from "../records/recordCommands";
 import { presentRecord } from "../records/collectionRules";
 import { getRecord } from "../records/recordQueries";
@@ -42,7 +42,6 @@ export async function createConnection(
   caller: Caller,
   signIn: CalendarSignIn,
   body: { id?: string },
-  idempotencyKey: string | undefined,
 ): Promise<CalendarConnection | undefined> {
   const { database, family, member } = caller;
   if (body.id && isDeleted(caller, connectionCollection, body.id)) return undefined;
@@ -54,7 +53,7 @@ export async function createConnection(
   const fields = parseOrThrow(connectionFieldsSchema, { ...defaults, ...body });
   const account = await verifySignIn(caller, signIn);
 
-  return runCommandOnce(caller, connectionRules, idempotencyKey, () => {
+  return commitWithKey(caller, () => {
     // The member may have been removed while the provider answered.
     if (!memberTable.find(database, family.id, member.id)) throw new NotFoundError("member");
     assertCanAddConnection(caller);
@@ -75,9 +74,7 @@ export async function reconnectConnection(
   if (signIn.provider !== connection.provider)
     throw new ValidationError({ provider: `Expected ${connection.provider}` });
   const account = await verifySignIn(caller, signIn);
-  return caller.database.transaction(() =>
-    attachAccount(caller, getRecord(caller, connectionRules, id), account),
-  );
+  return commitWithKey(caller, () => attachAccount(caller, getRecord(caller, connectionRules, id), account));
 }
 
 export function editConnection(caller: Caller, id: string, body: object): CalendarConnection {

@@ -6,7 +6,7 @@ import { consumePairing, insertPairing } from "../../models/dashboardPairings";
 import { dashboardTable, insertDashboardToken } from "../../models/dashboards";
 import { assertAttemptsRemain, recordAttempt } from "../auth/attemptLimits";
 import { generateReadableCode, generateToken, hashToken, hashWithSecret } from "../auth/secrets";
-import { runCommandOnce } from "../records/idempotency";
+import { commitWithKey } from "../records/idempotency";
 import { createRecord } from "../records/recordCommands";
 import { dashboardRules } from "./dashboardRules";
 
@@ -63,8 +63,7 @@ export function pairDashboard(
   caller: Caller & AccountScope,
   request: PairingRequest,
   clientAddress: string,
-  idempotencyKey: string | undefined,
-): Dashboard | undefined {
+): Dashboard {
   const { database, family, session } = caller;
   const alreadyPaired = request.id && dashboardTable.find(database, family.id, request.id);
   if (alreadyPaired) return alreadyPaired;
@@ -83,7 +82,7 @@ export function pairDashboard(
   ];
   assertAttemptsRemain(caller, limits);
   try {
-    return runCommandOnce(caller, dashboardRules, idempotencyKey, () => redeemCode(caller, request));
+    return commitWithKey(caller, () => redeemCode(caller, request));
   } catch (error) {
     if (error instanceof InvalidCodeError) recordAttempt(caller, limits);
     throw error;

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { DAY_MS, HOUR_MS, INVITE_LIFETIME_DAYS, toInstant } from "@wrenhouse/domain";
 import type { Account, Invite, InviteRequest, JoinRequest } from "@wrenhouse/domain";
 import type { AccountScope, Caller } from "../../context";
@@ -11,7 +12,8 @@ import {
 } from "../../models/invites";
 import { memberTable } from "../../models/members";
 import { assertAttemptsRemain, recordAttempt } from "../auth/attemptLimits";
-import { generateReadableCode, hashWithSecret } from "../auth/secrets";
+import { deriveReadableCode, hashWithSecret } from "../auth/secrets";
+import { saveIdempotencyKey } from "../records/idempotency";
 import { getRecord } from "../records/recordQueries";
 import { updateRecord } from "../records/recordStore";
 import { createFamilyScope } from "../scopes";
@@ -21,8 +23,14 @@ import { assertHasNoFamily, getAccount, insertAccountMember } from "./membership
 const MAX_GUESSES_PER_ACCOUNT_PER_HOUR = 10;
 const MAX_GUESSES_PER_CLIENT_PER_HOUR = 20;
 
+/** Only a code's hash is stored. Deriving the code from `seed` lets a repeated request get the same one. */
+function deriveInviteCode({ settings }: Caller, seed: string) {
+  const code = deriveReadableCode(settings, `invite ${seed}`);
+  return { code, codeHash: hashWithSecret(settings, "invite", code) };
+}
+
 export function createInvite(caller: Caller, request: InviteRequest): Invite {
-  const { database, settings, family, member, clock } = caller;
+  const { database, family, member, clock } = caller;
   const profile = request.memberId === null ? undefined : getRecord(caller, memberRules, request.memberId);
   const role = profile?.role ?? request.role;
   assertCanManageRole(caller, role);
@@ -31,11 +39,22 @@ export function createInvite(caller: Caller, request: InviteRequest): Invite {
 
   const expiresAtMs = clock.now() + INVITE_LIFETIME_DAYS * DAY_MS;
   const invite = { familyId: family.id, role, memberId: request.memberId, createdBy: member.id, expiresAtMs };
-  let code: string;
-  do {
-    code = generateReadableCode();
-  } while (!insertInvite(database, { ...invite, codeHash: hashWithSecret(settings, "invite", code) }));
-  return { code, expiresAt: toInstant(expiresAtMs) };
+  return database.transaction(() => {
+    let seed: string;
+    do {
+      seed = randomUUID();
+    } while (!insertInvite(database, { ...invite, codeHash: deriveInviteCode(caller, seed).codeHash }));
+    saveIdempotencyKey(caller, [seed]);
+    return { code: deriveInviteCode(caller, seed).code, expiresAt: toInstant(expiresAtMs) };
+  });
+}
+
+/** Returns undefined once the invite has been used or has expired. */
+export function replayInvite(caller: Caller, [seed = ""]: string[]): Invite | undefined {
+  const { code, codeHash } = deriveInviteCode(caller, seed);
+  const invite = findInvite(caller.database, codeHash, caller.clock.now());
+  if (invite?.createdBy !== caller.member.id) return undefined;
+  return { code, expiresAt: toInstant(invite.expiresAtMs) };
 }
 
 function getInvite(account: AccountScope, code: string, clientAddress: string): StoredInvite {
@@ -84,6 +103,7 @@ export function joinFamily(account: AccountScope, request: JoinRequest, clientAd
       insertAccountMember(scope, invite.role, request.displayName);
       deleteInvite(database, invite.codeHash);
     }
+    saveIdempotencyKey(scope);
     return getAccount(account);
   });
 }

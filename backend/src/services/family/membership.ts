@@ -6,6 +6,7 @@ import { ConflictError } from "../../errors";
 import { findSessionMember } from "../auth/principal";
 import { generateInboxAddress } from "../inbox/inboxAddress";
 import { presentRecord } from "../records/collectionRules";
+import { saveIdempotencyKey } from "../records/idempotency";
 import { createRecord } from "../records/recordCommands";
 import { insertRecord } from "../records/recordStore";
 import { createFamilyScope } from "../scopes";
@@ -77,6 +78,7 @@ export function createFamily(account: AccountScope, { displayName, ...fields }: 
     const scope = { ...account, family };
     insertRecord(scope, familyRules, family);
     insertAccountMember(scope, "parent", displayName);
+    saveIdempotencyKey(scope);
     return getAccount(account);
   });
 }

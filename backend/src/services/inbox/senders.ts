@@ -6,6 +6,7 @@ import { ValidationError } from "../../errors";
 import { findMemberBySenderAddress, inboxSenderTable } from "../../models/inboxSenders";
 import { consumeEmailCode, sendEmailCode, type EmailChallenge } from "../auth/emailCodes";
 import type { CollectionRules } from "../records/collectionRules";
+import { commitWithKey, saveIdempotencyKey } from "../records/idempotency";
 import { createRecord } from "../records/recordCommands";
 
 export const senderRules: CollectionRules<typeof inboxSenderCollection> = {
@@ -26,10 +27,11 @@ function buildChallenge(caller: Caller, email: string, clientAddress: string): E
   return { purpose: `inbox-sender ${caller.member.id}`, email, clientAddress };
 }
 
-export function requestSenderCode(caller: Caller, email: string, clientAddress: string): Promise<void> {
+export async function requestSenderCode(caller: Caller, email: string, clientAddress: string): Promise<void> {
   assertUnclaimed(caller, email);
   const instruction = "Enter this code in Wrenhouse to forward email from this address:";
-  return sendEmailCode(caller, buildChallenge(caller, email, clientAddress), instruction);
+  await sendEmailCode(caller, buildChallenge(caller, email, clientAddress), instruction);
+  saveIdempotencyKey(caller);
 }
 
 export function addSender(
@@ -42,7 +44,7 @@ export function addSender(
   if (!consumeEmailCode(caller, buildChallenge(caller, email, clientAddress), code)) {
     throw new ValidationError({ code: "Code not valid" });
   }
-  return createRecord(caller, senderRules, { email });
+  return commitWithKey(caller, () => createRecord(caller, senderRules, { email }));
 }
 
 /** Gmail and Microsoft 365 forward automatically with the envelope sender "owner+routing-data@domain". */

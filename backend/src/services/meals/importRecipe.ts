@@ -5,6 +5,7 @@ import type { Caller } from "../../context";
 import { HttpError } from "../../errors";
 import type { ReadRecipeBytes } from "../../workers/recipeWorker";
 import { proposeDrafts } from "../drafts/proposeDrafts";
+import { commitWithKey } from "../records/idempotency";
 
 const PAGE_REQUEST = {
   headers: { accept: "text/html, */*;q=0.8" },
@@ -56,12 +57,14 @@ export async function importRecipe(caller: Caller, url: string): Promise<Draft[]
   // The worker loads while the page downloads.
   caller.adapters.workerPool.warmUp(READ_TASK);
   const recipe = await readPage(caller, await fetchPage(caller, url));
-  return proposeDrafts(caller, { origin: "app", batchId: null }, [
-    {
-      kind: "recipe",
-      payload: { ...recipe, sourceUrl: url, origin: "url" },
-      rawText: url,
-      warnings: listWarnings(recipe),
-    },
-  ]);
+  return commitWithKey(caller, () =>
+    proposeDrafts(caller, { origin: "app", batchId: null }, [
+      {
+        kind: "recipe",
+        payload: { ...recipe, sourceUrl: url, origin: "url" },
+        rawText: url,
+        warnings: listWarnings(recipe),
+      },
+    ]),
+  );
 }

@@ -17,6 +17,7 @@ import { proposeDrafts } from "../drafts/proposeDrafts";
 import { startModelSession, type ModelSession } from "../model/modelSession";
 import { suggestIdeasWithModel } from "../model/suggestIdeasWithModel";
 import { runMeteredAction } from "../plans/planLimits";
+import { commitWithKey, presentCurrentRecords } from "../records/idempotency";
 import { removeRecord } from "../records/recordStore";
 
 function labelIdeas(recipes: RecipeFields[], sourceLabel: string): Proposal[] {
@@ -27,7 +28,7 @@ function labelIdeas(recipes: RecipeFields[], sourceLabel: string): Proposal[] {
 function replaceIdeaDrafts(caller: Caller, proposals: Proposal[]): Draft[] {
   const { database, family, member } = caller;
   const batchId = deriveUuid(member.id, "meal-ideas");
-  return database.transaction(() => {
+  return commitWithKey(caller, () => {
     for (const draft of draftTable.listReferencing(database, family.id, "batchId", batchId)) {
       if (draft.status === "pending") removeRecord(caller, draftRules, draft);
     }
@@ -35,32 +36,44 @@ function replaceIdeaDrafts(caller: Caller, proposals: Proposal[]): Draft[] {
   });
 }
 
-async function buildIdeas(
-  caller: Caller,
-  request: IdeaRequest,
-  model: ModelSession | undefined,
-): Promise<IdeaResponse> {
-  const { database, family, clock } = caller;
+function selectBuiltInIdeas({ database, family, clock }: Caller, request: IdeaRequest) {
   const familyRecipes = recipeTable.list(database, family.id);
   const { notes, familyIdeas, starterIdeas } = selectIdeas(request, {
     familyRecipes,
     memberNames: memberTable.list(database, family.id).map(({ displayName }) => displayName),
     dayNumber: Math.floor(clock.now() / DAY_MS),
   });
-  const knownTitles = [...familyRecipes, ...starterIdeas].map(({ title }) => title);
-  const modelIdeas = model
-    ? await suggestIdeasWithModel(model, request, { notes, knownTitles, locale: family.locale })
-    : [];
-  const starterCount = Math.max(0, starterIdeas.length - modelIdeas.length);
-  return {
+  const summary: Omit<IdeaResponse, "drafts"> = {
     excludedFoods: notes.excludedFoods,
     unrecognizedNotes: notes.unrecognizedNotes,
     familyRecipes: familyIdeas.map(({ id, title }) => ({ id, title })),
+  };
+  const knownTitles = [...familyRecipes, ...starterIdeas].map(({ title }) => title);
+  return { notes, starterIdeas, knownTitles, summary };
+}
+
+async function buildIdeas(
+  caller: Caller,
+  request: IdeaRequest,
+  model: ModelSession | undefined,
+): Promise<IdeaResponse> {
+  const { notes, starterIdeas, knownTitles, summary } = selectBuiltInIdeas(caller, request);
+  const modelIdeas = model
+    ? await suggestIdeasWithModel(model, request, { notes, knownTitles, locale: caller.family.locale })
+    : [];
+  const starterCount = Math.max(0, starterIdeas.length - modelIdeas.length);
+  return {
+    ...summary,
     drafts: replaceIdeaDrafts(caller, [
       ...labelIdeas(modelIdeas, "Suggested by the AI server"),
       ...labelIdeas(starterIdeas.slice(0, starterCount), "From the starter cookbook"),
     ]),
   };
+}
+
+export function replayIdeas(caller: Caller, request: IdeaRequest, draftIds: string[]): IdeaResponse {
+  const { summary } = selectBuiltInIdeas(caller, request);
+  return { ...summary, drafts: presentCurrentRecords(caller, draftRules, draftIds) };
 }
 
 export function suggestIdeas(

@@ -12,6 +12,7 @@ import {
 } from "../../models/purchases";
 import type { Purchase } from "../../models/purchases";
 import { familyRules } from "../family/familyRules";
+import { saveIdempotencyKey } from "../records/idempotency";
 import { updateRecord } from "../records/recordStore";
 import { createFamilyScope } from "../scopes";
 
@@ -48,11 +49,11 @@ export async function redeemPurchase(caller: Caller, proof: string): Promise<{ p
   if (earlierPurchase && earlierPurchase.familyId !== family.id) {
     throw new ConflictError("purchase_in_use", "That subscription already belongs to another family.");
   }
-  return {
-    plan: changeEntitlements(caller, family.id, () =>
-      saveActivePurchase(database, { ...verified, familyId: family.id, proof }),
-    ),
-  };
+  const plan = changeEntitlements(caller, family.id, () => {
+    saveActivePurchase(database, { ...verified, familyId: family.id, proof });
+    saveIdempotencyKey(caller);
+  });
+  return { plan };
 }
 
 async function renewPurchase(context: AppContext, purchase: Purchase): Promise<void> {

@@ -1,27 +1,38 @@
+// A write stores its request's Idempotency-Key with the ids of what it made. ReplayGuard answers a repeat.
 import type { Collection, RecordOf } from "@wrenhouse/domain";
-import type { Caller } from "../../context";
-import { findIdempotencyKey, insertIdempotencyKey } from "../../models/idempotencyKeys";
-import { hashToken } from "../auth/secrets";
+import type { Caller, FamilyScope, KeyedRequest } from "../../context";
+import { insertIdempotencyKey } from "../../models/idempotencyKeys";
 import { presentRecord, type CollectionRules } from "./collectionRules";
 
-/** Runs `command` unless `idempotencyKey` has been used, and returns its record as it is now, if it still exists. */
-export function runCommandOnce<C extends Collection>(
-  caller: Caller,
-  rules: CollectionRules<C>,
-  idempotencyKey: string | undefined,
-  command: () => { id: string } | void,
-): RecordOf<C> | undefined {
-  const { database, family, member } = caller;
-  const keyHash = idempotencyKey && hashToken(`${member.id} ${idempotencyKey}`);
+type WriteResult = { id: string } | { id: string }[] | void;
 
-  const recordId = database.transaction(() => {
-    const earlierRun = keyHash ? findIdempotencyKey(database, family.id, keyHash) : undefined;
-    if (earlierRun) return earlierRun.recordId;
-    const id = command()?.id ?? null;
-    if (keyHash) insertIdempotencyKey(database, family.id, keyHash, id);
-    return id;
+function listResultIds(result: WriteResult): string[] {
+  return result ? [result].flat().map(({ id }) => id) : [];
+}
+
+/** Stores the request's key, if it has one. Call it once, inside the write's transaction. */
+export function saveIdempotencyKey(scope: FamilyScope & KeyedRequest, recordIds: string[] = []): void {
+  const { database, family, idempotencyKeyHash } = scope;
+  if (idempotencyKeyHash) insertIdempotencyKey(database, family.id, idempotencyKeyHash, recordIds);
+}
+
+/** Runs `write`, and in the same transaction stores the request's key with the ids of the returned records. */
+export function commitWithKey<Result extends WriteResult>(caller: Caller, write: () => Result): Result {
+  return caller.database.transaction(() => {
+    const result = write();
+    saveIdempotencyKey(caller, listResultIds(result));
+    return result;
   });
+}
 
-  const record = recordId === null ? undefined : rules.table.find(database, family.id, recordId);
-  return record && presentRecord(member, rules, record);
+/** Returns the records as they are now, without those that were deleted or that the caller may not read. */
+export function presentCurrentRecords<C extends Collection>(
+  { database, family, member }: Caller,
+  rules: CollectionRules<C>,
+  recordIds: string[],
+): RecordOf<C>[] {
+  return recordIds.flatMap((id) => {
+    const record = rules.table.find(database, family.id, id);
+    return (record && presentRecord(member, rules, record)) ?? [];
+  });
 }
