@@ -110,19 +110,26 @@ test("a repeated request for a sender's code sends one email", async () => {
   expect(server.sentMail).toHaveLength(1);
 });
 
-test("a signed-in write has a replay, unless it destroys its own session or record", () => {
-  const routesWithoutReplay = FEATURES.flatMap((feature) => feature.routes ?? [])
-    .filter(({ method, access, replay }) => method !== "get" && access !== "public" && !replay)
-    .map(({ method, path }) => `${method} ${path}`);
-  expect(routesWithoutReplay.toSorted()).toEqual([
-    "delete /connections/:id",
+const ROUTES_WITHOUT_REPLAY = {
+  "a second delete changes nothing": ["delete /connections/:id"],
+  "the first request revokes its token": [
     "delete /families/:id",
     "delete /me",
     "post /auth/sign-out",
     "post /auth/sign-out-everywhere",
     "post /child-mode/enter",
     "post /child-mode/leave",
-    // Changes no record: it only issues a single-use OAuth state.
+  ],
+  "no record changes": [
+    "post /ai/photo/warm-up",
+    "post /ai/voice/warm-up",
     "post /connections/authorizations",
-  ]);
+  ],
+};
+
+test("every signed-in write has a replay, or a reason not to", () => {
+  const routeNames = FEATURES.flatMap((feature) => feature.routes ?? [])
+    .filter(({ method, access, replay }) => method !== "get" && access !== "public" && !replay)
+    .map(({ method, path }) => `${method} ${path}`);
+  expect(routeNames.toSorted()).toEqual(Object.values(ROUTES_WITHOUT_REPLAY).flat().toSorted());
 });

@@ -17,6 +17,7 @@ import album from "./015_album";
 import model from "./016_model";
 import identity from "./017_identity";
 import idempotency from "./018_idempotency";
+import historyIndexes from "./019_historyIndexes";
 
 /** Append only: a database's `user_version` is the number of these that it has run. */
 const MIGRATIONS = [
@@ -38,6 +39,7 @@ const MIGRATIONS = [
   model,
   identity,
   idempotency,
+  historyIndexes,
 ];
 
 export function applyMigrations(connection: Sqlite.Database): void {
