@@ -1,6 +1,6 @@
 import { parseIngredient } from "./ingredients/parseIngredient";
 import { parseQuantity } from "./ingredients/numbers";
-import { MAX_SERVINGS } from "./limits";
+import { MAX_INGREDIENT_LENGTH, MAX_SERVINGS } from "./limits";
 import { splitList } from "./words";
 
 /** A recipe as a reader finds it. The recipe schema reads the ingredient lines. */
@@ -16,12 +16,14 @@ export type RecipeSection = "ingredients" | "steps" | "other";
 const SECTION_HEADINGS: [RecipeSection, string[]][] = [
   [
     "ingredients",
-    splitList("ingredients, ingredient list, what you need, what youll need, you will need, youll need"),
+    splitList(
+      "ingredients, ingredient list, what we send, what you need, what youll need, you will need, youll need",
+    ),
   ],
   [
     "steps",
     splitList(`instructions, directions, method, steps, preparation, procedure, how to make, how to cook, what to do,
-      cooking instructions`),
+      cooking instructions, step by step, step-by-step, how to prepare`),
   ],
   [
     "other",
@@ -35,20 +37,30 @@ const SECTION_PATTERNS = SECTION_HEADINGS.map(([section, phrases]) => ({
   pattern: new RegExp(`^[^a-z]*(?:(?:the|recipe|heres) )?(?:${phrases.join("|")})\\b`, "i"),
 }));
 
+/** In a line that is known to be a heading, the dish or an adjective may come first: "Pancake Ingredients". */
+const HEADING_ENDINGS: [RecipeSection, RegExp][] = [
+  ["ingredients", / ingredients:?$/i],
+  ["steps", / (?:instructions|directions|steps|method):?$/i],
+];
+
 /** Such as "Preparation time: 10 minutes". */
 const SENTENCE_OR_LABELLED_VALUE = /\.$|\btime\b|: ?\d/i;
+const MAX_HEADING_LENGTH = 70;
 const MAX_HEADING_WORD_COUNT = 7;
 const MAX_INGREDIENT_WORD_COUNT = 7;
 const SERVINGS_BEFORE_COUNT =
-  /\b(?:serves|servings|yields?|makes|feeds|portions)\b[\s:]*(?:about |up to )?(.*)/i;
-const SERVINGS_AFTER_COUNT = /(\d+)(?: ?(?:-|–|to) ?\d+)? (?:servings?|portions?|people|persons)\b/i;
+  /\b(?:serves|servings|yields?|makes|feeds|portions)\b[\s:]*(?:(?:about|approx\.?|approximately|up to) )?(.*)/i;
+const SERVINGS_AFTER_COUNT = /(?<!\d)(\d+)(?: ?(?:-|–|to) ?\d+)? (?:servings?|portions?|people|persons)\b/i;
 const STEP_NUMBER = /^(?:step ?\d+[.):]?|\d+[.)](?!\d)|\d+$)\s*/i;
 const BULLET = /^[-–*•·▢☐□]+\s*/;
 
 /** Recognizes a heading such as "Ingredients", "The method:" or "Ingredients (serves 4)". */
-export function findRecipeSection(line: string): RecipeSection | undefined {
+export function findRecipeSection(line: string, isHeading = false): RecipeSection | undefined {
+  if (line.length > MAX_HEADING_LENGTH) return undefined;
   const text = line.replace(/['’]/g, "");
-  const section = SECTION_PATTERNS.find(({ pattern }) => pattern.test(text))?.section;
+  const section =
+    SECTION_PATTERNS.find(({ pattern }) => pattern.test(text))?.section ??
+    HEADING_ENDINGS.find(([, pattern]) => isHeading && pattern.test(text))?.[0];
   if (!section || text.split(/\P{L}+/u).filter(Boolean).length > MAX_HEADING_WORD_COUNT) return undefined;
   return SENTENCE_OR_LABELLED_VALUE.test(text) ? undefined : section;
 }
@@ -60,19 +72,24 @@ export function toServings(count: number | undefined): number | undefined {
 /** Reads "Serves 4", "Makes twelve" or "4-6 servings". A range gives its lower end. */
 export function findServings(line: string): number | undefined {
   const countText = SERVINGS_AFTER_COUNT.exec(line)?.[1] ?? SERVINGS_BEFORE_COUNT.exec(line)?.[1];
-  return toServings(parseQuantity(countText ?? "")?.value.minQty);
+  const count = parseQuantity(countText ?? "")?.value.minQty;
+  // In "makes a great lunch", the article counts nothing.
+  return count === 1 && /^an? /i.test(countText ?? "") ? undefined : toServings(count);
 }
 
 export function removeListMarker(line: string): string {
   return line.replace(BULLET, "").replace(STEP_NUMBER, "");
 }
 
-function isLikelyStep(line: string): boolean {
+/** Whether `line` reads as an instruction rather than as an ingredient or a label. */
+export function isLikelyStep(line: string): boolean {
+  if (line.length > MAX_INGREDIENT_LENGTH) return true;
   const text = removeListMarker(line);
   const { qty, unit } = parseIngredient(text);
-  const isSentence = /[.!]$/.test(text);
-  if (unit !== null || (qty !== null && !isSentence)) return false;
-  return isSentence || STEP_NUMBER.test(line) || text.split(" ").length > MAX_INGREDIENT_WORD_COUNT;
+  const isSentence = /[.!]\)?$/.test(text);
+  const isLong = text.split(" ").length > MAX_INGREDIENT_WORD_COUNT;
+  if (qty !== null || unit !== null) return unit === null && isSentence && isLong;
+  return isSentence || isLong || (text !== "" && STEP_NUMBER.test(line));
 }
 
 /** Joins the lines of numbered steps that were wrapped. Without numbers, each line is a step. */
@@ -94,7 +111,7 @@ export function parseRecipeText(text: string): RecipeText {
   const title =
     findRecipeSection(firstLine) === "ingredients" || parseIngredient(firstLine).unit ? "" : firstLine;
   const bodyLines = lines.slice(title ? 1 : 0);
-  const headedSections = new Set(bodyLines.map(findRecipeSection));
+  const headedSections = new Set(bodyLines.map((line) => findRecipeSection(line)));
 
   const sections = {
     introduction: [] as string[],

@@ -3,6 +3,7 @@ import { skipMeasurement } from "./splitUnit";
 import {
   CONJUNCTIONS,
   LISTED_ADJECTIVES,
+  PARTITIVES,
   PREPARATION_ADVERBS,
   PREPARATION_WORDS,
   PREPARED_PRODUCTS,
@@ -27,8 +28,12 @@ function isLeadingModifier(words: string[], index: number): boolean {
   if (PREPARATION_WORDS.has(word) || SIZE_WORDS.has(word))
     return !startsWithPreparedProduct(words.slice(index));
   const followsAdverb = PREPARATION_ADVERBS.has(toBareWord(words[index - 1]));
+  // As in "extra large", "medium to large" and "3 large or 4 small".
+  const qualifiesSize = /^(?:extra|to|\d+)$/.test(word) && SIZE_WORDS.has(toBareWord(words[index + 1]));
   return (
-    followsAdverb || PREPARATION_ADVERBS.has(word) || CONJUNCTIONS.has(word) || word === "a" || word === "of"
+    followsAdverb ||
+    qualifiesSize ||
+    [PREPARATION_ADVERBS, CONJUNCTIONS, PARTITIVES].some((set) => set.has(word))
   );
 }
 
@@ -38,7 +43,8 @@ function startsRemark(words: string[], index: number): boolean {
   if (/[,;:]$/.test(previousWord)) return !LISTED_ADJECTIVES.has(toBareWord(previousWord));
   const word = toBareWord(words[index]);
   const startsInstruction = PREPARATION_WORDS.has(word) && PREPOSITIONS.has(toBareWord(words[index + 1]));
-  return startsInstruction || REMARK_OPENERS.has(word) || /^[-–—(+]/.test(word);
+  const isFinalPreparation = PREPARATION_ADVERBS.has(word) && index === words.length - 2;
+  return startsInstruction || isFinalPreparation || REMARK_OPENERS.has(word) || /^[-–—(+]/.test(word);
 }
 
 function isTrailingModifier(word: string): boolean {

@@ -1,3 +1,4 @@
+import { MAX_INGREDIENT_LENGTH } from "../limits";
 import { extractName, isPreparationRemark } from "./name";
 import { parseQuantity } from "./numbers";
 import { normalizeLine, splitLine } from "./splitLine";
@@ -16,7 +17,7 @@ export interface Ingredient extends NamedAmount {
 }
 
 /** A line break, a semicolon, or a comma that is neither inside a number nor inside parentheses. */
-const ITEM_SEPARATOR = /[\n;]|(?:(?<!\d),|,(?!\d))(?![^()]*\))/;
+const ITEM_SEPARATOR = /[\r\n;]|(?:(?<!\d),|,(?!\d))(?![^()\n]{0,100}\))/;
 
 /** Makes "garlic cloves" the same as "cloves garlic". */
 function splitPostfixUnit(name: string): Pick<NamedAmount, "name" | "unit"> {
@@ -32,7 +33,7 @@ function splitPostfixUnit(name: string): Pick<NamedAmount, "name" | "unit"> {
 export function parseIngredient(line: string): Ingredient {
   const text = line.replace(/\s+/g, " ").trim();
   const { qty, unit, description } = splitLine(text);
-  const name = extractName(description) || text;
+  const name = extractName(description.slice(0, MAX_INGREDIENT_LENGTH).trim()) || text;
   return { text, qty, ...(unit === null && qty !== null ? splitPostfixUnit(name) : { name, unit }) };
 }
 
@@ -56,6 +57,12 @@ export function parseAmount(text: string): Omit<NamedAmount, "name"> | undefined
   const unit = quantity?.rest ?? line;
   if (!/^[\p{L}. ]{0,20}$/u.test(unit)) return undefined;
   return { qty: quantity?.value.qty ?? null, unit: unit ? normalizeUnit(unit) : null };
+}
+
+/** Whether `text` is a number with at most a known unit, such as "6" or "1 cup", and names no food. */
+export function isBareAmount(text: string): boolean {
+  const quantity = parseQuantity(normalizeLine(text));
+  return quantity !== undefined && (quantity.rest === "" || findUnit(quantity.rest) !== undefined);
 }
 
 /** Whether a line of the ingredients only names a part of the recipe, such as "For the sauce:". */

@@ -11,8 +11,8 @@ export interface UnitParts {
   description: string;
 }
 
-const LEADING_WORD = /^\p{L}+(?:\(s\)|\.)?(?![\p{L}'’-])/u;
-const LENGTH_UNIT = /^(?:- ?)?(?:"|(?:inch(?:es)?|in|cm|mm)\b\.?(?:[- ](?:thick|long|wide))?)/i;
+const LEADING_WORD = /^\p{L}+(?:\(s\)|\.)?(?![\p{L}'’]|-\p{L})/iu;
+const LENGTH_UNIT = /^(?:- ?)?(?:["”]|(?:inch(?:es)?|in|cm|mm)\b\.?(?:[- ](?:thick|long|wide))?)/i;
 const PARENTHESES = /^\([^()]*\)/;
 
 function parseUnit(text: string): ParseResult<string> | undefined {
@@ -38,9 +38,9 @@ export function skipMeasurement(text: string): string | undefined {
   return parseMeasurement(text)?.rest ?? skipPrefix(parseQuantity(text)?.rest ?? "", LENGTH_UNIT);
 }
 
-/** Skips the same amount in other units: "/7oz", "/2lb 4oz", "(250 ml)". */
+/** Skips the same amount in other units: "/7oz", "/2lb 4oz", "(250 ml)", "or 250 ml". */
 function skipRestatements(text: string): string {
-  const afterSlash = skipMeasurement(skipPrefix(text, /^[/|]/) ?? "");
+  const afterSlash = skipMeasurement(skipPrefix(text, /^(?:[/|]|or\b)/i) ?? "");
   const rest =
     afterSlash === undefined ? skipPrefix(text, PARENTHESES) : (skipMeasurement(afterSlash) ?? afterSlash);
   return rest === undefined ? text : skipRestatements(rest);

@@ -74,7 +74,7 @@ const UNITS_BY_SPELLING = new Map([
 
 /** Returns the stored form of a known unit: singular, lower case and spelled out. */
 export function findUnit(spelling: string): string | undefined {
-  const bareSpelling = spelling.replace(/[.,]|\(s\)/g, "");
+  const bareSpelling = spelling.replace(/[.,]|\(s\)/gi, "");
   const lowerCase = bareSpelling.toLowerCase();
   return (
     UNITS_BY_SPELLING.get(bareSpelling) ??

@@ -7,7 +7,7 @@ export const SIZE_WORDS =
   createWordSet(`small, medium, large, big, little, tiny, jumbo, extra-large, sm, md, med,
   lg, medium-size, medium-sized, medium-large, good-sized, thumb-size, thumb-sized, bite-size, bite-sized, smallish, largish,
   size, sized, heaped, heaping, level, rounded, scant,
-  generous, good, packed, few`);
+  generous, good, quality, packed, few`);
 
 /** May stand before a unit, but belong to the name elsewhere: "2 thin slices ham", "thin spaghetti". */
 export const UNIT_ADJECTIVES = createWordSet(
@@ -17,7 +17,7 @@ export const UNIT_ADJECTIVES = createWordSet(
 /** Says what the cook does to an ingredient, not what the shopper buys. */
 export const PREPARATION_WORDS =
   createWordSet(`beaten, blanched, boiled, boiling, chilled, chopped, cleaned, cold,
-  cooked, cooled, cored, cracked, crumbled, crushed, cubed, defrosted, deseeded, deveined, diced, drained, grated,
+  cooked, cooled, cored, cracked, crumbled, crushed, cubed, cut, defrosted, deseeded, deveined, diced, drained, grated,
   halved, hard-boiled, hulled, ice-cold, julienned, lukewarm, mashed, melted, minced, peeled, quartered, rinsed,
   room-temperature, scrubbed, seeded, shaved, shelled, shredded, sifted, sliced, slivered, smashed, snipped,
   softened, squeezed, steamed, stemmed, thawed, toasted, torn, trimmed, uncooked, warm, warmed, washed, whisked,
@@ -37,7 +37,7 @@ export const PREPARED_PRODUCTS = createWordSet(`crushed tomato, crushed pineappl
 /** After the name's first word, each of these starts a remark. */
 export const REMARK_OPENERS =
   createWordSet(`for, to, as, plus, at, such, like, if, about, preferably, optional,
-  divided, cut, per, into`);
+  divided, per, into, more, see, room`);
 
 /** Units that may follow the name, as in "2 garlic cloves". */
 export const POSTFIX_UNITS = createWordSet("clove, stalk, sprig, rasher, slice");
@@ -46,7 +46,12 @@ export const POSTFIX_UNITS = createWordSet("clove, stalk, sprig, rasher, slice")
 export const UNCOUNTED_UNITS = createWordSet("pinch, dash, splash, handful, bunch, knob, sprig");
 
 /** After a preparation word, each of these continues an instruction: "egg beaten with milk". */
-export const PREPOSITIONS = createWordSet("with, in, on, through, until, overnight");
+export const PREPOSITIONS = createWordSet(
+  "with, in, on, through, until, overnight, up, lengthwise, crosswise",
+);
+
+/** May stand between the amount and the name: "1 tsp each salt and pepper". */
+export const PARTITIVES = createWordSet("a, an, of, each, ea");
 
 export const CONJUNCTIONS = createWordSet("and, or, &");
 
