@@ -63,6 +63,50 @@ test.each([
     `${toScript({ ...RECIPE, recipeIngredient: EXPECTED.ingredients.join(", ") })}
      <h2>Ingredients</h2><ul>${toItems(EXPECTED.ingredients)}</ul>`,
   ],
+  ["a template's trailing comma and comment", toScript(RECIPE).replace('peas"]', 'peas",\n// more\n]')],
+  ["prefixed properties", toScript(RECIPE).replace(/"(?=recipe|name)/gi, '"schema:')],
+  [
+    "metadata that a framework serialized into a string",
+    `<script>push(${JSON.stringify([1, `4:{}\n5:${JSON.stringify([{ html: JSON.stringify(RECIPE) }])}`])})</script>`,
+  ],
+  [
+    "one recipe in two scripts",
+    toScript({ "@type": "Recipe", "@id": "#recipe", name: EXPECTED.title }) +
+      toScript({ ...RECIPE, "@id": "#recipe", name: "" }),
+  ],
+  [
+    "the recipe that the window's title names",
+    `<title>Mac &amp; peas | A blog</title>${toScript([{ ...RECIPE, name: "Pie" }, RECIPE])}`,
+  ],
+  [
+    "ingredients in parts",
+    toScript({
+      ...RECIPE,
+      recipeIngredient: { 0: { amount: 2, unit: "cups", name: "macaroni" }, 2: "1 cup\n peas" },
+    }),
+  ],
+  [
+    "steps that only the visible page has",
+    `${toScript({ ...RECIPE, recipeInstructions: "See our site" })}<h2>Method</h2><ol>${toItems(EXPECTED.steps)}</ol>`,
+  ],
+  [
+    "RDFa",
+    `<div typeof="schema:Recipe"><b property="schema:name">Mac &amp; peas</b><b property="schema:recipeYield">Six</b>
+     <ul property="schema:recipeIngredient">${toItems(EXPECTED.ingredients)}</ul>
+     <ol property="schema:recipeInstructions">${toItems(EXPECTED.steps)}</ol></div>`,
+  ],
+  [
+    "a recipe in two parts",
+    `<h1>Mac &amp; peas</h1><div><p>6<p>Servings</div><div><p>35<p>Minutes</div>
+     <h2>Pasta ingredients</h2><p>2 cups macaroni<h2>Method</h2><p>Boil the macaroni.
+     <h2>Topping ingredients</h2><p>1 cup peas<h2>Method</h2><p>Add the peas.`,
+  ],
+  [
+    "an accordion with a switch of units and share links",
+    `<h1>Mac &amp; peas</h1><p>Serves 6</p><h2><button>Ingredients</button></h2><ul><li><a>US</a><li><a>Metric</a></ul>
+     <ul>${toItems(EXPECTED.ingredients)}</ul><ul hidden><li>200 g macaroni<li>150 g peas</ul>
+     <h2><button>Method</button></h2><div hidden>${toItems(EXPECTED.steps, "p")}</div><ul><li><a>Pin it!</a></ul>`,
+  ],
   ["several yields", toScript({ ...RECIPE, recipeYield: ["1 pot", "6 servings"] })],
   [
     "microdata with a nested item",
@@ -133,6 +177,17 @@ test("finds no recipe in a page of other lists", () => {
   expect(
     readRecipePage(`<h1>News</h1><ul>${toItems(["10 best parks", "5 rainy-day games"])}</ul>`),
   ).toBeNull();
+});
+
+test("finds no recipe in a menu of ingredients", () => {
+  expect(
+    readRecipePage("<ul><li><a>Ingredients</a><ul><li><a>Chicken</a><li><a>Beef</a></ul></ul>"),
+  ).toBeNull();
+});
+
+test("a step that is too long to save is split between sentences", () => {
+  const { steps } = readRecipePage(toScript({ ...RECIPE, recipeInstructions: "Stir well. ".repeat(400) }));
+  expect(steps).toEqual([363, 37].map((count) => "Stir well. ".repeat(count).trim()));
 });
 
 test("an ingredient that ends with a period is not read as a step", () => {

@@ -1,105 +1,146 @@
-import { findRecipeSection, groupBy, type RecipeSection } from "@wrenhouse/domain";
+import {
+  findRecipeSection,
+  groupBy,
+  isLikelyStep,
+  parseIngredient,
+  removeListMarker,
+} from "@wrenhouse/domain";
+import type { RecipeSection } from "@wrenhouse/domain";
 import type { Element } from "domhandler";
-import type { HtmlLine } from "./htmlLines";
+import { findEnclosingBlock, type HtmlBlock, type HtmlLine } from "./htmlLines";
+
+/** A list item, or a line outside any list. */
+export interface Entry {
+  text: string;
+  /** Its last line. */
+  line: HtmlLine;
+}
 
 /** A part of a page that may be a recipe's ingredients or steps. */
 export interface ContentBlock {
-  /** The index of its first line in the page. */
+  /** The index of its heading, or else of its first line. */
   lineIndex: number;
-  entries: string[];
+  entries: Entry[];
   /** "ul" or "ol" if the entries are list items. */
   listTag?: string;
 }
 
+/** Longer text is prose, not an ingredient. */
+export const MAX_ENTRY_LENGTH = 200;
 const MAX_SECTION_LINE_COUNT = 300;
+/** Bounds the work on a page that repeats a heading or a class without end. */
+const MAX_BLOCK_COUNT = 50;
+const MIN_LIST_SHARE = 1 / 3;
 const SUBHEADING = /^(?:for|to|step|\d+)\b|:$/i;
 
-function joinListItems(lines: HtmlLine[]): string[] {
-  return [...groupBy(lines, (line) => line.ancestry.listItem).values()].map((itemLines) =>
-    itemLines.map(({ text }) => text).join(" "),
-  );
+export function readAmount(text: string) {
+  return parseIngredient(text.length <= MAX_ENTRY_LENGTH ? removeListMarker(text) : "");
 }
 
-function endsSection(heading: HtmlLine, line: HtmlLine): boolean {
-  const section = findRecipeSection(line.text);
-  if (section) return section !== findRecipeSection(heading.text);
-  const [headingTag, lineTag] = [heading.ancestry.headingTag ?? "h2", line.ancestry.headingTag];
-  return (
-    lineTag !== undefined && lineTag <= headingTag && !line.ancestry.listItem && !SUBHEADING.test(line.text)
-  );
+export function hasAmount({ text }: { text: string }): boolean {
+  return readAmount(text).qty !== null && !isLikelyStep(text);
 }
 
-/** Returns the lines after `heading`, up to the next heading or the end of the element that wraps its content. */
-function listSectionLines(heading: HtmlLine, followingLines: HtmlLine[]): HtmlLine[] {
-  const endIndex = followingLines.findIndex((line) => endsSection(heading, line));
-  const lines = (endIndex === -1 ? followingLines : followingLines.slice(0, endIndex)).filter(
-    ({ text }) => !findRecipeSection(text),
+function countContentLines(lines: HtmlLine[]): number {
+  return lines.filter((line) => hasAmount(line) || isLikelyStep(line.text)).length;
+}
+
+/** Leaves out menus, share buttons and switches, which are lists of links, and hidden copies of what is shown. */
+function omitControls(lines: HtmlLine[]): HtmlLine[] {
+  const contentLists = new Set(
+    lines.filter(({ isLink, text }) => !isLink || readAmount(text).unit).map(({ block }) => block.list),
   );
+  const contentLines = lines.filter(({ block }) => !block.list || contentLists.has(block.list));
+  const shownLines = contentLines.filter(({ block }) => !block.isHidden);
+  return countContentLines(shownLines) > 0 ? shownLines : contentLines;
+}
+
+/** Where list items other than `outerListItem` hold a fair part of the content, the text around them is left out. */
+export function buildBlock(allLines: HtmlLine[], lineIndex: number, outerListItem?: Element): ContentBlock {
+  const lines = omitControls(allLines);
+  const itemLines = lines.filter(({ block }) => ![undefined, outerListItem].includes(block.listItem));
+  const isList = countContentLines(itemLines) >= Math.floor(MIN_LIST_SHARE * countContentLines(lines));
+  if (!itemLines[0] || !isList)
+    return { lineIndex, entries: lines.map((line) => ({ text: line.text, line })) };
+  const entries = [...groupBy(itemLines, ({ block }) => block.listItem).values()].map((group) => ({
+    text: group.map(({ text }) => text).join(" "),
+    line: group.at(-1) ?? group[0],
+  }));
+  return { lineIndex, entries, listTag: itemLines[0].block.list?.name };
+}
+
+/** A subheading such as "Sauce" is followed by more of its section: an amount, or a numbered list. */
+function isSubheading(line: HtmlLine, nextLine: HtmlLine | undefined, section: RecipeSection): boolean {
+  if (line.block.listItem ?? SUBHEADING.test(line.text)) return true;
+  if (!nextLine || nextLine.isLink) return false;
+  return section === "ingredients" ? hasAmount(nextLine) : nextLine.block.list?.name === "ol";
+}
+
+/** Returns the lines after `heading`, up to the next section or the end of the element that wraps its content. */
+export function listSectionLines(
+  pageLines: HtmlLine[],
+  heading: HtmlLine,
+  section: RecipeSection,
+): HtmlLine[] {
+  const lines: HtmlLine[] = [];
+  for (const line of pageLines.slice(heading.index + 1, heading.index + MAX_SECTION_LINE_COUNT)) {
+    const lineSection = findRecipeSection(line.text);
+    // Directly after the heading, "Nutrition" or "Video" is the label of another tab.
+    if (
+      lineSection === section ||
+      (lineSection === "other" && lines.length === 0 && findRecipeSection(heading.text))
+    )
+      continue;
+    const { headingTag } = line.block;
+    const isPeerHeading =
+      lines.length > 0 && headingTag !== undefined && headingTag <= (heading.block.headingTag ?? "h2");
+    if (lineSection ?? (isPeerHeading && !isSubheading(line, pageLines[line.index + 1], section))) break;
+    lines.push(line);
+  }
   // A heading often shares a wrapper with a few labels, such as a switch of units, and content starts after them.
-  const firstContentLine = lines.find((line) => line.ancestry.listItem ?? line.text.split(" ").length > 2);
-  const wrapper = heading.ancestry.blocks
-    .filter((block) => block.name !== "p" && firstContentLine?.ancestry.blocks.includes(block))
-    .at(-1);
-  return wrapper ? lines.filter((line) => line.ancestry.blocks.includes(wrapper)) : lines;
-}
-
-/** Where `lines` has list items other than `outerListItem`, the text around them is left out. */
-function buildBlock(lines: HtmlLine[], lineIndex: number, outerListItem?: Element): ContentBlock {
-  const itemLines = lines.filter((line) => ![undefined, outerListItem].includes(line.ancestry.listItem));
-  return itemLines[0]
-    ? { lineIndex, entries: joinListItems(itemLines), listTag: itemLines[0].ancestry.list?.name }
-    : { lineIndex, entries: lines.map(({ text }) => text) };
+  const firstContentLine = lines.find(({ block, text }) => block.listItem ?? text.split(" ").length > 2);
+  const wrapper = findEnclosingBlock(
+    heading.block,
+    ({ element, endIndex }) => element?.name !== "p" && endIndex > (firstContentLine?.index ?? Infinity),
+  );
+  return wrapper ? lines.filter(({ index }) => index < wrapper.endIndex) : lines;
 }
 
 /** Lists what stands under each heading of `section`. */
 export function listHeadedBlocks(lines: HtmlLine[], section: RecipeSection): ContentBlock[] {
-  const headings = lines.filter(({ text }) => findRecipeSection(text) === section);
-  return headings.map((heading) => {
-    const lineIndex = heading.index;
-    const sectionLines = listSectionLines(
-      heading,
-      lines.slice(lineIndex + 1, lineIndex + MAX_SECTION_LINE_COUNT),
+  return lines
+    .filter(({ text, block }) => findRecipeSection(text, block.headingTag !== undefined) === section)
+    .slice(0, MAX_BLOCK_COUNT)
+    .map((heading) =>
+      buildBlock(listSectionLines(lines, heading, section), heading.index, heading.block.listItem),
     );
-    return buildBlock(sectionLines, lineIndex, heading.ancestry.listItem);
-  });
 }
 
-/** Gives one block for each element that `findContainer` returns. */
-function listContainerBlocks(
-  lines: HtmlLine[],
-  findContainer: (line: HtmlLine) => Element | undefined,
-): ContentBlock[] {
-  return [...groupBy(lines, findContainer)].flatMap(([container, blockLines]) =>
-    container && blockLines.length <= MAX_SECTION_LINE_COUNT
-      ? buildBlock(blockLines, blockLines[0].index)
-      : [],
-  );
-}
-
-/** A list that follows another of its kind under a subheading, such as "For the sauce", continues that list. */
-export function listBulletedAndNumberedBlocks(lines: HtmlLine[]): ContentBlock[] {
-  const firstLists = new Map<Element | undefined, Element>();
-  for (const { text, index, ancestry } of lines) {
-    const [previousList, nextList] = [lines[index - 1]?.ancestry.list, lines[index + 1]?.ancestry.list];
-    if (!ancestry.list && previousList && previousList.name === nextList?.name && SUBHEADING.test(text))
-      firstLists.set(nextList, firstLists.get(previousList) ?? previousList);
-  }
-  return listContainerBlocks(lines, ({ ancestry }) => firstLists.get(ancestry.list) ?? ancestry.list);
-}
-
-function findNamedAncestor({ ancestry }: HtmlLine, namePattern: RegExp): Element | undefined {
-  return ancestry.blocks.find(({ attribs }) => namePattern.test(`${attribs.class} ${attribs.id}`));
+function hasName({ element }: HtmlBlock, namePattern: RegExp): boolean {
+  return element !== undefined && namePattern.test(`${element.attribs.class} ${element.attribs.id}`);
 }
 
 /** Lists the outermost elements whose class or id matches `namePattern`, without the nutrition facts in them. */
 export function listNamedBlocks(lines: HtmlLine[], namePattern: RegExp): ContentBlock[] {
-  return listContainerBlocks(lines, (line) => {
-    const container = findNamedAncestor(line, namePattern);
-    return container && !findNamedAncestor(line, /nutrition/i) ? container : undefined;
+  const containers: HtmlBlock[] = [];
+  for (const line of lines) {
+    if (line.index < (containers.at(-1)?.endIndex ?? 0)) continue;
+    let container: HtmlBlock | undefined;
+    for (
+      let block: HtmlBlock | undefined = line.block;
+      block?.startIndex === line.index;
+      block = block.parent
+    ) {
+      if (block.endIndex - line.index <= MAX_SECTION_LINE_COUNT && hasName(block, namePattern))
+        container = block;
+    }
+    if (container) containers.push(container);
+  }
+  return containers.slice(0, MAX_BLOCK_COUNT).map(({ startIndex, endIndex }) => {
+    const isNutrition = (block: HtmlBlock) => block.startIndex >= startIndex && hasName(block, /nutrition/i);
+    const contentLines = lines
+      .slice(startIndex, endIndex)
+      .filter(({ block }) => !findEnclosingBlock(block, isNutrition));
+    return buildBlock(contentLines, startIndex);
   });
-}
-
-/** Lists the paragraphs, each with one entry for each of its line breaks. */
-export function listParagraphBlocks(lines: HtmlLine[]): ContentBlock[] {
-  return listContainerBlocks(lines, (line) => line.ancestry.blocks.at(-1));
 }

@@ -1,42 +1,58 @@
-import { hasChildren, isTag, isText, type AnyNode, type Element } from "domhandler";
-import { parseDocument } from "htmlparser2";
+import { isTag, isText, type AnyNode, type Element, type ParentNode } from "domhandler";
+import { parseHtml } from "./parseHtml";
 
-/** The block elements around some text. */
-interface Ancestry {
-  /** Outermost first. */
-  blocks: Element[];
+/** A block element, with what it inherits from the blocks around it. */
+export interface HtmlBlock {
+  element?: Element;
+  parent?: HtmlBlock;
+  /** Its lines are those from `startIndex` up to, but not including, `endIndex`. */
+  startIndex: number;
+  endIndex: number;
   list?: Element;
   listItem?: Element;
   /** Such as "h2". */
   headingTag?: string;
+  /** As a closed tab or the list in other units is. */
+  isHidden: boolean;
 }
 
 /** A run of text that a browser would draw as one paragraph. */
 export interface HtmlLine {
   text: string;
   index: number;
-  ancestry: Ancestry;
+  block: HtmlBlock;
+  /** Whether all of its text is inside links. */
+  isLink: boolean;
 }
 
-const BLOCK_TAGS = new Set(
-  "article blockquote body br dd div dl dt fieldset form h1 h2 h3 h4 h5 h6 header li main ol p pre section summary table tr ul".split(
-    " ",
-  ),
+const createTagSet = (names: string) => new Set(names.split(/\s+/));
+const HEADING_TAGS = createTagSet("h1 h2 h3 h4 h5 h6");
+const BLOCK_TAGS =
+  createTagSet(`article aside blockquote body caption center dd details div dl dt fieldset form
+  h1 h2 h3 h4 h5 h6 header hr legend li main ol p pre section summary table tr ul`);
+const SKIPPED_TAGS = createTagSet(
+  "figcaption footer iframe nav noscript script select style svg template textarea title",
 );
-const SKIPPED_TAGS = new Set(
-  "button figcaption footer iframe nav noscript script select style svg template textarea title".split(" "),
-);
-const HIDING_CLASS = /(?:^| )(?:hide|hidden|sr-only|visually-hidden|screen-reader-text)(?: |$)/;
+const SCREEN_READER_CLASS = /(?:^| )(?:sr-only|visually-hidden|screen-reader-text)(?: |$)/;
+const HIDING_CLASS = /(?:^| )(?:hide|hidden)(?: |$)/;
+const HIDING_STYLE = /display: ?none/i;
 /** Shows a hidden element on wide screens: "hidden md:block". */
 const RESPONSIVE_DISPLAY_CLASS = /:(?:block|flex|grid)\b/;
 /** Matches no single space, because replacing every one of them is most of the cost of a long page. */
-const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]|\u200b/g;
+const IRREGULAR_WHITESPACE = /[\s\u200b]{2,}|[^\S ]|\u200b/g;
 
-function isSkipped({ name, attribs }: Element): boolean {
-  const classNames = attribs.class ?? "";
+function isHiddenElement({ attribs }: Element): boolean {
+  const { class: classNames, style, hidden } = attribs;
+  if (hidden !== undefined || (style && HIDING_STYLE.test(style))) return true;
   return (
-    SKIPPED_TAGS.has(name) || (HIDING_CLASS.test(classNames) && !RESPONSIVE_DISPLAY_CLASS.test(classNames))
+    classNames !== undefined && HIDING_CLASS.test(classNames) && !RESPONSIVE_DISPLAY_CLASS.test(classNames)
   );
+}
+
+function isSkippedElement({ name, attribs, parent }: Element): boolean {
+  // The heading of an accordion has its text in a button.
+  if (name === "button") return !(parent && isTag(parent) && HEADING_TAGS.has(parent.name));
+  return SKIPPED_TAGS.has(name) || (attribs.class !== undefined && SCREEN_READER_CLASS.test(attribs.class));
 }
 
 /** A table cell with line breaks is a column of the page's layout, not a part of its row's text. */
@@ -46,53 +62,82 @@ function isBlockElement({ name, children }: Element): boolean {
   );
 }
 
-function enterBlock({ blocks, list, listItem, headingTag }: Ancestry, block: Element): Ancestry {
+function createBlock(element: Element, parent: HtmlBlock, startIndex: number): HtmlBlock {
+  const { name } = element;
   return {
-    blocks: [...blocks, block],
-    list: block.name === "ul" || block.name === "ol" ? block : list,
-    listItem: block.name === "li" ? block : listItem,
-    headingTag: /^h\d$/.test(block.name) ? block.name : headingTag,
+    element,
+    parent,
+    startIndex,
+    endIndex: startIndex,
+    list: name === "ul" || name === "ol" ? element : parent.list,
+    listItem: name === "li" ? element : parent.listItem,
+    headingTag: HEADING_TAGS.has(name) ? name : parent.headingTag,
+    isHidden: parent.isHidden || isHiddenElement(element),
   };
 }
 
-export function listHtmlLines(root: AnyNode): HtmlLine[] {
+export function listHtmlLines(root: ParentNode): HtmlLine[] {
   const lines: HtmlLine[] = [];
   let pendingText = "";
+  let hasUnlinkedText = false;
 
-  function endLine(ancestry: Ancestry) {
+  function endLine(block: HtmlBlock) {
     const text = pendingText && pendingText.replace(IRREGULAR_WHITESPACE, " ").trim();
-    if (text) lines.push({ text, index: lines.length, ancestry });
+    if (text) lines.push({ text, index: lines.length, block, isLink: !hasUnlinkedText });
     pendingText = "";
+    hasUnlinkedText = false;
   }
 
-  function appendText(text: string, ancestry: Ancestry) {
-    const segments = ancestry.blocks.at(-1)?.name === "pre" ? text.split("\n") : [text];
-    for (const [index, segment] of segments.entries()) {
-      if (index > 0) endLine(ancestry);
-      pendingText += segment;
+  function appendText(text: string, isInLink: boolean) {
+    pendingText += text;
+    hasUnlinkedText ||= !isInLink && text.trim() !== "";
+  }
+
+  function visitElement(element: Element, block: HtmlBlock, isInLink: boolean) {
+    // In a list to tick off, each checkbox starts a line.
+    if (element.name === "br" || element.attribs.type === "checkbox") {
+      endLine(block);
+    } else if (isBlockElement(element)) {
+      endLine(block);
+      const innerBlock = createBlock(element, block, lines.length);
+      for (const child of element.children) visitNode(child, innerBlock, isInLink);
+      endLine(innerBlock);
+      innerBlock.endIndex = lines.length;
+    } else if (!isHiddenElement(element)) {
+      // Adjacent elements, such as table cells, are set apart by style alone.
+      if (element.prev && isTag(element.prev)) pendingText += " ";
+      // A page that scales its amounts shows the servings in a field.
+      if (element.attribs.type === "number") appendText(` ${element.attribs.value ?? ""} `, isInLink);
+      for (const child of element.children) visitNode(child, block, isInLink || element.name === "a");
     }
   }
 
-  function visitNode(node: AnyNode, ancestry: Ancestry) {
-    if (isText(node)) appendText(node.data, ancestry);
-    // A page that scales its amounts shows the servings in a field.
-    if (isTag(node) && node.attribs.type === "number") pendingText += ` ${node.attribs.value ?? ""} `;
-    if (!hasChildren(node) || (node !== root && isTag(node) && isSkipped(node))) return;
-    const isBlock = isTag(node) && isBlockElement(node);
-    const innerAncestry = isBlock ? enterBlock(ancestry, node) : ancestry;
-    if (isBlock) endLine(ancestry);
-    // Adjacent elements, such as table cells, are set apart by style alone.
-    else if (node.prev && isTag(node.prev)) pendingText += " ";
-    for (const child of node.children) visitNode(child, innerAncestry);
-    if (isBlock) endLine(innerAncestry);
+  function visitNode(node: AnyNode, block: HtmlBlock, isInLink: boolean) {
+    if (isTag(node) && !isSkippedElement(node)) visitElement(node, block, isInLink);
+    if (!isText(node)) return;
+    if (block.element?.name !== "pre") return appendText(node.data, isInLink);
+    for (const [index, segment] of node.data.split("\n").entries()) {
+      if (index > 0) endLine(block);
+      appendText(segment, isInLink);
+    }
   }
 
-  visitNode(root, { blocks: [] });
-  endLine({ blocks: [] });
+  const rootBlock = { startIndex: 0, endIndex: Infinity, isHidden: false };
+  for (const child of root.children) visitNode(child, rootBlock, false);
+  endLine(rootBlock);
   return lines;
+}
+
+/** Returns the innermost of `block` and the blocks around it that `predicate` accepts. */
+export function findEnclosingBlock(
+  block: HtmlBlock | undefined,
+  predicate: (block: HtmlBlock) => boolean,
+): HtmlBlock | undefined {
+  return !block || predicate(block) ? block : findEnclosingBlock(block.parent, predicate);
 }
 
 /** Returns the lines of a metadata string, which may hold tags, entities and line breaks. */
 export function splitMarkupLines(markup: string): string[] {
-  return listHtmlLines(parseDocument(markup.replace(/[\r\n]+/g, "<br>"))).map(({ text }) => text);
+  const { document } = parseHtml(markup.replace(/[\r\n]+/g, "<br>"));
+  return listHtmlLines(document).map(({ text }) => text);
 }

@@ -1,39 +1,75 @@
-import { selectAll } from "css-select";
-import type { Document } from "domhandler";
+import { groupBy } from "@wrenhouse/domain";
 import { textContent } from "domutils";
+import type { HtmlPage } from "./parseHtml";
 import { parseJsonLd } from "./parseJsonLd";
-import { isSchemaItem, type SchemaItem } from "./schemaRecipe";
+import { getPropertyName, isRecipeType, isSchemaItem, type SchemaItem } from "./schemaRecipe";
 
-function listNestedItems(value: unknown): SchemaItem[] {
-  return isSchemaItem(value) ? [value, ...Object.values(value).flatMap(listNestedItems)] : [];
+const MAX_VALUE_DEPTH = 32;
+/** A type's value, such as "Recipe" or "schema:Recipe". Its quotes are escaped inside another string. */
+const RECIPE_TYPE_LITERAL = /["':/]recipe\\*["']/i;
+
+const mayHoldRecipe = (text: string) => text.includes("@type") && RECIPE_TYPE_LITERAL.test(text);
+
+/** Frameworks serialize metadata into a string of their own data, which can hold one value to a line. */
+function parseEmbeddedValues(text: string): unknown {
+  if (!mayHoldRecipe(text)) return undefined;
+  return parseJsonLd(text) ?? text.split("\n").filter(mayHoldRecipe).map(parseJsonLd);
 }
 
-function isRecipe(item: SchemaItem): boolean {
-  return [item["@type"]].flat().some((type) => typeof type === "string" && /\brecipe$/i.test(type));
+function listNestedItems(value: unknown, depth = 0): SchemaItem[] {
+  const item = typeof value === "string" ? parseEmbeddedValues(value) : value;
+  if (!isSchemaItem(item) || depth > MAX_VALUE_DEPTH) return [];
+  return [item, ...Object.values(item).flatMap((child) => listNestedItems(child, depth + 1))];
 }
 
-/** Hand-written metadata often capitalizes its properties: "RecipeIngredient". */
-function uncapitalizeKeys(item: SchemaItem): SchemaItem {
-  return Object.fromEntries(
-    Object.entries(item).map(([key, value]) => [key.charAt(0).toLowerCase() + key.slice(1), value]),
-  );
+/** Normalizes property names, and turns empty values into undefined. */
+function normalizeValue(value: unknown, depth = 0): unknown {
+  if (!isSchemaItem(value)) return value === "" ? undefined : value;
+  const entries = depth > MAX_VALUE_DEPTH ? [] : Object.entries(value);
+  if (entries.length === 0) return undefined;
+  // PHP writes a list with gaps as an object with numeric keys.
+  const isList = entries.every(([key]) => /^\d+$/.test(key));
+  return isList
+    ? entries.map(([, child]) => normalizeValue(child, depth + 1))
+    : Object.fromEntries(
+        entries.map(([key, child]) => [getPropertyName(key), normalizeValue(child, depth + 1)]),
+      );
 }
 
-/** Finds recipes at any depth: alone, in a list, in a @graph or as a page's main entity. */
-export function findJsonLdRecipes(document: Document, scriptType: string): SchemaItem[] {
-  const scripts = selectAll(`script[type*="${scriptType}" i]`, document.children);
-  const items = scripts.flatMap((script) => listNestedItems(parseJsonLd(textContent(script))));
+function findRecipes(scripts: string[]): SchemaItem[] {
+  const items = scripts.flatMap((script) => listNestedItems(script));
   const stepsById = new Map(
-    items.filter((item) => item["@id"] && item.text).map((item) => [item["@id"], item]),
+    items.filter((item) => item["@id"] && item.text).map((item) => [item["@id"], normalizeValue(item)]),
   );
   const resolveStep = (step: unknown) =>
     (isSchemaItem(step) && !step.text && stepsById.get(step["@id"])) || step;
 
-  return items
-    .filter(isRecipe)
-    .map(uncapitalizeKeys)
-    .map((recipe) => ({
-      ...recipe,
-      recipeInstructions: [recipe.recipeInstructions ?? recipe.step].flat().map(resolveStep),
-    }));
+  // Items with one @id describe one recipe, as when a ratings plugin adds its own script.
+  const descriptions = groupBy(
+    items.filter((item) => [item["@type"]].flat().some(isRecipeType)),
+    (item) => item["@id"] ?? item,
+  );
+  return [...descriptions.values()].map((parts) => {
+    const recipe: SchemaItem = {};
+    for (const [name, value] of parts.flatMap((part) => Object.entries(normalizeValue(part) as SchemaItem)))
+      recipe[name] ??= value;
+    if (recipe.instructions) recipe.instructions = [recipe.instructions].flat().map(resolveStep);
+    return recipe;
+  });
+}
+
+function listScripts({ metadataElements }: HtmlPage, isJsonLd: boolean): string[] {
+  return metadataElements
+    .filter(({ name, attribs }) => name === "script" && /ld\+json/i.test(attribs.type ?? "") === isJsonLd)
+    .map(textContent);
+}
+
+/** Finds recipes at any depth: alone, in a list, in a @graph or as a page's main entity. */
+export function findJsonLdRecipes(page: HtmlPage): SchemaItem[] {
+  return findRecipes(listScripts(page, true));
+}
+
+/** A page that is rendered in the browser ships its metadata inside the framework's data. */
+export function findFrameworkRecipes(page: HtmlPage): SchemaItem[] {
+  return findRecipes(listScripts(page, false));
 }

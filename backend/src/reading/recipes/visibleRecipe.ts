@@ -1,114 +1,89 @@
+import { findServings, isLikelyStep, removeListMarker, type RecipeText } from "@wrenhouse/domain";
 import {
-  findRecipeSection,
-  findServings,
-  findUnit,
-  parseAmount,
-  parseIngredient,
-  removeListMarker,
-} from "@wrenhouse/domain";
-import type { RecipeText } from "@wrenhouse/domain";
-import type { Document } from "domhandler";
-import { listHtmlLines, type HtmlLine } from "./htmlLines";
-import {
+  buildBlock,
   listHeadedBlocks,
-  listBulletedAndNumberedBlocks,
   listNamedBlocks,
-  listParagraphBlocks,
+  listSectionLines,
   type ContentBlock,
+  type Entry,
 } from "./contentBlocks";
+import { findEnclosingBlock, listHtmlLines, type HtmlLine } from "./htmlLines";
 import { findPageTitle } from "./pageTitle";
+import type { HtmlPage } from "./parseHtml";
+import { findIngredientBlocks, listIngredientTexts } from "./visibleIngredients";
 
-const MIN_UNHEADED_INGREDIENT_COUNT = 2;
-/** Longer text under the ingredients is prose. */
-const MAX_ENTRY_LENGTH = 200;
 const MAX_LABEL_LENGTH = 80;
-const INGREDIENTS_ELEMENT_NAME = /ingredients/i;
+const MAX_SERVINGS_DISTANCE_LINES = 300;
+const SERVINGS_OPENING_LENGTH = "Makes about twenty servings".length;
+/** A count that is no duration. */
+const SERVINGS_VALUE = /^\d+\b(?! ?(?:min|h))/i;
+const NUTRITION_BASIS = /\b1 ?serving\b.|\bserving(?: size)?:/i;
 const STEPS_ELEMENT_NAME = /instructions|directions|method|preparation|steps/i;
 
-const isSentence = (text: string) => /[.!]\)?$/.test(text) || text.length > MAX_LABEL_LENGTH;
-const startsWithAmount = (text: string) =>
-  parseIngredient(removeListMarker(text).slice(0, MAX_ENTRY_LENGTH)).qty !== null;
-
-function countAmounts({ entries }: ContentBlock, field: "qty" | "unit"): number {
-  return entries.filter((text) => text.length <= MAX_ENTRY_LENGTH && parseIngredient(text)[field]).length;
+function listStepEntries({ entries, listTag }: ContentBlock): Entry[] {
+  const isStep = ({ text }: Entry) => text.length > MAX_LABEL_LENGTH || isLikelyStep(text);
+  return listTag === "ol" || (listTag && entries.some(isStep)) ? entries : entries.filter(isStep);
 }
 
-/** An article may discuss ingredients under such a heading too, so the block with the most amounts wins. */
-function findIngredientBlock(lines: HtmlLine[]): ContentBlock | undefined {
-  const findBest = (blocks: ContentBlock[], field: "qty" | "unit", minCount: number) =>
-    blocks
-      .filter(({ entries }) => entries.length >= minCount)
-      .map((block) => ({ block, amountCount: countAmounts(block, field) }))
-      .filter(({ amountCount }) => amountCount >= minCount)
-      .sort((left, right) => right.amountCount - left.amountCount)[0]?.block;
-  const headedBlocks = listHeadedBlocks(lines, "ingredients");
-  return (
-    findBest(headedBlocks, "qty", 1) ??
-    findBest(listNamedBlocks(lines, INGREDIENTS_ELEMENT_NAME), "qty", MIN_UNHEADED_INGREDIENT_COUNT) ??
-    findBest(listBulletedAndNumberedBlocks(lines), "unit", MIN_UNHEADED_INGREDIENT_COUNT) ??
-    findBest(listParagraphBlocks(lines), "unit", MIN_UNHEADED_INGREDIENT_COUNT) ??
-    headedBlocks.find((block) => block.listTag)
-  );
+/** Steps with no heading or class of their own are what follows the ingredients. */
+function findFollowingBlock(lines: HtmlLine[], { entries }: ContentBlock): ContentBlock | undefined {
+  const lastLine = entries.at(-1)?.line;
+  return lastLine && buildBlock(listSectionLines(lines, lastLine, "steps"), lastLine.index);
 }
 
-/** Returns the first unbroken run of sentences in `lines`. One that starts with an amount is an ingredient. */
-function listFirstSentences(lines: HtmlLine[]): string[] {
-  const sentences: string[] = [];
-  for (const { text } of lines) {
-    if (isSentence(text) && !startsWithAmount(text)) sentences.push(text);
-    else if (sentences.length > 0 || findRecipeSection(text) === "other") break;
-  }
-  return sentences;
-}
-
-function findStepEntries(lines: HtmlLine[], ingredientsIndex: number): string[] | undefined {
-  const hasSteps = (block: ContentBlock) => block.listTag === "ol" || block.entries.some(isSentence);
+function findSteps(lines: HtmlLine[], ingredientBlocks: ContentBlock[]): string[] {
+  const hasSteps = (block: ContentBlock) => listStepEntries(block).length > 0;
   const headedBlocks = listHeadedBlocks(lines, "steps").filter(hasSteps);
-  const isAfterIngredients = (block: ContentBlock) => block.lineIndex > ingredientsIndex;
-  const block =
-    headedBlocks.find(isAfterIngredients) ??
-    headedBlocks[0] ??
-    listNamedBlocks(lines, STEPS_ELEMENT_NAME).filter(hasSteps).find(isAfterIngredients) ??
-    listBulletedAndNumberedBlocks(lines).find((list) => list.listTag === "ol" && isAfterIngredients(list));
-  return block?.listTag ? block.entries : block?.entries.filter(isSentence);
+  const candidates =
+    headedBlocks.length > 0 ? headedBlocks : listNamedBlocks(lines, STEPS_ELEMENT_NAME).filter(hasSteps);
+  const blocks = ingredientBlocks.flatMap(
+    (ingredients) =>
+      candidates.find(({ lineIndex }) => lineIndex > ingredients.lineIndex) ??
+      headedBlocks[0] ??
+      findFollowingBlock(lines, ingredients) ??
+      [],
+  );
+  const entries = (ingredientBlocks.length > 0 ? blocks : candidates.slice(0, 1)).flatMap(listStepEntries);
+  // The blocks of two parts can be the same or overlap.
+  const textsByLine = new Map(entries.map(({ line, text }) => [line, removeListMarker(text)]));
+  return [...textsByLine.values()].filter(Boolean);
+}
+
+/** A label and its value are often two elements, in either order. A wrapper of just the two settles which. */
+function listLabelValues(lines: HtmlLine[], { index, block }: HtmlLine): string[] {
+  const wrapper = findEnclosingBlock(block, ({ startIndex, endIndex }) => endIndex - startIndex > 1);
+  const valueIndexes = wrapper?.endIndex === index + 1 ? [index - 1, index + 1] : [index + 1, index - 1];
+  return valueIndexes.flatMap((valueIndex) => lines[valueIndex]?.text.match(SERVINGS_VALUE) ?? []);
+}
+
+function readServings(lines: HtmlLine[], line: HtmlLine | undefined): number | undefined {
+  if (!line || NUTRITION_BASIS.test(line.text)) return undefined;
+  const { text } = line;
+  if (text.length > MAX_LABEL_LENGTH || text.endsWith("."))
+    return findServings(text.slice(0, SERVINGS_OPENING_LENGTH));
+  return findServings(`${text} ${listLabelValues(lines, line)[0] ?? ""}`);
 }
 
 /** Teasers for other recipes state servings too, so the count nearest to the ingredients wins. */
 function findNearestServings(lines: HtmlLine[], ingredientsIndex: number): number | undefined {
-  const candidates = lines.flatMap(({ text }, index) => {
-    if (text.length > MAX_LABEL_LENGTH) return [];
-    // A label and its value are often two elements.
-    const servings = findServings(text.includes(" ") ? text : `${text} ${lines[index + 1]?.text ?? ""}`);
-    return servings ? { servings, distance: Math.abs(index - ingredientsIndex) } : [];
-  });
-  return candidates.sort((left, right) => left.distance - right.distance)[0]?.servings;
-}
-
-/** A grid of ingredients puts each amount in an element of its own, before the name. */
-function joinSeparatedAmounts(entries: string[]): string[] {
-  const isAmount = (text = "") => {
-    const amount = parseAmount(text);
-    return Boolean(amount?.qty && (amount.unit === null || findUnit(amount.unit)));
-  };
-  return entries.flatMap((text, index) => {
-    if (isAmount(text)) return [];
-    return isAmount(entries[index - 1]) ? `${entries[index - 1]} ${text}` : text;
-  });
+  for (let distance = 0; distance <= MAX_SERVINGS_DISTANCE_LINES; distance++) {
+    const servings =
+      readServings(lines, lines[ingredientsIndex - distance]) ??
+      readServings(lines, lines[ingredientsIndex + distance]);
+    if (servings) return servings;
+  }
+  return undefined;
 }
 
 /** Reads a recipe as a person would: from the page's own headings and lists. */
-export function readVisibleRecipe(document: Document): RecipeText {
-  const lines = listHtmlLines(document);
-  const ingredientBlock = findIngredientBlock(lines);
-  const { entries = [], lineIndex = 0 } = ingredientBlock ?? {};
-  const steps =
-    findStepEntries(lines, lineIndex) ?? (ingredientBlock ? listFirstSentences(lines.slice(lineIndex)) : []);
+export function readVisibleRecipe(page: HtmlPage): RecipeText {
+  const lines = listHtmlLines(page.document);
+  const ingredientBlocks = findIngredientBlocks(lines);
+  const ingredientsIndex = ingredientBlocks[0]?.lineIndex;
   return {
-    title: findPageTitle(document, lines),
-    servings: findNearestServings(lines, lineIndex),
-    ingredients: joinSeparatedAmounts(entries)
-      .filter((text) => text.length <= MAX_ENTRY_LENGTH && !findServings(text) && !steps.includes(text))
-      .map(removeListMarker),
-    steps: steps.map(removeListMarker).filter(Boolean),
+    title: findPageTitle(page, lines, ingredientsIndex ?? 0),
+    servings: ingredientsIndex === undefined ? undefined : findNearestServings(lines, ingredientsIndex),
+    ingredients: ingredientBlocks.flatMap(listIngredientTexts),
+    steps: findSteps(lines, ingredientBlocks),
   };
 }
