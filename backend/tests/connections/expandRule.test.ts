@@ -2,11 +2,13 @@ import fc from "fast-check";
 import { RRule } from "rrule";
 import { expandRule } from "../../src/reading/calendars/expandRule";
 import { parseRecurrenceRule } from "../../src/reading/calendars/recurrenceRule";
+import { StepBudget } from "../../src/reading/calendars/stepBudget";
 import { UTC_ZONE } from "../../src/reading/calendars/wallClock";
 
 const RANGE = { fromMs: Date.UTC(2026, 2), toMs: Date.UTC(2028, 8) };
 const RULES = [
   "FREQ=HOURLY;BYDAY=SA;BYMONTH=7;BYMINUTE=0,30",
+  "FREQ=HOURLY;BYMONTHDAY=9",
   "FREQ=DAILY;BYMONTH=1,7;BYHOUR=8,17",
   "FREQ=WEEKLY",
   "FREQ=WEEKLY;BYDAY=SU,TU,SA",
@@ -33,7 +35,7 @@ test.each(RULES)("%s expands as it does in the rrule library", (baseRule) => {
       const text = `${baseRule};INTERVAL=${interval};WKST=${weekStart}${ending}`;
       const start = { wallMs: startSeconds * 1000, isDate: false, zone: UTC_ZONE };
       const oracle = new RRule({ ...RRule.parseString(text), dtstart: new Date(start.wallMs) });
-      const times = expandRule(parseRecurrenceRule(text, start), start, RANGE);
+      const times = expandRule(parseRecurrenceRule(text, start), start, RANGE, new StepBudget());
       expect(times.map(({ wallMs }) => new Date(wallMs))).toEqual(
         oracle.between(new Date(RANGE.fromMs), new Date(RANGE.toMs - 1), true),
       );

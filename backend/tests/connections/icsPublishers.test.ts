@@ -28,6 +28,11 @@ describe("an exception to a series", () => {
     });
   });
 
+  test("has the duration of the series if it has no end", () => {
+    const longSeries = buildEvent(...WEEKLY_LINES, "DURATION:PT3H");
+    expect(readEvents(longSeries, override).at(-1).end).toBe("2027-03-18T13:00:00.000Z");
+  });
+
   test("is cancelled with the series", () => {
     expect(readEvents(buildEvent(...WEEKLY_LINES, "STATUS:CANCELLED"), override)).toEqual([]);
   });
@@ -50,13 +55,37 @@ describe("an exception to a series", () => {
 });
 
 test("a description with raw line breaks costs its event no other property", () => {
-  const event = buildEvent("DESCRIPTION:Home game", "Begin: 6pm", "SUMMARY:Cup final", "DTSTART:20270402");
+  const event = buildEvent(
+    "DESCRIPTION:Home game",
+    "Begin: Varsity at 6pm",
+    "SUMMARY:Cup final",
+    "DTSTART:20270402",
+  );
   expect(readEvents(event)).toMatchObject([{ title: "Cup final", start: "2027-04-02" }]);
 });
 
-test("a feed from an indented template reads like the clean one", () => {
+test.each([
+  ["components", /^(?=\w)/gm],
+  ["properties", /^(?=SUMMARY|DTSTART)/gm],
+])("a feed with indented %s reads like the clean one", (_description, lineStart) => {
   const event = buildEvent("SUMMARY:Cup final", "DTSTART:20270402");
-  expect(readEvents(event.replace(/^(?=\w)/gm, "    "))).toEqual(readEvents(event));
+  expect(readEvents(event.replace(lineStart, "    "))).toEqual(readEvents(event));
+});
+
+test.each([
+  [
+    "has its name in quotes",
+    'TZID:"Club"\nBEGIN:STANDARD\nDTSTART:19700101T000000\nTZOFFSETTO:+0200\nEND:STANDARD',
+  ],
+  ["only names a location", "TZID:Club\nX-LIC-LOCATION:Europe/Paris"],
+])("a VTIMEZONE that %s applies", (_description, lines) => {
+  const event = buildEvent("DTSTART;TZID=Club:20270701T120000");
+  expect(readStarts(`BEGIN:VTIMEZONE\n${lines}\nEND:VTIMEZONE`, event)).toEqual(["2027-07-01T10:00Z"]);
+});
+
+test("quoted-printable text is decoded", () => {
+  const event = buildEvent("DTSTART:20270402", "SUMMARY;ENCODING=QUOTED-PRINTABLE:F=C3=AAte");
+  expect(readEvents(event)[0].title).toBe("Fête");
 });
 
 test("HTML entities in a title are decoded", () => {

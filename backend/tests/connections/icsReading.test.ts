@@ -30,6 +30,8 @@ describe("zones", () => {
     ['"(UTC-04:00) Atlantic Time (Canada)"', "15:00"],
     ["Arizona", "19:00"],
     ["GMT+0530", "06:30"],
+    ["UTC+5.5", "06:30"],
+    ["Eastern Standard Time 1", "16:00"],
     ["PST", "19:00"],
     ["Unknown zone", "17:00"],
   ])("noon in July with TZID=%s and no VTIMEZONE is %s UTC", (tzid, expectedTime) => {
@@ -64,6 +66,7 @@ END:VTIMEZONE`;
 
 test.each([
   ["DTSTART:20270402", "DTEND:20270402", "2027-04-03"],
+  ["DTSTART:20270130", "DTEND:20270132", "2027-02-01"],
   ["DTSTART:20270402", "DURATION:P3D", "2027-04-05"],
   ["DTSTART:20270402", "DTEND:20270404T235959", "2027-04-05"],
   ["DTSTART:20270313T120000", "DURATION:P1D", "2027-03-14T17:00:00.000Z"],
@@ -99,6 +102,8 @@ describe("recurrence", () => {
     ["20270401", "FREQ=DAILY;UNTIL=20270401T235959Z", ["2027-04-01"]],
     ["20270401", "FREQ=DAILY;UNTIL=20270331", []],
     ["20270405", "freq=weekly; byday=mo, we;count=2;", ["2027-04-05", "2027-04-07"]],
+    ["20270405", "FREQ=WEEKLY;BYDAY=MO,WE,;BYMONTHDAY=0;COUNT=2", ["2027-04-05", "2027-04-07"]],
+    ["16040612", "FREQ=YEARLY", ["2027-06-12", "2028-06-12"]],
     ["20200229", "FREQ=YEARLY", ["2028-02-29"]],
     ["20270401", "FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30", ["2027-04-01"]],
     ["20270401", "FREQ=SOMETIMES", ["2027-04-01"]],
@@ -177,8 +182,7 @@ describe("malformed feeds", () => {
 
   test.each([
     ["has an invalid start", ["DTSTART:soon"]],
-    ["repeats every second", ["DTSTART:20270402T120000Z", "RRULE:FREQ=SECONDLY"]],
-    ["tests every second and matches none", ["DTSTART:20270402T120000Z", "RRULE:FREQ=SECONDLY;BYSETPOS=2"]],
+    ["starts in the year 1", ["DTSTART:00010101T000000Z", "DTEND:20270402T120000Z"]],
     ["ends after the year 9999", ["DTSTART:20270402T120000Z", "DURATION:P9999999D"]],
   ])("an event that %s is skipped and counted", (_description, lines) => {
     expect(readFeed(buildCalendar(buildEvent(...lines), validEvent))).toMatchObject({

@@ -4,6 +4,7 @@ const MAX_EVENTS_PER_CONNECTION = 20_000;
 const MESSAGES = {
   not_a_calendar: "That address sent a web page or another file, not a calendar.",
   truncated: "The calendar was cut off before its end.",
+  too_complex: "This calendar's events repeat in ways that take too long to work out.",
   too_many_events: `This calendar has over ${MAX_EVENTS_PER_CONNECTION.toLocaleString("en-US")} events, which is too many to show.`,
 };
 

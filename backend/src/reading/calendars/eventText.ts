@@ -6,7 +6,7 @@ const HTML_TAG_PATTERN = /<br\s*\/?>|<\/(a|b|i|u|p|div|span|li|strong)>/i;
 const HTML_ENTITY_PATTERN = /&#?\w+;/;
 /** A link whose text is not itself an address. */
 const LABELLED_LINK_PATTERN = /<a\s[^<>]*href="(https?:[^"<>]+)"[^<>]*>(?!https?:)([^<]*)<\/a>/gi;
-/** Bounds the nesting depth, and with it the recursion of the HTML reader. */
+/** Leaves room for the markup around the text that is kept. */
 const MAX_MARKUP_LENGTH = 2 * MAX_NOTES_LENGTH;
 
 /** WordPress and other site builders leave HTML entities in plain text. */
@@ -15,14 +15,18 @@ function decodeEntities(text: string): string {
 }
 
 function cleanLine(text: string): string {
-  return decodeEntities(text).replace(/\s+/g, " ").trim().slice(0, MAX_TITLE_LENGTH);
+  return decodeEntities(text.slice(0, MAX_MARKUP_LENGTH))
+    .replace(/\s+/g, " ")
+    .trim()
+    .slice(0, MAX_TITLE_LENGTH);
 }
 
 /** Google Calendar writes descriptions as HTML, in its API and in its feeds. */
 function cleanNotes(notes: string): string {
-  const text = HTML_TAG_PATTERN.test(notes)
-    ? splitMarkupLines(notes.slice(0, MAX_MARKUP_LENGTH).replace(LABELLED_LINK_PATTERN, "$2 ($1)")).join("\n")
-    : decodeEntities(notes);
+  const markup = notes.slice(0, MAX_MARKUP_LENGTH);
+  const text = HTML_TAG_PATTERN.test(markup)
+    ? splitMarkupLines(markup.replace(LABELLED_LINK_PATTERN, "$2 ($1)")).join("\n")
+    : decodeEntities(markup);
   return text.trim().slice(0, MAX_NOTES_LENGTH);
 }
 

@@ -2,11 +2,10 @@
 // moves 29 February to 1 March, and implements BYWEEKNO and BYSETPOS only in part.
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@wrenhouse/domain";
 import type { Frequency, RecurrenceRule } from "./recurrenceRule";
-import { getWeekStartMs, isAtPosition, isRuleDay, WEEK_MS } from "./ruleDays";
-import { floorToUnit, getEpochMs, type IcsTime } from "./wallClock";
+import { getWeekStartMs, isAtPosition, listRuleDays, WEEK_MS } from "./ruleDays";
+import type { StepBudget } from "./stepBudget";
+import { floorToUnit, getEpochMs, SECOND_MS, type IcsTime, type WallRange } from "./wallClock";
 
-const SECOND_MS = 1000;
-/** A step is one day or one candidate time that is examined. */
 const MAX_STEPS_PER_RULE = 200_000;
 const MAX_OCCURRENCES_PER_RULE = 5000;
 
@@ -25,12 +24,6 @@ const TIME_FIELDS = [
   { part: "minutes", unitMs: MINUTE_MS, parentUnitMs: HOUR_MS },
   { part: "seconds", unitMs: SECOND_MS, parentUnitMs: MINUTE_MS },
 ] as const;
-
-/** Wall times from `fromMs` up to, but not including, `toMs`. */
-export interface WallRange {
-  fromMs: number;
-  toMs: number;
-}
 
 function assertWithinLimit(unit: string, count: number, limit: number): void {
   if (count > limit) throw new RangeError(`Recurrence rule exceeds the limit of ${limit} ${unit}`);
@@ -56,26 +49,23 @@ function getPeriod(
 }
 
 /** A time part multiplies the times of a period that is longer than its unit, and filters any other period. */
-function listTimesOfDay(rule: RecurrenceRule, startMs: number, period: WallRange): number[] {
+function listTimesOfDay(rule: RecurrenceRule, startMs: number, periodStartMs: number): number[] {
   let timesMs = [0];
   for (const { part, unitMs, parentUnitMs } of TIME_FIELDS) {
     const getField = (wallMs: number) => Math.floor((wallMs - floorToUnit(wallMs, parentUnitMs)) / unitMs);
     const values =
       MAX_PERIOD_MS[rule.frequency] > unitMs
         ? (rule[part] ?? [getField(startMs)])
-        : [getField(period.fromMs)].filter((value) => rule[part]?.includes(value) ?? true);
+        : [getField(periodStartMs)].filter((value) => rule[part]?.includes(value) ?? true);
     timesMs = timesMs.flatMap((timeMs) => values.map((value) => timeMs + value * unitMs));
   }
   return timesMs.sort((left, right) => left - right);
 }
 
-function listCandidates(rule: RecurrenceRule, startMs: number, period: WallRange): number[] {
-  const timesMs = listTimesOfDay(rule, startMs, period);
+function listCandidates(daysMs: number[], timesMs: number[]): number[] {
   const candidates: number[] = [];
-  for (let dayMs = floorToUnit(period.fromMs, DAY_MS); dayMs < period.toMs; dayMs += DAY_MS) {
-    if (!isRuleDay(rule, dayMs)) continue;
+  for (const dayMs of daysMs) {
     for (const timeMs of timesMs) candidates.push(dayMs + timeMs);
-    assertWithinLimit("candidates", candidates.length, MAX_STEPS_PER_RULE);
   }
   return candidates;
 }
@@ -85,29 +75,43 @@ function selectSetPositions({ setPositions }: RecurrenceRule, candidates: number
   return candidates.filter((_, index) => isAtPosition(setPositions, { index, length: candidates.length }));
 }
 
-/** Lists the times in `range` that `rule` generates from `start`. Throws a RangeError past the limits. */
-export function expandRule(rule: RecurrenceRule, start: IcsTime, range: WallRange): IcsTime[] {
-  const maxPeriodMs = MAX_PERIOD_MS[rule.frequency];
+/** Lists the times in `range` that `rule` generates from `start`. Throws a RangeError past the rule's limits. */
+export function expandRule(
+  rule: RecurrenceRule,
+  start: IcsTime,
+  range: WallRange,
+  budget: StepBudget,
+): IcsTime[] {
+  const maxIntervalMs = MAX_PERIOD_MS[rule.frequency] * rule.interval;
   const lastWallMs = Math.min(range.toMs, rule.untilEpochMs + DAY_MS);
-  // Only COUNT depends on the periods before the range.
-  const periodsBeforeRange = Math.floor((range.fromMs - start.wallMs) / (maxPeriodMs * rule.interval));
-  const firstIndex = rule.count === Infinity ? Math.max(0, periodsBeforeRange) : 0;
+  const constantTimesMs =
+    MAX_PERIOD_MS[rule.frequency] >= DAY_MS ? listTimesOfDay(rule, start.wallMs, start.wallMs) : undefined;
+  const initialStepCount = budget.usedStepCount;
 
   const times: IcsTime[] = [];
   let remainingCount = rule.count;
-  let stepCount = 0;
-  for (let index = firstIndex; remainingCount > 0; index += 1) {
+  // Only COUNT depends on the periods before the range.
+  let index =
+    rule.count === Infinity ? Math.max(0, Math.floor((range.fromMs - start.wallMs) / maxIntervalMs)) : 0;
+  while (remainingCount > 0) {
     const period = getPeriod(rule, start.wallMs, index);
-    if (period.fromMs > lastWallMs) break;
-    const candidates = listCandidates(rule, start.wallMs, period);
-    for (const wallMs of selectSetPositions(rule, candidates)) {
+    // The start is NaN if INTERVAL leads past the last date that can be represented.
+    if (period.fromMs > lastWallMs || Number.isNaN(period.fromMs)) break;
+    const daysMs = listRuleDays(rule, period, budget);
+    const timesMs = constantTimesMs ?? listTimesOfDay(rule, start.wallMs, period.fromMs);
+    budget.consumeSteps(daysMs.length * timesMs.length);
+    assertWithinLimit("steps", budget.usedStepCount - initialStepCount, MAX_STEPS_PER_RULE);
+
+    for (const wallMs of selectSetPositions(rule, listCandidates(daysMs, timesMs))) {
       if (wallMs < start.wallMs || remainingCount === 0) continue;
       remainingCount -= 1;
       if (wallMs >= range.fromMs && wallMs < range.toMs) times.push({ ...start, wallMs });
     }
-    stepCount += Math.ceil(maxPeriodMs / DAY_MS) + candidates.length;
-    assertWithinLimit("steps", stepCount, MAX_STEPS_PER_RULE);
     assertWithinLimit("occurrences", times.length, MAX_OCCURRENCES_PER_RULE);
+
+    // A rule with periods shorter than a day skips the rest of a day that it does not select.
+    const skippedMs = daysMs.length > 0 ? 0 : floorToUnit(period.fromMs, DAY_MS) + DAY_MS - period.fromMs;
+    index += Math.max(1, Math.ceil(skippedMs / maxIntervalMs));
   }
   return times.filter((time) => getEpochMs(time) <= rule.untilEpochMs);
 }

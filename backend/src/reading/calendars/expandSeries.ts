@@ -1,9 +1,9 @@
 import { DAY_MS } from "@wrenhouse/domain";
-import type { WallRange } from "./expandRule";
 import type { SyncWindow } from "./externalEvent";
 import type { IcsEvent, ListedTime } from "./icsEvent";
 import { alignToSeries, getInstanceKey, listExcludedKeys, listInstanceStarts } from "./recurrenceSet";
-import { floorToUnit, type IcsTime } from "./wallClock";
+import type { StepBudget } from "./stepBudget";
+import { floorToUnit, type IcsTime, type WallRange } from "./wallClock";
 
 /** Covers the largest difference between the wall clocks of two zones. */
 const ZONE_MARGIN_MS = 2 * DAY_MS;
@@ -52,16 +52,22 @@ function getMidnightKey(start: IcsTime, seriesStart: IcsTime): number {
 }
 
 /** Outlook leaves the unchanged properties out of an override. */
-function inheritDetails(override: IcsEvent, master: IcsEvent | undefined): IcsEvent {
+function inheritProperties(override: IcsEvent, master: IcsEvent | undefined): IcsEvent {
+  if (!master) return override;
   const { title, location, notes, isPrivate } = override.details;
-  if (!master || title !== "") return override;
-  const details = {
+  const inheritedDetails = {
     title: master.details.title,
     location: location || master.details.location,
     notes: notes || master.details.notes,
     isPrivate,
   };
-  return { ...override, details };
+  const hasDuration = override.duration.dayCount > 0 || override.duration.exactMs > 0;
+  return {
+    ...override,
+    details: title === "" ? inheritedDetails : override.details,
+    duration:
+      hasDuration || override.start.isDate !== master.start.isDate ? override.duration : master.duration,
+  };
 }
 
 function hasRecurrenceProperties({
@@ -78,7 +84,7 @@ function hasRecurrenceProperties({
 }
 
 /** Expands the VEVENTs that share one UID. The result covers `window`, and may exceed it. */
-export function expandSeries(events: IcsEvent[], window: SyncWindow): Instance[] {
+export function expandSeries(events: IcsEvent[], window: SyncWindow, budget: StepBudget): Instance[] {
   const masters = selectLatestRevisions(events.filter((event) => !event.recurrenceId));
   if (masters.length > 0 && masters.every((master) => master.isCancelled)) return [];
   if (!events.some(hasRecurrenceProperties))
@@ -91,11 +97,12 @@ export function expandSeries(events: IcsEvent[], window: SyncWindow): Instance[]
   for (const master of masters) {
     const range = getExpansionRange(master, window);
     const isRepeating = master.rules.length > 0 || master.addedTimes.length > 0;
-    const excludedKeys = listExcludedKeys(master, range);
+    const excludedKeys = listExcludedKeys(master, range, budget);
     for (const key of excludedKeys) overrides.delete(key);
     const hasException = (key: number) => excludedKeys.has(key) || overrides.has(key);
 
-    const starts = listInstanceStarts(master, range);
+    const starts = listInstanceStarts(master, range, budget);
+    budget.consumeSteps(starts.size * rangeOverrides.length);
     for (const [key, start] of starts) {
       const midnightKey = getMidnightKey(start, master.start);
       if (hasException(key) || (hasException(midnightKey) && !starts.has(midnightKey))) continue;
@@ -111,7 +118,7 @@ export function expandSeries(events: IcsEvent[], window: SyncWindow): Instance[]
 
   // An override stands without its series too, as for a guest who was invited to one instance.
   for (const [key, override] of overrides) {
-    instances.push({ event: inheritDetails(override, masters[0]), start: override.start, key });
+    instances.push({ event: inheritProperties(override, masters[0]), start: override.start, key });
   }
   return instances.filter(({ event }) => !event.isCancelled);
 }

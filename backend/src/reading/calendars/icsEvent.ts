@@ -56,7 +56,7 @@ function measureDuration(start: IcsTime, end: IcsTime | undefined): EventDuratio
 
 /** An unquoted TZID such as "(UTC+01:00) Oslo" ends at its own colon, which leaves its remainder in the value. */
 function splitTzidFromValue({ parameters: { tzid }, value }: IcsProperty) {
-  const match = tzid && /^(.+):(\d{8}.*)$/.exec(value);
+  const match = tzid && /^(.+):(\d{8}.*)$/s.exec(value);
   if (!match) return { tzid, value };
   const [, tzidRemainder, times = ""] = match;
   return { tzid: `${tzid}:${tzidRemainder}`, value: times };

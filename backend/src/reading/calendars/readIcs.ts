@@ -1,30 +1,34 @@
-import { addDays, DAY_MS, getDayStart, isDay, toInstant } from "@wrenhouse/domain";
+import {
+  addDays,
+  DAY_MS,
+  getDayStart,
+  groupBy,
+  isDay,
+  MAX_YEAR,
+  MIN_YEAR,
+  toInstant,
+} from "@wrenhouse/domain";
 import { assertEventCount } from "./calendarContentError";
 import { expandSeries, type Instance } from "./expandSeries";
 import type { ProviderEvent, SyncWindow } from "./externalEvent";
 import { getValue, parseComponents, type IcsComponent } from "./icsDocument";
 import { parseEvent } from "./icsEvent";
-import { getEpochMs } from "./wallClock";
+import { StepBudget } from "./stepBudget";
+import { getEpochMs, type WallRange } from "./wallClock";
 import { createZoneResolver } from "./zoneResolver";
 
-/** Days and instants compare as strings only while years have four digits. */
-const MAX_END_MS = Date.UTC(9999, 11, 31);
+/** The years that an event may have, less a margin for the offset of any zone. */
+const VALID_RANGE: WallRange = { fromMs: Date.UTC(MIN_YEAR, 1), toMs: Date.UTC(MAX_YEAR, 11) };
 
-function groupEventsByUid(components: IcsComponent[]): IcsComponent[][] {
-  const groups = new Map<string | IcsComponent, IcsComponent[]>();
-  for (const component of components.filter(({ name }) => name === "vevent")) {
-    const groupKey = getValue(component, "uid") || component;
-    const group = groups.get(groupKey) ?? [];
-    group.push(component);
-    groups.set(groupKey, group);
-  }
-  return [...groups.values()];
+function groupEventsByUid(components: IcsComponent[]): Iterable<IcsComponent[]> {
+  const events = components.filter(({ name }) => name === "vevent");
+  return groupBy(events, (event) => getValue(event, "uid") || event).values();
 }
 
 export function formatTimes({ event, start }: Instance): Pick<ProviderEvent, "start" | "end"> {
   const { dayCount, exactMs } = start.duration ?? event.duration;
-  if (start.wallMs + dayCount * DAY_MS + exactMs > MAX_END_MS)
-    throw new RangeError("Event ends after the year 9999");
+  if (start.wallMs < VALID_RANGE.fromMs || start.wallMs + dayCount * DAY_MS + exactMs > VALID_RANGE.toMs)
+    throw new RangeError(`Event is outside the years ${MIN_YEAR} to ${MAX_YEAR}`);
   if (start.isDate) {
     const day = toInstant(start.wallMs).slice(0, "YYYY-MM-DD".length);
     return { start: day, end: addDays(day, Math.max(1, dayCount + Math.ceil(exactMs / DAY_MS))) };
@@ -53,7 +57,8 @@ export function readIcs(
   window: SyncWindow,
 ): { events: ProviderEvent[]; skippedCount: number } {
   const components = parseComponents(bytes);
-  const zones = createZoneResolver(components, window);
+  const budget = new StepBudget();
+  const zones = createZoneResolver(components, window, budget);
   const isInWindow = createWindowFilter(window);
   const events: ProviderEvent[] = [];
   let skippedCount = 0;
@@ -63,7 +68,7 @@ export function readIcs(
       const series = group
         .map((component) => parseEvent(component, zones))
         .filter((event) => event !== undefined);
-      const occurrences = expandSeries(series, window).map(convertInstance).filter(isInWindow);
+      const occurrences = expandSeries(series, window, budget).map(convertInstance).filter(isInWindow);
       // An override does not always repeat the CLASS of its series.
       const isPrivateSeries = series.some((event) => !event.recurrenceId && event.details.isPrivate);
       for (const occurrence of occurrences)

@@ -6,7 +6,7 @@ import type { SyncWindow } from "./externalEvent";
 import { readIcs } from "./readIcs";
 
 /** The parser closes open elements silently, so the end of the document is checked on its text. */
-const DOCUMENT_END_PATTERN = /<\/([\w-]+:)?multistatus\s*>|multistatus[^<>]*\/>/;
+const DOCUMENT_END_PATTERN = /<\/([\w-]+:)?multistatus\s*>|<([\w-]+:)?multistatus[^<>]*\/>/;
 /** A server that limits the number of results reports it with this status. */
 const TRUNCATED_STATUS_PATTERN = /\b507\b/;
 

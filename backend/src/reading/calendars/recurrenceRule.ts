@@ -3,6 +3,7 @@ import ICAL from "ical.js";
 import { getDateWallMs, getEpochMs, parseIcsTime, type IcsTime } from "./wallClock";
 
 const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
+const ZERO_BASED_PARTS = ["BYHOUR", "BYMINUTE", "BYSECOND"];
 
 export type Frequency = "YEARLY" | "MONTHLY" | "WEEKLY" | "DAILY" | "HOURLY" | "MINUTELY" | "SECONDLY";
 
@@ -53,13 +54,22 @@ function parseRuleParts(parts: string[]): ICAL.Recur | undefined {
   }
 }
 
-/** Ignores letter case, whitespace and empty parts. Returns undefined if `text` is not a valid rule. */
+/** Drops the values that publishers write for "none": an empty one, and 0 in a part that counts from 1. */
+function removeEmptyValues(part: string): string | undefined {
+  const [name = "", valueList = ""] = part.split("=");
+  const values = valueList
+    .split(",")
+    .filter((value) => value !== "" && (value !== "0" || ZERO_BASED_PARTS.includes(name)));
+  return values.length > 0 ? `${name}=${values.join(",")}` : undefined;
+}
+
+/** Ignores letter case, whitespace and empty values. Returns undefined if `text` is not a valid rule. */
 export function parseRecurrenceRule(text: string, start: IcsTime): RecurrenceRule | undefined {
   const parts = text
     .toUpperCase()
-    .replace(/[\s\\]/g, "")
+    .replace(/^RRULE:|[\s\\]/g, "")
     .split(";")
-    .filter((part) => /=./.test(part));
+    .flatMap((part) => removeEmptyValues(part) ?? []);
   const untilPart = parts.find((part) => part.startsWith("UNTIL="));
   const recur = parseRuleParts(parts.filter((part) => part !== untilPart));
   if (!recur?.freq) return undefined;

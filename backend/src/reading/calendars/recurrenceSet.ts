@@ -1,8 +1,8 @@
 import { DAY_MS } from "@wrenhouse/domain";
-import { expandRule, type WallRange } from "./expandRule";
+import { expandRule } from "./expandRule";
 import type { IcsEvent, ListedTime } from "./icsEvent";
-import type { RecurrenceRule } from "./recurrenceRule";
-import { floorToUnit, getDateWallMs, getEpochMs, type IcsTime } from "./wallClock";
+import type { StepBudget } from "./stepBudget";
+import { floorToUnit, getDateWallMs, getEpochMs, type IcsTime, type WallRange } from "./wallClock";
 
 /** Converts an RDATE, EXDATE or RECURRENCE-ID to the value type of `seriesStart`, which publishers often mix up. */
 export function alignToSeries(time: ListedTime, seriesStart: IcsTime): ListedTime {
@@ -18,27 +18,31 @@ export function getInstanceKey(time: IcsTime, seriesStart: IcsTime): number {
   return aligned.isDate ? aligned.wallMs : getEpochMs(aligned);
 }
 
-function expandRules(rules: RecurrenceRule[], start: IcsTime, range: WallRange): IcsTime[] {
-  return rules.flatMap((rule) => expandRule(rule, start, range));
-}
-
-/** Returns the starts of `event` by instance key, before exclusions. Only those from rules are cut to `range`. */
-export function listInstanceStarts(event: IcsEvent, range: WallRange): Map<number, ListedTime> {
+/** Returns the starts of `event` in `range` by instance key, before exclusions. */
+export function listInstanceStarts(
+  event: IcsEvent,
+  range: WallRange,
+  budget: StepBudget,
+): Map<number, ListedTime> {
   const { start, rules, addedTimes } = event;
   // Deleting "this and following" from the first instance leaves an UNTIL before DTSTART.
   const endsBeforeStart = rules.length > 0 && rules.every((rule) => rule.untilEpochMs < getEpochMs(start));
   const times = [
     ...(endsBeforeStart ? [] : [start]),
-    ...expandRules(rules, start, range),
+    ...rules.flatMap((rule) => expandRule(rule, start, range, budget)),
     ...addedTimes.map((time) => alignToSeries(time, start)),
-  ];
+  ].filter(({ wallMs, duration }: ListedTime) => wallMs < range.toMs && (duration ?? wallMs >= range.fromMs));
   return new Map(times.map((time) => [getInstanceKey(time, start), time]));
 }
 
 export function listExcludedKeys(
   { start, exclusionRules, excludedTimes }: IcsEvent,
   range: WallRange,
+  budget: StepBudget,
 ): Set<number> {
-  const times = [...excludedTimes, ...expandRules(exclusionRules, start, range)];
+  const times = [
+    ...excludedTimes,
+    ...exclusionRules.flatMap((rule) => expandRule(rule, start, range, budget)),
+  ];
   return new Set(times.map((time) => getInstanceKey(time, start)));
 }

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@wrenhouse/domain";
 import type { RecurrenceRule } from "./recurrenceRule";
-import { floorToUnit } from "./wallClock";
+import type { StepBudget } from "./stepBudget";
+import { floorToUnit, type WallRange } from "./wallClock";
 
 export const WEEK_MS = 7 * DAY_MS;
 
@@ -47,11 +48,8 @@ function getWeekdayOrdinal(date: Date, rule: RecurrenceRule): Ordinal {
   return { index, length: index + Math.ceil((day.length - day.index) / 7) };
 }
 
-/** Whether the day that starts at `midnightMs` satisfies every part of `rule` that selects days. */
-export function isRuleDay(rule: RecurrenceRule, midnightMs: number): boolean {
-  const { months, monthDays, yearDays, weekNumbers, weekdays } = rule;
-  const date = new Date(midnightMs);
-  if (months && !months.includes(date.getUTCMonth() + 1)) return false;
+function matchesDayParts(rule: RecurrenceRule, date: Date): boolean {
+  const { monthDays, yearDays, weekNumbers, weekdays } = rule;
   if (monthDays && !isAtPosition(monthDays, getDayOfMonth(date))) return false;
   if (yearDays && !isAtPosition(yearDays, getDayOfYear(date))) return false;
   if (weekNumbers && !isAtPosition(weekNumbers, getWeekOfYear(date, rule.weekStart))) return false;
@@ -61,4 +59,18 @@ export function isRuleDay(rule: RecurrenceRule, midnightMs: number): boolean {
       weekday === date.getUTCDay() &&
       (position === 0 || isAtPosition([position], getWeekdayOrdinal(date, rule))),
   );
+}
+
+/** Lists the midnights of the days that overlap `period` and that `rule` selects. */
+export function listRuleDays(rule: RecurrenceRule, period: WallRange, budget: StepBudget): number[] {
+  const daysMs: number[] = [];
+  const date = new Date(floorToUnit(period.fromMs, DAY_MS));
+  while (date.getTime() < period.toMs) {
+    budget.consumeSteps(1);
+    const isRuleMonth = rule.months?.includes(date.getUTCMonth() + 1) ?? true;
+    if (isRuleMonth && matchesDayParts(rule, date)) daysMs.push(date.getTime());
+    if (isRuleMonth) date.setTime(date.getTime() + DAY_MS);
+    else date.setUTCMonth(date.getUTCMonth() + 1, 1);
+  }
+  return daysMs;
 }

@@ -2,9 +2,10 @@
 // Arithmetic on it is independent of clock changes and of the server's zone.
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@wrenhouse/domain";
 
+export const SECOND_MS = 1000;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const DATE_TIME_PATTERN =
-  /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/i;
+  /^(\d{4})-?(0[1-9]|1[0-2])-?(?!00)([0-2]\d|3[0-2])(?:[T ]([01]\d|2[0-4]):?([0-5]\d):?([0-5]\d|60)?(?:\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/i;
 
 export interface Zone {
   toEpochMs: (wallMs: number) => number;
@@ -19,6 +20,12 @@ export interface IcsTime {
   zone: Zone;
 }
 
+/** Wall times from `fromMs` up to, but not including, `toMs`. */
+export interface WallRange {
+  fromMs: number;
+  toMs: number;
+}
+
 export function getEpochMs({ wallMs, zone }: IcsTime): number {
   return zone.toEpochMs(wallMs);
 }
@@ -27,9 +34,9 @@ export function floorToUnit(wallMs: number, unitMs: number): number {
   return Math.floor(wallMs / unitMs) * unitMs;
 }
 
-/** Finds an offset such as "+0530", "-05:00" or "+2" in `text`. */
+/** Finds an offset such as "+0530", "-05:00", "+2" or "+5.5" in `text`. */
 export function parseOffsetMs(text: string): number | undefined {
-  const [, sign, hours, minutes = "0"] = /([+-])(\d\d?)[:.]?(\d\d)?/.exec(text) ?? [];
+  const [, sign, hours, minutes = "0"] = /([+-])(\d\d?(?:\.7?5\b)?)[:.]?(\d\d)?/.exec(text) ?? [];
   if (!sign) return undefined;
   return (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS) * (sign === "-" ? -1 : 1);
 }
@@ -66,12 +73,18 @@ function createSuffixZone(suffix: string): Zone {
   return offsetMs ? createZone(() => offsetMs) : UTC_ZONE;
 }
 
-/** The form of `text` decides whether it is a date. `zone` applies unless a time ends in "Z" or an offset. */
+/**
+ * The form of `text` decides whether it is a date. `zone` applies unless a time ends in "Z" or an offset. A day
+ * past the end of its month runs into the next, because publishers compute ends such as 20270132 and 20270631.
+ */
 export function parseIcsTime(text: string, zone: Zone): IcsTime | undefined {
-  const [, year, month, day, hour, minute = "00", second = "00", suffix] =
-    DATE_TIME_PATTERN.exec(text.trim()) ?? [];
-  const wallMs = Date.parse(`${year}-${month}-${day}T${hour ?? "00"}:${minute}:${second}Z`);
-  if (Number.isNaN(wallMs)) return undefined;
+  const match = DATE_TIME_PATTERN.exec(text.trim());
+  if (!match) return undefined;
+  const [, year, month, day, hour, minute = 0, second = 0, suffix] = match;
+  // Date.UTC would take the year 1, which .NET writes for a missing date, as 1901.
+  const midnightMs = new Date(0).setUTCFullYear(Number(year), Number(month) - 1, Number(day));
+  const wallMs =
+    midnightMs + Number(hour ?? 0) * HOUR_MS + Number(minute) * MINUTE_MS + Number(second) * SECOND_MS;
   const isDate = hour === undefined;
   return { wallMs, isDate, zone: suffix && !isDate ? createSuffixZone(suffix) : zone };
 }

@@ -30,12 +30,15 @@ const ZONES_BY_REGION = new Map([
 
 const OFFSET_PREFIX_PATTERN = /^\((UTC|GMT)[^)]*\)/i;
 const GENERIC_WORD_PATTERN = /\((US (&|and) )?Canada\)|standard|daylight|summer|time/gi;
+/** Outlook numbers the variants of a zone that one file uses: "Eastern Standard Time 1". */
+const VARIANT_NUMBER_PATTERN = /(?<=time) \d$/i;
 const MAX_IANA_SEGMENTS = 3;
 
 /** "Eastern Standard Time" and "(UTC-05:00) Eastern Time (US & Canada)" both become "eastern". */
 function normalizeName(name: string): string {
   return name
     .replace(OFFSET_PREFIX_PATTERN, "")
+    .replace(VARIANT_NUMBER_PATTERN, "")
     .replace(GENERIC_WORD_PATTERN, "")
     .replace(/[\s._]/g, "")
     .toLowerCase();

@@ -1,11 +1,15 @@
-import { DAY_MS, MINUTE_MS } from "@wrenhouse/domain";
+import { DAY_MS, groupBy, MINUTE_MS } from "@wrenhouse/domain";
 import { IANAZone } from "luxon";
 import { expandRule } from "./expandRule";
 import type { SyncWindow } from "./externalEvent";
 import { getValue, listProperties, type IcsComponent } from "./icsDocument";
 import { parseRecurrenceRule } from "./recurrenceRule";
+import { StepBudget } from "./stepBudget";
 import { createZone, getEpochMs, parseIcsTime, parseOffsetMs, type Zone } from "./wallClock";
 import { findIanaName, inferIanaName } from "./zoneNames";
+
+/** Looking a name up in the zone database takes about as long as this many steps of a rule. */
+const STEPS_PER_ZONE = 1000;
 
 export interface ZoneResolver {
   /** The zone of a start that has no TZID, or one that cannot be resolved. */
@@ -25,7 +29,7 @@ function createIanaZone(name: string): Zone {
 }
 
 /** Lists the onsets of one STANDARD or DAYLIGHT component. Those of its RRULE run from 1970 to `toMs`. */
-function listTransitions(observance: IcsComponent, toMs: number): Transition[] {
+function listTransitions(observance: IcsComponent, toMs: number, budget: StepBudget): Transition[] {
   const offsetAfterMs = parseOffsetMs(getValue(observance, "tzoffsetto"));
   if (offsetAfterMs === undefined) return [];
   const offsetBeforeMs = parseOffsetMs(getValue(observance, "tzoffsetfrom")) ?? offsetAfterMs;
@@ -34,7 +38,7 @@ function listTransitions(observance: IcsComponent, toMs: number): Transition[] {
   if (!start) return [];
 
   const rule = parseRecurrenceRule(getValue(observance, "rrule"), start);
-  const ruleOnsets = rule ? expandRule(rule, start, { fromMs: 0, toMs }) : [];
+  const ruleOnsets = rule?.frequency === "YEARLY" ? expandRule(rule, start, { fromMs: 0, toMs }, budget) : [];
   const listedOnsets = listProperties(observance, "rdate")
     .flatMap(({ value }) => value.split(","))
     .flatMap((text) => parseIcsTime(text, zone) ?? []);
@@ -45,9 +49,13 @@ function listTransitions(observance: IcsComponent, toMs: number): Transition[] {
   }));
 }
 
-function createDefinedZone(definition: IcsComponent | undefined, window: SyncWindow): Zone | undefined {
+function createDefinedZone(
+  definition: IcsComponent | undefined,
+  window: SyncWindow,
+  budget: StepBudget,
+): Zone | undefined {
   const transitions = (definition?.children ?? [])
-    .flatMap((observance) => listTransitions(observance, Date.parse(window.to) + DAY_MS))
+    .flatMap((observance) => listTransitions(observance, Date.parse(window.to) + DAY_MS, budget))
     .sort((left, right) => left.epochMs - right.epochMs);
   const [firstTransition] = transitions;
   if (!firstTransition) return undefined;
@@ -65,18 +73,30 @@ function createInferredZone(tzid: string, window: SyncWindow): Zone | undefined 
   return offsetMs === undefined ? undefined : createZone(() => offsetMs);
 }
 
-export function createZoneResolver(components: IcsComponent[], window: SyncWindow): ZoneResolver {
-  const definitions = components.filter(({ name }) => name === "vtimezone");
+/** A TZID property and the parameters that refer to it often differ in letter case, quotes and escapes. */
+function getTzidKey(tzid: string): string {
+  return tzid.replace(/["\\]/g, "").toLowerCase();
+}
+
+export function createZoneResolver(
+  components: IcsComponent[],
+  window: SyncWindow,
+  budget = new StepBudget(),
+): ZoneResolver {
+  const definitions = groupBy(
+    components.filter(({ name }) => name === "vtimezone"),
+    (definition) => getTzidKey(getValue(definition, "tzid")),
+  );
   const zonesByTzid = new Map<string, Zone | undefined>();
 
   function resolveZone(tzid: string): Zone | undefined {
+    budget.consumeSteps(STEPS_PER_ZONE);
+    const definition = definitions.get(getTzidKey(tzid))?.[0];
     // The zone database wins over a VTIMEZONE of the same name, which is often partial or out of date.
-    const ianaName = findIanaName(tzid);
+    const ianaName =
+      findIanaName(tzid) ?? (definition && findIanaName(getValue(definition, "x-lic-location")));
     if (ianaName) return createIanaZone(ianaName);
-    const definition = definitions.find(
-      (other) => getValue(other, "tzid").toLowerCase() === tzid.toLowerCase(),
-    );
-    return createDefinedZone(definition, window) ?? createInferredZone(tzid, window);
+    return createDefinedZone(definition, window, budget) ?? createInferredZone(tzid, window);
   }
 
   return {
