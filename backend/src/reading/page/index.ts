@@ -22,6 +22,12 @@ import { isRecipe, readRecipe } from "./recipes/recipe";
 /** Print and hand-printing score above this, and cursive scores below it. */
 const MIN_LEGIBLE_CONFIDENCE = 0.83;
 
+/** A PDF's text can have no-break and repeated spaces. Only recognized text has misreadings. */
+function toCleanSegment(line: PositionedLine): Segment {
+  const text = line.text.replace(/\s+/g, " ").trim();
+  return toSegment({ ...line, text: line.confidence < 1 ? repairMisreadings(text) : text });
+}
+
 function listRows(lines: PositionedLine[]): Segment[] {
   return groupRows(lines.map(toSegment)).map(mergeSegments);
 }
@@ -63,9 +69,7 @@ function readAnyPage(fragments: Segment[], context: PageContext): Proposal[] {
  * kind.
  */
 export function readPage(lines: PositionedLine[], intent: CaptureIntent, context: PageContext): Proposal[] {
-  const fragments = lines.map((line) =>
-    toSegment(line.confidence < 1 ? { ...line, text: repairMisreadings(line.text) } : line),
-  );
+  const fragments = lines.map(toCleanSegment).filter(({ text }) => text !== "");
   const { text, confidence } = mergeSegments(fragments);
   if (confidence < MIN_LEGIBLE_CONFIDENCE || !/[\p{L}\p{N}]{2}/u.test(text)) return [];
 
