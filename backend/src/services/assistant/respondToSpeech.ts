@@ -28,7 +28,7 @@ const SMALL_TALK_REPLIES: Record<SmallTalkTopic, string> = {
   farewell: "Talk soon.",
   help: "I can draft events, tasks, reminders, notes, shopping and meals, move or cancel them, and answer questions about your plans and notes. Nothing is saved until you confirm it.",
   confirmation: "Nothing is saved until you tap Confirm on its card.",
-  completion: "I can't tick things off. Tap it on Today or in its list.",
+  completion: "I can't check things off. Tap it on Today or in its list.",
   abandoned: "OK, I've drafted nothing new.",
   other: "I didn't hear anything to add or look up. Try “dentist Friday at 3” or “what's on tomorrow?”",
 };
