@@ -5,12 +5,12 @@ import {
   listRecurrenceDays,
   repeatsByMonth,
 } from "../recurrence";
-import { addDays, type Day } from "../time";
+import { addDays, getDayOf, type Day } from "../time";
 import type { CalendarEvent } from "./event";
 import { buildSegmentOccurrence, listOccurrences, type Occurrence } from "./occurrences";
 import { getSegmentRule, getSeriesId, isSeriesSegment, listSegmentDays, selectSeries } from "./series";
 import type { Series, SeriesSegment } from "./series";
-import { createDayRange, getWallClock } from "./timeSpan";
+import { createDayRange } from "./timeSpan";
 
 /** One occurrence of a series, with the rule that repeats it from there on. */
 export interface SeriesOccurrence extends Occurrence {
@@ -27,7 +27,7 @@ export function isSeriesOccurrence(occurrence: CalendarEvent): occurrence is Ser
 /** Returns the rrule that, started on the occurrence of `day`, repeats the remainder of `segment`. */
 export function getRemainingRrule(segment: SeriesSegment, day: Day, timeZone: string): string {
   const rule = getSegmentRule(segment);
-  const firstDay = getWallClock(segment.start, timeZone).day;
+  const firstDay = getDayOf(segment.start, timeZone);
   const count =
     rule.count && rule.count - listRecurrenceDays(rule, firstDay, { from: firstDay, to: day }).length;
   // A short month's last day does not imply the 31st, so the rule has to state it.
@@ -63,7 +63,7 @@ export function findSeriesOccurrence(
 
 /** Returns the first day on or after `fromDay` that fits the rule of `segment`, ignoring later segments. */
 export function findSegmentDay(segment: SeriesSegment, timeZone: string, fromDay?: Day): Day | null {
-  const firstDay = getWallClock(segment.start, timeZone).day;
+  const firstDay = getDayOf(segment.start, timeZone);
   return findNextRecurrenceDay(getSegmentRule(segment), firstDay, addDays(fromDay ?? firstDay, -1));
 }
 
@@ -97,7 +97,7 @@ export function findOccurrence(
   const seriesId = getSeriesId(event);
   if (seriesId === null) {
     // The listed occurrence also has the members of the event's copies in other calendars.
-    const range = createDayRange(getWallClock(event.start, timeZone).day);
+    const range = createDayRange(getDayOf(event.start, timeZone));
     return (
       listOccurrences(events, range, timeZone).find(({ id }) => id === event.id) ?? {
         ...event,

@@ -1,9 +1,9 @@
 import { compareStrings } from "../records";
 import type { DayRange } from "../recurrence";
-import { addDays, countDaysBetween, type Day } from "../time";
+import { addDays, countDaysBetween, getDayOf, type Day } from "../time";
 import type { CalendarEvent } from "./event";
 import { groupBySeries, isSeriesSegment, listSegmentDays, type Series, type SeriesSegment } from "./series";
-import { createRangeFilter, getSpanDays, getWallClock, moveSpanToDay } from "./timeSpan";
+import { createRangeFilter, getSpanDays, moveSpanToDay } from "./timeSpan";
 
 /** An event at one time. In a series, `seriesId` and `originalDay` identify it, and `id` is shared. */
 export interface Occurrence extends CalendarEvent {
@@ -69,7 +69,7 @@ function mergeExternalCopies(occurrences: Occurrence[]): Occurrence[] {
 /** Sorts by day, with all-day occurrences before timed ones. */
 export function sortOccurrences(occurrences: readonly Occurrence[], timeZone: string): Occurrence[] {
   return occurrences
-    .map((occurrence) => ({ occurrence, day: getWallClock(occurrence.start, timeZone).day }))
+    .map((occurrence) => ({ occurrence, day: getDayOf(occurrence.start, timeZone) }))
     .sort(
       (left, right) =>
         compareStrings(left.day, right.day) ||

@@ -7,10 +7,8 @@ import {
   type DayRange,
   type RecurrenceRule,
 } from "../recurrence";
-import type { Day } from "../time";
+import { getDayOf, memoize, type Day } from "../time";
 import type { CalendarEvent } from "./event";
-import { memoize } from "../time/memoize";
-import { getWallClock } from "./timeSpan";
 
 /** Every record of one series, in no particular order. */
 export type Series = readonly CalendarEvent[];
@@ -67,7 +65,7 @@ export function listSegmentDays(
 ): Day[] {
   const cutoff = findSegmentCutoff(series, segment);
   const to = cutoff !== undefined && cutoff < range.to ? cutoff : range.to;
-  return listRecurrenceDays(getSegmentRule(segment), getWallClock(segment.start, timeZone).day, {
+  return listRecurrenceDays(getSegmentRule(segment), getDayOf(segment.start, timeZone), {
     from: range.from,
     to,
   });

@@ -3,13 +3,13 @@
 import { z } from "zod";
 import { daySchema, deriveUuid, NEVER_EDITED } from "../records";
 import { formatRrule, moveRule, parseRrule, type RecurrenceRule } from "../recurrence";
-import { addDays, countDaysBetween, type Day } from "../time";
+import { addDays, countDaysBetween, getDayOf, type Day } from "../time";
 import type { CalendarEvent, EventFields } from "./event";
 import { findFirstOccurrence, type SeriesOccurrence } from "./findOccurrence";
 import { rescheduleSeries, type DayMove } from "./rescheduleSeries";
 import { getSegmentRule, type Series, type SeriesSegment } from "./series";
 import { assignSegmentId, endSeriesBefore, isOnOrAfter, replaceRecord } from "./seriesSplits";
-import { getWallClock, moveSpanToDay } from "./timeSpan";
+import { moveSpanToDay } from "./timeSpan";
 
 export const occurrenceSelectionSchema = z.object({
   originalDay: daySchema,
@@ -49,7 +49,7 @@ function buildRemainingSegment(
 function applyDetails<E extends CalendarEvent>(event: E, target: SeriesEditTarget, changes: EventChanges): E {
   const { occurrence, timeZone } = target;
   const span = changes.start === undefined ? event : { ...occurrence, ...changes };
-  const { start, end } = moveSpanToDay(span, getWallClock(event.start, timeZone).day, timeZone);
+  const { start, end } = moveSpanToDay(span, getDayOf(event.start, timeZone), timeZone);
   return { ...event, ...changes, start, end, rrule: event.rrule };
 }
 
@@ -85,8 +85,8 @@ function findUpcomingDay({ series, occurrence, today, timeZone }: SeriesEditTarg
 function changeSchedule(series: Series, target: SeriesEditTarget, changes: EventChanges): Series {
   const { occurrence, scope, timeZone } = target;
   const { originalDay } = occurrence;
-  const startDay = getWallClock(changes.start ?? occurrence.start, timeZone).day;
-  const isMoved = startDay !== getWallClock(occurrence.start, timeZone).day;
+  const startDay = getDayOf(changes.start ?? occurrence.start, timeZone);
+  const isMoved = startDay !== getDayOf(occurrence.start, timeZone);
   if (!isMoved && changes.rrule === undefined) return series;
 
   const move = { from: originalDay, to: isMoved ? startDay : originalDay };

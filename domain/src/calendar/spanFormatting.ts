@@ -1,5 +1,5 @@
-import { formatRelativeDay, formatTime, isDay, type Day, type RegionalSettings } from "../time";
-import { getSpanDays, getWallClock, type TimeSpan } from "./timeSpan";
+import { formatRelativeDay, formatTime, getDayOf, isDay, type Day, type RegionalSettings } from "../time";
+import { getSpanDays, type TimeSpan } from "./timeSpan";
 
 /** Returns "All day", "3:00–4:00 PM" or "11:30 AM–1:00 PM". */
 export function formatTimeRange({ start, end }: TimeSpan, regional: RegionalSettings): string {
@@ -15,7 +15,7 @@ export function formatTimeSpan(span: TimeSpan, today: Day, regional: RegionalSet
   const { timeZone, locale } = regional;
   const formatDate = (day: Day) => formatRelativeDay(day, today, locale);
   const formatDateAndTime = (instant: string) =>
-    `${formatDate(getWallClock(instant, timeZone).day)}, ${formatTime(instant, regional)}`;
+    `${formatDate(getDayOf(instant, timeZone))}, ${formatTime(instant, regional)}`;
 
   const { firstDay, lastDay } = getSpanDays(span, timeZone);
   if (firstDay === lastDay) return `${formatDate(firstDay)} · ${formatTimeRange(span, regional)}`;

@@ -5,15 +5,8 @@ import { isTaskOutstanding } from "./taskTransitions";
 
 const NO_DEADLINE_MS = Number.MAX_SAFE_INTEGER;
 
-// Zone arithmetic is slow, and a list of thousands of tasks has few distinct days.
-const dayEndCache = new Map<string, number>();
-
 function getDayEndMs(day: Day, timeZone: string): number {
-  const cacheKey = day + timeZone;
-  const dayEndMs =
-    dayEndCache.get(cacheKey) ?? Date.parse(combineDayAndTime(day, "23:59", timeZone)) + MINUTE_MS - 1;
-  dayEndCache.set(cacheKey, dayEndMs);
-  return dayEndMs;
+  return Date.parse(combineDayAndTime(day, "23:59", timeZone)) + MINUTE_MS - 1;
 }
 
 /** A task that names only a day is on time until that day ends in `timeZone`. */

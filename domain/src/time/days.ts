@@ -1,4 +1,4 @@
-import { DateTime } from "luxon";
+import { memoize } from "./memoize";
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -17,9 +17,16 @@ export function toInstant(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
 
+// toISOString is the slowest step of expanding a series.
+const formatEpochDay = memoize((epochDay: number): Day => toInstant(epochDay * DAY_MS).slice(0, DAY_LENGTH));
+
+export function getUtcDay(epochMs: number): Day {
+  return formatEpochDay(Math.floor(epochMs / DAY_MS));
+}
+
 // Day arithmetic runs in UTC, where every day has 24 hours.
 export function addDays(day: Day, dayCount: number): Day {
-  return toInstant(Date.parse(day) + dayCount * DAY_MS).slice(0, DAY_LENGTH);
+  return getUtcDay(Date.parse(day) + dayCount * DAY_MS);
 }
 
 export function countDaysBetween(from: Day, to: Day): number {
@@ -33,27 +40,4 @@ export function listDays(firstDay: Day, dayCount: number): Day[] {
 /** Returns the ISO weekday: 1 is Monday and 7 is Sunday. */
 export function getWeekday(day: Day): number {
   return new Date(day).getUTCDay() || 7;
-}
-
-export function getDayAt(epochMs: number, timeZone: string): Day {
-  const { offset } = DateTime.fromMillis(epochMs, { zone: timeZone });
-  return toInstant(epochMs + offset * MINUTE_MS).slice(0, DAY_LENGTH);
-}
-
-export function getDayOf(dayOrInstant: string, timeZone: string): Day {
-  return isDay(dayOrInstant) ? dayOrInstant : getDayAt(Date.parse(dayOrInstant), timeZone);
-}
-
-/** Returns the wall-clock time of `instant` as "HH:mm". */
-export function getWallTime(instant: string, timeZone: string): string {
-  return DateTime.fromISO(instant, { zone: timeZone, locale: "en-US" }).toFormat("HH:mm");
-}
-
-/** Returns the instant of `wallTime` ("HH:mm") on `day`. A time that a clock change skips moves forward. */
-export function combineDayAndTime(day: Day, wallTime: string, timeZone: string): string {
-  return toInstant(DateTime.fromISO(`${day}T${wallTime}`, { zone: timeZone }).toMillis());
-}
-
-export function getDayStart(day: Day, timeZone: string): string {
-  return combineDayAndTime(day, "00:00", timeZone);
 }

@@ -1,6 +1,6 @@
-import { addDays, countDaysBetween, DAY_MS, getDayOf, getWeekday, HOUR_MS, isDay, MINUTE_MS } from "./days";
-import type { Day } from "./days";
+import { addDays, countDaysBetween, DAY_MS, getWeekday, HOUR_MS, isDay, MINUTE_MS, type Day } from "./days";
 import { memoize } from "./memoize";
+import { getDayOf, getWallTime } from "./wallClock";
 
 /** The family's settings that decide how dates and times are written. A Family is one. */
 export interface RegionalSettings {
@@ -50,14 +50,18 @@ export function formatDay(day: Day, locale: string, style: DayStyle = "short"): 
   return getCachedDayText(day, locale, style);
 }
 
+const formatWallTime = memoize((wallTime: string, locale: string) =>
+  getDateFormatter(locale, { hour: "numeric", minute: "2-digit", timeZone: "UTC" })
+    .format(Date.parse(`2000-01-01T${wallTime}Z`))
+    .replace(/\s/g, " "),
+);
+
 export function formatTime(instant: string, { locale, timeZone }: RegionalSettings): string {
-  return getDateFormatter(locale, { hour: "numeric", minute: "2-digit", timeZone })
-    .format(Date.parse(instant))
-    .replace(/\s/g, " ");
+  return formatWallTime(getWallTime(instant, timeZone), locale);
 }
 
 export function uses24HourClock(locale: string): boolean {
-  return formatTime("2000-01-01T13:00:00Z", { locale, timeZone: "UTC" }).includes("13");
+  return formatWallTime("13:00", locale).includes("13");
 }
 
 /** Returns "Today", "Tomorrow", "Yesterday" or a short date, with the year if it is not the current one. */

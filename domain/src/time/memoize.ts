@@ -4,9 +4,9 @@ const MAX_CACHE_SIZE = 50_000;
 export function memoize<Arguments extends (string | number)[], Result>(
   compute: (...values: Arguments) => Result,
 ): (...values: Arguments) => Result {
-  const cache = new Map<string, Result>();
+  const cache = new Map<unknown, Result>();
   return (...values) => {
-    const cacheKey = values.join("|");
+    const cacheKey = values.length === 1 ? values[0] : values.join("|");
     let result = cache.get(cacheKey);
     if (result === undefined) {
       if (cache.size >= MAX_CACHE_SIZE) cache.clear();

@@ -1,4 +1,4 @@
-import { getWallClock, MINUTE_MS, toInstant, type Day } from "@wrenhouse/domain";
+import { getDayAt, MINUTE_MS, type Day } from "@wrenhouse/domain";
 import { useCallback, useSyncExternalStore } from "react";
 import { useDevice } from "./useDevice";
 import { useHousehold } from "./useHousehold";
@@ -34,6 +34,5 @@ export function useNow(): number {
 /** Returns the current day in the family's zone. */
 export function useToday(): Day {
   const { timeZone } = useHousehold().family;
-  // Every render reads the value, and getWallClock caches its zone lookup for each instant.
-  return useClockValue((nowMs) => getWallClock(toInstant(truncateToMinute(nowMs)), timeZone).day);
+  return useClockValue((nowMs) => getDayAt(nowMs, timeZone));
 }
