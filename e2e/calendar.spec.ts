@@ -100,7 +100,10 @@ test("tapping an empty slot adds a weekly event there, after a clash warning", a
   parent,
 }) => {
   await openCalendar(page, server, parent);
-  await page.getByTestId("column-2027-03-09").getByTestId("slot-14").click();
+  const column = page.getByTestId("column-2027-03-09");
+  const hourHeight = (await column.boundingBox()).height / 24;
+  await column.click({ position: { x: 10, y: 14.5 * hourHeight } });
+  await expect(page.getByLabel("Start time")).toHaveValue("14:00");
   await fillField(page, "Title", "Art class");
   await page.getByLabel("Start time").fill("15:00");
   await page.getByRole("checkbox", { name: "Mia" }).click();

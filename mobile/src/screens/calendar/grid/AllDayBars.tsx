@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Column } from "../../../components/layout";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { layOutBars } from "../layout/bars";
-import { getColumnSpanStyle, GUTTER_WIDTH } from "./gridMetrics";
+import { getColumnSpanStyle } from "./gridMetrics";
 import { ClippedLine } from "./GridText";
 import { OccurrenceTile } from "./OccurrenceTile";
 
@@ -41,7 +41,7 @@ export function AllDayBars({ occurrences, range }: { occurrences: readonly Occur
 }
 
 const styles = StyleSheet.create({
-  lanes: { flexGrow: 0, flexShrink: 0, maxHeight: MAX_VISIBLE_LANES * LANE_HEIGHT, marginLeft: GUTTER_WIDTH },
+  lanes: { flexGrow: 0, flexShrink: 0, maxHeight: MAX_VISIBLE_LANES * LANE_HEIGHT },
   bar: { position: "absolute", height: LANE_HEIGHT, paddingRight: 2, paddingBottom: 2 },
   tile: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

@@ -3,10 +3,10 @@ import { createThemedStyles, RADIUS } from "@wrenhouse/ui";
 import { View } from "react-native";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useNow } from "../../../hooks/useNow";
-import { useStableCallback } from "../../../hooks/useStableCallback";
 import { getMinuteOfDay, layOutBlocks } from "../layout/blocks";
 import { EventBlock } from "./EventBlock";
-import { GRID_METRICS, type GridView } from "./gridMetrics";
+import { GRID_METRICS } from "./gridMetrics";
+import type { GridProps } from "./gridProps";
 import { HourSlots } from "./HourSlots";
 
 function NowLine({ day, hourHeight }: { day: Day; hourHeight: number }) {
@@ -19,24 +19,19 @@ function NowLine({ day, hourHeight }: { day: Day; hourHeight: number }) {
   );
 }
 
-interface Props {
+interface Props extends Pick<GridProps, "view" | "onOpenDay" | "onPressHour"> {
   day: Day;
   isToday: boolean;
-  view: GridView;
   occurrences: readonly Occurrence[];
-  /** Absent for a member who cannot add events. */
-  onPressHour?: (day: Day, hour: number) => void;
-  onOpenDay: (day: Day) => void;
 }
 
 export function DayColumn({ day, isToday, view, occurrences, onPressHour, onOpenDay }: Props) {
   const styles = useStyles();
   const { timeZone } = useHousehold().family;
   const { hourHeight, maxLaneCount } = GRID_METRICS[view];
-  const pressHour = useStableCallback((hour: number) => onPressHour?.(day, hour));
   return (
     <View testID={`column-${day}`} style={styles.column}>
-      <HourSlots hourHeight={hourHeight} isDisabled={!onPressHour} onPressHour={pressHour} />
+      {onPressHour && <HourSlots hourHeight={hourHeight} onPressHour={(hour) => onPressHour(day, hour)} />}
       {layOutBlocks(occurrences, day, timeZone, maxLaneCount).map((block, blockIndex) => (
         <EventBlock key={blockIndex} block={block} view={view} onShowMore={() => onOpenDay(day)} />
       ))}
@@ -59,7 +54,6 @@ const useStyles = createThemedStyles((colors) => ({
     width: 8,
     height: 8,
     top: -3,
-    left: -3,
     borderRadius: RADIUS.round,
     backgroundColor: colors.danger,
   },

@@ -1,5 +1,13 @@
 import { formatCount, formatTimeRange, type Occurrence } from "@wrenhouse/domain";
-import { AvatarGroup, createThemedStyles, Icon, Pill, SPACING, TYPOGRAPHY } from "@wrenhouse/ui";
+import {
+  AvatarGroup,
+  createThemedStyles,
+  Icon,
+  Pill,
+  SPACING,
+  TYPOGRAPHY,
+  useIsWideWindow,
+} from "@wrenhouse/ui";
 import { View } from "react-native";
 import { Column, Row } from "../../../components/layout";
 import { Touchable } from "../../../components/Touchable";
@@ -23,15 +31,20 @@ interface TileProps {
 
 function NarrowTile({ occurrence, height, isSingleWord }: TileProps) {
   const styles = useStyles();
+  const isWideWindow = useIsWideWindow();
   const lineCount = Math.floor((height - BLOCK_VERTICAL_PADDING) / TYPOGRAPHY.grid.lineHeight);
   const hasSourceIcon = occurrence.sourceName !== null && lineCount > 1;
   const titleLineCount = hasSourceIcon ? lineCount - 1 : lineCount;
   const words = splitTitleLines(occurrence.title).slice(0, isSingleWord ? 1 : titleLineCount);
   return (
     <OccurrenceTile occurrence={occurrence} style={styles.narrowTile}>
-      {words.map((word, index) => (
-        <ClippedLine key={index} text={word} />
-      ))}
+      {isWideWindow && !isSingleWord ? (
+        <GridText allowFontScaling={false} numberOfLines={titleLineCount}>
+          {occurrence.title}
+        </GridText>
+      ) : (
+        words.map((word, index) => <ClippedLine key={index} text={word} />)
+      )}
       {hasSourceIcon && <Icon name="link" size={12} color="text" />}
     </OccurrenceTile>
   );

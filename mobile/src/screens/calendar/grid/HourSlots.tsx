@@ -1,37 +1,45 @@
 import { createThemedStyles } from "@wrenhouse/ui";
-import { memo } from "react";
-import { Pressable, View } from "react-native";
+import { useRef, useState } from "react";
+import { Pressable, StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { HOURS } from "./gridMetrics";
 
 interface Props {
   hourHeight: number;
-  isDisabled: boolean;
   onPressHour: (hour: number) => void;
 }
 
 /**
- * The empty hours of one column. No prop depends on the day, so paging does not render them again.
- * Screen readers and keyboards skip the slots, which would be 168 stops, and use the Add button.
+ * The empty hours of one column, as one control: a control for each hour would be 168 in a week.
+ * Screen readers and keyboards skip it, and use the Add button.
  */
-export const HourSlots = memo(function HourSlots({ hourHeight, isDisabled, onPressHour }: Props) {
+export function HourSlots({ hourHeight, onPressHour }: Props) {
   const styles = useStyles();
+  const [highlightedHour, setHighlightedHour] = useState<number | null>(null);
+  // A quick tap ends before the highlight has rendered, and a browser's press event has no location.
+  const touchedHourRef = useRef(0);
+
+  function highlightTouchedHour({ nativeEvent: { locationY = 0 } }: GestureResponderEvent) {
+    touchedHourRef.current = Math.min(Math.trunc(locationY / hourHeight), HOURS.length - 1);
+    setHighlightedHour(touchedHourRef.current);
+  }
+
   return (
-    <View aria-hidden style={{ height: HOURS.length * hourHeight }}>
-      {HOURS.map((hour) => (
-        <Pressable
-          key={hour}
-          testID={`slot-${hour}`}
-          tabIndex={-1}
-          disabled={isDisabled}
-          onPress={() => onPressHour(hour)}
-          style={({ pressed }) => [styles.slot, pressed && styles.pressedSlot]}
-        />
-      ))}
-    </View>
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPressIn={highlightTouchedHour}
+      onPressOut={() => setHighlightedHour(null)}
+      onPress={() => onPressHour(touchedHourRef.current)}
+      style={StyleSheet.absoluteFill}
+    >
+      {highlightedHour !== null && (
+        <View style={[styles.highlight, { top: highlightedHour * hourHeight, height: hourHeight }]} />
+      )}
+    </Pressable>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
-  slot: { flex: 1, borderTopWidth: 1, borderTopColor: colors.edge },
-  pressedSlot: { backgroundColor: colors.accentTint },
+  // A touch's location is relative to the view that it hits, which must not be the highlight.
+  highlight: { pointerEvents: "none", backgroundColor: colors.accentTint },
 }));

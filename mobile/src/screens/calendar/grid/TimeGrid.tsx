@@ -1,13 +1,5 @@
-import {
-  countDaysBetween,
-  createDayRange,
-  createRangeFilter,
-  listDays,
-  toInstant,
-  uses24HourClock,
-} from "@wrenhouse/domain";
-import type { Day, DayRange, Occurrence } from "@wrenhouse/domain";
-import { Card, SPACING, TYPOGRAPHY } from "@wrenhouse/ui";
+import { countDaysBetween, createDayRange, createRangeFilter, listDays, toInstant } from "@wrenhouse/domain";
+import { Card, SPACING } from "@wrenhouse/ui";
 import { memo, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../components/FloatingButton";
@@ -16,74 +8,78 @@ import { useHousehold } from "../../../hooks/useHousehold";
 import { useToday } from "../../../hooks/useNow";
 import { lastsWholeDay } from "../layout/bars";
 import { getMinuteOfDay } from "../layout/blocks";
+import { getVisibleRange, shiftSelectedDay } from "../layout/period";
+import { PageTrack } from "../pager/PageTrack";
 import { AllDayBars } from "./AllDayBars";
 import { DayColumn } from "./DayColumn";
-import { formatWallHour, GRID_METRICS, GUTTER_WIDTH, HOURS, type GridView } from "./gridMetrics";
-import { GridText } from "./GridText";
+import { GRID_METRICS, GUTTER_WIDTH, HOURS } from "./gridMetrics";
+import type { GridProps } from "./gridProps";
+import { HourRuler } from "./HourRuler";
 import { WeekHeader } from "./WeekHeader";
 
 const EARLIEST_INITIAL_HOUR = 7.75;
 const HOURS_SHOWN_BEFORE_NOW = 3;
 
-function formatHourLabel(hour: number, is24Hour: boolean): string {
-  return is24Hour ? formatWallHour(hour) : `${hour % 12 || 12}${hour < 12 ? "am" : "pm"}`;
-}
-
-const HourLabels = memo(function HourLabels({ hourHeight }: { hourHeight: number }) {
-  const is24Hour = uses24HourClock(useHousehold().family.locale);
+const HeaderPage = memo(function HeaderPage({ view, selectedDay, listOccurrences, onOpenDay }: GridProps) {
+  const range = getVisibleRange(view, selectedDay, useHousehold().family.locale);
+  const allDayOccurrences = listOccurrences(range).filter(lastsWholeDay);
   return (
-    <View aria-hidden style={styles.gutter}>
-      {HOURS.map((hour) => (
-        <GridText
-          key={hour}
-          color="secondary"
-          align="right"
-          allowFontScaling={false}
-          style={[styles.hourLabel, { height: hourHeight }]}
-        >
-          {formatHourLabel(hour, is24Hour)}
-        </GridText>
+    <>
+      {view === "week" && <WeekHeader view={view} selectedDay={selectedDay} onOpenDay={onOpenDay} />}
+      {allDayOccurrences.length > 0 && <AllDayBars occurrences={allDayOccurrences} range={range} />}
+    </>
+  );
+});
+
+const ColumnsPage = memo(function ColumnsPage({ selectedDay, listOccurrences, ...columnProps }: GridProps) {
+  const { locale, timeZone } = useHousehold().family;
+  const today = useToday();
+  const { view } = columnProps;
+  const range = getVisibleRange(view, selectedDay, locale);
+  const timedOccurrences = listOccurrences(range).filter((occurrence) => !lastsWholeDay(occurrence));
+  return (
+    <View style={[styles.columns, { height: HOURS.length * GRID_METRICS[view].hourHeight }]}>
+      {listDays(range.from, countDaysBetween(range.from, range.to)).map((day) => (
+        <DayColumn
+          key={day}
+          {...columnProps}
+          day={day}
+          isToday={day === today}
+          occurrences={timedOccurrences.filter(createRangeFilter(createDayRange(day), timeZone))}
+        />
       ))}
     </View>
   );
 });
 
-interface Props {
-  view: GridView;
-  range: DayRange;
-  selectedDay: Day;
-  occurrences: readonly Occurrence[];
-  onOpenDay: (day: Day) => void;
-  /** Absent for a member who cannot add events. */
-  onPressHour?: (day: Day, hour: number) => void;
-}
-
-/** The day view and the week view: one column of hours for each day of `range`. */
-export function TimeGrid({ view, range, selectedDay, occurrences, onOpenDay, onPressHour }: Props) {
-  const { timeZone } = useHousehold().family;
+/** The day view and the week view: one column of hours for each day. */
+export function TimeGrid(props: GridProps) {
+  const { view, selectedDay, onOpenDay } = props;
+  const { locale, timeZone } = useHousehold().family;
   const { clock } = useDevice();
   const today = useToday();
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrolledViewRef = useRef<GridView>(null);
-  const { hourHeight } = GRID_METRICS[view];
-  const days = listDays(range.from, countDaysBetween(range.from, range.to));
-  const timedOccurrences = occurrences.filter((occurrence) => !lastsWholeDay(occurrence));
+  const hasScrolledRef = useRef(false);
 
-  /** Runs once for each view, so that paging through days keeps the user's position. */
+  /** Runs once, so that paging keeps the user's position. */
   function scrollToInitialHour() {
-    if (scrolledViewRef.current === view) return;
-    scrolledViewRef.current = view;
-    const currentHour = days.includes(today)
-      ? getMinuteOfDay(toInstant(clock.now()), today, timeZone) / 60
-      : 0;
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    const { from, to } = getVisibleRange(view, selectedDay, locale);
+    const showsToday = from <= today && today < to;
+    const currentHour = showsToday ? getMinuteOfDay(toInstant(clock.now()), today, timeZone) / 60 : 0;
     const hour = Math.max(EARLIEST_INITIAL_HOUR, currentHour - HOURS_SHOWN_BEFORE_NOW);
-    scrollViewRef.current?.scrollTo({ y: hour * hourHeight, animated: false });
+    scrollViewRef.current?.scrollTo({ y: hour * GRID_METRICS[view].hourHeight, animated: false });
   }
 
+  const getPageProps = (offset: number) => ({
+    ...props,
+    selectedDay: shiftSelectedDay(view, selectedDay, offset),
+  });
   return (
     <Card style={styles.card}>
-      <WeekHeader view={view} selectedDay={selectedDay} onOpenDay={onOpenDay} />
-      <AllDayBars occurrences={occurrences.filter(lastsWholeDay)} range={range} />
+      {view === "day" && <WeekHeader view={view} selectedDay={selectedDay} onOpenDay={onOpenDay} />}
+      <PageTrack renderPage={(offset) => <HeaderPage {...getPageProps(offset)} />} style={styles.track} />
       <ScrollView
         ref={scrollViewRef}
         tabIndex={0}
@@ -91,19 +87,13 @@ export function TimeGrid({ view, range, selectedDay, occurrences, onOpenDay, onP
         onContentSizeChange={scrollToInitialHour}
         contentContainerStyle={styles.hours}
       >
-        <HourLabels hourHeight={hourHeight} />
-        {/* Keyed by position, so that paging updates the views instead of mounting new ones. */}
-        {days.map((day, columnIndex) => (
-          <DayColumn
-            key={columnIndex}
-            day={day}
-            isToday={day === today}
-            view={view}
-            occurrences={timedOccurrences.filter(createRangeFilter(createDayRange(day), timeZone))}
-            onPressHour={onPressHour}
-            onOpenDay={onOpenDay}
+        <View>
+          <HourRuler />
+          <PageTrack
+            renderPage={(offset) => <ColumnsPage {...getPageProps(offset)} />}
+            style={styles.track}
           />
-        ))}
+        </View>
       </ScrollView>
     </Card>
   );
@@ -120,7 +110,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
-  hours: { flexDirection: "row", paddingTop: SPACING.sm, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  gutter: { width: GUTTER_WIDTH, top: -TYPOGRAPHY.grid.lineHeight / 2 },
-  hourLabel: { paddingRight: SPACING.xs, fontWeight: "400" },
+  hours: { paddingTop: SPACING.sm, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  track: { marginLeft: GUTTER_WIDTH },
+  columns: { flexDirection: "row" },
 });

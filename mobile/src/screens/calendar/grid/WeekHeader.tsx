@@ -5,7 +5,7 @@ import { Touchable } from "../../../components/Touchable";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useToday } from "../../../hooks/useNow";
 import { DayNumber } from "./DayNumber";
-import { GUTTER_WIDTH, type GridView } from "./gridMetrics";
+import type { GridView } from "./gridMetrics";
 import { GridText } from "./GridText";
 
 interface Props {
@@ -19,7 +19,7 @@ export function WeekHeader({ view, selectedDay, onOpenDay }: Props) {
   const today = useToday();
   const highlightedDay = view === "day" ? selectedDay : today;
   return (
-    <View style={[styles.header, view === "week" && styles.besideGutter]}>
+    <View style={styles.header}>
       {listDays(getWeekStart(selectedDay, locale), 7).map((day, columnIndex) => (
         <Touchable
           key={columnIndex}
@@ -39,6 +39,5 @@ export function WeekHeader({ view, selectedDay, onOpenDay }: Props) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row" },
-  besideGutter: { marginLeft: GUTTER_WIDTH },
   day: { flex: 1, alignItems: "center", gap: 2, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 });

@@ -1,5 +1,7 @@
 import {
   addDays,
+  countDaysBetween,
+  countMonthsBetween,
   createDayRange,
   getMonthStart,
   getWeekStart,
@@ -8,6 +10,8 @@ import {
 } from "@wrenhouse/domain";
 
 export type CalendarView = "day" | "week" | "month";
+
+const EPOCH_DAY = "1970-01-01";
 
 /** A month is shown in whole weeks. */
 export function getVisibleRange(view: CalendarView, day: Day, locale: string): DayRange {
@@ -20,8 +24,16 @@ export function getVisibleRange(view: CalendarView, day: Day, locale: string): D
   };
 }
 
-/** Returns the day to select in the next period (`direction` 1) or the previous one (-1). */
-export function getAdjacentPeriodDay(view: CalendarView, day: Day, direction: number): Day {
-  if (view === "month") return getMonthStart(day, direction);
-  return addDays(day, view === "week" ? direction * 7 : direction);
+/** Numbers the days, weeks or months consecutively. */
+export function getPeriodIndex(view: CalendarView, day: Day, locale: string): number {
+  if (view === "day") return countDaysBetween(EPOCH_DAY, day);
+  if (view === "week") return Math.floor(countDaysBetween(EPOCH_DAY, getWeekStart(day, locale)) / 7);
+  return countMonthsBetween(EPOCH_DAY, day);
+}
+
+/** Returns the day to select in the period that is `offset` periods after that of `day`. */
+export function shiftSelectedDay(view: CalendarView, day: Day, offset: number): Day {
+  if (offset === 0) return day;
+  if (view === "month") return getMonthStart(day, offset);
+  return addDays(day, view === "week" ? offset * 7 : offset);
 }

@@ -1,22 +1,22 @@
-import { createDayRange, createRangeFilter, formatDay, type Day, type Occurrence } from "@wrenhouse/domain";
+import { createDayRange, formatDay, type Day } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
 import { memo, useState } from "react";
 import { Button } from "../../../components/Button";
 import { Section } from "../../../components/Section";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { OccurrenceList } from "../OccurrenceList";
+import type { OccurrenceSource } from "../useOccurrenceSource";
 
 const INITIAL_ROW_COUNT = 10;
 
 interface Props {
   day: Day;
-  occurrences: readonly Occurrence[];
+  listOccurrences: OccurrenceSource;
 }
 
-/** Lists those of `occurrences` that touch `day`. */
-export const DaySchedule = memo(function DaySchedule({ day, occurrences }: Props) {
-  const { locale, timeZone } = useHousehold().family;
-  const dayOccurrences = occurrences.filter(createRangeFilter(createDayRange(day), timeZone));
+export const DaySchedule = memo(function DaySchedule({ day, listOccurrences }: Props) {
+  const { locale } = useHousehold().family;
+  const dayOccurrences = listOccurrences(createDayRange(day));
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Section title={formatDay(day, locale, "long")}>

@@ -1,5 +1,5 @@
 import { countMonthsBetween, formatCount, formatDay, type Day } from "@wrenhouse/domain";
-import { createThemedStyles } from "@wrenhouse/ui";
+import { createThemedStyles, useIsWideWindow } from "@wrenhouse/ui";
 import { createContext } from "react";
 import { View } from "react-native";
 import type { DateData } from "react-native-calendars";
@@ -11,7 +11,7 @@ import { ClippedLine, GridText } from "../grid/GridText";
 import { useTileStyle } from "../grid/OccurrenceTile";
 import type { Bar } from "../layout/bars";
 
-const VISIBLE_LANE_COUNT = 2;
+const LANE_COUNTS = { narrow: 2, wide: 4 };
 const LANE_HEIGHT = 16;
 
 export interface MonthCellContent {
@@ -48,11 +48,12 @@ export function MonthCell({ date }: { date?: DateData }) {
   const styles = useStyles();
   const { locale } = useHousehold().family;
   const { today, selectedDay, contentByDay, onSelectDay } = useRequiredContext(MonthContext, "MonthContext");
+  const laneCount = LANE_COUNTS[useIsWideWindow() ? "wide" : "narrow"];
   const content = date && contentByDay.get(date.dateString);
   if (!content) return null;
 
   const day = date.dateString;
-  const hiddenCount = content.coveringBars.filter((bar) => bar.laneIndex >= VISIBLE_LANE_COUNT).length;
+  const hiddenCount = content.coveringBars.filter((bar) => bar.laneIndex >= laneCount).length;
   return (
     <Touchable
       aria-label={`${formatDay(day, locale, "long")}, ${formatCount(content.coveringBars.length, "event")}`}
@@ -65,9 +66,9 @@ export function MonthCell({ date }: { date?: DateData }) {
         isSelected={day === selectedDay}
         isMuted={countMonthsBetween(day, selectedDay) !== 0}
       />
-      <View style={styles.lanes}>
+      <View style={[styles.lanes, { height: laneCount * LANE_HEIGHT }]}>
         {content.startingBars
-          .filter((bar) => bar.laneIndex < VISIBLE_LANE_COUNT)
+          .filter((bar) => bar.laneIndex < laneCount)
           .map((bar) => (
             <MonthBar key={bar.occurrence.key} bar={bar} />
           ))}
@@ -88,7 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   lanes: {
     alignSelf: "stretch",
-    height: VISIBLE_LANE_COUNT * LANE_HEIGHT,
     marginTop: 2,
     pointerEvents: "none",
   },

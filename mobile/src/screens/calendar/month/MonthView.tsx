@@ -1,104 +1,64 @@
-import {
-  addDays,
-  createDayRange,
-  createRangeFilter,
-  formatDay,
-  getFirstWeekday,
-  getMonthStart,
-  getWeekStart,
-  listDays,
-} from "@wrenhouse/domain";
-import type { Day, DayRange, Occurrence } from "@wrenhouse/domain";
+import { formatDay, getWeekStart, listDays } from "@wrenhouse/domain";
 import { Card, SPACING } from "@wrenhouse/ui";
-import { useDeferredValue, useMemo } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { Calendar } from "react-native-calendars";
+import { memo, useDeferredValue } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../components/FloatingButton";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useToday } from "../../../hooks/useNow";
 import { GridText } from "../grid/GridText";
-import { layOutBars } from "../layout/bars";
+import { shiftSelectedDay } from "../layout/period";
+import { PageTrack } from "../pager/PageTrack";
 import { DaySchedule } from "./DaySchedule";
-import { MonthCell, MonthContext, type MonthCellContent } from "./MonthCell";
+import { MonthGrid, type MonthProps } from "./MonthGrid";
 
-const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
+const SIDE_BY_SIDE_MIN_WIDTH = 1000;
 
-function buildCellContents(
-  occurrences: readonly Occurrence[],
-  range: DayRange,
-  timeZone: string,
-): Map<Day, MonthCellContent> {
-  const contentByDay = new Map<Day, MonthCellContent>();
-  for (let weekStart = range.from; weekStart < range.to; weekStart = addDays(weekStart, 7)) {
-    const week = createDayRange(weekStart, 7);
-    const bars = layOutBars(occurrences.filter(createRangeFilter(week, timeZone)), week, timeZone);
-    listDays(weekStart, 7).forEach((day, index) => {
-      contentByDay.set(day, {
-        startingBars: bars.filter((bar) => bar.firstDayIndex === index),
-        coveringBars: bars.filter(
-          (bar) => bar.firstDayIndex <= index && index < bar.firstDayIndex + bar.dayCount,
-        ),
-      });
-    });
-  }
-  return contentByDay;
-}
-
-function WeekdayNames() {
+const WeekdayNames = memo(function WeekdayNames() {
   const { locale } = useHousehold().family;
   return (
     <View aria-hidden style={styles.weekdayNames}>
       {listDays(getWeekStart(useToday(), locale), 7).map((day) => (
-        <GridText key={day} variant="caption" color="secondary" align="center" style={styles.weekdayName}>
+        <GridText key={day} variant="caption" color="secondary" align="center" style={styles.flexible}>
           {formatDay(day, locale, "narrowWeekday")}
         </GridText>
       ))}
     </View>
   );
-}
+});
 
-interface Props {
-  range: DayRange;
-  selectedDay: Day;
-  occurrences: readonly Occurrence[];
-  onSelectDay: (day: Day) => void;
-}
-
-/** The month's grid, with the schedule of the selected day under it. */
-export function MonthView({ range, selectedDay, occurrences, onSelectDay }: Props) {
-  const { locale, timeZone } = useHousehold().family;
-  const today = useToday();
-  const monthStart = getMonthStart(selectedDay);
-  const contentByDay = useMemo(
-    () => buildCellContents(occurrences, range, timeZone),
-    [occurrences, range, timeZone],
-  );
-  // The grid is painted first, because most of the schedule is off screen.
+/** The month's grid, with the schedule of the selected day under or beside it. */
+export function MonthView(props: MonthProps) {
+  const { selectedDay, listOccurrences } = props;
+  const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_MIN_WIDTH;
+  // The grid is painted first, because on a phone most of the schedule is off screen.
   const scheduleDay = useDeferredValue(selectedDay);
-  const scheduleOccurrences = useDeferredValue(occurrences);
 
   return (
-    <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
-      <Card style={styles.card}>
-        <MonthContext value={{ today, selectedDay, contentByDay, onSelectDay }}>
-          <Calendar
-            key={monthStart}
-            current={monthStart}
-            firstDay={getFirstWeekday(locale) % 7}
-            customHeader={WeekdayNames}
-            dayComponent={MonthCell}
-            theme={CALENDAR_THEME}
-          />
-        </MonthContext>
+    <ScrollView
+      tabIndex={0}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={[styles.content, isSideBySide && styles.sideBySide]}
+    >
+      <Card style={[styles.card, isSideBySide && styles.flexible]}>
+        <WeekdayNames />
+        <PageTrack
+          renderPage={(offset) => (
+            <MonthGrid {...props} selectedDay={shiftSelectedDay("month", selectedDay, offset)} />
+          )}
+        />
       </Card>
-      <DaySchedule key={scheduleDay} day={scheduleDay} occurrences={scheduleOccurrences} />
+      <View style={isSideBySide && styles.sidePane}>
+        <DaySchedule key={scheduleDay} day={scheduleDay} listOccurrences={listOccurrences} />
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  card: { padding: 0, paddingBottom: SPACING.xs, overflow: "hidden" },
+  sideBySide: { flexDirection: "row", alignItems: "flex-start" },
+  sidePane: { width: 340 },
+  flexible: { flex: 1 },
+  card: { padding: 0, paddingBottom: SPACING.xs, gap: 0, overflow: "hidden" },
   weekdayNames: { flexDirection: "row", paddingVertical: SPACING.xs },
-  weekdayName: { flex: 1 },
 });
