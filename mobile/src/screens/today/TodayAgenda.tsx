@@ -5,11 +5,14 @@ import {
   listTasksDueToday,
   reminderCollection,
   taskCollection,
+  type ScheduledReminder,
+  type Task,
 } from "@wrenhouse/domain";
 import { useDeferredValue, useMemo } from "react";
 import { Button } from "../../components/Button";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { ListCard, ListRow } from "../../components/ListCard";
+import { Pane, Panes } from "../../components/Panes";
 import { Section } from "../../components/Section";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
@@ -17,14 +20,68 @@ import { useIsLoaded, useRecords } from "../../hooks/useRecords";
 import { useRemindersForToday } from "../../hooks/useReminders";
 import { OccurrenceList } from "../calendar/OccurrenceList";
 import { useOccurrences } from "../calendar/useOccurrences";
+import { DinnerSection } from "../meals/DinnerSection";
+import { usePlannedMeal } from "../meals/useMealPlan";
 import { ReminderRow } from "../reminders/ReminderRow";
 import { TaskRow } from "../tasks/TaskRow";
 
 const MAX_TASK_ROWS = 12;
 const FIRST_PAINT_OCCURRENCE_COUNT = 12;
 
-export function TodayAgenda() {
+function EmptyDay() {
   const navigation = useNavigation();
+  const today = useToday();
+  return (
+    <EmptyView
+      icon="sunny"
+      title="Nothing planned today"
+      message="Tap the mic and say what's coming up, or add it by hand."
+    >
+      <Button
+        label="Add event"
+        icon="calendar-outline"
+        variant="secondary"
+        onPress={() => navigation.navigate("EventEditor", { day: today })}
+      />
+      <Button
+        label="Add task"
+        icon="checkbox-outline"
+        variant="secondary"
+        onPress={() => navigation.navigate("TaskEditor", { dueAt: today })}
+      />
+    </EmptyView>
+  );
+}
+
+function ToDoSection({
+  tasks,
+  reminders,
+}: {
+  tasks: readonly Task[];
+  reminders: readonly ScheduledReminder[];
+}) {
+  const navigation = useNavigation();
+  return (
+    <Section title="To do">
+      <ListCard>
+        {tasks.slice(0, MAX_TASK_ROWS).map((task) => (
+          <TaskRow key={task.id} task={task} hidesDay />
+        ))}
+        {tasks.length > MAX_TASK_ROWS && (
+          <ListRow
+            title={`${tasks.length - MAX_TASK_ROWS} more in Tasks`}
+            onPress={() => navigation.navigate("Tabs", { screen: "Tasks" })}
+          />
+        )}
+        {reminders.map((reminder) => (
+          <ReminderRow key={reminder.id} reminder={reminder} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function TodayAgenda() {
   const { timeZone } = useHousehold().family;
   const today = useToday();
   const isLoaded = useIsLoaded(eventCollection, taskCollection, reminderCollection);
@@ -35,55 +92,31 @@ export function TodayAgenda() {
   const tasks = useMemo(() => listTasksDueToday(allTasks, today, timeZone), [allTasks, today, timeZone]);
   const reminders = useRemindersForToday();
   const hasThingsToDo = tasks.length + reminders.length > 0;
+  const hasDinner = Boolean(usePlannedMeal({ date: today, meal: "dinner" }));
 
   if (occurrences.length === 0 && !hasThingsToDo) {
-    if (!isLoaded) return <LoadingView />;
     return (
-      <EmptyView
-        icon="sunny"
-        title="Nothing planned today"
-        message="Tap the mic and say what's coming up, or add it by hand."
-      >
-        <Button
-          label="Add event"
-          icon="calendar-outline"
-          variant="secondary"
-          onPress={() => navigation.navigate("EventEditor", { day: today })}
-        />
-        <Button
-          label="Add task"
-          icon="checkbox-outline"
-          variant="secondary"
-          onPress={() => navigation.navigate("TaskEditor", { dueAt: today })}
-        />
-      </EmptyView>
+      <>
+        {isLoaded ? <EmptyDay /> : <LoadingView />}
+        <DinnerSection />
+      </>
     );
   }
   return (
-    <>
+    <Panes>
       {occurrences.length > 0 && (
-        <Section title="Schedule">
-          <OccurrenceList occurrences={occurrences.slice(0, occurrenceLimit)} day={today} />
-        </Section>
+        <Pane>
+          <Section title="Schedule">
+            <OccurrenceList occurrences={occurrences.slice(0, occurrenceLimit)} day={today} />
+          </Section>
+        </Pane>
       )}
-      {hasThingsToDo && (
-        <Section title="To do">
-          <ListCard>
-            {tasks.slice(0, MAX_TASK_ROWS).map((task) => (
-              <TaskRow key={task.id} task={task} hidesDay />
-            ))}
-            {tasks.length > MAX_TASK_ROWS && (
-              <ListRow
-                title={`${tasks.length - MAX_TASK_ROWS} more in Tasks`}
-                onPress={() => navigation.navigate("Tabs", { screen: "Tasks" })}
-              />
-            )}
-            {reminders.map((reminder) => (
-              <ReminderRow key={reminder.id} reminder={reminder} />
-            ))}
-          </ListCard>
-        </Section>
+      {(hasThingsToDo || hasDinner) && (
+        <Pane>
+          {hasThingsToDo && <ToDoSection tasks={tasks} reminders={reminders} />}
+          <DinnerSection />
+        </Pane>
       )}
-    </>
+    </Panes>
   );
 }

@@ -55,7 +55,6 @@ export function TodayScreen() {
       <NeedsYouCard />
       <QueuedPhotosCard />
       <TodayAgenda />
-      <DinnerSection />
     </Screen>
   );
 }
