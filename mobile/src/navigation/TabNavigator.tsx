@@ -1,7 +1,8 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import type { TabNavigationState } from "@react-navigation/native";
 import type { Day } from "@wrenhouse/domain";
 import { Icon, TYPOGRAPHY, useIsWideWindow, useTheme } from "@wrenhouse/ui";
-import { useWindowDimensions } from "react-native";
+import { Platform, useWindowDimensions, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CalendarScreen } from "../screens/calendar/CalendarScreen";
 import { MealsScreen } from "../screens/meals/MealsScreen";
@@ -28,6 +29,10 @@ const TAB_ICONS = {
   More: "grid",
 } as const;
 
+// In a browser the navigator keeps the other tabs behind the current one, where they are still painted and take
+// keyboard focus. This style stops both and keeps their layout. React Native's types lack it.
+const INACTIVE_SCENE_STYLE = Platform.select({ web: { contentVisibility: "hidden" } as ViewStyle });
+
 /** The tabs are a rail at the side of a wide landscape window, and a bar at the bottom of any other. */
 function useTabBarLayout(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
@@ -37,14 +42,19 @@ function useTabBarLayout(): BottomTabNavigationOptions {
     : { tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom } };
 }
 
+function getFocusedTabName({ routes, index }: TabNavigationState<TabParams>) {
+  return routes[index]?.name;
+}
+
 export function TabNavigator() {
   const { colors } = useTheme();
   const tabBarLayout = useTabBarLayout();
   return (
     <Tab.Navigator
-      screenOptions={({ route }) => ({
+      screenOptions={({ navigation, route }) => ({
         ...tabBarLayout,
         headerShown: false,
+        sceneStyle: getFocusedTabName(navigation.getState()) !== route.name && INACTIVE_SCENE_STYLE,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: "below-icon",
         // In a browser the navigator's own font stack can resolve to another typeface than the app's text.
