@@ -64,11 +64,11 @@ export function StackNavigator() {
       >
         {registrations
           .filter(([, { isAdultsOnly }]) => !isAdultsOnly || isAdult(currentMember))
-          .map(([name, { component, isSheet }]) => (
+          .map(([name, { getComponent, isSheet }]) => (
             <Stack.Screen
               key={name}
               name={name}
-              component={component}
+              getComponent={getComponent}
               options={isSheet ? SHEET_OPTIONS : undefined}
             />
           ))}

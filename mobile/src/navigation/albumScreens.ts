@@ -10,7 +10,7 @@ export type AlbumRouteParams = {
 };
 
 export const albumScreens: ScreenRegistry<AlbumRouteParams> = {
-  Album: { component: AlbumScreen },
-  PhotoViewer: { component: PhotoViewerScreen },
-  Artwork: { component: ArtworkScreen },
+  Album: { getComponent: () => AlbumScreen },
+  PhotoViewer: { getComponent: () => PhotoViewerScreen },
+  Artwork: { getComponent: () => ArtworkScreen },
 };

@@ -7,5 +7,5 @@ export type AssistantRouteParams = {
 };
 
 export const assistantScreens: ScreenRegistry<AssistantRouteParams> = {
-  Assistant: { component: AssistantSheet, isSheet: true },
+  Assistant: { getComponent: () => AssistantSheet, isSheet: true },
 };

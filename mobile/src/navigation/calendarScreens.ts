@@ -15,8 +15,8 @@ export type CalendarRouteParams = {
 };
 
 export const calendarScreens: ScreenRegistry<CalendarRouteParams> = {
-  EventDetail: { component: EventDetailScreen },
-  EventEditor: { component: EventEditorScreen, isAdultsOnly: true },
-  DeleteSeries: { component: DeleteSeriesSheet, isSheet: true, isAdultsOnly: true },
-  FamilyFeed: { component: FamilyFeedScreen, isAdultsOnly: true },
+  EventDetail: { getComponent: () => EventDetailScreen },
+  EventEditor: { getComponent: () => EventEditorScreen, isAdultsOnly: true },
+  DeleteSeries: { getComponent: () => DeleteSeriesSheet, isSheet: true, isAdultsOnly: true },
+  FamilyFeed: { getComponent: () => FamilyFeedScreen, isAdultsOnly: true },
 };

@@ -9,6 +9,6 @@ export type CaptureRouteParams = {
 };
 
 export const captureScreens: ScreenRegistry<CaptureRouteParams> = {
-  Capture: { component: CaptureScreen },
-  PhotoReview: { component: PhotoReviewScreen },
+  Capture: { getComponent: () => CaptureScreen },
+  PhotoReview: { getComponent: () => PhotoReviewScreen },
 };

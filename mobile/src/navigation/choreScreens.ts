@@ -25,14 +25,14 @@ export type ChoreRouteParams = {
 };
 
 export const choreScreens: ScreenRegistry<ChoreRouteParams> = {
-  TaskEditor: { component: TaskEditorScreen, isAdultsOnly: true },
-  TaskDetail: { component: TaskDetailScreen },
-  TaskRejection: { component: TaskRejectionScreen, isAdultsOnly: true },
-  Rewards: { component: RewardsScreen },
-  RewardEditor: { component: RewardEditorScreen, isAdultsOnly: true },
-  PointHistory: { component: PointHistoryScreen },
-  PointAdjustment: { component: PointAdjustmentScreen, isAdultsOnly: true },
-  PinEditor: { component: PinEditorScreen, isAdultsOnly: true },
-  HandOver: { component: HandOverScreen, isAdultsOnly: true },
-  LeaveChildMode: { component: LeaveChildModeScreen },
+  TaskEditor: { getComponent: () => TaskEditorScreen, isAdultsOnly: true },
+  TaskDetail: { getComponent: () => TaskDetailScreen },
+  TaskRejection: { getComponent: () => TaskRejectionScreen, isAdultsOnly: true },
+  Rewards: { getComponent: () => RewardsScreen },
+  RewardEditor: { getComponent: () => RewardEditorScreen, isAdultsOnly: true },
+  PointHistory: { getComponent: () => PointHistoryScreen },
+  PointAdjustment: { getComponent: () => PointAdjustmentScreen, isAdultsOnly: true },
+  PinEditor: { getComponent: () => PinEditorScreen, isAdultsOnly: true },
+  HandOver: { getComponent: () => HandOverScreen, isAdultsOnly: true },
+  LeaveChildMode: { getComponent: () => LeaveChildModeScreen },
 };

@@ -15,9 +15,9 @@ export type ConnectionRouteParams = {
 };
 
 export const connectionScreens: ScreenRegistry<ConnectionRouteParams> = {
-  Connections: { component: ConnectionsScreen, isAdultsOnly: true },
-  ConnectCalendar: { component: ConnectCalendarScreen, isAdultsOnly: true },
-  ConnectionDetail: { component: ConnectionDetailScreen, isAdultsOnly: true },
-  ConnectionEditor: { component: ConnectionEditorScreen, isAdultsOnly: true },
-  ReconnectCalendar: { component: ReconnectCalendarScreen, isAdultsOnly: true },
+  Connections: { getComponent: () => ConnectionsScreen, isAdultsOnly: true },
+  ConnectCalendar: { getComponent: () => ConnectCalendarScreen, isAdultsOnly: true },
+  ConnectionDetail: { getComponent: () => ConnectionDetailScreen, isAdultsOnly: true },
+  ConnectionEditor: { getComponent: () => ConnectionEditorScreen, isAdultsOnly: true },
+  ReconnectCalendar: { getComponent: () => ReconnectCalendarScreen, isAdultsOnly: true },
 };

@@ -10,7 +10,7 @@ export type DashboardRouteParams = {
 };
 
 export const dashboardScreens: ScreenRegistry<DashboardRouteParams> = {
-  Dashboards: { component: DashboardsScreen, isAdultsOnly: true },
-  DashboardPairing: { component: DashboardPairingScreen, isAdultsOnly: true },
-  DashboardEditor: { component: DashboardEditorScreen, isAdultsOnly: true },
+  Dashboards: { getComponent: () => DashboardsScreen, isAdultsOnly: true },
+  DashboardPairing: { getComponent: () => DashboardPairingScreen, isAdultsOnly: true },
+  DashboardEditor: { getComponent: () => DashboardEditorScreen, isAdultsOnly: true },
 };

@@ -12,8 +12,8 @@ export type InboxRouteParams = {
 };
 
 export const inboxScreens: ScreenRegistry<InboxRouteParams> = {
-  Inbox: { component: InboxScreen, isAdultsOnly: true },
-  InboxEmail: { component: EmailScreen, isAdultsOnly: true },
-  InboxSettings: { component: InboxSettingsScreen, isAdultsOnly: true },
-  AddInboxSender: { component: AddSenderScreen, isAdultsOnly: true },
+  Inbox: { getComponent: () => InboxScreen, isAdultsOnly: true },
+  InboxEmail: { getComponent: () => EmailScreen, isAdultsOnly: true },
+  InboxSettings: { getComponent: () => InboxSettingsScreen, isAdultsOnly: true },
+  AddInboxSender: { getComponent: () => AddSenderScreen, isAdultsOnly: true },
 };

@@ -6,5 +6,5 @@ export type ModelRouteParams = {
 };
 
 export const modelScreens: ScreenRegistry<ModelRouteParams> = {
-  AiServers: { component: AiServersScreen, isAdultsOnly: true },
+  AiServers: { getComponent: () => AiServersScreen, isAdultsOnly: true },
 };

@@ -10,7 +10,7 @@ export type NoteRouteParams = {
 };
 
 export const noteScreens: ScreenRegistry<NoteRouteParams> = {
-  Find: { component: FindScreen },
-  Memory: { component: MemoryScreen },
-  NoteEditor: { component: NoteEditorScreen },
+  Find: { getComponent: () => FindScreen },
+  Memory: { getComponent: () => MemoryScreen },
+  NoteEditor: { getComponent: () => NoteEditorScreen },
 };

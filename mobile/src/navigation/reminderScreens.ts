@@ -12,8 +12,8 @@ export type ReminderRouteParams = {
 };
 
 export const reminderScreens: ScreenRegistry<ReminderRouteParams> = {
-  Reminders: { component: RemindersScreen },
-  ReminderDetail: { component: ReminderDetailScreen },
-  ReminderEditor: { component: ReminderEditorScreen, isAdultsOnly: true },
-  Notifications: { component: NotificationsScreen },
+  Reminders: { getComponent: () => RemindersScreen },
+  ReminderDetail: { getComponent: () => ReminderDetailScreen },
+  ReminderEditor: { getComponent: () => ReminderEditorScreen, isAdultsOnly: true },
+  Notifications: { getComponent: () => NotificationsScreen },
 };

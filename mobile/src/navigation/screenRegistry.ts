@@ -5,7 +5,8 @@ import type { RouteParams } from "./routes";
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
 
 export interface ScreenRegistration<Name extends keyof RouteParams> {
-  component: ComponentType<ScreenProps<Name>>;
+  /** A function, so that Metro's inline requires load the screen's module when it first opens. */
+  getComponent: () => ComponentType<ScreenProps<Name>>;
   /** The component renders a SheetScreen above the previous screen. */
   isSheet?: boolean;
   /** The route does not exist for a child. */

@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const releaseConfig = require("@wrenhouse/mobile/metro.config");
+
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
+
+module.exports = config;
