@@ -31,6 +31,34 @@ export default defineConfig(
   forbidImports(["backend/src/reading/**/*.ts"], ["**/routes/**", "**/services/**", "**/models/**"]),
   forbidImports(["mobile/src/{offline,device,hooks}/**/*.{ts,tsx}"], ["**/screens/**"]),
   {
+    // What Chromium and Node have and a phone lacks. Browser adapters live in device/ and platform/.
+    files: ["{mobile,dashboard,ui,client,domain}/src/**/*.{ts,tsx}"],
+    ignores: ["mobile/src/device/**", "client/src/platform/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        "window",
+        "document",
+        "navigator",
+        "location",
+        "localStorage",
+        "crypto",
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/], MemberExpression[property.name=/^formatRange/]",
+          message: "Hermes lacks this part of Intl.",
+        },
+        {
+          selector: "JSXOpeningElement[name.name='Switch'] > JSXAttribute[name.name='aria-label']",
+          message: "On a phone, Switch ignores aria-label. Use accessibilityLabel.",
+        },
+      ],
+    },
+  },
+  {
     files: [
       "**/tests/**/*.{ts,tsx}",
       "**/__mocks__/**/*.{ts,tsx}",
