@@ -16,6 +16,7 @@ export * from "./recipeText";
 export * from "./shopping/aisles";
 export * from "./shopping/listChanges";
 export * from "./shopping/listText";
+export * from "./shopping/mergedItems";
 export * from "./shopping/requirements";
 export * from "./shopping/shoppingItem";
 export * from "./words";

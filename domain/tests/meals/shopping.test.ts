@@ -4,6 +4,8 @@ import {
   computeRequirements,
   findAisle,
   formatShoppingItem,
+  groupOpenItemsByAisle,
+  mergeShoppingItems,
   parseIngredient,
   parseShoppingLine,
 } from "../../src";
@@ -83,6 +85,43 @@ test("merging neither loses nor invents quantity", () => {
     }),
     { seed: 1 },
   );
+});
+
+describe("the rows of the list", () => {
+  const THIS_WEEK = "2027-03-07";
+  const buildItem = (line, weekStart = undefined) => ({
+    ...parseShoppingLine(line),
+    id: `${line} ${weekStart}`,
+    aisle: null,
+    fromRecipeIds: [],
+    plan: weekStart ? { weekStart } : null,
+  });
+  const formatRows = (items) => mergeShoppingItems(items).map(formatShoppingItem);
+
+  test.each([
+    ["4½ onions", "onions 5"],
+    ["1¼ cans beans", "beans 2 cans"],
+    ["1½ lb beef", "beef 1½ lb"],
+  ])("a planned %s reads %s", (line, expectedRow) => {
+    expect(formatRows([buildItem(line, THIS_WEEK)])).toEqual([expectedRow]);
+  });
+
+  test("a fraction that was added by hand is not rounded", () => {
+    expect(formatRows([buildItem("½ watermelon")])).toEqual(["watermelon ½"]);
+  });
+
+  test("items of two weeks and one added by hand are summed", () => {
+    const items = [buildItem("4 eggs", THIS_WEEK), buildItem("1 egg", "2027-03-14"), buildItem("6 Eggs")];
+    expect(formatRows(items)).toEqual(["Eggs 11"]);
+  });
+
+  test("an item of a week that is over is listed last, and is not summed", () => {
+    const items = [buildItem("2 eggs", "2027-02-28"), buildItem("4 eggs", THIS_WEEK)];
+    expect(groupOpenItemsByAisle(items, [], THIS_WEEK)).toMatchObject([
+      { aisle: "Dairy and eggs", items: [{ qty: 4 }] },
+      { aisle: "Left from earlier weeks", items: [{ qty: 2 }] },
+    ]);
+  });
 });
 
 test.each([

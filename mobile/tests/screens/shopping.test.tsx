@@ -17,3 +17,36 @@ test("sharing hands the unticked items, by aisle, to the phone's share sheet", a
   const message = "Produce\n• apples\n\nDairy and eggs\n• milk 2½ cups";
   await waitFor(() => expect(shareSpy).toHaveBeenCalledWith({ message }));
 });
+
+describe("a row that sums a planned item and one added by hand", () => {
+  let parent;
+  const listItems = async () => (await parent.get("/shopping-items")).items;
+
+  beforeEach(async () => {
+    parent = await createFamily();
+    const recipe = await parent.post("/recipes", { title: "Soup", ingredients: ["1½ onions"] });
+    await parent.post("/meal-slots", { date: "2027-03-11", recipeId: recipe.id });
+    await parent.post("/shopping-items/from-week", { start: "2027-03-07" });
+    await parent.post("/shopping-items", { name: "onions", qty: 3 });
+    await renderApp(parent);
+    await userEvent.press(screen.getByText("Meals"));
+    await userEvent.press(await screen.findByLabelText("Shopping list, 1 item"));
+  });
+
+  test("checks both, each with the whole number that the shopper saw", async () => {
+    await userEvent.press(await screen.findByLabelText("onions 5"));
+    await waitFor(async () =>
+      expect(await listItems()).toMatchObject([
+        { qty: 3, checked: true },
+        { qty: 2, checked: true },
+      ]),
+    );
+  });
+
+  test("takes an edited amount as its total", async () => {
+    await userEvent.press(await screen.findByText("onions 5"));
+    await userEvent.paste(await screen.findByLabelText("Amount"), "4");
+    await userEvent.press(screen.getByText("Save"));
+    expect(await screen.findByText("onions 4")).toBeOnTheScreen();
+  });
+});

@@ -1,34 +1,10 @@
-import { compareStrings, groupBy } from "../../records";
 import { formatShoppingItem } from "../ingredients/formatAmount";
-import { AISLES, findAisle, type AisleCorrection } from "./aisles";
-import { isOpenItem, type ShoppingItem } from "./shoppingItem";
-
-export interface AisleGroup {
-  aisle: string;
-  items: ShoppingItem[];
-}
+import type { AisleGroup } from "./mergedItems";
+import type { ShoppingItem } from "./shoppingItem";
 
 // A browser's address bar encodes the braces when the address is copied from it.
 const LIST_PLACEHOLDER = /(?:\{|%7B)list(?:\}|%7D)/i;
 const ITEM_PLACEHOLDER = /(?:\{|%7B)item(?:\}|%7D)/i;
-
-const getAisleIndex = (aisle: string) => (AISLES.includes(aisle) ? AISLES.indexOf(aisle) : AISLES.length);
-
-export function compareItemsByName(left: ShoppingItem, right: ShoppingItem): number {
-  return (
-    compareStrings(left.name.toLowerCase(), right.name.toLowerCase()) || compareStrings(left.id, right.id)
-  );
-}
-
-export function groupOpenItemsByAisle(
-  items: readonly ShoppingItem[],
-  corrections: readonly AisleCorrection[],
-): AisleGroup[] {
-  const openItems = items.filter(isOpenItem).sort(compareItemsByName);
-  return [...groupBy(openItems, (item) => item.aisle ?? findAisle(item, corrections))]
-    .map(([aisle, aisleItems]) => ({ aisle, items: aisleItems }))
-    .sort((left, right) => getAisleIndex(left.aisle) - getAisleIndex(right.aisle));
-}
 
 /** One item to a line with nothing else, which is what a shop's "paste a list" box reads. */
 export function formatPlainList(items: readonly ShoppingItem[]): string {

@@ -1,18 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  formatCount,
-  isAdult,
-  isOpenItem,
-  mealSlotCollection,
-  recipeCollection,
-  shoppingItemCollection,
-  type SlotKey,
-} from "@wrenhouse/domain";
+import { formatCount, isAdult, mealSlotCollection, recipeCollection, type SlotKey } from "@wrenhouse/domain";
 import { Button } from "../../components/Button";
 import { LoadingView } from "../../components/EmptyView";
 import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
-import { useIsLoaded, useRecords } from "../../hooks/useRecords";
+import { useIsLoaded } from "../../hooks/useRecords";
+import { useShoppingList } from "../shopping/useShoppingList";
 import { MealWeekGrid } from "./MealWeekGrid";
 import type { PlannedMeal } from "./useMealPlan";
 import { useVisibleWeek } from "./useVisibleWeek";
@@ -20,7 +13,7 @@ import { CopyLastWeekButton, WeekActions } from "./WeekActions";
 
 function HeaderButtons() {
   const navigation = useNavigation();
-  const openItemCount = useRecords(shoppingItemCollection).filter(isOpenItem).length;
+  const openItemCount = useShoppingList().openItems.length;
   return (
     <>
       <Button

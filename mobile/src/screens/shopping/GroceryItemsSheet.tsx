@@ -5,7 +5,7 @@ import { Linking } from "react-native";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { SheetScreen } from "../../components/SheetScreen";
 import { useHousehold } from "../../hooks/useHousehold";
-import { useAisleGroups } from "./useAisleGroups";
+import { useShoppingList } from "./useShoppingList";
 
 function GroceryLinkRow({ item, groceryUrl }: { item: ShoppingItem; groceryUrl: string }) {
   const [isVisited, setIsVisited] = useState(false);
@@ -26,13 +26,13 @@ function GroceryLinkRow({ item, groceryUrl }: { item: ShoppingItem; groceryUrl: 
 /** For a grocery page that takes one item at a time. */
 export function GroceryItemsSheet() {
   const { groceryUrl } = useHousehold().family;
-  const items = useAisleGroups().flatMap((group) => group.items);
+  const { openItems } = useShoppingList();
   return (
     <SheetScreen title="Find each item">
       <Text color="secondary">Tap an item to look it up at your store. The whole list is copied too.</Text>
       <ListCard>
         {groceryUrl !== null &&
-          items.map((item) => <GroceryLinkRow key={item.id} item={item} groceryUrl={groceryUrl} />)}
+          openItems.map((item) => <GroceryLinkRow key={item.id} item={item} groceryUrl={groceryUrl} />)}
       </ListCard>
     </SheetScreen>
   );

@@ -1,18 +1,16 @@
-import { diffFields, shoppingItemCollection } from "@wrenhouse/domain";
 import { useState } from "react";
 import { IconButton } from "../../components/IconButton";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
-import { useRecord } from "../../hooks/useRecords";
-import { useSyncEngine } from "../../hooks/useSyncEngine";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 import { ShoppingItemForm } from "./ShoppingItemForm";
 import { useShoppingActions } from "./useShoppingActions";
+import { useShoppingList } from "./useShoppingList";
 
-/** Not a RecordEditor, because removing a planned item hides it instead of deleting it. */
+/** Not a RecordEditor, because a row can stand for several records, and removing a planned one only hides it. */
 export function ShoppingItemEditorScreen({ route, navigation }: ScreenProps<"ShoppingItemEditor">) {
-  const { writer } = useSyncEngine();
-  const { clearItems } = useShoppingActions();
-  const [item] = useState(useRecord(shoppingItemCollection, route.params.itemId));
+  const { editItem, clearItems } = useShoppingActions();
+  const { openItems, cartItems } = useShoppingList();
+  const [item] = useState([...openItems, ...cartItems].find(({ id }) => id === route.params.itemId));
   if (!item) return <MissingRecordScreen noun="item" />;
 
   const removeFromList = async () => {
@@ -26,9 +24,7 @@ export function ShoppingItemEditorScreen({ route, navigation }: ScreenProps<"Sho
     <ShoppingItemForm
       frame={{ title: "Edit item", submitLabel: "Save", headerActions }}
       initialValues={item}
-      onSubmit={(fields) =>
-        writer.editRecord(shoppingItemCollection, item.id, diffFields(shoppingItemCollection, item, fields))
-      }
+      onSubmit={(fields) => editItem(item, fields)}
     />
   );
 }

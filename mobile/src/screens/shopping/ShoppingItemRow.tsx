@@ -5,7 +5,7 @@ import {
   isAdult,
   recipeCollection,
   type Day,
-  type ShoppingItem,
+  type MergedItem,
 } from "@wrenhouse/domain";
 import { SPACING, Text } from "@wrenhouse/ui";
 import { memo } from "react";
@@ -14,23 +14,26 @@ import { Checkbox } from "../../components/Checkbox";
 import { Touchable } from "../../components/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecords } from "../../hooks/useRecords";
+import { joinDetails } from "../tasks/describeTask";
 import { useShoppingActions } from "./useShoppingActions";
 
 interface Props {
-  item: ShoppingItem;
+  item: MergedItem;
   currentWeekStart: Day;
 }
 
-/** Names the recipes that need `item`, and its week unless that is the current one. */
-function ItemSource({ item: { plan, fromRecipeIds }, currentWeekStart }: Props) {
+/** Names the recipes that need `item`, and their weeks unless all are the current one. */
+function ItemSource({ item: { plan, parts, fromRecipeIds }, currentWeekStart }: Props) {
   const { locale } = useHousehold().family;
   const recipes = useRecords(recipeCollection);
   const titles = fromRecipeIds.flatMap((id) => recipes.find((recipe) => recipe.id === id)?.title ?? []);
-  const week =
-    plan &&
-    plan.weekStart !== currentWeekStart &&
-    `Week of ${formatDay(plan.weekStart, locale, "monthAndDay")}`;
-  const source = [week, titles.join(", ")].filter(Boolean).join(" · ");
+  const weekStarts = [...new Set(parts.flatMap((part) => part.plan?.weekStart ?? []))].sort();
+  const weekNames = weekStarts.map((weekStart) => formatDay(weekStart, locale, "monthAndDay"));
+  const source = joinDetails(
+    weekStarts.some((weekStart) => weekStart !== currentWeekStart) && `Week of ${weekNames.join(" and ")}`,
+    titles.join(", "),
+    plan === null && weekStarts.length > 0 && "Also added by hand",
+  );
   return source === "" ? null : (
     <Text variant="caption" color="secondary" numberOfLines={2}>
       {source}

@@ -1,15 +1,15 @@
-import { compareItemsByName, formatListByAisle, isAdult, shoppingItemCollection } from "@wrenhouse/domain";
+import { formatListByAisle, isAdult, shoppingItemCollection } from "@wrenhouse/domain";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
 import { showToast } from "../../components/toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
-import { useIsLoaded, useRecords } from "../../hooks/useRecords";
+import { useIsLoaded } from "../../hooks/useRecords";
 import { AddItemBox } from "./AddItemBox";
 import { SendToGroceryButton } from "./SendToGroceryButton";
 import { ShoppingSections } from "./ShoppingSections";
-import { useAisleGroups } from "./useAisleGroups";
+import { useShoppingList } from "./useShoppingList";
 
 function EmptyList({ canEdit }: { canEdit: boolean }) {
   if (!useIsLoaded(shoppingItemCollection)) return <LoadingView />;
@@ -22,10 +22,7 @@ function EmptyList({ canEdit }: { canEdit: boolean }) {
 export function ShoppingScreen() {
   const { textSharing } = useDevice();
   const canEdit = isAdult(useHousehold().currentMember);
-  const groups = useAisleGroups();
-  const cartItems = useRecords(shoppingItemCollection)
-    .filter((item) => item.checked && !item.cleared)
-    .sort(compareItemsByName);
+  const { groups, openItems, cartItems } = useShoppingList();
   const hasOpenItems = groups.length > 0;
 
   async function shareList() {
@@ -42,9 +39,7 @@ export function ShoppingScreen() {
       headerActions={
         hasOpenItems && <IconButton icon="share-outline" label="Share the list" onPress={shareList} />
       }
-      footer={
-        canEdit && hasOpenItems && <SendToGroceryButton items={groups.flatMap((group) => group.items)} />
-      }
+      footer={canEdit && hasOpenItems && <SendToGroceryButton items={openItems} />}
     >
       {canEdit && <AddItemBox />}
       {hasOpenItems || cartItems.length > 0 ? (

@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
-import { formatCount, getWeekStart, isAdult, type AisleGroup, type ShoppingItem } from "@wrenhouse/domain";
+import { EARLIER_WEEKS_TITLE, formatCount, getWeekStart, isAdult } from "@wrenhouse/domain";
+import type { AisleGroup, MergedItem } from "@wrenhouse/domain";
 import { MIN_TOUCH_SIZE, SPACING, Text } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
@@ -11,10 +12,15 @@ import { ShoppingItemRow } from "./ShoppingItemRow";
 import { useShoppingActions } from "./useShoppingActions";
 
 const CART_TITLE = "In the cart";
+/** The sections that one tap clears, each with its button's accessible name. */
+const CLEAR_LABELS = new Map([
+  [EARLIER_WEEKS_TITLE, "Clear what is left from earlier weeks"],
+  [CART_TITLE, "Clear the cart"],
+]);
 
 type SectionRow =
-  | { type: "heading"; key: string }
-  | { type: "item"; key: string; item: ShoppingItem; isFirst: boolean; isLast: boolean };
+  | { type: "heading"; key: string; items: MergedItem[] }
+  | { type: "item"; key: string; item: MergedItem; isFirst: boolean; isLast: boolean };
 
 function buildSectionRows({ aisle, items }: AisleGroup): SectionRow[] {
   const itemRows = items.map((item, index): SectionRow => ({
@@ -24,14 +30,15 @@ function buildSectionRows({ aisle, items }: AisleGroup): SectionRow[] {
     isFirst: index === 0,
     isLast: index === items.length - 1,
   }));
-  return items.length === 0 ? [] : [{ type: "heading", key: aisle }, ...itemRows];
+  return items.length === 0 ? [] : [{ type: "heading", key: aisle, items }, ...itemRows];
 }
 
-export function ShoppingSections({ groups, cartItems }: { groups: AisleGroup[]; cartItems: ShoppingItem[] }) {
+export function ShoppingSections({ groups, cartItems }: { groups: AisleGroup[]; cartItems: MergedItem[] }) {
   const { family, currentMember } = useHousehold();
   const { clearItems } = useShoppingActions();
   const currentWeekStart = getWeekStart(useToday(), family.locale);
-  const clearCart = () => clearItems(cartItems, `Cleared ${formatCount(cartItems.length, "item")}`);
+  const clearSection = (items: MergedItem[]) =>
+    clearItems(items, `Cleared ${formatCount(items.length, "item")}`);
 
   return (
     <FlashList
@@ -53,13 +60,13 @@ export function ShoppingSections({ groups, cartItems }: { groups: AisleGroup[]; 
             <Text variant="smallLabel" color="secondary" role="heading" aria-level={2} style={styles.heading}>
               {row.key}
             </Text>
-            {row.key === CART_TITLE && isAdult(currentMember) && (
+            {CLEAR_LABELS.has(row.key) && isAdult(currentMember) && (
               <Button
                 label="Clear"
-                accessibilityLabel="Clear the cart"
+                accessibilityLabel={CLEAR_LABELS.get(row.key)}
                 variant="link"
                 isCompact
-                onPress={clearCart}
+                onPress={() => clearSection(row.items)}
               />
             )}
           </Row>

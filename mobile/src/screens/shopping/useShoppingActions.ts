@@ -3,8 +3,10 @@ import {
   computeRequirements,
   computeTickChanges,
   computeWeekChanges,
+  diffFields,
   getDayAt,
   getMergeKey,
+  getPurchaseQty,
   isOpenItem,
   listWeekSlots,
   mealSlotCollection,
@@ -12,7 +14,7 @@ import {
   shoppingItemCollection,
   sumQuantities,
 } from "@wrenhouse/domain";
-import type { Day, ListChanges, NamedAmount, ShoppingItem } from "@wrenhouse/domain";
+import type { Day, ListChanges, MergedItem, NamedAmount, ShoppingItem } from "@wrenhouse/domain";
 import { showUndoToast } from "../../components/toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
@@ -23,6 +25,7 @@ import {
   buildUpdateEffect,
   type Effect,
 } from "../../offline/outboxEntry";
+import type { ShoppingItemFields } from "./ShoppingItemForm";
 
 function buildListEffects({ created, updated, removed }: ListChanges): Effect[] {
   return [
@@ -30,6 +33,20 @@ function buildListEffects({ created, updated, removed }: ListChanges): Effect[] 
     ...updated.map(({ item, changes }) => buildUpdateEffect(shoppingItemCollection, item.id, changes)),
     ...created.map((item) => buildCreateEffect(shoppingItemCollection, item)),
   ];
+}
+
+function buildClearCommand(items: ShoppingItem[]) {
+  return {
+    method: "POST" as const,
+    path: "/shopping-items/clear",
+    body: { ids: items.map((item) => item.id) },
+    label: "Take items off the shopping list",
+    effects: items.map(({ id, plan }) =>
+      plan
+        ? buildUpdateEffect(shoppingItemCollection, id, { cleared: true })
+        : buildDeleteEffect(shoppingItemCollection, id),
+    ),
+  };
 }
 
 export function useShoppingActions() {
@@ -75,16 +92,14 @@ export function useShoppingActions() {
     }
   }
 
-  async function toggleTick(item: ShoppingItem): Promise<void> {
-    haptics.playTick();
+  async function setChecked(item: ShoppingItem, checked: boolean): Promise<void> {
     // The amount goes with the tick, because another phone may have made the list again in the meantime.
-    const changes =
-      item.plan && !item.checked ? { checked: true, qty: item.qty } : { checked: !item.checked };
+    const changes = item.plan && checked ? { checked, qty: getPurchaseQty(item) } : { checked };
     await writer.enqueueCommand({
       method: "PATCH",
       path: `/shopping-items/${item.id}`,
       body: changes,
-      label: `${changes.checked ? "Tick" : "Untick"} ${item.name}`,
+      label: `${checked ? "Check off" : "Uncheck"} ${item.name}`,
       effects: [
         buildUpdateEffect(shoppingItemCollection, item.id, changes),
         ...buildListEffects(computeTickChanges(listItems(), item, { ...item, ...changes })),
@@ -92,20 +107,28 @@ export function useShoppingActions() {
     });
   }
 
-  async function clearItems(items: ShoppingItem[], toastMessage: string): Promise<void> {
-    const undoClear = await writer.enqueueUndoableCommand({
-      method: "POST",
-      path: "/shopping-items/clear",
-      body: { ids: items.map((item) => item.id) },
-      label: "Take items off the shopping list",
-      effects: items.map(({ id, plan }) =>
-        plan
-          ? buildUpdateEffect(shoppingItemCollection, id, { cleared: true })
-          : buildDeleteEffect(shoppingItemCollection, id),
-      ),
-    });
-    showUndoToast(toastMessage, undoClear);
+  async function toggleTick({ parts, checked }: MergedItem): Promise<void> {
+    haptics.playTick();
+    for (const part of parts) await setChecked(part, !checked);
   }
 
-  return { makeListFromWeek, addItem, toggleTick, clearItems };
+  /** A new amount is the row's total, so the first part takes all of it and the others leave the list. */
+  async function editItem(item: MergedItem, fields: ShoppingItemFields): Promise<void> {
+    const { qty, unit } = fields;
+    const changes = diffFields(shoppingItemCollection, item, fields);
+    if (qty === item.qty && unit === item.unit) {
+      for (const { id } of item.parts) await writer.editRecord(shoppingItemCollection, id, changes);
+      return;
+    }
+    const [firstPart, ...otherParts] = item.parts;
+    await writer.editRecord(shoppingItemCollection, firstPart.id, { ...changes, qty, unit });
+    if (otherParts.length > 0) await writer.enqueueCommand(buildClearCommand(otherParts));
+  }
+
+  async function clearItems(items: MergedItem[], toastMessage: string): Promise<void> {
+    const command = buildClearCommand(items.flatMap((item) => item.parts));
+    showUndoToast(toastMessage, await writer.enqueueUndoableCommand(command));
+  }
+
+  return { makeListFromWeek, addItem, toggleTick, editItem, clearItems };
 }
