@@ -2,6 +2,7 @@ import type { AppContext } from "@wrenhouse/backend/src/context";
 import { startSession } from "@wrenhouse/backend/src/services/auth/sessions";
 import { findOrCreateUser } from "@wrenhouse/backend/src/services/auth/signIn";
 import { Router } from "express";
+import { RestClient } from "./restClient";
 import { TEST_LOGINS } from "./testLogins";
 
 /** Starts a session without an emailed code. */
@@ -16,5 +17,12 @@ export function createTestLoginRouter(context: AppContext): Router {
       response.json({ token: issueToken(context, email) });
     });
   }
+  router.post("/walls/:code", async (request, response) => {
+    const parent = new RestClient(
+      `http://127.0.0.1:${context.settings.PORT}`,
+      issueToken(context, TEST_LOGINS.dana.email),
+    );
+    response.json(await parent.post("/dashboards", { code: request.params.code, name: "Kitchen" }));
+  });
   return router;
 }
