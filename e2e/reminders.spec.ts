@@ -27,7 +27,7 @@ test("snoozing a reminder moves it on Today", async ({ page, server, parent }) =
   await expectAccessibleScreen(page, "reminder-detail");
   await pressButton(page, "1 hour");
   await pressButton(page, "Back");
-  await expect(page.getByRole("button", { name: /Snoozed · Today · 10:0\d AM/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Snoozed · Today · 10:30 AM/ })).toBeVisible();
 });
 
 test("with notifications denied, a due reminder shows a banner that opens it", async ({

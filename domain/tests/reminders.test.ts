@@ -1,4 +1,11 @@
-import { getReminderDueAt, isReminderDone, reminderCollection } from "../src";
+import {
+  getReminderDueAt,
+  getSnoozeEnd,
+  HOUR_MS,
+  isReminderDone,
+  isReminderOverdue,
+  reminderCollection,
+} from "../src";
 
 const ZONE = "America/Chicago";
 const createReminder = (fields) => reminderCollection.fieldsSchema.parse({ title: "Bins", ...fields });
@@ -35,4 +42,17 @@ test.each([
       ZONE,
     ),
   ).toBe(expected);
+});
+
+test.each([
+  ["before", "2027-03-09T15:00:00.000Z", "2027-03-10T02:00:00.000Z"],
+  ["after", "2027-03-10T15:00:00.000Z", "2027-03-10T16:00:00.000Z"],
+])("an hour's snooze %s the due time counts from the later of the two", (_order, now, expectedEnd) => {
+  expect(getSnoozeEnd(TUESDAY_19_00, Date.parse(now), HOUR_MS)).toBe(expectedEnd);
+});
+
+test("a reminder with only a day is overdue once that day ends in the family's zone", () => {
+  const isOverdueAt = (instant) =>
+    isReminderOverdue({ dueAt: "2027-03-10", isDone: false }, Date.parse(instant), ZONE);
+  expect(["2027-03-10T23:59:00-06:00", "2027-03-11T00:00:00-06:00"].map(isOverdueAt)).toEqual([false, true]);
 });

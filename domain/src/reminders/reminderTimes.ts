@@ -1,6 +1,16 @@
+import { isAdult, type Member } from "../family";
 import { compareByCreation, compareStrings } from "../records";
 import { findNextRecurrenceDay, getRepeatRule } from "../recurrence";
-import { addDays, combineDayAndTime, getDayOf, getDayStart, getWallTime, isDay, type Day } from "../time";
+import {
+  addDays,
+  combineDayAndTime,
+  getDayOf,
+  getDayStart,
+  getWallTime,
+  isDay,
+  toInstant,
+  type Day,
+} from "../time";
 import type { Reminder } from "./reminder";
 
 export type ReminderSchedule = Pick<Reminder, "remindAt" | "repeat" | "weekdays" | "doneAt" | "snoozedUntil">;
@@ -70,4 +80,31 @@ export function isReminderForToday(
 ): boolean {
   if (isDone) return doneAt !== null && getDayOf(doneAt, timeZone) === today;
   return dueAt === null || getDayOf(dueAt, timeZone) <= today;
+}
+
+/** A reminder that names only a day is on time until that day ends in `timeZone`. */
+export function isReminderOverdue(
+  { dueAt, isDone }: ScheduledReminder,
+  nowMs: number,
+  timeZone: string,
+): boolean {
+  if (isDone || dueAt === null) return false;
+  const now = toInstant(nowMs);
+  return dueAt < (isDay(dueAt) ? getDayOf(now, timeZone) : now);
+}
+
+/** A repeating reminder is done for one day at a time, so it can be completed only on a day that it is due. */
+export function canCompleteReminder(
+  member: Member,
+  reminder: ScheduledReminder,
+  today: Day,
+  timeZone: string,
+): boolean {
+  return isAdult(member) && (reminder.repeat === "none" || isReminderForToday(reminder, today, timeZone));
+}
+
+/** Counts from the due time while that is still ahead, so that a snooze never makes a reminder earlier. */
+export function getSnoozeEnd(dueAt: string | null, nowMs: number, durationMs: number): string {
+  const dueAtMs = dueAt === null || isDay(dueAt) ? nowMs : Date.parse(dueAt);
+  return toInstant(Math.max(nowMs, dueAtMs) + durationMs);
 }

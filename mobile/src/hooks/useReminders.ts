@@ -1,4 +1,5 @@
 import {
+  getSnoozeEnd,
   isReminderForToday,
   reminderCollection,
   scheduleReminders,
@@ -25,7 +26,7 @@ export function useRemindersForToday(): ScheduledReminder[] {
   return useScheduledReminders().filter((reminder) => isReminderForToday(reminder, today, timeZone));
 }
 
-export function useReminderActions({ id, isDone }: ScheduledReminder) {
+export function useReminderActions({ id, dueAt, isDone }: ScheduledReminder) {
   const { writer } = useSyncEngine();
   const { clock } = useDevice();
   return {
@@ -35,6 +36,8 @@ export function useReminderActions({ id, isDone }: ScheduledReminder) {
         snoozedUntil: null,
       }),
     snoozeFor: (durationMs: number) =>
-      writer.editRecord(reminderCollection, id, { snoozedUntil: toInstant(clock.now() + durationMs) }),
+      writer.editRecord(reminderCollection, id, {
+        snoozedUntil: getSnoozeEnd(dueAt, clock.now(), durationMs),
+      }),
   };
 }

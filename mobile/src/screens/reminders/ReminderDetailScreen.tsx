@@ -1,4 +1,5 @@
 import {
+  canCompleteReminder,
   DAY_MS,
   HOUR_MS,
   isAdult,
@@ -11,8 +12,7 @@ import { Card, Pill, Text } from "@wrenhouse/ui";
 import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { IconButton } from "../../components/IconButton";
-import { Column, Row } from "../../components/layout";
-import { MemberAvatars } from "../../components/MemberAvatars";
+import { Row } from "../../components/layout";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
@@ -68,13 +68,12 @@ export function ReminderDetailScreen({ navigation, route }: ScreenProps<"Reminde
     .map((member) => member.displayName);
   const headerActions = canEdit && (
     <>
-      <IconButton icon="trash-outline" color="danger" label="Delete reminder" onPress={deleteReminder} />
-      <Button
-        label="Edit"
-        variant="secondary"
-        isCompact
+      <IconButton
+        icon="create-outline"
+        label="Edit reminder"
         onPress={() => navigation.navigate("ReminderEditor", { reminderId })}
       />
+      <IconButton icon="trash-outline" color="danger" label="Delete reminder" onPress={deleteReminder} />
     </>
   );
   return (
@@ -87,14 +86,9 @@ export function ReminderDetailScreen({ navigation, route }: ScreenProps<"Reminde
           <Text color="secondary">{describeReminder(reminder, reminder.dueAt, today, family)}</Text>
           {reminder.isDone && <Pill tone="success" icon="checkmark" label="Done" />}
         </Row>
-        <Row>
-          <MemberAvatars memberIds={reminder.memberIds} />
-          <Column isFlexible>
-            <Text>For {memberNames.join(", ") || "the grown-ups"}</Text>
-          </Column>
-        </Row>
+        <Text>For {memberNames.join(", ") || "the grown-ups"}</Text>
       </Card>
-      {canEdit && (isCurrent || reminder.repeat === "none") && (
+      {canCompleteReminder(currentMember, reminder, today, family.timeZone) && (
         <ReminderButtons reminder={reminder} canSnooze={isCurrent} />
       )}
     </Screen>

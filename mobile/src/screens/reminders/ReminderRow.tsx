@@ -1,28 +1,39 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ScheduledReminder } from "@wrenhouse/domain";
+import { canCompleteReminder, isReminderOverdue, type ScheduledReminder } from "@wrenhouse/domain";
 import { Icon } from "@wrenhouse/ui";
-import { ListRow } from "../../components/ListCard";
+import { Checkbox } from "../../components/Checkbox";
+import { ChecklistIcon, ChecklistRow } from "../../components/ChecklistRow";
 import { MemberAvatars } from "../../components/MemberAvatars";
 import { useHousehold } from "../../hooks/useHousehold";
-import { useToday } from "../../hooks/useNow";
+import { useNow, useToday } from "../../hooks/useNow";
+import { useReminderActions } from "../../hooks/useReminders";
 import { describeReminder } from "./describeReminder";
 
 export function ReminderRow({ reminder }: { reminder: ScheduledReminder }) {
   const navigation = useNavigation();
-  const detail = describeReminder(reminder, reminder.dueAt, useToday(), useHousehold().family);
+  const { family, currentMember } = useHousehold();
+  const today = useToday();
+  const isOverdue = isReminderOverdue(reminder, useNow(), family.timeZone);
+  const { toggleDone } = useReminderActions(reminder);
+  const { title, isDone } = reminder;
+  const canComplete = canCompleteReminder(currentMember, reminder, today, family.timeZone);
   return (
-    <ListRow
-      title={reminder.title}
-      detail={reminder.isDone ? "Done" : detail}
+    <ChecklistRow
       leading={
-        reminder.isDone ? (
-          <Icon name="checkmark-circle" color="success" size={24} />
+        canComplete ? (
+          <Checkbox label={title} isChecked={isDone} onPress={toggleDone} />
         ) : (
-          <Icon name="notifications-outline" size={24} />
+          <ChecklistIcon name="notifications-outline" color="accent" />
         )
       }
-      trailing={<MemberAvatars memberIds={reminder.memberIds} />}
+      title={title}
+      detail={isDone ? "Done" : describeReminder(reminder, reminder.dueAt, today, family)}
+      isDone={isDone}
+      needsAttention={isOverdue}
       onPress={() => navigation.navigate("ReminderDetail", { reminderId: reminder.id })}
-    />
+    >
+      {canComplete && <Icon name="notifications-outline" size={18} />}
+      <MemberAvatars memberIds={reminder.memberIds} />
+    </ChecklistRow>
   );
 }

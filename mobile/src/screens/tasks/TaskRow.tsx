@@ -7,27 +7,17 @@ import {
   isTaskOverdue,
   type Task,
 } from "@wrenhouse/domain";
-import { Icon, MIN_TOUCH_SIZE, Pill, SPACING, Text, type ColorName, type IconName } from "@wrenhouse/ui";
+import { Pill } from "@wrenhouse/ui";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
 import { Checkbox } from "../../components/Checkbox";
-import { Column, Row } from "../../components/layout";
+import { ChecklistIcon, ChecklistRow } from "../../components/ChecklistRow";
 import { MemberAvatars } from "../../components/MemberAvatars";
-import { Touchable } from "../../components/Touchable";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow, useToday } from "../../hooks/useNow";
 import { useTaskActions } from "../../hooks/useTaskActions";
 import { describeTaskState } from "./describeTask";
 import { PointsPill } from "./PointsPill";
-
-function StatusIcon({ name, color }: { name: IconName; color: ColorName }) {
-  return (
-    <View style={styles.statusIcon}>
-      <Icon name={name} size={26} color={color} />
-    </View>
-  );
-}
 
 function TaskCheckbox({ task }: { task: Task }) {
   const { currentMember } = useHousehold();
@@ -36,10 +26,11 @@ function TaskCheckbox({ task }: { task: Task }) {
   const today = useToday();
   const isFinished = isTaskFinished(task);
 
-  if (task.status === "awaiting_approval") return <StatusIcon name="hourglass-outline" color="warning" />;
+  if (task.status === "awaiting_approval") return <ChecklistIcon name="hourglass-outline" color="warning" />;
   if (isFinished && !canReopenTask(currentMember, task))
-    return <StatusIcon name="checkmark-circle" color="success" />;
-  if (!canCompleteTask(currentMember, task, today)) return <StatusIcon name="time-outline" color="outline" />;
+    return <ChecklistIcon name="checkmark-circle" color="success" />;
+  if (!canCompleteTask(currentMember, task, today))
+    return <ChecklistIcon name="time-outline" color="outline" />;
 
   function toggleCompletion() {
     haptics.playTick();
@@ -61,55 +52,18 @@ export const TaskRow = memo(function TaskRow({ task, hidesAssignee, hidesDay }: 
   const household = useHousehold();
   const today = useToday();
   const isOverdue = isTaskOverdue(task, useNow(), household.family.timeZone);
-  const isDone = task.status === "done";
-  const detail = describeTaskState(task, { ...household, today, hidesDay });
   return (
-    <Row gap="xs" style={styles.row}>
-      <TaskCheckbox task={task} />
-      <Touchable
-        onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
-        style={styles.content}
-      >
-        <Column isFlexible>
-          <Text
-            variant="label"
-            color={isDone ? "secondary" : "text"}
-            numberOfLines={2}
-            style={isDone && styles.done}
-          >
-            {task.title}
-          </Text>
-          {detail !== "" && (
-            <Text
-              variant="caption"
-              color={isOverdue || task.status === "rejected" ? "danger" : "secondary"}
-              numberOfLines={2}
-            >
-              {detail}
-            </Text>
-          )}
-        </Column>
-        {hidesAssignee && task.source === "email" && <Pill label="Email" icon="mail" />}
-        <PointsPill points={task.points} />
-        {!hidesAssignee && isAdult(household.currentMember) && (
-          <MemberAvatars memberIds={[task.assigneeId]} />
-        )}
-      </Touchable>
-    </Row>
+    <ChecklistRow
+      leading={<TaskCheckbox task={task} />}
+      title={task.title}
+      detail={describeTaskState(task, { ...household, today, hidesDay })}
+      isDone={task.status === "done"}
+      needsAttention={isOverdue || task.status === "rejected"}
+      onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
+    >
+      {hidesAssignee && task.source === "email" && <Pill label="Email" icon="mail" />}
+      <PointsPill points={task.points} />
+      {!hidesAssignee && isAdult(household.currentMember) && <MemberAvatars memberIds={[task.assigneeId]} />}
+    </ChecklistRow>
   );
-});
-
-const styles = StyleSheet.create({
-  row: { paddingLeft: SPACING.xs },
-  content: {
-    flex: 1,
-    minHeight: 56,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    paddingRight: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  statusIcon: { width: MIN_TOUCH_SIZE, alignItems: "center" },
-  done: { textDecorationLine: "line-through" },
 });
