@@ -1,10 +1,12 @@
 import {
+  alignDueAtToWeekdays,
   buildNewRecord,
   buildNextInstance,
   groupTasksByAssignee,
   groupTasksByPeriod,
   isTaskOverdue,
   listTasksDueToday,
+  omitPastInstances,
   taskCollection,
 } from "../src";
 
@@ -96,4 +98,29 @@ describe("lists", () => {
     const groups = groupTasksByAssignee([{ ...task, nextInstanceId: next.id }, next], TODAY, TIME_ZONE);
     expect(groups.get(null)).toMatchObject([{ id: task.id }]);
   });
+});
+
+test("the history lists an evening's chore below the next day's", () => {
+  const tasks = [
+    buildTask({ title: "Monday evening", dueAt: "2027-03-09T00:00:00.000Z", status: "missed" }),
+    buildTask({ title: "Tuesday", dueAt: "2027-03-09", status: "missed" }),
+  ];
+  expect(listTitles(groupTasksByPeriod(tasks, TODAY, TIME_ZONE).get("history"))).toEqual([
+    "Tuesday",
+    "Monday evening",
+  ]);
+});
+
+test("aligning to a weekday after a clock change keeps the wall-clock time", () => {
+  const schedule = { repeat: "weekly", weekdays: [1], dueAt: NOW };
+  expect(alignDueAtToWeekdays(schedule, TIME_ZONE)).toBe("2027-03-15T14:00:00.000Z");
+});
+
+test("omitting past instances keeps a series' current instance and a done one-off", () => {
+  const tasks = [
+    { title: "Past", status: "missed", nextInstanceId: "Current" },
+    { title: "Current" },
+    { title: "One-off", ...DONE },
+  ].map(buildTask);
+  expect(listTitles(omitPastInstances(tasks))).toEqual(["Current", "One-off"]);
 });

@@ -1,5 +1,5 @@
 import { compareStrings, groupBy } from "../records";
-import { addDays, type Day } from "../time";
+import { addDays, getDayStart, isDay, type Day } from "../time";
 import type { Task } from "./task";
 import { isTaskCurrent, isTaskDueBy, sortTasksByDeadline } from "./taskDeadlines";
 
@@ -27,6 +27,12 @@ export function groupTasksByAssignee(tasks: readonly Task[], today: Day, timeZon
   return groupBy(currentTasks.filter(isListed), (task) => task.assigneeId);
 }
 
+/** Always an instant, because a day and an evening's instant do not sort together as strings. */
+function getEndTime({ completedAt, dueAt, createdAt }: Task, timeZone: string): string {
+  const dayOrInstant = completedAt ?? dueAt ?? createdAt;
+  return isDay(dayOrInstant) ? getDayStart(dayOrInstant, timeZone) : dayOrInstant;
+}
+
 /** Returns the non-empty periods in display order. History is last, and its most recent task is first. */
 export function groupTasksByPeriod(tasks: readonly Task[], today: Day, timeZone: string) {
   const periodEnds = DATED_PERIODS.map(({ period, lastDayOffset }) => ({
@@ -38,9 +44,10 @@ export function groupTasksByPeriod(tasks: readonly Task[], today: Day, timeZone:
     return periodEnds.find(({ lastDay }) => isTaskDueBy(task, lastDay, timeZone))?.period ?? "later";
   });
 
-  const getEndTime = (task: Task) => task.completedAt ?? task.dueAt ?? task.createdAt;
   const history = tasks
     .filter((task) => !isTaskCurrent(task, today, timeZone))
-    .sort((left, right) => compareStrings(getEndTime(right), getEndTime(left)));
+    .map((task) => ({ task, endTime: getEndTime(task, timeZone) }))
+    .sort((left, right) => compareStrings(right.endTime, left.endTime))
+    .map(({ task }) => task);
   return history.length === 0 ? groups : groups.set("history", history);
 }

@@ -3,9 +3,11 @@ import { deriveUuid, NEVER_EDITED } from "../records";
 import { findNextRecurrenceDay, getRepeatRule, isRecurrenceDay, type RecurrenceRule } from "../recurrence";
 import { addDays, combineDayAndTime, getDayAt, getDayOf, getWallTime, isDay, toInstant } from "../time";
 import type { Day } from "../time";
-import type { Task } from "./task";
+import type { Task, TaskFields } from "./task";
 import { isTaskOverdue } from "./taskDeadlines";
 import { isTaskOutstanding } from "./taskTransitions";
+
+export type TaskSchedule = Pick<TaskFields, "dueAt" | "repeat" | "weekdays">;
 
 interface Series {
   rule: RecurrenceRule;
@@ -14,7 +16,7 @@ interface Series {
   timeZone: string;
 }
 
-function getDueAtOn({ start, timeZone }: Series, day: Day): string {
+function getDueAtOn({ start, timeZone }: Pick<Series, "start" | "timeZone">, day: Day): string {
   return isDay(start) ? day : combineDayAndTime(day, getWallTime(start, timeZone), timeZone);
 }
 
@@ -53,9 +55,16 @@ function getNextAssigneeId({ assigneeId, rotation }: Task): string | null {
 }
 
 /** Returns the day on which a repeating task with no date starts, or null if the task does not repeat. */
-export function findFirstDueDay(task: Task, today: Day): Day | null {
+export function findFirstDueDay(task: TaskSchedule, today: Day): Day | null {
   const rule = getRepeatRule(task);
   return rule && findNextRecurrenceDay(rule, today, addDays(today, -1));
+}
+
+/** Returns `dueAt`, moved forward to the first of the chosen weekdays. Its wall-clock time stays. */
+export function alignDueAtToWeekdays(task: TaskSchedule, timeZone: string): string | null {
+  if (task.dueAt === null || task.repeat !== "weekly") return task.dueAt;
+  const firstDay = findFirstDueDay(task, getDayOf(task.dueAt, timeZone));
+  return firstDay === null ? task.dueAt : getDueAtOn({ start: task.dueAt, timeZone }, firstDay);
 }
 
 /** Returns the instance that should follow `task` at `nowMs`: none while `task` is outstanding and on time. */
@@ -96,4 +105,10 @@ export function listOutstandingSuccessors(task: Task, findTask: (id: string) => 
   const successors: Task[] = [];
   for (let next = findNext(task); next; next = findNext(next)) successors.push(next);
   return successors.filter(isTaskOutstanding);
+}
+
+/** Leaves out each instance that is no longer outstanding and whose successor is among `tasks`. */
+export function omitPastInstances(tasks: readonly Task[]): Task[] {
+  const taskIds = new Set<string | null>(tasks.map(({ id }) => id));
+  return tasks.filter((task) => isTaskOutstanding(task) || !taskIds.has(task.nextInstanceId));
 }

@@ -41,7 +41,7 @@ export function completeTask(caller: Caller, id: string): Task {
     throw new ConflictError("task_not_available", "It isn't time for this job yet.");
   }
   if (!isAdult(member) && isCompletionTooLate(caller, task)) {
-    throw new ConflictError("task_missed", "If you did this one, ask a grown-up to tick it.");
+    throw new ConflictError("task_missed", "If you did this one, ask a grown-up to check it off.");
   }
   return storeEdit(caller, choreRules, task, getProgressAfterCompletion(task, member, toInstant(editedAtMs)));
 }

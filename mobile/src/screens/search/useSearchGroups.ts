@@ -11,6 +11,7 @@ import {
   isTaskOutstanding,
   listOccurrences,
   noteCollection,
+  omitPastInstances,
   recipeCollection,
   reminderCollection,
   taskCollection,
@@ -22,7 +23,7 @@ import { useToday } from "../../hooks/useNow";
 import { useRecords } from "../../hooks/useRecords";
 import { useScheduledReminders } from "../../hooks/useReminders";
 import { describeReminder } from "../reminders/describeReminder";
-import { describeTaskState } from "../tasks/describeTask";
+import { describeTaskState, joinDetails } from "../tasks/describeTask";
 import { searchEvents, searchNotes, searchRecipes, searchReminders, searchTasks } from "./recordSearches";
 
 export const MAX_HITS_PER_GROUP = 10;
@@ -79,7 +80,7 @@ function takeHits<R>(records: R[], toHit: (record: R) => SearchGroup["hits"][num
 /** Searches the cache, so it works offline and finds only what this member may see. */
 export function useSearchGroups(query: string): SearchGroup[] {
   const household = useHousehold();
-  const { family } = household;
+  const { family, members } = household;
   const today = useToday();
   const events = useRecords(eventCollection);
   const tasks = useRecords(taskCollection);
@@ -102,9 +103,12 @@ export function useSearchGroups(query: string): SearchGroup[] {
       title: "Tasks",
       icon: "checkbox",
       collectionName: taskCollection.name,
-      hits: takeHits(searchTasks(tasks, query).sort(compareOpenFirst), (task) => ({
+      hits: takeHits(omitPastInstances(searchTasks(tasks, query)).sort(compareOpenFirst), (task) => ({
         ...task,
-        detail: describeTaskState(task, { ...household, today }),
+        detail: joinDetails(
+          members.find(({ id }) => id === task.assigneeId)?.displayName,
+          describeTaskState(task, { ...household, today }),
+        ),
       })),
     },
     {

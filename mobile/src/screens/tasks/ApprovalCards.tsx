@@ -1,5 +1,13 @@
 import { describeError } from "@wrenhouse/client";
-import { formatElapsed, memberCollection, rewardCollection } from "@wrenhouse/domain";
+import {
+  formatCount,
+  formatDayOrInstant,
+  formatElapsed,
+  getDayOf,
+  memberCollection,
+  rewardCollection,
+  sumPoints,
+} from "@wrenhouse/domain";
 import type { Redemption, Task } from "@wrenhouse/domain";
 import { Avatar, Card, Text } from "@wrenhouse/ui";
 import { useState, type ReactNode } from "react";
@@ -7,8 +15,11 @@ import { Column, Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { OnlineButton } from "../../components/OnlineButton";
 import { useApprovalActions } from "../../hooks/useApprovals";
-import { useNow } from "../../hooks/useNow";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useNow, useToday } from "../../hooks/useNow";
+import { usePointEntries } from "../../hooks/usePointEntries";
 import { useRecord } from "../../hooks/useRecords";
+import { joinDetails } from "./describeTask";
 import { PointsPill } from "./PointsPill";
 import { TaskDecisionButtons } from "./TaskDecisionButtons";
 
@@ -17,13 +28,22 @@ interface ApprovalCardProps {
   /** Follows the member's name, as in "finished Tidy bedroom". */
   summary: string;
   requestedAt: string;
+  /** Follows the time of the request. */
+  remark?: string;
   points: number;
   children: ReactNode;
 }
 
-function ApprovalCard({ memberId, summary, requestedAt, points, children }: ApprovalCardProps) {
+function ApprovalCard({ memberId, summary, requestedAt, remark, points, children }: ApprovalCardProps) {
   const member = useRecord(memberCollection, memberId);
+  const { family } = useHousehold();
+  const today = useToday();
   const nowMs = useNow();
+  // The day is what tells apart several instances of one daily chore.
+  const timeText =
+    getDayOf(requestedAt, family.timeZone) === today
+      ? formatElapsed(requestedAt, nowMs)
+      : formatDayOrInstant(requestedAt, today, family);
   return (
     <Card>
       <Row gap="md">
@@ -33,7 +53,7 @@ function ApprovalCard({ memberId, summary, requestedAt, points, children }: Appr
             {member?.displayName ?? "Someone"} {summary}
           </Text>
           <Text variant="caption" color="secondary">
-            {formatElapsed(requestedAt, nowMs)}
+            {joinDetails(timeText, remark)}
           </Text>
         </Column>
         <PointsPill points={points} />
@@ -59,19 +79,23 @@ export function TaskApprovalCard({ task }: { task: Task }) {
 export function RedemptionApprovalCard({ redemption }: { redemption: Redemption }) {
   const reward = useRecord(rewardCollection, redemption.rewardId);
   const { decideRedemption } = useApprovalActions();
-  const [refusalMessage, setRefusalMessage] = useState<string>();
+  const balance = sumPoints(usePointEntries(redemption.memberId));
+  const [refusal, setRefusal] = useState<{ message: string; balance: number }>();
   if (!reward) return null;
 
   const approveRedemption = () =>
-    decideRedemption(redemption.id, "approve").catch((error) => setRefusalMessage(describeError(error)));
+    decideRedemption(redemption.id, "approve").catch((error) =>
+      setRefusal({ message: describeError(error), balance }),
+    );
   return (
     <ApprovalCard
       memberId={redemption.memberId}
       summary={`would like ${reward.name}`}
       requestedAt={redemption.createdAt}
+      remark={`Has ${formatCount(balance, "point")}`}
       points={reward.cost}
     >
-      {refusalMessage !== undefined && <Notice tone="danger" message={refusalMessage} />}
+      {refusal?.balance === balance && <Notice tone="danger" message={refusal.message} />}
       <Row>
         <OnlineButton
           label="Decline"

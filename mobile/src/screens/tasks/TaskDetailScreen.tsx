@@ -1,4 +1,12 @@
-import { formatCount, formatDayOrInstant, isAdult, isTaskOverdue, taskCollection } from "@wrenhouse/domain";
+import {
+  formatCount,
+  formatDayOrInstant,
+  isAdult,
+  isTaskCurrent,
+  isTaskOverdue,
+  listOutstandingSuccessors,
+  taskCollection,
+} from "@wrenhouse/domain";
 import type { RecordSource, Task } from "@wrenhouse/domain";
 import { Avatar, Pill, Text, type Tone } from "@wrenhouse/ui";
 import { IconButton } from "../../components/IconButton";
@@ -10,7 +18,7 @@ import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow, useToday } from "../../hooks/useNow";
-import { useRecord } from "../../hooks/useRecords";
+import { useRecord, useRecords } from "../../hooks/useRecords";
 import { useTaskActions } from "../../hooks/useTaskActions";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 import { describeTaskRepeat, describeTurnOrder, UNASSIGNED_LABEL } from "./describeTask";
@@ -67,15 +75,26 @@ function TaskFacts({ task }: { task: Task }) {
   );
 }
 
+/** Returns the series' next outstanding instance if `task` belongs to the history. */
+function useReplacingInstance(task: Task | undefined): Task | undefined {
+  const { timeZone } = useHousehold().family;
+  const today = useToday();
+  const tasks = useRecords(taskCollection);
+  if (!task || isTaskCurrent(task, today, timeZone)) return undefined;
+  return listOutstandingSuccessors(task, (taskId) => tasks.find(({ id }) => id === taskId))[0];
+}
+
 export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail">) {
   const { family, currentMember } = useHousehold();
   const { deleteTaskWithSuccessors } = useTaskActions();
   const nowMs = useNow();
   const task = useRecord(taskCollection, route.params.taskId);
+  const replacingInstance = useReplacingInstance(task);
   if (!task) return <MissingRecordScreen noun="task" />;
 
   const sourceLabel = SOURCE_LABELS[task.source];
-  const headerActions = isAdult(currentMember) && (
+  // Editing a past instance would change no later one, and deleting it would end the series.
+  const headerActions = isAdult(currentMember) && !replacingInstance && (
     <>
       <IconButton
         icon="create-outline"
@@ -104,6 +123,14 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
       </Column>
       {task.rejectionReason !== null && <Notice icon="chatbubble-ellipses" message={task.rejectionReason} />}
       <TaskFacts task={task} />
+      {replacingInstance && (
+        <Notice
+          tone="accent"
+          icon="repeat"
+          message="This one is in the past. Open the current one."
+          onPress={() => navigation.setParams({ taskId: replacingInstance.id })}
+        />
+      )}
     </Screen>
   );
 }

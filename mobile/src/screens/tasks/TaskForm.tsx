@@ -1,4 +1,10 @@
-import { taskCollection, type TaskFields } from "@wrenhouse/domain";
+import {
+  alignDueAtToWeekdays,
+  formatDayOrInstant,
+  taskCollection,
+  type TaskFields,
+  type TaskSchedule,
+} from "@wrenhouse/domain";
 import { useWatch } from "react-hook-form";
 import { MultipleChoiceField, SingleChoiceField } from "../../components/form/ChoiceFields";
 import { FormScreen, type RecordFormProps } from "../../components/form/FormScreen";
@@ -9,6 +15,7 @@ import { IntegerField, TextField } from "../../components/form/TextField";
 import { useMemberOptions } from "../../components/form/useMemberOptions";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { useHousehold } from "../../hooks/useHousehold";
+import { useToday } from "../../hooks/useNow";
 import { describeTurnOrder, UNASSIGNED_LABEL } from "./describeTask";
 
 const BLANK_TASK: TaskFields = {
@@ -31,13 +38,36 @@ function clearHiddenFields(fields: TaskFields): TaskFields {
 }
 
 export function TaskForm({ frame, initialValues, onSubmit }: RecordFormProps<TaskFields>) {
-  const { members } = useHousehold();
+  const { family, members } = useHousehold();
+  const today = useToday();
   const memberOptions = useMemberOptions();
-  const form = useSchemaForm(taskCollection.fieldsSchema, { ...BLANK_TASK, ...initialValues }, (fields) =>
-    onSubmit(clearHiddenFields(fields)),
+  const defaultValues = { ...BLANK_TASK, ...initialValues };
+
+  /** While the weekdays are unchanged, the date stands, so that one instance can move to any day. */
+  function resolveDueAt(schedule: TaskSchedule): string | null {
+    const hasNewWeekdays = schedule.weekdays.join() !== defaultValues.weekdays.join();
+    return hasNewWeekdays ? alignDueAtToWeekdays(schedule, family.timeZone) : schedule.dueAt;
+  }
+
+  const form = useSchemaForm(taskCollection.fieldsSchema, defaultValues, (fields) =>
+    onSubmit({ ...clearHiddenFields(fields), dueAt: resolveDueAt(fields) }),
   );
   const { control } = form;
-  const [dueAt, repeat, rotation] = useWatch({ control, name: ["dueAt", "repeat", "rotation"] });
+  const [dueAt, repeat, weekdays, rotation] = useWatch({
+    control,
+    name: ["dueAt", "repeat", "weekdays", "rotation"],
+  });
+
+  function getDueHint(): string | undefined {
+    if (repeat === "none") return undefined;
+    const firstDueAt = resolveDueAt({ dueAt, repeat, weekdays });
+    if (firstDueAt === null) return "With no date, it starts today.";
+    if (firstDueAt !== dueAt) return `First due: ${formatDayOrInstant(firstDueAt, today, family)}`;
+    const movesSchedule =
+      initialValues.id !== undefined && dueAt !== defaultValues.dueAt && weekdays.length === 0;
+    return movesSchedule ? "Later repeats move too." : undefined;
+  }
+
   return (
     <FormScreen frame={frame} form={form}>
       <TextField control={control} name="title" label="Title" autoFocus={!initialValues.title} />
@@ -47,13 +77,7 @@ export function TaskForm({ frame, initialValues, onSubmit }: RecordFormProps<Tas
         label="For"
         options={[...memberOptions, { value: null, label: UNASSIGNED_LABEL }]}
       />
-      <OptionalDateField
-        control={control}
-        name="dueAt"
-        label="Due"
-        hint={dueAt === null && repeat !== "none" ? "With no date, it starts today." : undefined}
-        allowsTime
-      />
+      <OptionalDateField control={control} name="dueAt" label="Due" hint={getDueHint()} allowsTime />
       <SingleChoiceField control={control} name="repeat" label="Repeat" options={REPEAT_OPTIONS} />
       {repeat === "weekly" && <WeekdaysField control={control} name="weekdays" label="On" />}
       {repeat !== "none" && members.length > 1 && (

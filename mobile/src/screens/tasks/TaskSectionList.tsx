@@ -72,5 +72,5 @@ export function TaskSectionList({ sections, header, emptyView }: Props) {
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
-  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

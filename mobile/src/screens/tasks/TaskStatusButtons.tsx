@@ -33,7 +33,7 @@ export function TaskStatusButtons({ task }: { task: Task }) {
   if (!canCompleteTask(currentMember, task, today)) {
     const message =
       task.status === "missed"
-        ? "If you did this one, ask a grown-up to tick it."
+        ? "If you did this one, ask a grown-up to check it off."
         : "It isn't time for this job yet.";
     return <Notice tone="neutral" icon="time" message={message} />;
   }

@@ -5,6 +5,7 @@ import {
   formatTime,
   getDayOf,
   getRepeatRule,
+  isAdult,
   isDay,
 } from "@wrenhouse/domain";
 import type { Day, Family, Member, Task, TaskFields } from "@wrenhouse/domain";
@@ -49,6 +50,12 @@ function describeCadence(task: Task, { family, members }: DescriptionContext): s
   return `Takes turns with ${listNames(otherIds, members).join(", ")}`;
 }
 
+/** Returns undefined for today. */
+function describeCompletionDay(task: Task, { family, today }: DescriptionContext): string | undefined {
+  const day = getDayOf(task.completedAt ?? today, family.timeZone);
+  return day === today ? undefined : formatRelativeDay(day, today, family.locale);
+}
+
 /** Returns the second line of a task's row, which may be empty. */
 export function describeTaskState(task: Task, context: DescriptionContext): string {
   const dueText = task.dueAt !== null && describeDueAt(task.dueAt, context);
@@ -56,17 +63,17 @@ export function describeTaskState(task: Task, context: DescriptionContext): stri
     case "open":
       return joinDetails(dueText, !context.hidesCadence && describeCadence(task, context));
     case "awaiting_approval":
-      return "Waiting for a grown-up";
+      return joinDetails(
+        isAdult(context.currentMember) ? "Waiting for approval" : "Waiting for a grown-up",
+        describeCompletionDay(task, context),
+      );
     case "rejected":
       return task.rejectionReason === null ? "Try again" : `Try again: ${task.rejectionReason}`;
     case "missed":
       return joinDetails("Missed", dueText);
     case "skipped":
       return joinDetails("Skipped", dueText);
-    case "done": {
-      const { today, family } = context;
-      const day = getDayOf(task.completedAt ?? today, family.timeZone);
-      return joinDetails("Done", day !== today && formatRelativeDay(day, today, family.locale));
-    }
+    case "done":
+      return joinDetails("Done", describeCompletionDay(task, context));
   }
 }
