@@ -64,3 +64,12 @@ test("a form with an invalid field says so beside its Save button", async () => 
   await userEvent.press(screen.getByText("Save"));
   expect(await screen.findByText("Not saved yet. Correct 1 field above.")).toBeOnTheScreen();
 });
+
+test("Invite offers a member who has no sign-in yet", async () => {
+  const parent = await createFamily();
+  await parent.post("/members", { displayName: "Sam" });
+  await openSettings(parent);
+  await userEvent.press(await screen.findByText("Invite"));
+  await userEvent.press(await screen.findByText("Invite Sam"));
+  expect(await screen.findByText(/Sam gets their own sign-in/)).toBeOnTheScreen();
+});

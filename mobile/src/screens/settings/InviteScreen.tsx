@@ -1,10 +1,12 @@
-import { INVITE_LIFETIME_DAYS, type Invite, type Role } from "@wrenhouse/domain";
-import { Card, Text } from "@wrenhouse/ui";
+import { canManageRole, INVITE_LIFETIME_DAYS, type Invite, type Role } from "@wrenhouse/domain";
+import { Avatar, Card, Text } from "@wrenhouse/ui";
 import { useState } from "react";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/layout";
+import { ListCard, ListRow } from "../../components/ListCard";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
+import { Section } from "../../components/Section";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { showToast } from "../../components/toasts";
 import { useDevice } from "../../hooks/useDevice";
@@ -43,7 +45,31 @@ function InviteCard({ code }: { code: string }) {
   );
 }
 
-export function InviteScreen({ route }: ScreenProps<"Invite">) {
+/** A general code would add a second member of the same name, without the profile's tasks and points. */
+function ProfileInvites({ onSelect }: { onSelect: (memberId: string) => void }) {
+  const { members, currentMember } = useHousehold();
+  const profiles = members.filter(
+    ({ userId, role }) => userId === null && canManageRole(currentMember, role),
+  );
+  if (profiles.length === 0) return null;
+  return (
+    <Section title="Already in the family?">
+      <ListCard>
+        {profiles.map((profile) => (
+          <ListRow
+            key={profile.id}
+            title={`Invite ${profile.displayName}`}
+            detail="Keeps their tasks and points"
+            leading={<Avatar member={profile} size={40} />}
+            onPress={() => onSelect(profile.id)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function InviteScreen({ route, navigation }: ScreenProps<"Invite">) {
   const { connection } = useSyncEngine();
   const { members, currentMember } = useHousehold();
   const profile = members.find((member) => member.id === route.params.memberId);
@@ -70,6 +96,7 @@ export function InviteScreen({ route }: ScreenProps<"Invite">) {
       )}
       <Text color="secondary">{ROLE_DESCRIPTIONS[role]}</Text>
       {code ? <InviteCard code={code} /> : <OnlineButton label="Create invite code" onPress={createInvite} />}
+      {!profile && <ProfileInvites onSelect={(memberId) => navigation.replace("Invite", { memberId })} />}
     </Screen>
   );
 }
