@@ -1,10 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatCount, isAdult, mealSlotCollection, recipeCollection, type SlotKey } from "@wrenhouse/domain";
+import {
+  formatCount,
+  isAdult,
+  listWeekSlots,
+  mealSlotCollection,
+  recipeCollection,
+  type Day,
+  type SlotKey,
+} from "@wrenhouse/domain";
 import { Button } from "../../components/Button";
 import { LoadingView } from "../../components/EmptyView";
+import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
-import { useIsLoaded } from "../../hooks/useRecords";
+import { useIsLoaded, useRecords } from "../../hooks/useRecords";
 import { useShoppingList } from "../shopping/useShoppingList";
 import { MealWeekGrid } from "./MealWeekGrid";
 import type { PlannedMeal } from "./useMealPlan";
@@ -35,6 +44,12 @@ function HeaderButtons() {
   );
 }
 
+/** For a member who cannot plan, and whose empty slots have no plus sign to explain them. */
+function EmptyWeekNotice({ weekStart }: { weekStart: Day }) {
+  if (listWeekSlots(useRecords(mealSlotCollection), weekStart).length > 0) return null;
+  return <Notice tone="neutral" icon="restaurant" message="Nothing is planned for this week yet." />;
+}
+
 export function MealsScreen() {
   const navigation = useNavigation();
   const canPlan = isAdult(useHousehold().currentMember);
@@ -57,6 +72,7 @@ export function MealsScreen() {
       headerActions={<HeaderButtons />}
       footer={canPlan && isLoaded && <WeekActions weekStart={week.weekStart} />}
     >
+      {isLoaded && !canPlan && <EmptyWeekNotice weekStart={week.weekStart} />}
       {isLoaded ? <MealWeekGrid {...week} isReadOnly={!canPlan} onPressSlot={openSlot} /> : <LoadingView />}
       {canPlan && <CopyLastWeekButton weekStart={week.weekStart} />}
     </Screen>
