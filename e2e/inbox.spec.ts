@@ -70,7 +70,9 @@ test("mail past the free limit waits visibly", async ({ page, server, parent }) 
   await spendAiActions(server, parent, 20);
   await sendEmail(server, parent, { from: "stranger@example.com", subject: "" });
   await sendEmail(server, parent);
-  await openInbox(page, server, parent);
+  await openApp(page, server, parent);
+  await pressButton(page, /1 email not read/);
+  await pressButton(page, /hasn't read 1 forwarded email/);
   await expectAccessibleScreen(page, "inbox-list");
 
   await pressButton(page, /Waiting: monthly limit/);

@@ -85,6 +85,11 @@ export const draftCollection = defineCollection({
 });
 export type Draft = RecordOf<typeof draftCollection>;
 
+/** An imported recipe has the same kind and origin, but belongs to no batch. */
+export function isMealIdea({ kind, origin, batchId }: Draft): boolean {
+  return kind === "recipe" && origin === "app" && batchId !== null;
+}
+
 /** `payload` holds the user's edits. `kind` saves the draft as another kind, and then `payload` is whole. */
 export const draftConfirmationSchema = z.object({
   payload: z.record(z.string(), z.unknown()).optional(),

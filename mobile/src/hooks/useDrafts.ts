@@ -1,8 +1,15 @@
-import { compareByCreation, draftCollection, findDraftTarget } from "@wrenhouse/domain";
+import {
+  canConfirmDraft,
+  compareByCreation,
+  draftCollection,
+  findDraftTarget,
+  isMealIdea,
+} from "@wrenhouse/domain";
 import type { Draft, DraftConfirmation } from "@wrenhouse/domain";
 import { useMemo } from "react";
 import { showUndoToast } from "../components/toasts";
 import { buildUpdateEffect } from "../offline/outboxEntry";
+import { useHousehold } from "./useHousehold";
 import { useRecords } from "./useRecords";
 import { useSyncEngine } from "./useSyncEngine";
 
@@ -11,6 +18,14 @@ export function usePendingDrafts(): Draft[] {
   return useMemo(
     () => drafts.filter((draft) => draft.status === "pending").sort(compareByCreation),
     [drafts],
+  );
+}
+
+/** Returns the drafts that wait for this member's decision. Meal ideas are offers, and need none. */
+export function useDraftsToDecide(): Draft[] {
+  const { currentMember } = useHousehold();
+  return usePendingDrafts().filter(
+    (draft) => canConfirmDraft(currentMember, draft.kind) && !isMealIdea(draft),
   );
 }
 
@@ -33,5 +48,20 @@ export function useDraftActions() {
       });
       showUndoToast("Draft discarded", undoDiscard);
     },
+  };
+}
+
+function isNewDraft({ status, valid, action, duplicateOfId }: Draft): boolean {
+  return status === "pending" && valid && action === "create" && duplicateOfId === null;
+}
+
+/** Confirms several of `drafts` at once. Duplicates, changes and cancellations are left to be decided one by one. */
+export function useBulkConfirmation(drafts: Draft[]) {
+  const { currentMember } = useHousehold();
+  const { confirmDraft } = useDraftActions();
+  const newDrafts = drafts.filter((draft) => isNewDraft(draft) && canConfirmDraft(currentMember, draft.kind));
+  return {
+    newDraftCount: newDrafts.length,
+    confirmNewDrafts: () => Promise.all(newDrafts.map((draft) => confirmDraft(draft))),
   };
 }

@@ -1,7 +1,9 @@
 import { draftCollection, type Draft } from "@wrenhouse/domain";
 import { Fragment } from "react";
 import { ListCard, ListRow } from "../../components/ListCard";
-import { useRecord } from "../../hooks/useRecords";
+import { OnlineButton } from "../../components/OnlineButton";
+import { useBulkConfirmation } from "../../hooks/useDrafts";
+import { useRecords } from "../../hooks/useRecords";
 import type { Exchange } from "../../voice/useConversation";
 import { DraftCard } from "../drafts/DraftCard";
 import { AnswerLinks } from "./AnswerLinks";
@@ -14,8 +16,20 @@ interface Props {
 }
 
 /** Shows the response's copy of a draft until the cache has one, so that the card needs no second request. */
-function SyncedDraftCard({ draft }: { draft: Draft }) {
-  return <DraftCard draft={useRecord(draftCollection, draft.id) ?? draft} />;
+function ExchangeDrafts({ responseDrafts }: { responseDrafts: Draft[] }) {
+  const cachedDrafts = useRecords(draftCollection);
+  const drafts = responseDrafts.map((draft) => cachedDrafts.find(({ id }) => id === draft.id) ?? draft);
+  const { newDraftCount, confirmNewDrafts } = useBulkConfirmation(drafts);
+  return (
+    <>
+      {drafts.map((draft) => (
+        <DraftCard key={draft.id} draft={draft} />
+      ))}
+      {newDraftCount > 1 && (
+        <OnlineButton label={`Confirm ${newDraftCount} new`} onPress={confirmNewDrafts} />
+      )}
+    </>
+  );
 }
 
 export function ExchangeList({ exchanges, onChoose }: Props) {
@@ -31,11 +45,9 @@ export function ExchangeList({ exchanges, onChoose }: Props) {
           <SpeakerBubble text={transcript} />
           <ReplyBubble text={response.reply} />
           {response.links.length > 0 && <AnswerLinks links={response.links} />}
-          {response.drafts
-            .filter(({ id }) => exchangeIndexesByDraftId.get(id) === index)
-            .map((draft) => (
-              <SyncedDraftCard key={draft.id} draft={draft} />
-            ))}
+          <ExchangeDrafts
+            responseDrafts={response.drafts.filter(({ id }) => exchangeIndexesByDraftId.get(id) === index)}
+          />
         </Fragment>
       ))}
       {onChoose && choices.length > 0 && (

@@ -7,6 +7,7 @@ import { Column, Row } from "../../components/layout";
 import { MemberAvatars } from "../../components/MemberAvatars";
 import { Notice } from "../../components/Notice";
 import { DraftActions } from "./DraftActions";
+import { DraftNotices } from "./DraftNotices";
 import type { DraftSummary } from "./draftPresenter";
 import { DRAFT_PRESENTERS } from "./presenters";
 import { useDraftTarget, useSummaryContext } from "./useDraftTarget";
@@ -92,9 +93,7 @@ export function DraftCard({ draft, isHighlighted, children }: Props) {
             <Notice icon="trash" message={`Confirming removes this ${presenter.noun}.`} />
           )}
           {isReadable && presenter.CardDetails && <presenter.CardDetails fields={fields} draft={draft} />}
-          {draft.warnings.map(({ message }) => (
-            <Notice key={message} message={message} />
-          ))}
+          <DraftNotices draft={draft} />
           {children}
           <DraftActions draft={draft} isTargetMissing={isTargetMissing} />
         </>

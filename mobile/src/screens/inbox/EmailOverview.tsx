@@ -6,7 +6,6 @@ import { Button } from "../../components/Button";
 import { Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { OnlineButton } from "../../components/OnlineButton";
-import { usePendingDrafts } from "../../hooks/useDrafts";
 import { useInboxActions } from "../../hooks/useInbox";
 import { describeEmailStatus } from "./emailStatus";
 import { EmailSummary } from "./EmailSummary";
@@ -15,13 +14,12 @@ import { EmailSummary } from "./EmailSummary";
 export function EmailOverview({ email, hasDrafts }: { email: InboundEmail; hasDrafts: boolean }) {
   const navigation = useNavigation();
   const { retryEmail } = useInboxActions();
-  const pendingDraftCount = usePendingDrafts().filter(({ batchId }) => batchId === email.id).length;
   return (
     <Card style={styles.card}>
       <Row gap="md">
-        <EmailSummary email={email} pendingDraftCount={pendingDraftCount} />
+        <EmailSummary email={email} />
       </Row>
-      {!hasDrafts && <Text>{describeEmailStatus(email, pendingDraftCount).explanation}</Text>}
+      {!hasDrafts && <Text>{describeEmailStatus(email, []).explanation}</Text>}
       {email.notices.map((notice) => (
         <Notice key={notice} icon="attach" message={notice} />
       ))}

@@ -7,7 +7,6 @@ import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Touchable } from "../../components/Touchable";
-import { usePendingDrafts } from "../../hooks/useDrafts";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";
 import { useSession } from "../../hooks/useSession";
@@ -36,15 +35,11 @@ function EmptyInbox() {
 export function InboxScreen({ navigation }: ScreenProps<"Inbox">) {
   const { inboxAddress } = useHousehold().family;
   const emails = [...useRecords(inboundEmailCollection)].sort(compareByCreation).reverse();
-  const pendingDrafts = usePendingDrafts();
 
   const renderEmail = (email: InboundEmail) => (
     <Touchable onPress={() => navigation.navigate("InboxEmail", { emailId: email.id })} style={styles.item}>
       <Card style={styles.card}>
-        <EmailSummary
-          email={email}
-          pendingDraftCount={pendingDrafts.filter(({ batchId }) => batchId === email.id).length}
-        />
+        <EmailSummary email={email} />
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Card>
     </Touchable>
@@ -69,12 +64,14 @@ export function InboxScreen({ navigation }: ScreenProps<"Inbox">) {
         ListHeaderComponent={inboxAddress ? <AddressCard address={inboxAddress} /> : unavailableNotice}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={EmptyInbox}
+        contentContainerStyle={styles.content}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   header: { paddingBottom: SPACING.lg },
   item: { marginBottom: SPACING.sm },
   card: { flexDirection: "row", alignItems: "center", padding: SPACING.md },

@@ -1,6 +1,8 @@
 import {
+  DRAFT_LIFETIME_DAYS,
   EMAIL_LIFETIME_DAYS,
   formatCount,
+  type Draft,
   type EmailStatusReason,
   type InboundEmail,
 } from "@wrenhouse/domain";
@@ -11,7 +13,7 @@ interface StatusAppearance {
   tone: Tone;
   icon: IconName;
   /** Shown when the email has no drafts to show. */
-  explanation: string;
+  explanation?: string;
 }
 
 const APPEARANCES_BY_REASON: Record<EmailStatusReason, StatusAppearance> = {
@@ -54,7 +56,7 @@ const APPEARANCES_BY_REASON: Record<EmailStatusReason, StatusAppearance> = {
   },
 };
 
-export function describeEmailStatus(email: InboundEmail, pendingDraftCount: number): StatusAppearance {
+export function describeEmailStatus(email: InboundEmail, drafts: Draft[]): StatusAppearance {
   if (email.reason) return APPEARANCES_BY_REASON[email.reason];
   if (email.status !== "parsed") {
     return {
@@ -68,15 +70,15 @@ export function describeEmailStatus(email: InboundEmail, pendingDraftCount: numb
     const explanation = "We found nothing to add or change in this email.";
     return { label: "Nothing to add", tone: "neutral", icon: "mail-open-outline", explanation };
   }
-  const explanation = "This email's drafts have expired. Anything that you confirmed is still in place.";
-  return pendingDraftCount > 0
-    ? {
-        label: `${formatCount(pendingDraftCount, "draft")} to review`,
-        tone: "accent",
-        icon: "mail-unread",
-        explanation,
-      }
-    : { label: "Done", tone: "success", icon: "checkmark", explanation };
+  // Decided drafts expire too, so by now nothing tells whether these were ever reviewed.
+  if (drafts.length === 0) {
+    const explanation = `Drafts last ${DRAFT_LIFETIME_DAYS} days. What you confirmed is still in place, and nothing else was added.`;
+    return { label: "Drafts expired", tone: "neutral", icon: "time-outline", explanation };
+  }
+  const pendingCount = drafts.filter(({ status }) => status === "pending").length;
+  return pendingCount > 0
+    ? { label: `${formatCount(pendingCount, "draft")} to review`, tone: "accent", icon: "mail-unread" }
+    : { label: "Done", tone: "success", icon: "checkmark" };
 }
 
 /** Nearly every email here is a forward, so the prefix says nothing. */

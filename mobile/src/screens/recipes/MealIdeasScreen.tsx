@@ -1,7 +1,6 @@
 import { ideaRequestSchema, type IdeaRequest, type IdeaResponse } from "@wrenhouse/domain";
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
-import { EmptyView } from "../../components/EmptyView";
 import { FormError } from "../../components/form/FormError";
 import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
@@ -11,6 +10,7 @@ import { useSyncEngine } from "../../hooks/useSyncEngine";
 import { AiAllowancePill } from "../plans/AiAllowancePill";
 import { IdeaProgress } from "./IdeaProgress";
 import { IdeaResults } from "./IdeaResults";
+import { UndecidedIdeas } from "./UndecidedIdeas";
 import { useDraftRequest } from "./useDraftRequest";
 
 const DIETARY_NOTES_KEY = "dietaryNotes";
@@ -77,15 +77,7 @@ export function MealIdeasScreen() {
         onPress={submit}
       />
       <FormError control={control} />
-      {result ? (
-        <IdeaResults {...result.response} />
-      ) : (
-        <EmptyView
-          icon="restaurant"
-          title="What's for dinner?"
-          message="Fill in as much or as little as you like. You get five whole recipes, and keep only the ones you want."
-        />
-      )}
+      {result ? <IdeaResults {...result.response} /> : <UndecidedIdeas />}
       {result && listTitles(result.response).length > 0 && (
         <OnlineButton
           label="Show other ideas"

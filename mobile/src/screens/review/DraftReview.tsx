@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { canConfirmDraft, formatCount, type Draft } from "@wrenhouse/domain";
+import { formatCount, type Draft } from "@wrenhouse/domain";
 import { SPACING, useIsWideWindow } from "@wrenhouse/ui";
 import { useState, type ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
@@ -7,34 +7,21 @@ import { Button } from "../../components/Button";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { useDraftBatch } from "../../hooks/useDraftBatch";
-import { useDraftActions } from "../../hooks/useDrafts";
-import { useHousehold } from "../../hooks/useHousehold";
+import { useBulkConfirmation } from "../../hooks/useDrafts";
 import { DraftCard } from "../drafts/DraftCard";
 import { BatchMembers } from "./BatchMembers";
 
 const isPending = ({ status }: Draft) => status === "pending";
 
-/** Duplicates, changes and cancellations are left for the user to decide one by one. */
-function isNew(draft: Draft): boolean {
-  return isPending(draft) && draft.valid && draft.action === "create" && draft.duplicateOfId === null;
-}
-
 function ConfirmAllButton({ drafts }: { drafts: Draft[] }) {
   const navigation = useNavigation();
-  const { currentMember } = useHousehold();
-  const { confirmDraft } = useDraftActions();
-  const newDrafts = drafts.filter((draft) => isNew(draft) && canConfirmDraft(currentMember, draft.kind));
+  const { newDraftCount, confirmNewDrafts } = useBulkConfirmation(drafts);
 
-  if (newDrafts.length === 0) {
+  if (newDraftCount === 0) {
     const variant = drafts.some(isPending) ? "secondary" : "primary";
     return <Button label="Done" variant={variant} onPress={() => navigation.goBack()} />;
   }
-  return (
-    <OnlineButton
-      label={`Confirm ${newDrafts.length} new`}
-      onPress={() => Promise.all(newDrafts.map((draft) => confirmDraft(draft)))}
-    />
-  );
+  return <OnlineButton label={`Confirm ${newDraftCount} new`} onPress={confirmNewDrafts} />;
 }
 
 interface Props {

@@ -3,13 +3,15 @@ import { formatCount } from "@wrenhouse/domain";
 import { IconTile } from "../../components/IconTile";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { usePendingApprovals } from "../../hooks/useApprovals";
-import { usePendingDrafts } from "../../hooks/useDrafts";
+import { useDraftsToDecide } from "../../hooks/useDrafts";
+import { useUnreadEmailCount } from "../inbox/UnreadEmailNotice";
 
 export function NeedsYouCard() {
   const navigation = useNavigation();
-  const drafts = usePendingDrafts();
+  const drafts = useDraftsToDecide();
   const { tasks, redemptions, count: approvalCount } = usePendingApprovals();
-  const totalCount = drafts.length + approvalCount;
+  const unreadEmailCount = useUnreadEmailCount();
+  const totalCount = drafts.length + approvalCount + unreadEmailCount;
   if (totalCount === 0) return null;
 
   const emailDraftCount = drafts.filter((draft) => draft.origin === "email").length;
@@ -18,6 +20,7 @@ export function NeedsYouCard() {
     { count: drafts.length - emailDraftCount, noun: "draft", suffix: "to confirm" },
     { count: tasks.length, noun: "chore", suffix: "to approve" },
     { count: redemptions.length, noun: "reward", suffix: "to approve" },
+    { count: unreadEmailCount, noun: "email", suffix: "not read" },
   ];
   const detail = parts
     .filter(({ count }) => count > 0)

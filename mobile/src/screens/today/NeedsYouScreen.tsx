@@ -4,21 +4,24 @@ import { EmptyView } from "../../components/EmptyView";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { usePendingApprovals } from "../../hooks/useApprovals";
-import { usePendingDrafts } from "../../hooks/useDrafts";
+import { useDraftsToDecide } from "../../hooks/useDrafts";
+import { UnreadEmailNotice, useUnreadEmailCount } from "../inbox/UnreadEmailNotice";
 import { ApprovalQueue } from "../tasks/ApprovalQueue";
 import { DraftBatch, groupIntoBatches } from "./DraftBatch";
 
 export function NeedsYouScreen() {
-  const drafts = usePendingDrafts();
+  const drafts = useDraftsToDecide();
   const approvalCount = usePendingApprovals().count;
+  const unreadEmailCount = useUnreadEmailCount();
   return (
     <Screen title="Needs you">
+      {unreadEmailCount > 0 && <UnreadEmailNotice emailCount={unreadEmailCount} />}
       {approvalCount > 0 && (
         <Section title="To approve">
           <ApprovalQueue />
         </Section>
       )}
-      {drafts.length + approvalCount === 0 && (
+      {drafts.length + approvalCount + unreadEmailCount === 0 && (
         <EmptyView
           icon="checkmark-done"
           title="You're all caught up"
