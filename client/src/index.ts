@@ -2,6 +2,7 @@
 export * from "./axiosTransport";
 export * from "./concurrency";
 export * from "./errors";
+export * from "./secretStorage";
 export * from "./serverConnection";
 export * from "./socketConnector";
 export * from "./transport";

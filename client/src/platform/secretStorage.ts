@@ -1,10 +1,7 @@
 import * as SecureStore from "expo-secure-store";
+import type { SecretStorage } from "../secretStorage";
 
-export interface SecretStorage {
-  get: (key: string) => Promise<string | null>;
-  set: (key: string, value: string) => Promise<void>;
-  remove: (key: string) => Promise<void>;
-}
+export type { SecretStorage };
 
 /** Storage that the system deletes with the app, such as AsyncStorage. */
 interface AppStorage {
