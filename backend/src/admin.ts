@@ -9,14 +9,16 @@ import { findMemberByUserId } from "./models/members";
 import { findUserByEmail } from "./models/users";
 import { createProductionDependencies, exitWithError } from "./production";
 import { createContext } from "./server";
-import { createBackup, restoreBackup } from "./services/operations/backup";
+import { createBackup } from "./services/operations/backup";
+import { restoreBackup } from "./services/operations/restore";
 import { setBasePlan } from "./services/plans/subscriptions";
 
 const USAGE = `Usage: npm run admin -- <command>
 
   set-plan EMAIL free|premium   Set the plan of the family that EMAIL belongs to
   backup DIRECTORY              Copy the database and media, also while the server runs
-  restore DIRECTORY             Fill an empty DATA_DIR from a backup, with the server stopped`;
+  restore DIRECTORY             Fill an empty DATA_DIR from a backup, with the server stopped
+  restore DIRECTORY --replace   The same over existing data, which is kept in a subdirectory`;
 
 function setPlan(settings: Settings, email: string, plan: string): string {
   if (!existsSync(path.join(settings.DATA_DIR, DATABASE_FILE_NAME)))
@@ -30,6 +32,21 @@ function setPlan(settings: Settings, email: string, plan: string): string {
   return `The family of ${email} is on the ${resultingPlan} plan.`;
 }
 
+async function runRestore(settings: Settings, backupDirectory: string, canReplace: boolean): Promise<string> {
+  const { replacedDirectory, areErasuresKnown } = await restoreBackup(backupDirectory, settings.DATA_DIR, {
+    canReplace,
+  });
+  const lines = [
+    `Restored ${backupDirectory}.`,
+    areErasuresKnown
+      ? "Accounts and families that were deleted from the replaced database stay deleted."
+      : "DATA_DIR had no readable list of deletions, so accounts and families deleted since the backup are back.",
+  ];
+  if (replacedDirectory)
+    lines.push(`The replaced data is in ${replacedDirectory}. Delete it once all is well.`);
+  return lines.join("\n");
+}
+
 async function runCommand([command, argument, secondArgument]: string[]): Promise<string> {
   const getSettings = () => loadSettings(process.env);
   if (command === "set-plan" && argument && secondArgument)
@@ -38,10 +55,8 @@ async function runCommand([command, argument, secondArgument]: string[]): Promis
     await createBackup(getSettings().DATA_DIR, path.resolve(argument));
     return `Backed up to ${path.resolve(argument)}.`;
   }
-  if (command === "restore" && argument) {
-    await restoreBackup(path.resolve(argument), getSettings().DATA_DIR);
-    return `Restored ${path.resolve(argument)}.`;
-  }
+  if (command === "restore" && argument)
+    return runRestore(getSettings(), path.resolve(argument), secondArgument === "--replace");
   throw new Error(USAGE);
 }
 

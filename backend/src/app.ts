@@ -4,6 +4,7 @@ import express, { type Express } from "express";
 import type { AppContext } from "./context";
 import { FEATURES } from "./features";
 import { createErrorHandler, rejectUnknownRoute } from "./middleware/errors";
+import { createRequestLog, createUntrustedProxyWarning } from "./middleware/requestLog";
 import { createSecurityHeaders } from "./middleware/securityHeaders";
 import { serveWebBuilds, type WebRoots } from "./middleware/serveWebBuilds";
 import { mountRoutes } from "./routes/mountRoutes";
@@ -11,12 +12,14 @@ import { mountRoutes } from "./routes/mountRoutes";
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
 export function createApp(context: AppContext, webRoots?: WebRoots): Express {
-  const { settings } = context;
+  const { settings, logger } = context;
   const app = express();
   app.set("trust proxy", settings.TRUST_PROXY_HOPS);
   // Cursors already make repeated reads small; hashing each response would only cost time.
   app.set("etag", false);
 
+  if (logger.isLevelEnabled("debug")) app.use(createRequestLog(logger));
+  if (settings.TRUST_PROXY_HOPS === 0) app.use(createUntrustedProxyWarning(logger));
   app.use(createSecurityHeaders(settings));
   app.use(
     cors({
@@ -37,6 +40,6 @@ export function createApp(context: AppContext, webRoots?: WebRoots): Express {
   );
   if (webRoots) app.use(serveWebBuilds(webRoots));
   app.use(rejectUnknownRoute);
-  app.use(createErrorHandler(context.logger));
+  app.use(createErrorHandler(logger));
   return app;
 }

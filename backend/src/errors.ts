@@ -46,6 +46,11 @@ export class RateLimitError extends HttpError {
   }
 }
 
+export function isStorageFullError(error: unknown): boolean {
+  const { code } = Object(error) as { code?: string };
+  return code === "SQLITE_FULL" || code === "ENOSPC";
+}
+
 export function parseOrThrow<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);
   if (!result.success) throw new ValidationError(collectFieldErrors(result.error));

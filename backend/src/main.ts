@@ -1,10 +1,11 @@
 import path from "node:path";
 import { loadSettings } from "./config/settings";
-import { createProductionDependencies, exitWithError } from "./production";
+import { createProductionDependencies, exitWithError, lockDataDirectory } from "./production";
 import { startServer } from "./server";
 
 async function main(): Promise<void> {
   const settings = loadSettings(process.env);
+  const lock = lockDataDirectory(settings);
   const projectRoot = path.join(__dirname, "../..");
   const server = await startServer({
     ...createProductionDependencies(settings),
@@ -13,9 +14,17 @@ async function main(): Promise<void> {
       dashboard: path.join(projectRoot, "dashboard/dist"),
     },
   });
-  for (const signal of ["SIGINT", "SIGTERM"])
-    process.once(signal, () => void server.stop().catch(exitWithError));
-  server.context.logger.info({ url: settings.PUBLIC_URL }, "Wrenhouse is ready");
+  const { logger } = server.context;
+  // The listeners stay, because npm and the terminal each send their own signal, and the second would kill the process.
+  const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  logger.info({ url: settings.PUBLIC_URL, dataDirectory: settings.DATA_DIR }, "Wrenhouse is ready");
+
+  logger.info({ signal: await stopSignal }, "Wrenhouse is stopping");
+  await server.stop();
+  lock.release();
+  logger.info("Wrenhouse has stopped");
+  // A request that outlasted the shutdown may still be waiting for another server.
+  process.exit(0);
 }
 
 main().catch(exitWithError);

@@ -1,23 +1,43 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
-import pino from "pino";
 import { createAdapters } from "./adapters";
+import { createLogger } from "./adapters/logger";
 import type { Settings } from "./config/settings";
 import { DATABASE_FILE_NAME, openDatabase } from "./models/database";
+import type { FileLock } from "./models/fileLock";
 import type { ServerDependencies } from "./server";
+import { acquireServerLock } from "./services/operations/locks";
+
+/** SQLite's errors, such as "disk I/O error", name neither the setting nor the path. */
+function accessDataDirectory<T>({ DATA_DIR }: Settings, access: () => T): T {
+  try {
+    return access();
+  } catch (cause) {
+    const { code, message } = cause as NodeJS.ErrnoException;
+    if (code === undefined) throw cause;
+    const advice = "It must be writable, with free space and an undamaged database.";
+    throw new Error(`DATA_DIR: cannot use ${DATA_DIR} (${message}). ${advice}`, { cause });
+  }
+}
+
+export function lockDataDirectory(settings: Settings): FileLock {
+  return accessDataDirectory(settings, () => {
+    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+    return acquireServerLock(settings.DATA_DIR);
+  });
+}
 
 /** The real database, clock and adapters, for the built server and its command line. */
 export function createProductionDependencies(settings: Settings): ServerDependencies {
-  try {
-    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-  } catch (cause) {
-    throw new Error(`DATA_DIR: cannot create ${settings.DATA_DIR} (${String(cause)})`, { cause });
-  }
+  // A log file on a full disk loses lines, and must not stop the server.
+  process.stdout.on("error", () => {});
   return {
     settings,
-    logger: pino({ level: settings.LOG_LEVEL }),
+    logger: createLogger(settings.LOG_LEVEL, process.stdout),
     clock: Date,
-    database: openDatabase(path.join(settings.DATA_DIR, DATABASE_FILE_NAME)),
+    database: accessDataDirectory(settings, () =>
+      openDatabase(path.join(settings.DATA_DIR, DATABASE_FILE_NAME)),
+    ),
     adapters: createAdapters(settings, {
       directory: path.join(__dirname, "workers"),
       extension: ".js",

@@ -1,6 +1,8 @@
 import { once } from "node:events";
 import { createServer, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
+import { setTimeout as sleep } from "node:timers/promises";
+import { trackConnections } from "./adapters/connectionTracker";
 import { createRealtime } from "./adapters/realtime";
 import { createApp } from "./app";
 import type { Settings } from "./config/settings";
@@ -9,6 +11,11 @@ import { FEATURES } from "./features";
 import { startScheduler } from "./jobs/scheduler";
 import type { WebRoots } from "./middleware/serveWebBuilds";
 import { authenticateSocket } from "./services/auth/principal";
+
+/** Shorter than the 10 s after which container runtimes send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 8000;
+/** Longer than a proxy keeps an idle connection (Caddy: 2 minutes), or it may send a request on one that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
 
 export type ServerDependencies = Omit<AppContext, "realtime" | "collections">;
 
@@ -21,6 +28,7 @@ export interface RunningServer {
   port: number;
   /** Runs every background job once, as the timers do. */
   runJobs: () => Promise<void>;
+  /** Waits up to SHUTDOWN_TIMEOUT_MS for requests and background work in progress. */
   stop: () => Promise<void>;
 }
 
@@ -48,6 +56,7 @@ export async function startServer({ webRoots, ...dependencies }: ServerOptions):
   const context = createContext(dependencies);
   const { realtime } = context;
 
+  for (const feature of FEATURES) feature.prepare?.(context);
   const stopFunctions: (() => Promise<void>)[] = [];
   for (const feature of FEATURES) {
     if (feature.start) stopFunctions.push(await feature.start(context));
@@ -58,16 +67,27 @@ export async function startServer({ webRoots, ...dependencies }: ServerOptions):
   );
 
   // HTTP listens last, so a 200 from /health means that everything above is ready.
-  const httpServer = createServer(createApp(context, webRoots));
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context, webRoots));
+  const connections = trackConnections(httpServer);
   realtime.attach(httpServer);
   const port = await startListening(httpServer, context.settings);
 
   async function stop(): Promise<void> {
     const closed = realtime.close();
-    httpServer.closeAllConnections();
-    await Promise.all([closed, scheduler.stop(), ...stopFunctions.map((stopFeature) => stopFeature())]);
-    await context.adapters.workerPool.close();
+    const activeWork = Promise.all([
+      connections.waitForActiveRequests(),
+      scheduler.stop(),
+      ...stopFunctions.map((stopFeature) => stopFeature()),
+    ]);
+    const isFinished = await Promise.race([
+      activeWork.then(() => true),
+      sleep(SHUTDOWN_TIMEOUT_MS, false, { ref: false }),
+    ]);
+    if (!isFinished) context.logger.warn("Shutdown timed out; unfinished work resumes at the next start");
+    connections.destroySockets();
+    // The database closes first, so that a task which loses its worker is not recorded as failed.
     context.database.close();
+    await Promise.all([closed, context.adapters.workerPool.close()]);
   }
 
   return { context, port, runJobs: scheduler.runAll, stop };

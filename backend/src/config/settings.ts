@@ -1,5 +1,5 @@
 import path from "node:path";
-import { collectFieldErrors, planSchema } from "@wrenhouse/domain";
+import { collectFieldErrors, emailSchema, planSchema } from "@wrenhouse/domain";
 import { z } from "zod";
 
 const MIN_SECRET_LENGTH = 32;
@@ -41,6 +41,7 @@ const settingsSchema = z
     ),
     MAIL_FROM: requiredSchema.regex(/\S@\S/, "must contain an email address"),
     DEFAULT_PLAN: z.string().toLowerCase().pipe(planSchema).default("free"),
+    FAMILY_CREATORS: listSchema.pipe(z.array(emailSchema)),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1200),
     TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
     CORS_ORIGINS: listSchema,

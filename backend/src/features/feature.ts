@@ -8,6 +8,8 @@ export interface Feature {
   collections?: CollectionRules[];
   routes?: Route[];
   jobs?: Job[];
+  /** Runs before any feature starts. */
+  prepare?: (context: AppContext) => void;
   /** Starts a listener or other long-lived work before HTTP opens. Returns the function that stops it. */
   start?: (context: AppContext) => Promise<() => Promise<void>>;
 }

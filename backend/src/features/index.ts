@@ -9,6 +9,7 @@ import { inboxFeature } from "./inbox";
 import { mealsFeature } from "./meals";
 import { mediaFeature } from "./media";
 import { notesFeature } from "./notes";
+import { operationsFeature } from "./operations";
 import { plansFeature } from "./plans";
 import { remindersFeature } from "./reminders";
 import { albumFeature } from "./album";
@@ -32,4 +33,5 @@ export const FEATURES = [
   albumFeature,
   modelFeature,
   identityFeature,
+  operationsFeature,
 ];

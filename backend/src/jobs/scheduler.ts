@@ -18,7 +18,7 @@ export function startScheduler(context: AppContext, jobs: Job[]) {
     try {
       await job.run(context);
     } catch (error) {
-      context.logger.error({ job: job.name, stack: (error as Error).stack }, "Background job failed");
+      context.logger.error({ job: job.name, err: error }, "Background job failed");
     }
   }
 

@@ -1,7 +1,8 @@
 import type { ErrorResponse } from "@wrenhouse/domain";
 import type { ErrorRequestHandler, RequestHandler } from "express";
 import type { Logger } from "pino";
-import { HttpError } from "../errors";
+import { HttpError, isStorageFullError } from "../errors";
+import { getRoutePattern } from "./requestLog";
 
 export const rejectUnknownRoute: RequestHandler = (request) => {
   throw new HttpError(404, "unknown_route", `No route matches ${request.method} ${request.path}`);
@@ -10,17 +11,16 @@ export const rejectUnknownRoute: RequestHandler = (request) => {
 /** Maps the errors of Express, its body parser and the file system that a client can act on. */
 function toHttpError(error: unknown): HttpError | undefined {
   if (error instanceof HttpError) return error;
-  const { type, status, code, message } = Object(error) as {
+  const { type, status, message } = Object(error) as {
     type?: string;
     status?: number;
-    code?: string;
     message?: string;
   };
   if (type === "entity.too.large")
     return new HttpError(413, "body_too_large", "The request body is larger than 1 MB.");
   if (type === "entity.parse.failed")
     return new HttpError(400, "invalid_json", "The request body is not valid JSON.");
-  if (code === "SQLITE_FULL" || code === "ENOSPC") {
+  if (isStorageFullError(error)) {
     return new HttpError(507, "storage_full", "The server is out of storage space, so this wasn't saved.");
   }
   const isMalformedRequest = status === 400 || status === 415 || status === 416;
@@ -32,9 +32,8 @@ function toHttpError(error: unknown): HttpError | undefined {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const knownError = toHttpError(error);
-    if (!knownError) {
-      // Only the stack is logged: an error's other properties can hold a request body.
-      logger.error({ method: request.method, stack: (error as Error | undefined)?.stack }, "Request failed");
+    if (!knownError || isStorageFullError(error)) {
+      logger.error({ method: request.method, route: getRoutePattern(request), err: error }, "Request failed");
     }
     if (response.headersSent) {
       response.destroy();

@@ -23,6 +23,10 @@ export function setNextSyncTime(database: Database, connectionId: string, nextSy
   database.prepare("UPDATE connections SET next_sync_at_ms = ? WHERE id = ?").run(nextSyncAtMs, connectionId);
 }
 
+export function resumeSuspendedSyncs(database: Database, nowMs: number): void {
+  database.prepare("UPDATE connections SET next_sync_at_ms = ? WHERE next_sync_at_ms IS NULL").run(nowMs);
+}
+
 /** Returns the hash of the download that the stored events were read from, or null if they may differ from it. */
 export function getContentHash(database: Database, connectionId: string): string | null {
   return (

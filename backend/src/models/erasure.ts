@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import type { Database } from "./database";
 
 /** A personal record that stayed with a family after its author was removed from it. */
@@ -20,12 +21,32 @@ export function listFormerMemberRecords(database: Database, userId: string): For
   return database.prepare<FormerMemberRecord>(sql).all(userId);
 }
 
+function hashId(id: string): string {
+  return hash("sha256", id, "base64url");
+}
+
+/** An erasure is the hashed id of a deleted user or family. It keeps a restore from bringing that row back. */
+export function insertErasures(database: Database, idHashes: string[]): void {
+  database
+    .prepare("INSERT OR IGNORE INTO erasures SELECT value FROM json_each(?)")
+    .run(JSON.stringify(idHashes));
+}
+
+/** Lists the rows that exist although they have an erasure, as they can after a restore. */
+export function listRestoredErasedIds(database: Database, tableName: "families" | "users"): string[] {
+  const findErasure = database.prepare("SELECT 1 FROM erasures WHERE id_hash = ?");
+  const ids = database.prepare<string>(`SELECT id FROM ${tableName}`).pluck().all();
+  return ids.filter((id) => findErasure.get(hashId(id)) !== undefined);
+}
+
 export function deleteUser(database: Database, userId: string): void {
+  insertErasures(database, [hashId(userId)]);
   database.prepare("DELETE FROM users WHERE id = ?").run(userId);
 }
 
 /** Foreign keys cascade from this row to everything that the family has. */
 export function deleteFamilyRows(database: Database, familyId: string): void {
+  insertErasures(database, [hashId(familyId)]);
   database.prepare("DELETE FROM families WHERE id = ?").run(familyId);
 }
 

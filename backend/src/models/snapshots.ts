@@ -1,15 +1,35 @@
 import Sqlite from "better-sqlite3";
+import type { Database } from "./database";
+
+/** Unlike openDatabase, this runs no migration. */
+function readDatabaseFile<T>(databasePath: string, read: (connection: Sqlite.Database) => T): T {
+  const connection = new Sqlite(databasePath, { fileMustExist: true });
+  try {
+    return read(connection);
+  } finally {
+    connection.close();
+  }
+}
 
 /** Writes a consistent copy. SQLite's backup API would restart on each write by the running server. */
 export function copyDatabase(sourcePath: string, targetPath: string): void {
-  const connection = new Sqlite(sourcePath, { fileMustExist: true });
-  connection.prepare("VACUUM INTO ?").run(targetPath);
-  connection.close();
+  readDatabaseFile(sourcePath, (connection) => connection.prepare("VACUUM INTO ?").run(targetPath));
+}
+
+export function listImagesInFile(databasePath: string): { familyId: string; id: string }[] {
+  const sql = "SELECT family_id AS familyId, id FROM images";
+  return readDatabaseFile(databasePath, (connection) =>
+    connection.prepare<[], { familyId: string; id: string }>(sql).all(),
+  );
+}
+
+export function listErasuresInFile(databasePath: string): string[] {
+  return readDatabaseFile(databasePath, (connection) =>
+    connection.prepare<[], string>("SELECT id_hash FROM erasures").pluck().all(),
+  );
 }
 
 /** Invalidates every cursor, so that devices replace their caches with what this database holds. */
-export function renewDatabaseEpoch(databasePath: string): void {
-  const connection = new Sqlite(databasePath, { fileMustExist: true });
-  connection.exec("UPDATE database_epoch SET epoch = lower(hex(randomblob(6)))");
-  connection.close();
+export function renewDatabaseEpoch(database: Database): void {
+  database.prepare("UPDATE database_epoch SET epoch = lower(hex(randomblob(6)))").run();
 }

@@ -21,9 +21,10 @@ const TABLES_NOT_EXPORTED = {
   "accounts, which are not the family's": ["users", "identities", "former_member_records"],
   "the store's proofs; the plan itself is on the family": ["purchases", "base_plans"],
   "temporary working data": ["conversations", "assistant_replies", "raw_emails", "compaction_requests"],
+  "the server's own state": ["erasures", "secret_fingerprint"],
   "the index of media files, which are exported themselves": ["images"],
 };
-const TABLES_WITHOUT_USER_DATA = ["database_epoch", "compaction_requests"];
+const TABLES_WITHOUT_USER_DATA = ["database_epoch", "compaction_requests", "erasures", "secret_fingerprint"];
 
 const { connection } = openDatabase(":memory:");
 const tableNames = connection.prepare("SELECT name FROM sqlite_schema WHERE type = 'table'").pluck().all();

@@ -83,7 +83,7 @@ export async function startSmtpListener(
 
   function toSmtpError(error: Error): SmtpError {
     if (error instanceof SmtpError) return error;
-    logger.warn({ stack: error.stack }, "Inbound message was not stored");
+    logger.warn({ err: error }, "Inbound message was not stored");
     return new SmtpError(451, "Local error, try again later");
   }
 

@@ -2,15 +2,30 @@ import { mkdir, readdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { idSchema } from "@wrenhouse/domain";
 
+export const MEDIA_DIRECTORY_NAME = "media";
+
 const IMAGE_VARIANTS = ["full", "thumbnail"] as const;
 export type ImageVariant = (typeof IMAGE_VARIANTS)[number];
+
+function buildFilePath(
+  rootDirectory: string,
+  familyId: string,
+  imageId: string,
+  variant: ImageVariant,
+): string {
+  return path.join(rootDirectory, familyId, `${imageId}.${variant}.jpg`);
+}
+
+export function listImageFilePaths(rootDirectory: string, familyId: string, imageId: string): string[] {
+  return IMAGE_VARIANTS.map((variant) => buildFilePath(rootDirectory, familyId, imageId, variant));
+}
 
 /** The image files under `rootDirectory`, in one subdirectory for each family. */
 export function createMediaFiles(rootDirectory: string) {
   const createDirectory = (directory: string) => mkdir(directory, { recursive: true, mode: 0o700 });
 
   function getFilePath(familyId: string, imageId: string, variant: ImageVariant): string {
-    return path.join(rootDirectory, familyId, `${imageId}.${variant}.jpg`);
+    return buildFilePath(rootDirectory, familyId, imageId, variant);
   }
 
   return {

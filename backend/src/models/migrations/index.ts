@@ -18,6 +18,7 @@ import model from "./016_model";
 import identity from "./017_identity";
 import idempotency from "./018_idempotency";
 import historyIndexes from "./019_historyIndexes";
+import operations from "./020_operations";
 
 /** Append only: a database's `user_version` is the number of these that it has run. */
 const MIGRATIONS = [
@@ -40,6 +41,7 @@ const MIGRATIONS = [
   identity,
   idempotency,
   historyIndexes,
+  operations,
 ];
 
 export function applyMigrations(connection: Sqlite.Database): void {

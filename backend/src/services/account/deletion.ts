@@ -1,5 +1,5 @@
 import { isFamilyName, isLastParent } from "@wrenhouse/domain";
-import type { AccountScope, AppContext, Caller } from "../../context";
+import type { AccountScope, AppContext, Caller, FamilyScope } from "../../context";
 import { ConflictError, NotFoundError, ValidationError } from "../../errors";
 import {
   deleteFamilyRows,
@@ -9,12 +9,11 @@ import {
   truncateWriteAheadLog,
 } from "../../models/erasure";
 import { listIdentitiesOfUser, type LinkedIdentity } from "../../models/identities";
-import { findSessionMember } from "../auth/principal";
+import { findMemberByUserId } from "../../models/members";
 import { revokeUserSessions } from "../auth/sessions";
 import { dashboardRules } from "../dashboards/dashboardRules";
 import { listMembers, memberRules } from "../family/memberRules";
 import { revokeAppleGrants } from "../identity/appleGrants";
-import { listVisibleRecords } from "../records/recordQueries";
 import { removeRecord } from "../records/recordStore";
 import { createFamilyScope } from "../scopes";
 import { erasePersonalRecords, erasePersonalReminders } from "./personalRecords";
@@ -35,20 +34,36 @@ async function runErasure(context: AppContext, eraseRecords: () => string[]): Pr
 }
 
 /** Shared events, tasks and recipes stay, without the member. */
+export function eraseUserRecords(context: AppContext, userId: string): void {
+  const member = findMemberByUserId(context.database, userId);
+  if (member) {
+    const scope = createFamilyScope(context, member.familyId);
+    erasePersonalReminders(scope, member);
+    removeRecord(scope, memberRules, member);
+  }
+  erasePersonalRecords(context, userId);
+}
+
+/** Returns the ids of the users who were its members. */
+export function eraseFamilyRecords(scope: FamilyScope): string[] {
+  const { database, family } = scope;
+  const userIds = listMembers(scope).flatMap((member) => member.userId ?? []);
+  for (const userId of userIds) revokeUserSessions(scope, userId);
+  for (const dashboard of dashboardRules.table.list(database, family.id))
+    removeRecord(scope, dashboardRules, dashboard);
+  deleteFamilyRows(database, family.id);
+  return userIds;
+}
+
 export function eraseAccount(account: AccountScope): Promise<void> {
-  const { session } = account;
+  const { userId } = account.session;
+  const member = findMemberByUserId(account.database, userId);
+  if (member && isLastParent(member, listMembers(createFamilyScope(account, member.familyId))))
+    throw new ConflictError("last_parent", "First make someone else a parent, or delete the family.");
+
   return runErasure(account, () => {
-    const member = findSessionMember(account, session);
-    if (member) {
-      const scope = createFamilyScope(account, member.familyId);
-      if (isLastParent(member, listMembers(scope))) {
-        throw new ConflictError("last_parent", "First make someone else a parent, or delete the family.");
-      }
-      erasePersonalReminders(scope, member);
-      removeRecord(scope, memberRules, member);
-    }
-    erasePersonalRecords(account, session.userId);
-    return [session.userId];
+    eraseUserRecords(account, userId);
+    return [userId];
   });
 }
 
@@ -58,13 +73,8 @@ export function eraseFamily(caller: Caller, familyId: string, typedName: string)
   if (!isFamilyName(family, typedName))
     throw new ValidationError({ confirm: `Type ${family.name} to confirm` });
 
-  return runErasure(caller, () => {
-    const userIds = listMembers(caller).flatMap((member) => member.userId ?? []);
-    for (const userId of userIds) revokeUserSessions(caller, userId);
-    for (const dashboard of listVisibleRecords(caller, dashboardRules))
-      removeRecord(caller, dashboardRules, dashboard);
-    deleteFamilyRows(database, family.id);
-    // An account that has records in an earlier family stays, so that its owner can still erase them.
-    return userIds.filter((userId) => listFormerMemberRecords(database, userId).length === 0);
-  });
+  // An account that has records in an earlier family stays, so that its owner can still erase them.
+  return runErasure(caller, () =>
+    eraseFamilyRecords(caller).filter((userId) => listFormerMemberRecords(database, userId).length === 0),
+  );
 }

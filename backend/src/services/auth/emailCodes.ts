@@ -53,8 +53,7 @@ export async function sendEmailCode(
       text: [instruction, code, validity].join("\n\n"),
     });
   } catch (error) {
-    // SMTP error messages can quote the recipient, so only the code is logged.
-    context.logger.error({ code: (error as NodeJS.ErrnoException).code }, "Sending through SMTP_URL failed");
+    context.logger.error({ err: error }, "Sending through SMTP_URL failed");
     throw new HttpError(
       503,
       "mail_unavailable",

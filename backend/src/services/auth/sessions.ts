@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@wrenhouse/domain";
 import type { AppContext } from "../../context";
+import { isStorageFullError } from "../../errors";
 import {
   deleteSession,
   findSession,
@@ -30,12 +31,21 @@ export function startSession(
   return token;
 }
 
-export function resumeSession({ database, clock }: AppContext, token: string): Session | undefined {
-  const session = findSession(database, hashToken(token), clock.now());
+function extendSession({ database, clock }: AppContext, session: Session): void {
   const expiresAtMs = clock.now() + SESSION_IDLE_TIMEOUT_MS;
   // Extended at most once a day, so that reads do not each cost a disk write.
-  if (session && expiresAtMs - session.expiresAtMs > DAY_MS)
+  if (expiresAtMs - session.expiresAtMs <= DAY_MS) return;
+  try {
     setSessionExpiry(database, session.id, expiresAtMs);
+  } catch (error) {
+    // Reads must keep working on a full disk.
+    if (!isStorageFullError(error)) throw error;
+  }
+}
+
+export function resumeSession(context: AppContext, token: string): Session | undefined {
+  const session = findSession(context.database, hashToken(token), context.clock.now());
+  if (session) extendSession(context, session);
   return session;
 }
 

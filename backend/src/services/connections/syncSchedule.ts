@@ -15,7 +15,7 @@ function scheduleSync(context: AppContext, connection: CalendarConnection): void
     } catch (error) {
       // A NotFoundError means that the connection or its family was deleted during the sync.
       if (signal.aborted || error instanceof NotFoundError) return;
-      context.logger.error({ connectionId, stack: (error as Error).stack }, "Calendar sync failed");
+      context.logger.error({ connectionId, err: error }, "Calendar sync failed");
     }
   });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { buildNewRecord, familyCollection, memberCollection, pickNextColor } from "@wrenhouse/domain";
 import type { Account, Member, NewFamily, Role } from "@wrenhouse/domain";
 import type { AccountScope, Caller, FamilyScope } from "../../context";
-import { ConflictError } from "../../errors";
+import { ConflictError, ForbiddenError } from "../../errors";
 import { findSessionMember } from "../auth/principal";
 import { generateInboxAddress } from "../inbox/inboxAddress";
 import { presentRecord } from "../records/collectionRules";
@@ -59,10 +59,19 @@ export function insertAccountMember(
   insertRecord(scope, memberRules, { ...member, userId: session.userId });
 }
 
+function assertCanCreateFamily({ settings: { FAMILY_CREATORS }, session }: AccountScope): void {
+  if (FAMILY_CREATORS.length > 0 && !FAMILY_CREATORS.includes(session.email)) {
+    throw new ForbiddenError(
+      "This server isn't open to new families. Join yours with an invite code, or ask whoever runs the server.",
+    );
+  }
+}
+
 export function createFamily(account: AccountScope, { displayName, ...fields }: NewFamily): Account {
   const { database, settings, clock } = account;
   return database.transaction(() => {
     assertHasNoFamily(account);
+    assertCanCreateFamily(account);
     const id = randomUUID();
     const family = {
       ...buildNewRecord(familyCollection, fields, {

@@ -51,8 +51,7 @@ async function sendRevocationInstructions({ adapters, logger }: AppContext, emai
   try {
     await adapters.mailer.send({ to: email, ...MANUAL_REVOCATION_MAIL });
   } catch (error) {
-    // SMTP error messages can quote the recipient, so only the code is logged.
-    logger.error({ code: (error as NodeJS.ErrnoException).code }, "Sending revocation instructions failed");
+    logger.error({ err: error }, "Sending revocation instructions failed");
   }
 }
 

@@ -35,7 +35,10 @@ export async function callProvider<Id extends IdentityProviderId, Result>(
       );
     }
     if (error instanceof ProviderUnavailableError) {
-      logger.warn({ provider: id, err: error }, "Identity provider request failed");
+      logger.warn(
+        { provider: id, detail: error.message, err: error.cause },
+        "Identity provider request failed",
+      );
       throw new HttpError(
         503,
         "provider_failed",

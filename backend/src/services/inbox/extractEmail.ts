@@ -43,7 +43,7 @@ async function addFilePages(scope: FamilyScope, file: AttachedFile, content: Ema
       content.pages.push(lines);
     }
   } catch (error) {
-    scope.logger.info({ kind: file.kind, error: String(error) }, "An attachment could not be read");
+    scope.logger.info({ kind: file.kind, err: error }, "An attachment could not be read");
     content.notices.push(`${file.label} couldn't be opened. It may be damaged or locked.`);
     content.hasFileError = true;
   }

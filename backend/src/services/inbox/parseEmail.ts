@@ -56,7 +56,7 @@ function storeDrafts(
 function markFailed(scope: FamilyScope, emailId: string, error?: Error): void {
   const email = emailRules.table.find(scope.database, scope.family.id, emailId);
   if (!email) return;
-  if (error) scope.logger.error({ emailId, stack: error.stack }, "Parsing an email failed");
+  if (error) scope.logger.error({ emailId, err: error }, "Parsing an email failed");
   updateRecord(scope, emailRules, email, {
     status: "failed",
     isRetryable: true,

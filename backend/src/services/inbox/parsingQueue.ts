@@ -42,7 +42,7 @@ async function parseNextEmail(context: AppContext, familyId: string): Promise<bo
 export function startParsing(context: AppContext, familyId: string): void {
   context.adapters.emailLoops
     .run(familyId, () => parseNextEmail(context, familyId))
-    .catch((error: Error) => context.logger.error({ familyId, stack: error.stack }, "Email queue stopped"));
+    .catch((error: Error) => context.logger.error({ familyId, err: error }, "Email queue stopped"));
 }
 
 /** Picks up emails that waited through a restart, or for a new month or plan. */

@@ -1,55 +1,44 @@
-import { existsSync, statSync } from "node:fs";
+import { existsSync } from "node:fs";
 import { cp, mkdir, readdir, rename } from "node:fs/promises";
 import path from "node:path";
+import { listImageFilePaths, MEDIA_DIRECTORY_NAME } from "../../adapters/media/mediaFiles";
 import { DATABASE_FILE_NAME } from "../../models/database";
-import { copyDatabase, renewDatabaseEpoch } from "../../models/snapshots";
+import { copyDatabase, listImagesInFile } from "../../models/snapshots";
+import { acquireBackupLock } from "./locks";
 
-function getFileSize(filePath: string): number | undefined {
-  return statSync(filePath, { throwIfNoEntry: false })?.size;
+export function assertHasDatabase(directory: string): void {
+  if (!existsSync(path.join(directory, DATABASE_FILE_NAME)))
+    throw new Error(`${directory} has no ${DATABASE_FILE_NAME}`);
 }
 
-/** Skips a file whose copy has the same size. A media file only grows while it is written, and then never changes. */
-async function copyMediaFiles(sourceDirectory: string, targetDirectory: string): Promise<void> {
-  for (const entry of await readdir(sourceDirectory, { recursive: true, withFileTypes: true })) {
-    if (!entry.isFile() || entry.name.startsWith(DATABASE_FILE_NAME)) continue;
-    const sourcePath = path.join(entry.parentPath, entry.name);
-    const targetPath = path.join(targetDirectory, path.relative(sourceDirectory, sourcePath));
-    if (getFileSize(targetPath) === getFileSize(sourcePath)) continue;
-    try {
-      await cp(sourcePath, targetPath);
-    } catch (error) {
-      // The running server may delete a photo between the listing and the copy.
-      if (existsSync(sourcePath)) throw error;
-    }
+async function copyImageFile(sourcePath: string, targetPath: string): Promise<void> {
+  try {
+    await cp(sourcePath, targetPath);
+  } catch (error) {
+    // An image's row is stored before its files and deleted after them. No record holds it at those times.
+    if (existsSync(sourcePath)) throw error;
   }
 }
 
 /** The database gets its name last, so an interrupted copy is never mistaken for a complete one. */
-async function copyDataDirectory(
-  sourceDirectory: string,
-  targetDirectory: string,
-  prepareDatabase?: (databasePath: string) => void,
-): Promise<void> {
-  const sourcePath = path.join(sourceDirectory, DATABASE_FILE_NAME);
-  const targetPath = path.join(targetDirectory, DATABASE_FILE_NAME);
-  if (!existsSync(sourcePath)) throw new Error(`${sourceDirectory} has no ${DATABASE_FILE_NAME}`);
-  if (targetDirectory.startsWith(sourceDirectory + path.sep))
-    throw new Error(`${targetDirectory} is inside ${sourceDirectory}`);
+export async function copyDataDirectory(sourceDirectory: string, targetDirectory: string): Promise<void> {
   await mkdir(targetDirectory, { recursive: true, mode: 0o700 });
   if ((await readdir(targetDirectory)).length > 0) throw new Error(`${targetDirectory} is not empty`);
 
-  // The first pass keeps files that are deleted after the snapshot, and the second adds those stored just before it.
-  await copyMediaFiles(sourceDirectory, targetDirectory);
-  copyDatabase(sourcePath, `${targetPath}.partial`);
-  await copyMediaFiles(sourceDirectory, targetDirectory);
-  prepareDatabase?.(`${targetPath}.partial`);
-  await rename(`${targetPath}.partial`, targetPath);
+  const snapshotPath = path.join(targetDirectory, `${DATABASE_FILE_NAME}.partial`);
+  copyDatabase(path.join(sourceDirectory, DATABASE_FILE_NAME), snapshotPath);
+  for (const { familyId, id } of listImagesInFile(snapshotPath)) {
+    for (const filePath of listImageFilePaths(MEDIA_DIRECTORY_NAME, familyId, id))
+      await copyImageFile(path.join(sourceDirectory, filePath), path.join(targetDirectory, filePath));
+  }
+  await rename(snapshotPath, path.join(targetDirectory, DATABASE_FILE_NAME));
 }
 
-export function createBackup(dataDirectory: string, backupDirectory: string): Promise<void> {
-  return copyDataDirectory(dataDirectory, backupDirectory);
-}
-
-export function restoreBackup(backupDirectory: string, dataDirectory: string): Promise<void> {
-  return copyDataDirectory(backupDirectory, dataDirectory, renewDatabaseEpoch);
+export async function createBackup(dataDirectory: string, backupDirectory: string): Promise<void> {
+  assertHasDatabase(dataDirectory);
+  if (backupDirectory.startsWith(dataDirectory + path.sep))
+    throw new Error(`${backupDirectory} is inside ${dataDirectory}`);
+  // The server deletes no image while this is held, so every image in the snapshot can still be copied.
+  const lock = acquireBackupLock(dataDirectory);
+  await copyDataDirectory(dataDirectory, backupDirectory).finally(lock.release);
 }
