@@ -55,6 +55,12 @@ test("watercolor dilutes a dark blue", async () => {
   expect(meanRed).toBeGreaterThan(50);
 });
 
+test("watercolor paints a dim photo as light as a well-lit one", async () => {
+  const dimArtwork = await paintImage(await sharp(photo).linear(0.5).toBuffer(), "watercolor");
+  const thumbnails = await Promise.all([dimArtwork, artworks.watercolor].map(readThumbnailPixels));
+  expect(measureMeanDifference(...thumbnails)).toBeLessThan(5);
+});
+
 describe.each(ARTWORK_STYLES)("%s", (style) => {
   test.each(FRIENDS)("keeps the skin tone $skin", async (face) => {
     const colors = await Promise.all([photo, artworks[style]].map((image) => readCheekColor(image, face)));
