@@ -111,7 +111,7 @@ export const CROWDED_STOPS = {
   ShoppingItemEditor: [...SHOPPING, /^apricots/],
   GroceryItems: [...SHOPPING, "Send to grocery service"],
   ReminderDetail: [...REMINDERS, /^Renew the passports/],
-  ReminderEditor: [...REMINDERS, /^Renew the passports/, "Edit"],
+  ReminderEditor: [...REMINDERS, /^Renew the passports/, /^Edit/],
   PhotoViewer: [...ALBUM, /Photo by/],
   Artwork: [...ALBUM, /Photo by/, "Create artwork"],
   NoteEditor: [...MEMORY, /^Park behind/],
@@ -162,6 +162,16 @@ export const OFFLINE_STOPS = {
   PhotoReview: [...EMPTY_STOPS["Capture-photo"], "Read it later"],
   "Tabs-today": TODAY,
   "Memory-undo": [...CROWDED_STOPS.NoteEditor, "Delete note"],
+};
+
+export const LARGE_TEXT_STOPS = {
+  ...PARENT_STOPS,
+  NeedsYou: NEEDS_YOU,
+  PhotoReview: CROWDED_STOPS.PhotoReview,
+  EventEditor: CROWDED_STOPS.EventEditor,
+  TaskEditor: CROWDED_STOPS.TaskEditor,
+  RecipeDetail: RECIPE,
+  Assistant: EMPTY_STOPS.Assistant,
 };
 
 export const CHILD_STOPS = COMMON_STOPS;

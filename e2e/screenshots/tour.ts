@@ -11,6 +11,7 @@ import * as stops from "./stops";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const NAVIGATION_DIRECTORY = path.join(__dirname, "../../mobile/src/navigation");
+const LARGE_TEXT_SCALE = 1.5;
 
 async function openSyncedApp(page, server, client) {
   await openApp(page, server, client);
@@ -20,6 +21,23 @@ async function openSyncedApp(page, server, client) {
 async function openOfflineApp(page, server, client) {
   await openSyncedApp(page, server, client);
   await page.context().setOffline(true);
+}
+
+async function openWithoutAiServers(page, server, client) {
+  await page.route("**/ai/servers", (route) => route.abort());
+  await openOfflineApp(page, server, client);
+}
+
+/** Approximates a phone's large text setting. Unlike a phone, it also scales text past its `maxFontSizeMultiplier`. */
+async function openWithLargeText(page, server, client) {
+  await openSyncedApp(page, server, client);
+  await page.evaluate((scale) => {
+    for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+      for (const property of ["fontSize", "lineHeight"]) {
+        if (style?.[property].endsWith("px")) style[property] = `${parseFloat(style[property]) * scale}px`;
+      }
+    }
+  }, LARGE_TEXT_SCALE);
 }
 
 async function openSetup(page, server, client) {
@@ -45,6 +63,12 @@ const TOURS = {
   adult: { account: "crowdedAdult", stops: stops.ADULT_STOPS },
   limit: { account: "parentAtLimit", stops: stops.FREE_LIMIT_STOPS },
   offline: { account: "crowdedParent", open: openOfflineApp, stops: stops.OFFLINE_STOPS },
+  "offline-uncached": {
+    account: "crowdedAdult",
+    open: openWithoutAiServers,
+    stops: { AiServers: stops.ACCOUNT_STOPS.AiServers },
+  },
+  "large-text": { account: "crowdedParent", open: openWithLargeText, stops: stops.LARGE_TEXT_STOPS },
   "child-empty": { account: "emptyChild", stops: stops.CHILD_STOPS },
   "child-crowded": { account: "crowdedChild", stops: stops.CHILD_STOPS },
   "child-mode": { account: "childMode", stops: stops.CHILD_MODE_STOPS },
