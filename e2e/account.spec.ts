@@ -37,7 +37,7 @@ test("a parent deletes the family by typing its name", async ({ page, server, pa
   await openYourData(page);
   await pressButton(page, "Delete family");
   await expect(page.getByRole("button", { name: "Delete everything" })).toBeDisabled();
-  await fillField(page, "Type Test Home to confirm", "test home ");
+  await fillField(page, "Type “Test Home” to confirm", "test home ");
   await expectAccessibleScreen(page, "delete-family");
   await pressButton(page, "Delete everything");
   await expect(page.getByRole("button", { name: "Email me a code" })).toBeVisible();

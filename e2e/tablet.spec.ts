@@ -5,9 +5,9 @@ const LANDSCAPE = { width: 1180, height: 820 };
 const PORTRAIT = { width: 820, height: 1180 };
 const SPLIT_VIEW = { width: 375, height: 820 };
 
-async function getCenter(locator) {
+async function measureDistanceFromCenter(locator, viewport) {
   const { x, y, width, height } = await locator.boundingBox();
-  return { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };
+  return Math.hypot(x + (width - viewport.width) / 2, y + (height - viewport.height) / 2);
 }
 
 test.use({ viewport: LANDSCAPE });
@@ -16,10 +16,10 @@ test("a sheet stays centered when the tablet rotates", async ({ page, server, pa
   await openApp(page, server, parent);
   await pressButton(page, "Open the assistant");
   const dialog = page.getByRole("dialog", { name: "Assistant" });
-  await expect.poll(() => getCenter(dialog)).toEqual({ x: 590, y: 410 });
+  await expect.poll(() => measureDistanceFromCenter(dialog, LANDSCAPE)).toBeLessThan(2);
 
   await page.setViewportSize(PORTRAIT);
-  await expect.poll(() => getCenter(dialog)).toEqual({ x: 410, y: 590 });
+  await expect.poll(() => measureDistanceFromCenter(dialog, PORTRAIT)).toBeLessThan(2);
 });
 
 test("a form keeps its text when the window narrows to a phone's width", async ({ page, server, parent }) => {

@@ -13,7 +13,7 @@ const REWARDS = [
   { name: "30 minutes of games", emoji: "🎮", cost: 25 },
   { name: "Ice cream trip", emoji: "🍦", cost: 40, stock: 2 },
   { name: "Pick the movie", emoji: "🎬", cost: 60 },
-  { name: "Camp in the garden", emoji: "⛺", cost: 150 },
+  { name: "Camp in the backyard", emoji: "⛺", cost: 150 },
 ];
 
 const PAST_TASKS = [

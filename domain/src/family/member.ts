@@ -37,7 +37,7 @@ export const memberCollection = defineCollection({
       .string()
       .trim()
       .toUpperCase()
-      .regex(/^#[0-9A-F]{6}$/, "Choose a colour such as #0F766E")
+      .regex(/^#[0-9A-F]{6}$/, "Choose a color such as #0F766E")
       .default(MEMBER_COLORS[0].light),
     birthday: daySchema.nullable().default(null),
   }),
@@ -45,7 +45,7 @@ export const memberCollection = defineCollection({
 });
 export type Member = RecordOf<typeof memberCollection>;
 
-/** Returns the first palette colour that the fewest `members` have. */
+/** Returns the first palette color that the fewest `members` have. */
 export function pickNextColor(members: readonly Member[]): string {
   const countUses = (color: string) => members.filter((member) => member.color === color).length;
   return MEMBER_COLORS.map((entry): string => entry.light).reduce((best, color) =>

@@ -1,5 +1,7 @@
 import {
   Icon,
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   RADIUS,
   SPACING,
@@ -49,6 +51,7 @@ export function Button({
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   const textColor = isDisabled ? "secondary" : foreground;
+  const isNarrow = isCompact || isFlexible;
   return (
     <Touchable
       onPress={onPress}
@@ -56,7 +59,7 @@ export function Button({
       aria-label={accessibilityLabel}
       style={[
         styles.button,
-        (isCompact || isFlexible) && styles.narrow,
+        isNarrow && styles.narrow,
         isFlexible && styles.flexible,
         background && { backgroundColor: colors[isDisabled ? "fill" : background] },
       ]}
@@ -69,6 +72,7 @@ export function Button({
               variant={isCompact ? "smallLabel" : "label"}
               color={textColor}
               align="center"
+              maxFontSizeMultiplier={isNarrow ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
               style={styles.label}
             >
               {label}
@@ -97,7 +101,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },
   narrow: { paddingHorizontal: SPACING.md },

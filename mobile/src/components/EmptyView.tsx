@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
-  message: { maxWidth: MAX_WIDTH.message },
+  message: { width: "100%", maxWidth: MAX_WIDTH.message },
   actions: { justifyContent: "center" },
 });

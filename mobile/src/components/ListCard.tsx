@@ -36,7 +36,7 @@ export function ListRow({ title, detail, leading, trailing, onPress }: ListRowPr
     <>
       {leading}
       <Column isFlexible>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={3}>
           {title}
         </Text>
         {Boolean(detail) && (

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./layout";
+import { ScreenTitle } from "./ScreenTitle";
 
 export interface ScreenHeaderProps {
   title: string;
@@ -25,9 +26,7 @@ export function ScreenHeader({ title, overline, isTab, headerActions }: ScreenHe
             {overline}
           </Text>
         )}
-        <Text variant={isTab ? "largeTitle" : "title"} role="heading" numberOfLines={2}>
-          {title}
-        </Text>
+        <ScreenTitle title={title} isLarge={isTab} />
       </Column>
       <Row>{headerActions}</Row>
     </Row>

@@ -1,4 +1,4 @@
-import { Text } from "@wrenhouse/ui";
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from "@wrenhouse/ui";
 import type { ReactNode } from "react";
 import { Column, Row } from "./layout";
 
@@ -15,7 +15,13 @@ export function Section({ title, leading, trailing, children }: Props) {
       <Row>
         {leading}
         <Column isFlexible>
-          <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+          <Text
+            variant="heading"
+            role="heading"
+            aria-level={2}
+            numberOfLines={2}
+            maxFontSizeMultiplier={trailing ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+          >
             {title}
           </Text>
         </Column>

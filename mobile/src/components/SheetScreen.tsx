@@ -1,21 +1,24 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { createThemedStyles, MAX_WIDTH, RADIUS, SPACING, Text, useIsWideWindow } from "@wrenhouse/ui";
-import { useCallback, useMemo, type ReactNode } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { createThemedStyles, RADIUS, SPACING, useIsWideWindow } from "@wrenhouse/ui";
+import { useCallback, useState, type ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDevice } from "../hooks/useDevice";
 import { IconButton } from "./IconButton";
 import { Row } from "./layout";
+import { ScreenTitle } from "./ScreenTitle";
+import { useSheetPosition } from "./useSheetPosition";
 
-const TALL_SHEET_HEIGHT = "86%";
-const TALL_DIALOG_HEIGHT = 720;
+/** A fitted sheet starts to open with these, until it has been measured. */
+const ESTIMATED_HEIGHTS = { header: 65, content: 300 };
 
 interface Props {
   title: string;
   children: ReactNode;
-  /** In points. By default the sheet takes most of the window. */
+  /** Makes a sheet with no footer as tall as its content. By default it takes most of the window. */
+  isFitted?: boolean;
   height?: number;
   headerActions?: ReactNode;
   footer?: ReactNode;
@@ -23,30 +26,31 @@ interface Props {
   isScrollable?: boolean;
 }
 
-/** A sheet is attached to the bottom of a narrow window, and is a centered dialog in a wide one. */
-function useSheetPosition(height: number | undefined) {
-  const isDialog = useIsWideWindow();
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const dialogHeight = Math.min(height ?? TALL_DIALOG_HEIGHT, windowHeight - 2 * SPACING.xxl);
-  const snapPoint = isDialog ? dialogHeight : (height ?? TALL_SHEET_HEIGHT);
-  return {
-    isDialog,
-    snapPoints: useMemo(() => [snapPoint], [snapPoint]),
-    bottomInset: isDialog ? (windowHeight - dialogHeight) / 2 : 0,
-    sideMargin: isDialog ? (windowWidth - MAX_WIDTH.dialog) / 2 : 0,
-  };
-}
-
 /**
  * The frame of a route registered with `isSheet`. Sheets are routes, so that Back closes them and a screen can open
  * above one. Text inputs inside must be the device's `SheetTextInput`.
  */
-export function SheetScreen({ title, children, height, headerActions, footer, isScrollable = true }: Props) {
+export function SheetScreen({
+  title,
+  children,
+  isFitted,
+  height,
+  headerActions,
+  footer,
+  isScrollable = true,
+}: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { lifecycle } = useDevice();
-  const { isDialog, snapPoints, bottomInset, sideMargin } = useSheetPosition(height);
+  const isDialog = useIsWideWindow();
+  const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEIGHTS.header);
+  const [contentHeight, setContentHeight] = useState(ESTIMATED_HEIGHTS.content);
+  const paddingBottom = isDialog ? SPACING.sm : insets.bottom;
+  const position = useSheetPosition(
+    isDialog,
+    isFitted ? Math.ceil(headerHeight + contentHeight + paddingBottom) : height,
+  );
   const closeSheet = useCallback(() => {
     if (navigation.isFocused()) navigation.goBack();
   }, [navigation]);
@@ -57,11 +61,8 @@ export function SheetScreen({ title, children, height, headerActions, footer, is
       <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
       {/* The library's own background and handle have the role "adjustable", which hides the content's controls. */}
       <BottomSheet
-        snapPoints={snapPoints}
-        detached={isDialog}
+        {...position}
         topInset={insets.top}
-        bottomInset={bottomInset}
-        style={{ marginHorizontal: sideMargin }}
         enableDynamicSizing={false}
         enablePanDownToClose
         // Over-drag adds hidden padding, which a browser scrolls into view when an input takes focus.
@@ -79,19 +80,27 @@ export function SheetScreen({ title, children, height, headerActions, footer, is
           role="dialog"
           aria-modal
           aria-label={title}
-          style={[styles.sheet, isDialog ? styles.dialog : { paddingBottom: insets.bottom }]}
+          onAccessibilityEscape={closeSheet}
+          style={[styles.sheet, isDialog && styles.dialog, { paddingBottom }]}
         >
-          {!isDialog && <View style={styles.handle} />}
-          <Row style={styles.header}>
-            <Text variant="title" role="heading" numberOfLines={2} style={styles.flexible}>
-              {title}
-            </Text>
-            {headerActions}
-            <IconButton icon="close" label="Close" color="secondary" onPress={closeSheet} />
-          </Row>
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+            <View style={[styles.handle, isDialog && styles.hidden]} />
+            <Row style={styles.header}>
+              <View style={styles.flexible}>
+                <ScreenTitle title={title} />
+              </View>
+              {headerActions}
+              <IconButton icon="close" label="Close" color="secondary" onPress={closeSheet} />
+            </Row>
+          </View>
           {isScrollable ? (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                style={styles.content}
+                onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+              >
+                {children}
+              </View>
             </BottomSheetScrollView>
           ) : (
             <View style={styles.flexible}>{children}</View>
@@ -110,14 +119,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.page,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
+    // In the dark theme the scrim alone does not set the sheet apart.
+    boxShadow: `0 0 0 1px ${colors.edge}`,
   },
-  dialog: {
-    padding: SPACING.sm,
-    borderRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderColor: colors.edge,
-    overflow: "hidden",
-  },
+  dialog: { paddingHorizontal: SPACING.sm, borderRadius: RADIUS.sheet },
+  hidden: { opacity: 0 },
   handle: {
     width: 36,
     height: 5,

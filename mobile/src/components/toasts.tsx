@@ -1,5 +1,5 @@
 import { describeError, hasStatus } from "@wrenhouse/client";
-import { MAX_WIDTH, useTheme } from "@wrenhouse/ui";
+import { DARK_PALETTE, MAX_WIDTH } from "@wrenhouse/ui";
 import { toast, Toaster } from "sonner-native";
 import { UNDO_WINDOW_MS } from "../offline/recordWriter";
 
@@ -15,15 +15,17 @@ export const TOAST_CONTAINER_STYLE = {
 } as const;
 
 export function ToastHost() {
-  const { colors } = useTheme();
+  // A light toast over a list would look like one of its cards.
+  const colors = DARK_PALETTE;
   return (
     <Toaster
+      theme="dark"
       position="bottom-center"
       offset={TOAST_BOTTOM_OFFSET}
       visibleToasts={2}
       toastOptions={{
         toastContainerStyle: TOAST_CONTAINER_STYLE,
-        style: { backgroundColor: colors.card, borderColor: colors.outline, borderWidth: 1 },
+        style: { backgroundColor: colors.fill, borderColor: colors.outline, borderWidth: 1 },
         titleStyle: { color: colors.text },
         textContainerStyle: {
           flexDirection: "row",
@@ -33,8 +35,8 @@ export function ToastHost() {
         },
         toastContentStyle: { alignItems: "center" },
         buttonsStyle: { marginTop: 0 },
-        actionButtonStyle: { backgroundColor: colors.accentTint, borderWidth: 0, paddingVertical: 12 },
-        actionButtonTextStyle: { color: colors.accent },
+        actionButtonStyle: { backgroundColor: colors.accent, borderWidth: 0, paddingVertical: 12 },
+        actionButtonTextStyle: { color: colors.onAccent },
       }}
     />
   );

@@ -52,6 +52,9 @@ export const WIDE_WINDOW_MIN_WIDTH = 720;
 /** Keeps lines readable and controls in proportion in a wide window. */
 export const MAX_WIDTH = { message: 420, dialog: 560, column: 680, page: 1280 } as const;
 
+/** Caps the system's text size for text that shares its row with other controls, where a word would break. */
+export const MAX_COMPACT_FONT_SCALE = 1.25;
+
 export const TYPOGRAPHY = {
   largeTitle: { fontSize: 28, lineHeight: 34, fontWeight: "700", letterSpacing: -0.4 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: "700", letterSpacing: -0.2 },

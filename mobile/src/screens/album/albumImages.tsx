@@ -13,7 +13,14 @@ interface Props {
 /** Shows a whole picture at full width. A very tall or wide one is letterboxed. */
 export function FramedImage({ size, ...imageProps }: Props & { size: { width: number; height: number } }) {
   const aspectRatio = Math.max(MIN_ASPECT_RATIO, Math.min(MAX_ASPECT_RATIO, size.width / size.height));
-  return <StoredImage {...imageProps} contentFit="contain" style={[styles.framed, { aspectRatio }]} />;
+  return (
+    <StoredImage
+      {...imageProps}
+      showsProgress
+      contentFit="contain"
+      style={[styles.framed, { aspectRatio }]}
+    />
+  );
 }
 
 /** Shows a whole picture in the height that the screen has left. */

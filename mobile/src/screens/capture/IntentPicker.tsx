@@ -6,7 +6,7 @@ import { Column, Row } from "../../components/layout";
 const QUESTION = "What's in the photo?";
 
 const INTENTS: Record<CaptureIntent, { label: string; icon: IconName; hint: string }> = {
-  auto: { label: "Auto", icon: "sparkles", hint: "Wrenhouse works out what kind of page it is." },
+  auto: { label: "Auto", icon: "sparkles", hint: "Wrenhouse figures out what kind of page it is." },
   event: {
     label: "Event",
     icon: "calendar",

@@ -15,8 +15,6 @@ import { DishPicker } from "./DishPicker";
 import { formatSlotName } from "./mealLabels";
 import { useMealPlanActions, usePlannedMeal, type PlannedMeal } from "./useMealPlan";
 
-const OPTIONS_SHEET_HEIGHT = 340;
-
 function PlannedMealOptions({
   plannedMeal: { slot, recipe, title },
   navigation,
@@ -86,7 +84,7 @@ export function MealSlotSheet({ route: { params: slotKey }, navigation }: Screen
     <SheetScreen
       title={formatSlotName(slotKey, locale)}
       headerActions={<Pill label={formatDay(slotKey.date, locale, "monthAndDay")} />}
-      height={isPicking ? undefined : OPTIONS_SHEET_HEIGHT}
+      isFitted={!isPicking}
     >
       {plannedMeal && !isPicking ? (
         <PlannedMealOptions

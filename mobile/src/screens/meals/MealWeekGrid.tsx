@@ -1,6 +1,6 @@
 import { addDays, formatDay, getWeekStart, listDays, MEALS, WEEK_DAY_COUNT } from "@wrenhouse/domain";
 import type { Day, SlotKey } from "@wrenhouse/domain";
-import { MIN_TOUCH_SIZE, SPACING, Text } from "@wrenhouse/ui";
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, Text } from "@wrenhouse/ui";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/layout";
@@ -68,7 +68,14 @@ export function MealWeekGrid({
         <Row gap="xs" aria-hidden>
           <View style={styles.dayLabel} />
           {MEALS.map((meal) => (
-            <Text key={meal} variant="grid" color="secondary" align="center" style={styles.mealLabel}>
+            <Text
+              key={meal}
+              variant="grid"
+              color="secondary"
+              align="center"
+              style={styles.mealLabel}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {MEAL_LABELS[meal]}
             </Text>
           ))}

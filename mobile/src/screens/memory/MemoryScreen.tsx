@@ -22,7 +22,7 @@ function NoNotesView({ isSearching }: { isSearching: boolean }) {
     <EmptyView
       icon="bookmark"
       title="Nothing to remember yet"
-      message="Keep locker codes, shoe sizes and wifi passwords here, then ask the assistant for them."
+      message="Keep locker codes, shoe sizes and Wi-Fi passwords here, then ask the assistant for them."
     />
   );
 }
@@ -68,7 +68,7 @@ export function MemoryScreen({ navigation }: ScreenProps<"Memory">) {
         keyExtractor={(note) => note.id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
         ListEmptyComponent={<NoNotesView isSearching={query.trim() !== ""} />}
         renderItem={({ item }) => <NoteCard note={item} />}
       />

@@ -6,6 +6,7 @@ import {
   type AiServerHosts,
 } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
+import { Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { OnlineButton } from "../../components/OnlineButton";
 import { useHousehold } from "../../hooks/useHousehold";
@@ -51,17 +52,21 @@ export function AiConsentView({ hosts, onDecide }: Props) {
       </Text>
       {hosts.model !== undefined && <AiServerSection kind="model" host={hosts.model} />}
       {hosts.image !== undefined && <AiServerSection kind="image" host={hosts.image} />}
-      {isParent && (isPending || !isAnyGranted) && (
-        <OnlineButton label="Allow for our family" onPress={() => onDecide(true)} />
-      )}
-      {isParent && (isPending || isAnyGranted) && (
-        <OnlineButton
-          label={isAnyGranted ? "Turn off" : "Don't allow"}
-          variant="secondary"
-          onPress={() => onDecide(false)}
-        />
-      )}
-      {!isParent && (
+      {isParent ? (
+        <Row>
+          {(isPending || isAnyGranted) && (
+            <OnlineButton
+              label={isAnyGranted ? "Turn off" : "Don't allow"}
+              variant="secondary"
+              isFlexible={!isPending}
+              onPress={() => onDecide(false)}
+            />
+          )}
+          {(isPending || !isAnyGranted) && (
+            <OnlineButton label="Allow for our family" isFlexible onPress={() => onDecide(true)} />
+          )}
+        </Row>
+      ) : (
         <Notice tone="neutral" icon="information-circle" message="Only a parent can change this." />
       )}
     </>

@@ -36,7 +36,7 @@ export function MoreScreen() {
                 route="Settings"
                 icon="settings"
                 title="Family & Settings"
-                detail="Members, calendars and your account"
+                detail="Members, calendars, account"
               />
             ) : (
               <LinkRow route="Notifications" icon="alarm" title="Notifications" />

@@ -8,15 +8,13 @@ import { useHousehold } from "../../hooks/useHousehold";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 import { PremiumOffer } from "./PremiumOffer";
 
-const SHEET_HEIGHT = 520;
-
 export function UpgradeSheet({ navigation, route }: ScreenProps<"Upgrade">) {
   const { family, currentMember } = useHousehold();
   const [limitedPlan] = useState(family.plan);
 
   if (!isAdult(currentMember)) {
     return (
-      <SheetScreen title="That's all for now" height={SHEET_HEIGHT}>
+      <SheetScreen title="That's all for now" isFitted>
         <EmptyView
           icon="hourglass"
           title="Your family has used this up"
@@ -27,7 +25,7 @@ export function UpgradeSheet({ navigation, route }: ScreenProps<"Upgrade">) {
   }
   if (limitedPlan === "free" && family.plan === "premium") {
     return (
-      <SheetScreen title="Thank you" height={SHEET_HEIGHT}>
+      <SheetScreen title="Thank you" isFitted>
         <EmptyView
           icon="sparkles"
           title="Your family has Premium"
@@ -39,10 +37,7 @@ export function UpgradeSheet({ navigation, route }: ScreenProps<"Upgrade">) {
     );
   }
   return (
-    <SheetScreen
-      title={limitedPlan === "free" ? "Upgrade for more" : "That's all for this month"}
-      height={SHEET_HEIGHT}
-    >
+    <SheetScreen title={limitedPlan === "free" ? "Upgrade for more" : "That's all for this month"} isFitted>
       <Text color="secondary">{describeReachedLimit(route.params.limit, limitedPlan)}</Text>
       {limitedPlan === "free" && <PremiumOffer />}
     </SheetScreen>

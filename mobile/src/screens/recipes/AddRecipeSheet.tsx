@@ -3,11 +3,9 @@ import { ListCard, ListRow } from "../../components/ListCard";
 import { SheetScreen } from "../../components/SheetScreen";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 
-const SHEET_HEIGHT = 450;
-
 export function AddRecipeSheet({ navigation }: ScreenProps<"AddRecipe">) {
   return (
-    <SheetScreen title="Add a recipe" height={SHEET_HEIGHT}>
+    <SheetScreen title="Add a recipe" isFitted>
       <ListCard>
         <ListRow
           title="From a web page"

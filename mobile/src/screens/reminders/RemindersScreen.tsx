@@ -40,7 +40,7 @@ export function RemindersScreen({ navigation }: ScreenProps<"Reminders">) {
         data={reminders}
         keyExtractor={(reminder) => reminder.id}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
         ListEmptyComponent={
           isLoaded ? (
             <EmptyView icon="notifications" title="No reminders" message={emptyMessage} />

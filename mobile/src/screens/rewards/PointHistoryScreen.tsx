@@ -83,7 +83,7 @@ export function PointHistoryScreen({ route, navigation }: ScreenProps<"PointHist
         }
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingBottom: SPACING.xl }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: SPACING.xl }}
       />
     </Screen>
   );

@@ -16,7 +16,7 @@ import { RedemptionApprovalCard } from "../tasks/ApprovalCards";
 import { PointsBanner } from "./PointsBanner";
 import { RewardList } from "./RewardList";
 
-function EmptyCatalogue({ canManage }: { canManage: boolean }) {
+function EmptyCatalog({ canManage }: { canManage: boolean }) {
   const message = canManage
     ? "Tap + to add something worth saving up for, like choosing the movie."
     : "Ask a grown-up to add something to save up for.";
@@ -59,7 +59,8 @@ export function RewardsScreen({ navigation }: ScreenProps<"Rewards">) {
             <Chip
               key={earner.id}
               role="radio"
-              label={`${earner.displayName} · ${earner.pointsBalance}`}
+              label={earner.displayName}
+              detail={String(earner.pointsBalance)}
               leading={<Avatar member={earner} />}
               isSelected={earner === member}
               onPress={() => setSelectedId(earner.id)}
@@ -74,7 +75,7 @@ export function RewardsScreen({ navigation }: ScreenProps<"Rewards">) {
       {rewards.length > 0 ? (
         <RewardList rewards={rewards} member={member} />
       ) : (
-        <EmptyCatalogue canManage={canManage} />
+        <EmptyCatalog canManage={canManage} />
       )}
     </Screen>
   );

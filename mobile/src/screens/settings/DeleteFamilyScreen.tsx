@@ -13,7 +13,7 @@ export function DeleteFamilyScreen() {
   const { family } = useHousehold();
   const { signOutWithRequest } = useSignOut();
   const [typedName, setTypedName] = useState("");
-  const label = `Type ${family.name} to confirm`;
+  const label = `Type “${family.name}” to confirm`;
   const deleteFamily = () =>
     signOutWithRequest("DELETE", `/families/${family.id}?confirm=${encodeURIComponent(typedName)}`);
 

@@ -15,7 +15,7 @@ export function ProfileSheet({ navigation }: ScreenProps<"Profile">) {
   const { session } = useSession();
   const { signOut } = useSignOut();
   return (
-    <SheetScreen title={family.name} height={520}>
+    <SheetScreen title={family.name} isFitted>
       <ListRow
         title={currentMember.displayName}
         detail={ROLE_LABELS[currentMember.role]}

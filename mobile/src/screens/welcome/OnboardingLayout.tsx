@@ -23,7 +23,7 @@ export function OnboardingLayout({
               <Text variant="largeTitle" role="heading" align="center">
                 {title}
               </Text>
-              <Text color="secondary" align="center">
+              <Text color="secondary" align="center" style={styles.message}>
                 {message}
               </Text>
             </Column>
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   content: { flexGrow: 1, justifyContent: "center", padding: SPACING.xl },
   column: { width: "100%", maxWidth: MAX_WIDTH.message, alignSelf: "center" },
+  message: { alignSelf: "stretch" },
   introduction: { alignItems: "center", marginBottom: SPACING.sm },
 });
