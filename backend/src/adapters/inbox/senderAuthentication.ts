@@ -48,15 +48,16 @@ function evaluateResults(
   };
 }
 
-/** Loads mailauth, which is slow enough that it must happen before the server takes requests, and only if it takes mail. */
-export async function createSenderAuthenticator(resolver: DNSResolver) {
+export async function authenticateSender(
+  { raw, envelopeSender, clientIp, heloName }: Delivery,
+  resolver: DNSResolver,
+): Promise<SenderAuthentication> {
+  // Loaded with the first delivery, because mailauth would be a third of the server's start-up time.
   const { dkimVerify } = await import("mailauth/lib/dkim/verify");
   const { spf } = await import("mailauth/lib/spf");
-  return async ({ raw, envelopeSender, clientIp, heloName }: Delivery): Promise<SenderAuthentication> => {
-    const [dkimResult, spfResult] = await Promise.all([
-      dkimVerify(raw, { resolver }),
-      spf({ resolver, sender: envelopeSender, ip: clientIp, helo: heloName, maxElapsedTime: SPF_TIMEOUT_MS }),
-    ]);
-    return evaluateResults(envelopeSender, dkimResult, spfResult);
-  };
+  const [dkimResult, spfResult] = await Promise.all([
+    dkimVerify(raw, { resolver }),
+    spf({ resolver, sender: envelopeSender, ip: clientIp, helo: heloName, maxElapsedTime: SPF_TIMEOUT_MS }),
+  ]);
+  return evaluateResults(envelopeSender, dkimResult, spfResult);
 }

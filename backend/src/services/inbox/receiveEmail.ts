@@ -2,10 +2,7 @@ import { hash } from "node:crypto";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { deriveUuid, MAX_TITLE_LENGTH, NEVER_EDITED, toInstant } from "@wrenhouse/domain";
 import { FairQueue } from "../../adapters/fairQueue";
-import {
-  createSenderAuthenticator,
-  type SenderAuthentication,
-} from "../../adapters/inbox/senderAuthentication";
+import { authenticateSender, type SenderAuthentication } from "../../adapters/inbox/senderAuthentication";
 import { SmtpError, startSmtpListener, type Delivery } from "../../adapters/inbox/smtpListener";
 import type { AppContext, FamilyScope } from "../../context";
 import { hasTombstone } from "../../models/changeLog";
@@ -81,7 +78,6 @@ function storeMessage(
 /** Starts the SMTP listener. Returns the function that stops it. */
 export async function startReceiving(context: AppContext): Promise<() => Promise<void>> {
   const { database, settings, logger, adapters } = context;
-  const authenticateSender = await createSenderAuthenticator(adapters.resolveDns);
   const turnQueue = new FairQueue(1);
   // One delivery proceeds for each turn of the event loop, so that a burst of mail cannot delay HTTP requests.
   const waitForTurn = ({ clientIp }: Delivery) => turnQueue.run(clientIp, () => yieldToEventLoop());
@@ -92,7 +88,7 @@ export async function startReceiving(context: AppContext): Promise<() => Promise
     adapters.workerPool.warmUp(MAIL_WORKER);
     await waitForTurn(delivery);
     const { subject, messageId } = await readHeaders(raw);
-    const authentication = await authenticateSender(delivery);
+    const authentication = await authenticateSender(delivery, adapters.resolveDns);
     // The subject is included because a faulty sender can reuse one Message-ID for different messages.
     const fingerprint = messageId ? `${messageId} ${subject}` : hash("sha256", raw);
     const message = { raw, subject, authentication, fingerprint };
