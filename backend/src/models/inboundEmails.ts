@@ -33,14 +33,14 @@ export function listFamilyIdsByEmailStatus(database: Database, status: InboundEm
   return database.prepare<string>(sql).pluck().all(status);
 }
 
-/** Looks in every family. `rejectedCutoff` must be the later of the two instants. */
+/** Looks in every family. */
 export function listExpiredEmails(
   database: Database,
   cutoff: string,
   rejectedCutoff: string,
 ): InboundEmail[] {
-  const clauses = "WHERE received_at < ? AND (status = 'rejected' OR received_at < ?)";
-  return inboundEmailTable.select(database, clauses, rejectedCutoff, cutoff);
+  const clauses = "WHERE received_at < ? OR (status = 'rejected' AND received_at < ?)";
+  return inboundEmailTable.select(database, clauses, cutoff, rejectedCutoff);
 }
 
 export function insertRawEmail(database: Database, emailId: string, content: Buffer): void {

@@ -21,10 +21,15 @@ export const taskTable = new RecordTable<Task>("tasks", {
   createdBy: "scalar",
 });
 
+// Left to itself, the planner picks tasks_by_change, and reads the family's whole task history.
+export const OUTSTANDING_TASK_CLAUSES =
+  "INDEXED BY outstanding_tasks WHERE family_id = :familyId AND status IN ('open', 'rejected')";
+
 /** Looks in every family. A day sorts before its own instants, so tasks due later on that day are included. */
-export function listOutstandingRepeatingTasks(database: Database, dueBefore: string): Task[] {
-  const clauses = "WHERE repeat != 'none' AND status IN ('open', 'rejected') AND due_at < ?";
-  return taskTable.select(database, clauses, dueBefore);
+export function listOutstandingRepeatingTaskKeys(database: Database, dueBefore: string) {
+  const sql = `SELECT id, family_id AS familyId FROM tasks
+    WHERE repeat != 'none' AND status IN ('open', 'rejected') AND due_at < ?`;
+  return database.prepare<Pick<Task, "id" | "familyId">>(sql).all(dueBefore);
 }
 
 export function findOutstandingDuplicate(
@@ -32,7 +37,7 @@ export function findOutstandingDuplicate(
   familyId: string,
   fields: TaskFields,
 ): Task | undefined {
-  const clauses = `WHERE family_id = ? AND status IN ('open', 'rejected')
-    AND title = ? COLLATE NOCASE AND due_at IS ? AND assignee_id IS ?`;
-  return taskTable.select(database, clauses, familyId, fields.title, fields.dueAt, fields.assigneeId)[0];
+  const clauses = `${OUTSTANDING_TASK_CLAUSES}
+    AND title = :title COLLATE NOCASE AND due_at IS :dueAt AND assignee_id IS :assigneeId`;
+  return taskTable.select(database, clauses, { ...fields, familyId })[0];
 }

@@ -8,12 +8,12 @@ import { NotFoundError } from "../../errors";
 import { connectionTable, listConnectionEvents } from "../../models/connections";
 import { BUSY_DETAILS, type ExternalEvent } from "../../reading/calendars/externalEvent";
 import { eventRules } from "../calendar/eventRules";
+import { writeInBatches } from "../records/batchedWrites";
 import { insertRecords, removeRecord, updateRecord } from "../records/recordStore";
 import { matchEvents } from "./matchEvents";
 
 const READ_PAGE_SIZE = 500;
 const WRITE_BATCH_SIZE = 50;
-const MAX_TRANSACTION_MS = 20;
 
 /** One sync of one connection. `signal` aborts it when the connection is edited or removed, or the server stops. */
 export interface SyncScope extends FamilyScope {
@@ -50,22 +50,14 @@ async function listStoredEvents(scope: SyncScope): Promise<CalendarEvent[]> {
   return events;
 }
 
-/** Passes `items` to `writeBatch` in batches, in short transactions between which the server answers other requests. */
-async function writeInBatches<Item>(
+function writeEventsInBatches<Item>(
   scope: SyncScope,
   items: Item[],
   writeBatch: (batch: Item[], connection: CalendarConnection) => void,
 ): Promise<void> {
-  const remainingItems = [...items];
-  while (remainingItems.length > 0) {
-    await yieldToEventLoop();
-    scope.database.transaction(() => {
-      const connection = getCurrentConnection(scope);
-      const deadlineMs = performance.now() + MAX_TRANSACTION_MS;
-      while (remainingItems.length > 0 && performance.now() < deadlineMs)
-        writeBatch(remainingItems.splice(0, WRITE_BATCH_SIZE), connection);
-    });
-  }
+  return writeInBatches(scope.database, items, WRITE_BATCH_SIZE, (batch) =>
+    writeBatch(batch, getCurrentConnection(scope)),
+  );
 }
 
 /** Returns the fields of an event that its provider decides. */
@@ -111,7 +103,7 @@ async function insertEvents(scope: SyncScope, incomingEvents: ExternalEvent[]): 
   const entries = incomingEvents
     .toSorted((left, right) => compareStrings(left.end, right.end))
     .map((incoming, index) => ({ id: ids[index] as string, incoming }));
-  await writeInBatches(scope, entries, (batch, connection) => {
+  await writeEventsInBatches(scope, entries, (batch, connection) => {
     const events = batch.map(({ id, incoming }) => buildEvent(scope, connection, id, incoming));
     insertRecords(scope, eventRules, events);
   });
@@ -119,7 +111,7 @@ async function insertEvents(scope: SyncScope, incomingEvents: ExternalEvent[]): 
 
 /** Needs no provider, so what the owner stops sharing is erased even while the provider is down. */
 export async function applyConnectionSettings(scope: SyncScope): Promise<void> {
-  await writeInBatches(scope, await listStoredEvents(scope), (batch, connection) => {
+  await writeEventsInBatches(scope, await listStoredEvents(scope), (batch, connection) => {
     for (const stored of batch) {
       const isChosen = connection.calendarIds.some((id) => id === stored.calendarId);
       if (isChosen) updateIfChanged(scope, stored, getSettingFields(connection));
@@ -131,10 +123,10 @@ export async function applyConnectionSettings(scope: SyncScope): Promise<void> {
 /** Makes the stored events equal to `incomingEvents`, writing only the rows that differ. */
 export async function reconcileEvents(scope: SyncScope, incomingEvents: ExternalEvent[]): Promise<void> {
   const { pairs, addedEvents, removedEvents } = matchEvents(await listStoredEvents(scope), incomingEvents);
-  await writeInBatches(scope, removedEvents, (batch) => {
+  await writeEventsInBatches(scope, removedEvents, (batch) => {
     for (const stored of batch) removeRecord(scope, eventRules, stored);
   });
-  await writeInBatches(scope, pairs, (batch, connection) => {
+  await writeEventsInBatches(scope, pairs, (batch, connection) => {
     for (const { stored, incoming } of batch)
       updateIfChanged(scope, stored, { ...getProviderFields(incoming), ...getSettingFields(connection) });
   });
