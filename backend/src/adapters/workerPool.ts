@@ -1,9 +1,11 @@
 import path from "node:path";
+import { getHeapStatistics } from "node:v8";
 import { pool as createProcessPool, type Pool } from "workerpool";
 import { FairQueue } from "./fairQueue";
 
 const DEFAULT_IDLE_TIMEOUT_MS = 120_000;
-const MAX_WORKER_HEAP_MB = 768;
+/** A lower limit on the server, from NODE_OPTIONS or a small host, also holds for its workers. */
+const MAX_WORKER_HEAP_MB = Math.min(768, Math.floor(getHeapStatistics().heap_size_limit / 1024 ** 2));
 
 /** Where the scripts of src/workers are: built JavaScript in production, TypeScript under a loader elsewhere. */
 export interface WorkerScripts {

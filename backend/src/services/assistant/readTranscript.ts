@@ -26,7 +26,7 @@ export async function readTranscript(turn: Turn): Promise<UtteranceReading> {
   try {
     return await caller.adapters.workerPool.run<typeof readUtterance>(READ_TASK, caller.family.id, utterance);
   } catch (error) {
-    caller.logger.error({ stack: (error as Error).stack }, "Speech worker failed");
+    caller.logger.error({ err: error }, "Speech worker failed");
     throw new HttpError(503, "speech_failed", "The server couldn't read that. Please try again.");
   }
 }
