@@ -23,6 +23,11 @@ export const eventTable = new RecordTable<CalendarEvent>("events", {
   isCancelled: "boolean",
 });
 
+export const SERIES_CLAUSES =
+  "INDEXED BY events_by_series WHERE family_id = :familyId AND (rrule IS NOT NULL OR series_id IS NOT NULL)";
+export const SINGLES_IN_RANGE_CLAUSES =
+  "WHERE family_id = :familyId AND end >= :from AND start < :to AND rrule IS NULL AND series_id IS NULL";
+
 export function listSeriesRecords(database: Database, familyId: string, seriesId: string): CalendarEvent[] {
   return [
     ...eventTable.select(database, "WHERE family_id = ? AND id = ?", familyId, seriesId),
@@ -31,9 +36,7 @@ export function listSeriesRecords(database: Database, familyId: string, seriesId
 }
 
 export function listAllSeriesRecords(database: Database, familyId: string): CalendarEvent[] {
-  const clauses =
-    "INDEXED BY events_by_series WHERE family_id = ? AND (rrule IS NOT NULL OR series_id IS NOT NULL)";
-  return eventTable.select(database, clauses, familyId);
+  return eventTable.select(database, SERIES_CLAUSES, { familyId });
 }
 
 /** Lists, by end and id, up to `limit` of the family's own single events that come after the position `after`. */
@@ -48,12 +51,14 @@ export function listOwnSingleEvents(
   return eventTable.select(database, clauses, familyId, after.end, after.id, limit);
 }
 
-/** Lists every series record, and the single events within a day of `range`, which covers every zone's offset. */
+/**
+ * Lists the single events within a day of `range`, which covers every zone's offset, and the series records that
+ * start, or replace an occurrence, before that ends.
+ */
 export function listEventsNearRange(database: Database, familyId: string, range: DayRange): CalendarEvent[] {
-  const singleClauses =
-    "WHERE family_id = ? AND end >= ? AND start < ? AND rrule IS NULL AND series_id IS NULL";
+  const parameters = { familyId, from: addDays(range.from, -1), to: addDays(range.to, 1) };
   return [
-    ...listAllSeriesRecords(database, familyId),
-    ...eventTable.select(database, singleClauses, familyId, addDays(range.from, -1), addDays(range.to, 1)),
+    ...eventTable.select(database, `${SERIES_CLAUSES} AND (start < :to OR original_day < :to)`, parameters),
+    ...eventTable.select(database, SINGLES_IN_RANGE_CLAUSES, parameters),
   ];
 }

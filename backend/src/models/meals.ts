@@ -54,3 +54,8 @@ export function listMealSlotsBetween(database: Database, familyId: string, from:
 export function listRecipesByTitle(database: Database, familyId: string, title: string): Recipe[] {
   return recipeTable.select(database, "WHERE family_id = ? AND title = ? COLLATE NOCASE", familyId, title);
 }
+
+export function listRecipeTitles(database: Database, familyId: string): Pick<Recipe, "id" | "title">[] {
+  const sql = "SELECT id, title FROM recipes WHERE family_id = ? ORDER BY rowid";
+  return database.prepare<Pick<Recipe, "id" | "title">>(sql).all(familyId);
+}

@@ -80,8 +80,9 @@ export class RecordTable<R extends RecordBase> {
   }
 
   listChangedSince(database: Database, familyId: string, changeNumber: number, limit: number): R[] {
-    const clauses = "WHERE family_id = ? AND change_number > ? ORDER BY change_number LIMIT ?";
-    return this.select(database, clauses, familyId, changeNumber, limit);
+    // SQLite plans a statement again each time its LIMIT is bound, which costs more than an empty pull.
+    const clauses = `WHERE family_id = ? AND change_number > ? ORDER BY change_number LIMIT ${limit}`;
+    return this.select(database, clauses, familyId, changeNumber);
   }
 
   /** Lists the records whose `field` is `targetId`, or is a list that contains it. */

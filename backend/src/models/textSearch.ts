@@ -9,10 +9,10 @@ import {
   type Task,
 } from "@wrenhouse/domain";
 import type { Database } from "./database";
-import { eventTable } from "./events";
+import { eventTable, SERIES_CLAUSES, SINGLES_IN_RANGE_CLAUSES } from "./events";
 import { noteTable } from "./notes";
 import type { RecordTable } from "./recordTable";
-import { taskTable } from "./tasks";
+import { OUTSTANDING_TASK_CLAUSES, taskTable } from "./tasks";
 
 export type TextFilter = (text: string, id: string) => boolean;
 
@@ -40,16 +40,12 @@ export function searchEvents(
   filter: TextFilter,
 ): CalendarEvent[] {
   const selection = "SELECT id, concat_ws(' ', title, location) FROM events";
-  const sql = `${selection} INDEXED BY events_by_series WHERE family_id = :familyId AND rrule IS NOT NULL AND series_id IS NULL
-    UNION ALL ${selection} WHERE family_id = :familyId AND end >= :from AND start < :to AND rrule IS NULL AND series_id IS NULL`;
+  const sql = `${selection} ${SERIES_CLAUSES} AND series_id IS NULL AND start < :to
+    UNION ALL ${selection} ${SINGLES_IN_RANGE_CLAUSES}`;
   const parameters = { familyId, from: addDays(range.from, -1), to: addDays(range.to, 1) };
   return [
     ...selectFiltered(database, eventTable, sql, parameters, filter),
-    ...eventTable.select(
-      database,
-      "INDEXED BY events_by_series WHERE family_id = ? AND series_id IS NOT NULL",
-      familyId,
-    ),
+    ...eventTable.select(database, `${SERIES_CLAUSES} AND series_id IS NOT NULL`, parameters),
   ];
 }
 
@@ -59,8 +55,8 @@ export function searchOutstandingTasks(
   dueBefore: Day | null,
   filter: TextFilter,
 ): Task[] {
-  const sql = `SELECT id, title FROM tasks
-    WHERE family_id = :familyId AND status IN ('open', 'rejected') AND (:dueBefore IS NULL OR due_at < :dueBefore)`;
+  const sql = `SELECT id, title FROM tasks ${OUTSTANDING_TASK_CLAUSES}
+    AND (:dueBefore IS NULL OR due_at < :dueBefore)`;
   return selectFiltered(database, taskTable, sql, { familyId, dueBefore }, filter);
 }
 

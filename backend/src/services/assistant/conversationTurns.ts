@@ -1,9 +1,8 @@
 import { HOUR_MS } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { findConversation, saveConversation, type ConversationState } from "../../models/conversations";
+import { listRecipeTitles } from "../../models/meals";
 import { getReferenceDay } from "../../reading/text";
-import { recipeRules } from "../meals/recipeRules";
-import { listVisibleRecords } from "../records/recordQueries";
 import { createReadingContext } from "./readingContext";
 import type { Outcome, Turn } from "./turn";
 
@@ -13,7 +12,7 @@ export function createTurn(caller: Caller, conversationId: string, transcript: s
   const { database, member, clock } = caller;
   const context = {
     ...createReadingContext(caller),
-    listRecipes: () => listVisibleRecords(caller, recipeRules),
+    listRecipes: () => listRecipeTitles(database, member.familyId),
   };
   const state = findConversation(database, member, conversationId, clock.now());
   return { caller, conversationId, transcript, context, state, today: getReferenceDay(context) };

@@ -16,7 +16,7 @@ import {
 import type { Dashboard, DashboardView, Day } from "@wrenhouse/domain";
 import type { FamilyScope } from "../../context";
 import { countOpenTasks, listMostUrgentTasks } from "../../models/dashboardTasks";
-import { reminderTable } from "../../models/reminders";
+import { listActiveReminders } from "../../models/reminders";
 import { listFamilySchedule } from "../calendar/occurrences";
 import { listMembers } from "../family/memberRules";
 import { listPlannedMeals } from "../meals/plannedMeals";
@@ -63,9 +63,11 @@ function listOpenTasks({ database, family }: FamilyScope, today: Day): Dashboard
 /** Lists the reminders that are overdue, undated, or due on one of the days shown. */
 function listOpenReminders({ database, family }: FamilyScope, today: Day): DashboardView["reminders"] {
   const { to } = createDayRange(today, DASHBOARD_DAY_COUNT);
-  const reminders = scheduleReminders(reminderTable.list(database, family.id), today, family.timeZone).filter(
-    ({ isDone, dueAt }) => !isDone && (dueAt === null || getDayOf(dueAt, family.timeZone) < to),
-  );
+  const reminders = scheduleReminders(
+    listActiveReminders(database, family.id),
+    today,
+    family.timeZone,
+  ).filter(({ isDone, dueAt }) => !isDone && (dueAt === null || getDayOf(dueAt, family.timeZone) < to));
   return {
     items: reminders
       .slice(0, MAX_DASHBOARD_ROWS)

@@ -9,6 +9,7 @@ import {
 import type { DayRange, DraftPayload, Occurrence } from "@wrenhouse/domain";
 import type { EntryLink } from "../../../models/conversations";
 import { memberTable } from "../../../models/members";
+import { listActiveReminders } from "../../../models/reminders";
 import {
   searchEvents,
   searchNotes,
@@ -118,8 +119,8 @@ const ENTRY_LISTERS: Record<EntryKind, (turn: Turn, query: EntryQuery) => Entry[
     ),
   task: listTaskEntries,
   reminder: ({ caller }, { range }) =>
-    listVisibleRecords(caller, reminderRules)
-      .filter(({ doneAt, repeat }) => doneAt === null || repeat !== "none")
+    listActiveReminders(caller.database, caller.family.id)
+      .filter((reminder) => canReadRecord(caller.member, reminderRules, reminder))
       .map((reminder) => {
         const start = getReminderDueAt(reminder, range.from, caller.family.timeZone);
         return createEntry("reminder", reminder, reminder.title, { start, memberIds: reminder.memberIds });
