@@ -5,6 +5,7 @@ import {
   groupTasksByAssignee,
   groupTasksByPeriod,
   isTaskOverdue,
+  listChildTasksForToday,
   listTasksDueToday,
   omitPastInstances,
   taskCollection,
@@ -123,4 +124,24 @@ test("omitting past instances keeps a series' current instance and a done one-of
     { title: "One-off", ...DONE },
   ].map(buildTask);
   expect(listTitles(omitPastInstances(tasks))).toEqual(["Current", "One-off"]);
+});
+
+describe("a chore that has awaited approval since yesterday", () => {
+  const tasks = [
+    {
+      title: "Waiting",
+      dueAt: "2027-03-09",
+      status: "awaiting_approval",
+      completedAt: "2027-03-09T15:00:00.000Z",
+    },
+    { title: "Open", dueAt: TODAY },
+  ].map(buildTask);
+
+  test("is left out of the adults' list for today", () => {
+    expect(listTitles(listTasksDueToday(tasks, TODAY, TIME_ZONE))).toEqual(["Open"]);
+  });
+
+  test("comes last in the child's list", () => {
+    expect(listTitles(listChildTasksForToday(tasks, TODAY, TIME_ZONE))).toEqual(["Open", "Waiting"]);
+  });
 });

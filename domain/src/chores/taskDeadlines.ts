@@ -41,24 +41,37 @@ export function sortTasksByDeadline(tasks: readonly Task[], timeZone: string): T
     .map(({ task }) => task);
 }
 
-/** Whether the task is outstanding, awaits approval, or was completed `today`. All others are history. */
-export function isTaskCurrent(task: Task, today: Day, timeZone: string): boolean {
-  if (isTaskOutstanding(task) || task.status === "awaiting_approval") return true;
+function isOutstandingOrCompletedToday(task: Task, today: Day, timeZone: string): boolean {
+  if (isTaskOutstanding(task)) return true;
   return (
     task.completedAt !== null && Date.parse(task.completedAt) > getDayEndMs(addDays(today, -1), timeZone)
   );
 }
 
-/** Lists the tasks that are overdue or due today, earliest first, including those already ticked today. */
+/** Whether the task is outstanding, awaits approval, or was completed `today`. All others are history. */
+export function isTaskCurrent(task: Task, today: Day, timeZone: string): boolean {
+  return task.status === "awaiting_approval" || isOutstandingOrCompletedToday(task, today, timeZone);
+}
+
+/**
+ * Lists the tasks that are overdue or due today, earliest first, including those already ticked today.
+ * What has awaited approval since an earlier day is left to the approval queue.
+ */
 export function listTasksDueToday(tasks: readonly Task[], today: Day, timeZone: string): Task[] {
-  const isListed = (task: Task) => isTaskCurrent(task, today, timeZone) && isTaskDueBy(task, today, timeZone);
+  const isListed = (task: Task) =>
+    isOutstandingOrCompletedToday(task, today, timeZone) && isTaskDueBy(task, today, timeZone);
   return sortTasksByDeadline(tasks.filter(isListed), timeZone);
 }
 
-/** Like `listTasksDueToday`, plus undated tasks and those that an adult has sent back. */
+/**
+ * Like `listTasksDueToday`, plus undated tasks and those that an adult has sent back.
+ * What has awaited approval since an earlier day comes last.
+ */
 export function listChildTasksForToday(tasks: readonly Task[], today: Day, timeZone: string): Task[] {
   const isListed = (task: Task) =>
     isTaskCurrent(task, today, timeZone) &&
     (task.dueAt === null || task.status !== "open" || isTaskDueBy(task, today, timeZone));
-  return sortTasksByDeadline(tasks.filter(isListed), timeZone);
+  const isForToday = (task: Task) => isOutstandingOrCompletedToday(task, today, timeZone);
+  const listedTasks = sortTasksByDeadline(tasks.filter(isListed), timeZone);
+  return [...listedTasks.filter(isForToday), ...listedTasks.filter((task) => !isForToday(task))];
 }

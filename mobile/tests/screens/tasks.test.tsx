@@ -51,6 +51,22 @@ test("a weekly chore that is dated today starts on its chosen weekday", async ()
   );
 });
 
+test("a new chore that is also for a sibling creates one task for each child", async () => {
+  const sibling = await parent.post("/members", { displayName: "Sam" });
+  await renderApp(parent);
+  await userEvent.press(await screen.findByText("Add task"));
+  await userEvent.paste(await screen.findByLabelText("Title"), "Make bed");
+  await userEvent.press(screen.getByRole("radio", { name: "Mia" }));
+  await userEvent.press(await screen.findByRole("checkbox", { name: "Sam" }));
+  await userEvent.press(screen.getByText("Save"));
+  await waitFor(async () =>
+    expect((await parent.get("/tasks")).items).toMatchObject([
+      { assigneeId: child.member.id },
+      { assigneeId: sibling.id },
+    ]),
+  );
+});
+
 test("a past instance offers the current one in place of a delete that would end the series", async () => {
   const task = await parent.post("/tasks", { title: "Dishes", repeat: "daily" });
   await parent.post(`/tasks/${task.id}/skip`);

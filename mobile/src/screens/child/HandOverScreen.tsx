@@ -34,7 +34,7 @@ export function HandOverScreen({ route }: ScreenProps<"HandOver">) {
         control={form.control}
         name="pin"
         label={currentMember.hasPin ? "Your PIN" : `Choose a ${PIN_DIGIT_COUNT}-digit PIN`}
-        hint="You'll need it to get back to your own view."
+        hint="You'll need it, and a connection, to get back to your own view."
         autoFocus
       />
       {child.hasPin && (

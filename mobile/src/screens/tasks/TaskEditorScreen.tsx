@@ -1,7 +1,12 @@
-import { taskCollection } from "@wrenhouse/domain";
+import { taskCollection, type TaskFields } from "@wrenhouse/domain";
+import type { RecordFormProps } from "../../components/form/FormScreen";
 import { RecordEditor } from "../../components/form/RecordEditor";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 import { TaskForm } from "./TaskForm";
+
+function NewTaskForm(props: RecordFormProps<TaskFields>) {
+  return <TaskForm {...props} allowsCopies />;
+}
 
 export function TaskEditorScreen({ route }: ScreenProps<"TaskEditor">) {
   const { taskId, dueAt = null } = route.params;
@@ -10,7 +15,7 @@ export function TaskEditorScreen({ route }: ScreenProps<"TaskEditor">) {
       collection={taskCollection}
       recordId={taskId}
       noun="task"
-      Form={TaskForm}
+      Form={taskId === undefined ? NewTaskForm : TaskForm}
       newRecordValues={{ dueAt }}
     />
   );

@@ -1,11 +1,14 @@
 import {
   alignDueAtToWeekdays,
   formatDayOrInstant,
+  isAdult,
+  memberIdsSchema,
   taskCollection,
   type TaskFields,
   type TaskSchedule,
 } from "@wrenhouse/domain";
 import { useWatch } from "react-hook-form";
+import { z } from "zod";
 import { MultipleChoiceField, SingleChoiceField } from "../../components/form/ChoiceFields";
 import { FormScreen, type RecordFormProps } from "../../components/form/FormScreen";
 import { OptionalDateField } from "../../components/form/OptionalDateField";
@@ -29,6 +32,9 @@ const BLANK_TASK: TaskFields = {
   requiresApproval: false,
 };
 
+/** `siblingIds` are the other children who each get a task with the same fields. */
+const taskFormSchema = z.intersection(taskCollection.fieldsSchema, z.object({ siblingIds: memberIdsSchema }));
+
 function clearHiddenFields(fields: TaskFields): TaskFields {
   return {
     ...fields,
@@ -37,7 +43,12 @@ function clearHiddenFields(fields: TaskFields): TaskFields {
   };
 }
 
-export function TaskForm({ frame, initialValues, onSubmit }: RecordFormProps<TaskFields>) {
+interface Props extends RecordFormProps<TaskFields> {
+  /** Offers a child's task to the other children too. `onSubmit` is then called once for each assignee. */
+  allowsCopies?: boolean;
+}
+
+export function TaskForm({ frame, initialValues, onSubmit, allowsCopies }: Props) {
   const { family, members } = useHousehold();
   const today = useToday();
   const memberOptions = useMemberOptions();
@@ -49,14 +60,28 @@ export function TaskForm({ frame, initialValues, onSubmit }: RecordFormProps<Tas
     return hasNewWeekdays ? alignDueAtToWeekdays(schedule, family.timeZone) : schedule.dueAt;
   }
 
-  const form = useSchemaForm(taskCollection.fieldsSchema, defaultValues, (fields) =>
-    onSubmit({ ...clearHiddenFields(fields), dueAt: resolveDueAt(fields) }),
-  );
+  function listSiblingOptions({ assigneeId, rotation }: Pick<TaskFields, "assigneeId" | "rotation">) {
+    const childIds = members.filter((member) => !isAdult(member)).map(({ id }) => id);
+    const isForOneChild = rotation.length === 0 && childIds.some((id) => id === assigneeId);
+    if (!allowsCopies || !isForOneChild) return [];
+    return memberOptions.filter(({ value }) => childIds.includes(value) && value !== assigneeId);
+  }
+
+  async function saveTasks({ siblingIds, ...values }: z.output<typeof taskFormSchema>) {
+    const fields = { ...clearHiddenFields(values), dueAt: resolveDueAt(values) };
+    await onSubmit(fields);
+    for (const { value: assigneeId } of listSiblingOptions(values)) {
+      if (siblingIds.includes(assigneeId)) await onSubmit({ ...fields, assigneeId });
+    }
+  }
+
+  const form = useSchemaForm(taskFormSchema, { ...defaultValues, siblingIds: [] }, saveTasks);
   const { control } = form;
-  const [dueAt, repeat, weekdays, rotation] = useWatch({
+  const [assigneeId, dueAt, repeat, weekdays, rotation] = useWatch({
     control,
-    name: ["dueAt", "repeat", "weekdays", "rotation"],
+    name: ["assigneeId", "dueAt", "repeat", "weekdays", "rotation"],
   });
+  const siblingOptions = listSiblingOptions({ assigneeId, rotation });
 
   function getDueHint(): string | undefined {
     if (repeat === "none") return undefined;
@@ -77,6 +102,15 @@ export function TaskForm({ frame, initialValues, onSubmit }: RecordFormProps<Tas
         label="For"
         options={[...memberOptions, { value: null, label: UNASSIGNED_LABEL }]}
       />
+      {siblingOptions.length > 0 && (
+        <MultipleChoiceField
+          control={control}
+          name="siblingIds"
+          label="Also for"
+          hint="Each child gets their own."
+          options={siblingOptions}
+        />
+      )}
       <OptionalDateField control={control} name="dueAt" label="Due" hint={getDueHint()} allowsTime />
       <SingleChoiceField control={control} name="repeat" label="Repeat" options={REPEAT_OPTIONS} />
       {repeat === "weekly" && <WeekdaysField control={control} name="weekdays" label="On" />}
