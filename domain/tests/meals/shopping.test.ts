@@ -115,6 +115,10 @@ describe("the rows of the list", () => {
     expect(formatRows(items)).toEqual(["Eggs 11"]);
   });
 
+  test("two single items read as a plural", () => {
+    expect(formatRows([buildItem("1 onion", THIS_WEEK), buildItem("1 onion")])).toEqual(["onions 2"]);
+  });
+
   test("an item of a week that is over is listed last, and is not summed", () => {
     const items = [buildItem("2 eggs", "2027-02-28"), buildItem("4 eggs", THIS_WEEK)];
     expect(groupOpenItemsByAisle(items, [], THIS_WEEK)).toMatchObject([

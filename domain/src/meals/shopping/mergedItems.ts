@@ -1,4 +1,5 @@
 // Each week's plan, and each phone that was offline, stores its own item. The shopper sees their sum.
+import pluralize from "pluralize";
 import { compareStrings, groupBy } from "../../records";
 import { addDays, type Day } from "../../time";
 import { isMeasureUnit } from "../ingredients/units";
@@ -10,7 +11,7 @@ import { getMergeKey, isOpenItem, type ShoppingItem } from "./shoppingItem";
 /** Takes the place of an aisle for what was planned for a week that is over. */
 export const EARLIER_WEEKS_TITLE = "Left from earlier weeks";
 
-/** One row of the list. Apart from `qty` and `fromRecipeIds`, its fields are those of its first part. */
+/** One row of the list. It has the `id` of its first part, and the `qty` and `fromRecipeIds` of all. */
 export interface MergedItem extends ShoppingItem {
   parts: [ShoppingItem, ...ShoppingItem[]];
 }
@@ -36,15 +37,23 @@ function compareByName(left: ShoppingItem, right: ShoppingItem): number {
   );
 }
 
+function mergeParts(parts: MergedItem["parts"]): MergedItem {
+  const [firstPart] = parts;
+  const qty = sumQuantities(parts.map(getPurchaseQty));
+  const becomesPlural = firstPart.unit === null && getPurchaseQty(firstPart) === 1 && qty !== 1;
+  return {
+    ...firstPart,
+    name: becomesPlural ? pluralize.plural(firstPart.name) : firstPart.name,
+    qty,
+    fromRecipeIds: [...new Set(parts.flatMap((part) => part.fromRecipeIds))],
+    parts,
+  };
+}
+
 /** Sums the items that share a name and a unit, and sorts the result by name. */
 export function mergeShoppingItems(items: readonly ShoppingItem[]): MergedItem[] {
   return [...groupBy([...items].sort(compareUnplannedFirst), getMergeKey).values()]
-    .map((parts) => ({
-      ...parts[0],
-      qty: sumQuantities(parts.map(getPurchaseQty)),
-      fromRecipeIds: [...new Set(parts.flatMap((part) => part.fromRecipeIds))],
-      parts,
-    }))
+    .map(mergeParts)
     .sort(compareByName);
 }
 
