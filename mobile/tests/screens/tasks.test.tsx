@@ -81,6 +81,15 @@ test("a past instance offers the current one in place of a delete that would end
   expect(await screen.findByLabelText("Delete task")).toBeOnTheScreen();
 });
 
+test("Today lists the adults' tasks and the reminders above the children's chores", async () => {
+  await parent.post("/tasks", { title: "Make bed", dueAt: "2027-03-10", assigneeId: child.member.id });
+  await parent.post("/tasks", { title: "Pay rent", dueAt: "2027-03-10" });
+  await parent.post("/reminders", { title: "Call the plumber" });
+  await renderApp(parent);
+  const listLabels = () => screen.getAllByRole("checkbox").map(({ props }) => props.accessibilityLabel);
+  await waitFor(() => expect(listLabels()).toEqual(["Pay rent", "Call the plumber", "Make bed"]));
+});
+
 test("a reminder is checked off from Today", async () => {
   await parent.post("/reminders", { title: "Call the plumber" });
   await renderApp(parent);

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import {
   createDayRange,
   eventCollection,
+  isAdult,
   listTasksDueToday,
   reminderCollection,
   taskCollection,
@@ -53,6 +54,7 @@ function EmptyDay() {
   );
 }
 
+/** Children's chores come last, because a few a day for each child would push the rest out of view. */
 function ToDoSection({
   tasks,
   reminders,
@@ -61,21 +63,25 @@ function ToDoSection({
   reminders: readonly ScheduledReminder[];
 }) {
   const navigation = useNavigation();
+  const { members } = useHousehold();
+  const isChore = (task: Task) => members.some((member) => member.id === task.assigneeId && !isAdult(member));
+  const adultTasks = tasks.filter((task) => !isChore(task)).slice(0, MAX_TASK_ROWS);
+  const chores = tasks.filter(isChore).slice(0, MAX_TASK_ROWS - adultTasks.length);
+  const renderTask = (task: Task) => <TaskRow key={task.id} task={task} hidesDay />;
   return (
     <Section title="To do">
       <ListCard>
-        {tasks.slice(0, MAX_TASK_ROWS).map((task) => (
-          <TaskRow key={task.id} task={task} hidesDay />
+        {adultTasks.map(renderTask)}
+        {reminders.map((reminder) => (
+          <ReminderRow key={reminder.id} reminder={reminder} />
         ))}
+        {chores.map(renderTask)}
         {tasks.length > MAX_TASK_ROWS && (
           <ListRow
             title={`${tasks.length - MAX_TASK_ROWS} more in Tasks`}
             onPress={() => navigation.navigate("Tabs", { screen: "Tasks" })}
           />
         )}
-        {reminders.map((reminder) => (
-          <ReminderRow key={reminder.id} reminder={reminder} />
-        ))}
       </ListCard>
     </Section>
   );
