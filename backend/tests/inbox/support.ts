@@ -2,7 +2,8 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { DateTime } from "luxon";
 import { findFreePort } from "../../../dev/freePort";
 import { createDnsStandIn, LOOPBACK_SPF_RECORD } from "../../../dev/standIns/inbox/dnsStandIn";
-import { composeForward, deliverEmail } from "../../../dev/standIns/inbox/mailSender";
+import { composeForward } from "../../../dev/standIns/inbox/forwards";
+import { deliverEmail } from "../../../dev/standIns/inbox/mailSender";
 import { TEST_NOW, TEST_TIME_ZONE } from "../support/testServer";
 
 const POLL_INTERVAL_MS = 20;

@@ -88,6 +88,11 @@ describe("replies", () => {
     expect(await summarizeEmail(message)).toEqual(["Picnic @ 03-27 12:00"]);
   });
 
+  test("a reply with only a new time keeps the day and title that it quotes", async () => {
+    const message = composeMessage(`Make it 1 pm instead.\n\n${QUOTE}`, "text/plain", "Re: Hi");
+    expect(await summarizeEmail(message)).toEqual(["Picnic @ 03-20 13:00"]);
+  });
+
   test("a reply with no date accepts the one that it quotes", async () => {
     expect(await summarizeEmail(composeMessage(`Lovely!\n\n${QUOTE}`, "text/plain", "Re: Hi"))).toEqual([
       "Picnic @ 03-20 12:00",
@@ -164,6 +169,13 @@ test("a note keeps the event that precedes its instruction", async () => {
 test("an email with only a subject is read", async () => {
   expect(await summarizeEmail(composeMessage("", "text/plain", "Vet May 3 at 4"))).toEqual([
     "Vet @ 05-03 16:00",
+  ]);
+});
+
+test("the days of a list take the month above them", async () => {
+  expect(await summarizeEmail(composeMessage("April\n6 - Book swap\n\nMay\n4 - Sports day"))).toEqual([
+    "Book swap @ 04-06 00:00",
+    "Sports day @ 05-04 00:00",
   ]);
 });
 

@@ -63,6 +63,12 @@ test.each([
   ],
   ["a subject that could be a verb", "Retakes are April 9.", "Retakes | 04-09"],
   ["a numbered entry", "Week 3 | July 12-16 | Clay Creatures", "Week 3 Clay Creatures | 07-12"],
+  [
+    "a verb alone",
+    "We'll serve at the soup kitchen on April 9 at 9 am.",
+    "Serve at the soup kitchen | 04-09 09:00",
+  ],
+  ["a time in words", "The recital is on April 9 at ten o'clock.", "Recital | 04-09 10:00"],
   ["a closure", "Remember that there is no school on April 9.", "No school | 04-09"],
 ])("an event is read from %s", (_name, text, expected) => {
   expect(summarizeText(text)).toEqual([`event | ${expected}`]);
@@ -72,12 +78,16 @@ test.each([
   ["Please send in a shoebox by March 19.", "Send in a shoebox | 03-19"],
   ["Consent forms are due on March 19.", "Return consent forms | 03-19"],
   ["Amount due: $41.10\nDue date: 3/19/2027", "Pay Hill Water bill ($41.10) | 03-19"],
-  ["Your parking permit ends on March 19. Please renew the permit by then.", "Renew the permit | 03-19"],
+  ["Your parking permit ends on March 19. Please renew the permit by then.", "Renew parking permit | 03-19"],
   ["Pupils have until March 19 to hand in the poster.", "Hand in the poster | 03-19"],
   ["Your museum pass expires on March 19.", "Renew museum pass | 03-19"],
   ["Team jerseys need to be back by March 19.", "Return team jerseys | 03-19"],
   ["I need consent slips back no later than March 19.", "Send consent slips | 03-19"],
   ["There's a $12 locker fee, due March 19.", "Pay $12 locker fee | 03-19"],
+  ["Waivers must be signed prior to March 19.", "Sign waivers | 03-19"],
+  ["Every swimmer must have a medical card by March 19.", "Have a medical card | 03-19"],
+  ["I still need shirt sizes. Get those to me by March 19.", "Get shirt sizes to me | 03-19"],
+  ["Your pool pass is valid through March 19.", "Renew pool pass | 03-19"],
   ["Could you bring a spare jumper?", "Bring a spare jumper"],
 ])("a task is read from %j", (text, expected) => {
   expect(summarizeText(text, { senderName: "Hill Water" })).toEqual([`task | ${expected}`]);
@@ -89,6 +99,8 @@ test.each([
   ["a receipt", "Order date: March 10, 2027\nWe received your payment of $20 today."],
   ["an advert", "Garden party on March 20! 30% off with free shipping."],
   ["an automatic payment", "Your payment is due March 20 and will be automatically charged."],
+  ["the sender's promise", "The refund will be available by March 20."],
+  ["a thank-you", "Thanks for coming to the picnic on Saturday."],
   ["a condition", "If it rains, the game will be on March 20."],
 ])("%s gives nothing", (_name, text) => {
   expect(summarizeText(text)).toEqual([]);
@@ -141,6 +153,13 @@ test("two mentions of one event give the one with the time", () => {
   expect(summarizeText("Bingo night is April 9!\n\nSee you at bingo night on April 9 at 6 pm.")).toEqual([
     "event | Bingo night | 04-09 18:00",
   ]);
+});
+
+test.each([
+  ["the following Thursday", "2027-04-29"],
+  ["on the 27th", "2027-04-27"],
+])("'%s' counts from the date before it", (phrase, expected) => {
+  expect(readText(`The retreat is on April 24. The rehearsal is ${phrase}.`)[1].payload.start).toBe(expected);
 });
 
 test("a finding quotes only its own sentence", () => {

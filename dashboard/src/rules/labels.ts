@@ -6,6 +6,7 @@ import {
   formatTimeRange,
   getDayOf,
   getSpanDays,
+  hasEnded,
   HOUR_MS,
   isDay,
   MINUTE_MS,
@@ -40,10 +41,6 @@ export function formatEventTime(
     return detail === "range" ? formatTimeRange(event, regional) : formatTime(event.start, regional);
   if (day === firstDay) return `From ${formatTime(event.start, regional)}`;
   return day === lastDay ? `Until ${formatTime(event.end, regional)}` : "All day";
-}
-
-export function hasEnded({ end }: TimeSpan, now: string): boolean {
-  return !isDay(end) && end <= now;
 }
 
 /** Returns "in 25 min" during the hour before a timed event, and "now" while it runs. */

@@ -27,6 +27,11 @@ function isDayFirstLocale(locale: string): boolean {
   return getDateFormatter(locale, { month: "numeric", day: "numeric" }).formatToParts(0)[0]?.type === "day";
 }
 
+/** Rejects "in 99999 years", and reference numbers that look like dates. */
+function isPlausibleYear(year: number): boolean {
+  return year >= 1900 && year < 2200;
+}
+
 function toDay(components: ParsedComponents): Day | undefined {
   const [year, month, day] = (["year", "month", "day"] as const).map(
     (unit) => components.get(unit) ?? undefined,
@@ -79,6 +84,13 @@ function readResult(result: ParsedResult, text: string, context: DateContext): D
   };
 }
 
+/** The "26-Apr" of "Mar 26-Apr 2" starts inside one date and ends inside another. */
+function straddlesOthers(part: DatePart, parts: DatePart[]): boolean {
+  const isInsidePart = (index: number) =>
+    parts.some((other) => other.startIndex < index && index < other.endIndex);
+  return isInsidePart(part.startIndex) && isInsidePart(part.endIndex);
+}
+
 /** Finds calendar dates ("Mar. 13th", "3/13", "22-26 March") and offsets from now ("in 20 minutes"). */
 export const findChronoDates: PartFinder = (text, context) => {
   const { Chrono, en } = getChronoNode();
@@ -89,8 +101,10 @@ export const findChronoDates: PartFinder = (text, context) => {
   const getLength = (part: DatePart) => part.endIndex - part.startIndex;
   const longestFirst = chrono
     .parse(text, { instant: new Date(context.referenceMs), timezone: offset })
+    .filter(({ start }) => isPlausibleYear(start.get("year") ?? 0))
     .map((result) => readResult(result, text, context))
     .filter(({ when }) => when.day)
+    .filter((part, _, parts) => !straddlesOthers(part, parts))
     .sort((left, right) => getLength(right) - getLength(left) || right.startIndex - left.startIndex);
   return longestFirst.reduce<DatePart[]>((kept, part) => {
     const overlaps = kept.some(

@@ -52,7 +52,7 @@ function readWeekday({ name = "", before, after }: MatchGroups, { today }: DateC
   if (modifier === "last")
     return { day: findNextWeekday(addDays(today, -7), weekday), daySource: "relative", weekday };
   const day = modifier === "next" ? getDayInWeek(today, 1, weekday) : findNextWeekday(today, weekday);
-  return { day, daySource: "weekday", weekday };
+  return { day, daySource: "weekday", weekday, hasWeek: modifier !== undefined };
 }
 
 function readDayOfMonth({ date }: MatchGroups, { today }: DateContext): When | null {
@@ -119,7 +119,7 @@ export const DESCRIBED_DAY_FINDERS = [
 ];
 
 /** "Next ", "this coming ", "next week on ". */
-const WEEK_PREFIX = pattern`(?<before>this|next|last) (?:coming |week,? (?:on )?)?`;
+const WEEK_PREFIX = pattern`(?<before>this|next|last) (?:(?:up)?coming |week,? (?:on )?)?|(?<=\b(?:on|the|for) )(?:up)?coming `;
 /** " of next week". */
 const WEEK_SUFFIX = pattern` (?:of )?(?<after>this|next) week\b`;
 /** Unlike "sat" and "sun", these abbreviations are no other word. */
@@ -140,5 +140,6 @@ export const NAMED_DAY_FINDERS = [
     ({ modifier = "", unit }, { today }) => readPeriod(unit, WEEK_OFFSETS[modifier] ?? 0, today),
   ),
   createPartFinder(pattern`\bthe ${ORDINAL_DATE}`, readDayOfMonth),
+  createPartFinder(pattern`(?<=\b(?:on|by|before) )${ORDINAL_DATE}(?= to | that |\W*$)`, readDayOfMonth),
   createPartFinder(pattern`\b${ORDINAL_DATE}`, readDayOfMonth, { isAmbiguous: true }),
 ];

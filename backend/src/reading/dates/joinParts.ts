@@ -1,4 +1,6 @@
+import { addDays, getDayOfMonth, getWeekday } from "@wrenhouse/domain";
 import { pattern, toAlternation } from "../text";
+import { findNextDate } from "./calendarDays";
 import type { DatePart } from "./dateParts";
 import { joinDayRange } from "./dayRanges";
 import { mergeWhens, type When } from "./when";
@@ -40,6 +42,14 @@ const joinDays: JoinRule = (left, right, text) =>
 const joinWeekdays: JoinRule = (left, right, text) =>
   left.when.weekday && right.when.weekday ? joinDays(left, right, text) : null;
 
+/** "Saturday the 17th" is next month's if only that one is a Saturday. */
+function matchStatedWeekday(when: When): When {
+  const { day, daySource, weekday } = when;
+  if (!day || daySource !== "dayOfMonth" || getWeekday(day) === weekday) return when;
+  const followingDay = findNextDate(addDays(day, 1), getDayOfMonth(day));
+  return followingDay && getWeekday(followingDay) === weekday ? { ...when, day: followingDay } : when;
+}
+
 const joinComplements: JoinRule = (left, right, text) => {
   const gap = getGap(left, right, text);
   if (!ADJACENT_GAP.test(gap) || (left.when.time && right.when.time)) return null;
@@ -55,7 +65,7 @@ const joinComplements: JoinRule = (left, right, text) => {
       : isDate(right.when) || left.when.day === right.when.day;
     if (!namesSameDay) return null;
   }
-  return mergeWhens([left.when, right.when]);
+  return matchStatedWeekday(mergeWhens([left.when, right.when]));
 };
 
 function applyRule(parts: DatePart[], rule: JoinRule, text: string): DatePart[] {

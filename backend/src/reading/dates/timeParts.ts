@@ -9,14 +9,14 @@ const COUNTED_NOUN = toAlternation(`
   points?, pts, stars?, dollars?, bucks, pounds?, euros?, percent, years?, months?, weeks?, days?, hours?, minutes?,
   people, kids, guests, times, things, miles?`);
 /** The "Elm Street" of "12 Elm Street". */
-const STREET_NAME = pattern`(?!(?:at|on|in|for|to) )(?:\w+ ){1,2}${toAlternation(STREET_TYPES)}`;
+const STREET_NAME = pattern`(?:(?!(?:at|on|in|for|to|and|i|we|you|can|will) )\w+ ){1,2}${toAlternation(STREET_TYPES)}`;
 /** What continues the number in "5%", "5.25" or "5-year". */
 const NUMBER_CONTINUATION = pattern`[\w%/]|[.,:]\d|-[a-z]`;
 const NOT_A_QUANTITY = pattern`(?!${NUMBER_CONTINUATION}| (?:${COUNTED_NOUN}|${STREET_NAME})\b)`;
 const NUMBER_START = pattern`(?<![\w$£€#/]|\d[.:])`;
 const HOUR = pattern`(?<hour>\d{1,2})`;
-/** " pm", "a.m.", or the "p" of "5:30p". */
-const MERIDIEM = pattern`(?<meridiem> ?[ap](?:\. ?m\b\.?|m\b)|(?<=:\d\d)[ap]\b)`;
+/** " pm", "a.m.", or the single letter of "5:30p" and "8a-12p". */
+const MERIDIEM = pattern`(?<meridiem> ?[ap](?:\. ?m\b\.?|m\b)|(?<=:\d\d|\d[ap]? ?- ?\d\d?)[ap]\b|[ap](?= ?- ?[\d:]{1,5}[ap]\b))`;
 
 const ZONES_BY_NAME: Record<string, string> = {
   "e[sd]?t|eastern": "America/New_York",
@@ -77,7 +77,7 @@ export const BARE_HOUR_FINDERS = [
 ];
 
 export const findDurations = createPartFinder(
-  pattern`\b(?:for|lasts?|lasting) (?:about )?(?<count>\d+(?:\.\d+)?|an?) ?(?<unit>h(?:ou)?rs?|min(?:ute)?s?)\b`,
+  pattern`\b(?:for|lasts?|lasting) (?:about )?(?<count>\d{1,4}(?:\.\d\d?)?|an?) ?(?<unit>h(?:ou)?rs?|min(?:ute)?s?)\b`,
   ({ count, unit }) => ({
     durationMinutes: Math.round((Number(count) || 1) * (unit?.startsWith("h") ? 60 : 1)),
   }),

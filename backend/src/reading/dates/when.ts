@@ -21,6 +21,8 @@ export interface When {
   /** The inclusive end of a range of days, or of a repeat. */
   lastDay?: Day;
   hasYear?: boolean;
+  /** Whether a weekday came with "this" or "next". */
+  hasWeek?: boolean;
   /** The stated ISO weekday, which may disagree with a stated date. */
   weekday?: number;
   time?: ClockTime;

@@ -1,6 +1,5 @@
 import type { Attachment } from "postal-mime";
-import { pattern } from "../text";
-import { cleanLine } from "./characters";
+import { cleanLine, pattern } from "../text";
 import { hasDatedEvent } from "./invitations";
 
 const MAX_ATTACHMENT_MEGABYTES = 10;

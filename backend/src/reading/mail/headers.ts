@@ -1,5 +1,5 @@
 import PostalMime from "postal-mime";
-import { cleanLine } from "./characters";
+import { cleanLine } from "../text";
 
 const MAX_HEADER_BYTES = 64 * 1024;
 

@@ -1,6 +1,6 @@
 import { Parser } from "htmlparser2";
 import type { TextBlock } from "../prose/textBlock";
-import { cleanLine } from "./characters";
+import { cleanLine } from "../text";
 
 const MAX_HTML_LENGTH = 1_000_000;
 const MAX_DEPTH = 2000;

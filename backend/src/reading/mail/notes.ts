@@ -1,4 +1,5 @@
 import { addDays, formatDay, type Day } from "@wrenhouse/domain";
+import { convertNumberWords } from "../dates";
 import { listProseFindings, type Finding } from "../prose";
 import { getFindingDate } from "../prose/duplicates";
 import { readProposals } from "../speech/proposals/readProposals";
@@ -23,7 +24,7 @@ export function toReminderNote(message: EmailMessage): EmailMessage | undefined 
 
 /** Writes "the day before" or "2 weeks before" as a date. */
 function replaceLeadTime(instruction: string, eventDay: Day): string {
-  return instruction.replace(LEAD_TIME, (_, count: string, unit: string) => {
+  return convertNumberWords(instruction).replace(LEAD_TIME, (_, count: string, unit: string) => {
     const dayCount = (Number(count) || 1) * (unit.toLowerCase() === "week" ? 7 : 1);
     return `on ${formatDay(addDays(eventDay, -dayCount), "en-US", "monthAndDay")}`;
   });

@@ -1,5 +1,5 @@
 import type { TextBlock } from "../prose/textBlock";
-import { cleanCharacters, cleanLine } from "./characters";
+import { cleanCharacters, cleanLine } from "../text";
 
 // Mail programs wrap plain text at a column in this range.
 const MIN_WRAP_COLUMN = 66;
@@ -9,10 +9,21 @@ const QUOTE_PREFIX = /^[> ]+/;
 const LINK_TARGET = /<(https?|mailto|tel):[^<>]*>/g;
 const EMPHASIS = /(?<!\S)\*(\w[^*]*)\*/g;
 const CELL_SEPARATOR = /\s*[\t|]\s*| {3,}|(?<![.!?:,]) {2}/;
+const WIDE_GAP = / {2,}/g;
+const DRAWN_SEPARATOR = /[\t|]/;
+/** A sentence's end, or a gap before a word that starts no cell. */
+const PROSE_SIGN = /\p{L}{2}[.!?]$| {2}(?!vs|at |noon|due|bye|home|away)\p{Ll}/u;
 const BULLET_OR_LABEL = /^([-*•] |[A-Z][\w&/ -]{1,20}:(\s|$)|[-_=]{3})/;
 const LEADING_NUMBER = /^\d+[.)] /;
 const LEADING_DATE =
   /^((mon|tue|wed|thu|fri|sat|sun)\w*\W+)?([a-z]{3,9}\.? \d|\d{1,2}(\/|\w{0,2} [a-z]{3}))/i;
+
+/** Spaces divide a line into cells only in a table, which has other such lines nearby. Elsewhere they are a slip. */
+function collapseStraySpaces(line: string, index: number, lines: string[]): string {
+  const isRow = (each: string) => CELL_SEPARATOR.test(each) && !PROSE_SIGN.test(each);
+  const isInTable = isRow(line) && lines.slice(Math.max(0, index - 2), index + 3).filter(isRow).length > 1;
+  return isInTable || DRAWN_SEPARATOR.test(line) ? line : line.replace(WIDE_GAP, " ");
+}
 
 /** Whether `line` continues `previousLines` only because its first word did not fit before the wrap column. */
 function isWrappedLine(previousLines: string[], line: string): boolean {
@@ -36,8 +47,11 @@ function unwrapLines(lines: string[]): string[] {
 }
 
 export function parsePlainTextBody(body: string): TextBlock[] {
-  const wrappedLines = cleanCharacters(body).split(/\r?\n/);
-  const lines = unwrapLines(wrappedLines.map((line) => line.replace(QUOTE_PREFIX, "").trim()));
+  const wrappedLines = cleanCharacters(body)
+    .replace(/ {4,}/g, "   ")
+    .split(/\r\n?|\n/)
+    .map((line) => line.replace(QUOTE_PREFIX, "").trim());
+  const lines = unwrapLines(wrappedLines.map(collapseStraySpaces));
   return lines.flatMap((markedLine, index) => {
     const line = markedLine.replace(LINK_TARGET, "").replace(EMPHASIS, "$1").trim();
     if (line === "") return [];

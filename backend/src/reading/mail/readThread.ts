@@ -1,13 +1,19 @@
-import { instantSchema } from "@wrenhouse/domain";
+import { formatDay, getDayOf, instantSchema } from "@wrenhouse/domain";
 import { findDatePhrases, resolveWhen } from "../dates";
 import { listProseFindings, type Finding } from "../prose";
-import type { ReadingContext } from "../text";
+import { getFindingDate } from "../prose/duplicates";
+import { readProposals } from "../speech/proposals/readProposals";
+import { pattern, toAlternation, type ReadingContext } from "../text";
+import { STARTS_WITH_TASK_VERB } from "../vocabulary";
 import type { EmailMessage, EmailThread } from "./emailContent";
+import { completeMonthLists } from "./monthLists";
 import { readNote, toReminderNote } from "./notes";
 
 const NOON = { hour: 12, minute: 0, isExact: true };
 /** A reply and the two messages before it. Older ones are mostly superseded. */
 const MAX_MESSAGES_READ = 3;
+const MAX_SHORT_REPLY_LENGTH = 500;
+const NEW_TIME_CUE = pattern`\b${toAlternation("make it, instead, say, we do, about, works, better, move, push")}\b`;
 
 function parseSentInstant(dateText: string, context: ReadingContext): string | undefined {
   const when = findDatePhrases(dateText, context).find((phrase) => phrase.when.hasYear)?.when;
@@ -29,20 +35,45 @@ function readMessage(message: EmailMessage, context: ReadingContext, memberIds: 
   const reminderNote = toReminderNote(message);
   if (reminderNote) return readNote(reminderNote, context);
 
-  const { subject, senderName, blocks } = message;
+  const { subject, senderName } = message;
+  const blocks = completeMonthLists(message.blocks);
   const source = { topic: subject, senderName, memberIds };
   const findings = listProseFindings(blocks, context, source);
   const isDateOnlyInSubject =
     findDatePhrases(subject, context).length > 0 &&
     !findings.some(({ payload }) => payload.start ?? payload.dueAt);
-  return isDateOnlyInSubject ? listProseFindings([{ text: subject }, ...blocks], context, source) : findings;
+  if (!isDateOnlyInSubject) return findings;
+  return STARTS_WITH_TASK_VERB.test(subject)
+    ? readProposals(subject, context)
+    : listProseFindings([{ text: subject }, ...blocks], context, source);
+}
+
+/** Gives `reply` the title of the event that it quotes, and that event's day if it changes only the time. */
+function completeReply(reply: EmailMessage, quotedEvent: Finding, context: ReadingContext): EmailMessage {
+  const subject = String(quotedEvent.payload.title);
+  const text = reply.blocks
+    .map((block) => block.text)
+    .join(" ")
+    .slice(0, MAX_SHORT_REPLY_LENGTH);
+  const [phrase, ...otherPhrases] = findDatePhrases(text, context);
+  if (!phrase?.when.time || phrase.when.day || otherPhrases.length > 0 || !NEW_TIME_CUE.test(text))
+    return { ...reply, subject };
+  const day = getDayOf(getFindingDate(quotedEvent), context.timeZone);
+  return {
+    ...reply,
+    subject,
+    blocks: [{ text: `${formatDay(day, "en-US", "monthAndDay")} at ${phrase.text}` }],
+  };
 }
 
 /** The latest message that names a date has the last word. A bare "See you then!" defers to what it quotes. */
 export function readThread(thread: EmailThread, context: ReadingContext, memberIds: string[]): Finding[] {
-  for (const message of thread.slice(0, MAX_MESSAGES_READ)) {
-    const findings = readMessage(message, getMessageContext(message, context), memberIds);
-    if (findings.length > 0) return findings;
-  }
-  return [];
+  return thread.slice(0, MAX_MESSAGES_READ).reduceRight<Finding[]>((quotedFindings, message) => {
+    const messageContext = getMessageContext(message, context);
+    const [quotedEvent, ...otherEvents] = quotedFindings.filter(({ kind }) => kind === "event");
+    const completed =
+      quotedEvent && otherEvents.length === 0 ? completeReply(message, quotedEvent, messageContext) : message;
+    const findings = readMessage(completed, messageContext, memberIds);
+    return findings.some(getFindingDate) || quotedFindings.length === 0 ? findings : quotedFindings;
+  }, []);
 }

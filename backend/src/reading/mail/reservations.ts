@@ -23,6 +23,9 @@ const ADDRESS_PATHS = ["reservationFor.location", "location", "reservationFor"].
   `${path}.address`,
 ]);
 
+/** luxon also accepts a lone year, a week date or a time, none of which dates a booking. */
+const ISO_CALENDAR_DATE = /^2\d{3}-\d\d-\d\d/;
+
 const TITLE_PREFIXES: Partial<Record<string, string>> = {
   FoodEstablishmentReservation: "Reservation at",
   LodgingReservation: "Stay at",
@@ -42,7 +45,7 @@ function findString(item: unknown, paths: string[]): string | undefined {
 
 function parseDate(text: string | undefined, { timeZone }: ReadingContext): string | undefined {
   const dateTime = DateTime.fromISO(text ?? "", { zone: timeZone });
-  if (!text || !dateTime.isValid) return undefined;
+  if (!text || !ISO_CALENDAR_DATE.test(text) || !dateTime.isValid) return undefined;
   return isDay(text) ? text : toInstant(dateTime.toMillis());
 }
 

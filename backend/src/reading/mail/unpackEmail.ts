@@ -1,7 +1,7 @@
 import PostalMime, { type Email } from "postal-mime";
 import type { TextBlock } from "../prose/textBlock";
+import { cleanCharacters, cleanLine } from "../text";
 import { classifyAttachments, type AttachedFile } from "./attachments";
-import { cleanCharacters, cleanLine } from "./characters";
 import type { EmailContent } from "./emailContent";
 import { splitForwards } from "./forwards";
 import { parseHtmlBody } from "./htmlBlocks";

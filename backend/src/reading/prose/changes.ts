@@ -1,12 +1,12 @@
-import type { When } from "../dates";
-import { pattern, toAlternation } from "../text";
+import { findDatePhrases, mergeWhens, type DatePhrase, type When } from "../dates";
+import { pattern, toAlternation, type ReadingContext } from "../text";
 import { EVENT_NOUNS } from "../vocabulary";
 import { getPrecedingWords, type Token } from "./tokens";
 
 const CHANGE_CUE = pattern`\b${toAlternation(`
   moved?, moves, moving, reschedul(?:ed|ing), postponed?, postponing, changed, pushed, pushing, switched,
   shifted, bumped, delayed, relocated, instead, rather than, (?:is|are|will) now, now (?:starts|begins|at|on),
-  originally, new (?:date|time|location), (?:we'll|will) make (?:it|this|that) up`)}\b`;
+  originally, new (?:date|time|location), (?:(?:we'll|will) make|making) (?:it|this|that) up`)}\b`;
 
 const OCCURRENCE_VERB = toAlternation("held, hold, run, meet, tak\\w+ place, happen, go\\w* ahead");
 const CANCELLATION_CUE = pattern`\b${toAlternation(`
@@ -57,20 +57,25 @@ export function isPostponement(text: string): boolean {
   return hasUnconditionalCue(text, POSTPONEMENT_CUE);
 }
 
+function readRangeEnds({ text, when }: DatePhrase, context: ReadingContext): [When, When] | undefined {
+  const { day, lastDay, time, endTime } = when;
+  if (!lastDay) return endTime && !day ? [{ time }, { time: endTime }] : undefined;
+  const readWhen = (half: string) => mergeWhens(findDatePhrases(half, context).map((phrase) => phrase.when));
+  const splitIndex = text.search(/ to /i);
+  const [first, last] = [readWhen(text.slice(0, splitIndex)), readWhen(text.slice(splitIndex))];
+  return [first, last.daySource === "date" ? last : { ...last, day: lastDay, daySource: "date" }];
+}
+
 /**
  * In "moved from 4 to 5" and "moved from May 3 to May 10", what was read as a range is an old and a new
  * value.
  */
-export function splitMovedRange(tokens: Token[]): Token[] {
+export function splitMovedRange(tokens: Token[], context: ReadingContext): Token[] {
   return tokens.flatMap((token) => {
     const { date } = token;
-    if (!date || !MOVED_FROM.test(getPrecedingWords(tokens, token, 4))) return token;
-    const { lastDay, endTime, ...oldWhen } = date.when;
-    if (!lastDay && (!endTime || oldWhen.day)) return token;
-    const newWhen: When = {
-      ...(lastDay && { day: lastDay, daySource: "date" }),
-      ...(endTime && { time: endTime }),
-    };
+    const ends = date && MOVED_FROM.test(getPrecedingWords(tokens, token, 4)) && readRangeEnds(date, context);
+    if (!ends) return token;
+    const [oldWhen, newWhen] = ends;
     return [
       { ...token, date: { ...date, when: oldWhen } },
       { ...token, word: "to", date: undefined },

@@ -10,6 +10,7 @@ import { isFragment, type Statement } from "./statements";
 import { extractTopic } from "./topics";
 
 const MAX_HEADING_WORDS = 9;
+const MAX_TOPIC_PREFIX_WORDS = 6;
 /** A nearby line must score above this to be a better title than the topic. */
 const TOPIC_SCORE = 3.5;
 const UNSPECIFIC_WORDS = createWordSet(
@@ -60,18 +61,26 @@ export function listContextTitles({ statement, before, document }: Passage): str
 /** Completes a missing or generic title from the text around it: "Class" becomes "Beginner Judo class". */
 export function completeTitle(ownTitle: string, contextTitles: string[], document: ProseDocument): string {
   if (OPPONENT.test(ownTitle)) return cleanTitle(`${document.topic || "Game"} ${ownTitle}`);
+  if (/^with /i.test(ownTitle))
+    return cleanTitle(`${completeTitle("", contextTitles, document).replace(/ with .*/, "")} ${ownTitle}`);
   if (!isGenericTitle(ownTitle, document)) return cleanTitle(ownTitle);
   const specificTitles = contextTitles.filter((title) => !isGenericTitle(title, document));
-  const noun = foldText(ownTitle).replace(/^.* |s$/g, "");
+  const statedTitle = ownTitle || (contextTitles.slice(0, 1).find(namesEvent) ?? "");
+  const noun = foldText(statedTitle).replace(/^.* |s$/g, "");
   const fullerTitle = specificTitles.find((title) => foldText(title).includes(noun));
   if (fullerTitle) return cleanTitle(fullerTitle);
   const qualifier = specificTitles[0] ?? document.senderName;
-  return cleanTitle([qualifier, cleanTitle(ownTitle || (contextTitles[0] ?? ""))].filter(Boolean).join(": "));
+  return cleanTitle(
+    [qualifier, cleanTitle(statedTitle || (contextTitles[0] ?? ""))].filter(Boolean).join(": "),
+  );
 }
 
 /** For the only event of a text, whose topic may say more than its sentence did. */
 export function addTopicToTitle(title: string, document: ProseDocument): string {
   const { topic } = document;
+  // The sentence repeats a name, of which the title is only the last noun phrase: "Bike to School Day".
+  if (topic.endsWith(title) && document.statements.some(({ text }) => text.includes(topic))) return topic;
+  if (splitWords(topic).length > MAX_TOPIC_PREFIX_WORDS) return title;
   const hasSpecificName = splitWords(title).some(
     ({ text, folded }, index) => isSpecificEventNoun(folded) || (index > 0 && /^\p{Lu}/u.test(text)),
   );

@@ -37,11 +37,16 @@ function isRepetition(left: Finding, right: Finding, timeZone: string): boolean 
   return leftDate === rightDate && (haveSameMembers || haveSimilarTitles(left, right));
 }
 
-/** Keeps the earlier mention, unless only the later one has a time. */
+/** Keeps the earlier mention, unless only the later one has a time. A task takes the fuller title. */
 function mergeMentions(earlier: Finding, later: Finding): Finding {
   const isLaterFuller = isDay(getFindingDate(earlier)) && !isDay(getFindingDate(later));
   const [main, other] = isLaterFuller ? [later, earlier] : [earlier, later];
-  if (main.kind !== "event") return main;
+  if (main.kind !== "event") {
+    const title = [main, other]
+      .map(({ payload }) => String(payload.title))
+      .sort((left, right) => right.length - left.length)[0];
+    return { ...main, payload: { ...main.payload, title } };
+  }
   const location = main.payload.location ?? other.payload.location;
   const memberIds = [...new Set([main.payload.memberIds ?? [], other.payload.memberIds ?? []].flat())];
   return {

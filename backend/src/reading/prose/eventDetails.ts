@@ -5,13 +5,15 @@ import { PRELIMINARY_TIME_CUE } from "../vocabulary";
 import { isPlaceLine, listNounPhrases, listPlaces } from "./nounPhrases";
 import type { Passage } from "./passage";
 import { hasDay, isFragment, isRangeEnd, type Statement } from "./statements";
-import { getPrecedingWords, type Token } from "./tokens";
+import { getPrecedingWords, joinTokens, type Token } from "./tokens";
 
 const CUE_WORD_COUNT = 6;
 const START_TIME_CUE = pattern`\b(?:starts?|begins?|kick-?off|for an?|for the)(?: \w+){0,2}$`;
 const ENDING_WORD = toAlternation(`
   until, till, ends?, ending, finish\\w*, return\\w*, back, pick-? ?up, wraps? up, over by, done`);
 const END_TIME_CUE = pattern`\b${ENDING_WORD}\b`;
+/** What is left of "at our place". */
+const SENDERS_HOME = /^(?:house|place)\b/;
 
 function getWhen(tokens: Token[], token: Token): When {
   const when = token.date?.when ?? {};
@@ -74,15 +76,21 @@ function readOwnLocation({ tokens, fields }: Statement): string {
 }
 
 export function findLocation(passage: Passage): string | null {
-  const { statement, before } = passage;
+  const { statement, before, document } = passage;
   const details = listDetailStatements(passage);
-  const introduction = before.slice(0, 2).filter((each) => !isFragment(each));
+  const isAboutOtherDay = ({ paragraphIndex }: Statement) =>
+    paragraphIndex !== statement.paragraphIndex &&
+    document.statements.some((other) => other.paragraphIndex === paragraphIndex && other.tokens.some(hasDay));
+  const introduction = before.slice(0, 2).filter((each) => !isFragment(each) && !isAboutOtherDay(each));
+  const undatedTokens = statement.tokens.filter(({ date }) => !date);
   const candidates = [
     readOwnLocation(statement),
     ...[...details, ...before.slice(0, 1)].map(({ fields }) => fields.location),
     ...details.map((each) => (isPlaceLine(each.tokens) ? each.text : readOwnLocation(each))),
     ...introduction.map(readOwnLocation),
+    isPlaceLine(undatedTokens) ? joinTokens(undatedTokens) : "",
   ];
   const location = candidates.find(Boolean);
-  return location ? capitalize(location.slice(0, MAX_TITLE_LENGTH)) : null;
+  const owner = document.senderName && SENDERS_HOME.test(location ?? "") ? `${document.senderName}'s ` : "";
+  return location ? capitalize(`${owner}${location}`.slice(0, MAX_TITLE_LENGTH)) : null;
 }

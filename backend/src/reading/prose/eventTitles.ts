@@ -1,8 +1,10 @@
 import { findMemberMentions } from "../names";
 import { hasWord, pattern, toAlternation } from "../text";
-import { MESSAGE_WORDS } from "../vocabulary";
+import { MESSAGE_WORDS, PLACE_NOUNS } from "../vocabulary";
+import { isChange } from "./changes";
 import { findDestination, listNounPhrases, listPlaces, hasEventNoun } from "./nounPhrases";
 import type { ProseDocument } from "./passage";
+import { readPredicateTitle } from "./predicateTitles";
 import { readSentenceTitle } from "./sentenceTitles";
 import { isFragment, removeReasonClause, type Statement } from "./statements";
 import { joinTokens, splitRuns, type Token } from "./tokens";
@@ -14,12 +16,16 @@ const DURATION_UNIT = pattern`^(?:min|minute|hr|hour)s?$`;
 const ENTRY_NUMBER = pattern`^(?:week|session|day|round) \d+$`;
 const CLOSURE = pattern`\bno school\b|\b(?:is|are|be) closed\b`;
 const SIGN_UP_OPENING = pattern`\b(registration|sign-?ups?|enroll?ment|booking)(?: \S+){0,6} opens?\b`;
+const HOME_GAME = pattern`\b(?:vs|versus)\b`;
 export const OPPONENT = pattern`^(?:vs?\.?|versus|at|@) `;
 
 /** The words of a list line other than its date, its place and who it is for. */
-function readFragmentTitle(tokens: Token[], { context }: ProseDocument): string {
-  const placeTokens = listPlaces(listNounPhrases(tokens)).flatMap((place) =>
-    place.governor === "to" ? [] : place.tokens,
+function readFragmentTitle(tokens: Token[], { context, text: documentText }: ProseDocument): string {
+  const phrases = listNounPhrases(tokens);
+  // Among lines that say "vs Owls", "at Foxes" names the host of an away game.
+  const opponent = HOME_GAME.test(documentText) ? phrases[0] : undefined;
+  const placeTokens = listPlaces(phrases).flatMap((place) =>
+    place.governor === "to" || place === opponent ? [] : place.tokens,
   );
   const isInformative = ({ role, word, text }: Token) =>
     role !== "function" &&
@@ -50,12 +56,18 @@ function readClosureTitle({ text, tokens }: Statement, { senderName }: ProseDocu
 function readProseTitle({ text, tokens }: Statement, document: ProseDocument): string {
   const title = readSentenceTitle(removeReasonClause(tokens), document);
   const signUpNoun = SIGN_UP_OPENING.exec(text)?.[1];
-  if (signUpNoun)
-    return title.includes(signUpNoun)
-      ? `${title} opens`
-      : `${signUpNoun} opens for ${title || document.topic}`;
+  if (signUpNoun) {
+    const subject = title.replace(/ opens$/, "") || document.topic;
+    return subject.includes(signUpNoun) ? `${subject} opens` : `${signUpNoun} opens for ${subject}`;
+  }
+  if (title !== "") return title;
   const destination = findDestination(tokens);
-  return title === "" && destination ? `${destination.text} trip` : title;
+  if (destination) return `${destination.text} trip`;
+  // With no time and no place, "prices will rise on May 1" is news and not a plan.
+  const isPlan = tokens.some(
+    ({ date, word }) => date?.when.time ?? (word === "at" || hasWord(PLACE_NOUNS, word)),
+  );
+  return isPlan && !isChange(text) ? readPredicateTitle(removeReasonClause(tokens)) : "";
 }
 
 /** Returns the title that `statement` itself gives, or "". */

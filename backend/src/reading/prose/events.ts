@@ -1,5 +1,5 @@
 import { buildEventPayload, listDateWarnings, resolveWhen, type When } from "../dates";
-import { getReferenceDay, hasWord, pattern, toAlternation } from "../text";
+import { containsWord, getReferenceDay, pattern, toAlternation } from "../text";
 import { PAYMENT_NOUNS } from "../vocabulary";
 import { isCancellation, isChange, isPostponement, listOldDates, splitMovedRange } from "./changes";
 import { completeTitle, listContextTitles } from "./contextTitles";
@@ -19,14 +19,15 @@ const INVITATION_PHRASE = toAlternation(`
 const INVITATION_CUE = pattern`\b${INVITATION_PHRASE}\b`;
 const LIMIT_PREPOSITION = pattern`^(?:until|through|thru|after|since)$`;
 const PROPER_NAME = /^\p{Lu}\S* \p{Lu}/u;
-const CANCELLATION_WORDS = /^no |\b(is |are )?(cancell?ed|postponed|moved|rescheduled)\b.*/gi;
+const CANCELLATION_WORDS =
+  /^(?:.* )?no |\b(?:is |are )?(?:cancell?ed|postponed|moved|rescheduled)\b.*| back$/gi;
 
 /** A date alone does not make an event: the vaguer the date, the more the statement itself must say. */
 function describesEvent({ statement, document }: Passage, when: When, ownTitle: string): boolean {
   const isToday = when.day === getReferenceDay(document.context);
   const isNamedEvent = ownTitle !== "" && (hasEventNoun(statement.tokens) || /school|closed/i.test(ownTitle));
   if (NOT_AN_EVENT.test(statement.text) || NOT_AN_EVENT.test(ownTitle)) return false;
-  if (!isNamedEvent && statement.tokens.some(({ word }) => hasWord(PAYMENT_NOUNS, word))) return false;
+  if (!isNamedEvent && !when.endTime && containsWord(statement.text, PAYMENT_NOUNS)) return false;
   if (!when.day || when.daySource === "period") return when.repeat !== undefined && when.time !== undefined;
   if (isToday) return when.time !== undefined && (isNamedEvent || when.daySource === "relative");
   if (when.time) return true;
@@ -45,9 +46,13 @@ function describesEvent({ statement, document }: Passage, when: When, ownTitle: 
 }
 
 /** Separates what a statement says about an event's new date from what it says about the old one. */
-function readSchedule({ statement }: Passage): { when: When; action?: "change" | "cancel"; previous?: When } {
+function readSchedule({ statement, document }: Passage): {
+  when: When;
+  action?: "change" | "cancel";
+  previous?: When;
+} {
   const { text } = statement;
-  const tokens = splitMovedRange(statement.tokens);
+  const tokens = splitMovedRange(statement.tokens, document.context);
   const oldDates = isChange(text) ? listOldDates(tokens) : [];
   const when = combineDates([{ tokens }], (token) => !oldDates.includes(token));
   const previous = combineDates([{ tokens }], (token) => oldDates.includes(token));
@@ -70,13 +75,18 @@ export function readEvent(passage: Passage, previousEvent: Finding | undefined):
   const { statement, before, document } = passage;
   const { context } = document;
   const schedule = readSchedule(passage);
-  const statedTitle = readOwnTitle(statement, document);
-  const ownTitle = schedule.action ? statedTitle.replace(CANCELLATION_WORDS, "").trim() : statedTitle;
+  const removeUpdateWords = (text: string) =>
+    schedule.action ? text.replace(CANCELLATION_WORDS, "").trim() : text;
+  const ownTitle = removeUpdateWords(readOwnTitle(statement, document));
 
   const continuesPrevious =
     previousEvent && (previousEvent.update ?? (ownTitle === "" && before.length === 0));
   const inheritedTitles = continuesPrevious ? [String(previousEvent.payload.title)] : [];
-  const title = completeTitle(ownTitle, [...inheritedTitles, ...listContextTitles(passage)], document);
+  const title = completeTitle(
+    ownTitle,
+    [...inheritedTitles, ...listContextTitles(passage).map(removeUpdateWords)],
+    document,
+  );
   const when = completeWhen(schedule.when, title, passage);
   const isReplacementDate =
     schedule.action === "change" && previousEvent?.update?.action === "cancel" && when.daySource === "date";

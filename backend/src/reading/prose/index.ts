@@ -1,10 +1,12 @@
 import type { Proposal } from "@wrenhouse/domain";
 import type { ReadingContext } from "../text";
+import { isAdvertisement } from "./advertisements";
+import { anchorPartialDays } from "./anchoredDates";
 import { mergeFindings } from "./duplicates";
 import { readEvent } from "./events";
 import { addTopicToTitle } from "./contextTitles";
 import { findChildIds, type Finding, type Passage, type ProseDocument, type ProseSource } from "./passage";
-import { isAdvertisement, isRelevant } from "./relevance";
+import { isRelevant } from "./relevance";
 import { applySharedDates, isUndatedSeries } from "./sharedDates";
 import { hasDay, splitStatements, type Statement } from "./statements";
 import { isRequest, isTask, readTask } from "./tasks";
@@ -102,7 +104,7 @@ export function listProseFindings(
   if (isAdvertisement(text)) return [];
 
   const statements = applySharedDates(
-    splitStatements(blocks, context).filter((statement) => isRelevant(statement, context)),
+    anchorPartialDays(splitStatements(blocks, context)).filter((statement) => isRelevant(statement, context)),
   );
   const passages = listPassages({
     text,

@@ -7,7 +7,7 @@ const LABELS = {
     check in`),
   weekday: createWordSet("day, days, day time, days times, meets, schedule"),
   time: createWordSet(
-    "time, times, start time, start, kickoff, kick off, tip off, first pitch, arrival window, time slot, slot",
+    "time, times, start time, start, kickoff, kick off, tip off, first pitch, window, arrival window, time slot, slot",
   ),
   endTime: createWordSet("end time, end, ends, end date, check out"),
   due: createWordSet("due, due date, date due, due by, due on, pay by, deadline"),
@@ -71,7 +71,8 @@ function labelTableRows(blocks: TextBlock[]): FieldBlock[] {
       if (name && cells[index]) fields[name] = [fields[name], cells[index]].filter(Boolean).join(", ");
     }
     fields.title ??= cells.find(
-      (cell, index) => !columns[index] && /^\D{4,}$/.test(cell) && !HOME_OR_AWAY.test(cell),
+      (cell, index) =>
+        !columns[index] && /^\D{4,}$|\p{L}{4} \p{L}{2}/u.test(cell) && !HOME_OR_AWAY.test(cell),
     );
     // A short row, such as "Apr 24 | Bye", does not follow the columns.
     return cells.length < columns.length - 1 ? block : { ...block, fields, isAttached: false };
@@ -82,7 +83,9 @@ function labelTableRows(blocks: TextBlock[]): FieldBlock[] {
 function readLabel({ text, cells }: TextBlock): { name: FieldName | undefined; value: string } | undefined {
   const filledCells = cells?.filter(Boolean);
   const [label, value = ""] =
-    filledCells?.length === 2 ? filledCells : (LABELLED_LINE.exec(text)?.slice(1) ?? [text]);
+    filledCells?.length === 2 && !/: ./.test(filledCells[0] ?? "")
+      ? filledCells
+      : (LABELLED_LINE.exec(text)?.slice(1) ?? [text]);
   const name = findFieldName(label ?? "");
   return name || (value && !/\d/.test(text)) ? { name, value } : undefined;
 }

@@ -8,6 +8,8 @@ export interface NounPhrase {
   tokens: Token[];
   /** The word that governs the phrase, such as a preposition or verb; "" at the start of a clause. */
   governor: string;
+  /** Whether the phrase has a preposition and "the" between a date and itself: "at 5 in the annex". */
+  followsDate: boolean;
 }
 
 const ARTICLES = createWordSet("a, an, the, my, our, your, his, her, their, this, next, upcoming");
@@ -15,7 +17,7 @@ const PLACE_PREPOSITIONS = createWordSet("at, in, @, inside, outside, behind");
 const DIRECTION_PREPOSITIONS = createWordSet("on, via, visit, visiting");
 const INVITATION_VERB = toAlternation(`
   (?:invit\\w+|welcome)(?: \\w+){0,2} to, join(?: \\w+){1,3} for, register\\w* for, signed up for,
-  enrolled in, attend, host\\w*, holding, having`);
+  enrolled in, attend, host\\w*, hold, holding, having`);
 const INVITATION = pattern`\b${INVITATION_VERB}$`;
 /** Stands for "invited to", "join us for" and the like, whose object is the event itself. */
 export const INVITATION_GOVERNOR = "invited to";
@@ -36,14 +38,15 @@ function findGovernor(tokens: Token[], phraseIndex: number): string {
 }
 
 export function listNounPhrases(tokens: Token[]): NounPhrase[] {
-  return splitRuns(tokens, ({ role }) => role === "content").map((phraseTokens) => ({
-    text: joinTokens(phraseTokens),
-    tokens: phraseTokens,
-    governor: findGovernor(
-      tokens,
-      tokens.findIndex((token) => token === phraseTokens[0]),
-    ),
-  }));
+  return splitRuns(tokens, ({ role }) => role === "content").map((phraseTokens) => {
+    const index = tokens.findIndex((token) => token === phraseTokens[0]);
+    return {
+      text: joinTokens(phraseTokens),
+      tokens: phraseTokens,
+      governor: findGovernor(tokens, index),
+      followsDate: tokens[index - 1]?.word === "the" && tokens[index - 3]?.date !== undefined,
+    };
+  });
 }
 
 export function hasEventNoun(tokens: Token[]): boolean {
@@ -64,9 +67,13 @@ function isProperName({ tokens }: NounPhrase): boolean {
 
 function isPlace(phrase: NounPhrase, isFirstPhrase: boolean): boolean {
   const { tokens, governor } = phrase;
-  if (PLACE_PREPOSITIONS.has(governor)) return namesPlace(phrase) || isProperName(phrase);
+  if (PLACE_PREPOSITIONS.has(governor))
+    return namesPlace(phrase) || isProperName(phrase) || (phrase.followsDate && !hasEventNoun(tokens));
   if (governor === "to")
-    return namesPlace(phrase) || (isProperName(phrase) && !tokens.at(-1)?.tags.has("Person"));
+    return (
+      namesPlace(phrase) ||
+      (isProperName(phrase) && !tokens.at(-1)?.tags.has("Person") && !tokens[0]?.tags.has("Infinitive"))
+    );
   return (DIRECTION_PREPOSITIONS.has(governor) || (governor === "" && !isFirstPhrase)) && namesPlace(phrase);
 }
 

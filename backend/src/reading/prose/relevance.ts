@@ -1,7 +1,9 @@
 import { countDaysBetween } from "@wrenhouse/domain";
 import { MAX_DAYS_AHEAD } from "../dates";
-import { getReferenceDay, pattern, toAlternation, toGlobal, type ReadingContext } from "../text";
+import { getReferenceDay, pattern, toAlternation, type ReadingContext } from "../text";
 import { SCHEDULING_VERBS } from "../vocabulary";
+import { WEEKDAY } from "../dates/calendarDays";
+import { SALES_PHRASE } from "./advertisements";
 import { isCancellation, isChange } from "./changes";
 import { hasDay, type Statement } from "./statements";
 import { joinTokens, type Token } from "./tokens";
@@ -22,34 +24,20 @@ const RECORD_DATE_KIND = toAlternation(`
   order, statement, invoice, bill, billing, issue, purchase, transaction, birth, rain, notice, read, original,
   previous, old`);
 const RECORD_DATE = toAlternation(`
-  ${RECORD_DATE_KIND} date, date of birth, dob,
+  ${RECORD_DATE_KIND} date, (?:original|previous|old) time:, date of birth, dob,
   (?:billing|service|statement|policy|coverage) (?:period|cycle|term), last (?:updated|payment|visit), issued,
   printed, dated, posted on, as of, week of, volume \\d+, issue \\d+, estimated delivery, has shipped,
   (?:to|will) ship, ^arriving, effective, meter read\\w*, next (?:bill|statement)`);
-const PROMOTION = toAlternation(`
-  \\d+% off, \\d+ off, shop now, shop the, buy now, free shipping, promo code, (?:use|with) code, coupon,
-  sale ends, flash sale, offer (?:valid|ends|expires), limited time, while supplies last, clearance, deals?,
-  save up to, new arrivals, watch now, upgrade (?:now|today|by), months? free, free trial, special offer,
-  exclusive, bonus points, buy one`);
 
 const OPENING_HOURS_CUE = pattern`\b${OPENING_HOURS}(?!\w)`;
-const BOILERPLATE = pattern`©|\b(?:${FOOTER}|${RECORD_DATE}|${PROMOTION})(?!\w)`;
+const BOILERPLATE = pattern`©|\b(?:${FOOTER}|${RECORD_DATE})(?!\w)|${SALES_PHRASE}`;
 const POLICY_TOPIC = toAlternation("late fees?, late charges?, cancellations, refunds?, returns");
 const TERMS_AND_CONDITIONS = pattern`^(?:\w+ )?${POLICY_TOPIC}\b|free cancellation`;
-/** Sales language that a real announcement can have too. */
-const WEAK_PROMOTION = toAlternation(`
-  order now, buy tickets, save \\d+, (?:just|only|from) [$£€]\\d+, hurry, terms apply, offer, promotions?,
-  discounts?, savings`);
-const PROMOTION_CUE = pattern`\b(?:${PROMOTION}|${WEAK_PROMOTION})\b`;
-const MAX_LENGTH_PER_PROMOTION_CUE = 300;
+/** "Thanks for coming on Saturday" and "Great game on Saturday" look back, although they have no tense. */
+const PRAISE = pattern`^(?:thanks?\b.* for \w+ing|great|good job|well done|congratulations|what an?)\b[^,;]*$`;
+const BARE_WEEKDAY = pattern`^${WEEKDAY}(?:'s| \w+ing| night)?$`;
 const PRESENT_CONTRACTION = toAlternation("it's, that's, s?he's, \\w+'(?:re|ve|ll)");
 const PRESENT_AUXILIARY = pattern`^(?:is|are|am|be|been|being|has|have|will|${PRESENT_CONTRACTION})$`;
-
-/** Goes by the density of sales language, since a long school newsletter can also mention a discount. */
-export function isAdvertisement(text: string): boolean {
-  const cueCount = new Set(text.toLowerCase().match(toGlobal(PROMOTION_CUE))).size;
-  return cueCount > 1 && text.length < cueCount * MAX_LENGTH_PER_PROMOTION_CUE;
-}
 
 function isWeekdayRange({ date }: Token): boolean {
   return (
@@ -59,10 +47,9 @@ function isWeekdayRange({ date }: Token): boolean {
 
 /** Opening hours name weekdays and no calendar date. "Mon–Fri 9–5" counts even without a label. */
 function statesOpeningHours(sentence: Token[]): boolean {
-  if (sentence.some(({ date }) => date?.when.daySource === "date")) return false;
-  const weekdayTimeRanges = sentence.filter(
-    ({ date }) => date?.when.daySource === "weekday" && date.when.endTime,
-  );
+  const dates = sentence.flatMap(({ date }) => date ?? []);
+  if (dates.length === 0 || dates.some(({ when }) => when.daySource === "date")) return false;
+  const weekdayTimeRanges = dates.filter(({ when }) => when.daySource === "weekday" && when.endTime);
   const isHoursList = weekdayTimeRanges.length > 1 && sentence.every(({ role }) => role !== "verb");
   return isHoursList || sentence.some(isWeekdayRange) || OPENING_HOURS_CUE.test(joinTokens(sentence));
 }
@@ -90,6 +77,7 @@ function isPastDay(tokens: Token[], dayToken: Token, context: ReadingContext): b
   const daysAhead = countDaysBetween(getReferenceDay(context), lastDay);
   if (daysAhead < 0 || hasYear) return daysAhead < 0;
   if (COMMON_FRACTION.test(dayToken.text)) return daysAhead > MAX_DOUBTFUL_DAYS_AHEAD;
+  if (BARE_WEEKDAY.test(dayToken.text) && PRAISE.test(joinTokens(tokens))) return true;
   if (!isPastTense(tokens, dayToken)) return daysAhead > MAX_DAYS_AHEAD;
   return daySource !== "date" || daysAhead === 0 || daysAhead > MAX_DOUBTFUL_DAYS_AHEAD;
 }

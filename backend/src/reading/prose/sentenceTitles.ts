@@ -1,5 +1,5 @@
 import { createWordSet, hasWord } from "../text";
-import { MESSAGE_WORDS, SCHEDULING_VERBS } from "../vocabulary";
+import { GENERIC_EVENT_NOUNS, isSpecificEventNoun, MESSAGE_WORDS, SCHEDULING_VERBS } from "../vocabulary";
 import { measureTitleOverlap } from "./duplicates";
 import {
   INVITATION_GOVERNOR,
@@ -22,6 +22,8 @@ const OBJECT_GOVERNORS = createWordSet(
 const PEOPLE_NOUNS = createWordSet(`
   student, parent, family, families, kid, child, children, everyone, team, crew, technician, teacher, volunteer,
   friend, grader, staff, bus, door`);
+/** In "The pool opens on May 29", the event is the opening. */
+const TRANSITION_VERBS = createWordSet("opens, reopens, closes, resume, resumes, ends");
 const MIN_SCORE = 2.5;
 /** A stated time already shows that the sentence is about an event, so its name needs less evidence. */
 const MIN_SCORE_WITH_TIME = 1.5;
@@ -59,6 +61,8 @@ function scorePhrase(phrase: NounPhrase, sentence: Token[], { topic }: ProseDocu
   return sumEvidence([
     [hasEventNoun(tokens), 3],
     [hasEventNoun(tokens.slice(-1)), 1],
+    [isSpecificEventNoun(headWord), 1.5],
+    [!isCompound && hasWord(GENERIC_EVENT_NOUNS, headWord), -1.5],
     [isCompound, 0.5],
     [isCompound && OBJECT_GOVERNORS.has(governor), 1.5],
     [governor === INVITATION_GOVERNOR, 3],
@@ -87,5 +91,7 @@ export function readSentenceTitle(tokens: Token[], document: ProseDocument): str
   const isComplement =
     COMPLEMENT_PREPOSITIONS.has(next?.governor ?? "") &&
     withComplement[best.tokens.length]?.word === next?.governor;
-  return isComplement ? joinTokens(withComplement) : best.text;
+  if (isComplement) return joinTokens(withComplement);
+  const nextWord = tokens[startIndex + best.tokens.length]?.word ?? "";
+  return TRANSITION_VERBS.has(nextWord) ? `${best.text} ${nextWord}` : best.text;
 }

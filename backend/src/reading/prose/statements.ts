@@ -41,7 +41,7 @@ export function isRangeEnd(tokens: Token[], token: Token): boolean {
 /** Whether `statement` is a line such as "May 3 – Bake sale", as opposed to a sentence. */
 export function isFragment({ tokens, isTableRow }: Statement): boolean {
   const startsWithDate = tokens[0]?.date !== undefined && /[-–—:]/.test(tokens[0].separator);
-  const hasPronoun = tokens.some(isPersonalPronoun);
+  const hasPronoun = tokens.some((token) => isPersonalPronoun(token) || /^t?here's$/.test(token.word));
   return !hasPronoun && (startsWithDate || isTableRow || tokens.every(({ role }) => role !== "verb"));
 }
 
@@ -50,6 +50,7 @@ export function removeReasonClause(tokens: Token[]): Token[] {
   const reasonIndex = tokens.findIndex((_, index) =>
     REASON_CUE.test(joinTokens(tokens.slice(index, index + 2))),
   );
+  if (reasonIndex === 0) return tokens.slice(tokens.findIndex(({ endsPhrase }) => endsPhrase) + 1);
   return reasonIndex > tokens.findLastIndex(({ date }) => date) ? tokens.slice(0, reasonIndex) : tokens;
 }
 

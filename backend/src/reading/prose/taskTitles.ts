@@ -9,53 +9,47 @@ import {
   toAlternation,
 } from "../text";
 import { ACTION_VERBS, MESSAGE_WORDS, namesEvent, PAPERWORK_NOUNS, PAYMENT_NOUNS } from "../vocabulary";
+import { MONTH } from "../dates/calendarDays";
 import { listContextTitles } from "./contextTitles";
+import { listNounPhrases } from "./nounPhrases";
 import type { Passage, ProseDocument } from "./passage";
-import { joinTokens, splitRuns, type Token } from "./tokens";
+import {
+  findActionVerb,
+  findDatedClause,
+  findImperativeVerb,
+  readAction,
+  readPassiveVerb,
+  readSubject,
+} from "./taskPhrases";
+import { joinTokens, type Token } from "./tokens";
 
-const MAX_ACTION_WORDS = 10;
-const REPLY_CUE = pattern`\b(?:rsvps?|r\.s\.v\.p|regrets|respond|reply|let(?: \S+){1,3} know|head ?count)\b`;
+const REPLY_CUE = pattern`\b${toAlternation(`
+  rsvps?, r\\.s\\.v\\.p, regrets, respond, reply, let(?: \\S+){1,3} know, head ?count, get back to`)}\b`;
 const SENDER_SUBJECT = "(?:we|i)(?:'re|'ll| are| will)?(?: still| also)?";
 const NEED_VERB = toAlternation("need, missing, require, (?:have not|haven't)(?: yet)? received");
 const VOLUNTEER_OBJECT = String.raw` your help|(?: \w+){0,2} (?:volunteer|chaperone|helper|driver)s`;
 export const MISSING_ITEM_CUE = pattern`\b${SENDER_SUBJECT} ${NEED_VERB}\b(?! to|${VOLUNTEER_OBJECT})`;
 const PAPERWORK = pattern`\w (?:${[...PAPERWORK_NOUNS].join("|")})s?$`;
-const EXPIRY_CUE = pattern`\bexpires?\b`;
-const RETURN_CUE = pattern`\b(?:returned|(?:due|come|be) back)\b`;
+const EXPIRY_CUE = pattern`\b(?:expir(?:es?|ing|ation|y)|ends|lapses?|(?:valid|good) (?:through|until))\b`;
+const RETURN_CUE = pattern`\b(?:returned|(?:due|come|be|it|them) back)\b`;
 const MONEY = String.raw`[$£€]\d[\d,]*(?:\.\d\d)?`;
 const AMOUNT_LABEL = toAlternation(`
-  amount due, total due, balance due, new balance, total, bill of, payment of`);
+  amount due, amount owed, total due, balance due, new balance, total, you owe, bill of, payment of`);
 const AMOUNT_DUE = pattern`\b${AMOUNT_LABEL}\W{0,4}(?:is )?(${MONEY})`;
-const WORDS_BEFORE_ACTION = createWordSet(
-  "please, kindly, to, you, must, should, can, could, would, and, also, just, so, him, her, them, child",
-);
-const ACTION_END_WORDS = createWordSet(`
-  by, before, no, so, if, when, because, as, is, are, will, using, via, through, within, until, earliest,
-  asap`);
-const SUBJECT_END_WORDS = createWordSet(
-  "due, deadline, back, no, by, before, that, closes, close, expires, expire, ends",
-);
+const BILL_NOUN = pattern`\b(?:e?bill|invoice|statement)\b`;
+/** "Pay" adds nothing before these. */
+const ACT_OF_PAYING = pattern`\b(?:payments?|money)\b| and `;
+const OBJECT_PRONOUN = pattern`\b(?:it|them|these|those|yours|one(?= out| in|$))\b`;
+const PROPER_FIRST_WORD = pattern`^(?:${MONTH}|\S+'s)\b`;
+/** "Sam is due for a checkup" asks for an appointment. */
+export const RECALL_CUE = pattern`\b(?:is|are) (?:now )?(?:over)?due for\b`;
 const RENEWABLE_NOUNS = createWordSet(`
   card, certificate, coverage, insurance, lease, licence, license, membership, pass, passport, permit, plan,
-  policy, prescription, registration, subscription, warranty`);
-const DEADLINE_WORDS = createWordSet("date, reminder, friendly, note, later");
+  policy, prescription, registration, renewal, subscription, warranty`);
 /** Words that do not say what a task is about. */
 const VAGUE_WORDS = createWordSet(`
-  it, them, they, these, those, one, yours, following, item, form, online, here, back, in, out, off, early,
-  today, and, or, remaining, current, final, full, child, spot, order, last, day`);
-
-/** Finds a verb that is addressed to the reader. */
-export function findActionVerb(tokens: Token[]): Token | undefined {
-  return tokens.find((token, index) => {
-    if (!ACTION_VERBS.has(token.word)) return false;
-    const previous = tokens[index - 1];
-    if (previous && !previous.endsPhrase) return WORDS_BEFORE_ACTION.has(previous.word);
-    // "Order forms are due" and "Book Fair" start with a noun.
-    const followingTokens = tokens.slice(index + 1);
-    const boundary = followingTokens.find(({ role, word }) => role !== "content" && word !== "up");
-    return boundary !== undefined && boundary.role !== "verb" && boundary.word !== "due" && !token.endsPhrase;
-  });
-}
+  it, them, they, these, those, one, yours, me, following, item, form, online, here, back, in, out, off, early,
+  today, and, or, remaining, current, final, full, child, spot, order, ordering, sale, entries, submission, last, day`);
 
 function isVague(text: string, ...extraWordLists: ReadonlySet<string>[]): boolean {
   const wordLists = [VAGUE_WORDS, MESSAGE_WORDS, ...extraWordLists];
@@ -68,79 +62,105 @@ function mentionsPayment(text: string): boolean {
   return containsWord(text, PAYMENT_NOUNS);
 }
 
-/** The verb and its object: "return the signed slip". */
-function readAction(tokens: Token[], verb: Token): string {
-  const rest = tokens.slice(tokens.indexOf(verb)).slice(0, MAX_ACTION_WORDS);
-  const [action = []] = splitRuns(rest, ({ date, word }) => !date && !ACTION_END_WORDS.has(word));
-  return joinTokens(action.slice(0, action.findLastIndex(({ word }) => word !== "your") + 1));
+/** Whether `text` gives the last day of something that can be renewed. */
+export function statesExpiry(text: string): boolean {
+  return EXPIRY_CUE.test(text) && containsWord(text, RENEWABLE_NOUNS);
 }
 
-/**
- * What is due: the "Health forms" of "Health forms must be in by Friday" and of "The deadline for health
- * forms".
- */
-function readSubject(tokens: Token[]): string {
-  const isSubjectWord = ({ role, word }: Token) =>
-    role !== "verb" && role !== "date" && !SUBJECT_END_WORDS.has(word);
-  const isInformative = ({ role, word }: Token) =>
-    role === "content" && /\p{L}/u.test(word) && !DEADLINE_WORDS.has(word);
-  const runs = splitRuns(tokens, isSubjectWord).filter((run) => run.some(isInformative));
-
-  const cueIndex = tokens.findIndex(({ word }) => word !== "that" && SUBJECT_END_WORDS.has(word));
-  const verbIndex = tokens.slice(0, cueIndex).findLastIndex(({ role }) => role === "verb");
-  const predicateIndex = verbIndex < 0 ? cueIndex : verbIndex;
-  const subject =
-    runs.findLast(
-      ([first]) => first && !first.tags.has("Preposition") && tokens.indexOf(first) < predicateIndex,
-    ) ??
-    runs[0] ??
-    [];
-  return joinTokens(subject.slice(subject.findIndex(({ role }) => role === "content")));
+/** `phrase` keeps its first capital if it has others, as a name does, or starts with a month or an owner. */
+function lowerFirstLetter(phrase: string): string {
+  if (PROPER_FIRST_WORD.test(phrase)) return phrase;
+  return phrase.replace(/^\p{Lu}(?=\P{Lu}*$)/u, (letter) => letter.toLowerCase());
 }
 
+/** "Pay First Bank credit card statement ($35.00)". */
 function describeBill({ senderName, topic, text }: ProseDocument): string {
   const amount = AMOUNT_DUE.exec(text)?.[1];
   const payee = senderName || topic;
-  return `Pay ${payee}${mentionsPayment(payee) ? "" : " bill"}${amount ? ` (${amount})` : ""}`;
+  const billName = BILL_NOUN.test(topic) || mentionsPayment(topic) ? lowerFirstLetter(topic) : "bill";
+  const addedWords = billName.split(" ").filter((word) => !foldText(payee).includes(foldText(word)));
+  return `Pay ${[payee, ...addedWords].join(" ")}${amount ? ` (${amount})` : ""}`;
 }
 
 function appendTopic(title: string, topic: string): string {
   return foldText(topic).includes(foldText(title)) ? topic : `${cleanTitle(title)} for ${topic}`;
 }
 
-/** `subject` keeps its first capital only if it has others, as a name does. */
-function prependVerb(verb: string, subject: string): string {
-  return `${verb} ${subject.replace(/^\p{Lu}(?=\P{Lu}*$)/u, (letter) => letter.toLowerCase())}`;
+/** Finds what the "it" or "them" of `clause` stands for: the first thing that the words just before it name. */
+function findAntecedent({ statement, document }: Passage, clause: Token[]): string | undefined {
+  const { sentence, paragraphIndex } = statement;
+  const previous = document.statements[document.statements.indexOf(statement) - 1];
+  const earlierClauses = [
+    sentence.slice(
+      0,
+      sentence.findIndex((token) => clause.includes(token)),
+    ),
+    previous?.paragraphIndex === paragraphIndex ? previous.tokens : [],
+  ];
+  return earlierClauses
+    .flatMap(listNounPhrases)
+    .find(({ text, tokens }) => !isVague(text) && !tokens.at(-1)?.tags.has("Person"))?.text;
+}
+
+/** What a task's own words leave unsaid. */
+interface TaskSetting {
+  document: ProseDocument;
+  topic: string;
+  /** The event that a payment or a reply is for. */
+  occasion: string | undefined;
+  antecedent: string | undefined;
+}
+
+function describeAction(action: string, { document, topic, occasion, antecedent }: TaskSetting): string {
+  const object = action.replace(/^\S+/, "");
+  const isPayment = /^pay\b/i.test(action) || mentionsPayment(object);
+  if (isPayment && isVague(object, PAYMENT_NOUNS))
+    return occasion ? appendTopic(action, occasion) : describeBill(document);
+  if (!isVague(object, ACTION_VERBS)) return action;
+  return OBJECT_PRONOUN.test(action)
+    ? action.replace(OBJECT_PRONOUN, () => lowerFirstLetter(antecedent ?? topic))
+    : appendTopic(action, topic);
+}
+
+function describePayment(subject: string, { document, occasion }: TaskSetting): string {
+  const action = ACT_OF_PAYING.test(subject) ? subject : `Pay ${lowerFirstLetter(subject)}`;
+  if (!isVague(subject, PAYMENT_NOUNS)) return action;
+  return occasion ? `${action} for ${occasion}` : describeBill(document);
+}
+
+/** For a clause that names what is due, and no action. */
+function describeSubject(subject: string, clause: Token[], { topic }: TaskSetting): string {
+  if (isVague(subject)) return appendTopic(subject, topic);
+  const text = joinTokens(clause);
+  const impliedVerbs: [verb: string, isImplied: boolean][] = [
+    ["Send", MISSING_ITEM_CUE.test(text)],
+    ["Return", PAPERWORK.test(subject) || RETURN_CUE.test(text)],
+    ["Renew", statesExpiry(text)],
+  ];
+  const verb = readPassiveVerb(clause) ?? impliedVerbs.find(([, isImplied]) => isImplied)?.[0];
+  return verb ? `${verb} ${lowerFirstLetter(subject)}` : subject;
 }
 
 function describeTask(passage: Passage, eventTitle: string | undefined): string {
   const { statement, document } = passage;
-  const { tokens, text, fields } = statement;
   const [topic = eventTitle ?? document.senderName] = listContextTitles(passage).filter(
     (title) => !isVague(title),
   );
-  if (REPLY_CUE.test(text)) return `RSVP for ${eventTitle ?? topic}`;
+  if (REPLY_CUE.test(statement.text)) return `RSVP for ${eventTitle ?? topic}`;
+  if (RECALL_CUE.test(statement.text)) return joinTokens(statement.tokens.filter(({ date }) => !date));
 
-  const verb = findActionVerb(tokens);
-  if (verb && !MISSING_ITEM_CUE.test(text)) {
-    const action = readAction(tokens, verb);
-    if (!isVague(action, ACTION_VERBS)) return action;
-    if (verb.word === "pay" && !eventTitle) return describeBill(document);
-    const pronoun = /\b(it|them|these|yours)\b/i;
-    return pronoun.test(action) ? action.replace(pronoun, () => topic) : appendTopic(action, topic);
-  }
+  const clause = findDatedClause(statement.tokens);
+  const occasion = eventTitle ?? (namesEvent(topic) && !BILL_NOUN.test(document.text) ? topic : undefined);
+  const antecedent = OBJECT_PRONOUN.test(joinTokens(clause)) ? findAntecedent(passage, clause) : undefined;
+  const setting = { document, topic, occasion, antecedent };
+  const verb = findActionVerb(clause) ?? findImperativeVerb(clause);
+  if (verb && !MISSING_ITEM_CUE.test(joinTokens(clause)))
+    return describeAction(readAction(clause, verb), setting);
 
-  const subject = fields.title ?? readSubject(tokens);
-  const isPayment = subject === "" ? mentionsPayment(document.text) : mentionsPayment(subject);
-  if (isPayment && !isVague(subject, PAYMENT_NOUNS))
-    return / and /.test(subject) ? subject : `Pay ${subject}`;
-  const purpose = eventTitle ?? (namesEvent(topic) ? topic : undefined);
-  if (isPayment) return purpose ? `Pay ${subject} for ${purpose}` : describeBill(document);
-  if (MISSING_ITEM_CUE.test(text) && !isVague(subject)) return `Send ${subject}`;
-  if (PAPERWORK.test(subject) || (RETURN_CUE.test(text) && !isVague(subject)))
-    return prependVerb("Return", subject);
-  if (EXPIRY_CUE.test(text) && containsWord(subject, RENEWABLE_NOUNS)) return prependVerb("Renew", subject);
-  return isVague(subject) ? appendTopic(subject, topic) : subject;
+  const statedSubject = statement.fields.title ?? readSubject(clause);
+  const subject = isVague(statedSubject) ? (antecedent ?? statedSubject) : statedSubject;
+  const isPayment = mentionsPayment(subject || document.text) && !EXPIRY_CUE.test(statement.text);
+  return isPayment ? describePayment(subject, setting) : describeSubject(subject, clause, setting);
 }
 
 export function readTaskTitle(passage: Passage, eventTitle: string | undefined): string {

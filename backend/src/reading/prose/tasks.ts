@@ -4,8 +4,9 @@ import { PAYMENT_NOUNS } from "../vocabulary";
 import { hasEventNoun } from "./nounPhrases";
 import type { Finding, Passage } from "./passage";
 import { hasDay, isFragment, type Statement } from "./statements";
-import { findActionVerb, MISSING_ITEM_CUE, readTaskTitle } from "./taskTitles";
-import { getPrecedingWords, type Token } from "./tokens";
+import { findActionVerb, findDatedClause } from "./taskPhrases";
+import { MISSING_ITEM_CUE, readTaskTitle, RECALL_CUE, statesExpiry } from "./taskTitles";
+import { getPrecedingWords, joinTokens, type Token } from "./tokens";
 
 /** After these words, "by" sets no deadline for the reader. */
 const NON_DEADLINE_WORD = toAlternation(`
@@ -13,15 +14,17 @@ const NON_DEADLINE_WORD = toAlternation(`
   delivered, there`);
 const DEADLINE_FILLER = toAlternation("the, end of day, on");
 const DEADLINE_PREPOSITION = pattern`
-  (?<!\b${NON_DEADLINE_WORD} )\b(?:by|before|later than)(?: ${DEADLINE_FILLER})*$`;
+  (?<!\b${NON_DEADLINE_WORD} )\b(?:by|before|prior to|later than)(?: ${DEADLINE_FILLER})*$`;
 const OBLIGATION = toAlternation("must, should, needs? to, has to, have to");
 const CLOSING_NOUN = toAlternation(`
-  registration, sign-?ups?, orders?, ordering, enrollment, entries, applications, sales, store`);
+  registration, sign-?ups?, orders?, ordering, enrollment, entries, applications, sales, store, survey, voting, it`);
 const DEADLINE_CUE = pattern`\b${toAlternation(`
   due(?! to), (?:is|are) due, payable, deadline, rsvps?, overdue, (?:last|final) (?:day|chance) to, expires?,
-  cut-?off, ha(?:s|ve) until, hold (?:it|them|your \\w+) until,
+  expiration date, cut-?off, ha(?:s|ve) until, (?:hold|accept\\w*)(?: \\w+){0,4} (?:until|through),
   ${OBLIGATION} (?:come back|be (?:returned|submitted|paid|completed|\\w+ (?:in|back))),
-  ${CLOSING_NOUN}(?: \\w+){0,4} (?:closes?|ends?)`)}\b`;
+  ${CLOSING_NOUN}(?: \\w+){0,4} (?:closes?|(?<!it )ends?)`)}\b`;
+/** "Results will be posted by Friday" is the sender's promise, unless it also asks for something. */
+const PROMISE = pattern`(?:\bwill|'ll)\b(?!.*\b(?:need|needed|required?|have to|due)\b)`;
 const REQUEST_CUE = pattern`\b${toAlternation(`
   please, kindly, needs? to, forget to, remember to, sure to, (?:could|can|would) you, ask that, must,
   time to`)}\b`;
@@ -39,25 +42,32 @@ function findDeadline({ tokens }: Statement): Token | undefined {
 
 export function isRequest({ text, tokens }: Statement): boolean {
   const asksForAction = findActionVerb(tokens) !== undefined && REQUEST_CUE.test(text);
-  return (asksForAction || MISSING_ITEM_CUE.test(text)) && !COURTESY.test(text);
+  return (asksForAction || MISSING_ITEM_CUE.test(text) || RECALL_CUE.test(text)) && !COURTESY.test(text);
 }
 
 /** Whether a dated statement asks for something to be done, as opposed to announcing an event. */
 export function isTask(statement: Statement): boolean {
   const { text, tokens } = statement;
-  if (findDeadline(statement) || DEADLINE_CUE.test(text)) return true;
+  if (findDeadline(statement) || DEADLINE_CUE.test(text) || statesExpiry(text)) return true;
   if (hasEventNoun(tokens) || tokens.some(({ date }) => date?.when.time)) return false;
   if (isFragment(statement))
     return containsWord(text, PAYMENT_NOUNS) && tokens.some(({ tags }) => tags.has("Money"));
   return (tokens[0] === findActionVerb(tokens) && !tokens[1]?.tags.has("Value")) || isRequest(statement);
 }
 
+function isPromise({ tokens }: Statement): boolean {
+  const clause = findDatedClause(tokens);
+  const lead = clause.slice(0, clause.findLastIndex(hasDay));
+  const text = joinTokens(lead);
+  return PROMISE.test(text) && !DEADLINE_CUE.test(text) && !REQUEST_CUE.test(text) && !findActionVerb(lead);
+}
+
 /** `eventTitle` is the title of the event that the text is about, if it has one. */
 export function readTask(passage: Passage, eventTitle: string | undefined): Finding | undefined {
   const { statement, document } = passage;
   const { context } = document;
-  const title = readTaskTitle(passage, eventTitle);
-  if (title === "" || (title.startsWith("Pay ") && SETTLED_PAYMENT.test(document.text))) return undefined;
+  const title = isPromise(statement) ? "" : readTaskTitle(passage, eventTitle);
+  if (title === "" || (title.startsWith("Pay") && SETTLED_PAYMENT.test(document.text))) return undefined;
 
   const when: When = (findDeadline(statement) ?? statement.tokens.find(hasDay))?.date?.when ?? {};
   // A line that states the day of writing as a date is a record, such as "Payment of $40, March 9".

@@ -1,6 +1,6 @@
 import { addDays } from "@wrenhouse/domain";
 import nlp from "compromise/two";
-import { findDatePhrases, type DatePhrase } from "../dates";
+import { convertNumberWords, findDatePhrases, type DatePhrase } from "../dates";
 import { collapseSpaces, foldText, getReferenceDay, type ReadingContext } from "../text";
 import { PLACE_NOUNS } from "../vocabulary";
 import { getWordRole } from "./wordRoles";
@@ -21,9 +21,13 @@ export interface Token {
 }
 
 const DATE_PLACEHOLDER = "xdatex";
-const LOOKAHEAD_TOKENS = 4;
+const NEIGHBOUR_COUNT = 4;
 const POSSESSIVE_SUFFIX = /^['’]s\b/;
-const LIST_MARKER = /^\s*(?:\d{1,2}[.)]|[-*•·])\s+/;
+const CAPITALIZED_SENTENCE_WORD = /\b(?:IS|ARE|WAS|WILL|HAS|HAVE|PLEASE|YOU|WE|US)\b/;
+const LIST_MARKER = /^\s*(?:\(?\d{1,2}[.)]|[-*•·])\s+/;
+/** "Two until five o'clock", "ten days". Other number words stay, since they may be part of a title. */
+const SPELLED_TIME =
+  /\b(?:[a-z-]+ (?:to |until )?){1,2}(?=o'clock|[ap]\.?m\b|in the (?:morning|afternoon|evening))|\b(?:with)?in [a-z]+ (?=days|weeks)/gi;
 
 /** The period of "Elm Dr." ends a phrase, and that of "with Dr. Lee" does not. */
 function hasPhrasePunctuation({ separator, word }: Token, previous: Token | undefined): boolean {
@@ -70,7 +74,10 @@ function skipCurrentWeekday(date: DatePhrase, context: ReadingContext): DatePhra
 
 /** Splits `line` into sentences of tokens. */
 export function tokenizeSentences(line: string, context: ReadingContext): Token[][] {
-  const text = line.replace(LIST_MARKER, "");
+  // Capitals mark names, so in a sentence that is all capitals every word would pass for one.
+  const casedLine =
+    !/\p{Ll}{3}/u.test(line) && CAPITALIZED_SENTENCE_WORD.test(line) ? line.toLowerCase() : line;
+  const text = casedLine.replace(LIST_MARKER, "").replace(SPELLED_TIME, convertNumberWords);
   const dates = findDatePhrases(text, context).map((date) => skipCurrentWeekday(date, context));
   return nlp(normalizePunctuation(replaceDates(text, dates))).docs.map((terms) => {
     const tokens: Token[] = [];
@@ -100,8 +107,8 @@ export function tokenizeSentences(line: string, context: ReadingContext): Token[
       token.endsPhrase = hasPhrasePunctuation(token, tokens[index - 1]);
       token.role = getWordRole(
         token,
-        tokens[index - 1],
-        tokens.slice(index + 1, index + 1 + LOOKAHEAD_TOKENS),
+        tokens.slice(Math.max(0, index - NEIGHBOUR_COUNT), index),
+        tokens.slice(index + 1, index + 1 + NEIGHBOUR_COUNT),
       );
     }
     return tokens;

@@ -1,8 +1,8 @@
 import { findDatePhrases, removeDatePhrases } from "../dates";
 import { cleanTitle, foldText, hasWord, type ReadingContext } from "../text";
-import { MESSAGE_WORDS, namesEvent } from "../vocabulary";
+import { GENERIC_EVENT_NOUNS, MESSAGE_WORDS, namesEvent } from "../vocabulary";
 
-const REQUEST_LEAD_IN = /^(it's )?time (to|for) /i;
+const SUBJECT_FILLER = /^(it's )?time (to|for) |\(no subject\)/i;
 const TOPIC_SEPARATOR = /[:|!?()]| [-–—@] /;
 
 function trimMessageWords(text: string): string {
@@ -22,9 +22,15 @@ function trimMessageWords(text: string): string {
 export function extractTopic(text: string, context: ReadingContext): string {
   const undatedText = removeDatePhrases(text, findDatePhrases(text, context));
   const parts = undatedText
-    .replace(REQUEST_LEAD_IN, "")
+    .replace(SUBJECT_FILLER, "")
     .split(TOPIC_SEPARATOR)
     .map(trimMessageWords)
     .filter(Boolean);
-  return parts.find((part) => namesEvent(part)) ?? parts[0] ?? "";
+  return (
+    parts.find(
+      (part) => namesEvent(part) && !hasWord(GENERIC_EVENT_NOUNS, foldText(part).replace(/ \d+$/, "")),
+    ) ??
+    parts[0] ??
+    ""
+  );
 }

@@ -1,5 +1,5 @@
 import { createWordSet, hasWord } from "../text";
-import { ACTION_VERBS, isEventNoun, PAPERWORK_NOUNS, SCHEDULING_VERBS } from "../vocabulary";
+import { ACTION_VERBS, isEventNoun, PAPERWORK_NOUNS, PAYMENT_NOUNS, SCHEDULING_VERBS } from "../vocabulary";
 import type { Token } from "./tokens";
 
 const FUNCTION_TAGS = [
@@ -13,7 +13,7 @@ const FUNCTION_TAGS = [
 ];
 const FUNCTION_WORDS = createWordSet(`
   my, our, your, his, her, their, its, all, any, each, please, due, payable, there, there's, here, here's,
-  just, also, now, still, again, only, upcoming, next, following, hi, hello, dear, yes, ok, okay, sure,
+  just, also, now, still, again, only, upcoming, next, following, hi, hey, hello, dear, yes, ok, okay, sure,
   itself, instead, year's, month's, season's, vs, versus, against, @`);
 const INTERJECTIONS = createWordSet("great, perfect, lovely, wonderful, sorry, thanks, congratulations");
 const LIGHT_VERBS = createWordSet("has, have, having, hosting, holding, need, needs, works, sounds");
@@ -21,13 +21,14 @@ const WORDS_BEFORE_VERB = createWordSet(
   "please, we, i, you, they, will, we'll, i'll, let's, must, should, can, not",
 );
 const WORDS_BEFORE_NOUN = createWordSet("a, an, the, my, our, your, his, their, no, annual");
+const PERSONAL_PRONOUN = /^(?:i|we|you|he|she|it|they|me|us|him|them)(?:'|$)/;
 
 export function isCapitalized({ text }: Token): boolean {
   return /^\p{Lu}/u.test(text);
 }
 
-export function isPersonalPronoun({ tags }: Token): boolean {
-  return tags.has("Pronoun") && !tags.has("Possessive");
+export function isPersonalPronoun({ word }: Token): boolean {
+  return PERSONAL_PRONOUN.test(word);
 }
 
 function isFunctionWord({ word, tags }: Token): boolean {
@@ -60,7 +61,8 @@ function isPartOfName(token: Token, previous: Token | undefined, following: Toke
 }
 
 /** The tagger often takes nouns such as "swim", "practice" and "show" for verbs, so their neighbours decide. */
-function isVerb(token: Token, previous: Token | undefined, following: Token[]): boolean {
+function isVerb(token: Token, preceding: Token[], following: Token[]): boolean {
+  const previous = preceding.at(-1);
   const { word, tags } = token;
   const previousWord = previous && !previous.endsPhrase ? previous.word : "";
   if (WORDS_BEFORE_VERB.has(previousWord)) return tags.has("Verb") || ACTION_VERBS.has(word);
@@ -71,16 +73,22 @@ function isVerb(token: Token, previous: Token | undefined, following: Token[]): 
 
   const followsNoun = previousWord !== "" && previous?.role === "content";
   if (word === "meet") return !followsNoun;
+  // An object has no verb of its own, so the "sizes" of "I need jersey sizes" is a noun.
+  const governor = preceding.findLast(({ role }) => role !== "content")?.word ?? "";
+  if (followsNoun && word.endsWith("s") && (LIGHT_VERBS.has(governor) || ACTION_VERBS.has(governor)))
+    return false;
   // A singular noun cannot be the subject of a bare verb, so the "check" of "retainer check" is a noun.
   const isCompoundNoun =
     followsNoun &&
-    (hasWord(PAPERWORK_NOUNS, word) || (tags.has("Infinitive") && !previous.tags.has("Plural")));
+    ([PAPERWORK_NOUNS, PAYMENT_NOUNS].some((nouns) => hasWord(nouns, word)) ||
+      (tags.has("Infinitive") && !previous.tags.has("Plural")));
   const modifiesNoun = (!followsNoun || tags.has("Gerund")) && continuesNounPhrase(following);
   return tags.has("Verb") && !isEventNoun(word) && !isCompoundNoun && !modifiesNoun;
 }
 
-export function getWordRole(token: Token, previous: Token | undefined, following: Token[]): Token["role"] {
+export function getWordRole(token: Token, preceding: Token[], following: Token[]): Token["role"] {
   if (token.date) return "date";
+  const previous = preceding.at(-1);
   const isInsideName =
     previous?.role === "content" &&
     isCapitalized(previous) &&
@@ -95,5 +103,5 @@ export function getWordRole(token: Token, previous: Token | undefined, following
   const isAdverb = token.tags.has("Adverb") && token.word.endsWith("ly") && token.word !== "early";
   const isInterjection = !previous && token.endsPhrase && INTERJECTIONS.has(token.word);
   if (isFunctionWord(token) || isAdverb || isInterjection) return "function";
-  return isVerb(token, previous, following) ? "verb" : "content";
+  return isVerb(token, preceding, following) ? "verb" : "content";
 }

@@ -1,4 +1,4 @@
-import type { ReadingContext } from "../text";
+import { cleanLine, type ReadingContext } from "../text";
 import { annotateTranscript, type Clause } from "./clause";
 import { removeLeadingAside } from "./cleanUp/asides";
 import { normalizeTranscript } from "./cleanUp/normalizeTranscript";
@@ -35,7 +35,7 @@ function removeRepeatedItems(items: SpokenItem[]): SpokenItem[] {
 
 /** The built-in reader: clean up, split, classify, fill in. */
 export function readSpeech(transcript: string, context: ReadingContext): SpeechReading {
-  const normalized = normalizeTranscript(removeLeadingAside(transcript, context));
+  const normalized = normalizeTranscript(removeLeadingAside(cleanLine(transcript), context));
   const withdrawal = readWithdrawal(normalized);
   if (withdrawal) return { intents: [withdrawal], isUnsure: false };
 

@@ -1,4 +1,5 @@
-import { joinAlternatives, pattern, toAlternation } from "../text";
+import { joinAlternatives, pattern, tagWords, toAlternation } from "../text";
+import { STARTS_WITH_TASK_VERB } from "../vocabulary";
 import { DATE } from "./clause";
 import { stripCourtesies } from "./cleanUp/courtesies";
 import type { SmallTalkTopic, SpeechIntent } from "./intents";
@@ -45,6 +46,10 @@ const COMPLETION = joinAlternatives(
 const SMALL_TALK_CLAUSES: [SmallTalkTopic, RegExp][] = [
   ["help", pattern`^${HELP_REQUEST}$`],
   ["greeting", pattern`^${GREETING}$`],
+  [
+    "farewell",
+    pattern`^(?:i )?(?:have|need) to (?:go|run)(?: now)?(?:,? (?:bye|talk|see you)\b(?! to [^y]).*)?$`,
+  ],
   ["confirmation", pattern`^${CONFIRMATION}$`],
   ["other", pattern`^(?:${CLOCK_QUESTION}|${DEVICE_COMMAND})$`],
   ["completion", pattern`^${COMPLETION}$`],
@@ -71,7 +76,15 @@ export function findSmallTalk(clauseText: string): SmallTalkTopic | undefined {
   return SMALL_TALK_CLAUSES.find(([, regex]) => regex.test(clauseText))?.[0];
 }
 
+/** "Sam made his bed". */
+function reportsFinishedChore(transcript: string): boolean {
+  const [, verb, next] = tagWords(transcript);
+  const isPastChore = verb?.tags.has("PastTense") === true && STARTS_WITH_TASK_VERB.test(verb.root);
+  return isPastChore && /^(?:the|his|her|my)$/.test(next?.text ?? "");
+}
+
 /** Names the topic of a transcript in which no request was found. */
 export function findPleasantry(transcript: string): SmallTalkTopic {
-  return PLEASANTRIES.find(([, regex]) => regex.test(transcript))?.[0] ?? "other";
+  const topic = PLEASANTRIES.find(([, regex]) => regex.test(transcript))?.[0];
+  return topic ?? (reportsFinishedChore(transcript) ? "completion" : "other");
 }

@@ -1,5 +1,6 @@
 import { joinAlternatives, pattern, toAlternation, toGlobal } from "../text";
-import { DATE, POINTS, type Clause } from "./clause";
+import { TASK_VERB } from "../vocabulary";
+import { DATE, MEMBER, POINTS, type Clause } from "./clause";
 import { isBoundary, REQUEST_OPENING } from "./clauseBoundaries";
 import { stripCourtesies } from "./cleanUp/courtesies";
 
@@ -10,10 +11,18 @@ const LOOKAHEAD_BOUNDARY_COUNT = 4;
 const CONJUNCTIONS = pattern`(?:(?:oh )?${toAlternation("and, also, then, plus, but")} )+`;
 const ABBREVIATION = toAlternation("dr, mr, mrs, ms, st");
 const REQUEST_ENDING = pattern`${DATE}|${POINTS}|\b(?:list|calendar|dinner)`;
+const UNMISTAKABLE_OPENING = pattern`(?<!\b(?:to|you) )remind me (?:${DATE} )?to|(?<=\bthe \w+ )${MEMBER} ${TASK_VERB}e?s the`;
+const LINKING_WORD = toAlternation(
+  "and, or, but, so, to, for, of, about, that, with, at, in, on, is, are, not, instead, remind, it, i, we",
+);
+/** Names of up to three words, each followed by its date. */
+const DATED_ENTRIES = pattern`(?:(?:(?!${LINKING_WORD} )[a-z']+ ){1,3}${DATE} ?){1,7}`;
 const CANDIDATE_BOUNDARY = joinAlternatives(
   pattern`(?<!\b${ABBREVIATION})[.,;!?] ${CONJUNCTIONS}?`, // ". Also "
   pattern` ${CONJUNCTIONS}`, // " and then "
-  pattern`(?<=${REQUEST_ENDING}) (?=${REQUEST_OPENING}\b)`, // the space in "… on Friday remind me …"
+  pattern`(?<=${REQUEST_ENDING}) (?:so )?(?=${REQUEST_OPENING}\b)`, // the space in "… on Friday remind me …"
+  pattern` (?=${UNMISTAKABLE_OPENING}\b)`, // "… rice remind me to …"
+  pattern`(?<=${DATE}) (?=${DATED_ENTRIES}$)`, // "tacos Monday soup Tuesday"
 );
 
 /** Splits a transcript into its requests. An "and" divides only where each side stands alone. */

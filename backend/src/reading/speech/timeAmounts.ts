@@ -10,12 +10,12 @@ const MINUTES_BY_UNIT: Partial<Record<string, number>> = {
 const DIRECTION = toAlternation("back, later, forward, up, earlier, out");
 const UNIT = "(?<unit>minute|hour|day|week)s?";
 /** "Back an hour" or "30 minutes earlier". With no direction and no "by" it is a length. */
-export const TIME_AMOUNT = pattern`\b(?<before>${DIRECTION} )?(?<by>by )?(?<count>\d+|an?) ${UNIT}(?: (?<after>${DIRECTION})| long)?\b`;
+export const TIME_AMOUNT = pattern`\b(?<before>${DIRECTION} )?(?<by>by )?(?<count>\d{1,3}|an?) ${UNIT}(?: (?<after>${DIRECTION})| long)?\b`;
 
 const REMINDER_REQUEST = pattern`(?:remind|alert|notify) me|(?:with|set|add) an? (?:reminder|alert)(?: for)?`;
 const IN_ADVANCE = toAlternation("before, beforehand, ahead, earlier, in advance");
 /** "2 days before it". */
-const LEAD_TIME = pattern`(?<count>\d+|an?|the) ${UNIT} ${IN_ADVANCE}(?: it| that)?`;
+const LEAD_TIME = pattern`(?<count>\d{1,3}|an?|the) ${UNIT} ${IN_ADVANCE}(?: it| that)?`;
 const REMINDER_OFFSET = pattern`\b(?:and )?${REMINDER_REQUEST}\s${LEAD_TIME}(?=$|[,.]| and| please)`;
 
 function toMinutes({ count, unit = "" }: Partial<Record<string, string>>): number {

@@ -1,3 +1,4 @@
+export * from "./characters";
 export * from "./grammar";
 export * from "./lazyLibrary";
 export * from "./readingContext";

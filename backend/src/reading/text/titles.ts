@@ -6,7 +6,7 @@ const MAX_READ_TITLE_LENGTH = 80;
 /** Words that are left at the edge of a title once its date, place or member has been removed. */
 const LEADING_CONNECTORS = createWordSet("and, or, at, on, from, for, by, to, is, are, of, as, that");
 const TRAILING_CONNECTORS = createWordSet(`
-  and, or, at, on, from, for, by, to, is, are, of, as, the, a, an, with, until, till, before, between, will, be,
+  and, or, at, on, from, for, by, to, is, are, of, as, the, a, an, with, until, till, through, before, between, will, be,
   starting, starts, begins, beginning, this, due, around, about, my, our, but, so`);
 const MINOR_WORDS = createWordSet("a, an, and, at, by, for, in, of, on, or, the, to, vs, with");
 const ACRONYMS = createWordSet("pta, pto, ptsa, rsvp, bbq, dmv, hoa, iep, ymca, agm, mri, tv, gp, hvac");

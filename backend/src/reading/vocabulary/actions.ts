@@ -2,7 +2,7 @@ import { createWordSet, pattern, toAlternation } from "../text";
 
 // Verbs that start a to-do. Many are nouns too, and a tagger reads "sign form" or "feed cat" as two nouns.
 const ERRAND_VERBS = `
-  apply, book, bring, buy, call, collect, complete, confirm, donate, email, enrol, enroll, file, fill, finish, label,
+  apply, book, bring, buy, call, collect, complete, confirm, donate, email, enrol, enroll, file, fill, finish,
   mail, order, pack, pay, pre-order, preorder, print, purchase, register, renew, return, send, sign, submit, transfer,
   update, upload, venmo, vote, zelle`;
 const CHORE_VERBS = `
@@ -14,14 +14,15 @@ const CHORE_VERBS = `
 
 /** Phrases whose first word is a noun, although it is on a list of verbs. */
 const NOUN_PHRASE = toAlternation(`
-  book (?:club|fair|group|report), call with, check (?:up|in), phone call, study group, walk (?:with|in|at),
-  water (?:polo|park)`);
+  book report, call with, check (?:up|in), phone call, walk (?:with|in|at),
+  water (?:polo|park), \\w+ (?:sale|class|club|fair|night|day|lessons?|group|session|a thon)`);
 
 /** Matches a verb that starts a spoken or listed to-do. */
 export const TASK_VERB = pattern`(?!${NOUN_PHRASE}\b)${toAlternation(ERRAND_VERBS, CHORE_VERBS)}`;
+export const STARTS_WITH_TASK_VERB = pattern`^${TASK_VERB}\b`;
 
 /** Verbs with which a letter asks its reader to do something. */
 export const ACTION_VERBS = createWordSet(
   ERRAND_VERBS,
-  "add, drop, hand, pick, provide, reserve, schedule, turn, verify, volunteer",
+  "add, drop, hand, label, pick, provide, reserve, schedule, turn, verify, volunteer",
 );

@@ -1,11 +1,11 @@
 import { NEEDS_CONNECTION } from "@wrenhouse/client";
-import type { DashboardEvent, Day } from "@wrenhouse/domain";
+import { hasEnded, type DashboardEvent, type Day } from "@wrenhouse/domain";
 import { createThemedStyles, Icon } from "@wrenhouse/ui";
 import { View } from "react-native";
 import { FittedList } from "../../components/FittedList";
 import { Panel } from "../../components/Panel";
 import { WallText } from "../../components/WallText";
-import { formatCountdown, formatDayName, formatEventTime, hasEnded } from "../../rules/labels";
+import { formatCountdown, formatDayName, formatEventTime } from "../../rules/labels";
 import { WALL_SPACING } from "../../theme";
 import { AgendaRow } from "./AgendaRow";
 import type { PanelProps } from "./panelProps";

@@ -1,12 +1,11 @@
 import { pattern, tagWords, toAlternation } from "../../text";
-import { namesProduct, TASK_VERB } from "../../vocabulary";
+import { namesProduct, STARTS_WITH_TASK_VERB } from "../../vocabulary";
 import { getRight } from "../layout/bounds";
 import { mergeSegments, type Segment } from "../layout/segments";
 
 /** OCR reads a checkbox or a round bullet as a symbol, or as a letter of similar shape. */
 const BULLET = /^(?:[^\p{L}\p{N}]+|[oO0DQxXvV] (?=\S)|\[[ xX]?\])+/u;
 const ITEM_NUMBER = /^\W*\d{1,2} ?[.):](?!\d)/;
-const STARTS_WITH_TASK_VERB = pattern`^${TASK_VERB}\b`;
 const CONNECTOR = toAlternation("the, and, or, for, to, of, with, from, at, by, about");
 const UNFINISHED_PHRASE = pattern`(?:[,&+]|\b(?:${CONNECTOR}|an?|my|our|his|her))$`;
 const STARTS_WITH_CONNECTOR = pattern`^(?:\(|(?:${CONNECTOR}|before|after|on|in)\b)`;

@@ -14,15 +14,19 @@ const RECOLLECTIONS = String.raw`i just remembered, before i forget, i just (?:f
   i forgot(?! what| when| where| the \w+ (?:code|password)), (?:i )?(?:almost|nearly|totally|completely) forgot`;
 const CONTACTED = String.raw`(?:the )?\w+ (?:just )?(?:called|rang|emailed|texted)`;
 /** "The school called and they said that". */
-const REPORTED_SPEECH = `${CONTACTED} (?:and )?(?:they |she |he )?(?:have )?(?:said|says|to say)(?: that)?`;
+const REPORTED_SPEECH = `${CONTACTED} (?:and )?(?:they |she |he )?(?:have )?(?:said|says|to say)(?: that)?, (?:the )?\\w+ just called`;
 const HEDGES = "i think, i guess, looks like, apparently, turns out";
 const ANNOUNCEMENTS = String.raw`by the way, heads up, one more thing, another thing, last thing, quick question,
   (?:\d|a few|a couple(?: of)?) (?:quick )?things`;
 
 const OPENING = toAlternation(
-  [GREETINGS, DISCOURSE_MARKERS, POLITE_REQUESTS, RECOLLECTIONS, REPORTED_SPEECH, HEDGES, ANNOUNCEMENTS].join(
-    ", ",
-  ),
+  GREETINGS,
+  DISCOURSE_MARKERS,
+  POLITE_REQUESTS,
+  RECOLLECTIONS,
+  REPORTED_SPEECH,
+  HEDGES,
+  ANNOUNCEMENTS,
 );
 const CLOSING =
   toAlternation(`please, thanks, thank you, cheers, okay, ok, alright, for me please, as well, again,

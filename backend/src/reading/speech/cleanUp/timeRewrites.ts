@@ -34,6 +34,7 @@ const DURATION_REWRITES: Rewrite[] = [
   ],
   [pattern`\b(?:half an|a half) hour\b`, "30 minutes"],
   [pattern`\b(?:a )?quarter of an hour\b`, "15 minutes"],
+  [pattern`\bafter (?=(?:\d+|an?) (?:minute|hour|day|week)s?\b)`, "in "],
 ];
 
 /** A capturing group. */

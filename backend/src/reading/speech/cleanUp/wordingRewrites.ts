@@ -53,7 +53,6 @@ const COLLOQUIAL_REWRITES: Rewrite[] = [
 ];
 
 export const WORDING_REWRITES: Rewrite[] = [
-  [/[’‘]/, "'"],
   ...DISFLUENCY_REWRITES,
   ...CONTRACTION_REWRITES,
   ...COLLOQUIAL_REWRITES,

@@ -30,17 +30,17 @@ const REASON_OPENING = joinAlternatives(
 export const REASON = pattern`[,;]? \b${REASON_OPENING}\b.*`;
 
 const PASSIVE_ENDING =
-  toAlternation(`is, are, isn't, aren't, not, already, gets?, to be, add, added, included,
+  toAlternation(`is, are, isn't, aren't, not, already, gets?, to be, be, add, added, included,
   put, listed, to it, to there, on it, on there`);
 /** What is left of "make sure … is on the list" or "the list needs … added to it" once the list is removed. */
 const INDIRECT_REQUEST = joinAlternatives(
   pattern`^(?:make sure|ensure)(?: that)?(?: i have)?\b`,
-  pattern`^if\b`,
+  pattern`^(?:can )?be updated with\b`,
+  pattern`^(?:if|can|could)\b(?! of)`,
   pattern`^i ${WISH_VERB}(?! to\b)\b`,
   pattern`^i (?:need|want) to show\b`,
   pattern`^needs(?: to (?:have|include))?\b`,
   pattern`^should (?:also )?(?:have|include|show)\b`,
-  pattern`^(?:can )?be updated with\b`,
   pattern`^update(?: with| to include)?\b`,
   pattern`(?: ${PASSIVE_ENDING})+$`,
 );

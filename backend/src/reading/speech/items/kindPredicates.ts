@@ -13,11 +13,9 @@ export interface ClauseFeatures {
   hasTime: boolean;
 }
 
-/** These turn a verb before them into part of a name: "bake sale", "paint night". */
-const OCCASION = toAlternation("sale, class, club, fair, night, day, lessons?, group, session, a thon");
 /** "Sweep …" or "Sam will sweep …". */
-const STARTS_WITH_TASK_VERB = pattern`^(?:${cues.PEOPLE},? (?:to |can |will )?)?${TASK_VERB}(?:e?s)?\b(?! ${OCCASION}\b)`;
-const STARTS_WITH_ADD_VERB = pattern`^(?:${cues.ADD_VERB}|book|plan|arrange)\b`;
+const STARTS_WITH_TO_DO = pattern`^(?:${cues.PEOPLE},? (?:to |can |will )?)?${TASK_VERB}(?:e?s)?\b`;
+const STARTS_WITH_ADD_VERB = pattern`^(?:${cues.ADD_VERB}|book|plan|arrange|organi[sz]e|fix an?)\b`;
 /** "Drive Sam to", "take the dog to". */
 const TRANSPORT = pattern`(?:take|drive|bring) (?:${cues.PEOPLE}|the \w+) to`;
 const ATTENDANCE = pattern`\b(?:be at|attend|go to|meet|${TRANSPORT})\b`;
@@ -54,7 +52,7 @@ export function isNote(features: ClauseFeatures): boolean {
 }
 
 function isImperative(text: string): boolean {
-  if (STARTS_WITH_TASK_VERB.test(text)) return true;
+  if (STARTS_WITH_TO_DO.test(text)) return true;
   const [verb, next] = tagWords(text);
   const takesObject = ["Determiner", "Possessive"].some((tag) => next?.tags.has(tag));
   return (
@@ -67,7 +65,7 @@ function isImperative(text: string): boolean {
 
 export function isMeal({ clause, words, hasDate, hasTime }: ClauseFeatures): boolean {
   const dish = extractSubject(clause, "meal");
-  if (dish === "" || STARTS_WITH_TASK_VERB.test(dish) || cues.NEED_CUE.test(dish)) return false;
+  if (dish === "" || STARTS_WITH_TO_DO.test(dish) || cues.NEED_CUE.test(dish)) return false;
   if (cues.MEAL_NAME.test(words))
     return (
       !/^(?:with|at)\b/i.test(dish) &&

@@ -26,6 +26,7 @@ const ASSIGNEE_POSITIONS = [
   pattern`(${MEMBER})'s (?:\S+ ){0,2}(?:${ASSIGNMENT_WORD}|turn)\b`, // "Sam's chore list"
   pattern`(?:^|\b(?:${ASSIGNMENT_WORD}|do)[:,]? (?:for )?)(${PEOPLE})`, // "a chore for Sam"
   pattern`\b(${PEOPLE}) ${toAlternation("needs?, has, have, should, must, gets?, earns?")}\b`, // "Sam should"
+  pattern`^(${MEMBER})'s (?:\S+ ){0,2}${toAlternation("homework, essay, project, report, assignment")}\b`, // "Sam's essay"
 ];
 
 /** After these, "for Sam" names who benefits: "buy boots for Sam". */

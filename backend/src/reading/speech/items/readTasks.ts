@@ -1,12 +1,11 @@
 import { pattern, tagWords } from "../../text";
-import { TASK_VERB } from "../../vocabulary";
+import { STARTS_WITH_TASK_VERB, TASK_VERB } from "../../vocabulary";
 import { getPoints, getWhen, removeMatches, restoreTitle, type Clause } from "../clause";
 import type { SpokenItem } from "../intents";
 import { PASSIVE_OBLIGATION, PEOPLE } from "./cues";
 import { extractSubject, REASON } from "./itemSubject";
 import { listAssignees, TRAILING_ASSIGNEE } from "./people";
 
-const STARTS_WITH_VERB = pattern`^${TASK_VERB}\b`;
 const ASSIGNED_TO = pattern`\bto ${PEOPLE}$`;
 /** "…and return the router" is a second task, but "…and ask about it" is not. */
 const NEXT_LIST_ENTRY = pattern`(?<=\S \S+)(?:,? and|,) (?=${TASK_VERB} (?!it\b|them\b|him\b))`;
@@ -14,9 +13,9 @@ const NEXT_LIST_ENTRY = pattern`(?<=\S \S+)(?:,? and|,) (?=${TASK_VERB} (?!it\b|
 /** Turns "sweeps the porch", "sweeping the porch" and "porch needs to be swept" into "sweep the porch". */
 function toImperative(subject: string): string {
   const [firstWord = "", ...rest] = subject.replace(PASSIVE_OBLIGATION, "$2 the $1").split(" ");
-  if (rest.length === 0 || STARTS_WITH_VERB.test(subject)) return subject;
+  if (rest.length === 0 || STARTS_WITH_TASK_VERB.test(subject)) return subject;
   const imperative = [tagWords(`she ${firstWord} the`)[1]?.root, ...rest].join(" ");
-  return STARTS_WITH_VERB.test(imperative) ? imperative : subject;
+  return STARTS_WITH_TASK_VERB.test(imperative) ? imperative : subject;
 }
 
 /** A task has one assignee, so several names give one task each. So do several entries for a list. */

@@ -2,11 +2,12 @@ import { addDays } from "@wrenhouse/domain";
 import { ORDINAL_SUFFIX } from "../../dates/calendarDays";
 import { cleanTitle, pattern, toAlternation } from "../../text";
 import { SPOKEN_EVENT_NOUN, THIRD_PERSON_PRONOUN } from "../../vocabulary";
-import { getMemberIds, type Clause } from "../clause";
+import { getMemberIds, restoreText, type Clause } from "../clause";
 import { opensRequest } from "../clauseBoundaries";
 import type { SpokenItem } from "../intents";
 import { classifyClause } from "./classifyClause";
 import { readItems } from "./readItems";
+import { isProductList } from "./shoppingItems";
 
 const DAY_BEFORE = pattern`\b(?:the )?(?:day|(?<night>night|evening)) before\b`;
 const ENDS_WITH_DAY = pattern`(?:day|tomorrow|\d${ORDINAL_SUFFIX})$`;
@@ -65,7 +66,8 @@ function inheritDetails(item: SpokenItem, previous: SpokenItem, clause: Clause):
 /** Reads the items of `clause`, which takes what it leaves unsaid from the `previous` item of the same transcript. */
 export function readItemsAfter(clause: Clause, previous: SpokenItem | undefined): SpokenItem[] {
   const kind = previous && continuesKind(clause, previous) ? previous.kind : classifyClause(clause);
-  const items = kind ? readItems(clause, kind) : [];
+  if (!kind && !isProductList(restoreText(clause))) return [];
+  const items = readItems(clause, kind ?? "shopping");
   if (!previous) return items;
   return items.map((item) =>
     // "Swimming on Monday at 5 and on Thursday" names one thing twice.

@@ -1,9 +1,16 @@
 import { parseShoppingLine } from "@wrenhouse/domain";
-import { createWordSet, foldText, pattern } from "../../text";
-import { COMPOUND_PRODUCTS, namesProduct, PRODUCT_FORMS, UNCOUNTED_PRODUCTS } from "../../vocabulary";
+import { createWordSet, foldText, pattern, tagWords } from "../../text";
+import {
+  COMPOUND_PRODUCTS,
+  namesDish,
+  namesProduct,
+  PRODUCT_FORMS,
+  UNCOUNTED_PRODUCTS,
+} from "../../vocabulary";
 
 const SEPARATORS = createWordSet("and, also, plus, then, oh, &");
 const LINKING_WORDS = createWordSet("of, for, with, in, on, size, number, double, triple, half, kids, the");
+const SENTENCE_TAGS = ["Verb", "Pronoun", "Negative", "Date", "Person", "QuestionWord"];
 const AMOUNT_START = /^(?:\d+|an?|some|more)$/;
 const VAGUE_AMOUNT = pattern`^(?:(?:some|more|the|any|new|another|maybe|like|a few|an?(?= new)|get|buy|grab) )+`;
 
@@ -27,4 +34,12 @@ export function splitShoppingItems(text: string): string[] {
     if (isSeparator || (!SEPARATORS.has(next) && endsItem(current, next))) items.push([]);
   }
   return items.map((item) => item.join(" ").replace(VAGUE_AMOUNT, "")).filter(Boolean);
+}
+
+/** "Bread, milk, eggs" has no word of request, and needs none. */
+export function isProductList(text: string): boolean {
+  if (!namesDish(text) || !splitShoppingItems(text).every(namesProduct)) return false;
+  return tagWords(text).every(
+    (word) => namesProduct(word.text) || !SENTENCE_TAGS.some((tag) => word.tags.has(tag)),
+  );
 }

@@ -1,5 +1,5 @@
 import { joinAlternatives, pattern, tagWords, toAlternation } from "../../text";
-import { DATE, MEMBER, POINTS, type Clause } from "../clause";
+import { DATE, listEntities, MEMBER, POINTS, type Clause } from "../clause";
 import { classifyClause } from "./classifyClause";
 import * as cues from "./cues";
 import { extractSubject } from "./itemSubject";
@@ -30,6 +30,13 @@ const SHARED_SUBJECT = pattern`\b${cues.PEOPLE}(?: and|,)?$`;
 /** In "… we need more" the pronoun refers to the lead-in, which must then stay. */
 const OBJECT_PRONOUN = pattern`\b${toAlternation("it, that, them, him, some, more, one")}(?:$| back\b| ${DATE})`;
 
+const DESTINATION = joinAlternatives(cues.SHOPPING_LIST_CUE, cues.TASK_LIST_CUE, cues.CALENDAR_CUE);
+/** A request that names both its kind and its subject, so that no earlier words are needed. */
+const COMPLETE_REQUEST = joinAlternatives(
+  pattern`${cues.REMINDER_CUE}(?: ${DATE})? (?:to|about|that) `,
+  pattern`\b(?:add|put) (?!(?:(?:it|that|them|those|some|down) )*(?:to|on|in)(?:to)? )(?=.+ ${DESTINATION})`,
+);
+
 const REMARK_SUBJECT = toAlternation("he, she, they, it, that, which, i");
 const REMARK_VERB = toAlternation(
   "is, are, am, was, will, should be, can't, needs?, think, hope, keep, totally, really",
@@ -47,6 +54,14 @@ function hasRequestPart(text: string, endIndex = text.length): boolean {
 function endsSentence(text: string): boolean {
   const { tags } = tagWords(text.replace(/,? (?:and|so|but)$/i, "")).at(-1) ?? {};
   return ["Noun", "PastTense", "Adjective", "Adverb"].some((tag) => tags?.has(tag));
+}
+
+/** Drops the "be sure to" of "be sure to remind me about the fair", whatever its wording. */
+function removePreamble(clause: Clause): Clause {
+  const index = Math.max(0, clause.text.search(COMPLETE_REQUEST));
+  const [preamble, text] = [clause.text.slice(0, index), clause.text.slice(index)];
+  const isNeeded = listEntities({ ...clause, text: preamble }).length > 0 || OBJECT_PRONOUN.test(text);
+  return isNeeded ? clause : { ...clause, text };
 }
 
 function removeLeadIn(clause: Clause): Clause {
@@ -72,5 +87,5 @@ function removeTrailingRemark(clause: Clause): Clause {
 
 /** Drops the narration around a request: "[the school called and] Mia has a test on Friday [she is nervous]". */
 export function trimRemarks(clause: Clause): Clause {
-  return removeTrailingRemark(removeLeadIn(clause));
+  return removeTrailingRemark(removeLeadIn(removePreamble(clause)));
 }

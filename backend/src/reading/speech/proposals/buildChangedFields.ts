@@ -2,6 +2,7 @@ import {
   addDays,
   countDaysBetween,
   DAY_MS,
+  getWeekday,
   isDay,
   MINUTE_MS,
   parseShoppingLine,
@@ -31,6 +32,13 @@ function shiftStart(start: string, shiftMinutes: number, timeZone: string): When
   return { ...when, day: addDays(when.day, Math.trunc(shiftMs / DAY_MS)) };
 }
 
+/** A weekday alone is in the week of `currentDay`, if that is later than the weekday's next occurrence. */
+function findMovedDay({ day, daySource, weekday, hasWeek }: When, currentDay: Day): Day | undefined {
+  if (!day || !weekday || daySource !== "weekday" || hasWeek) return day;
+  const dayInSameWeek = addDays(currentDay, weekday - getWeekday(currentDay));
+  return dayInSameWeek > day ? dayInSameWeek : day;
+}
+
 /** Lays the stated day or time over the current ones, and keeps the length. */
 function mergeSchedule(
   start: string,
@@ -43,7 +51,7 @@ function mergeSchedule(
   const merged = {
     ...current,
     ...when,
-    day: when.day ?? current.day,
+    day: findMovedDay(when, current.day) ?? current.day,
     time: isAllDay ? undefined : (when.time ?? current.time),
   };
   if (when.time && !when.time.isExact && !when.dayPeriod && current.time) {

@@ -23,7 +23,7 @@ const INDIRECT_QUESTION = joinAlternatives(
   pattern`${INQUIRY_VERB} (?:if|whether|${QUESTION_WORD})`, // "check whether"
   pattern`i ${toAlternation("need to know, wonder, forgot, forget, can't remember")}`,
   pattern`(?:confirm|verify)(?= .* (?:is|are)\b)`, // "confirm that piano is at 4"
-  pattern`(?:details|info|information) (?:about|on|of|for)`,
+  pattern`(?:give me )?(?:more )?(?:details|info|information) (?:about|on|of|for)`,
   pattern`remind me (?:again )?(?:what|where|who|which|how|when(?!.* to\b))`, // not "remind me when to leave"
   // "remind me of the gate code"
   pattern`remind me (?:of )?${DETERMINER_OR_OWNER} (?:\S+ )*(?:${FACT_NOUN}|${COLLECTION_NAME})$`,
@@ -34,6 +34,7 @@ const DISPLAY_VERB =
   go through, run through, recite, repeat, review, see, i (?:need|want) to (?:hear|see|check)`);
 const DISPLAY_REQUEST = joinAlternatives(
   pattern`(?:tell|show|read) (?:me|us)(?! to\b)`, // not "tell me to leave"
+  pattern`(?!remind)\w+ (?:me|us) (?:of|about|on|in on|through) (?:\S+ ){1,2}${COLLECTION_NAME}`, // "walk me through my list"
   pattern`let me know(?! to\b)`,
   pattern`give me (?:${DEFINITE_DETERMINER}|a rundown|a list)`,
   toAlternation(String.raw`hear, see all, see every\w*, look up, search`),
@@ -46,7 +47,7 @@ const QUESTION = joinAlternatives(
   pattern`^(?:${DETERMINER_OR_OWNER} )?(?:upcoming )?${COLLECTION_NAME}$`, // "Sam's chores"
   pattern`\b${QUESTION_WORD}(?: time)? is (?:it|that)$`, // "the recital, when is it"
   // "… what else is on my list"
-  pattern`\bwhat (?:\w+ )?(?:is|are|(?:do )?(?:i|we) have) (?:\w+ )?on ${DEFINITE_DETERMINER} ${COLLECTION_NAME}`,
+  pattern`(?<!^(?:add|put) .*)\bwhat (?:\w+ ){1,5}on ${DEFINITE_DETERMINER} ${COLLECTION_NAME}`,
 );
 /** "Wifi password". */
 const BARE_LOOKUP = pattern`^(?:the )?\S+ ${toAlternation("code, password, combination, size, shoe size")}$`;

@@ -6,6 +6,8 @@ import { listNamedPeople } from "../items/people";
 import { extractSearchTerms } from "./searchTerms";
 
 const MEMBER_WORD = pattern`${MEMBER}(?:'s)?`;
+/** The "walk me" of "walk me through my list". */
+const REQUEST_TO_TELL = pattern`^\w+ (?:me|us)\b`;
 
 const SHOPPING_PHRASE = joinAlternatives(
   pattern`\b(?:shopping list|grocery list|groceries)\b`,
@@ -51,6 +53,7 @@ export function readReference(clause: Clause): RecordReference {
   const [kind, phrase = ""] = KIND_PHRASES.find(([, regex]) => regex.test(words)) ?? [];
   // A pronoun in the member's position keeps the sentence grammatical for the tagger.
   const description = words
+    .replace(REQUEST_TO_TELL, "")
     .replace(phrase, " ")
     .replace(toGlobal(MEMBER_WORD), (word) => (word.endsWith("'s") ? "my" : "she"));
   const timeBound = (["before", "after"] as const).find((word) =>

@@ -11,6 +11,7 @@ import {
 } from "./searchWords";
 
 const MAX_TERM_COUNT = 12;
+const ANSWER_CATEGORY = /^(?:what|which) (\w+)/i;
 const OPTIONAL_TAGS = ["Verb", "Adverb", "Preposition", "Conjunction", "Determiner", "Expression"];
 
 function parseStems(list: string): string[] {
@@ -56,13 +57,18 @@ export function extractSearchTerms(text: string): SearchTerm[] {
   const optionalWords = taggedWords.filter((word, index) =>
     isOptional(word, taggedWords[index - 1]?.text ?? ""),
   );
-  return [...new Set(listSearchWords(text))]
+  const terms = [...new Set(listSearchWords(text))]
     .filter((word) => !UNSEARCHED_WORDS.has(word) && !GENERIC_STEMS.has(stemmer(word)))
     .slice(0, MAX_TERM_COUNT)
     .map((word) => ({
       stem: stemmer(word),
       isRequired: !optionalWords.some((optional) => optional.text === word),
     }));
+  // The noun of "which nuts can't she eat" is the kind of answer, which a note need not name.
+  const categoryStem = stemmer(ANSWER_CATEGORY.exec(text)?.[1] ?? "");
+  const isOnlyRequiredTerm =
+    terms.length > 1 && terms.every(({ stem, isRequired }) => isRequired === (stem === categoryStem));
+  return isOnlyRequiredTerm ? terms.map((term) => ({ ...term, isRequired: false })) : terms;
 }
 
 /**

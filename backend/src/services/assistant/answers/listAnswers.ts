@@ -1,4 +1,13 @@
-import { addDays, createDayRange, formatCount, isAdult, MEALS, type DayRange } from "@wrenhouse/domain";
+import {
+  addDays,
+  createDayRange,
+  formatCount,
+  hasEnded,
+  isAdult,
+  MEALS,
+  toInstant,
+  type DayRange,
+} from "@wrenhouse/domain";
 import type { Question } from "../../../reading/speech/intents";
 import { capitalize } from "../../../reading/text";
 import { memberRules } from "../../family/memberRules";
@@ -10,7 +19,7 @@ import {
   formatNames,
   labelEntry,
 } from "../entries/describeEntries";
-import { findEntries, getStatedRange, hasEnded } from "../entries/findEntries";
+import { findEntries, getStatedRange } from "../entries/findEntries";
 import type { Entry } from "../entries/listEntries";
 import { formatList, type Outcome, type Turn } from "../turn";
 
@@ -62,7 +71,8 @@ export function answerSchedule(turn: Turn, question: Question): Outcome {
     isAboutSpeaker && (aspect === "availability" || aspect === "next") && question.memberIds.length === 0;
   const entries = findEntries(turn, reference, ["event"]).filter(
     (entry) =>
-      (!isPersonal || isForSpeaker(turn, entry)) && (statedRange !== undefined || !hasEnded(turn, entry)),
+      (!isPersonal || isForSpeaker(turn, entry)) &&
+      (statedRange !== undefined || !hasEnded({ end: entry.end }, toInstant(turn.context.referenceMs))),
   );
 
   const [firstEntry] = entries;

@@ -1,4 +1,12 @@
-import { addDays, createDayRange, getDayOf, getSpanDays, toInstant, type DayRange } from "@wrenhouse/domain";
+import {
+  addDays,
+  createDayRange,
+  getDayOf,
+  getSpanDays,
+  hasEnded,
+  toInstant,
+  type DayRange,
+} from "@wrenhouse/domain";
 import type { EntryLink } from "../../../models/conversations";
 import type { When } from "../../../reading/dates";
 import { findMemberIds, findPossibleMemberIds } from "../../../reading/names";
@@ -65,13 +73,11 @@ export function filterEntries(
   );
 }
 
-export function hasEnded({ context }: Turn, { end }: Entry): boolean {
-  return end !== undefined && end.includes("T") && end <= toInstant(context.referenceMs);
-}
-
 /** Keeps one occurrence of each series, and drops what has ended unless nothing else is left. */
 function keepNextOccurrences(turn: Turn, entries: Entry[]): Entry[] {
-  const upcoming = entries.filter((entry) => !hasEnded(turn, entry));
+  const upcoming = entries.filter(
+    (entry) => !hasEnded({ end: entry.end }, toInstant(turn.context.referenceMs)),
+  );
   const firstBySeries = new Map(
     (upcoming.length > 0 ? upcoming : entries)
       .toReversed()

@@ -8,7 +8,9 @@ const DESTINATION_NOUN = toAlternation("list, chores, tasks, calendar, schedule"
 /** The "on Mia's" of "on Mia's school calendar". */
 const DESTINATION_OWNER = pattern`${ONTO_MEMBERS}(?= (?:\S+ ){0,2}${DESTINATION_NOUN})`;
 
-const BOOKING_VERB = toAlternation("schedule, arrange, plan, reserve, book(?! club| fair| group)");
+const BOOKING_VERB = toAlternation(
+  "schedule, arrange, organi[sz]e, fix(?= an? ), plan, reserve, book(?! club| fair| group), (?:keep|hold)(?: free| open| clear)?(?= for)",
+);
 const ARRIVAL_VERB = toAlternation("come, be here, show up, stop by, arrive");
 const PLANNING_PHRASE = joinAlternatives(
   pattern`^(?:(?:i|we) (?:need|want)(?: to)? )?${BOOKING_VERB}\b`, // "we need to book"

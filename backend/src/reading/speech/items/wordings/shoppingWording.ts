@@ -21,6 +21,7 @@ const EXPLANATION = joinAlternatives(
   pattern`\b(?:we|i) (?:also )?need\b`,
   pattern` ${TRAILING_ADVERB}$`,
   pattern` for (?:${MEMBER}|${PURPOSE_WORD})\b.*`, // "… for the picnic"
+  pattern` (?:before|after|when|on (?:the|my|your) way)\b.*`,
 );
 
 export const SHOPPING_WORDING: Wording = {

@@ -1,5 +1,5 @@
-import { MONTH, WEEKDAY } from "../../dates/calendarDays";
-import { joinAlternatives, parseWordList, pattern, toAlternation, toGlobal } from "../../text";
+import { MONTH, WEEKDAY } from "./calendarDays";
+import { joinAlternatives, parseWordList, pattern, toAlternation, toGlobal } from "../text";
 
 const SMALL_CARDINALS =
   parseWordList(`zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve,

@@ -14,7 +14,7 @@ export function cleanCharacters(text: string): string {
     .replace(/[\x80-\x9f]/g, decodeC1Control)
     .replace(/\p{Default_Ignorable_Code_Point}/gu, "")
     .replace(/\p{Zs}/gu, " ")
-    .replace(/[‘’]/g, "'")
+    .replace(/[‘’ʼ]/g, "'")
     .replace(/[“”]/g, '"');
 }
 

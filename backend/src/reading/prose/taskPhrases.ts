@@ -1,0 +1,102 @@
+// Finds the words of a sentence that say what is to be done.
+import { createWordSet, pattern, tagWords } from "../text";
+import { ACTION_VERBS } from "../vocabulary";
+import { getPrecedingWords, joinTokens, splitRuns, type Token } from "./tokens";
+import { isPersonalPronoun } from "./wordRoles";
+
+const MAX_ACTION_WORDS = 10;
+const WORDS_BEFORE_ACTION = createWordSet(
+  "please, kindly, to, you, must, should, can, could, would, and, also, just, so, him, her, them, child",
+);
+/** After these words any verb is an order. So is one that starts its clause. */
+const ORDER_LEAD_IN = pattern`^(?:so)?$|\b(?:please|kindly|must|should|(?:needs?|has|have|sure|remember|forget) to)$`;
+/** These introduce an order, or have the thing that is due as their subject: "books must come back". */
+const NON_ACTION_VERBS = createWordSet(
+  "arrive, be, come, go, reach, do, don't, forget, hope, let, need, note, remember, see, thank",
+);
+const ACTION_END_WORDS = createWordSet(`
+  by, before, prior, no, so, if, when, because, as, is, are, will, using, via, through, within, until, earliest,
+  asap`);
+const SUBJECT_END_WORDS = createWordSet(
+  "due, deadline, back, no, by, before, prior, that, who, closes, close, expires, expire, expiration, ends, valid",
+);
+const DEADLINE_WORDS = createWordSet("date, reminder, friendly, note, later");
+const VERB_PARTICLES = createWordSet("in, out, up, off, back");
+
+/** Finds one of ACTION_VERBS that is addressed to the reader. */
+export function findActionVerb(tokens: Token[]): Token | undefined {
+  return tokens.find((token, index) => {
+    if (!ACTION_VERBS.has(token.word)) return false;
+    const previous = tokens[index - 1];
+    if (previous && !previous.endsPhrase) return WORDS_BEFORE_ACTION.has(previous.word);
+    // "Order forms are due" and "Book Fair" start with a noun.
+    const followingTokens = tokens.slice(index + 1);
+    const boundary = followingTokens.find(({ role, word }) => role !== "content" && word !== "up");
+    return boundary !== undefined && boundary.role !== "verb" && boundary.word !== "due" && !token.endsPhrase;
+  });
+}
+
+/** Finds a verb that only the tagger and its position mark as an order: "please remit payment". */
+export function findImperativeVerb(tokens: Token[]): Token | undefined {
+  return tokens.find(
+    (token, index) =>
+      token.role === "verb" &&
+      token.tags.has("Infinitive") &&
+      !NON_ACTION_VERBS.has(token.word) &&
+      ORDER_LEAD_IN.test(getPrecedingWords(tokens, token, 2)) &&
+      // In "Display boards are due", the tagger takes the first noun for a verb.
+      !(
+        index === 0 &&
+        tokens.some(({ word, tags }) => word === "due" || tags.has("Modal") || tags.has("Copula"))
+      ),
+  );
+}
+
+/** Returns the active form of the "be turned in" of "forms must be turned in". */
+export function readPassiveVerb(tokens: Token[]): string | undefined {
+  const index = tokens.findIndex(({ word }) => word === "be");
+  const [participle, next] = index < 0 ? [] : tokens.slice(index + 1);
+  const root = participle && tagWords(`we have ${participle.word} it`)[2]?.root;
+  if (!root || !ACTION_VERBS.has(root)) return undefined;
+  return next && VERB_PARTICLES.has(next.word) ? `${root} ${next.word}` : root;
+}
+
+/** The verb and its object: "return the signed slip". */
+export function readAction(tokens: Token[], verb: Token): string {
+  const rest = tokens.slice(tokens.indexOf(verb)).slice(0, MAX_ACTION_WORDS);
+  const [action = []] = splitRuns(rest, ({ date, word }) => !date && !ACTION_END_WORDS.has(word));
+  return joinTokens(action.slice(0, action.findLastIndex(({ word }) => word !== "your") + 1));
+}
+
+/** What is due: the "Health forms" of "Health forms must be in by Friday" and of "The deadline for health forms". */
+export function readSubject(tokens: Token[]): string {
+  const isSubjectWord = (token: Token) =>
+    token.role !== "verb" && !token.date && !SUBJECT_END_WORDS.has(token.word) && !isPersonalPronoun(token);
+  const isInformative = ({ role, word }: Token) =>
+    role === "content" && /\p{L}/u.test(word) && !DEADLINE_WORDS.has(word);
+  const runs = splitRuns(tokens, isSubjectWord).filter((run) => run.some(isInformative));
+
+  const cueIndex = tokens.findIndex(({ word }) => word !== "that" && SUBJECT_END_WORDS.has(word));
+  const verbIndex = tokens.slice(0, cueIndex).findLastIndex(({ role }) => role === "verb");
+  const predicateIndex = verbIndex < 0 ? cueIndex : verbIndex;
+  const subject =
+    runs.findLast(
+      ([first]) => first && !first.tags.has("Preposition") && tokens.indexOf(first) < predicateIndex,
+    ) ??
+    runs[0] ??
+    [];
+  return joinTokens(subject.slice(subject.findIndex(({ role }) => role === "content")));
+}
+
+/** Drops the clauses before the one with the date: "[I am ordering shirts, so] send me sizes by Friday". */
+export function findDatedClause(tokens: Token[]): Token[] {
+  const dateIndex = tokens.findLastIndex(({ date }) => date?.when.day);
+  const startIndex = tokens.findLastIndex((token, index) => {
+    const previous = tokens[index - 1];
+    const followsBreak = /^(?:so|but)$/.test(token.word)
+      ? previous?.endsPhrase
+      : previous?.separator.includes(";");
+    return index < dateIndex && followsBreak;
+  });
+  return tokens.slice(Math.max(0, startIndex));
+}
