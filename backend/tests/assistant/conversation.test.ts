@@ -119,6 +119,13 @@ describe("changing saved records", () => {
     expect(await parent.list("/events")).toMatchObject([{ start: FRIDAY_AT_4 }]);
   });
 
+  test("a weekday alone is in the week of the event that moves", async () => {
+    await parent.post("/events", { title: "Dentist", start: "2027-03-16" });
+    expect((await sendTranscript("move the dentist to Thursday")).drafts).toMatchObject([
+      { payload: { start: "2027-03-18" } },
+    ]);
+  });
+
   test.each([
     ["cancel piano", 1],
     ["cancel all piano lessons", 0],

@@ -71,6 +71,7 @@ function splitSections(message: EmailMessage): Section[] {
   }
   return sections.map((each) => ({
     ...each,
+    senderName: each.senderName.slice(0, MAX_TITLE_LENGTH),
     subject: each.subject.slice(0, MAX_TITLE_LENGTH).replace(SUBJECT_PREFIXES, ""),
   }));
 }

@@ -8,7 +8,9 @@ import type { EmailMessage } from "./emailContent";
 
 const INSTRUCTION_LEAD_IN = toAlternation(`
   remind \\w+, (?:add|set) an? (?:task|reminder), (?:i |we )?(?:need|have) to, don't forget, remember to`);
-const INSTRUCTION = pattern`\b${INSTRUCTION_LEAD_IN}\b.*`;
+/** The speech reader is built for short text, so an instruction has a maximum length. */
+const INSTRUCTION = pattern`\b${INSTRUCTION_LEAD_IN}\b.{0,500}`;
+const MAX_INSTRUCTION_COUNT = 10;
 
 const SENTENCE_BOUNDARY = /(?<=[.!?]) /;
 const LEAD_TIME = pattern`\b(the|a|\d\d?) (day|night|week)s? before\b.*`;
@@ -39,7 +41,9 @@ function removeInstruction(text: string): string {
 
 /** A forwarder's instruction, such as "remind me to buy a card", is read as if it had been spoken. */
 export function readNote({ blocks }: EmailMessage, context: ReadingContext, eventDay?: Day): Finding[] {
-  const instructions = blocks.flatMap(({ text }) => INSTRUCTION.exec(text)?.[0] ?? []);
+  const instructions = blocks
+    .flatMap(({ text }) => INSTRUCTION.exec(text)?.[0] ?? [])
+    .slice(0, MAX_INSTRUCTION_COUNT);
   const otherBlocks = blocks.map((block) => ({ ...block, text: removeInstruction(block.text) }));
   return [
     ...instructions.flatMap((instruction) =>

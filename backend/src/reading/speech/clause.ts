@@ -31,9 +31,9 @@ export interface Clause {
   context: ReadingContext;
 }
 
-export const DATE = String.raw`_date\d+`;
-export const MEMBER = String.raw`_member\d+`;
-export const POINTS = String.raw`_points\d+`;
+export const DATE = String.raw`_date\d{1,4}`;
+export const MEMBER = String.raw`_member\d{1,4}`;
+export const POINTS = String.raw`_points\d{1,4}`;
 
 const PLACEHOLDER = /_(?:date|member|points)\d+/g;
 const POSSESSIVE_DATE = pattern`(${DATE})'s\b`;

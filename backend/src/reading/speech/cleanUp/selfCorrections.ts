@@ -27,14 +27,14 @@ const HESITATION = toAlternation(
 const MARKER_WORD = `(?:${REPLACING_MARKER}|${HESITATION})`;
 /** "No that's too early make it". */
 const EXPLAINED_MARKER = pattern`no\b(?: [a-z']+){1,5} (?:make (?:it|that)|it is)`;
-const MARKER = pattern`[ ,.—-]+(?:${EXPLAINED_MARKER}|${MARKER_WORD}(?:[ ,]+${MARKER_WORD})*)\b[ ,]*`;
+const MARKER = pattern`[ ,.—-]{1,6}(?:${EXPLAINED_MARKER}|${MARKER_WORD}(?:[ ,]+${MARKER_WORD})*)\b[ ,]*`;
 const RESTATEMENT = toAlternation("it is, that is, let's do, let's say, say");
 /** The words that may stand between a marker and its slot: "let's say on the". */
 const SLOT_LEAD_IN = pattern`^ ?(?:${RESTATEMENT} )?(?:(?:on|at|for|by|from) )?(?:the )?$`;
 const WORD = pattern`[\w']+`;
 const SHORT_PHRASE = pattern`(?:${WORD} ){0,2}${WORD}`;
 /** "Sorry, not ham, I mean", where "ham" repeats group `phrase`. */
-const PHRASE_NEGATION = String.raw`(?:${MARKER_WORD},? )*not \k<phrase>\b,?(?: ${MARKER_WORD},?)*`;
+const PHRASE_NEGATION = String.raw`(?:${MARKER_WORD},? ){0,3}not \k<phrase>\b,?(?: ${MARKER_WORD},?)*`;
 /** "Add ham to the list, not ham, bacon". */
 const NEGATED_PHRASE = pattern`\b(?<phrase>${SHORT_PHRASE})(?<following>(?: ${WORD}){0,4}?),?
   \s${PHRASE_NEGATION} (?<replacement>.*)`;

@@ -42,7 +42,7 @@ const INDIRECT_REQUEST = joinAlternatives(
   pattern`^needs(?: to (?:have|include))?\b`,
   pattern`^should (?:also )?(?:have|include|show)\b`,
   pattern`^update(?: with| to include)?\b`,
-  pattern`(?: ${PASSIVE_ENDING})+$`,
+  pattern`(?: ${PASSIVE_ENDING}){1,6}$`,
 );
 
 const ADVERBIAL = toAlternation(

@@ -34,7 +34,7 @@ const ERRAND_VERB = toAlternation("buy, get, order, book, find, schedule, make a
 /** After these, a name is the task's object: "read with Sam". */
 const WORD_BEFORE_OBJECT = toAlternation("up, off, with, to, for, from, about, and");
 export const TRAILING_ASSIGNEE = joinAlternatives(
-  pattern`(?<!^${ERRAND_VERB} .*)\bfor ${PEOPLE}`, // "rake the leaves for Sam"
+  pattern`\bfor ${PEOPLE}(?<!^${ERRAND_VERB} .*)`, // "rake the leaves for Sam"
   pattern`(?<=\S \S+(?<!\b${WORD_BEFORE_OBJECT})),? ${MEMBER}$`, // "rake the leaves, Sam"
 );
 

@@ -1,3 +1,4 @@
+import { memoize } from "@wrenhouse/domain";
 import { stemmer } from "stemmer";
 import { foldText, parseWordList, tagWords, WORD_PATTERN, type TaggedWord } from "../../text";
 import { SPOKEN_EVENT_NOUN } from "../../vocabulary";
@@ -101,15 +102,12 @@ export function createTextScorer(terms: readonly SearchTerm[]): (text: string) =
   const requiredPatterns = prefixPatterns.filter(
     (_, index) => terms[index]?.isRequired && !FORMS_BY_STEM.has(terms[index].stem),
   );
-  const scoresByText = new Map<string, number>();
-  return (text) => {
+  function mayFit(text: string): boolean {
     const folded = normalizeSpelling(text);
     const isInText = (prefixPattern: RegExp) => prefixPattern.test(folded);
-    if (!requiredPatterns.every(isInText) || !prefixPatterns.some(isInText)) return 0;
-    const score = scoresByText.get(text) ?? scoreText(terms, text);
-    scoresByText.set(text, score);
-    return score;
-  };
+    return requiredPatterns.every(isInText) && prefixPatterns.some(isInText);
+  }
+  return memoize((text: string) => (mayFit(text) ? scoreText(terms, text) : 0));
 }
 
 /** Returns the `candidates` that share the highest score above 0, in their order. */

@@ -25,7 +25,7 @@ const PLACEMENT_VERB = joinAlternatives(
 );
 const PLACEMENT_PREPOSITION = toAlternation("on ?to, in ?to, to, on, in, for");
 /** The words before a destination: "to ", "needs to go on ". */
-export const INTO = pattern`\b(?:${PLACEMENT_VERB} )*${PLACEMENT_PREPOSITION} `;
+export const INTO = pattern`\b(?:${PLACEMENT_VERB} ){0,3}${PLACEMENT_PREPOSITION} `;
 
 const CREATION_VERB = joinAlternatives(
   pattern`(?:${ADD_VERB}|schedule) `,

@@ -21,7 +21,7 @@ export const SHOPPING_LIST_CUE = joinAlternatives(
 export const ANY_LIST_CUE = joinAlternatives(
   // "on the list", "the list should include"
   pattern`${INTO}?\b(?:${OWNER}|(?<=to ))list\b(?: (?:should|needs to) (?:also )?(?:have|include)| needs)?`,
-  pattern`(?<=^${ADD_VERB} .*)\bon there\b`, // "put rice on there"
+  pattern`\bon there\b(?<=^${ADD_VERB} .*)`, // "put rice on there"
 );
 
 const SHORTAGE_SUBJECT = pattern`\b(?:we|i) (?:are |am |have )?`;
