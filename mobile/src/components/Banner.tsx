@@ -1,3 +1,4 @@
+import type { PlannedNotification } from "@wrenhouse/domain";
 import { Card, SPACING } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
 import { toast, Toaster } from "sonner-native";
@@ -5,9 +6,12 @@ import { IconButton } from "./IconButton";
 import { IconTile } from "./IconTile";
 import { Column } from "./layout";
 import { ListRow } from "./ListCard";
+import { ToastOverlay } from "./ToastOverlay";
 import { TOAST_CONTAINER_STYLE } from "./toasts";
 
 const BANNER_TOASTER_ID = "banners";
+/** A banner covers the header, and Today keeps listing the approval. */
+const APPROVAL_DURATION_MS = 10_000;
 
 interface Props {
   title: string;
@@ -39,21 +43,27 @@ export function BannerHost() {
       id={BANNER_TOASTER_ID}
       position="top-center"
       visibleToasts={2}
+      ToasterOverlayWrapper={ToastOverlay}
       toastOptions={{ toastContainerStyle: TOAST_CONTAINER_STYLE }}
     />
   );
 }
 
-/** Stands in for a system notification, so it stays until it is opened or dismissed. */
-export function showBanner(title: string, body: string, onOpen: () => void): void {
+export function dismissBanner(id: string): void {
+  toast.dismiss(id);
+}
+
+/** Stands in for a system notification, so a timed one stays until it is opened or dismissed. */
+export function showBanner({ id, kind, title, body }: PlannedNotification, onOpen: () => void): void {
   function handleOpen() {
-    toast.dismiss(toastId);
+    dismissBanner(id);
     onOpen();
   }
-  const toastId: string | number = toast.custom(
-    <Banner title={title} body={body} onOpen={handleOpen} onDismiss={() => toast.dismiss(toastId)} />,
-    { toasterId: BANNER_TOASTER_ID, duration: Infinity },
-  );
+  toast.custom(<Banner title={title} body={body} onOpen={handleOpen} onDismiss={() => dismissBanner(id)} />, {
+    id,
+    toasterId: BANNER_TOASTER_ID,
+    duration: kind === "approvals" ? APPROVAL_DURATION_MS : Infinity,
+  });
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,14 @@
 import { describeError, hasStatus } from "@wrenhouse/client";
 import { DARK_PALETTE, MAX_WIDTH } from "@wrenhouse/ui";
 import { toast, Toaster } from "sonner-native";
+import { useKeyboardHeight } from "../hooks/useKeyboardHeight";
 import { UNDO_WINDOW_MS } from "../offline/recordWriter";
+import { ToastOverlay } from "./ToastOverlay";
 
 /** Clears the tab bar and the floating buttons. */
 const TOAST_BOTTOM_OFFSET = 150;
+/** Clears the footer, which sits on the keyboard. */
+const TOAST_KEYBOARD_OFFSET = 120;
 /** The toast leaves this long before the held command is sent, so that a last-moment Undo still works. */
 const UNDO_MARGIN_MS = 500;
 
@@ -15,14 +19,16 @@ export const TOAST_CONTAINER_STYLE = {
 } as const;
 
 export function ToastHost() {
+  const keyboardHeight = useKeyboardHeight();
   // A light toast over a list would look like one of its cards.
   const colors = DARK_PALETTE;
   return (
     <Toaster
       theme="dark"
       position="bottom-center"
-      offset={TOAST_BOTTOM_OFFSET}
+      offset={keyboardHeight > 0 ? keyboardHeight + TOAST_KEYBOARD_OFFSET : TOAST_BOTTOM_OFFSET}
       visibleToasts={2}
+      ToasterOverlayWrapper={ToastOverlay}
       toastOptions={{
         toastContainerStyle: TOAST_CONTAINER_STYLE,
         style: { backgroundColor: colors.fill, borderColor: colors.outline, borderWidth: 1 },

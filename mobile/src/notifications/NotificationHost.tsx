@@ -1,7 +1,7 @@
 import { HOUR_MS } from "@wrenhouse/domain";
 import { useEffect, useEffectEvent } from "react";
 import { hasSessionEnded } from "../auth/storedSession";
-import { showBanner } from "../components/Banner";
+import { dismissBanner, showBanner } from "../components/Banner";
 import { dismissAllToasts, showErrorToast } from "../components/toasts";
 import { createTimerChannel } from "../device/notifications/timerChannel";
 import { useDevice } from "../hooks/useDevice";
@@ -22,8 +22,10 @@ export function NotificationHost() {
   const openRecord = useEffectEvent(useOpenRecord());
 
   useEffect(() => {
-    const bannerChannel = createTimerChannel(device.clock, ({ title, body, link }) =>
-      showBanner(title, body, () => openRecord(link)),
+    const bannerChannel = createTimerChannel(
+      device.clock,
+      (notification) => showBanner(notification, () => openRecord(notification.link)),
+      dismissBanner,
     );
     const scheduler = new NotificationScheduler(device, engine, bannerChannel);
     mountedApp.setState({ scheduler });

@@ -67,7 +67,7 @@ export class NotificationScheduler {
     if (this.isCancelled) return;
 
     const channel = permission.isGranted ? notifications : this.bannerChannel;
-    if (channel) await this.announceNewApprovals(plan.approvals, channel);
+    if (channel) await this.updateApprovals(plan.approvals, channel);
     if (!permission.isGranted && this.bannerChannel && plan.scheduled.length > 0)
       await this.askPermissionOnce();
   });
@@ -106,7 +106,8 @@ export class NotificationScheduler {
     });
   }
 
-  private async announceNewApprovals(
+  /** Announces the approvals that are new, and dismisses those that have been decided. */
+  private async updateApprovals(
     approvals: PlannedNotification[],
     channel: NotificationChannel,
   ): Promise<void> {
@@ -115,8 +116,12 @@ export class NotificationScheduler {
     const waitingIds = approvals.map((approval) => approval.id);
     if (announcedIds?.join() === waitingIds.join()) return;
     await writeNotificationSetting(storage, "announcedApprovalIds", waitingIds);
+    if (!announcedIds) return;
+    for (const id of announcedIds) {
+      if (!waitingIds.includes(id)) await channel.dismiss(id);
+    }
     for (const approval of approvals) {
-      if (announcedIds && !announcedIds.includes(approval.id)) await channel.showNow(approval);
+      if (!announcedIds.includes(approval.id)) await channel.showNow(approval);
     }
   }
 

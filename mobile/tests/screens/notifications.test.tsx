@@ -13,7 +13,7 @@ import { createNativeNotifications } from "../../src/device/notifications/native
 import { registerBackgroundSync } from "../../src/notifications/backgroundSync";
 import { mountedApp } from "../../src/notifications/mountedApp";
 import { createNodeTransport } from "../support/nodeTransport";
-import { createFamily, renderApp } from "../support/renderApp";
+import { createFamily, joinFamily, renderApp } from "../support/renderApp";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task", () => ({ registerTaskAsync: jest.fn(), BackgroundTaskResult: {} }));
@@ -149,6 +149,50 @@ test("a change to a collection that no notification reads leaves the plan curren
   await parent.post("/notes", { text: "Locker code 4417" });
   await getScheduler().engine.pull([noteCollection]);
   expect(getScheduler().isStale()).toBe(false);
+});
+
+describe("an approval that is decided elsewhere", () => {
+  async function pullAndRefresh() {
+    await getScheduler().engine.synchronize();
+    await getScheduler().refresh();
+  }
+
+  async function finishChoreAsChild() {
+    const child = await joinFamily(parent, "child", "Mia");
+    const chore = await parent.post("/tasks", {
+      title: "Dishes",
+      assigneeId: child.member.id,
+      requiresApproval: true,
+    });
+    await child.post(`/tasks/${chore.id}/complete`);
+    await pullAndRefresh();
+    return chore;
+  }
+
+  test("leaves the notification center", async () => {
+    await renderUntilScheduled();
+    const chore = await finishChoreAsChild();
+    const [{ id }] = notifee.displayNotification.mock.lastCall;
+    await parent.post(`/tasks/${chore.id}/approve`);
+    await pullAndRefresh();
+    expect(notifee.cancelDisplayedNotification).toHaveBeenCalledWith(id);
+  });
+
+  test("loses its banner when notifications are denied", async () => {
+    await renderUntilScheduled();
+    notifee.getNotificationSettings.mockResolvedValue({
+      authorizationStatus: AuthorizationStatus.DENIED,
+      android: {},
+    });
+    const chore = await finishChoreAsChild();
+    await screen.findByText("Waiting for your approval");
+    await parent.post(`/tasks/${chore.id}/approve`);
+    await pullAndRefresh();
+    // Shorter than the banner's own duration.
+    await waitFor(() => expect(screen.queryByText("Waiting for your approval")).toBeNull(), {
+      timeout: 5000,
+    });
+  });
 });
 
 test("tapping a notification opens its record", async () => {

@@ -1,4 +1,4 @@
-import type { Clock, RecordLink } from "@wrenhouse/domain";
+import type { Clock, PlannedNotification, RecordLink } from "@wrenhouse/domain";
 import type { Notifications } from "./notifications";
 import { createTimerChannel } from "./timerChannel";
 
@@ -9,14 +9,20 @@ function isSupported(): boolean {
 
 export function createBrowserNotifications(clock: Clock): Notifications {
   let openListener: ((link: RecordLink) => void) | undefined;
+  const shownNotifications = new Map<string, Notification>();
+
+  function displayNotification({ id, title, body, link }: PlannedNotification): void {
+    const notification = new Notification(title, { body, tag: id });
+    shownNotifications.set(id, notification);
+    notification.addEventListener("close", () => shownNotifications.delete(id));
+    notification.addEventListener("click", () => {
+      window.focus();
+      openListener?.(link);
+    });
+  }
 
   return {
-    ...createTimerChannel(clock, ({ id, title, body, link }) => {
-      new Notification(title, { body, tag: id }).addEventListener("click", () => {
-        window.focus();
-        openListener?.(link);
-      });
-    }),
+    ...createTimerChannel(clock, displayNotification, (id) => shownNotifications.get(id)?.close()),
     getPermission: () =>
       Promise.resolve({
         isGranted: isSupported() && Notification.permission === "granted",

@@ -120,6 +120,8 @@ export function createNativeNotifications(clock: Clock): Notifications {
       await notifee.displayNotification(toNotifeeNotification(notification));
     },
 
+    dismiss: (id) => notifee.cancelDisplayedNotification(id),
+
     async dismissDue() {
       await cancelTriggers((_id, fireAtMs) => fireAtMs <= clock.now());
       await notifee.cancelDisplayedNotifications();

@@ -10,6 +10,8 @@ export interface NotificationPermission {
 export interface NotificationChannel {
   replaceSchedule: (notifications: PlannedNotification[]) => Promise<void>;
   showNow: (notification: PlannedNotification) => Promise<void>;
+  /** Removes the notification with this id, if it is shown. */
+  dismiss: (id: string) => Promise<void>;
 }
 
 export interface Notifications extends NotificationChannel {

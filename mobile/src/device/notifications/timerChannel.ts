@@ -8,6 +8,7 @@ const MAX_TIMER_DELAY_MS = 24 * DAY_MS;
 export function createTimerChannel(
   clock: Clock,
   display: (notification: PlannedNotification) => void,
+  dismiss: (id: string) => void,
 ): NotificationChannel {
   const timers = new Map<ReturnType<typeof setTimeout>, PlannedNotification>();
 
@@ -29,5 +30,6 @@ export function createTimerChannel(
       return Promise.resolve();
     },
     showNow: (notification) => Promise.resolve(display(notification)),
+    dismiss: (id) => Promise.resolve(dismiss(id)),
   };
 }
