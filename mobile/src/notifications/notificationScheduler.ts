@@ -31,6 +31,8 @@ export class NotificationScheduler {
   private scheduledFingerprint = "";
   /** The views that the last plan was built from. A view keeps its identity until its records change. */
   private plannedViews: unknown[] = [];
+  /** The first plan starts from this time, so that it includes what came due during start-up. Later ones start from now. */
+  private firstPlanStartMs: number | undefined;
   private isCancelled = false;
 
   /** `bannerChannel` takes over while the system's permission is denied. A background run has none. */
@@ -38,7 +40,9 @@ export class NotificationScheduler {
     private readonly device: Device,
     readonly engine: SyncEngine,
     private readonly bannerChannel?: NotificationChannel,
-  ) {}
+  ) {
+    this.firstPlanStartMs = device.clock.now();
+  }
 
   /** Returns whether a record that notifications depend on has changed since the last refresh. */
   isStale(): boolean {
@@ -92,8 +96,10 @@ export class NotificationScheduler {
     const sourceViews = this.getSourceViews();
     this.plannedViews = sourceViews;
     if (!family || !currentMember || !sourceViews.every((view) => view.isLoaded)) return undefined;
+    const nowMs = this.firstPlanStartMs ?? this.device.clock.now();
+    this.firstPlanStartMs = undefined;
     return planNotifications({
-      nowMs: this.device.clock.now(),
+      nowMs,
       family,
       currentMember,
       disabledKinds,

@@ -29,6 +29,13 @@ function setExactAlarmSetting(alarm) {
   });
 }
 
+function denyPermission() {
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus.DENIED,
+    android: {},
+  });
+}
+
 let nowMs;
 const clock = { now: () => nowMs };
 
@@ -180,10 +187,7 @@ describe("an approval that is decided elsewhere", () => {
 
   test("loses its banner when notifications are denied", async () => {
     await renderUntilScheduled();
-    notifee.getNotificationSettings.mockResolvedValue({
-      authorizationStatus: AuthorizationStatus.DENIED,
-      android: {},
-    });
+    denyPermission();
     const chore = await finishChoreAsChild();
     await screen.findByText("Waiting for your approval");
     await parent.post(`/tasks/${chore.id}/approve`);
@@ -193,6 +197,14 @@ describe("an approval that is decided elsewhere", () => {
       timeout: 5000,
     });
   });
+});
+
+test("a task that comes due before the first refresh still gets its banner", async () => {
+  denyPermission();
+  await renderApp(parent, { clock });
+  await waitFor(() => expect(getScheduler()).toBeDefined());
+  nowMs = Date.parse(DUE_AT) + 1000;
+  expect(await screen.findByText("Due at 12:00 PM")).toBeOnTheScreen();
 });
 
 test("tapping a notification opens its record", async () => {

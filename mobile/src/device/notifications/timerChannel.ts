@@ -20,8 +20,8 @@ export function createTimerChannel(
       }
       timers.clear();
       for (const notification of notifications) {
-        const delayMs = notification.fireAtMs - clock.now();
-        if (delayMs > 0 && delayMs < MAX_TIMER_DELAY_MS)
+        const delayMs = Math.max(0, notification.fireAtMs - clock.now());
+        if (delayMs < MAX_TIMER_DELAY_MS)
           timers.set(
             setTimeout(() => display(notification), delayMs),
             notification,
