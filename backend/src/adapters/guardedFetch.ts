@@ -2,6 +2,7 @@ import { lookup as lookupWithSystemResolver } from "node:dns/promises";
 import { fetch, type RequestInit, type Response } from "undici";
 import { FetchError } from "./fetchError";
 import { createPublicAddressAgent, type AddressLookup } from "./publicAddressAgent";
+import { readResponseBody } from "./responseBody";
 import { createTimeoutSignal } from "./timeoutSignal";
 
 const DEFAULT_MAX_BYTES = 10 * 1024 * 1024;
@@ -26,17 +27,6 @@ export interface GuardedResponse extends Pick<Response, "url" | "ok" | "status" 
 
 /** Fetches a URL that a user gave. Resolves for every HTTP status, and rejects only with a FetchError. */
 export type GuardedFetch = (url: string, request?: GuardedRequest) => Promise<GuardedResponse>;
-
-async function readBody(response: Response, maxBytes: number): Promise<Buffer> {
-  const chunks: Uint8Array[] = [];
-  let byteCount = 0;
-  for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
-    byteCount += chunk.length;
-    if (byteCount > maxBytes) throw new FetchError("too_large");
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
-}
 
 /** Parses `url`, and upgrades http: to https: unless its host is in `allowedHosts`. */
 function resolveRequestUrl(url: string, allowedHosts: ReadonlySet<string>): URL {
@@ -76,7 +66,13 @@ export function createGuardedFetch(
         signal,
       });
       const { ok, status, headers } = response;
-      return { url: response.url, ok, status, headers, body: await readBody(response, maxBytes) };
+      return {
+        url: response.url,
+        ok,
+        status,
+        headers,
+        body: await readResponseBody(response, maxBytes, signal),
+      };
     } catch (error) {
       throw convertToFetchError(error, signal);
     } finally {

@@ -1,8 +1,11 @@
-import type { ArtworkStyle } from "@wrenhouse/domain";
+import { MAX_IMAGE_MEGABYTES, type ArtworkStyle } from "@wrenhouse/domain";
 import { z } from "zod";
+import { readResponseBody } from "../responseBody";
 
 /** Leaves the built-in painter time to take over within the app's 30 seconds. */
 const DEFAULT_TIMEOUT_MS = 23_000;
+/** Base64 adds a third to an image's size. */
+const MAX_RESPONSE_BYTES = 1.5 * MAX_IMAGE_MEGABYTES * 1024 ** 2;
 const MAX_SQUARE_ASPECT_RATIO = 1.2;
 
 const STYLE_DESCRIPTIONS: Record<ArtworkStyle, string> = {
@@ -22,6 +25,12 @@ interface ImageServerOptions {
   model?: string;
   apiKey?: string;
   timeoutMs?: number;
+}
+
+class ImageServerError extends Error {
+  constructor(readonly responseCode: number) {
+    super(`POST /images/edits returned ${responseCode}`);
+  }
 }
 
 /** Returns the nearest of the three sizes that OpenAI's image models accept. */
@@ -45,19 +54,18 @@ export function createImageServer({
       body.append("size", selectImageSize(aspectRatio));
       if (model) body.append("model", model);
 
+      const signal = AbortSignal.timeout(timeoutMs);
       const response = await fetch(`${baseUrl}/images/edits`, {
         method: "POST",
         headers: apiKey ? { authorization: `Bearer ${apiKey}` } : {},
         body,
         // A parent's consent covers this host only.
         redirect: "error",
-        signal: AbortSignal.timeout(timeoutMs),
+        signal,
       });
-      if (!response.ok) {
-        await response.body?.cancel();
-        throw new Error(`POST /images/edits returned ${response.status}`);
-      }
-      const { data } = editResponseSchema.parse(await response.json());
+      const responseBody = await readResponseBody(response, MAX_RESPONSE_BYTES, signal);
+      if (!response.ok) throw new ImageServerError(response.status);
+      const { data } = editResponseSchema.parse(JSON.parse(responseBody.toString()));
       return Buffer.from(data[0].b64_json, "base64");
     },
   };

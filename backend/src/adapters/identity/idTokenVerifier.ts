@@ -1,7 +1,7 @@
 import { emailSchema } from "@wrenhouse/domain";
 import type { createRemoteJWKSet } from "jose";
 import { z } from "zod";
-import { IdentityRefusedError, ProviderUnavailableError } from "./providerRequest";
+import { fetchProviderText, IdentityRefusedError, ProviderUnavailableError } from "./providerRequest";
 
 const CLOCK_TOLERANCE_SECONDS = 60;
 
@@ -44,7 +44,10 @@ export function createIdTokenVerifier({ jwksUrl, issuers, audiences }: VerifierO
   return async (idToken: string, { nonce, nowMs }: TokenExpectation): Promise<IdTokenClaims> => {
     // Loaded on first use, to keep it out of start-up time.
     const jose = await import("jose");
-    keySet ??= jose.createRemoteJWKSet(new URL(jwksUrl));
+    keySet ??= jose.createRemoteJWKSet(new URL(jwksUrl), {
+      // jose's own request has no limit on the size of the body.
+      [jose.customFetch]: async (url) => new Response(await fetchProviderText(url)),
+    });
     try {
       // Fetched before verifying, so that an outage is not reported as an invalid token.
       if (!keySet.fresh) await keySet.reload();
@@ -70,6 +73,6 @@ export function createIdTokenVerifier({ jwksUrl, issuers, audiences }: VerifierO
   };
 }
 
-export function hasEmailDomain({ email }: IdTokenClaims, domains: string[]): boolean {
+export function hasEmailDomain({ email }: Pick<IdTokenClaims, "email">, domains: string[]): boolean {
   return domains.some((domain) => email?.endsWith(`@${domain}`));
 }

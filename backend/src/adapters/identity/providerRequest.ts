@@ -1,6 +1,8 @@
 import type { z } from "zod";
+import { readResponseBody } from "../responseBody";
 
 const REQUEST_TIMEOUT_MS = 5000;
+const MAX_RESPONSE_BYTES = 1024 ** 2;
 
 /** The credential that the app sent is not valid. */
 export class IdentityRefusedError extends Error {}
@@ -13,12 +15,9 @@ export async function fetchProviderText(url: string, request: RequestInit = {}):
   let response: Response;
   let body: string;
   try {
-    response = await fetch(url, {
-      ...request,
-      redirect: "error",
-      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-    });
-    body = await response.text();
+    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    response = await fetch(url, { ...request, redirect: "error", signal });
+    body = (await readResponseBody(response, MAX_RESPONSE_BYTES, signal)).toString();
   } catch (cause) {
     throw new ProviderUnavailableError(`No response from ${url}`, { cause });
   }

@@ -1,10 +1,12 @@
 import { z } from "zod";
 import type { ModelPrompt } from "../../reading/model/prompt";
+import { readResponseBody } from "../responseBody";
 import { buildChatRequest } from "./chatRequest";
 import { ModelServerError } from "./modelServerError";
 
 /** How servers refuse a picture for a text-only model: llama.cpp with 500, others with 400. */
 const IMAGE_REJECTION_STATUSES = [400, 500];
+const MAX_RESPONSE_BYTES = 1024 ** 2;
 
 const choiceSchema = z.object({
   finish_reason: z.string().nullish(),
@@ -61,7 +63,8 @@ export class ModelClient {
         redirect: "error",
         signal,
       });
-      return { ok: response.ok, status: response.status, body: await response.text() };
+      const responseBody = await readResponseBody(response, MAX_RESPONSE_BYTES, signal);
+      return { ok: response.ok, status: response.status, body: responseBody.toString() };
     } catch (error) {
       // fetch wraps a network error, such as ECONNREFUSED, in a TypeError that says only "fetch failed".
       const { cause = error } = error as Error;

@@ -57,7 +57,7 @@ export async function renderArtwork(caller: Caller, photo: Photo, style: Artwork
       const generatedBytes = await imageServer.generateArtwork(imageBytes, style, photo.width / photo.height);
       return { image: await prepareImage(caller, generatedBytes), isGenerated: true, warnings };
     } catch (error) {
-      caller.logger.warn({ reason: (error as Error).message }, "Image server request failed");
+      caller.logger.warn({ err: error }, "Image server request failed");
       warnings.push(FALLBACK_WARNING);
     }
   }
