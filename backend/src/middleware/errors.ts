@@ -4,6 +4,8 @@ import type { Logger } from "pino";
 import { HttpError, isStorageFullError } from "../errors";
 import { getRoutePattern } from "./requestLog";
 
+const STORAGE_FAULT_CODE_PATTERN = /^(SQLITE_(BUSY|IOERR|READONLY)|EROFS$|EIO$)/;
+
 export const rejectUnknownRoute: RequestHandler = (request) => {
   throw new HttpError(404, "unknown_route", `No route matches ${request.method} ${request.path}`);
 };
@@ -11,9 +13,15 @@ export const rejectUnknownRoute: RequestHandler = (request) => {
 /** Maps the errors of Express, its body parser and the file system that a client can act on. */
 function toHttpError(error: unknown): HttpError | undefined {
   if (error instanceof HttpError) return error;
-  const { type, status, message } = Object(error) as {
+  const {
+    type,
+    status,
+    code = "",
+    message,
+  } = Object(error) as {
     type?: string;
     status?: number;
+    code?: string;
     message?: string;
   };
   if (type === "entity.too.large")
@@ -23,6 +31,9 @@ function toHttpError(error: unknown): HttpError | undefined {
   if (isStorageFullError(error)) {
     return new HttpError(507, "storage_full", "The server is out of storage space, so this wasn't saved.");
   }
+  // Not a 500: phones set an edit aside after five of those, and this failure is not the edit's.
+  if (STORAGE_FAULT_CODE_PATTERN.test(code))
+    return new HttpError(503, "storage_unavailable", "The server can't reach its storage. Try again later.");
   const isMalformedRequest = status === 400 || status === 415 || status === 416;
   return isMalformedRequest
     ? new HttpError(status, "bad_request", message ?? "The request is malformed.")
@@ -32,7 +43,8 @@ function toHttpError(error: unknown): HttpError | undefined {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const knownError = toHttpError(error);
-    if (!knownError || isStorageFullError(error)) {
+    const isServerFault = !(error instanceof HttpError) && (knownError?.status ?? 500) >= 500;
+    if (isServerFault) {
       logger.error({ method: request.method, route: getRoutePattern(request), err: error }, "Request failed");
     }
     if (response.headersSent) {

@@ -50,3 +50,8 @@ test("a read works although its session cannot be extended", async () => {
   server.clock.advance(2 * DAY_MS);
   expect((await parent.send("GET", "/notes")).status).toBe(200);
 });
+
+test("a write to a database that has become read-only gets 503, so that phones retry it", async () => {
+  server.context.database.connection.pragma("query_only = ON");
+  expect((await postLargeRecipe()).status).toBe(503);
+});
