@@ -41,6 +41,23 @@ export function setContentHash(database: Database, connectionId: string, content
   database.prepare("UPDATE connections SET content_hash = ? WHERE id = ?").run(contentHash, connectionId);
 }
 
+/** An account id tells a provider's accounts apart. It is null until a sign-in or sync has listed the calendars. */
+export function getAccountId(database: Database, connectionId: string): string | null {
+  const sql = "SELECT account_id FROM connections WHERE id = ?";
+  return database.prepare<string | null>(sql).pluck().get(connectionId) ?? null;
+}
+
+export function setAccountId(database: Database, connectionId: string, accountId: string | null): void {
+  const sql =
+    "UPDATE connections SET account_id = :accountId WHERE id = :connectionId AND account_id IS NOT :accountId";
+  database.prepare(sql).run({ connectionId, accountId });
+}
+
+/** Looks in every family. */
+export function hasConnectionToAccount(database: Database, accountId: string): boolean {
+  return database.prepare("SELECT 1 FROM connections WHERE account_id = ?").get(accountId) !== undefined;
+}
+
 /** Looks in every family. */
 export function listDueConnections(database: Database, nowMs: number): CalendarConnection[] {
   return connectionTable.select(database, "WHERE next_sync_at_ms <= ? ORDER BY next_sync_at_ms", nowMs);

@@ -36,6 +36,10 @@ export function listIdentitiesOfUser(database: Database, userId: string): Linked
   return database.prepare<LinkedIdentity>(sql).all(userId);
 }
 
+export function deleteIdentity(database: Database, { issuer, subject }: IdentityKey): void {
+  database.prepare("DELETE FROM identities WHERE issuer = ? AND subject = ?").run(issuer, subject);
+}
+
 /** Replaces an earlier pending row of the same issuer and subject. */
 export function savePendingIdentity(
   database: Database,

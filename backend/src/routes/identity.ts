@@ -5,6 +5,7 @@ import {
 } from "@wrenhouse/domain";
 import { z } from "zod";
 import { requestLinkCode, verifyLinkCode } from "../services/identity/accountLinks";
+import { listLinkedProviders, unlinkProvider } from "../services/identity/linkedProviders";
 import { listProviders } from "../services/identity/providers";
 import { signInWithProvider, startAppleSignIn, startOpenIdSignIn } from "../services/identity/providerSignIn";
 import { defineRoute } from "./route";
@@ -49,5 +50,18 @@ export const identityEndpoints = [
     access: "public",
     bodySchema: linkCodeVerificationSchema,
     handle: (context, { body, clientAddress }) => verifyLinkCode(context, body, clientAddress),
+  }),
+  defineRoute({
+    method: "get",
+    path: "/me/providers",
+    access: "account",
+    handle: (account) => ({ providers: listLinkedProviders(account) }),
+  }),
+  defineRoute({
+    method: "delete",
+    path: "/me/providers/:provider",
+    access: "account",
+    handle: (account, { request }) => unlinkProvider(account, String(request.params.provider)),
+    replay: () => undefined,
   }),
 ];

@@ -13,6 +13,7 @@ const TABLES_NOT_EXPORTED = {
     "dashboard_tokens",
     "dashboard_pairings",
     "connection_credentials",
+    "grant_revocations",
     "oauth_states",
     "pending_identities",
     "family_feeds",

@@ -1,5 +1,5 @@
 import { isDay } from "@wrenhouse/domain";
-import type { Router } from "express";
+import express, { type Router } from "express";
 import { DateTime } from "luxon";
 import { createOAuthRouter, type QueryParameters } from "./oauthRouter";
 import { selectPage, type StandInAccount, type StandInEvent } from "./standInAccount";
@@ -34,6 +34,14 @@ export function createGoogleRouter(account: StandInAccount): Router {
     requestsOfflineAccess: (query) => query.access_type === "offline" && query.prompt === "consent",
     rotatesRefreshTokens: false,
   })
+    .post("/revoke", express.urlencoded(), (request, response) => {
+      const { token = "" } = request.body as QueryParameters;
+      if (account.retryAfterSeconds !== undefined) return response.sendStatus(429);
+      if (account.isRevoked || !account.issuedRefreshTokens.includes(token))
+        return response.status(400).json({ error: "invalid_token" });
+      account.revokeAccess();
+      return response.json({});
+    })
     .get("/api/users/me/calendarList", (_request, response) => {
       const items = account.calendars.map(({ id, name }, index) => ({
         id,

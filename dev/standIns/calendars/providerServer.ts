@@ -9,7 +9,7 @@ import { CLIENT_SECRET, StandInAccount } from "./standInAccount";
 
 export const TEAM_FEED_PATH = "/team.ics";
 
-function createRegistration(baseUrl: string) {
+function createRegistration(baseUrl: string, revocationUrl?: string) {
   return {
     clientId: "stand-in",
     clientSecret: CLIENT_SECRET,
@@ -17,6 +17,7 @@ function createRegistration(baseUrl: string) {
       authorizationUrl: `${baseUrl}/authorize`,
       tokenUrl: `${baseUrl}/token`,
       apiUrl: `${baseUrl}/api`,
+      revocationUrl,
     },
   };
 }
@@ -33,7 +34,7 @@ export async function startProviderServer(nowMs: number, timeZone: string, port 
     .get(TEAM_FEED_PATH, (_request, response) => response.type("text/calendar").send(TEAM_FEED));
   const { url, stop } = await startLoopbackServer(app, port);
   const calendarOAuthClients = {
-    oauth_a: createGoogleClient(createRegistration(`${url}/google`)),
+    oauth_a: createGoogleClient(createRegistration(`${url}/google`, `${url}/google/revoke`)),
     oauth_b: createMicrosoftClient(createRegistration(`${url}/microsoft`)),
   };
   return {

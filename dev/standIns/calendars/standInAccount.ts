@@ -26,7 +26,7 @@ export class StandInAccount {
   isRevoked = false;
   grantsCalendarScope = true;
   clientSecret = CLIENT_SECRET;
-  /** While this is set, API requests get a 429. */
+  /** While this is set, API and revocation requests get a 429. */
   retryAfterSeconds: number | undefined;
   /** Replaces the origin of paging links. */
   pagingOrigin: string | undefined;

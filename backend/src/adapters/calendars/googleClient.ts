@@ -9,6 +9,7 @@ export const GOOGLE_ENDPOINTS: OAuthEndpoints = {
   authorizationUrl: "https://accounts.google.com/o/oauth2/v2/auth",
   tokenUrl: "https://oauth2.googleapis.com/token",
   apiUrl: "https://www.googleapis.com/calendar/v3",
+  revocationUrl: "https://oauth2.googleapis.com/revoke",
 };
 const CALENDAR_SCOPE = "https://www.googleapis.com/auth/calendar.readonly";
 const EVENTS_PER_PAGE = "500";

@@ -25,20 +25,21 @@ export interface OAuthTokens {
   refreshToken: string;
 }
 
+function buildFormRequest(fields: Record<string, string>) {
+  return {
+    method: "POST",
+    headers: { "content-type": "application/x-www-form-urlencoded" },
+    body: new URLSearchParams(fields).toString(),
+  };
+}
+
 async function requestTokens(
   client: OAuthClient,
   grant: Record<string, string>,
   guardedFetch: GuardedFetch,
 ): Promise<OAuthTokens> {
-  const response = await guardedFetch(client.endpoints.tokenUrl, {
-    method: "POST",
-    headers: { "content-type": "application/x-www-form-urlencoded" },
-    body: new URLSearchParams({
-      ...grant,
-      client_id: client.clientId,
-      client_secret: client.clientSecret,
-    }).toString(),
-  });
+  const fields = { ...grant, client_id: client.clientId, client_secret: client.clientSecret };
+  const response = await guardedFetch(client.endpoints.tokenUrl, buildFormRequest(fields));
   if (!response.ok) {
     const errorCode = parseJsonBody(response, tokenErrorSchema)?.error ?? "";
     if (SIGN_IN_REQUIRED_CODES.includes(errorCode)) throw new CredentialRefusedError(ACCESS_ENDED_MESSAGE);
@@ -69,6 +70,16 @@ export function redeemCode(
     redirect_uri: redirectUri,
   };
   return requestTokens(client, grant, guardedFetch);
+}
+
+export async function revokeGrant(
+  revocationUrl: string,
+  refreshToken: string,
+  guardedFetch: GuardedFetch,
+): Promise<void> {
+  const response = await guardedFetch(revocationUrl, buildFormRequest({ token: refreshToken }));
+  const isAlreadyRevoked = parseJsonBody(response, tokenErrorSchema)?.error === "invalid_token";
+  if (!response.ok && !isAlreadyRevoked) throw createStatusError(response);
 }
 
 /** Refreshes the access token when the API refuses it, and passes the new tokens to `onRefresh` for storage. */

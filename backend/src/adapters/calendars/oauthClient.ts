@@ -9,6 +9,8 @@ export interface OAuthEndpoints {
   authorizationUrl: string;
   tokenUrl: string;
   apiUrl: string;
+  /** Absent if the provider gives an app no way to revoke its own grant, as with Microsoft. */
+  revocationUrl?: string;
 }
 
 /** The operator's registration with a provider. */

@@ -9,13 +9,8 @@ import {
 import { fetchProviderJson, fetchProviderText } from "./providerRequest";
 
 export const APPLE_ISSUER = "https://appleid.apple.com";
-const APPLE_MAIL_DOMAINS = [
-  "icloud.com",
-  "me.com",
-  "mac.com",
-  "privaterelay.appleid.com",
-  "private.icloud.com",
-];
+const APPLE_RELAY_DOMAINS = ["privaterelay.appleid.com", "private.icloud.com"];
+const APPLE_MAIL_DOMAINS = ["icloud.com", "me.com", "mac.com", ...APPLE_RELAY_DOMAINS];
 const CLIENT_SECRET_LIFETIME_MS = 300_000;
 
 const tokenResponseSchema = z.object({ refresh_token: z.string() });
@@ -31,6 +26,10 @@ export interface AppleSigningKey {
 export interface AppleGrant {
   clientId: string;
   refreshToken: string;
+}
+
+export function isAppleRelayAddress(email: string): boolean {
+  return hasEmailDomain({ email }, APPLE_RELAY_DOMAINS);
 }
 
 function createGrantClient(baseUrl: string, { teamId, keyId, privateKey }: AppleSigningKey) {

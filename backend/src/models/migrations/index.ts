@@ -19,6 +19,8 @@ import identity from "./017_identity";
 import idempotency from "./018_idempotency";
 import historyIndexes from "./019_historyIndexes";
 import operations from "./020_operations";
+import grantRevocations from "./021_grantRevocations";
+import lookupIndexes from "./022_lookupIndexes";
 
 /** Append only: a database's `user_version` is the number of these that it has run. */
 const MIGRATIONS = [
@@ -42,6 +44,8 @@ const MIGRATIONS = [
   idempotency,
   historyIndexes,
   operations,
+  grantRevocations,
+  lookupIndexes,
 ];
 
 export function applyMigrations(connection: Sqlite.Database): void {

@@ -1,6 +1,7 @@
 import { isFamilyName, isLastParent } from "@wrenhouse/domain";
 import type { AccountScope, AppContext, Caller, FamilyScope } from "../../context";
 import { ConflictError, NotFoundError, ValidationError } from "../../errors";
+import { connectionTable } from "../../models/connections";
 import {
   deleteFamilyRows,
   deleteUser,
@@ -11,6 +12,7 @@ import {
 import { listIdentitiesOfUser, type LinkedIdentity } from "../../models/identities";
 import { findMemberByUserId } from "../../models/members";
 import { revokeUserSessions } from "../auth/sessions";
+import { requestGrantRevocation } from "../connections/grantRevocations";
 import { dashboardRules } from "../dashboards/dashboardRules";
 import { listMembers, memberRules } from "../family/memberRules";
 import { revokeAppleGrants } from "../identity/appleGrants";
@@ -51,6 +53,8 @@ export function eraseFamilyRecords(scope: FamilyScope): string[] {
   for (const userId of userIds) revokeUserSessions(scope, userId);
   for (const dashboard of dashboardRules.table.list(database, family.id))
     removeRecord(scope, dashboardRules, dashboard);
+  for (const connection of connectionTable.list(database, family.id))
+    requestGrantRevocation(scope, connection);
   deleteFamilyRows(database, family.id);
   return userIds;
 }

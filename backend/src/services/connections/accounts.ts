@@ -20,6 +20,7 @@ const SIGN_IN_TIMEOUT_MS = 20_000;
 
 export interface VerifiedAccount {
   credential: Credential;
+  accountId: string | null;
   calendars: AccountCalendar[];
   /** The primary or only calendar. Any other is shown to the family only once its owner has chosen it. */
   defaultCalendarIds: string[];
@@ -51,6 +52,12 @@ export function presentCalendar(
     id: hashWithSecret(settings, "calendar id", remoteId),
     name: name.trim().slice(0, MAX_TITLE_LENGTH) || "Calendar",
   };
+}
+
+/** The calendar scope reveals no user id, so the primary calendar stands for the account. */
+export function deriveAccountId(context: AppContext, calendars: RemoteCalendar[]): string | null {
+  const primaryCalendar = calendars.find(({ isPrimary }) => isPrimary);
+  return primaryCalendar ? presentCalendar(context, primaryCalendar).id : null;
 }
 
 /** An empty list is treated as a fault of the provider, so that it never deletes the stored events. */
@@ -85,6 +92,7 @@ export async function verifySignIn(caller: Caller, signIn: CalendarSignIn): Prom
     const calendars = await listRemoteCalendars(account);
     return {
       credential,
+      accountId: deriveAccountId(caller, calendars),
       calendars: calendars.map((calendar) => presentCalendar(caller, calendar)),
       defaultCalendarIds: selectDefaultCalendars(calendars).map(
         (calendar) => presentCalendar(caller, calendar).id,

@@ -3,7 +3,13 @@ import { connectionCollection, connectionFieldsSchema, PROVIDER_NAMES } from "@w
 import type { CalendarConnection, CalendarSignIn } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { NotFoundError, parseOrThrow, ValidationError } from "../../errors";
-import { connectionTable, listConnectionEvents, setContentHash } from "../../models/connections";
+import {
+  connectionTable,
+  getAccountId,
+  listConnectionEvents,
+  setAccountId,
+  setContentHash,
+} from "../../models/connections";
 import { memberTable } from "../../models/members";
 import { eventRules } from "../calendar/eventRules";
 import { assertWithinPlan } from "../plans/planLimits";
@@ -15,6 +21,7 @@ import { removeRecord } from "../records/recordStore";
 import { verifySignIn, type VerifiedAccount } from "./accounts";
 import { assertConnectionOwner, connectionRules } from "./connectionRules";
 import { saveCredential } from "./credentials";
+import { requestGrantRevocation } from "./grantRevocations";
 import { requestSync } from "./syncSchedule";
 
 const REMOVAL_BATCH_SIZE = 250;
@@ -29,9 +36,13 @@ function attachAccount(
   connection: CalendarConnection,
   account: VerifiedAccount,
 ): CalendarConnection {
-  const { credential, calendars, defaultCalendarIds } = account;
+  const { credential, accountId, calendars, defaultCalendarIds } = account;
   const keptIds = connection.calendarIds.filter((id) => calendars.some((calendar) => calendar.id === id));
   const calendarIds = keptIds.length > 0 ? keptIds : defaultCalendarIds;
+  const previousAccountId = getAccountId(caller.database, connection.id);
+  if (previousAccountId !== null && previousAccountId !== accountId)
+    requestGrantRevocation(caller, connection);
+  setAccountId(caller.database, connection.id, accountId);
   saveCredential(caller, connection.id, credential);
   setContentHash(caller.database, connection.id, null);
   return requestSync(caller, { ...connection, provider: credential.provider, calendars, calendarIds });

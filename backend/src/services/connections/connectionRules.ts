@@ -8,6 +8,7 @@ import { eventTable } from "../../models/events";
 import { eventRules } from "../calendar/eventRules";
 import type { CollectionRules } from "../records/collectionRules";
 import { removeRecord } from "../records/recordStore";
+import { requestGrantRevocation } from "./grantRevocations";
 
 export function assertConnectionOwner({ member }: Caller, connection: CalendarConnection): void {
   if (!isConnectionOwner(member, connection)) {
@@ -38,10 +39,11 @@ export const connectionRules: CollectionRules<typeof connectionCollection> = {
     if (isSharingChanged) assertConnectionOwner(caller, before);
   },
 
-  beforeDelete(scope, { id }) {
+  beforeDelete(scope, connection) {
     const { database, family, adapters } = scope;
-    void adapters.calendarSyncQueue.abort(id);
-    for (const event of eventTable.listReferencing(database, family.id, "connectionId", id)) {
+    void adapters.calendarSyncQueue.abort(connection.id);
+    requestGrantRevocation(scope, connection);
+    for (const event of eventTable.listReferencing(database, family.id, "connectionId", connection.id)) {
       removeRecord(scope, eventRules, event);
     }
   },

@@ -20,11 +20,22 @@ export function saveCredential(
 }
 
 /** Decryption fails after APP_SECRET has changed, and the user must then sign in again. */
-export function loadCredential({ database, settings }: AppContext, connectionId: string): Credential {
-  const stored = findCiphertext(database, connectionId) ?? Buffer.alloc(0);
+export function decryptCredential(
+  { settings }: AppContext,
+  connectionId: string,
+  ciphertext: Buffer,
+): Credential {
   try {
-    return decryptJson(deriveKey(settings, KEY_PURPOSE), connectionId, stored) as Credential;
+    return decryptJson(deriveKey(settings, KEY_PURPOSE), connectionId, ciphertext) as Credential;
   } catch {
     throw new CredentialRefusedError("The saved sign-in for this calendar can no longer be used.");
   }
+}
+
+export function loadCredential(context: AppContext, connectionId: string): Credential {
+  return decryptCredential(
+    context,
+    connectionId,
+    findCiphertext(context.database, connectionId) ?? Buffer.alloc(0),
+  );
 }

@@ -4,12 +4,12 @@ import { CredentialRefusedError, ProviderError } from "../../adapters/calendars/
 import { FetchError } from "../../adapters/fetchError";
 import { createTimeoutSignal } from "../../adapters/timeoutSignal";
 import { HttpError } from "../../errors";
-import { getContentHash, setNextSyncTime } from "../../models/connections";
+import { getContentHash, setAccountId, setNextSyncTime } from "../../models/connections";
 import { isCalendarContentError } from "../../reading/calendars/calendarContentError";
 import type { SyncWindow } from "../../reading/calendars/externalEvent";
 import type { ReadRequest } from "../../reading/calendars/readCalendars";
 import { updateRecord } from "../records/recordStore";
-import { listRemoteCalendars, openAccount, presentCalendar } from "./accounts";
+import { deriveAccountId, listRemoteCalendars, openAccount, presentCalendar } from "./accounts";
 import { connectionRules } from "./connectionRules";
 import { loadCredential, saveCredential } from "./credentials";
 import { FEED_WORKER, storeContents } from "./storeContents";
@@ -38,6 +38,7 @@ async function downloadCalendars(
     if (!scope.signal.aborted) saveCredential(scope, id, credential);
   });
   const remoteCalendars = await listRemoteCalendars(account);
+  if (!scope.signal.aborted) setAccountId(scope.database, id, deriveAccountId(scope, remoteCalendars));
   const contents: ReadRequest["contents"] = [];
   for (const calendar of remoteCalendars) {
     const calendarId = presentCalendar(scope, calendar).id;
@@ -80,7 +81,7 @@ function describeFailure({ logger, connectionId }: SyncScope, error: Error): str
     (errorClass) => error instanceof errorClass,
   );
   if (hasUserMessage || isCalendarContentError(error)) return error.message;
-  logger.error({ connectionId, stack: error.stack }, "Calendar could not be read");
+  logger.error({ connectionId, err: error }, "Calendar could not be read");
   return "This calendar couldn't be read.";
 }
 

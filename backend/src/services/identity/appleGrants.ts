@@ -8,7 +8,7 @@ const KEY_PURPOSE = "apple grant";
 const MANUAL_REVOCATION_MAIL = {
   subject: "Remove Wrenhouse from your Apple Account",
   text: [
-    "Your Wrenhouse account has been deleted, but Apple still lists Wrenhouse among the apps that you sign in to.",
+    "You no longer sign in to Wrenhouse with Apple, but Apple still lists Wrenhouse among the apps that you sign in to.",
     "To remove it, open Settings on your iPhone, tap your name, then Sign in with Apple. Choose Wrenhouse and tap Delete.",
   ].join("\n\n"),
 };

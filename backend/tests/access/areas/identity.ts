@@ -6,4 +6,6 @@ export const access = {
   "POST /auth/provider/code/request": "public",
   "POST /auth/provider/code/verify": "public",
   "GET /oauth/callback": "public",
+  "GET /me/providers": "account",
+  "DELETE /me/providers/:provider": "account",
 };
