@@ -12,6 +12,9 @@ export default defineConfig({
   outputDir: "../../test-results/screenshots",
   // The stops of one tour share a page.
   fullyParallel: false,
+  reportSlowTests: null,
+  // The viewports share the servers and their families.
+  workers: 1,
   globalSetup: "./globalSetup.ts",
   projects: [
     ...Object.entries(VIEWPORTS).map(([name, viewport]) => ({

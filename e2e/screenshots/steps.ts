@@ -1,4 +1,5 @@
 // A step is a function of the page, or the name of a button to press.
+import { expect } from "@playwright/test";
 import { drawPage } from "../../dev/pageImages";
 import { fillField, openTab } from "../support/app";
 
@@ -7,6 +8,8 @@ export const selectOption = (name) => (page) => page.getByRole("radio", { name, 
 export const enterText = (name, text) => (page) => fillField(page, name, text);
 export const waitForText = (text) => (page) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();
+
+export const waitForImages = (page) => expect(page.getByRole("progressbar")).toHaveCount(0);
 
 export async function choosePhoto(page) {
   const buffer = await drawPage([{ text: "Spring Book Fair", y: 230, size: 72 }]);

@@ -1,5 +1,13 @@
 // Each stop is a list of steps from the tabs. Its name is its route's, with an optional "-variant".
-import { choosePhoto, enterText, refuseTaskWrites, selectOption, selectTab, waitForText } from "./steps";
+import {
+  choosePhoto,
+  enterText,
+  refuseTaskWrites,
+  selectOption,
+  selectTab,
+  waitForImages,
+  waitForText,
+} from "./steps";
 
 const TODAY = [selectTab("Today")];
 const CALENDAR = [selectTab("Calendar")];
@@ -113,7 +121,7 @@ export const CROWDED_STOPS = {
   ReminderDetail: [...REMINDERS, /^Renew the passports/],
   ReminderEditor: [...REMINDERS, /^Renew the passports/, /^Edit/],
   PhotoViewer: [...ALBUM, /Photo by/],
-  Artwork: [...ALBUM, /Photo by/, "Create artwork"],
+  Artwork: [...ALBUM, /Photo by/, "Create artwork", waitForImages],
   NoteEditor: [...MEMORY, /^Park behind/],
   InboxEmail: [...INBOX, /party/i],
   "InboxEmail-rejected": [...INBOX, /This weekend only/],
@@ -134,6 +142,13 @@ export const CROWDED_STOPS = {
 
 export const ADULT_STOPS = {
   ...ACCOUNT_STOPS,
+  "Artwork-review": [
+    ...CROWDED_STOPS.Artwork,
+    selectOption("Watercolor"),
+    "Create artwork",
+    waitForText("Keep adds it"),
+  ],
+  "Album-added": [...ALBUM, /Photo by/, "Create artwork", "Keep", waitForText("Added to the album")],
   "YourData-dialog": [...ACCOUNT_STOPS.YourData, "Delete account"],
   ConnectionDetail: [...CONNECTIONS, /Alex's work/],
   RefusedChanges: [

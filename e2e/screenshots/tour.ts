@@ -136,6 +136,8 @@ for (const [tourName, tour] of Object.entries(TOURS)) {
         const pathPrefix = path.join(OUTPUT_DIRECTORY, test.info().project.name, tourName, stopName);
         await returnToTabs(page);
         await runSteps(page, steps);
+        // The pointer would leave a hover effect on the last control.
+        await page.mouse.move(0, 0);
         const violations = await inspectScreen(page, pathPrefix);
         await saveScrolledScreenshot(page, `${pathPrefix}-scrolled.png`);
         expect(violations).toEqual([]);

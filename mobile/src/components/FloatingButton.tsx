@@ -34,7 +34,7 @@ const useStyles = createThemedStyles((colors) => ({
   secondary: {
     width: 48,
     height: 48,
-    backgroundColor: colors.card,
+    backgroundColor: colors.raised,
     borderColor: colors.edge,
     borderWidth: 1,
   },

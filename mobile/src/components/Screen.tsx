@@ -73,8 +73,7 @@ export function Screen({
             style={[
               styles.columnWidth,
               styles.footer,
-              !isWideWindow && styles.separated,
-              isWideWindow && isFullWidth && styles.narrowFooter,
+              isWideWindow && isFullWidth ? styles.narrowFooter : styles.separated,
             ]}
           >
             {footer}

@@ -49,5 +49,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 3,
     borderColor: colors.fill,
   },
-  selected: { backgroundColor: colors.card },
+  selected: { backgroundColor: colors.raised },
 }));

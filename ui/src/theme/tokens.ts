@@ -2,6 +2,8 @@ export const LIGHT_PALETTE = {
   page: "#F6F6FA",
   card: "#FFFFFF",
   edge: "#E6E7EF",
+  /** A control that lies above a card or a track. The dark theme shows that with a lighter surface. */
+  raised: "#FFFFFF",
   /** The background of secondary buttons, tracks and neutral pills. */
   fill: "#ECEDF4",
   /** The border of checkboxes and other controls, with 3:1 contrast against a card. */
@@ -28,6 +30,7 @@ export const DARK_PALETTE: Palette = {
   page: "#101118",
   card: "#1B1D27",
   edge: "#2C2F3C",
+  raised: "#41455A",
   fill: "#292C3A",
   outline: "#7A7E92",
   text: "#F2F3F8",

@@ -36,7 +36,7 @@ export const redemptionRules: CollectionRules<typeof redemptionCollection> = {
     if (!after) return;
     if (!isAdult(caller.member) && after.memberId !== caller.member.id) throw new ForbiddenError();
     if (!getRecord(caller, rewardRules, after.rewardId).active) {
-      throw new ConflictError("reward_inactive", "That reward isn't on offer right now.");
+      throw new ConflictError("reward_inactive", "That reward isn't available right now.");
     }
   },
 };

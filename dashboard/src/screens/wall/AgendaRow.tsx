@@ -14,7 +14,7 @@ interface Props {
   isMuted?: boolean;
 }
 
-/** An event or a reminder, with a bar in the colour of its first member. */
+/** An event or a reminder, with a bar in the color of its first member. */
 export function AgendaRow({ entry, familyMembers, time, countdown, location, isLarge, isMuted }: Props) {
   const { colors, getMemberColor } = useTheme();
   const members = entry.memberIds.flatMap((id) => familyMembers.find((member) => member.id === id) ?? []);
@@ -38,20 +38,24 @@ export function AgendaRow({ entry, familyMembers, time, countdown, location, isL
           {/* In a narrow panel the avatars sit beside the time, which leaves the title the whole width. */}
           {!isLarge && avatars}
         </View>
-        <WallText
-          variant={isLarge ? "largeTitle" : "title"}
-          color={isMuted ? "secondary" : "text"}
-          numberOfLines={2}
-        >
-          {entry.title}
-        </WallText>
-        {Boolean(location) && (
-          <WallText variant="caption" color="secondary" numberOfLines={1}>
-            {location}
-          </WallText>
-        )}
+        <View style={styles.row}>
+          <View style={styles.flexible}>
+            <WallText
+              variant={isLarge ? "largeTitle" : "title"}
+              color={isMuted ? "secondary" : "text"}
+              numberOfLines={2}
+            >
+              {entry.title}
+            </WallText>
+            {Boolean(location) && (
+              <WallText variant="caption" color="secondary" numberOfLines={1}>
+                {location}
+              </WallText>
+            )}
+          </View>
+          {isLarge && avatars}
+        </View>
       </View>
-      {isLarge && avatars}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { NEEDS_CONNECTION } from "@wrenhouse/client";
 import { Card } from "@wrenhouse/ui";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -74,6 +75,12 @@ export function CaptureScreen({ route, navigation }: ScreenProps<"Capture">) {
       )}
       {isCameraDenied && !photoUri && (
         <Notice message="The camera is off for Wrenhouse. Choose from your library, or allow it in your phone's settings." />
+      )}
+      {!isOnline && (
+        <Notice
+          icon="cloud-offline-outline"
+          message={`${NEEDS_CONNECTION}. You can take the photo now, and it is read when you're back online.`}
+        />
       )}
       <IntentPicker value={intent} onChange={setIntent} />
     </Screen>

@@ -1,5 +1,5 @@
 import { captureIntentSchema, type CaptureIntent } from "@wrenhouse/domain";
-import { Icon, Text, type IconName } from "@wrenhouse/ui";
+import { Icon, Text, useIsWideWindow, type IconName } from "@wrenhouse/ui";
 import { Chip } from "../../components/Chip";
 import { Column, Row } from "../../components/layout";
 
@@ -24,8 +24,9 @@ export function IntentPicker({
   value: CaptureIntent;
   onChange: (intent: CaptureIntent) => void;
 }) {
+  const isWideWindow = useIsWideWindow();
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={isWideWindow && { alignItems: "center" }}>
       <Text variant="label">{QUESTION}</Text>
       <Row isWrapping role="radiogroup" aria-label={QUESTION}>
         {captureIntentSchema.options.map((intent) => (

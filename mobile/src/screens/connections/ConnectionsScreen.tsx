@@ -30,17 +30,19 @@ function ConnectionList({ onOpen }: { onOpen: (connectionId: string) => void }) 
     );
   }
   return (
-    <ListCard>
-      {connections.map((connection) => (
-        <Touchable key={connection.id} onPress={() => onOpen(connection.id)}>
-          <Row gap="md" style={styles.row}>
-            <ConnectionSummary connection={connection} title={connection.displayName} />
-            <MemberAvatars memberIds={connection.memberIds} />
-            <Icon name="chevron-forward" size={18} color="secondary" />
-          </Row>
-        </Touchable>
-      ))}
-    </ListCard>
+    <Section title="Your calendars">
+      <ListCard>
+        {connections.map((connection) => (
+          <Touchable key={connection.id} onPress={() => onOpen(connection.id)}>
+            <Row gap="md" style={styles.row}>
+              <ConnectionSummary connection={connection} title={connection.displayName} />
+              <MemberAvatars memberIds={connection.memberIds} />
+              <Icon name="chevron-forward" size={18} color="secondary" />
+            </Row>
+          </Touchable>
+        ))}
+      </ListCard>
+    </Section>
   );
 }
 

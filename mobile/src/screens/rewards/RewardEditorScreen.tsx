@@ -54,7 +54,7 @@ function RewardForm({ frame, initialValues, onSubmit }: RecordFormProps<RewardFi
       <SwitchField
         control={control}
         name="active"
-        label="On offer"
+        label="Available"
         hint="Turn off to hide it from children."
       />
     </FormScreen>

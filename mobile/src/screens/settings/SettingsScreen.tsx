@@ -29,14 +29,16 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
     <Screen title="Family & Settings" isFullWidth>
       <Panes>
         <Pane>
-          <ListCard>
-            <LinkRow
-              route="FamilyEditor"
-              icon="home"
-              title={family.name}
-              detail="Name, time zone and date format"
-            />
-          </ListCard>
+          <Section title="Your family">
+            <ListCard>
+              <LinkRow
+                route="FamilyEditor"
+                icon="home"
+                title={family.name}
+                detail="Name, time zone and date format"
+              />
+            </ListCard>
+          </Section>
           <Section title="Members">
             <ListCard>
               {members.map((member) => (
