@@ -45,6 +45,12 @@ test("a letter in HTML gives the same drafts", () =>
     return composeRawForward({ html }, client);
   }));
 
+test("a letter in Outlook's HTML gives the same drafts", () =>
+  assertSameDrafts((text) => {
+    const html = text.replace(/^.*$/gm, (line) => `<p class=MsoNormal>${line || "&nbsp;"}</p>`);
+    return composeRawForward({ html }, "outlook");
+  }));
+
 test("a letter that is wrapped at 72 columns gives the same drafts", () =>
   assertSameDrafts((text, client) =>
     composeRawForward({ text: text.replace(/^(?=.{73})(.{1,72}) /gm, "$1\n") }, client),

@@ -110,6 +110,15 @@ describe("HTML", () => {
     ]);
   });
 
+  test("a section's heading names the event under it", async () => {
+    const html =
+      "<h2>Plant Sale</h2><p>Pickup is on May 6 at 3 pm.</p><h2>Music</h2><p>The concert is on May 7.</p>";
+    expect(await summarizeEmail(composeMessage(html, "text/html"))).toEqual([
+      "Plant Sale: Pickup @ 05-06 15:00",
+      "Concert @ 05-07 00:00",
+    ]);
+  });
+
   test("hidden and struck-through text is not read", async () => {
     const html = '<div style="display: none">Gala on May 1</div><p>Quiz night is on <s>May 6</s> May 7.</p>';
     expect(await summarizeEmail(composeMessage(html, "text/html"))).toEqual(["Quiz night @ 05-07 00:00"]);

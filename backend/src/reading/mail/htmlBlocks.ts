@@ -29,12 +29,14 @@ interface OpenElement {
   isOmitted: boolean;
   isEmphasized: boolean;
   isJsonLd: boolean;
+  /** The tag whose line breaks the element has. */
+  layoutTag: string;
   table?: { hasDataRow: boolean };
   /** `cellIndexes` holds the index of each cell's first block. */
   row?: { cellIndexes: number[]; hasNestedTable: boolean };
 }
 
-const ROOT_ELEMENT: OpenElement = { isOmitted: false, isEmphasized: false, isJsonLd: false };
+const ROOT_ELEMENT: OpenElement = { isOmitted: false, isEmphasized: false, isJsonLd: false, layoutTag: "" };
 
 /** Works on parser events, not on a tree, so that deeply nested markup cannot overflow the stack. */
 class BlockCollector {
@@ -51,7 +53,9 @@ class BlockCollector {
   }
 
   onopentag(tag: string, attributes: Record<string, string>): void {
-    this.breakAt(tag);
+    // Outlook writes each line as a paragraph with no margin.
+    const layoutTag = tag === "p" && /Mso/.test(attributes.class ?? "") ? "div" : tag;
+    this.breakAt(layoutTag);
     const { isOmitted, isEmphasized, table, row } = this.currentElement;
     if (tag === "br" && !this.endLine()) this.isAttached = false;
     if (tag === "td" || tag === "th") row?.cellIndexes.push(this.blocks.length);
@@ -59,6 +63,7 @@ class BlockCollector {
     this.openElements.push({
       isOmitted: isOmitted || OMITTED_TAGS.has(tag) || OMITTED_STYLE.test(attributes.style ?? ""),
       isEmphasized: isEmphasized || EMPHASIS_TAGS.has(tag),
+      layoutTag,
       isJsonLd: attributes.type === "application/ld+json",
       table: tag === "table" ? { hasDataRow: false } : table,
       row: tag === "tr" ? { cellIndexes: [], hasNestedTable: false } : row,
@@ -74,7 +79,7 @@ class BlockCollector {
   }
 
   onclosetag(tag: string): void {
-    this.breakAt(tag);
+    this.breakAt(this.currentElement.layoutTag);
     if (tag === "tr") this.mergeDataRow();
     if (this.openElements.pop()?.isJsonLd) this.jsonLdScripts.push(this.scriptText);
     this.scriptText = "";
@@ -93,7 +98,8 @@ class BlockCollector {
   private endLine(): boolean {
     const text = cleanLine(this.lineText);
     if (text) this.blocks.push({ text, isHeading: this.isHeading, isAttached: this.isAttached });
-    this.isAttached ||= text !== "";
+    // A line that holds only a no-break space is a blank line.
+    this.isAttached = text !== "" || (this.isAttached && !this.lineText.includes("\u00a0"));
     this.lineText = "";
     this.isHeading = true;
     return text !== "";

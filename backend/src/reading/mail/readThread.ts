@@ -1,5 +1,6 @@
 import { formatDay, getDayOf, instantSchema } from "@wrenhouse/domain";
 import { findDatePhrases, resolveWhen } from "../dates";
+import { findPossibleMemberIds } from "../names";
 import { listProseFindings, type Finding } from "../prose";
 import { getFindingDate } from "../prose/duplicates";
 import { readProposals } from "../speech/proposals/readProposals";
@@ -37,12 +38,14 @@ function readMessage(message: EmailMessage, context: ReadingContext, memberIds: 
 
   const { subject, senderName } = message;
   const blocks = completeMonthLists(message.blocks);
-  const source = { topic: subject, senderName, memberIds };
+  // A member's own name says nothing about what they wrote.
+  const isFromForwarder = findPossibleMemberIds(senderName, context.members).includes(context.speakerId);
+  const source = { topic: subject, senderName: isFromForwarder ? "" : senderName, memberIds };
   const findings = listProseFindings(blocks, context, source);
-  const isDateOnlyInSubject =
-    findDatePhrases(subject, context).length > 0 &&
+  const isSubjectNeeded =
+    (blocks.length === 0 || findDatePhrases(subject, context).length > 0) &&
     !findings.some(({ payload }) => payload.start ?? payload.dueAt);
-  if (!isDateOnlyInSubject) return findings;
+  if (!isSubjectNeeded) return findings;
   return STARTS_WITH_TASK_VERB.test(subject)
     ? readProposals(subject, context)
     : listProseFindings([{ text: subject }, ...blocks], context, source);

@@ -6,7 +6,7 @@ const SALES_PHRASES = `
   (?:bonus|double|reward) points, buy one, (?:terms|exclusions|restrictions|dates) apply, participating stores`;
 /** Sales language that a real announcement can have too. */
 const WEAK_SALES_PHRASES = `
-  (?:order|book) now, buy tickets, save \\d+, (?:just|only|from) [$£€]\\d+, hurry, offer, promotions?, discounts?,
+  (?:order|book) now, buy tickets, save [$£€]?\\d+, (?:get|for) a free, unsubscribe, (?:just|only|from) [$£€]\\d+, hurry, offer, promotions?, discounts?,
   savings, rewards?, fares, last chance`;
 
 /** Marks one sentence as promotional, in any text. */
@@ -14,7 +14,8 @@ export const SALES_PHRASE = pattern`(?<!\bthe )\b${toAlternation(SALES_PHRASES)}
 const SALES_CUE = pattern`${SALES_PHRASE}|\b${toAlternation(WEAK_SALES_PHRASES)}\b`;
 /** Signs that a text concerns this family, whatever else it is selling. */
 const PERSONAL_CUE = pattern`\b${toAlternation(`
-  (?:dear|hi|hello) (?:\\w+ )?(?:families|parents), pt[ao], students, your (?:appointment|reservation|bill),
+  (?:dear|hi|hello) (?:\\w+ )?(?:families|parents), pt[ao], students, elementary, rsvp, registered, enrolled, signed up, confirmed,
+  your (?:appointment|reservation|bill),
   (?:amount|minimum|payment) due, due date`)}\b`;
 const MAX_LENGTH_PER_CUE = 300;
 

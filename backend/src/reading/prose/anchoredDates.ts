@@ -3,10 +3,10 @@ import { addDays, countDaysBetween, getDayOfMonth, getMonthStart, type Day } fro
 import { findNextDate, findNextWeekday, MONTH, parseMonth } from "../dates/calendarDays";
 import { pattern } from "../text";
 import type { Statement } from "./statements";
-import type { Token } from "./tokens";
-import { isCapitalized } from "./wordRoles";
+import { getPrecedingWords, type Token } from "./tokens";
 
 const MONTH_NAME = pattern`^${MONTH}$`;
+const NEXT_DAY_LEAD_IN = /^the (?:next|following)$/;
 /** "The 10th" is in the month of a date just before it, unless that puts it this long before the date. */
 const MAX_LEAD_DAYS = 14;
 
@@ -19,7 +19,7 @@ function findAnchoredDay(token: Token, earlierTokens: Token[], anchorDay: Day | 
     return followsAnchor && anchorDay ? findNextWeekday(addDays(anchorDay, 1), weekday) : undefined;
   }
   if (daySource !== "dayOfMonth") return undefined;
-  const month = earlierTokens.findLast((earlier) => MONTH_NAME.test(earlier.word) && isCapitalized(earlier));
+  const month = earlierTokens.findLast((earlier) => MONTH_NAME.test(earlier.word));
   // "Tuition for April is due on the 25th" may be due in March, so only a month that stands apart counts.
   if (month?.endsPhrase) return findNextDate(day, getDayOfMonth(day), parseMonth(month.word));
   const dayInAnchorMonth = anchorDay && findNextDate(getMonthStart(anchorDay, 0), getDayOfMonth(day));
@@ -27,18 +27,26 @@ function findAnchoredDay(token: Token, earlierTokens: Token[], anchorDay: Day | 
   return isNearAnchor && dayInAnchorMonth > day ? dayInAnchorMonth : undefined;
 }
 
-/** Resolves "the following Thursday", and the "10th" of "The party is on April 17. Reply by the 10th". */
+function toDayToken(token: Token, day: Day): Token {
+  const { text, date = { text, startIndex: 0, endIndex: text.length, isAmbiguous: false, when: {} } } = token;
+  return { ...token, role: "date", date: { ...date, when: { ...date.when, day, daySource: "date" } } };
+}
+
+/** Resolves "the next day", "the following Thursday", and the "10th" of "The party is on April 17. Reply by the 10th". */
 export function anchorPartialDays(statements: Statement[]): Statement[] {
   let anchor: { day: Day | undefined; paragraphIndex: number } | undefined;
   return statements.map((statement) => {
     const { paragraphIndex } = statement;
     const tokens = statement.tokens.map((token, index): Token => {
       const { date } = token;
-      if (!date) return token;
       const anchorDay = anchor && paragraphIndex - anchor.paragraphIndex <= 1 ? anchor.day : undefined;
+      const isNextDay =
+        token.word === "day" && NEXT_DAY_LEAD_IN.test(getPrecedingWords(statement.tokens, token, 2));
+      if (isNextDay && anchorDay) return toDayToken(token, addDays(anchorDay, 1));
+      if (!date) return token;
       const day = findAnchoredDay(token, statement.tokens.slice(0, index), anchorDay);
       if (date.when.daySource === "date") anchor = { day: date.when.day, paragraphIndex };
-      return day ? { ...token, date: { ...date, when: { ...date.when, day, daySource: "date" } } } : token;
+      return day ? toDayToken(token, day) : token;
     });
     return { ...statement, tokens };
   });

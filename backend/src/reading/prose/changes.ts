@@ -10,7 +10,7 @@ const CHANGE_CUE = pattern`\b${toAlternation(`
 
 const OCCURRENCE_VERB = toAlternation("held, hold, run, meet, tak\\w+ place, happen, go\\w* ahead");
 const CANCELLATION_CUE = pattern`\b${toAlternation(`
-  cancell?ed, cancell?ing, (?:have|has|had|need|decided) to cancel, called off, rained out, is off,
+  cancell?ed, cancell?ing, (?:have|has|had|need|decided) to cancel, called off, (?:have|\\w+'ve|been) removed, rained out, is off,
   (?:will not|won't|not) (?:be )?(?:able to )?${OCCURRENCE_VERB}(?:n?ing)?,
   no (?:(?!school)\\w+ )?(?:${[...EVENT_NOUNS].join("|")})(?:e?s)?`)}\b`;
 

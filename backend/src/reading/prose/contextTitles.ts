@@ -10,7 +10,7 @@ import { isFragment, type Statement } from "./statements";
 import { extractTopic } from "./topics";
 
 const MAX_HEADING_WORDS = 9;
-const MAX_TOPIC_PREFIX_WORDS = 6;
+const MAX_TOPIC_WORDS = 6;
 /** A nearby line must score above this to be a better title than the topic. */
 const TOPIC_SCORE = 3.5;
 const UNSPECIFIC_WORDS = createWordSet(
@@ -18,9 +18,19 @@ const UNSPECIFIC_WORDS = createWordSet(
 );
 const GREETING = pattern`^(?:hi|hello|hey|dear|good \w+|thanks?)\b|^\S+(?: \S+){0,2}[,!]$`;
 
+function removeMembers(title: string, { context }: ProseDocument): string {
+  return removeSpans(title, findMemberMentions(title, context.members));
+}
+
+function hasSpecificName(title: string): boolean {
+  return splitWords(title).some(
+    ({ text, folded }, index) => isSpecificEventNoun(folded) || (index > 0 && /^\p{Lu}/u.test(text)),
+  );
+}
+
 /** Whether `title` could be any event, as "Practice" or "Sam's first appointment" could. */
-function isGenericTitle(title: string, { context }: ProseDocument): boolean {
-  const words = splitWords(removeSpans(title, findMemberMentions(title, context.members)));
+function isGenericTitle(title: string, document: ProseDocument): boolean {
+  const words = splitWords(removeMembers(title, document));
   const wordLists = [GENERIC_EVENT_NOUNS, MESSAGE_WORDS, UNSPECIFIC_WORDS];
   return words.every(({ folded }) => /^\d+$/.test(folded) || wordLists.some((list) => hasWord(list, folded)));
 }
@@ -75,16 +85,27 @@ export function completeTitle(ownTitle: string, contextTitles: string[], documen
   );
 }
 
-/** For the only event of a text, whose topic may say more than its sentence did. */
-export function addTopicToTitle(title: string, document: ProseDocument): string {
-  const { topic } = document;
-  // The sentence repeats a name, of which the title is only the last noun phrase: "Bike to School Day".
-  if (topic.endsWith(title) && document.statements.some(({ text }) => text.includes(topic))) return topic;
-  if (splitWords(topic).length > MAX_TOPIC_PREFIX_WORDS) return title;
-  const hasSpecificName = splitWords(title).some(
-    ({ text, folded }, index) => isSpecificEventNoun(folded) || (index > 0 && /^\p{Lu}/u.test(text)),
-  );
-  const isMoreSpecific = namesEvent(topic) || !namesEvent(title) || !hasSpecificName;
-  const isNew = !isGenericTitle(topic, document) && measureTitleOverlap(title, topic) === 0;
-  return isMoreSpecific && isNew ? cleanTitle(`${topic}: ${title}`) : title;
+/** `topic` is the subject or heading that an event has to itself, which may say more than its sentence did. */
+function addTopic(title: string, topic: string, document: ProseDocument): string {
+  if (isGenericTitle(topic, document) || splitWords(topic).length > MAX_TOPIC_WORDS) return title;
+  // The title is only the end of a name: the "House" of "Graduation open house".
+  if (foldText(topic).endsWith(` ${foldText(title)}`)) return topic;
+  const isMoreSpecific = namesEvent(topic) || !namesEvent(title) || !hasSpecificName(title);
+  return isMoreSpecific && measureTitleOverlap(title, topic) === 0 ? cleanTitle(`${topic}: ${title}`) : title;
+}
+
+/** Adds the heading of a newsletter's section to the title of the first event under it. */
+export function addHeadingToTitle(title: string, { statement, before, document }: Passage): string {
+  const heading = isFragment(statement) ? undefined : before.find(({ isHeading }) => isHeading);
+  const topic = extractTopic(heading?.text ?? "", document.context);
+  return namesEvent(topic) ? addTopic(title, topic, document) : title;
+}
+
+/** For the only event of a text. The sender is named where nothing else says what the event is. */
+export function addSourceToTitle(title: string, document: ProseDocument): string {
+  const { topic, senderName } = document;
+  const fullTitle = addTopic(title, topic, document);
+  const isOnlyTopic =
+    fullTitle === topic && !namesEvent(topic) && !hasSpecificName(removeMembers(topic, document));
+  return isOnlyTopic && senderName ? cleanTitle(`${senderName}: ${topic}`) : fullTitle;
 }

@@ -1,11 +1,12 @@
 import { MAX_TITLE_LENGTH } from "@wrenhouse/domain";
 import { applyImpliedPeriod, mergeWhens, type When } from "../dates";
 import { capitalize, pattern, toAlternation } from "../text";
-import { PRELIMINARY_TIME_CUE } from "../vocabulary";
+import { namesEvent, PRELIMINARY_TIME_CUE, STARTS_WITH_TASK_VERB } from "../vocabulary";
 import { isPlaceLine, listNounPhrases, listPlaces } from "./nounPhrases";
 import type { Passage } from "./passage";
 import { hasDay, isFragment, isRangeEnd, type Statement } from "./statements";
 import { getPrecedingWords, joinTokens, type Token } from "./tokens";
+import { isCapitalized } from "./wordRoles";
 
 const CUE_WORD_COUNT = 6;
 const START_TIME_CUE = pattern`\b(?:starts?|begins?|kick-?off|for an?|for the)(?: \w+){0,2}$`;
@@ -64,15 +65,37 @@ function listDetailStatements({ statement, before, after }: Passage): Statement[
 
 /** Adds the time and repeat that the sentences after a date give. */
 export function completeWhen(ownWhen: When, title: string, passage: Passage): When {
-  const { time, endTime, timeZone, repeat } = combineDates(listDetailStatements(passage), () => true);
+  const { time, endTime, durationMinutes, timeZone, repeat } = combineDates(
+    listDetailStatements(passage),
+    () => true,
+  );
   const isDayRange = ownWhen.lastDay !== undefined && !ownWhen.repeat && !repeat?.weekdays.length;
-  const details = time && !ownWhen.time && !isDayRange ? { time, endTime, timeZone, repeat } : {};
+  const details =
+    time && !ownWhen.time && !isDayRange ? { time, endTime, durationMinutes, timeZone, repeat } : {};
   return applyImpliedPeriod({ ...details, ...ownWhen }, title);
 }
 
 function readOwnLocation({ tokens, fields }: Statement): string {
   const places = listPlaces(listNounPhrases(tokens));
   return fields.location ?? places.map(({ text }) => text).join(", ");
+}
+
+/** On a card, a name on a line of its own under the date is the venue, unless it is the signature. */
+function isVenueName({ tokens, text, rawText }: Statement, { document }: Passage): boolean {
+  const isName = tokens.every(
+    (token) => token.role === "content" && isCapitalized(token) && !token.endsPhrase,
+  );
+  const isSignature =
+    document.senderName.includes(text) ||
+    tokens.some(({ tags }) => tags.has("LastName") || tags.has("Honorific"));
+  return (
+    isName &&
+    tokens.length > 1 &&
+    !isSignature &&
+    !namesEvent(rawText) &&
+    !STARTS_WITH_TASK_VERB.test(text) &&
+    !tokens[0]?.tags.has("Verb")
+  );
 }
 
 export function findLocation(passage: Passage): string | null {
@@ -88,6 +111,9 @@ export function findLocation(passage: Passage): string | null {
     ...[...details, ...before.slice(0, 1)].map(({ fields }) => fields.location),
     ...details.map((each) => (isPlaceLine(each.tokens) ? each.text : readOwnLocation(each))),
     ...introduction.map(readOwnLocation),
+    ...(isFragment(statement) ? details.filter((each) => isVenueName(each, passage)) : []).map(
+      ({ text }) => text,
+    ),
     isPlaceLine(undatedTokens) ? joinTokens(undatedTokens) : "",
   ];
   const location = candidates.find(Boolean);

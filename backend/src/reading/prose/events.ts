@@ -1,6 +1,6 @@
 import { buildEventPayload, listDateWarnings, resolveWhen, type When } from "../dates";
 import { containsWord, getReferenceDay, pattern, toAlternation } from "../text";
-import { PAYMENT_NOUNS } from "../vocabulary";
+import { BILL_NOUN, isSpecificEventNoun, PAYMENT_NOUNS } from "../vocabulary";
 import { isCancellation, isChange, isPostponement, listOldDates, splitMovedRange } from "./changes";
 import { completeTitle, listContextTitles } from "./contextTitles";
 import { combineDates, completeWhen, findLocation } from "./eventDetails";
@@ -31,6 +31,8 @@ function describesEvent({ statement, document }: Passage, when: When, ownTitle: 
   if (!when.day || when.daySource === "period") return when.repeat !== undefined && when.time !== undefined;
   if (isToday) return when.time !== undefined && (isNamedEvent || when.daySource === "relative");
   if (when.time) return true;
+  if (BILL_NOUN.test(document.topic) && !statement.tokens.some(({ word }) => isSpecificEventNoun(word)))
+    return false;
   if (
     statement.tokens.some(
       (token) => token.date && LIMIT_PREPOSITION.test(getPrecedingWords(statement.tokens, token, 1)),

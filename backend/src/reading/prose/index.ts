@@ -4,7 +4,7 @@ import { isAdvertisement } from "./advertisements";
 import { anchorPartialDays } from "./anchoredDates";
 import { mergeFindings } from "./duplicates";
 import { readEvent } from "./events";
-import { addTopicToTitle } from "./contextTitles";
+import { addHeadingToTitle, addSourceToTitle } from "./contextTitles";
 import { findChildIds, type Finding, type Passage, type ProseDocument, type ProseSource } from "./passage";
 import { isRelevant } from "./relevance";
 import { applySharedDates, isUndatedSeries } from "./sharedDates";
@@ -60,8 +60,9 @@ function readEvents(passages: Passage[]): Map<Passage, Finding> {
     const event = isCandidate ? readEvent(passage, previousEvent) : undefined;
     if (event) events.set(passage, (previousEvent = event));
   }
-  for (const [{ document }, { payload }] of events.size === 1 ? events : []) {
-    payload.title = addTopicToTitle(String(payload.title), document);
+  for (const [passage, { payload }] of events) {
+    const title = addHeadingToTitle(String(payload.title), passage);
+    payload.title = events.size === 1 ? addSourceToTitle(title, passage.document) : title;
   }
   return events;
 }

@@ -17,7 +17,7 @@ const PLACE_PREPOSITIONS = createWordSet("at, in, @, inside, outside, behind");
 const DIRECTION_PREPOSITIONS = createWordSet("on, via, visit, visiting");
 const INVITATION_VERB = toAlternation(`
   (?:invit\\w+|welcome)(?: \\w+){0,2} to, join(?: \\w+){1,3} for, register\\w* for, signed up for,
-  enrolled in, attend, host\\w*, hold, holding, having`);
+  (?:enrolled|placed|cast|a spot|a place) in, accepted (?:in)?to, attend, host\\w*, hold, holding, having`);
 const INVITATION = pattern`\b${INVITATION_VERB}$`;
 /** Stands for "invited to", "join us for" and the like, whose object is the event itself. */
 export const INVITATION_GOVERNOR = "invited to";

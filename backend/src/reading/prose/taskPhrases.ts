@@ -78,7 +78,12 @@ export function readSubject(tokens: Token[]): string {
 
   const cueIndex = tokens.findIndex(({ word }) => word !== "that" && SUBJECT_END_WORDS.has(word));
   const verbIndex = tokens.slice(0, cueIndex).findLastIndex(({ role }) => role === "verb");
-  const predicateIndex = verbIndex < 0 ? cueIndex : verbIndex;
+  // In "forms went home and are due", two verbs share the subject of the first.
+  const subjectVerbIndex =
+    tokens[verbIndex - 1]?.word === "and"
+      ? tokens.findIndex(({ role }, index) => index > 0 && role === "verb")
+      : verbIndex;
+  const predicateIndex = verbIndex < 0 ? cueIndex : subjectVerbIndex;
   const subject =
     runs.findLast(
       ([first]) => first && !first.tags.has("Preposition") && tokens.indexOf(first) < predicateIndex,

@@ -1,3 +1,4 @@
+import { MONTH } from "../dates/calendarDays";
 import {
   cleanTitle,
   containsWord,
@@ -8,8 +9,14 @@ import {
   splitWords,
   toAlternation,
 } from "../text";
-import { ACTION_VERBS, MESSAGE_WORDS, namesEvent, PAPERWORK_NOUNS, PAYMENT_NOUNS } from "../vocabulary";
-import { MONTH } from "../dates/calendarDays";
+import {
+  ACTION_VERBS,
+  BILL_NOUN,
+  MESSAGE_WORDS,
+  namesEvent,
+  PAPERWORK_NOUNS,
+  PAYMENT_NOUNS,
+} from "../vocabulary";
 import { listContextTitles } from "./contextTitles";
 import { listNounPhrases } from "./nounPhrases";
 import type { Passage, ProseDocument } from "./passage";
@@ -36,7 +43,6 @@ const MONEY = String.raw`[$£€]\d[\d,]*(?:\.\d\d)?`;
 const AMOUNT_LABEL = toAlternation(`
   amount due, amount owed, total due, balance due, new balance, total, you owe, bill of, payment of`);
 const AMOUNT_DUE = pattern`\b${AMOUNT_LABEL}\W{0,4}(?:is )?(${MONEY})`;
-const BILL_NOUN = pattern`\b(?:e?bill|invoice|statement)\b`;
 /** "Pay" adds nothing before these. */
 const ACT_OF_PAYING = pattern`\b(?:payments?|money)\b| and `;
 const OBJECT_PRONOUN = pattern`\b(?:it|them|these|those|yours|one(?= out| in|$))\b`;

@@ -93,7 +93,9 @@ export function getWordRole(token: Token, preceding: Token[], following: Token[]
     previous?.role === "content" &&
     isCapitalized(previous) &&
     !previous.endsPhrase &&
-    /^\p{Lu}\p{Ll}/u.test(token.text);
+    /^\p{Lu}\p{Ll}/u.test(
+      token.word === "of" && !following[0]?.date ? (following[0]?.text ?? "") : token.text,
+    );
   if (
     token.word === "&" ||
     token.word.includes("-") ||

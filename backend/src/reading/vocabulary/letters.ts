@@ -12,14 +12,16 @@ export const PAYMENT_NOUNS = createWordSet(`
   amount, balance, bill, cost, deposit, dues, fee, installment, instalment, invoice, minimum, money, payment,
   premium, rent, tax, total, tuition`);
 
+export const BILL_NOUN = /\b(?:e?bill|invoice|statement)\b(?!')/i;
+
 /** Words of subjects and headings that describe the message rather than what it is about. */
 export const MESSAGE_WORDS = createWordSet(`
   a, about, action, ahead, alert, all, an, announcement, are, at, available, been, before, booked, calendar, canceled,
   cancellation, cancelled, change, changed, coming, confirm, confirmation, confirmed, courtesy, date, detail,
-  don't, due, enrolled, enrollment, event, few, for, forget, friendly, from, fyi, glance, happening, has, heads,
+  don't, due, enrolled, enrollment, event, few, for, forget, friendly, from, fyi, glance, happening, has, heads, here,
   important, info, information, invitation, invite, invited, is, it's, join, key, logistics, looking, mark, message,
   month, moved, needed, new, news, newsletter, next, note, notice, notification, now, of, on, our, plans, please,
   postponed, question, quick, ready, receipt, registered, registration, remember, reminder, required,
-  rescheduled, rsvp, save, schedule, scheduled, scheduling, set, sign, signed, signup, soon, tba, tbd, thank, the, thing,
+  rescheduled, rsvp, save, schedule, scheduled, scheduling, see, set, sign, signed, signup, soon, tba, tbd, thank, the, thing,
   this, to, up, upcoming, update, updated, urgent, us, we're, weekly, welcome, what's, you, you're,
   your`);
