@@ -14,7 +14,7 @@ const MAX_TOPIC_WORDS = 6;
 /** A nearby line must score above this to be a better title than the topic. */
 const TOPIC_SCORE = 3.5;
 const UNSPECIFIC_WORDS = createWordSet(
-  "time, first, last, big, annual, regular, same, special, great, fun, make-up, makeup",
+  "time, first, last, big, annual, regular, same, special, great, fun, make-up, makeup, order, received, ticket, eticket",
 );
 const GREETING = pattern`^(?:hi|hello|hey|dear|good \w+|thanks?)\b|^\S+(?: \S+){0,2}[,!]$`;
 
@@ -55,6 +55,8 @@ export function listContextTitles({ statement, before, document }: Passage): str
     const score = sumEvidence([
       [hasEventNoun(neighbour.tokens), 2],
       [neighbour.isHeading, 1],
+      // A line of figures, such as a running time or an account number, is a detail.
+      [isTitleLine && /\d+\b.*\d/.test(title) && !namesEvent(title), -3],
       [isTitleLine, 1],
       [isTitleLine && index === 0, 1],
       [paragraphDistance === 0, 1],
@@ -106,6 +108,9 @@ export function addSourceToTitle(title: string, document: ProseDocument): string
   const { topic, senderName } = document;
   const fullTitle = addTopic(title, topic, document);
   const isOnlyTopic =
-    fullTitle === topic && !namesEvent(topic) && !hasSpecificName(removeMembers(topic, document));
+    fullTitle === topic &&
+    !namesEvent(topic) &&
+    !/'s /.test(topic) &&
+    !hasSpecificName(removeMembers(topic, document));
   return isOnlyTopic && senderName ? cleanTitle(`${senderName}: ${topic}`) : fullTitle;
 }

@@ -1,6 +1,6 @@
 import { buildEventPayload, listDateWarnings, resolveWhen, type When } from "../dates";
 import { containsWord, getReferenceDay, pattern, toAlternation } from "../text";
-import { BILL_NOUN, isSpecificEventNoun, PAYMENT_NOUNS } from "../vocabulary";
+import { BILL_NOUN, isSpecificEventNoun, namesEvent, PAYMENT_NOUNS } from "../vocabulary";
 import { isCancellation, isChange, isPostponement, listOldDates, splitMovedRange } from "./changes";
 import { completeTitle, listContextTitles } from "./contextTitles";
 import { combineDates, completeWhen, findLocation } from "./eventDetails";
@@ -10,7 +10,8 @@ import { findPassageMemberIds, type Finding, type Passage } from "./passage";
 import { isFragment } from "./statements";
 import { getPrecedingWords } from "./tokens";
 
-const LEADING_CONDITION = String.raw`^(?:if|unless|in case)\b`;
+/** "If your child is going, come on May 3" limits who attends, and not whether the event happens. */
+const LEADING_CONDITION = String.raw`^(?:if(?! you[^,\d]*,)|unless|in case)\b`;
 const BYE_WEEK = String.raw`\bbye\b|, off$`;
 const REFUSAL = toAlternation("can't, cannot, doesn't work, won't work, unavailable");
 const NOT_AN_EVENT = pattern`${LEADING_CONDITION}|${BYE_WEEK}|\b${REFUSAL}\b(?! wait)`;
@@ -23,7 +24,7 @@ const CANCELLATION_WORDS =
   /^(?:.* )?no |\b(?:is |are )?(?:cancell?ed|postponed|moved|rescheduled)\b.*| back$/gi;
 
 /** A date alone does not make an event: the vaguer the date, the more the statement itself must say. */
-function describesEvent({ statement, document }: Passage, when: When, ownTitle: string): boolean {
+function describesEvent({ statement, before, document }: Passage, when: When, ownTitle: string): boolean {
   const isToday = when.day === getReferenceDay(document.context);
   const isNamedEvent = ownTitle !== "" && (hasEventNoun(statement.tokens) || /school|closed/i.test(ownTitle));
   if (NOT_AN_EVENT.test(statement.text) || NOT_AN_EVENT.test(ownTitle)) return false;
@@ -41,9 +42,10 @@ function describesEvent({ statement, document }: Passage, when: When, ownTitle: 
   )
     return false;
   if (isNamedEvent || PROPER_NAME.test(ownTitle)) return true;
+  const hasEventHeading = before[0]?.isHeading === true && namesEvent(before[0].text);
   return (
     when.daySource === "date" &&
-    (ownTitle !== "" || isFragment(statement) || INVITATION_CUE.test(statement.text))
+    (ownTitle !== "" || isFragment(statement) || INVITATION_CUE.test(statement.text) || hasEventHeading)
   );
 }
 

@@ -25,6 +25,12 @@ function isPlannedVerb({ role, word, tags }: Token, previous: Token | undefined)
  * early", or the "serve at the food pantry" of "We'll serve at the food pantry". Returns "" if there are none.
  */
 export function readPredicateTitle(tokens: Token[]): string {
+  // "On Friday to fit the retainer".
+  const purposeIndex = tokens.findIndex(
+    ({ word }, index) => word === "to" && tokens[index - 1]?.date && tokens[index + 1]?.role === "verb",
+  );
+  const [purpose = []] =
+    purposeIndex < 0 ? [] : splitRuns(tokens.slice(purposeIndex + 1), ({ date }) => !date);
   for (const clause of splitRuns(tokens, ({ date }) => !date)) {
     const verbIndex = clause.findIndex((token, index) => isPlannedVerb(token, clause[index - 1]));
     if (verbIndex < 0) continue;
@@ -35,5 +41,5 @@ export function readPredicateTitle(tokens: Token[]): string {
     const words = clause.slice(subjectIndex < 0 ? verbIndex : subjectIndex);
     if (words.some(({ role }) => role === "content")) return joinTokens(words);
   }
-  return "";
+  return purpose.some(({ role }) => role === "content") ? joinTokens(purpose) : "";
 }

@@ -72,6 +72,21 @@ function scorePhrase(phrase: NounPhrase, sentence: Token[], { topic }: ProseDocu
   ]);
 }
 
+/** Whether two phrases make one name, as in "oil change and tire rotation". */
+function isCoordination(
+  left: NounPhrase | undefined,
+  right: NounPhrase | undefined,
+  sentence: Token[],
+): boolean {
+  const index = sentence.findIndex((token) => token === left?.tokens.at(-1));
+  return (
+    index >= 0 &&
+    sentence[index + 1]?.word === "and" &&
+    right !== undefined &&
+    sentence[index + 2] === right.tokens[0]
+  );
+}
+
 /** The noun phrase that most likely names the event, with its complement. */
 export function readSentenceTitle(tokens: Token[], document: ProseDocument): string {
   const phrases = listNounPhrases(tokens);
@@ -83,6 +98,11 @@ export function readSentenceTitle(tokens: Token[], document: ProseDocument): str
   const bestIndex = scores.indexOf(Math.max(minScore, ...scores));
   const [best, next] = [phrases[bestIndex], phrases[bestIndex + 1]];
   if (!best) return "";
+  const pair = [
+    [phrases[bestIndex - 1], best],
+    [best, next],
+  ].find(([left, right]) => isCoordination(left, right, tokens));
+  if (pair) return pair.map((phrase) => phrase?.text).join(" and ");
   const startIndex = tokens.findIndex((token) => token === best.tokens[0]);
   const withComplement = tokens.slice(
     startIndex,

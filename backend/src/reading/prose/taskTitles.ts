@@ -119,7 +119,7 @@ interface TaskSetting {
 
 function describeAction(action: string, { document, topic, occasion, antecedent }: TaskSetting): string {
   const object = action.replace(/^\S+/, "");
-  const isPayment = /^pay\b/i.test(action) || mentionsPayment(object);
+  const isPayment = /^pay\b/i.test(action) || mentionsPayment(object.replace(/.* /, ""));
   if (isPayment && isVague(object, PAYMENT_NOUNS))
     return occasion ? appendTopic(action, occasion) : describeBill(document);
   if (!isVague(object, ACTION_VERBS)) return action;

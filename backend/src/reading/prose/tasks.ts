@@ -49,6 +49,8 @@ export function isRequest({ text, tokens }: Statement): boolean {
 export function isTask(statement: Statement): boolean {
   const { text, tokens } = statement;
   if (findDeadline(statement) || DEADLINE_CUE.test(text) || statesExpiry(text)) return true;
+  if (findActionVerb(tokens) && tokens.some(({ date, word }) => date && word.startsWith("within ")))
+    return true;
   if (hasEventNoun(tokens) || tokens.some(({ date }) => date?.when.time)) return false;
   if (isFragment(statement))
     return containsWord(text, PAYMENT_NOUNS) && tokens.some(({ tags }) => tags.has("Money"));

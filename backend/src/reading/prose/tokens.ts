@@ -1,7 +1,15 @@
 import { addDays } from "@wrenhouse/domain";
 import nlp from "compromise/two";
 import { convertNumberWords, findDatePhrases, type DatePhrase } from "../dates";
-import { collapseSpaces, foldText, getReferenceDay, type ReadingContext } from "../text";
+import {
+  collapseSpaces,
+  foldText,
+  getReferenceDay,
+  joinAlternatives,
+  pattern,
+  toGlobal,
+  type ReadingContext,
+} from "../text";
 import { PLACE_NOUNS } from "../vocabulary";
 import { getWordRole } from "./wordRoles";
 
@@ -25,13 +33,17 @@ const NEIGHBOUR_COUNT = 4;
 const POSSESSIVE_SUFFIX = /^['’]s\b/;
 const CAPITALIZED_SENTENCE_WORD = /\b(?:IS|ARE|WAS|WILL|HAS|HAVE|PLEASE|YOU|WE|US)\b/;
 const LIST_MARKER = /^\s*(?:\(?\d{1,2}[.)]|[-*•·])\s+/;
-/** "Two until five o'clock", "ten days". Other number words stay, since they may be part of a title. */
-const SPELLED_TIME =
-  /\b(?:[a-z-]+ (?:to |until )?){1,2}(?=o'clock|[ap]\.?m\b|in the (?:morning|afternoon|evening))|\b(?:with)?in [a-z]+ (?=days|weeks)/gi;
+/** Other number words stay, since they may be part of a title. */
+const SPELLED_TIME = joinAlternatives(
+  pattern`\b(?:[a-z-]{1,10} (?:to |until )?){1,2}(?=o'clock|[ap]\.?m\b|in the (?:morning|afternoon|evening))`,
+  pattern`(?<=(?:day|\d\w{0,2}),? at )[a-z]+(?: fifteen| thirty| forty-five)?\b(?! [a-z]{3,}s\b)`, // "Friday at one"
+  pattern`\b(?:with)?in [a-z]+ (?=days|weeks)`,
+);
 
 /** The period of "Elm Dr." ends a phrase, and that of "with Dr. Lee" does not. */
 function hasPhrasePunctuation({ separator, word }: Token, previous: Token | undefined): boolean {
-  const isStreetAbbreviation = PLACE_NOUNS.has(word) && previous?.role === "content";
+  const isStreetAbbreviation =
+    PLACE_NOUNS.has(word) && previous?.role === "content" && !/^\p{Ll}/u.test(previous.text);
   return /[^\s&'"#/.]/.test(separator) || (isStreetAbbreviation && separator.startsWith("."));
 }
 
@@ -77,7 +89,7 @@ export function tokenizeSentences(line: string, context: ReadingContext): Token[
   // Capitals mark names, so in a sentence that is all capitals every word would pass for one.
   const casedLine =
     !/\p{Ll}{3}/u.test(line) && CAPITALIZED_SENTENCE_WORD.test(line) ? line.toLowerCase() : line;
-  const text = casedLine.replace(LIST_MARKER, "").replace(SPELLED_TIME, convertNumberWords);
+  const text = casedLine.replace(LIST_MARKER, "").replace(toGlobal(SPELLED_TIME), convertNumberWords);
   const dates = findDatePhrases(text, context).map((date) => skipCurrentWeekday(date, context));
   return nlp(normalizePunctuation(replaceDates(text, dates))).docs.map((terms) => {
     const tokens: Token[] = [];

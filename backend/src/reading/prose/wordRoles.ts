@@ -51,7 +51,9 @@ function continuesNounPhrase(following: Token[]): boolean {
 
 /** A capital marks a name, except on the first word of a sentence, which needs further evidence. */
 function isPartOfName(token: Token, previous: Token | undefined, following: Token[]): boolean {
-  const capitalCount = following.slice(0, 2).filter((next) => !next.date && isCapitalized(next)).length;
+  const capitalCount = following
+    .slice(0, 2)
+    .filter((next) => !next.date && isCapitalized(next) && !next.tags.has("Honorific")).length;
   const isHeadword = token.endsPhrase || following.length === 0 || token.tags.has("Gerund");
   return (
     isCapitalized(token) &&

@@ -74,4 +74,4 @@ export function impliesEvening(title: string, hour: number): boolean {
 
 /** Words before a time that comes before an event's start, as in "doors open at 6". */
 export const PRELIMINARY_TIME_CUE = pattern`\b${toAlternation(`
-  arriv\\w+, doors, gates, check-?in, warm-?ups?, call time, be there, set-?up, report, registration`)}\b`;
+  arriv\\w+, doors, gates, check[- ]?in, warm-?ups?, call time, be there, set-?up, report, registration`)}\b`;
