@@ -1,4 +1,5 @@
 import path from "node:path";
+import { buildSession, SESSION_KEY } from "../../mobile/src/auth/storedSession";
 
 export const WEB_ROOTS = {
   phone: path.join(__dirname, "../../mobile/dist"),
@@ -14,15 +15,9 @@ export function matchServerClock(page, server) {
 export async function openApp(page, server, client = undefined) {
   await matchServerClock(page, server);
   if (client) {
-    const { user, member, isChildMode } = await client.get("/me");
-    const session = {
-      token: client.token,
-      email: user.email,
-      membership: { memberId: member.id, familyId: member.familyId },
-      isChildMode,
-    };
+    const session = buildSession(client.token, await client.get("/me"));
     await page.goto(`${server.url}/health`);
-    await page.evaluate((json) => localStorage.setItem("wrenhouse.session", json), JSON.stringify(session));
+    await page.evaluate((entry) => localStorage.setItem(...entry), [SESSION_KEY, JSON.stringify(session)]);
   }
   await page.goto(server.url);
   await page.getByRole("heading").first().waitFor();

@@ -1,7 +1,7 @@
 import type { SecretStorage } from "@wrenhouse/client/src/platform";
 import type { Account } from "@wrenhouse/domain";
 
-const SESSION_KEY = "wrenhouse.session";
+export const SESSION_KEY = "wrenhouse.session";
 
 /** Only ids are kept here, because some iOS versions refuse keychain values over 2 KB. */
 export interface StoredSession {
