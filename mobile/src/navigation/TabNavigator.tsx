@@ -1,7 +1,8 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
-import type { TabNavigationState } from "@react-navigation/native";
+import { useIsFocused, type TabNavigationState } from "@react-navigation/native";
 import type { Day } from "@wrenhouse/domain";
 import { Icon, TYPOGRAPHY, useIsWideWindow, useTheme } from "@wrenhouse/ui";
+import { useDeferredValue, type ReactNode } from "react";
 import { Platform, useWindowDimensions, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CalendarScreen } from "../screens/calendar/CalendarScreen";
@@ -46,14 +47,22 @@ function getFocusedTabName({ routes, index }: TabNavigationState<TabParams>) {
   return routes[index]?.name;
 }
 
+/** Renders a tab in the background after the first screen has painted, so that its first visit is quick too. */
+function BackgroundRenderedTab({ children }: { children: ReactNode }) {
+  const hasPainted = useDeferredValue(true, false);
+  return useIsFocused() || hasPainted ? children : null;
+}
+
 export function TabNavigator() {
   const { colors } = useTheme();
   const tabBarLayout = useTabBarLayout();
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <BackgroundRenderedTab>{children}</BackgroundRenderedTab>}
       screenOptions={({ navigation, route }) => ({
         ...tabBarLayout,
         headerShown: false,
+        lazy: false,
         sceneStyle: getFocusedTabName(navigation.getState()) !== route.name && INACTIVE_SCENE_STYLE,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: "below-icon",

@@ -1,13 +1,11 @@
-import { countDaysBetween, createDayRange, createRangeFilter, listDays, toInstant } from "@wrenhouse/domain";
+import { countDaysBetween, createDayRange, createRangeFilter, listDays } from "@wrenhouse/domain";
 import { Card, SPACING } from "@wrenhouse/ui";
-import { memo, useRef } from "react";
+import { memo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../components/FloatingButton";
-import { useDevice } from "../../../hooks/useDevice";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useToday } from "../../../hooks/useNow";
 import { lastsWholeDay } from "../layout/bars";
-import { getMinuteOfDay } from "../layout/blocks";
 import { getVisibleRange, shiftSelectedDay } from "../layout/period";
 import { PageTrack } from "../pager/PageTrack";
 import { AllDayBars } from "./AllDayBars";
@@ -15,10 +13,8 @@ import { DayColumn } from "./DayColumn";
 import { GRID_METRICS, GUTTER_WIDTH, HOURS } from "./gridMetrics";
 import type { GridProps } from "./gridProps";
 import { HourRuler } from "./HourRuler";
+import { useInitialScroll } from "./useInitialScroll";
 import { WeekHeader } from "./WeekHeader";
-
-const EARLIEST_INITIAL_HOUR = 7.75;
-const HOURS_SHOWN_BEFORE_NOW = 3;
 
 const HeaderPage = memo(function HeaderPage({ view, selectedDay, listOccurrences, onOpenDay }: GridProps) {
   const range = getVisibleRange(view, selectedDay, useHousehold().family.locale);
@@ -55,23 +51,7 @@ const ColumnsPage = memo(function ColumnsPage({ selectedDay, listOccurrences, ..
 /** The day view and the week view: one column of hours for each day. */
 export function TimeGrid(props: GridProps) {
   const { view, selectedDay, onOpenDay } = props;
-  const { locale, timeZone } = useHousehold().family;
-  const { clock } = useDevice();
-  const today = useToday();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
-
-  /** Runs once, so that paging keeps the user's position. */
-  function scrollToInitialHour() {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
-    const { from, to } = getVisibleRange(view, selectedDay, locale);
-    const showsToday = from <= today && today < to;
-    const currentHour = showsToday ? getMinuteOfDay(toInstant(clock.now()), today, timeZone) / 60 : 0;
-    const hour = Math.max(EARLIEST_INITIAL_HOUR, currentHour - HOURS_SHOWN_BEFORE_NOW);
-    scrollViewRef.current?.scrollTo({ y: hour * GRID_METRICS[view].hourHeight, animated: false });
-  }
-
+  const initialScrollProps = useInitialScroll(view, selectedDay);
   const getPageProps = (offset: number) => ({
     ...props,
     selectedDay: shiftSelectedDay(view, selectedDay, offset),
@@ -81,10 +61,9 @@ export function TimeGrid(props: GridProps) {
       {view === "day" && <WeekHeader view={view} selectedDay={selectedDay} onOpenDay={onOpenDay} />}
       <PageTrack renderPage={(offset) => <HeaderPage {...getPageProps(offset)} />} style={styles.track} />
       <ScrollView
-        ref={scrollViewRef}
+        {...initialScrollProps}
         tabIndex={0}
         showsVerticalScrollIndicator={false}
-        onContentSizeChange={scrollToInitialHour}
         contentContainerStyle={styles.hours}
       >
         <View>
