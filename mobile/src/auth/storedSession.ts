@@ -1,4 +1,4 @@
-import type { SecretStorage } from "@wrenhouse/client/src/platform";
+import type { SecretStorage } from "@wrenhouse/client";
 import type { Account } from "@wrenhouse/domain";
 
 export const SESSION_KEY = "wrenhouse.session";
