@@ -54,6 +54,7 @@ export async function renderApp(user, adapterOverrides = {}) {
   };
   await writeStoredSession(device.secretStorage, user ? buildSession(user.token, user) : null);
   render(<App device={device} />);
-  await screen.findByText(user ? "More" : "Email me a code");
+  // "Album" is on the last tab. While the tabs render in the background, userEvent's press lasts as long as a long press.
+  await screen.findByText(user ? "Album" : "Email me a code", { includeHiddenElements: true });
   return device;
 }
