@@ -94,6 +94,29 @@ test("a swipe shows the next week", async ({ page, server, parent }) => {
   await expect(findButtons(page, /Soccer practice, Monday, March 15/)).toBeVisible();
 });
 
+test("a swipe shows the next week's events under the finger", async ({ page, server, parent }) => {
+  await openCalendar(page, server, parent);
+  await page.mouse.move(330, 500);
+  await page.mouse.down();
+  await page.mouse.move(100, 500, { steps: 10 });
+  await expect(page.getByLabel(/^Soccer practice, Monday, March 15/)).toBeInViewport();
+});
+
+test("Today brings the current month back into view from a later one", async ({ page, server, parent }) => {
+  await openCalendar(page, server, parent);
+  await chooseOption(page, "Month");
+  for (let index = 0; index < 3; index += 1) await pressButton(page, "Next month");
+  await expect(findButtons(page, /^Tuesday, June 15/)).toBeInViewport();
+  await pressButton(page, "Today");
+  await expect(findButtons(page, /^Wednesday, March 10/)).toBeInViewport();
+});
+
+test("the week opens at the morning", async ({ page, server, parent }) => {
+  await openCalendar(page, server, parent);
+  await expect(page.getByText("8am")).toBeInViewport();
+  await expect(page.getByText("6am")).not.toBeInViewport();
+});
+
 test("tapping an empty slot adds a weekly event there, after a clash warning", async ({
   page,
   server,

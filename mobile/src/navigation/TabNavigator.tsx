@@ -65,6 +65,8 @@ export function TabNavigator() {
         lazy: false,
         sceneStyle: getFocusedTabName(navigation.getState()) !== route.name && INACTIVE_SCENE_STYLE,
         tabBarInactiveTintColor: colors.secondary,
+        // The bar has a fixed height.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         // In a browser the navigator's own font stack can resolve to another typeface than the app's text.
         tabBarLabelStyle: { ...TYPOGRAPHY.grid, fontFamily: "System" },

@@ -41,7 +41,7 @@ export function DeleteSeriesSheet({ route }: ScreenProps<"DeleteSeries">) {
   const [occurrence] = useState(useOccurrence(route.params));
   if (!occurrence || !isSeriesOccurrence(occurrence)) return <MissingRecordScreen noun="event" />;
   return (
-    <SheetScreen title="Delete repeating event" height={340}>
+    <SheetScreen title="Delete repeating event" isFitted>
       <ScopeList occurrence={occurrence} />
     </SheetScreen>
   );

@@ -25,20 +25,20 @@ const MIN_HEIGHT_FOR_THIRD_LINE = 64;
 interface TileProps {
   occurrence: Occurrence;
   height: number;
-  /** Half of a week column shows a few letters, so only the first word is worth drawing. */
-  isSingleWord: boolean;
+  /** The tile has a phone's narrowest lane of its kind, which has room for less. */
+  isCompact: boolean;
 }
 
-function NarrowTile({ occurrence, height, isSingleWord }: TileProps) {
+function NarrowTile({ occurrence, height, isCompact }: TileProps) {
   const styles = useStyles();
   const isWideWindow = useIsWideWindow();
   const lineCount = Math.floor((height - BLOCK_VERTICAL_PADDING) / TYPOGRAPHY.grid.lineHeight);
   const hasSourceIcon = occurrence.sourceName !== null && lineCount > 1;
   const titleLineCount = hasSourceIcon ? lineCount - 1 : lineCount;
-  const words = splitTitleLines(occurrence.title).slice(0, isSingleWord ? 1 : titleLineCount);
+  const words = splitTitleLines(occurrence.title).slice(0, isCompact ? 1 : titleLineCount);
   return (
     <OccurrenceTile occurrence={occurrence} style={styles.narrowTile}>
-      {isWideWindow && !isSingleWord ? (
+      {isWideWindow ? (
         <GridText allowFontScaling={false} numberOfLines={titleLineCount}>
           {occurrence.title}
         </GridText>
@@ -50,7 +50,7 @@ function NarrowTile({ occurrence, height, isSingleWord }: TileProps) {
   );
 }
 
-function WideTile({ occurrence, height }: TileProps) {
+function WideTile({ occurrence, height, isCompact }: TileProps) {
   const styles = useStyles();
   const { family, members } = useHousehold();
   const { title, location, sourceName, memberIds } = occurrence;
@@ -64,7 +64,7 @@ function WideTile({ occurrence, height }: TileProps) {
           </GridText>
         </Column>
         {sourceName !== null && !hasThirdLine && <Icon name="link" size={14} color="text" />}
-        <AvatarGroup members={members.filter(({ id }) => memberIds.includes(id))} size={18} />
+        {!isCompact && <AvatarGroup members={members.filter(({ id }) => memberIds.includes(id))} size={18} />}
       </Row>
       {height >= MIN_HEIGHT_FOR_DETAILS && (
         <GridText numberOfLines={1} style={styles.details}>
@@ -101,6 +101,8 @@ export function EventBlock({ block, view, onShowMore }: Props) {
   const minuteHeight = GRID_METRICS[view].hourHeight / 60;
   const height = (end - start) * minuteHeight;
   const Tile = view === "day" && laneCount <= MAX_WIDE_LANE_COUNT ? WideTile : NarrowTile;
+  const isCompact =
+    !useIsWideWindow() && (view === "week" ? laneCount > 1 : laneCount === MAX_WIDE_LANE_COUNT);
   return (
     <View
       style={[
@@ -110,7 +112,7 @@ export function EventBlock({ block, view, onShowMore }: Props) {
       ]}
     >
       {occurrences.length === 1 ? (
-        <Tile occurrence={occurrences[0]} height={height} isSingleWord={view === "week" && laneCount > 1} />
+        <Tile occurrence={occurrences[0]} height={height} isCompact={isCompact} />
       ) : (
         <OverflowTile count={occurrences.length} onPress={onShowMore} />
       )}
