@@ -35,6 +35,16 @@ test.each([
   expect((await listMarch()).map((occurrence) => occurrence.start)).toEqual(expectedDays);
 });
 
+test("an occurrence moved past the queried range leaves its original day empty", async () => {
+  await changeSwim({ start: "2027-06-01", end: "2027-06-02" });
+  expect((await listMarch()).map((occurrence) => occurrence.start)).toEqual(["2027-03-02", "2027-03-16"]);
+});
+
+test("an occurrence moved before its series' start is listed on its new day", async () => {
+  await changeSwim({ start: "2027-01-05", end: "2027-01-06" });
+  expect(await listOccurrences(parent, "2027-01-01", "2027-02-01")).toMatchObject([{ start: "2027-01-05" }]);
+});
+
 test.each(["this", "following"])("two phones' edits with scope %s merge field by field", async (scope) => {
   await changeSwim({ scope, title: "Later title" }, { "x-edited-at": "2027-03-10T14:00:00Z" });
   await changeSwim(

@@ -1,11 +1,23 @@
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+import { performance } from "node:perf_hooks";
+import { setTimeout as sleep } from "node:timers/promises";
 import { FairQueue } from "../../adapters/fairQueue";
 import type { Database } from "../../models/database";
 
-const MAX_TRANSACTION_MS = 20;
+const MAX_TRANSACTION_MS = 10;
+/** Bounds the wait for an idle moment, so that a busy server still makes progress. */
+const MAX_IDLE_CHECK_COUNT = 50;
 
-/** Lets one writer proceed for each turn of the event loop, so that a request waits for one transaction at most. */
+/** Concurrent writers take turns, so that a request waits for one transaction at most. */
 const turnQueue = new FairQueue(1);
+
+/** Yielding once is not enough, because Node accepts only one waiting connection in each turn of the event loop. */
+async function waitUntilEventLoopIdle(): Promise<void> {
+  const startUtilization = performance.eventLoopUtilization();
+  for (let checkCount = 0; checkCount < MAX_IDLE_CHECK_COUNT; checkCount += 1) {
+    await sleep(1);
+    if (performance.eventLoopUtilization(startUtilization).idle > 0) return;
+  }
+}
 
 /** Passes `items` to `writeBatch` in batches, in short transactions between which the server answers other requests. */
 export async function writeInBatches<Item>(
@@ -16,7 +28,7 @@ export async function writeInBatches<Item>(
 ): Promise<void> {
   const remainingItems = [...items];
   while (remainingItems.length > 0) {
-    await turnQueue.run("", () => yieldToEventLoop());
+    await turnQueue.run("", waitUntilEventLoopIdle);
     database.transaction(() => {
       const deadlineMs = performance.now() + MAX_TRANSACTION_MS;
       while (remainingItems.length > 0 && performance.now() < deadlineMs)
