@@ -25,8 +25,14 @@ export const eventTable = new RecordTable<CalendarEvent>("events", {
 
 export const SERIES_CLAUSES =
   "INDEXED BY events_by_series WHERE family_id = :familyId AND (rrule IS NOT NULL OR series_id IS NOT NULL)";
-export const SINGLES_IN_RANGE_CLAUSES =
-  "WHERE family_id = :familyId AND end >= :from AND start < :to AND rrule IS NULL AND series_id IS NULL";
+
+// Only an event that lasts over 31 days can start before :to and end much later. Those have their own index, so that
+// the search among the others can stop before it has walked the family's whole future.
+export const SINGLES_IN_RANGE_CLAUSES = `WHERE rrule IS NULL AND series_id IS NULL AND rowid IN (
+  SELECT rowid FROM events
+    WHERE family_id = :familyId AND start < :to AND end >= :from AND end < date(:to, '+31 days')
+  UNION ALL SELECT rowid FROM events INDEXED BY long_events
+    WHERE family_id = :familyId AND start < :to AND end >= :from AND julianday(end) - julianday(start) > 31)`;
 
 export function listSeriesRecords(database: Database, familyId: string, seriesId: string): CalendarEvent[] {
   return [

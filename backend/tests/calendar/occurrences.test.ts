@@ -37,6 +37,15 @@ test("an occurrence in the hour that a clock change skips keeps its length", asy
   ]);
 });
 
+test.each(["2027-03-31", "2027-04-01", "2027-04-02", "2027-04-03", "2028-03-01"])(
+  "an event from 1 March until %s is listed once on its first day",
+  async (end) => {
+    const parent = await server.createFamily();
+    await parent.post("/events", { title: "Spring term", start: "2027-03-01", end });
+    expect(await listOccurrences(parent, "2027-03-01", "2027-03-02")).toHaveLength(1);
+  },
+);
+
 describe.each([
   ["Pacific/Honolulu", "-10:00"],
   ["Pacific/Auckland", "+13:00"],

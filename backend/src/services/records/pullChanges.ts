@@ -56,13 +56,17 @@ export function pullChanges<C extends Collection>(
 
 /** Lets a device catch up in one request, plus one for each collection that changed. */
 export function summarizeChanges(caller: Caller, cursor = ""): ChangeSummary {
+  const { database, family } = caller;
   const prefix = getCursorPrefix(caller);
-  const latestChangeNumber = getLatestChangeNumber(caller.database, caller.family.id);
+  const latestChangeNumber = getLatestChangeNumber(database, family.id);
 
-  function needsPull(rules: CollectionRules): boolean {
+  function needsPull({ collection, table }: CollectionRules): boolean {
     if (!isCursorValid(cursor, prefix, latestChangeNumber)) return true;
-    const { items, removed } = pullChanges(caller, rules, cursor);
-    return items.length > 0 || removed.length > 0;
+    const after = parseCursor(cursor, prefix, latestChangeNumber);
+    return (
+      table.listChangedSince(database, family.id, after, 1).length > 0 ||
+      listDeletedIds(database, family.id, collection.name, { after, upTo: latestChangeNumber }).length > 0
+    );
   }
 
   return {
