@@ -2,7 +2,7 @@ import { createAppleProvider } from "../backend/src/adapters/identity/appleProvi
 import { createTestClock } from "../backend/tests/support/testServer";
 import { startOpenIdServer } from "../dev/standIns/identity/openIdServer";
 import { createTokenSigner } from "../dev/standIns/identity/tokenSigner";
-import { fillField, openApp, pressButton } from "./support/app";
+import { fillField, openApp, openSettings, pressButton } from "./support/app";
 import { test as base, expect, expectAccessibleScreen } from "./support/fixtures";
 
 const GMAIL_ADDRESS = "new.user@gmail.com";
@@ -76,4 +76,19 @@ test("a user with no family deletes their account from the set-up screen", async
 
   await expect(page.getByRole("button", { name: "Email me a code" })).toBeVisible();
   expect((await otherDevice.send("GET", "/me")).status).toBe(401);
+});
+
+test("a member unlinks the provider under Your data", async ({ page, server }) => {
+  const parent = await server.createFamily({ email: GMAIL_ADDRESS });
+  await openApp(page, server);
+  await chooseInPopup(page, GMAIL_ADDRESS);
+  await openSettings(page);
+  await pressButton(page, /^Your data/);
+  await page.getByText("Google sign-in").waitFor();
+  await expectAccessibleScreen(page, "linked-provider");
+  await pressButton(page, "Unlink Google");
+  await pressButton(page, "Unlink");
+
+  await expect(page.getByText("Google sign-in")).toBeHidden();
+  expect(await parent.get("/me/providers")).toEqual({ providers: [] });
 });

@@ -1,4 +1,7 @@
 import { strFromU8, unzipSync } from "fflate";
+import { noteRules } from "../../src/services/notes/noteRules";
+import { createRecord } from "../../src/services/records/recordCommands";
+import { createCaller } from "../../src/services/scopes";
 import { createEveryRecord, FULL_SERVER_OPTIONS } from "../support/fullFamily";
 import { startTestServer } from "../support/testServer";
 
@@ -35,4 +38,12 @@ test("the export holds each image under the path that its record names", async (
 
 test("the export holds nothing of another family", () => {
   expect(strFromU8(files["notes.json"])).not.toContain("neighbours");
+});
+
+test("a collection of more than one batch is one JSON array", async () => {
+  const largeFamily = await server.createFamily();
+  const caller = createCaller(server.context, largeFamily.member);
+  for (let index = 0; index < 1001; index++) createRecord(caller, noteRules, { text: `Note ${index}` });
+  const largeExport = unzipSync((await largeFamily.send("GET", "/export")).bytes);
+  expect(JSON.parse(strFromU8(largeExport["notes.json"]))).toHaveLength(1001);
 });

@@ -8,6 +8,8 @@ import { buildExportDocument } from "../calendar/feedDocument";
 import type { CollectionRules } from "../records/collectionRules";
 import { pullChanges } from "../records/pullChanges";
 
+const SERIALIZATION_BATCH_SIZE = 1000;
+
 /** Reads a page at a time, so that other requests can run, and through the same role filter as a phone. */
 async function readCollection(caller: Caller, rules: CollectionRules): Promise<RecordBase[]> {
   const recordsById = new Map<string, RecordBase>();
@@ -18,6 +20,19 @@ async function readCollection(caller: Caller, rules: CollectionRules): Promise<R
     await setImmediate();
   } while (page.more);
   return [...recordsById.values()];
+}
+
+/** Returns an indented JSON array. It is built in batches, so that other requests can run. */
+async function serializeRecords(records: RecordBase[]): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  for (let index = 0; index < records.length; index += SERIALIZATION_BATCH_SIZE) {
+    const elements = records
+      .slice(index, index + SERIALIZATION_BATCH_SIZE)
+      .map((record) => JSON.stringify(record, null, 2));
+    chunks.push(Buffer.from((index === 0 ? "" : ",\n") + elements.join(",\n")));
+    await setImmediate();
+  }
+  return Buffer.concat([Buffer.from("["), ...chunks, Buffer.from("]")]);
 }
 
 /** A photo that is deleted while the export runs becomes an empty file, so that the rest still arrives. */
@@ -44,9 +59,7 @@ export async function createExportArchive(caller: Caller): Promise<Readable> {
   archive.addBuffer(await buildExportDocument(caller), "calendar.ics", { mtime });
   for (const rules of collections) {
     const records = await readCollection(caller, rules);
-    archive.addBuffer(Buffer.from(JSON.stringify(records, null, 2)), `${rules.collection.name}.json`, {
-      mtime,
-    });
+    archive.addBuffer(await serializeRecords(records), `${rules.collection.name}.json`, { mtime });
     for (const record of records) {
       const imagePath: unknown = rules.imageField && Reflect.get(record, rules.imageField);
       if (typeof imagePath === "string") imagePaths.add(imagePath);

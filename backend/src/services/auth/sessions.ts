@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@wrenhouse/domain";
 import type { AppContext } from "../../context";
-import { isStorageFullError } from "../../errors";
+import { skipIfStorageFull } from "../../errors";
 import {
   deleteSession,
   findSession,
@@ -35,12 +35,7 @@ function extendSession({ database, clock }: AppContext, session: Session): void 
   const expiresAtMs = clock.now() + SESSION_IDLE_TIMEOUT_MS;
   // Extended at most once a day, so that reads do not each cost a disk write.
   if (expiresAtMs - session.expiresAtMs <= DAY_MS) return;
-  try {
-    setSessionExpiry(database, session.id, expiresAtMs);
-  } catch (error) {
-    // Reads must keep working on a full disk.
-    if (!isStorageFullError(error)) throw error;
-  }
+  skipIfStorageFull(() => setSessionExpiry(database, session.id, expiresAtMs));
 }
 
 export function resumeSession(context: AppContext, token: string): Session | undefined {

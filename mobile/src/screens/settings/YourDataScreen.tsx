@@ -1,4 +1,4 @@
-import { isAdult, isLastParent } from "@wrenhouse/domain";
+import { isAdult, isLastParent, type IdentityProviderSummary } from "@wrenhouse/domain";
 import { Card, Text } from "@wrenhouse/ui";
 import type { ReactNode } from "react";
 import { Notice } from "../../components/Notice";
@@ -6,6 +6,7 @@ import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
+import { useLinkedProviders } from "../../hooks/useLinkedProviders";
 import { useSignOut } from "../../hooks/useSignOut";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 import { SubscriptionWarning } from "../plans/SubscriptionWarning";
@@ -21,6 +22,34 @@ function ActionCard({ title, message, children }: { title: string; message: stri
       {children}
     </Card>
   );
+}
+
+function LinkedProviderCards() {
+  const { dialogs } = useDevice();
+  const { providers, unlinkProvider } = useLinkedProviders();
+
+  async function confirmUnlink({ id, name }: IdentityProviderSummary) {
+    const confirmation = {
+      title: `Unlink ${name}?`,
+      message: "You stay signed in. Next time, sign in with an emailed code.",
+      confirmLabel: "Unlink",
+    };
+    if (await dialogs.confirm(confirmation)) await unlinkProvider(id);
+  }
+
+  return providers.map((provider) => (
+    <ActionCard
+      key={provider.id}
+      title={`${provider.name} sign-in`}
+      message={`Your ${provider.name} account can sign in to Wrenhouse as you.`}
+    >
+      <OnlineButton
+        label={`Unlink ${provider.name}`}
+        variant="secondary"
+        onPress={() => confirmUnlink(provider)}
+      />
+    </ActionCard>
+  ));
 }
 
 export function YourDataScreen({ navigation }: ScreenProps<"YourData">) {
@@ -50,6 +79,7 @@ export function YourDataScreen({ navigation }: ScreenProps<"YourData">) {
       <ActionCard title="Lost a phone?" message="Sign out on every device, including this one.">
         <OnlineButton label="Sign out everywhere" variant="secondary" onPress={signOutEverywhere} />
       </ActionCard>
+      <LinkedProviderCards />
       <ActionCard
         title="Delete your account"
         message="Your notes, photos, emails and connected calendars are erased. Shared events, tasks and recipes stay, without your name."
