@@ -44,7 +44,7 @@ async function addFilePages(scope: FamilyScope, file: AttachedFile, content: Ema
     }
   } catch (error) {
     scope.logger.info({ kind: file.kind, err: error }, "An attachment could not be read");
-    content.notices.push(`${file.label} couldn't be opened. It may be damaged or locked.`);
+    content.notices.push(`${file.label} couldn't be opened. It may be damaged, locked or too large.`);
     content.hasFileError = true;
   }
 }
