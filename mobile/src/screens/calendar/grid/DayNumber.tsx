@@ -1,9 +1,8 @@
 import { getDayOfMonth, type Day } from "@wrenhouse/domain";
-import { RADIUS, useTheme, type ColorName } from "@wrenhouse/ui";
-import { StyleSheet, View } from "react-native";
+import { createThemedStyles, type ColorName } from "@wrenhouse/ui";
 import { GridText } from "./GridText";
 
-const DAY_NUMBER_SIZE = 28;
+export const DAY_NUMBER_SIZE = 28;
 
 interface Props {
   day: Day;
@@ -19,29 +18,23 @@ function getTextColor({ isToday, isSelected, isMuted }: Props): ColorName {
 }
 
 export function DayNumber(props: Props) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const { day, isToday, isSelected, isMuted } = props;
   return (
-    <View
-      style={[
-        styles.circle,
-        isToday && { backgroundColor: colors.accentTint },
-        isSelected && { backgroundColor: colors.accent },
-      ]}
+    <GridText
+      variant={isMuted ? "body" : "label"}
+      color={getTextColor(props)}
+      align="center"
+      allowFontScaling={false}
+      style={[styles.number, (isToday || isSelected) && styles.circle, isSelected && styles.selected]}
     >
-      <GridText variant={isMuted ? "body" : "label"} color={getTextColor(props)}>
-        {getDayOfMonth(day)}
-      </GridText>
-    </View>
+      {getDayOfMonth(day)}
+    </GridText>
   );
 }
 
-const styles = StyleSheet.create({
-  circle: {
-    width: DAY_NUMBER_SIZE,
-    height: DAY_NUMBER_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.round,
-  },
-});
+const useStyles = createThemedStyles((colors) => ({
+  number: { width: DAY_NUMBER_SIZE, lineHeight: DAY_NUMBER_SIZE },
+  circle: { overflow: "hidden", borderRadius: DAY_NUMBER_SIZE / 2, backgroundColor: colors.accentTint },
+  selected: { backgroundColor: colors.accent },
+}));

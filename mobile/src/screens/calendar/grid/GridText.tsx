@@ -1,6 +1,6 @@
 import { Text, TYPOGRAPHY } from "@wrenhouse/ui";
 import type { ComponentProps } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type StyleProp, type TextStyle } from "react-native";
 
 /** Grid cells have fixed sizes. The lists and the details follow the system's text size in full. */
 const MAX_FONT_SCALE = 1.2;
@@ -10,9 +10,9 @@ export function GridText(textProps: ComponentProps<typeof Text>) {
 }
 
 /** Shows the words or letters that fit on one line. An ellipsis would take most of a narrow cell. */
-export function ClippedLine({ text }: { text: string }) {
+export function ClippedLine({ text, style }: { text: string; style?: StyleProp<TextStyle> }) {
   return (
-    <Text variant="grid" allowFontScaling={false} style={styles.clippedLine}>
+    <Text variant="grid" allowFontScaling={false} style={[styles.clippedLine, style]}>
       {text}
     </Text>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatDay, formatTimeRange, getSpanDays, type Occurrence } from "@wrenhouse/domain";
+import { formatDay, formatTimeRange, getSpanDays, memoize, type Occurrence } from "@wrenhouse/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Touchable } from "../../../components/Touchable";
@@ -22,10 +22,23 @@ function describeOccurrence(occurrence: Occurrence, { family, members }: Househo
     .join(", ");
 }
 
-/** Returns the tinted background and the coloured edge of an occurrence in a grid. */
-export function useTileStyle(occurrence: Occurrence): StyleProp<ViewStyle> {
-  const color = useOccurrenceColor(occurrence);
-  return [styles.tile, { backgroundColor: color + TINT_ALPHA, borderLeftColor: color }];
+const createTileStyle = memoize(
+  (color: string) =>
+    StyleSheet.create({
+      tile: {
+        overflow: "hidden",
+        paddingLeft: 2,
+        borderLeftWidth: 3,
+        borderRadius: 5,
+        borderLeftColor: color,
+        backgroundColor: color + TINT_ALPHA,
+      },
+    }).tile,
+);
+
+/** Returns the tinted background and the colored edge of an occurrence in a grid. */
+export function useTileStyle(occurrence: Occurrence) {
+  return createTileStyle(useOccurrenceColor(occurrence));
 }
 
 interface Props {
@@ -38,7 +51,7 @@ interface Props {
 export function OccurrenceTile({ occurrence, style, children }: Props) {
   const navigation = useNavigation();
   const label = describeOccurrence(occurrence, useHousehold());
-  const tileStyle = [useTileStyle(occurrence), style];
+  const tileStyle = [useTileStyle(occurrence), styles.flexible, style];
   if (occurrence.birthdayAge !== undefined) {
     return (
       <View accessible role="img" aria-label={label} style={tileStyle}>
@@ -57,6 +70,4 @@ export function OccurrenceTile({ occurrence, style, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { flex: 1, overflow: "hidden", paddingLeft: 2, borderLeftWidth: 3, borderRadius: 5 },
-});
+const styles = StyleSheet.create({ flexible: { flex: 1 } });

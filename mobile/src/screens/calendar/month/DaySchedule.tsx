@@ -1,9 +1,10 @@
-import { createDayRange, formatDay, type Day } from "@wrenhouse/domain";
+import { createDayRange, createRangeFilter, formatDay, type Day } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
 import { memo, useState } from "react";
 import { Button } from "../../../components/Button";
 import { Section } from "../../../components/Section";
 import { useHousehold } from "../../../hooks/useHousehold";
+import { getVisibleRange } from "../layout/period";
 import { OccurrenceList } from "../OccurrenceList";
 import type { OccurrenceSource } from "../useOccurrenceSource";
 
@@ -15,8 +16,9 @@ interface Props {
 }
 
 export const DaySchedule = memo(function DaySchedule({ day, listOccurrences }: Props) {
-  const { locale } = useHousehold().family;
-  const dayOccurrences = listOccurrences(createDayRange(day));
+  const { locale, timeZone } = useHousehold().family;
+  const monthOccurrences = listOccurrences(getVisibleRange("month", day, locale));
+  const dayOccurrences = monthOccurrences.filter(createRangeFilter(createDayRange(day), timeZone));
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Section title={formatDay(day, locale, "long")}>

@@ -1,18 +1,19 @@
 import { countMonthsBetween, formatCount, formatDay, type Day } from "@wrenhouse/domain";
 import { createThemedStyles, useIsWideWindow } from "@wrenhouse/ui";
 import { createContext } from "react";
-import { View } from "react-native";
 import type { DateData } from "react-native-calendars";
 import { Touchable } from "../../../components/Touchable";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useRequiredContext } from "../../../hooks/useRequiredContext";
-import { DayNumber } from "../grid/DayNumber";
+import { DAY_NUMBER_SIZE, DayNumber } from "../grid/DayNumber";
 import { ClippedLine, GridText } from "../grid/GridText";
 import { useTileStyle } from "../grid/OccurrenceTile";
 import type { Bar } from "../layout/bars";
 
 const LANE_COUNTS = { narrow: 2, wide: 4 };
 const LANE_HEIGHT = 16;
+const CELL_PADDING = 2;
+const LANES_TOP = DAY_NUMBER_SIZE + 2 * CELL_PADDING;
 
 export interface MonthCellContent {
   /** The bars that begin in this cell. One of several days extends over the cells after it. */
@@ -34,14 +35,11 @@ export const MonthContext = createContext<MonthContextValue | null>(null);
 function MonthBar({ bar }: { bar: Bar }) {
   const styles = useStyles();
   const tileStyle = useTileStyle(bar.occurrence);
-  const overhangPercent = (bar.dayCount - 1) * 100;
-  return (
-    <View
-      style={[tileStyle, styles.bar, { top: bar.laneIndex * LANE_HEIGHT, right: `${-overhangPercent}%` }]}
-    >
-      <ClippedLine text={bar.occurrence.title} />
-    </View>
-  );
+  const position = {
+    top: LANES_TOP + bar.laneIndex * LANE_HEIGHT,
+    right: `${(1 - bar.dayCount) * 100}%`,
+  } as const;
+  return <ClippedLine text={bar.occurrence.title} style={[tileStyle, styles.bar, position]} />;
 }
 
 export function MonthCell({ date }: { date?: DateData }) {
@@ -53,12 +51,13 @@ export function MonthCell({ date }: { date?: DateData }) {
   if (!content) return null;
 
   const day = date.dateString;
+  const lanesHeight = laneCount * LANE_HEIGHT;
   const hiddenCount = content.coveringBars.filter((bar) => bar.laneIndex >= laneCount).length;
   return (
     <Touchable
       aria-label={`${formatDay(day, locale, "long")}, ${formatCount(content.coveringBars.length, "event")}`}
       onPress={() => onSelectDay(day)}
-      style={styles.cell}
+      style={[styles.cell, { minHeight: LANES_TOP + lanesHeight + 2 * CELL_PADDING }]}
     >
       <DayNumber
         day={day}
@@ -66,14 +65,16 @@ export function MonthCell({ date }: { date?: DateData }) {
         isSelected={day === selectedDay}
         isMuted={countMonthsBetween(day, selectedDay) !== 0}
       />
-      <View style={[styles.lanes, { height: laneCount * LANE_HEIGHT }]}>
-        {content.startingBars
-          .filter((bar) => bar.laneIndex < laneCount)
-          .map((bar) => (
-            <MonthBar key={bar.occurrence.key} bar={bar} />
-          ))}
-      </View>
-      {hiddenCount > 0 && <GridText color="secondary">+{hiddenCount}</GridText>}
+      {content.startingBars
+        .filter((bar) => bar.laneIndex < laneCount)
+        .map((bar) => (
+          <MonthBar key={bar.occurrence.key} bar={bar} />
+        ))}
+      {hiddenCount > 0 && (
+        <GridText color="secondary" style={{ marginTop: CELL_PADDING + lanesHeight }}>
+          +{hiddenCount}
+        </GridText>
+      )}
     </Touchable>
   );
 }
@@ -83,14 +84,9 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignSelf: "stretch",
     alignItems: "center",
-    paddingVertical: 2,
+    paddingVertical: CELL_PADDING,
     borderTopWidth: 1,
     borderTopColor: colors.edge,
   },
-  lanes: {
-    alignSelf: "stretch",
-    marginTop: 2,
-    pointerEvents: "none",
-  },
-  bar: { position: "absolute", left: 0, height: LANE_HEIGHT - 1, marginRight: 2 },
+  bar: { position: "absolute", left: 0, height: LANE_HEIGHT - 1, marginRight: 1 },
 }));

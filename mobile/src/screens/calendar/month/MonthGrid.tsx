@@ -17,6 +17,7 @@ import type { OccurrenceSource } from "../useOccurrenceSource";
 import { MonthCell, MonthContext, type MonthCellContent } from "./MonthCell";
 
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
+const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
 
 function buildCellContents(
   occurrences: readonly Occurrence[],
@@ -68,6 +69,7 @@ export const MonthGrid = memo(function MonthGrid({ selectedDay, listOccurrences,
         customHeader={EmptyHeader}
         dayComponent={MonthCell}
         theme={CALENDAR_THEME}
+        style={CALENDAR_STYLE}
       />
     </MonthContext>
   );

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: "row", alignItems: "flex-start" },
   sidePane: { width: 340 },
   flexible: { flex: 1 },
-  card: { padding: 0, paddingBottom: SPACING.xs, gap: 0, overflow: "hidden" },
+  card: { padding: 2, paddingBottom: SPACING.xs, gap: 0, overflow: "hidden" },
   weekdayNames: { flexDirection: "row", paddingVertical: SPACING.xs },
 });

@@ -4,8 +4,6 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useRequiredContext } from "../../../hooks/useRequiredContext";
 import { PagerContext } from "./SwipePager";
 
-const PAGE_OFFSETS = [-1, 0, 1];
-
 function Page({ index, children }: { index: number; children: ReactNode }) {
   const { pageIndex, position, pageWidth } = useRequiredContext(PagerContext, "PagerContext");
   const isAdjacent = index !== pageIndex;
@@ -24,7 +22,7 @@ function Page({ index, children }: { index: number; children: ReactNode }) {
 }
 
 interface Props {
-  /** `offset` is -1, 0 or 1 from the current page. Return a memoized component, or paging renders it again. */
+  /** `offset` counts from the current page. Return a memoized component, or paging renders it again. */
   renderPage: (offset: number) => ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -32,6 +30,9 @@ interface Props {
 /** The current page of the enclosing SwipePager, between the adjacent ones. It has the current page's height. */
 export function PageTrack({ renderPage, style }: Props) {
   const { pageIndex, pageWidth } = useRequiredContext(PagerContext, "PagerContext");
+  // Pages are also added and removed in the background.
+  const centerIndex = useDeferredValue(pageIndex);
+  const indexes = new Set([centerIndex - 1, centerIndex, centerIndex + 1, pageIndex]);
 
   function storePageWidth({ nativeEvent }: LayoutChangeEvent) {
     pageWidth.set(nativeEvent.layout.width);
@@ -39,9 +40,9 @@ export function PageTrack({ renderPage, style }: Props) {
 
   return (
     <View onLayout={storePageWidth} style={[styles.track, style]}>
-      {PAGE_OFFSETS.map((offset) => (
-        <Page key={pageIndex + offset} index={pageIndex + offset}>
-          {renderPage(offset)}
+      {[...indexes].map((index) => (
+        <Page key={index} index={index}>
+          {renderPage(index - pageIndex)}
         </Page>
       ))}
     </View>
