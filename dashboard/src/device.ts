@@ -2,14 +2,11 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import {
   createAxiosTransport,
   createSocketConnector,
+  type SecretStorage,
   type SocketConnector,
   type Transport,
 } from "@wrenhouse/client";
-import {
-  browserSecretStorage,
-  createNativeSecretStorage,
-  type SecretStorage,
-} from "@wrenhouse/client/src/platform";
+import { browserSecretStorage, createNativeSecretStorage } from "@wrenhouse/client/src/platform";
 import type { Clock } from "@wrenhouse/domain";
 import { Platform } from "react-native";
 

@@ -1,8 +1,6 @@
 import * as SecureStore from "expo-secure-store";
 import type { SecretStorage } from "../secretStorage";
 
-export type { SecretStorage };
-
 /** Storage that the system deletes with the app, such as AsyncStorage. */
 interface AppStorage {
   getAllKeys: () => Promise<readonly string[]>;
