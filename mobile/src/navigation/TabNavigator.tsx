@@ -22,6 +22,8 @@ export type TabParams = {
 const Tab = createBottomTabNavigator<TabParams>();
 
 const TAB_BAR_HEIGHT = 56;
+/** The five tabs of the rail do not fit on a phone held sideways. */
+const RAIL_MIN_WINDOW_HEIGHT = 480;
 const TAB_ICONS = {
   Today: "sunny",
   Calendar: "calendar",
@@ -38,7 +40,7 @@ const INACTIVE_SCENE_STYLE = Platform.select({ web: { contentVisibility: "hidden
 function useTabBarLayout(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  return useIsWideWindow() && width > height
+  return useIsWideWindow() && width > height && height >= RAIL_MIN_WINDOW_HEIGHT
     ? { tabBarPosition: "left", tabBarVariant: "material" }
     : { tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom } };
 }
