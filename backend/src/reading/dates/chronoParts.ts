@@ -2,7 +2,8 @@ import { getDateFormatter, type Day } from "@wrenhouse/domain";
 import type * as chronoNode from "chrono-node";
 import type { ParsedComponents, ParsedResult } from "chrono-node";
 import { DateTime } from "luxon";
-import { loadOnFirstUse, pattern, toAlternation } from "../text";
+import { loadOnFirstUse, pattern } from "../text";
+import { COUNTED_NOUN } from "../vocabulary";
 import { findNextDate, MONTH, ORDINAL_SUFFIX } from "./calendarDays";
 import type { DateContext, DatePart, PartFinder } from "./dateParts";
 import { RANKED_NOUN } from "./dayParts";
@@ -17,11 +18,8 @@ const RELATIVE_DATE = pattern`^(?:today|tomorrow|tmrw?|yesterday|(?:in|within) .
 const TWO_DIGIT_YEAR = pattern`(?<=\d${ORDINAL_SUFFIX}?|\d.*${MONTH}\.?),? \d\d$`;
 const RANK_SUFFIX = pattern`^ ?${RANKED_NOUN}\b`;
 const ALWAYS_OPEN_IDIOM = "24/7";
-const MEASURE = toAlternation(
-  "cups?, tsp, tbsp, teaspoons?, tablespoons?, lbs?, pounds?, oz, inch, gallon, day, hour, mile, price, off",
-);
 /** The " cup" of "1/2 cup". */
-const FRACTION_UNIT = pattern`^ ?${MEASURE}\b`;
+const FRACTION_UNIT = pattern`^ ?(?:${COUNTED_NOUN}|off)\b`;
 
 function isDayFirstLocale(locale: string): boolean {
   return getDateFormatter(locale, { month: "numeric", day: "numeric" }).formatToParts(0)[0]?.type === "day";

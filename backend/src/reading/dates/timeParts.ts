@@ -1,13 +1,9 @@
 import { pattern, toAlternation } from "../text";
-import { STREET_TYPES } from "../vocabulary";
+import { COUNTED_NOUN, STREET_TYPES } from "../vocabulary";
 import { MONTH } from "./calendarDays";
 import { createPartFinder, type MatchGroups } from "./dateParts";
 import type { DayPeriod, When } from "./when";
 
-/** Words after which a number is a quantity and not an hour. */
-const COUNTED_NOUN = toAlternation(`
-  points?, pts, stars?, dollars?, bucks, pounds?, euros?, percent, years?, months?, weeks?, days?, hours?, minutes?,
-  people, kids, guests, times, things, miles?`);
 /** The "Elm Street" of "12 Elm Street". */
 const STREET_NAME = pattern`(?:(?!(?:at|on|in|for|to|and|i|we|you|can|will) )\w+ ){1,2}${toAlternation(STREET_TYPES)}`;
 /** What continues the number in "5%", "5.25" or "5-year". */

@@ -1,7 +1,7 @@
 import type { Proposal } from "@wrenhouse/domain";
 import { findMemberIds } from "../names";
 import type { ReadingContext } from "../text";
-import type { Statement } from "./statements";
+import { isFragment, type Statement } from "./statements";
 
 /** What is known about a text from outside it. */
 export interface ProseSource {
@@ -62,4 +62,23 @@ export function findPassageMemberIds({ statement, before, document }: Passage): 
     ...nearbyStatements.map(({ rawText }) => findChildIds(rawText, context)),
   ];
   return candidates.find((ids) => ids.length > 0) ?? document.childIds;
+}
+
+/**
+ * Returns how many paragraphs away from its date a detail can be. A line with a label of its own is about
+ * something else.
+ */
+function getMaxDistance(statement: Statement): number {
+  if (statement.tokens.slice(0, 3).some(({ separator }) => separator.includes(":"))) return 0;
+  return isFragment(statement) ? 2 : 1;
+}
+
+/** Lists the undated statements that still describe the same event. */
+export function listDetailStatements({ statement, before, after }: Passage): Statement[] {
+  const getDistance = ({ paragraphIndex }: Statement) => Math.abs(paragraphIndex - statement.paragraphIndex);
+  const isRecord = ({ fields }: Statement) => Object.keys(fields).length > 0;
+  return [
+    ...after.filter((each) => getDistance(each) <= getMaxDistance(each) || isRecord(each)),
+    ...before.filter((each) => getDistance(each) === 0 && isFragment(each) && each.isHeading),
+  ];
 }

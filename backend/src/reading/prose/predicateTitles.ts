@@ -20,17 +20,24 @@ function isPlannedVerb({ role, word, tags }: Token, previous: Token | undefined)
   return role === "verb" && isInformative && isPlanned;
 }
 
+function hasContentWord(tokens: Token[]): boolean {
+  return tokens.some(({ role }) => role === "content");
+}
+
+/** The "fit the retainer" of "Come back on Friday to fit the retainer". */
+function readPurpose(tokens: Token[]): string {
+  const verbIndex = tokens.findIndex(
+    ({ role }, index) => role === "verb" && tokens[index - 1]?.word === "to" && tokens[index - 2]?.date,
+  );
+  const [purpose = []] = verbIndex < 0 ? [] : splitRuns(tokens.slice(verbIndex), ({ date }) => !date);
+  return hasContentWord(purpose) ? joinTokens(purpose) : "";
+}
+
 /**
  * For a sentence in which no noun names the event, returns the words that say what will happen: "School will dismiss
  * early", or the "serve at the food pantry" of "We'll serve at the food pantry". Returns "" if there are none.
  */
 export function readPredicateTitle(tokens: Token[]): string {
-  // "On Friday to fit the retainer".
-  const purposeIndex = tokens.findIndex(
-    ({ word }, index) => word === "to" && tokens[index - 1]?.date && tokens[index + 1]?.role === "verb",
-  );
-  const [purpose = []] =
-    purposeIndex < 0 ? [] : splitRuns(tokens.slice(purposeIndex + 1), ({ date }) => !date);
   for (const clause of splitRuns(tokens, ({ date }) => !date)) {
     const verbIndex = clause.findIndex((token, index) => isPlannedVerb(token, clause[index - 1]));
     if (verbIndex < 0) continue;
@@ -39,7 +46,7 @@ export function readPredicateTitle(tokens: Token[]): string {
       ? -1
       : subject.findIndex(({ role }) => role === "content");
     const words = clause.slice(subjectIndex < 0 ? verbIndex : subjectIndex);
-    if (words.some(({ role }) => role === "content")) return joinTokens(words);
+    if (hasContentWord(words)) return joinTokens(words);
   }
-  return purpose.some(({ role }) => role === "content") ? joinTokens(purpose) : "";
+  return readPurpose(tokens);
 }

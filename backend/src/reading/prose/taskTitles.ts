@@ -16,6 +16,7 @@ import {
   namesEvent,
   PAPERWORK_NOUNS,
   PAYMENT_NOUNS,
+  RENEWABLE_NOUNS,
 } from "../vocabulary";
 import { listContextTitles } from "./contextTitles";
 import { listNounPhrases } from "./nounPhrases";
@@ -49,9 +50,6 @@ const OBJECT_PRONOUN = pattern`\b(?:it|them|these|those|yours|one(?= out| in|$))
 const PROPER_FIRST_WORD = pattern`^(?:${MONTH}|\S+'s)\b`;
 /** "Sam is due for a checkup" asks for an appointment. */
 export const RECALL_CUE = pattern`\b(?:is|are) (?:now )?(?:over)?due for\b`;
-const RENEWABLE_NOUNS = createWordSet(`
-  card, certificate, coverage, insurance, lease, licence, license, membership, pass, passport, permit, plan,
-  policy, prescription, registration, renewal, subscription, warranty`);
 /** Words that do not say what a task is about. */
 const VAGUE_WORDS = createWordSet(`
   it, them, they, these, those, one, yours, me, following, item, form, online, here, back, in, out, off, early,

@@ -5,3 +5,4 @@ export * from "./functionWords";
 export * from "./letters";
 export * from "./places";
 export * from "./products";
+export * from "./quantities";

@@ -12,6 +12,10 @@ export const PAYMENT_NOUNS = createWordSet(`
   amount, balance, bill, cost, deposit, dues, fee, installment, instalment, invoice, minimum, money, payment,
   premium, rent, tax, total, tuition`);
 
+export const RENEWABLE_NOUNS = createWordSet(`
+  card, certificate, coverage, insurance, lease, licence, license, membership, pass, passport, permit, plan,
+  policy, prescription, registration, renewal, subscription, warranty`);
+
 export const BILL_NOUN = /\b(?:e?bill|invoice|statement)\b(?!')/i;
 
 /** Words of subjects and headings that describe the message rather than what it is about. */

@@ -1,5 +1,6 @@
 import { MONTH } from "../../dates/calendarDays";
 import { joinAlternatives, pattern, toAlternation } from "../../text";
+import { COUNTED_NOUN } from "../../vocabulary";
 import type { Rewrite } from "./rewrites";
 
 const NUMBERED_NOUN = toAlternation("number, room, code, pin, flight, unit");
@@ -41,7 +42,6 @@ const DURATION_REWRITES: Rewrite[] = [
 const HOUR = "(1[0-2]|[1-9])";
 const CODE_NOUN = toAlternation("code, combination, combo, number, pin, password, size");
 const NOT_IN_A_CODE = pattern`(?<!\b${CODE_NOUN}\b.{0,16}|\b(?:${MONTH}|room|flight) |[\d:.$-])`;
-const UNIT = toAlternation("points, stars, minutes?, ounces?, oz, packs?, inch, percent, pounds?");
 
 function formatMinutesBefore(minutes: string, hour: string): string {
   return `${Number(hour) - 1 || 12}:${60 - Number(minutes)}`;
@@ -61,7 +61,7 @@ const CLOCK_TIME_REWRITES: Rewrite[] = [
     (_, minutes, hour) => formatMinutesBefore(minutes, hour),
   ],
   [pattern`${NOT_IN_A_CODE}\b${HOUR} oh? (\d)\b`, "$1:0$2"], // "4 oh 5"
-  [pattern`${NOT_IN_A_CODE}\b${HOUR} ([1-5]\d)\b(?![ :-]\d| ${UNIT}\b)`, "$1:$2"], // "4 30", not "2 12 packs"
+  [pattern`${NOT_IN_A_CODE}\b${HOUR} ([1-5]\d)\b(?![ :-]\d| (?!day |kids )${COUNTED_NOUN}\b)`, "$1:$2"], // "4 30", not "2 12 packs"
 ];
 
 /** These state an event's length as "for 2 hours". */

@@ -1,5 +1,5 @@
-import { cleanTitle, pattern, toAlternation } from "../../text";
-import { SPOKEN_EVENT_NOUN } from "../../vocabulary";
+import { cleanTitle, containsWord, pattern, toAlternation } from "../../text";
+import { RENEWABLE_NOUNS, SPOKEN_EVENT_NOUN } from "../../vocabulary";
 import {
   annotateTranscript,
   DATE,
@@ -21,10 +21,7 @@ const PRONOUN = toAlternation("it, that, this, them, those, that one, this one, 
 const FIELD_NAME = toAlternation("time, day, date, name, title, place, location");
 /** A target that means whatever the conversation last mentioned: "it", "the time", or no words at all. */
 const LATEST_REFERENCE = pattern`^(?:${PRONOUN}|the ${FIELD_NAME})?(?: back| up)?$`;
-const SUBSCRIPTION_NOUN = toAlternation(
-  "subscription, membership, trial, account, order, service, policy, card",
-);
-const SUBSCRIPTION = pattern`\b${SUBSCRIPTION_NOUN}\b`;
+const CONTRACT_NOUNS = new Set([...RENEWABLE_NOUNS, "account", "order", "service", "trial"]);
 const NAMES_DETAIL = pattern`${DATE}|${MEMBER}`;
 
 function readCancellation(clause: Clause): SpeechIntent | undefined {
@@ -34,7 +31,7 @@ function readCancellation(clause: Clause): SpeechIntent | undefined {
   if (LATEST_REFERENCE.test(text)) return { type: "withdraw", isExplicit: true };
   const target = readReference({ ...clause, text: text.replace(/\b(?:series|for good|every)\b/i, "") });
   // "Cancel the gym membership" is something to do.
-  if (SUBSCRIPTION.test(text) && !target.kind && !NAMES_DETAIL.test(text)) return undefined;
+  if (containsWord(text, CONTRACT_NOUNS) && !target.kind && !NAMES_DETAIL.test(text)) return undefined;
   const mayBeNewTask =
     /^(?:cancel|remove)\b/i.test(clause.text) &&
     target.terms.length > 0 &&

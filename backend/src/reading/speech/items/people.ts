@@ -1,4 +1,5 @@
 import { joinAlternatives, pattern, toAlternation } from "../../text";
+import { WORD_BEFORE_OBJECT } from "../../vocabulary";
 import { getMemberIds, MEMBER, removeDetails, type Clause } from "../clause";
 import { PEOPLE } from "./cues";
 
@@ -31,8 +32,6 @@ const ASSIGNEE_POSITIONS = [
 
 /** After these, "for Sam" names who benefits: "buy boots for Sam". */
 const ERRAND_VERB = toAlternation("buy, get, order, book, find, schedule, make an?, call, pick up");
-/** After these, a name is the task's object: "read with Sam". */
-const WORD_BEFORE_OBJECT = toAlternation("up, off, with, to, for, from, about, and");
 export const TRAILING_ASSIGNEE = joinAlternatives(
   pattern`\bfor ${PEOPLE}(?<!^${ERRAND_VERB} .*)`, // "rake the leaves for Sam"
   pattern`(?<=\S \S+(?<!\b${WORD_BEFORE_OBJECT})),? ${MEMBER}$`, // "rake the leaves, Sam"

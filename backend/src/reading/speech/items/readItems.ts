@@ -1,6 +1,7 @@
 import type { Meal } from "@wrenhouse/domain";
 import { mergeWhens } from "../../dates";
-import { capitalize, pattern, toAlternation } from "../../text";
+import { capitalize, pattern } from "../../text";
+import { WORD_BEFORE_OBJECT } from "../../vocabulary";
 import {
   DATE,
   getReminderMinutes,
@@ -25,7 +26,6 @@ type ItemFields = Partial<SpokenItem> & { title: string };
 /** The cue with the dates beside it: "tomorrow remind me at 5". */
 const REMINDER_REQUEST = pattern`(?:^${DATE},? )?${REMINDER_CUE}(?: ${DATE})*`;
 const WHEREABOUTS = pattern`^(?:in|away|out|off|home)\b`;
-const WORD_BEFORE_OBJECT = toAlternation("with, and, up, off, to, take, see, visit, meet");
 /** The attendee in "dentist Sam", but not the object in "visit Sam". */
 const TRAILING_NAME = pattern`(?<!\b${WORD_BEFORE_OBJECT})(?: ${MEMBER})+$`;
 
