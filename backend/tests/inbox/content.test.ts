@@ -59,10 +59,10 @@ function packBits(greyPixels, width) {
   return bytes;
 }
 
-function sendAttachment(content) {
+function sendAttachment(content, text = "See attached.") {
   const attachments = [{ filename: "file", contentType: "application/octet-stream", content }];
   return sendAndWait(server, parent, {
-    ...composeTestForward({ subject: "Flyer", text: "See attached." }),
+    ...composeTestForward({ subject: "Flyer", text }),
     attachments,
   });
 }
@@ -71,11 +71,18 @@ const forwardText = (text, sentAt) =>
   sendAndWait(server, parent, composeTestForward({ subject: "Update", text }, "", sentAt));
 
 describe("attachments labelled application/octet-stream", () => {
-  test("a PDF with a text layer is read", async () => {
-    const commands = FLYER_LINES.map(
+  const flyerPdf = buildPdf(
+    FLYER_LINES.map(
       (line, index) => `BT /F ${index ? 20 : 40} Tf 60 ${500 - index * 50} Td (${line}) Tj ET`,
-    );
-    expect((await sendAttachment(buildPdf(commands.join("\n")))).drafts).toMatchObject([FLYER_DRAFT]);
+    ).join("\n"),
+  );
+
+  test("a PDF with a text layer is read", async () => {
+    expect((await sendAttachment(flyerPdf)).drafts).toMatchObject([FLYER_DRAFT]);
+  });
+
+  test("a message that mentions its flyer's day in other words gives no second draft", async () => {
+    expect((await sendAttachment(flyerPdf, "Our fair is on April 10.")).drafts).toMatchObject([FLYER_DRAFT]);
   });
 
   test("a scanned PDF is read", async () => {

@@ -151,6 +151,18 @@ describe("calendar invitations", () => {
     ]);
   });
 
+  test("a repeat as Google Calendar writes it ends on the family's own day", async () => {
+    const rrule = "RRULE:FREQ=WEEKLY;WKST=SU;UNTIL=20270525T045959Z;BYDAY=TU";
+    expect(await readFindings(composeInvitation("REQUEST", rrule))).toMatchObject([
+      { payload: { rrule: "FREQ=WEEKLY;UNTIL=20270524;BYDAY=TU" } },
+    ]);
+  });
+
+  test("an invitation is for the child that its email names", async () => {
+    const message = composeInvitation("REQUEST").replace("Your check-up", "Sam's check-up");
+    expect(await readFindings(message)).toMatchObject([{ payload: { memberIds: ["sam"] } }]);
+  });
+
   test.each([
     ["is truncated", "END:VCALENDAR"],
     ["has no date", "DTSTART:20270406T150000Z"],

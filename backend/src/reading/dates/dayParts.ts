@@ -134,6 +134,7 @@ export const NAMED_DAY_FINDERS = [
     pattern`\b(?:(?<before>this|next) |(?<=\b(?:on|by|due) ))(?<name>${SHORT_WEEKDAY})\b`,
     readWeekday,
   ),
+  createPartFinder(pattern`^(?<name>${SHORT_WEEKDAY})(?=\.?(?::| - (?!${SHORT_WEEKDAY})))`, readWeekday),
   createPartFinder(pattern`\b(?<name>${SHORT_WEEKDAY})\b`, readWeekday, { isAmbiguous: true }),
   createPartFinder(
     pattern`\b(?<modifier>this|next|last|(?:over )?the(?= weekend)) (?:coming )?(?<unit>weekend|week|month)\b(?:['’]s)?`,

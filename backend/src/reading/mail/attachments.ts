@@ -1,5 +1,5 @@
 import type { Attachment } from "postal-mime";
-import { cleanLine, pattern } from "../text";
+import { cleanLine } from "../text";
 import { hasDatedEvent } from "./invitations";
 
 const MAX_ATTACHMENT_MEGABYTES = 10;

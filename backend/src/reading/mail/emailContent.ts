@@ -27,3 +27,7 @@ export interface EmailContent {
   /** Whether extracting the text of a PDF or image failed. */
   hasFileError: boolean;
 }
+
+export function getMessageText(message: EmailMessage | undefined): string {
+  return message?.blocks.map(({ text }) => text).join("\n") ?? "";
+}

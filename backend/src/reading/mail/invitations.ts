@@ -1,4 +1,5 @@
 import { createDayRange, parseRrule } from "@wrenhouse/domain";
+import { DateTime } from "luxon";
 import { CalendarContentError } from "../calendars/calendarContentError";
 import { cleanEventText } from "../calendars/eventText";
 import { getValue, parseComponents } from "../calendars/icsDocument";
@@ -11,6 +12,7 @@ import { getReferenceDay, type ReadingContext } from "../text";
 /** How far ahead the time zone rules of an invitation are worked out. */
 const ZONE_WINDOW_DAYS = 730;
 const ICS_DATE = /\d{8}/;
+const UTC_UNTIL = /(?<=UNTIL=)\d{8}T\d{6}Z/i;
 const UNSUPPORTED_REPEAT_WARNING = {
   field: "rrule",
   message: "This repeats in an unusual way. Only its first date is here.",
@@ -26,6 +28,16 @@ function describeUpdate(event: IcsEvent, isCancellation: boolean): Finding["upda
     : undefined;
 }
 
+/** Rewrites the parts that Outlook and Google Calendar add, and that a family's own repeats lack. */
+function simplifyRrule(rrule: string, timeZone: string): string {
+  const localRrule = rrule.replace(UTC_UNTIL, (instant) =>
+    DateTime.fromISO(instant, { zone: timeZone }).toFormat("yyyyMMdd"),
+  );
+  // RFC 5545, 3.3.10: the start of the week matters only to a weekly rule with an interval and a list of days.
+  const needsWeekStart = /INTERVAL=(?!1\b)/i.test(rrule) && /BYDAY=\w+,/i.test(rrule);
+  return needsWeekStart ? localRrule : localRrule.replace(/;WKST=\w+/i, "");
+}
+
 function listFindings(icsText: string, context: ReadingContext): Finding[] {
   const components = parseComponents(Buffer.from(icsText));
   const isCancellation = components.some(
@@ -39,7 +51,7 @@ function listFindings(icsText: string, context: ReadingContext): Finding[] {
     if (!event) return [];
     const { start, end } = formatTimes({ event, start: event.start });
     const { title, location } = cleanEventText(event.details);
-    const statedRrule = getValue(component, "rrule");
+    const statedRrule = simplifyRrule(getValue(component, "rrule"), context.timeZone);
     const rrule = parseRrule(statedRrule) && statedRrule;
     return {
       kind: "event",

@@ -5,9 +5,10 @@ import { resolveEmailItems } from "../model/resolveEmailItems";
 import { findMemberIds } from "../names";
 import { readPage } from "../page";
 import type { Finding } from "../prose";
-import { getFindingDate, mergeFindings } from "../prose/duplicates";
+import { getFindingDate, mergeCoverMessage, mergeFindings } from "../prose/duplicates";
+import { findChildIds } from "../prose/passage";
 import type { ReadingContext } from "../text";
-import type { EmailContent } from "./emailContent";
+import { getMessageText, type EmailContent } from "./emailContent";
 import { readInvitation } from "./invitations";
 import { readNote } from "./notes";
 import { getMessageContext, readThread } from "./readThread";
@@ -21,15 +22,18 @@ function findNotedMemberIds(
   { notes: [note] }: EmailContent,
   { members, speakerId }: ReadingContext,
 ): string[] {
-  const text = note?.blocks.map((block) => block.text).join("\n") ?? "";
-  return findMemberIds(text, members).filter((id) => id !== speakerId);
+  return findMemberIds(getMessageText(note), members).filter((id) => id !== speakerId);
 }
 
-function applyDefaultMembers(finding: Finding, memberIds: string[]): Finding {
-  const hasMembers = Array.isArray(finding.payload.memberIds) && finding.payload.memberIds.length > 0;
-  return finding.kind !== "event" || hasMembers
-    ? finding
-    : { ...finding, payload: { ...finding.payload, memberIds } };
+/** An event that is nobody's yet goes to the children in its title, or else to `defaultMemberIds`. */
+function applyDefaultMembers(finding: Finding, defaultMemberIds: string[], context: ReadingContext): Finding {
+  const { kind, payload } = finding;
+  if (kind !== "event" || (Array.isArray(payload.memberIds) && payload.memberIds.length > 0)) return finding;
+  const titleIds = findChildIds(String(payload.title), context);
+  return {
+    ...finding,
+    payload: { ...payload, memberIds: titleIds.length > 0 ? titleIds : defaultMemberIds },
+  };
 }
 
 interface EmailInput {
@@ -55,10 +59,11 @@ export function readEmail({ content, context, modelItems }: EmailInput): Finding
   const modelFindings = modelItems && resolveEmailItems(modelItems, content, context);
   const textFindings = modelFindings?.length
     ? modelFindings
-    : [
-        ...content.threads.flatMap((thread) => readThread(thread, context, memberIds)),
-        ...content.pages.flatMap((lines) => readPage(lines, "event", originalContext)).filter(getFindingDate),
-      ];
+    : mergeCoverMessage(
+        content.threads.flatMap((thread) => readThread(thread, context, memberIds)),
+        content.pages.flatMap((lines) => readPage(lines, "event", originalContext)).filter(getFindingDate),
+        context.timeZone,
+      );
   // The text around an invitation restates it less exactly, sometimes in another time zone.
   const getEventDay = (finding: Finding) =>
     finding.kind === "event" ? getDayOf(getFindingDate(finding), context.timeZone) : undefined;
@@ -72,8 +77,9 @@ export function readEmail({ content, context, modelItems }: EmailInput): Finding
   findings.push(
     ...content.notes.flatMap((note) => readNote(note, getMessageContext(note, context), firstEventDay)),
   );
+  const defaultMemberIds = memberIds.length > 0 ? memberIds : findChildIds(getMessageText(original), context);
   return mergeFindings(
-    findings.map((finding) => applyDefaultMembers(finding, memberIds)),
+    findings.map((finding) => applyDefaultMembers(finding, defaultMemberIds, context)),
     context.timeZone,
   );
 }

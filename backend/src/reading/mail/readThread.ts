@@ -6,7 +6,7 @@ import { getFindingDate } from "../prose/duplicates";
 import { readProposals } from "../speech/proposals/readProposals";
 import { pattern, toAlternation, type ReadingContext } from "../text";
 import { STARTS_WITH_TASK_VERB } from "../vocabulary";
-import type { EmailMessage, EmailThread } from "./emailContent";
+import { getMessageText, type EmailMessage, type EmailThread } from "./emailContent";
 import { completeMonthLists } from "./monthLists";
 import { readNote, toReminderNote } from "./notes";
 
@@ -54,10 +54,7 @@ function readMessage(message: EmailMessage, context: ReadingContext, memberIds: 
 /** Gives `reply` the title of the event that it quotes, and that event's day if it changes only the time. */
 function completeReply(reply: EmailMessage, quotedEvent: Finding, context: ReadingContext): EmailMessage {
   const subject = String(quotedEvent.payload.title);
-  const text = reply.blocks
-    .map((block) => block.text)
-    .join(" ")
-    .slice(0, MAX_SHORT_REPLY_LENGTH);
+  const text = getMessageText(reply).slice(0, MAX_SHORT_REPLY_LENGTH);
   const [phrase, ...otherPhrases] = findDatePhrases(text, context);
   if (!phrase?.when.time || phrase.when.day || otherPhrases.length > 0 || !NEW_TIME_CUE.test(text))
     return { ...reply, subject };

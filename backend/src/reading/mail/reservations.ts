@@ -18,6 +18,12 @@ const LOCATION_PATHS = [
   ...["reservationFor.location.name", "location.name", "location", "pickupLocation.name"],
   ...["reservationFor.departureAirport.name", "reservationFor.departureStation.name"],
 ];
+const DESTINATION_PATHS = [
+  "arrivalAirport.name",
+  "arrivalAirport.iataCode",
+  "arrivalStation.name",
+  "arrivalBusStop.name",
+].map((path) => `reservationFor.${path}`);
 const ADDRESS_PATHS = ["reservationFor.location", "location", "reservationFor"].flatMap((path) => [
   `${path}.address.streetAddress`,
   `${path}.address`,
@@ -29,7 +35,7 @@ const ISO_CALENDAR_DATE = /^2\d{3}-\d\d-\d\d/;
 const TITLE_PREFIXES: Partial<Record<string, string>> = {
   FoodEstablishmentReservation: "Reservation at",
   LodgingReservation: "Stay at",
-  FlightReservation: "Flight with",
+  FlightReservation: "Flight",
   TrainReservation: "Train",
   BusReservation: "Bus",
   RentalCarReservation: "Rental car",
@@ -60,7 +66,8 @@ function readItem(item: unknown, context: ReadingContext): Finding[] {
   if (!start || !/(Reservation|Event)$/.test(type)) return [];
 
   const name = findString(item, TITLE_PATHS);
-  const title = cleanTitle([TITLE_PREFIXES[type], name].join(" "));
+  const destination = findString(item, DESTINATION_PATHS);
+  const title = cleanTitle([TITLE_PREFIXES[type], destination ? `to ${destination}` : name].join(" "));
   const statedEnd = parseDate(findString(item, END_PATHS), context);
   const end = statedEnd && isDay(statedEnd) ? addDays(statedEnd, 1) : statedEnd;
   const address = findString(item, ADDRESS_PATHS);

@@ -14,9 +14,8 @@ export const SALES_PHRASE = pattern`(?<!\bthe )\b${toAlternation(SALES_PHRASES)}
 const SALES_CUE = pattern`${SALES_PHRASE}|\b${toAlternation(WEAK_SALES_PHRASES)}\b`;
 /** Signs that a text concerns this family, whatever else it is selling. */
 const PERSONAL_CUE = pattern`\b${toAlternation(`
-  (?:dear|hi|hello) (?:\\w+ )?(?:families|parents), pt[ao], students, elementary, rsvp, registered, enrolled, signed up, confirmed,
-  your (?:appointment|reservation|bill),
-  (?:amount|minimum|payment) due, due date`)}\b`;
+  (?:dear|hi|hello) (?:\\w+ )?(?:families|parents), pt[ao], students, elementary, rsvp, registered, enrolled,
+  signed up, confirmed, your (?:appointment|reservation|bill), (?:amount|minimum|payment) due, due date`)}\b`;
 const MAX_LENGTH_PER_CUE = 300;
 
 /** Goes by the density of sales language, since a long newsletter can also mention a discount. */

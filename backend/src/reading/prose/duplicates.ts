@@ -86,3 +86,32 @@ export function mergeFindings(findings: Finding[], timeZone: string): Finding[] 
   }
   return merged;
 }
+
+/**
+ * A cover message mentions what its attachment gives in full, often in other words. Where each has just one event
+ * or one task on a day, they are the same thing. An undated request is replaced by the attachment's dated task.
+ */
+export function mergeCoverMessage(
+  coverFindings: Finding[],
+  attachedFindings: Finding[],
+  timeZone: string,
+): Finding[] {
+  const getKey = (finding: Finding) =>
+    `${finding.kind} ${getFindingDate(finding) && getDayOf(getFindingDate(finding), timeZone)}`;
+  const findOnlyMatch = (finding: Finding, findings: Finding[]) => {
+    const matches = findings.filter((other) => getKey(other) === getKey(finding));
+    return matches.length === 1 ? matches[0] : undefined;
+  };
+  const unmerged = new Set(attachedFindings);
+  const merged = coverFindings
+    .filter(
+      (finding) => getFindingDate(finding) || !attachedFindings.some(({ kind }) => kind === finding.kind),
+    )
+    .map((finding) => {
+      const attached = findOnlyMatch(finding, coverFindings) && findOnlyMatch(finding, attachedFindings);
+      if (!attached) return finding;
+      unmerged.delete(attached);
+      return mergeMentions(finding, attached);
+    });
+  return [...merged, ...unmerged];
+}

@@ -1,8 +1,8 @@
 import { countDaysBetween } from "@wrenhouse/domain";
 import { MAX_DAYS_AHEAD } from "../dates";
-import { getReferenceDay, pattern, toAlternation, type ReadingContext } from "../text";
-import { SCHEDULING_VERBS } from "../vocabulary";
 import { WEEKDAY } from "../dates/calendarDays";
+import { getReferenceDay, pattern, toAlternation, type ReadingContext } from "../text";
+import { RECORD_DATE_CUE, SCHEDULING_VERBS } from "../vocabulary";
 import { SALES_PHRASE } from "./advertisements";
 import { isCancellation, isChange } from "./changes";
 import { hasDay, type Statement } from "./statements";
@@ -20,17 +20,9 @@ const FOOTER = toAlternation(`
   unsubscribe, all rights reserved, privacy policy, copyright, sent from my, get outlook for,
   you are receiving, you received this, view (?:this email )?in (?:your )?browser, do not reply,
   this (?:email|message) was sent`);
-const RECORD_DATE_KIND = toAlternation(`
-  order, statement, invoice, bill, billing, issue, purchase, transaction, birth, rain, notice, read, original,
-  previous, old`);
-const RECORD_DATE = toAlternation(`
-  ${RECORD_DATE_KIND} date, (?:original|previous|old) time:, date of birth, dob,
-  (?:billing|service|statement|policy|coverage) (?:period|cycle|term), last (?:updated|payment|visit), issued,
-  printed, dated, posted on, as of, week of, volume \\d+, issue \\d+, estimated delivery, has shipped,
-  (?:to|will) ship, ^arriving, effective, meter read\\w*, next (?:bill|statement)`);
 
 const OPENING_HOURS_CUE = pattern`\b${OPENING_HOURS}(?!\w)`;
-const BOILERPLATE = pattern`©|\b(?:${FOOTER}|${RECORD_DATE})(?!\w)|${SALES_PHRASE}`;
+const BOILERPLATE = pattern`©|\b${FOOTER}(?!\w)|${RECORD_DATE_CUE}|${SALES_PHRASE}`;
 const POLICY_TOPIC = toAlternation("late fees?, late charges?, cancellations, refunds?, returns");
 const TERMS_AND_CONDITIONS = pattern`^(?:\w+ )?${POLICY_TOPIC}\b|free cancellation`;
 /** "Thanks for coming on Saturday" and "Great game on Saturday" look back, although they have no tense. */

@@ -1,4 +1,4 @@
-import { createWordSet } from "../text";
+import { createWordSet, pattern, toAlternation } from "../text";
 
 /** Verbs that put their subject on a date. */
 export const SCHEDULING_VERBS = createWordSet(`
@@ -20,12 +20,23 @@ export const BILL_NOUN = /\b(?:e?bill|invoice|statement)\b(?!')/i;
 
 /** Words of subjects and headings that describe the message rather than what it is about. */
 export const MESSAGE_WORDS = createWordSet(`
-  a, about, action, ahead, alert, all, an, announcement, are, at, available, been, before, booked, calendar, canceled,
-  cancellation, cancelled, change, changed, coming, confirm, confirmation, confirmed, courtesy, date, detail,
-  don't, due, enrolled, enrollment, event, few, for, forget, friendly, from, fyi, glance, happening, has, heads, here,
-  important, info, information, invitation, invite, invited, is, it's, join, key, logistics, looking, mark, message,
-  month, moved, needed, new, news, newsletter, next, note, notice, notification, now, of, on, our, plans, please,
-  postponed, question, quick, ready, receipt, registered, registration, remember, reminder, required,
-  rescheduled, rsvp, save, schedule, scheduled, scheduling, see, set, sign, signed, signup, soon, tba, tbd, thank, the, thing,
-  this, to, up, upcoming, update, updated, urgent, us, we're, weekly, welcome, what's, you, you're,
-  your`);
+  a, about, action, ahead, alert, all, an, announcement, are, at, attached, available, been, before, booked,
+  calendar, canceled, cancellation, cancelled, change, changed, coming, confirm, confirmation, confirmed,
+  courtesy, date, detail, don't, due, enrolled, enrollment, event, few, flyer, for, forget, friendly, from,
+  fyi, glance, happening, has, heads, here, important, info, information, invitation, invite, invited, is,
+  it's, join, key, logistics, looking, mark, message, month, moved, needed, new, news, newsletter, next,
+  note, notice, notification, now, of, on, our, plans, please, postponed, question, quick, ready, receipt,
+  registered, registration, remember, reminder, required, rescheduled, rsvp, save, schedule, scheduled,
+  scheduling, see, set, sign, signed, signup, soon, tba, tbd, thank, the, thing, this, to, up, upcoming,
+  update, updated, urgent, us, we're, weekly, welcome, what's, you, you're, your`);
+
+const RECORD_DATE_KIND = toAlternation(`
+  order, statement, invoice, bill, billing, issue, purchase, transaction, birth, rain, notice, read, original,
+  previous, old`);
+const RECORD_DATE = toAlternation(`
+  ${RECORD_DATE_KIND} date, (?:original|previous|old) time:, date of birth, dob,
+  (?:billing|service|statement|policy|coverage) (?:period|cycle|term), last (?:updated|payment|visit), issued,
+  printed, dated, posted on, as of, week of, volume \\d+, issue \\d+, estimated delivery, has shipped,
+  (?:to|will) ship, ^arriving, effective, meter read\\w*, next (?:bill|statement)`);
+/** Marks a date that records something, such as "Invoice date", and plans nothing. */
+export const RECORD_DATE_CUE = pattern`\b${RECORD_DATE}(?!\w)`;
