@@ -1,6 +1,6 @@
 import { rmSync } from "node:fs";
 import { loadSettings } from "../../../backend/src/config/settings";
-import { seedHousehold } from "../../../bench/harness/household";
+import { seedHousehold } from "../../../bench/harness/seeding";
 import { createDataDirectory, spawnServer } from "../../../bench/harness/serverProcess";
 import { findFreePort } from "../../../dev/freePort";
 import { RestClient } from "../../../dev/restClient";
@@ -44,7 +44,7 @@ async function startDeviceWithWaitingEdits(parent, deviceIndex) {
 }
 
 test("a server killed during writes keeps every acknowledged one, and the rest land once", async () => {
-  const { token, family, members } = await seedHousehold(loadSettings(environment), { scale: 0 });
+  const { token, family, members } = seedHousehold(loadSettings(environment), { scale: 0 });
   const parent = Object.assign(new RestClient(environment.PUBLIC_URL, token), { family, member: members[0] });
   await startServerProcess();
   const devices = await Promise.all(
