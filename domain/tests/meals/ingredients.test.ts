@@ -45,6 +45,7 @@ describe("parseIngredient", () => {
     ["3 large or 4 small beets", 3, null, "beets"],
     ["1 tsp each cumin and mace", 1, "teaspoon", "cumin and mace"],
     ["1 tsp nutmeg freshly ground", 1, "teaspoon", "nutmeg"],
+    ["1 bunch chard stems removed", 1, "bunch", "chard"],
     ["1 cup, packed, sorrel", 1, "cup", "sorrel"],
     ["rib eye steak", null, null, "rib eye steak"],
     ["2% milk", null, null, "2% milk"],

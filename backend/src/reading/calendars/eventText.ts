@@ -2,6 +2,9 @@ import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from "@wrenhouse/domain";
 import { splitMarkupLines } from "../recipes/htmlLines";
 import type { ExternalEvent } from "./externalEvent";
 
+const TEXT_FIELDS = ["title", "location", "notes"] as const;
+type EventText = Pick<ExternalEvent, (typeof TEXT_FIELDS)[number]>;
+
 const HTML_TAG_PATTERN = /<br\s*\/?>|<\/(a|b|i|u|p|div|span|li|strong)>/i;
 const HTML_ENTITY_PATTERN = /&#?\w+;/;
 /** A link whose text is not itself an address. */
@@ -31,14 +34,20 @@ function cleanNotes(notes: string): string {
 }
 
 /** Returns plain text within the limits of the event schema. */
-export function cleanEventText({
-  title,
-  location,
-  notes,
-}: Pick<ExternalEvent, "title" | "location" | "notes">) {
+export function cleanEventText({ title, location, notes }: EventText): EventText {
   return {
     title: cleanLine(title) || "Untitled event",
     location: cleanLine(location ?? "") || null,
     notes: cleanNotes(notes),
+  };
+}
+
+/** The occurrences of a series follow each other and share their text, whose HTML is then parsed only once. */
+export function createTextCleaner(): typeof cleanEventText {
+  let previous: { source: EventText; text: EventText } | undefined;
+  return (source) => {
+    const isRepeat = TEXT_FIELDS.every((field) => previous?.source[field] === source[field]);
+    if (!previous || !isRepeat) previous = { source, text: cleanEventText(source) };
+    return previous.text;
   };
 }

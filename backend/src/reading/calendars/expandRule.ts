@@ -87,6 +87,7 @@ export function expandRule(
   const constantTimesMs =
     MAX_PERIOD_MS[rule.frequency] >= DAY_MS ? listTimesOfDay(rule, start.wallMs, start.wallMs) : undefined;
   const initialStepCount = budget.usedStepCount;
+  budget.consumeSteps(constantTimesMs?.length ?? 0);
 
   const times: IcsTime[] = [];
   let remainingCount = rule.count;

@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 import { addDays, getDayOf, getDayStart, getDefaultEnd, isDay } from "@wrenhouse/domain";
 import { assertEventCount } from "./calendarContentError";
-import { cleanEventText } from "./eventText";
+import { createTextCleaner } from "./eventText";
 import { BUSY_DETAILS, getContentKey } from "./externalEvent";
 import type { CalendarContent, ExternalEvent, ProviderEvent, SyncWindow } from "./externalEvent";
 import { readIcs } from "./readIcs";
@@ -57,13 +57,14 @@ export function readCalendars({ contents, window, isBusyOnly, hidesPrivateEvents
   );
   assertEventCount(eventsById.size);
 
+  const cleanText = createTextCleaner();
   const events = [...eventsById].map(([id, { calendarId, event }]): ExternalEvent => ({
     calendarId,
     // Hashed, because an id can contain the title that a busy-only connection must not store.
     externalId: hash("sha256", id, "base64url").slice(0, EXTERNAL_ID_LENGTH),
     start: event.start,
     end: resolveEnd(event, window.timeZone),
-    ...(isBusyOnly || (event.isPrivate && hidesPrivateEvents) ? BUSY_DETAILS : cleanEventText(event)),
+    ...(isBusyOnly || (event.isPrivate && hidesPrivateEvents) ? BUSY_DETAILS : cleanText(event)),
   }));
   return { events, skippedCount: results.reduce((total, result) => total + result.skippedCount, 0) };
 }

@@ -10,6 +10,8 @@ import { findIanaName, inferIanaName } from "./zoneNames";
 
 /** Looking a name up in the zone database takes about as long as this many steps of a rule. */
 const STEPS_PER_ZONE = 1000;
+/** No real zone has had as many, and each conversion searches them. */
+const MAX_TRANSITION_COUNT = 1000;
 
 export interface ZoneResolver {
   /** The zone of a start that has no TZID, or one that cannot be resolved. */
@@ -56,7 +58,8 @@ function createDefinedZone(
 ): Zone | undefined {
   const transitions = (definition?.children ?? [])
     .flatMap((observance) => listTransitions(observance, Date.parse(window.to) + DAY_MS, budget))
-    .sort((left, right) => left.epochMs - right.epochMs);
+    .sort((left, right) => left.epochMs - right.epochMs)
+    .slice(-MAX_TRANSITION_COUNT);
   const [firstTransition] = transitions;
   if (!firstTransition) return undefined;
   return createZone(

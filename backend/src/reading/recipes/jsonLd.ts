@@ -53,7 +53,8 @@ function findRecipes(scripts: string[]): SchemaItem[] {
     const recipe: SchemaItem = {};
     for (const [name, value] of parts.flatMap((part) => Object.entries(normalizeValue(part) as SchemaItem)))
       recipe[name] ??= value;
-    if (recipe.instructions) recipe.instructions = [recipe.instructions].flat().map(resolveStep);
+    if (recipe.instructions)
+      recipe.instructions = [...new Set([recipe.instructions].flat().map(resolveStep))];
     return recipe;
   });
 }

@@ -15,7 +15,7 @@ import {
 const toBareWord = (word = "") => word.toLowerCase().replace(/[,;:.]$/, "");
 
 function removeParentheses(text: string): string {
-  const result = text.replace(/\s*(?:\([^()]*\)|\[[^[\]]*\])/g, "");
+  const result = text.replace(/ ?(?:\([^()]*\)|\[[^[\]]*\])/g, "");
   return result === text ? text : removeParentheses(result);
 }
 
@@ -43,7 +43,9 @@ function startsRemark(words: string[], index: number): boolean {
   if (/[,;:]$/.test(previousWord)) return !LISTED_ADJECTIVES.has(toBareWord(previousWord));
   const word = toBareWord(words[index]);
   const startsInstruction = PREPARATION_WORDS.has(word) && PREPOSITIONS.has(toBareWord(words[index + 1]));
-  const isFinalPreparation = PREPARATION_ADVERBS.has(word) && index === words.length - 2;
+  // As in "nutmeg freshly ground" and "kale stems removed".
+  const isFinalPreparation =
+    index === words.length - 2 && (PREPARATION_ADVERBS.has(word) || toBareWord(words.at(-1)) === "removed");
   return startsInstruction || isFinalPreparation || REMARK_OPENERS.has(word) || /^[-–—(+]/.test(word);
 }
 
@@ -65,5 +67,5 @@ export function extractName(description: string): string {
   const remarkIndex = candidates.findIndex((_, index) => startsRemark(candidates, index));
   const nameWords = remarkIndex === -1 ? candidates : candidates.slice(0, remarkIndex);
   while (isTrailingModifier(nameWords.at(-1) ?? "")) nameWords.pop();
-  return nameWords.join(" ").replace(/[,;:.* ]+$/, "") || description;
+  return nameWords.join(" ").replace(/(?<![,;:.* ])[,;:.* ]+$/, "") || description;
 }
