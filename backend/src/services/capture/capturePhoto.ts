@@ -7,6 +7,7 @@ import {
   type DraftKind,
 } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
+import { HttpError } from "../../errors";
 import { captureTable } from "../../models/captures";
 import { draftTable } from "../../models/drafts";
 import { createReadingContext } from "../assistant/readingContext";
@@ -31,6 +32,18 @@ const MANUAL_KINDS: Record<CaptureIntent, DraftKind> = {
 /** By member and capture id. A phone that timed out and sent its photo again waits for the first reading. */
 const activeCaptures = new Map<string, Promise<Draft[]>>();
 
+/** The two steps run side by side, in different worker processes. */
+function prepareAndReadPhoto(caller: Caller, imageBytes: Uint8Array, intent: CaptureIntent) {
+  const preparation = prepareImage(caller, imageBytes);
+  const reading = readPhoto(caller, imageBytes, intent).catch(async (error: unknown) => {
+    // A file that is no usable image fails both steps, and only the refusal of `prepareImage` names the cause.
+    await preparation;
+    caller.logger.error({ err: error }, "OCR worker failed");
+    throw new HttpError(503, "ocr_failed", "The server couldn't read this photo. Try again, or type it in.");
+  });
+  return Promise.all([preparation, reading]);
+}
+
 async function createCapture(
   caller: Caller,
   id: string,
@@ -39,8 +52,7 @@ async function createCapture(
   cancelSignal?: AbortSignal,
 ): Promise<Draft[]> {
   const model = startModelSession(caller, cancelSignal);
-  const preparedImage = await prepareImage(caller, imageBytes);
-  const reading = await readPhoto(caller, imageBytes, intent);
+  const [preparedImage, reading] = await prepareAndReadPhoto(caller, imageBytes, intent);
   const { text, lines, rotation } = reading;
   const image = rotation === 0 ? preparedImage : await prepareImage(caller, imageBytes, rotation);
   const photo = { intent, jpegImage: image.full, text, lines };

@@ -1,6 +1,5 @@
 import type { CaptureIntent, Proposal } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
-import { HttpError } from "../../errors";
 import { recipeTable } from "../../models/meals";
 import type { PositionedLine } from "../../reading/page/positionedLine";
 import type { ReadPhoto } from "../../workers/ocrWorker";
@@ -17,19 +16,14 @@ interface PhotoReading {
   isTruncated: boolean;
 }
 
-/** The built-in reader: OCR and page understanding, in the worker pool. */
-export async function readPhoto(
+/** The built-in reader: OCR and page understanding, in the worker pool. Rejects if the worker fails. */
+export function readPhoto(
   caller: Caller,
   imageBytes: Uint8Array,
   intent: CaptureIntent,
 ): Promise<PhotoReading> {
-  const { adapters, database, family, logger } = caller;
+  const { adapters, database, family } = caller;
   const context = { ...createReadingContext(caller), recipes: recipeTable.list(database, family.id) };
   const task = { ...OCR_WORKER, method: "readPhoto" };
-  try {
-    return await adapters.workerPool.run<ReadPhoto>(task, family.id, { imageBytes, intent, context });
-  } catch (error) {
-    logger.error({ stack: (error as Error).stack }, "OCR worker failed");
-    throw new HttpError(503, "ocr_failed", "The server couldn't read this photo. Try again, or type it in.");
-  }
+  return adapters.workerPool.run<ReadPhoto>(task, family.id, { imageBytes, intent, context });
 }
