@@ -12,6 +12,15 @@ export interface PageText {
   y: number;
   size?: number;
   isCrossedOut?: boolean;
+  /** Drawn before the text, which must have an `x`. */
+  checkbox?: "empty" | "checked";
+}
+
+function drawCheckbox({ checkbox, x = 0, y }: PageText): string {
+  const checkMark = checkbox === "checked" ? "m4 -14 l7 9 l22 -28" : "";
+  return checkbox
+    ? `<path d="M${x - 44} ${y} h26 v-26 h-26 z ${checkMark}" fill="none" stroke="#2B2118" stroke-width="3"/>`
+    : "";
 }
 
 function drawText({ text, x, y, size = 34, isCrossedOut = false }: PageText): string {
@@ -24,7 +33,7 @@ function drawText({ text, x, y, size = 34, isCrossedOut = false }: PageText): st
 export function drawPage(texts: PageText[], degrees = 0): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${PAGE_WIDTH}" height="${PAGE_HEIGHT}">
     <rect width="100%" height="100%" fill="#FFF3CF"/>
-    <g font-family="sans-serif" fill="#2B2118">${texts.map(drawText).join("")}</g>
+    <g font-family="sans-serif" fill="#2B2118">${texts.map((text) => drawCheckbox(text) + drawText(text)).join("")}</g>
   </svg>`;
   return sharp(Buffer.from(svg)).rotate(degrees, { background: "#8A7660" }).jpeg().toBuffer();
 }

@@ -55,6 +55,29 @@ test("a crossed-out line is left out", async () => {
   expect(drafts.map(({ payload }) => payload.title)).toEqual(["Oil the bike chain", "Sweep the porch"]);
 });
 
+test.each([
+  ["a checked box is left out", ["empty", "checked", "empty"], ["Oil the chain", "Do the dishes"]],
+  [
+    "check marks on every line are bullets",
+    ["checked", "checked", "checked"],
+    ["Oil the chain", "Order stamps", "Do the dishes"],
+  ],
+  [
+    "a short word under a box is no check mark",
+    ["empty", "empty"],
+    ["Oil the chain", "Order stamps", "Do the dishes"],
+  ],
+])("%s", async (_description, checkboxes, expectedTitles) => {
+  const texts = ["Oil the chain", "Order stamps", "Do the dishes"].map((text, index) => ({
+    text,
+    x: checkboxes[index] ? 200 : 156,
+    y: 150 + 70 * index,
+    checkbox: checkboxes[index],
+  }));
+  const drafts = await capturePhoto(await drawPage(texts, 3), { intent: "tasks" });
+  expect(drafts.map(({ payload }) => payload.title)).toEqual(expectedTitles);
+});
+
 test("an event that the calendar has is marked as a duplicate", async () => {
   const event = await parent.post("/events", BOOK_FAIR);
   expect((await capturePhoto(flyer))[0].duplicateOfId).toBe(event.id);

@@ -146,3 +146,32 @@ test("a chat's last stated time wins", () => {
   ];
   expect(readPayloads(rows)).toMatchObject([{ start: toInstantIn2027("03-12", "18:30") }]);
 });
+
+test.each([
+  ["a line with two dates", ["# Swim tryouts", "April 6 & 13"], ["2027-04-06", "2027-04-13"]],
+  [
+    "weekdays under a range",
+    [
+      "# Spirit week",
+      "April 5 - 9",
+      "",
+      "Monday      Hat day",
+      "Tuesday     Twin day",
+      "Friday      Jersey day",
+    ],
+    ["2027-04-05", "2027-04-06", "2027-04-09"],
+  ],
+  [
+    "days under a title with the month",
+    ["Choir in April", "", "Tue 6     Rehearsal", "Sat 10    Concert"],
+    ["2027-04-06", "2027-04-10"],
+  ],
+])("%s gives an event on each day", (_description, rows, expectedStarts) => {
+  expect(readPayloads(rows, "event").map(({ start }) => start)).toEqual(expectedStarts);
+});
+
+test("a name under the time is the place", () => {
+  expect(readPayloads(["# Birthday party", "April 10", "2 pm", "Jump Town"])).toMatchObject([
+    { location: "Jump Town" },
+  ]);
+});

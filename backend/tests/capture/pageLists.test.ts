@@ -52,3 +52,13 @@ test("a list of groceries gives shopping items with amounts", () => {
     { kind: "shopping", payload: { name: "rice" } },
   ]);
 });
+
+test("a screenshot's status bar, buttons and timestamp are no items", () => {
+  const rows = [
+    "8:12                  LTE",
+    "< Notes               Done",
+    "March 9, 2027 at 8:11 PM",
+    "oil the hinge",
+  ];
+  expect(readPayloads(rows, "tasks")).toMatchObject([{ title: "Oil the hinge", dueAt: null }]);
+});

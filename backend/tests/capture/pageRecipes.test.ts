@@ -46,3 +46,9 @@ test("a menu's dishes are matched to the family's recipes and the starter cookbo
   const proposals = readPage(lines, "auto", { ...READING_CONTEXT, recipes: [familyRecipe] });
   expect(proposals.map(({ payload }) => payload)).toEqual([familyRecipe, starterRecipe]);
 });
+
+test("a card without amounts or headings gives its foods as ingredients", () => {
+  expect(readPayloads(["# Dip", "avocado", "lime", "Mash it all together."], "recipe")).toMatchObject([
+    { ingredients: ["avocado", "lime"], steps: ["Mash it all together."] },
+  ]);
+});

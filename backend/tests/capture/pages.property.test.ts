@@ -49,6 +49,7 @@ test("the resolution, the margins and the order of the lines change nothing", ()
 describe.each([
   ["capitals", (text) => text.toUpperCase()],
   ["irregular spaces", (text) => ` ${text.replaceAll(" ", "\u00a0 ")} `],
+  ["dot leaders", (text) => text.replace(/ - (?=[A-Z])/, "........")],
   ["typographic dashes and apostrophes", (text) => text.replaceAll("-", "–").replaceAll("'", "’")],
   [
     "other spellings of dates and times",

@@ -17,11 +17,17 @@ const NORMALIZATION = { means: [0.5, 0.5, 0.5], deviations: [0.5, 0.5, 0.5] };
 /** No lexicon word can outscore a reading whose every letter is this likely. */
 const CERTAIN_PROBABILITY = 0.995;
 const PLAIN_WORD = /^[A-Za-z]{2,}(?=[.,:;!?]?$)/;
+/** Any other single character may be a misread checkbox. */
+const WORD_OR_NUMBER = /[\p{L}\d]{2}|^[2-9A]$/iu;
 
 export interface RecognizedLine {
   text: string;
   confidence: number;
   isCrossedOut: boolean;
+  /** Where the first character is, as a fraction of the line's width. */
+  firstCharacterFraction: number;
+  /** The same for the first word, which is further right if a checkbox was read as a character. */
+  textStartFraction: number;
 }
 
 /** `knownNames` are lower case, and are never changed by spelling correction. */
@@ -36,6 +42,10 @@ function cropLine(page: Raster, rect: RotatedRect): Raster {
   const naturalWidth = Math.round((INPUT_HEIGHT_PIXELS * HORIZONTAL_STRETCH * rect.width) / rect.height);
   const width = Math.min(MAX_INPUT_WIDTH_PIXELS, Math.max(MIN_INPUT_WIDTH_PIXELS, naturalWidth));
   return cropRotatedRect(page, rect, width, INPUT_HEIGHT_PIXELS);
+}
+
+function getTokenText(token: DecodedCharacter[]): string {
+  return token.map(({ character }) => character).join("");
 }
 
 function getMeanProbability(characters: DecodedCharacter[]): number {
@@ -69,7 +79,7 @@ export function createLineRecognizer({ recognizer, alphabet }: OcrNetworks): Lin
     const tokens = decodeTokens(frames);
 
     const words = tokens.map((token, index) => {
-      const text = token.map(({ character }) => character).join("");
+      const text = getTokenText(token);
       if (token.every(({ probability }) => probability >= CERTAIN_PROBABILITY)) return text;
       return text.replace(PLAIN_WORD, (word) =>
         isLikelyName(word, index, knownNames)
@@ -77,10 +87,15 @@ export function createLineRecognizer({ recognizer, alphabet }: OcrNetworks): Lin
           : correctSpelling(word, sliceTokenFrames(frames, tokens, index), lexicon),
       );
     });
+    const getFraction = ([character]: DecodedCharacter[] = []) =>
+      ((character?.frameIndex ?? 0) * FRAME_WIDTH_PIXELS) / raster.width;
+    const firstWord = tokens.find((token) => WORD_OR_NUMBER.test(getTokenText(token)));
     return {
       text: joinSplitWords(lexicon, words).join(" "),
       confidence: getMeanProbability(tokens.flat()),
       isCrossedOut: hasStrikeThrough(raster),
+      firstCharacterFraction: getFraction(tokens[0]),
+      textStartFraction: getFraction(firstWord),
     };
   };
 }

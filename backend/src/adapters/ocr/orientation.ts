@@ -8,6 +8,7 @@ const DECISIVE_LENGTH = 8;
 
 /** Describes `rect` as it is read on a page that needs a clockwise turn of `degrees`. */
 function orientRect(rect: RotatedRect, degrees: number): RotatedRect {
+  if (degrees === 0) return rect;
   const angle = rect.angle - (degrees * Math.PI) / 180;
   return degrees % 180 === 0
     ? { ...rect, angle }

@@ -41,18 +41,16 @@ function addSample({ pixels, width, height }: Raster, x: number, y: number, chan
   const column = Math.floor(clampedX);
   const row = Math.floor(clampedY);
   const rightWeight = clampedX - column;
+  const leftWeight = 1 - rightWeight;
   const bottomWeight = clampedY - row;
   for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
     const topIndex = (row * width + column) * CHANNEL_COUNT + channel;
     const bottomIndex = topIndex + width * CHANNEL_COUNT;
-    const top = interpolate(pixels[topIndex], pixels[topIndex + CHANNEL_COUNT], rightWeight);
-    const bottom = interpolate(pixels[bottomIndex], pixels[bottomIndex + CHANNEL_COUNT], rightWeight);
-    channelSums[channel] = (channelSums[channel] ?? 0) + interpolate(top, bottom, bottomWeight);
+    const top = (pixels[topIndex] ?? 0) * leftWeight + (pixels[topIndex + CHANNEL_COUNT] ?? 0) * rightWeight;
+    const bottom =
+      (pixels[bottomIndex] ?? 0) * leftWeight + (pixels[bottomIndex + CHANNEL_COUNT] ?? 0) * rightWeight;
+    channelSums[channel] = (channelSums[channel] ?? 0) + top * (1 - bottomWeight) + bottom * bottomWeight;
   }
-}
-
-function interpolate(from = 0, to = from, weight = 0): number {
-  return from + (to - from) * weight;
 }
 
 /** Resamples `rect` to a level raster of `width` by `height`, averaging several samples when it shrinks. */

@@ -26,5 +26,7 @@ export async function recognizeWithRetry(
   const second = await recognizeRect(
     scaleHeight(rect, hasLostSpaces ? LOOSE_HEIGHT_SCALE : TIGHT_HEIGHT_SCALE),
   );
-  return scoreReading(second) > scoreReading(first) ? { ...second, isCrossedOut: first.isCrossedOut } : first;
+  return scoreReading(second) > scoreReading(first)
+    ? { ...first, text: second.text, confidence: second.confidence }
+    : first;
 }

@@ -1,4 +1,5 @@
-import { CHANNEL_COUNT, type Raster } from "./raster";
+import { createInkMask } from "./inkMask";
+import type { Raster } from "./raster";
 
 /** The part of a line's height that a stroke crosses. An underline or a ruled line lies below it. */
 const BAND_TOP = 0.3;
@@ -9,21 +10,6 @@ const COLUMNS_PER_STEP = 6;
 const MIN_STROKE_COVERAGE = { shortLine: 0.95, longLine: 0.87 };
 const MIN_LONG_LINE_ASPECT_RATIO = 5;
 const MIN_ASPECT_RATIO = 2;
-const INK_QUANTILE = 0.03;
-const PAPER_QUANTILE = 0.6;
-/** As a fraction of the text's contrast. A thin stroke reaches it, and the rules of lined paper do not. */
-const MIN_INK_CONTRAST = 0.38;
-
-/** Returns 1 for each pixel of ink, and 0 for paper. */
-function createInkMask({ pixels, width, height }: Raster): Uint8Array {
-  // The green channel stands for brightness.
-  const brightness = new Uint8Array(width * height).map((_, index) => pixels[index * CHANNEL_COUNT + 1] ?? 0);
-  const sorted = brightness.toSorted();
-  const getQuantile = (fraction: number) => sorted[Math.floor(sorted.length * fraction)] ?? 0;
-  const paper = getQuantile(PAPER_QUANTILE);
-  const threshold = paper - MIN_INK_CONTRAST * (paper - getQuantile(INK_QUANTILE));
-  return brightness.map((value) => Number(value < threshold));
-}
 
 /** Whether an unbroken, nearly level stroke runs through the middle of `line`, a crop of one line of text. */
 export function hasStrikeThrough(line: Raster): boolean {

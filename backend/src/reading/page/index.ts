@@ -18,13 +18,18 @@ import type { PageContext } from "./pageContext";
 import type { PositionedLine } from "./positionedLine";
 import { readMenu } from "./recipes/menu";
 import { isRecipe, readRecipe } from "./recipes/recipe";
+import { omitScreenControls } from "./screenshots";
 
 /** Print and hand-printing score above this, and cursive scores below it. */
 const MIN_LEGIBLE_CONFIDENCE = 0.83;
+// No legible page has more, but a PDF's text layer can, and the time to read it grows with the square of each.
+const MAX_LINE_COUNT = 1000;
+const MAX_LINE_LENGTH = 500;
+const DOT_LEADER = /[.…·](?: ?[.…·]){3,}/g;
 
 /** A PDF's text can have no-break and repeated spaces. Only recognized text has misreadings. */
 function toCleanSegment(line: PositionedLine): Segment {
-  const text = line.text.replace(/\s+/g, " ").trim();
+  const text = line.text.slice(0, MAX_LINE_LENGTH).replace(DOT_LEADER, " - ").replace(/\s+/g, " ").trim();
   return toSegment({ ...line, text: line.confidence < 1 ? repairMisreadings(text) : text });
 }
 
@@ -69,7 +74,11 @@ function readAnyPage(fragments: Segment[], context: PageContext): Proposal[] {
  * kind.
  */
 export function readPage(lines: PositionedLine[], intent: CaptureIntent, context: PageContext): Proposal[] {
-  const fragments = lines.map(toCleanSegment).filter(({ text }) => text !== "");
+  const segments = lines
+    .slice(0, MAX_LINE_COUNT)
+    .map(toCleanSegment)
+    .filter(({ text }) => text !== "");
+  const fragments = omitScreenControls(segments, context);
   const { text, confidence } = mergeSegments(fragments);
   if (confidence < MIN_LEGIBLE_CONFIDENCE || !/[\p{L}\p{N}]{2}/u.test(text)) return [];
 

@@ -23,15 +23,17 @@ const NUMBER_POSITIONS = {
   amount: String.raw`[il](?= (?:tsp|tbsp|teaspoon|tablespoon|cup|lb)\b)`,
 };
 const NUMBER_POSITION = pattern`\b(?:${Object.values(NUMBER_POSITIONS).join("|")})`;
-const ZERO_IN_WORD = /(?<=\b[A-Za-z]+)0(?=[A-Za-z]*\b)/g;
+const ZERO_IN_WORD = /0(?<=\b[A-Za-z]+0)(?=[A-Za-z]*\b)/g;
 const MISREAD_POUND = /(?<=\d ?)[I1](?=bs?\b)/g;
 const TIME_PREPOSITION = "(?:at|by|from|on|to)";
 const MISSING_SPACE_POSITIONS = {
   afterClause: String.raw`(?<=[a-z][,;])(?=\w)`,
   afterNumberAndComma: String.raw`(?<=\d,)(?=\d{4}\b|[a-z])`,
+  aroundAmpersand: String.raw`(?<=\d)(?=&)|(?<=&)(?=\d)`,
+  beforeClockTime: String.raw`(?<=[a-z]\d?:)(?=\d\d?[.:]\d\d)`,
   afterMonth: String.raw`(?<=\b${MONTH}\.?)(?=\d)`,
   afterDayOfMonth: String.raw`(?<=\b${MONTH} \d\d?\.)(?=\d)`,
-  afterLeadingNumber: String.raw`(?<=^\W*\d+)(?=[a-z]{3})`,
+  afterLeadingNumber: String.raw`(?=[a-z]{3})(?<=^\W*\d+)`,
   afterWeekday: String.raw`(?<=\b(?:${WEEKDAY}|${SHORT_WEEKDAY})\.?)(?=\d)`,
   beforePreposition: String.raw`(?<=\d)(?=${TIME_PREPOSITION} ?\d)`,
   afterPreposition: String.raw`(?<=(?:\b|\d)${TIME_PREPOSITION})(?=\d)`,

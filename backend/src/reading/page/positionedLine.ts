@@ -16,4 +16,6 @@ export interface PositionedLine extends Bounds {
   /** Where the line is in the image that the user sees, which may be tilted. */
   sourceBox?: SourceBox;
   isCrossedOut?: boolean;
+  /** Whether it starts with a checked box. */
+  isChecked?: boolean;
 }

@@ -25,6 +25,8 @@ const ALTERNATIVE_DATE_CUE = pattern`\b(?:rain|snow|weather|back-?up) ?(?:date|d
 export interface DatedSegment extends Segment {
   /** Empty if the segment states no date or time. */
   when: When;
+  /** Each calendar date that it states, as in "April 6 and 13". */
+  dates: When[];
   /** False if its only time comes before the start, as in "Doors open at 6". */
   hasStartTime: boolean;
   /** The text without its dates and times. */
@@ -42,6 +44,7 @@ export function annotateDates(segment: Segment, context: ReadingContext): DatedS
   return {
     ...segment,
     when: mergeWhens([...mainPhrases, ...phrases].map(({ when }) => when)),
+    dates: phrases.map(({ when }) => when).filter(({ daySource }) => daySource === "date"),
     hasStartTime: mainPhrases.some(({ when }) => when.time),
     remainder: removeDatePhrases(text, phrases),
     lead: text.slice(0, phrases[0]?.startIndex),

@@ -1,5 +1,5 @@
 import type { Proposal } from "@wrenhouse/domain";
-import { applyImpliedPeriod, buildEventPayload, listDateWarnings, mergeWhens } from "../../dates";
+import { applyImpliedPeriod, buildEventPayload, listDateWarnings, mergeWhens, type When } from "../../dates";
 import { findMemberIds } from "../../names";
 import { findChildIds } from "../../prose/passage";
 import { cleanTitle, pattern, type ReadingContext } from "../../text";
@@ -59,12 +59,17 @@ function findAppointmentHeadline(segments: DatedSegment[], context: ReadingConte
   return { title, segments: letterhead ? [letterhead] : [], fontSize: 0 };
 }
 
-function readEvent(
+/** A line with nothing but dates, such as "April 6 and 13 at 7 pm", gives an event on each. */
+function listOwnDates({ dates, remainder, when }: DatedSegment): When[] {
+  return dates.length > 1 && !/\p{L}{2}/u.test(remainder.replace(/\band\b/gi, "")) ? dates : [when];
+}
+
+function readPanel(
   dateLine: DatedSegment,
   panel: DatedSegment[],
   shared: DatedSegment[],
   context: ReadingContext,
-): Proposal {
+): Proposal[] {
   const headline = findAppointmentHeadline(panel, context) ?? findHeadline(shared);
   const title = headline?.title ?? "";
   const omitHeadline = (segments: DatedSegment[]) =>
@@ -77,18 +82,20 @@ function readEvent(
   const scheduleLines = [dateLine, timeLine, findWeekdayLine(dateLine, panel)].filter(
     (line) => line !== undefined,
   );
-  const when = applyImpliedPeriod(mergeWhens(scheduleLines.map((line) => line.when)), title);
 
   const memberIds = [...new Set(panel.flatMap(({ text }) => findChildIds(text, context)))];
   const sources = new Set([...(headline?.segments ?? []), ...scheduleLines, ...(venue?.segments ?? [])]);
-  return {
-    kind: "event",
-    payload: buildEventPayload(
-      { title, when, location: venue?.name ?? headline?.venueName, memberIds },
-      context,
-    ),
-    ...describeSource([...sources], "title", listDateWarnings(when, "start", context)),
-  };
+  return listOwnDates(dateLine).map((date) => {
+    const when = applyImpliedPeriod(mergeWhens([date, ...scheduleLines.map((line) => line.when)]), title);
+    return {
+      kind: "event",
+      payload: buildEventPayload(
+        { title, when, location: venue?.name ?? headline?.venueName, memberIds },
+        context,
+      ),
+      ...describeSource([...sources], "title", listDateWarnings(when, "start", context)),
+    };
+  });
 }
 
 /** Dates that do not each have a title are several showings of one event, and keep only their own times. */
@@ -100,7 +107,7 @@ function splitPanels(segments: DatedSegment[], dateLines: DatedSegment[]): Dated
     : panels.map((panel) => panel.filter(({ when }) => when.day ?? when.time));
 }
 
-/** Reads one event for each of `dateLines`. What an event's own panel lacks comes from the rest of the page. */
+/** Reads the event of each of `dateLines`. What an event's own panel lacks comes from the rest of the page. */
 export function readFlyer(
   segments: DatedSegment[],
   dateLines: DatedSegment[],
@@ -108,5 +115,5 @@ export function readFlyer(
 ): Proposal[] {
   const panels = dateLines.length === 1 ? [segments] : splitPanels(segments, dateLines);
   const shared = segments.filter((segment) => !panels.some((panel) => panel.includes(segment)));
-  return dateLines.map((dateLine, index) => readEvent(dateLine, panels[index] ?? [], shared, context));
+  return dateLines.flatMap((dateLine, index) => readPanel(dateLine, panels[index] ?? [], shared, context));
 }

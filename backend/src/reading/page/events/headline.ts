@@ -1,7 +1,7 @@
 import { cleanTitle, pattern, splitWords, toAlternation } from "../../text";
 import { namesEvent } from "../../vocabulary";
 import { findMinimum, getMedian, getVerticalGap, groupStacks } from "../layout/bounds";
-import { estimateFontSize, type Segment } from "../layout/segments";
+import { estimateFontSize, joinTexts, type Segment } from "../layout/segments";
 import { isDeadline, listContentWords, type DatedSegment } from "./datedSegments";
 import { readLabelledValue } from "./labels";
 import { scoreVenue } from "./venue";
@@ -23,6 +23,8 @@ const ORGANIZER = pattern`\b${toAlternation(`
   association, pta, pto, ptsa, elementary, school, academy, church, library, department, council, society,
   foundation, committee, district, center, centre`)}$`;
 export const LETTER_FORMULA = pattern`^(?:dear\b|sincerely|(?:kind|best|warm) regards)`;
+const ATTRIBUTION = pattern`\b(?:event|hosted|organi[sz]ed|presented|sponsored) by\b`;
+const LEADING_PREPOSITION = /^(?:for|with|to|from) /;
 const CONTACT_DETAILS = /\w@|@\w|www\.|\.(?:com|org)\b|#\p{L}|\d{3}-\d{4}|\$\d/iu;
 
 export interface Headline {
@@ -44,14 +46,15 @@ function canBeHeadline(segment: DatedSegment): boolean {
     !isDateOnly &&
     !isDeadline(segment) &&
     !CONTACT_DETAILS.test(text) &&
+    !ATTRIBUTION.test(text) &&
     !LETTER_FORMULA.test(text) &&
     segment.confidence >= MIN_HEADLINE_CONFIDENCE &&
     scoreVenue(segment) <= MAX_HEADLINE_VENUE_SCORE
   );
 }
 
-function continuesHeadline(upper: DatedSegment, lower: DatedSegment): boolean {
-  const sizes = [upper, lower].map(estimateFontSize);
+function continuesHeadline(upper: DatedSegment, lower: DatedSegment, first: DatedSegment): boolean {
+  const sizes = [first, upper, lower].map(estimateFontSize);
   return (
     Math.min(...sizes) >= MIN_STACK_SIZE_RATIO * Math.max(...sizes) &&
     getVerticalGap(upper, lower) < Math.min(upper.height, lower.height) &&
@@ -67,8 +70,10 @@ function toHeadline(segments: DatedSegment[]): Headline {
   return namesEvent(firstPart) ? { ...headline, title: cleanTitle(firstPart), venueName } : headline;
 }
 
-function scoreHeadline({ title, fontSize }: Headline): number {
+function scoreHeadline({ title, fontSize, segments }: Headline): number {
   if (splitWords(title).length > MAX_HEADLINE_WORD_COUNT) return fontSize * SENTENCE_WEIGHT;
+  // An event noun in "for staff training" gives the reason for the event, not its name.
+  if (LEADING_PREPOSITION.test(joinTexts(segments))) return fontSize;
   if (namesEvent(title)) return fontSize * EVENT_NOUN_WEIGHT;
   return ORGANIZER.test(title) ? fontSize * ORGANIZER_WEIGHT : fontSize;
 }

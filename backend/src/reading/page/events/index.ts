@@ -18,11 +18,11 @@ import { attachLabels } from "./labels";
 import { readMonthGrid } from "./monthGrid";
 import { applyMonthHeadings } from "./monthHeadings";
 import { buildTextBlocks } from "./textBlocks";
+import { applyWeekRange } from "./weekPlan";
 
 function annotateRelevantDates(segments: Segment[], context: ReadingContext): DatedSegment[] {
-  return segments
-    .map((segment) => annotateDates(segment, context))
-    .filter((segment) => !isIncidentalDate(segment, context));
+  const datedSegments = segments.map((segment) => annotateDates(segment, context));
+  return applyWeekRange(datedSegments, context).filter((segment) => !isIncidentalDate(segment, context));
 }
 
 function addConfidenceWarning(proposal: Proposal, segments: Segment[]): Proposal {

@@ -1,3 +1,4 @@
+import { groupBy } from "@wrenhouse/domain";
 import { createWordSet, foldText } from "../../text";
 import { findItemAbove, sharesRow } from "../layout/bounds";
 import { mergeSegments, type Segment } from "../layout/segments";
@@ -9,28 +10,29 @@ const LABELS = {
 };
 
 function isLoneLabel({ text }: Segment): boolean {
-  const label = foldText(text).replace(/\W+$/, "");
+  const label = foldText(text).replace(/\b\W+$/, "");
   return Object.values(LABELS).some((labels) => labels.has(label));
 }
 
 /** Returns the value of a line such as "Where: the gym", if its label names `field`. */
 export function readLabelledValue(text: string, field: keyof typeof LABELS): string | undefined {
-  const [, label = "", value] = /^\W*([^:]+?) ?: ?(.+)/.exec(text) ?? [];
+  const [, label = "", value] = /^\W*(\w[^:]*?) ?: ?(.+)/.exec(text) ?? [];
   return LABELS[field].has(foldText(label)) ? value : undefined;
 }
 
 /** Merges each label that stands alone with its value, which is to its right or below it. */
 export function attachLabels(segments: Segment[]): Segment[] {
   const values = segments.filter((segment) => !isLoneLabel(segment));
+  const valuesByItemAbove = groupBy(values, (value) => findItemAbove(value, segments));
   const labelsByValue = new Map<Segment | undefined, Segment>();
   for (const label of segments.filter(isLoneLabel)) {
     const value =
       values.find((other) => sharesRow(label, other) && other.x > label.x) ??
-      values.find((other) => findItemAbove(other, segments) === label);
+      valuesByItemAbove.get(label)?.[0];
     labelsByValue.set(value, label);
   }
   return values.map((value) => {
     const label = labelsByValue.get(value);
-    return label ? mergeSegments([{ ...label, text: label.text.replace(/\W*$/, ":") }, value]) : value;
+    return label ? mergeSegments([{ ...label, text: label.text.replace(/\b\W*$/, ":") }, value]) : value;
   });
 }

@@ -8,6 +8,8 @@ const DAY_NUMBER = String.raw`(?:[12]\d|3[01]|0?[1-9])(?:st|nd|rd|th)?`;
 /** A day or range of days at the start of a line, unless it is a time, a date or a school grade. */
 const LEADING_DAY = pattern`^\W*((?:${WEEKDAY}|${SHORT_WEEKDAY})[.,]* )?(?=${DAY_NUMBER}\b
   (?![:/.]\d|(?: ?(?:-|to) ?[\d:]+)? ?[ap]\.?m\b| (?:of )?${MONTH}\b| (?:grade|annual|birthday)))`;
+/** As in "Swim team - March". */
+const MONTH_IN_TITLE = pattern`^\D*\b(${MONTH})\b\D*(?:\d{4}\D*)?$`;
 const LONE_DAY = pattern`^${DAY_NUMBER}$`;
 
 /** Of the nearest row of headings above `segment`, returns the heading over its column. */
@@ -29,20 +31,22 @@ function findHeadingAbove(segment: Segment, headings: Segment[]): Segment | unde
 /** A date badge may have its month under the number. */
 function findBadgeMonth(segment: Segment, headings: Segment[], segments: Segment[]): Segment | undefined {
   if (!LONE_DAY.test(segment.text)) return undefined;
-  return headings.find(
-    (heading) =>
-      findItemAbove(heading, segments) === segment && getVerticalGap(segment, heading) < heading.height / 2,
+  const heading = headings.find(
+    (other) => findItemAbove(other, [segment]) && getVerticalGap(segment, other) < other.height / 2,
   );
+  return heading && findItemAbove(heading, segments) === segment ? heading : undefined;
 }
 
 /** Writes the month into each line that gives only a day under a month's name, and removes those headings. */
 export function applyMonthHeadings(segments: Segment[]): Segment[] {
   const headings = segments.filter(({ text }) => MONTH_HEADING.test(text));
+  const titleMonth = MONTH_IN_TITLE.exec(segments[0]?.text ?? "")?.[1];
   return segments
     .filter((segment) => !headings.includes(segment))
     .map((segment) => {
       const heading = findBadgeMonth(segment, headings, segments) ?? findHeadingAbove(segment, headings);
-      const month = heading && MONTH_HEADING.exec(heading.text)?.[1];
+      const hasWeekday = LEADING_DAY.exec(segment.text)?.[1] !== undefined;
+      const month = heading ? MONTH_HEADING.exec(heading.text)?.[1] : hasWeekday && titleMonth;
       return month ? { ...segment, text: segment.text.replace(LEADING_DAY, `$1${month} `) } : segment;
     });
 }

@@ -15,6 +15,7 @@ export interface Segment extends Bounds {
   confidence: number;
   sourceBoxes: SourceBox[];
   isCrossedOut: boolean;
+  isChecked?: boolean;
 }
 
 export function toSegment({ sourceBox, isCrossedOut = false, ...line }: PositionedLine): Segment {
@@ -37,6 +38,8 @@ export function mergeSegments(segments: readonly Segment[]): Segment {
     confidence: getLengthWeightedMean(segments, ({ confidence }) => confidence),
     sourceBoxes: segments.flatMap(({ sourceBoxes }) => sourceBoxes),
     isCrossedOut: getLengthWeightedMean(segments, ({ isCrossedOut }) => Number(isCrossedOut)) > 0.5,
+    // A checkbox belongs to the first words after it.
+    isChecked: segments.find(({ text }) => text.length > 1)?.isChecked,
   };
 }
 

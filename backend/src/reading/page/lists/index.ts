@@ -79,9 +79,11 @@ export function isList(fragments: Segment[], context: ReadingContext): boolean {
   return isMajority(items, (item) => isProduct(item) || isAction(item, context));
 }
 
-/** Reads a to-do list, a chore chart or a shopping list. Crossed-out items are left out. */
+/** Reads a to-do list, a chore chart or a shopping list. Checked and crossed-out items are left out. */
 export function readList(fragments: Segment[], context: ReadingContext): Proposal[] {
-  const items = findListItems(fragments, context).filter(({ isCrossedOut }) => !isCrossedOut);
+  const items = findListItems(fragments, context).filter(
+    ({ isCrossedOut, isChecked }) => !isCrossedOut && !isChecked,
+  );
   const isShoppingList = isMajority(items, (item) => isProduct(item) && !isAction(item, context));
   return items.flatMap((item) => {
     const kind = item.scope.kind ?? (isShoppingList && !isAction(item, context) ? "shopping" : "task");

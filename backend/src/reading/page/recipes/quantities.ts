@@ -1,4 +1,4 @@
-import { parseIngredient, type DraftWarning } from "@wrenhouse/domain";
+import { isBareAmount, parseIngredient, type DraftWarning } from "@wrenhouse/domain";
 
 /**
  * The OCR alphabet has no ½, ¼ or ¾. It drops them, returns one of these marks, or runs their digits
@@ -24,12 +24,9 @@ export function hasAmount(line: string): boolean {
   return /^\d/.test(text) || hasUnit(text) || hasUnit(`1 ${text}`);
 }
 
-/**
- * Whether `line` is a cell of a column of amounts, such as "6" or "1 cup", with its ingredient to the right.
- */
-export function isBareAmount(line: string): boolean {
-  const [, amount, word] = /^([\d/. %]+)(\p{L}*)\.?$/u.exec(line) ?? [];
-  return amount !== undefined && (!word || hasUnit(`1 ${word} salt`));
+/** Whether `line` is a cell of a column of amounts, such as "6" or "1 cup", in which "%" is a lost fraction. */
+export function isAmountCell(line: string): boolean {
+  return /^[\d.%]/.test(line) && isBareAmount(line.replace("%", " 1/2").replace(/\.$/, ""));
 }
 
 function hasLostFraction(line: string): boolean {

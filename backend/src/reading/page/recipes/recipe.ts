@@ -1,7 +1,7 @@
 import { findServings, removeListMarker, type Proposal } from "@wrenhouse/domain";
 import { groupColumns } from "../layout/bounds";
 import { describeSource, joinFragments, type Segment } from "../layout/segments";
-import { hasUnit, isBareAmount, listFractionWarnings, removeFractionMark } from "./quantities";
+import { hasUnit, isAmountCell, listFractionWarnings, removeFractionMark } from "./quantities";
 import { groupRecipeLines, removeStepNumber, type RecipeLine } from "./recipeLines";
 import { findTitleLines, formatTitle } from "./recipeTitle";
 
@@ -37,13 +37,13 @@ function areMeasured(ingredients: string[]): boolean {
 
 /** Whether the page has measured ingredients, and either steps or a recipe's headings. */
 export function isRecipe(fragments: Segment[]): boolean {
-  const { ingredients, steps, hasHeading } = parseRecipePage(joinFragments(fragments, isBareAmount));
+  const { ingredients, steps, hasHeading } = parseRecipePage(joinFragments(fragments, isAmountCell));
   return areMeasured(ingredients) && (steps.length > 0 || hasHeading);
 }
 
 /** Reads a cookbook page or a recipe card, whose ingredients and steps may be in several columns. */
 export function readRecipe(fragments: Segment[]): Proposal[] {
-  const segments = joinFragments(fragments, isBareAmount);
+  const segments = joinFragments(fragments, isAmountCell);
   const { title, servings, ingredients, steps } = parseRecipePage(segments);
   // The numbered dishes of a menu look like ingredients, but have neither units nor steps.
   if (ingredients.length < MIN_INGREDIENT_COUNT || (steps.length === 0 && !areMeasured(ingredients)))

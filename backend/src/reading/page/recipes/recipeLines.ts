@@ -79,7 +79,8 @@ function inferRole(line: RecipeLine, lines: RecipeLine[]): RecipeLine["role"] {
   const upper = findItemAbove(line, lines);
   const section = upper && findRecipeSection(upper.text);
   if (section === "steps" || (upper?.role === "step" && !isShort(line))) return "step";
-  if (section !== "ingredients" && upper?.role !== "ingredient") return "text";
+  const startsIngredients = !upper && isShort(line) && namesProduct(line.text);
+  if (section !== "ingredients" && upper?.role !== "ingredient" && !startsIngredients) return "text";
   return isShort(line) ? "ingredient" : "step";
 }
 
