@@ -162,6 +162,13 @@ test.each([
   expect(readText(`The retreat is on April 24. The rehearsal is ${phrase}.`)[1].payload.start).toBe(expected);
 });
 
+test("days that are listed together share the time after the last", () => {
+  expect(summarizeText("Tryouts are May 17 and May 19 at 5 pm in the gym.")).toEqual([
+    "event | Tryouts | 05-17 17:00 | Gym",
+    "event | Tryouts | 05-19 17:00 | Gym",
+  ]);
+});
+
 test("a finding quotes only its own sentence", () => {
   expect(readText("Hello all. The hike is on April 9. Wear boots.")[0].rawText).toBe(
     "The hike is on April 9.",

@@ -3,7 +3,8 @@ const SALES_PHRASES = `
   \\d+% off, \\d+ off, shop \\w+, buy now, free shipping, promo code, (?:use|with) code, coupon, sale ends, flash sale,
   offer (?:valid|ends|expires), limited time, while supplies last, clearance, deals?, save up to, new arrivals,
   watch now, upgrade (?:now|today|by), months? free, free trial, special offer, exclusive,
-  (?:bonus|double|reward) points, buy one, (?:terms|exclusions|restrictions|dates) apply, participating stores`;
+  (?:bonus|double|reward) points, buy one, chance to win,
+  (?:terms|exclusions|restrictions|dates) apply, participating stores`;
 /** Sales language that a real announcement can have too. */
 const WEAK_SALES_PHRASES = `
   (?:order|book) now, buy tickets, save [$£€]?\\d+, (?:get|for) a free, unsubscribe, (?:just|only|from) [$£€]\\d+, hurry, offer, promotions?, discounts?,

@@ -20,7 +20,7 @@ const INTENDED_MOVE = toAlternation(`
 const MOVE_TARGET = toAlternation(
   "to, until, for, up, back, earlier, later, indoors, inside, outdoors, outside, online",
 );
-const POSTPONEMENT_CUE = pattern`\bpostponed\b(?! to| until)|\b${INTENDED_MOVE}\b(?!.* ${MOVE_TARGET}\b)`;
+const POSTPONEMENT_CUE = pattern`\bpostponed\b(?! to| until(?! further))|\b${INTENDED_MOVE}\b(?!.* ${MOVE_TARGET}\b)`;
 
 const CONDITION = toAlternation("if, unless, in case of, in the event");
 const CONDITION_BEFORE_CUE = pattern`\b${CONDITION}\b`;

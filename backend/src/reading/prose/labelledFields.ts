@@ -55,11 +55,18 @@ function isHeaderRow(cells: string[]): boolean {
   );
 }
 
+/** In aligned text, a long time such as "10:00 AM" leaves only one space before the next cell. */
+function separateTimeCell(cells: string[], columnCount: number): string[] {
+  return cells.length < columnCount
+    ? cells.flatMap((cell) => cell.split(/(?<=\d ?[ap]m) (?=[a-z]{3})/i))
+    : cells;
+}
+
 /** Labels the cells of each table row from its table's header row, and drops the header. */
 function labelTableRows(blocks: TextBlock[]): FieldBlock[] {
   let columns: (FieldName | undefined)[] = [];
   return blocks.flatMap((block) => {
-    const { cells = [] } = block;
+    const cells = separateTimeCell(block.cells ?? [], columns.length);
     if (isHeaderRow(cells)) {
       columns = cells.map(findFieldName);
       return [];

@@ -1,5 +1,5 @@
 import type { Proposal } from "@wrenhouse/domain";
-import { findMemberIds } from "../names";
+import { findMemberIds, findPossibleMemberIds } from "../names";
 import type { ReadingContext } from "../text";
 import { isFragment, type Statement } from "./statements";
 
@@ -53,11 +53,10 @@ export function findPassageMemberIds({ statement, before, document }: Passage): 
   const nearbyStatements = before.filter(
     ({ paragraphIndex }) => paragraphIndex >= statement.paragraphIndex - 1,
   );
+  const children = context.members.filter(({ role }) => role === "child");
   const candidates = [
-    findChildIds(
-      `${statement.fields.people ?? ""} ${statement.fields.title ?? ""} ${statement.text}`,
-      context,
-    ),
+    [...new Set(findPossibleMemberIds(statement.fields.people ?? "", children))],
+    findChildIds(`${statement.fields.title ?? ""} ${statement.text}`, context),
     document.memberIds,
     ...nearbyStatements.map(({ rawText }) => findChildIds(rawText, context)),
   ];

@@ -117,7 +117,29 @@ function applyWeekHeadings(statements: Statement[]): Statement[] {
   });
 }
 
+/** Gives the first day of "on May 17 and May 19 at 5 in the gym" the time and place of the last. */
+function applyTrailingDetails(statement: Statement): Statement {
+  const { tokens, sentence } = statement;
+  const lastToken = tokens.at(-1);
+  if (!lastToken?.date || tokens.some(({ date }) => date?.when.time) || !sentence.includes(lastToken))
+    return statement;
+  const rest = sentence.slice(sentence.indexOf(lastToken) + 1);
+  const timedIndex = rest.findIndex(
+    (token) => token.date?.when.time ?? !(hasDay(token) || token.word === "and"),
+  );
+  const { time, endTime } = rest[timedIndex]?.date?.when ?? {};
+  if (!time) return statement;
+  const date = { ...lastToken.date, when: { ...lastToken.date.when, time, endTime } };
+  const details = rest.slice(timedIndex + 1);
+  return {
+    ...statement,
+    tokens: [...tokens.with(-1, { ...lastToken, date }), ...(details.some(hasDay) ? [] : details)],
+  };
+}
+
 export function applySharedDates(statements: Statement[]): Statement[] {
-  const dated = statements.map((statement, index) => applyDateReference(statement, statements[index - 1]));
+  const dated = statements
+    .map((statement, index) => applyDateReference(statement, statements[index - 1]))
+    .map(applyTrailingDetails);
   return applySeriesBounds(applyDayHeadings(applyWeekHeadings(dated)));
 }

@@ -27,6 +27,8 @@ const LIST_NAME = toAlternation(
   "list, shopping list, grocery list, to[ -]?do list, calendar, meal plan, chores, tasks",
 );
 const LIST_HEADING = pattern`^(?:${DEFINITE_DETERMINER} )?${LIST_NAME}(?: ${DATE})?$`;
+/** "After practice" only says when the request after it applies. */
+const TIME_ADVERBIAL = pattern`^(?:before|after|during)(?: the)? \w+$`;
 const PRONOUN_ONLY = pattern`^${toAlternation("it, that, this, them, out, of it")}?$`;
 
 /** Whether `clause` starts with words of its own request, such as "remind me" or "Sam has". */
@@ -42,7 +44,12 @@ function isComplete(clause: Clause): boolean {
   // In "shopping list: add eggs" the name of the list is a heading and not a question.
   if (isCommand(clause)) return !LIST_HEADING.test(clause.text);
   const kind = classifyClause(clause);
-  if (!kind || PRONOUN_ONLY.test(extractSubject(clause, kind))) return false;
+  if (
+    !kind ||
+    PRONOUN_ONLY.test(extractSubject(clause, kind)) ||
+    TIME_ADVERBIAL.test(removeDetails(clause.text))
+  )
+    return false;
   return kind !== "event" || Object.keys(getWhen(clause)).length > 0;
 }
 

@@ -68,6 +68,7 @@ const CLOCK_TIME_REWRITES: Rewrite[] = [
 const EVENT_LENGTH_REWRITES: Rewrite[] = [
   [pattern`\b(?:block(?: off| out)?|set aside) ((?:\d+|an) (?:hours?|minutes))\b`, "schedule for $1"],
   [pattern`\ban? (\d+)[ -](hour|minute) (?=\w)`, "for $1 $2s a "],
+  [pattern`\b(?:it )?(?:(?:should|will) take|takes)(?= (?:about )?(?:\d+|an) (?:hour|minute))`, "for"],
 ];
 
 const HOLIDAY_DATES = {

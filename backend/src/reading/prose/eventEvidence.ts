@@ -1,0 +1,61 @@
+import type { When } from "../dates";
+import { containsWord, getReferenceDay, pattern, toAlternation } from "../text";
+import { BILL_NOUN, isSpecificEventNoun, namesEvent, PAYMENT_NOUNS } from "../vocabulary";
+import { hasEventNoun } from "./nounPhrases";
+import { findChildIds, type Passage } from "./passage";
+import { isFragment, type Statement } from "./statements";
+import { getPrecedingWords } from "./tokens";
+
+/** "If your child is going, come on May 3" limits who attends, and not whether the event happens. */
+const LEADING_CONDITION = String.raw`^(?:if(?! you[^,\d]*,)|unless|in case)\b`;
+const BYE_WEEK = String.raw`\bbye\b|, off$|^vs\. no `;
+const REFUSAL = toAlternation("can't, cannot, doesn't work, won't work, unavailable");
+const NOT_AN_EVENT = pattern`${LEADING_CONDITION}|${BYE_WEEK}|\b${REFUSAL}\b(?! wait)`;
+const INVITATION_PHRASE = toAlternation(`
+  join us, save the date, mark your calendars?, see you, (?:it|this) (?:is|will), it's, date is`);
+const INVITATION_CUE = pattern`\b${INVITATION_PHRASE}\b`;
+const LIMIT_PREPOSITION = pattern`^(?:until|through|thru|after|since)$`;
+const PROPER_NAME = /^\p{Lu}\S* \p{Lu}/u;
+
+function describesPayment({ text, tokens }: Statement, { time, endTime }: When): boolean {
+  const hasAmount = tokens.some(({ tags }) => tags.has("Money"));
+  return containsWord(text, PAYMENT_NOUNS) && (!time || (hasAmount && !endTime));
+}
+
+/** The untimed dates of a bill are those of its charges. */
+function isBillEntry({ statement, document }: Passage): boolean {
+  return BILL_NOUN.test(document.topic) && !statement.tokens.some(({ word }) => isSpecificEventNoun(word));
+}
+
+/** "Until May 3" limits something, and plans nothing on that day. */
+function statesLimit({ tokens }: Statement, { lastDay }: When): boolean {
+  return (
+    !lastDay &&
+    tokens.some((token) => token.date && LIMIT_PREPOSITION.test(getPrecedingWords(tokens, token, 1)))
+  );
+}
+
+/** Whether a statement that names nothing still gives the date of what is named around it. */
+function suppliesDate({ statement, before: [previous], document }: Passage, { lastDay }: When): boolean {
+  return (
+    isFragment(statement) ||
+    INVITATION_CUE.test(statement.text) ||
+    (previous?.isHeading === true && namesEvent(previous.text)) ||
+    (lastDay !== undefined && findChildIds(statement.text, document.context).length > 0)
+  );
+}
+
+/** A date alone does not make an event: the vaguer the date, the more the statement itself must say. */
+export function describesEvent(passage: Passage, when: When, ownTitle: string): boolean {
+  const { statement, document } = passage;
+  const isToday = when.day === getReferenceDay(document.context);
+  const isNamedEvent = ownTitle !== "" && (hasEventNoun(statement.tokens) || /school|closed/i.test(ownTitle));
+  if (NOT_AN_EVENT.test(statement.text) || NOT_AN_EVENT.test(ownTitle)) return false;
+  if (!isNamedEvent && describesPayment(statement, when)) return false;
+  if (!when.day || when.daySource === "period") return when.repeat !== undefined && when.time !== undefined;
+  if (isToday) return when.time !== undefined && (isNamedEvent || when.daySource === "relative");
+  if (when.time) return true;
+  if (isBillEntry(passage) || statesLimit(statement, when)) return false;
+  if (isNamedEvent || PROPER_NAME.test(ownTitle)) return true;
+  return when.daySource === "date" && (ownTitle !== "" || suppliesDate(passage, when));
+}
