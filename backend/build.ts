@@ -12,7 +12,6 @@ const BUNDLED_PACKAGES = [
   "multer",
   "postal-mime",
   "socket.io",
-  "undici",
   "zod",
 ];
 

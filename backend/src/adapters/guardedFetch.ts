@@ -1,5 +1,5 @@
 import { lookup as lookupWithSystemResolver } from "node:dns/promises";
-import { fetch, type RequestInit, type Response } from "undici";
+import type { Dispatcher, RequestInit, Response } from "undici";
 import { FetchError } from "./fetchError";
 import { createPublicAddressAgent, type AddressLookup } from "./publicAddressAgent";
 import { readResponseBody } from "./responseBody";
@@ -54,15 +54,19 @@ export function createGuardedFetch(
   lookupAddresses: AddressLookup = (hostname) => lookupWithSystemResolver(hostname, { all: true }),
 ): GuardedFetch {
   const allowedHosts = new Set(allowedHostNames.map(normalizeHost));
-  const dispatcher = createPublicAddressAgent(allowedHosts, lookupAddresses);
+  let dispatcher: Promise<Dispatcher> | undefined;
 
   return async (url, { maxBytes = DEFAULT_MAX_BYTES, timeoutMs = DEFAULT_TIMEOUT_MS, ...request } = {}) => {
+    // Loaded on first use, because undici would be a seventh of the server's start-up time.
+    const { fetch } = await import("undici");
+    dispatcher ??= createPublicAddressAgent(allowedHosts, lookupAddresses);
+
     const { signal, clearTimer } = createTimeoutSignal(timeoutMs, request.signal);
     try {
       const response = await fetch(resolveRequestUrl(url, allowedHosts).href, {
         ...request,
         headers: { "user-agent": USER_AGENT, ...request.headers },
-        dispatcher,
+        dispatcher: await dispatcher,
         signal,
       });
       const { ok, status, headers } = response;

@@ -1,7 +1,7 @@
 import type { LookupAddress } from "node:dns";
 import { isIP, type LookupFunction } from "node:net";
 import ipaddr from "ipaddr.js";
-import { Agent, buildConnector, type Dispatcher } from "undici";
+import type { Dispatcher } from "undici";
 import { FetchError } from "./fetchError";
 
 // ipaddr.js also calls unassigned IPv6 ranges "unicast", such as the IPv4-compatible ::7f00:1.
@@ -31,10 +31,11 @@ function createPublicLookup(lookupAddresses: AddressLookup): LookupFunction {
  * Checks each connection as it is opened, which covers every redirect. The socket connects to the addresses
  * that were checked, so a second DNS answer cannot replace them.
  */
-export function createPublicAddressAgent(
+export async function createPublicAddressAgent(
   allowedHosts: ReadonlySet<string>,
   lookupAddresses: AddressLookup,
-): Dispatcher {
+): Promise<Dispatcher> {
+  const { Agent, buildConnector } = await import("undici");
   const connectToAllowedHost = buildConnector({});
   // autoSelectFamily makes the socket call `lookup` with `all: true`, the only form that it implements.
   const connectToPublicHost = buildConnector({
