@@ -9,7 +9,7 @@ import {
   toAlternation,
   type ReadingContext,
 } from "../../text";
-import { MESSAGE_WORDS, PRELIMINARY_TIME_CUE } from "../../vocabulary";
+import { MESSAGE_WORDS, PRELIMINARY_TIME_CUE, RECORD_DATE_CUE } from "../../vocabulary";
 import type { Segment } from "../layout/segments";
 
 const MINUTE_STEP = 5;
@@ -68,7 +68,7 @@ export function isDeadline({ when, lead }: DatedSegment): boolean {
 
 /** Rain dates, the date of a letter or a post, and a phone's clock say nothing about when the event is. */
 export function isIncidentalDate({ text, when, remainder }: DatedSegment, context: ReadingContext): boolean {
-  if (ALTERNATIVE_DATE_CUE.test(text)) return true;
+  if (ALTERNATIVE_DATE_CUE.test(text) || (when.day && RECORD_DATE_CUE.test(text))) return true;
   if (listContentWords(remainder).length > 0) return false;
   const daysAhead = when.day ? countDaysBetween(getReferenceDay(context), when.lastDay ?? when.day) : 0;
   const isClockReading = daysAhead === 0 && when.time !== undefined && when.time.minute % MINUTE_STEP !== 0;

@@ -36,7 +36,7 @@ function addConfidenceWarning(proposal: Proposal, segments: Segment[]): Proposal
 function readFlyerWithSmallPrint(
   segments: DatedSegment[],
   dateLines: DatedSegment[],
-  context: ReadingContext,
+  context: PageContext,
 ): Proposal[] {
   const isOtherDay = (segment: DatedSegment) =>
     hasCalendarDate(segment) && !dateLines.some(({ when }) => when.day === segment.when.day);
@@ -46,7 +46,11 @@ function readFlyerWithSmallPrint(
 
   const events = readFlyer(mainText, dateLines, context);
   const topic = events[0]?.payload.title as string | undefined;
-  return [...events, ...readProse(deadlines, context, { topic }), ...readProse(otherEvents, context)];
+  return [
+    ...events,
+    ...readProse(deadlines, context, { topic, senderName: context.senderName }),
+    ...readProse(otherEvents, context),
+  ];
 }
 
 /** Reads the events and deadlines of a month grid, a chat, a flyer, a schedule or a letter. */

@@ -1,13 +1,10 @@
 import { MONTH, SHORT_WEEKDAY, WEEKDAY } from "../../dates/calendarDays";
+import { DAY_NUMBER, insertMonth, readMonthHeading } from "../../dates/monthHeadings";
 import { pattern } from "../../text";
 import { findItemAbove, findMinimum, getCenterX, getVerticalGap, isAbove, sharesRow } from "../layout/bounds";
 import type { Segment } from "../layout/segments";
 
-const MONTH_HEADING = pattern`^\W*(${MONTH})\.?(?:,? \d{4})?\W*$`;
-const DAY_NUMBER = String.raw`(?:[12]\d|3[01]|0?[1-9])(?:st|nd|rd|th)?`;
-/** A day or range of days at the start of a line, unless it is a time, a date or a school grade. */
-const LEADING_DAY = pattern`^\W*((?:${WEEKDAY}|${SHORT_WEEKDAY})[.,]* )?(?=${DAY_NUMBER}\b
-  (?![:/.]\d|(?: ?(?:-|to) ?[\d:]+)? ?[ap]\.?m\b| (?:of )?${MONTH}\b| (?:grade|annual|birthday)))`;
+const LEADING_WEEKDAY = pattern`^(?:${WEEKDAY}|${SHORT_WEEKDAY})\b`;
 /** As in "Swim team - March". */
 const MONTH_IN_TITLE = pattern`^\D*\b(${MONTH})\b\D*(?:\d{4}\D*)?$`;
 const LONE_DAY = pattern`^${DAY_NUMBER}$`;
@@ -39,14 +36,14 @@ function findBadgeMonth(segment: Segment, headings: Segment[], segments: Segment
 
 /** Writes the month into each line that gives only a day under a month's name, and removes those headings. */
 export function applyMonthHeadings(segments: Segment[]): Segment[] {
-  const headings = segments.filter(({ text }) => MONTH_HEADING.test(text));
+  const headings = segments.filter(({ text }) => readMonthHeading(text));
   const titleMonth = MONTH_IN_TITLE.exec(segments[0]?.text ?? "")?.[1];
   return segments
     .filter((segment) => !headings.includes(segment))
     .map((segment) => {
       const heading = findBadgeMonth(segment, headings, segments) ?? findHeadingAbove(segment, headings);
-      const hasWeekday = LEADING_DAY.exec(segment.text)?.[1] !== undefined;
-      const month = heading ? MONTH_HEADING.exec(heading.text)?.[1] : hasWeekday && titleMonth;
-      return month ? { ...segment, text: segment.text.replace(LEADING_DAY, `$1${month} `) } : segment;
+      const hasWeekday = LEADING_WEEKDAY.test(segment.text);
+      const month = heading ? readMonthHeading(heading.text) : hasWeekday && titleMonth;
+      return month ? { ...segment, text: insertMonth(segment.text, month) } : segment;
     });
 }
