@@ -65,7 +65,7 @@ function decodeQuotedPrintable(text: string): string {
 function decodeValue([, { encoding }, type, text]: JcalProperty): string {
   if (encoding?.toUpperCase() === "QUOTED-PRINTABLE") return decodeQuotedPrintable(text);
   // Some publishers declare VALUE=DATE and still append midnight.
-  return type === "date" ? text.replace(/T000000Z?/gi, "") : text;
+  return type === "date" ? text.replace(/T00:?00:?00Z?/gi, "") : text;
 }
 
 /** Trims the name and the parameters of `line`, and drops a parameter without a value. */

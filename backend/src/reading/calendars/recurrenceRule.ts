@@ -71,7 +71,7 @@ export function parseRecurrenceRule(text: string, start: IcsTime): RecurrenceRul
     .split(";")
     .flatMap((part) => removeEmptyValues(part) ?? []);
   const untilPart = parts.find((part) => part.startsWith("UNTIL="));
-  const recur = parseRuleParts(parts.filter((part) => part !== untilPart));
+  const recur = parseRuleParts(parts.filter((part) => !part.startsWith("UNTIL=")));
   if (!recur?.freq) return undefined;
 
   const { BYMONTH, BYWEEKNO, BYYEARDAY, BYMONTHDAY, BYDAY, BYHOUR, BYMINUTE, BYSECOND, BYSETPOS } =
