@@ -12,11 +12,11 @@ import { TEST_LOGINS } from "../../dev/testLogins";
 import { WEB_ROOTS } from "../support/app";
 
 /** Starts a test server that holds the demo families of `npm run dev`, with the calendar and inbox stand-ins. */
-export async function startDemoServer(settings = {}) {
-  const providers = await startProviderServer(Date.parse(TEST_NOW), TEST_TIME_ZONE);
+export async function startDemoServer({ settings = {}, startInstant = TEST_NOW }) {
+  const providers = await startProviderServer(Date.parse(startInstant), TEST_TIME_ZONE);
   const inbox = await createInboxOptions({ "wrenhouse.test": LOOPBACK_SPF_RECORD });
   const server = await startTestServer({
-    clock: createTestClock(TEST_NOW, true),
+    clock: createTestClock(startInstant, true),
     webRoots: WEB_ROOTS,
     settings: { ...providers.settings, ...inbox.settings, RATE_LIMIT_PER_MINUTE: "100000", ...settings },
     adapters: { ...providers.adapters, ...inbox.adapters },

@@ -12,11 +12,13 @@ const IMAGE_DIRECTORY = path.join(__dirname, "../../docs/images");
 const PHONE_VIEWPORT = { width: 375, height: 812 };
 const WALL_VIEWPORT = { width: 1536, height: 864 };
 const MARGIN = 24;
+/** The demo family's fullest day. */
+const FRIDAY_MORNING = "2027-03-12T13:50:00.000Z";
 const RENDER_SETTLE_MS = 1500;
 
 let server;
 test.beforeAll(async () => {
-  server = await startDemoServer();
+  server = await startDemoServer({ startInstant: FRIDAY_MORNING });
 });
 test.afterAll(() => server.stop());
 

@@ -27,7 +27,7 @@ async function enterChildMode(adult) {
 
 /** Starts one server with every optional service and one with none. Returns the teardown function. */
 export default async function startServers() {
-  const demoServer = await startDemoServer(AI_SERVER_SETTINGS);
+  const demoServer = await startDemoServer({ settings: AI_SERVER_SETTINGS });
   const { dana, alex, mia, robin } = demoServer.clients;
   await seedCrowdedHousehold(demoServer);
   const [freeFamily] = await robin.list("/families");

@@ -33,9 +33,9 @@ const DASHBOARDS = [...SETTINGS, /^Wall screens/];
 export const ASSISTANT_EXCHANGE = [
   ...TODAY,
   "Open the assistant",
-  enterText("Message", "dentist Friday at 3 for Sam and remind me Thursday night to find his insurance card"),
+  enterText("Message", "dentist Tuesday at 4 for Mia and remind me Monday night to find her insurance card"),
   "Send",
-  waitForText("Find Sam's insurance card"),
+  waitForText("Find Mia's insurance card"),
 ];
 
 /** Every role reaches these in any household. */

@@ -19,7 +19,6 @@ interface Props {
   children: ReactNode;
   /** Makes a sheet with no footer as tall as its content. By default it takes most of the window. */
   isFitted?: boolean;
-  height?: number;
   headerActions?: ReactNode;
   footer?: ReactNode;
   /** Set to false when the content brings its own BottomSheetScrollView. */
@@ -34,7 +33,6 @@ export function SheetScreen({
   title,
   children,
   isFitted,
-  height,
   headerActions,
   footer,
   isScrollable = true,
@@ -49,7 +47,7 @@ export function SheetScreen({
   const paddingBottom = isDialog ? SPACING.sm : insets.bottom;
   const position = useSheetPosition(
     isDialog,
-    isFitted ? Math.ceil(headerHeight + contentHeight + paddingBottom) : height,
+    isFitted ? Math.ceil(headerHeight + contentHeight + paddingBottom) : undefined,
   );
   const closeSheet = useCallback(() => {
     if (navigation.isFocused()) navigation.goBack();

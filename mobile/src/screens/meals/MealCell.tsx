@@ -1,5 +1,13 @@
 import type { SlotKey } from "@wrenhouse/domain";
-import { createThemedStyles, Icon, RADIUS, SPACING, Text, useIsWideWindow } from "@wrenhouse/ui";
+import {
+  createThemedStyles,
+  Icon,
+  MAX_COMPACT_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  Text,
+  useIsWideWindow,
+} from "@wrenhouse/ui";
 import { View } from "react-native";
 import { Touchable } from "../../components/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
@@ -32,7 +40,12 @@ export function MealCell({ slotKey, isToday, isSelected, isReadOnly, onPressSlot
     isSelected && styles.selected,
   ];
   const title = plannedMeal && (
-    <Text variant={isWideWindow ? "label" : "grid"} numberOfLines={3} android_hyphenationFrequency="normal">
+    <Text
+      variant={isWideWindow ? "label" : "grid"}
+      numberOfLines={3}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      android_hyphenationFrequency="normal"
+    >
       {isWideWindow ? plannedMeal.title : hyphenateLongWords(plannedMeal.title)}
     </Text>
   );

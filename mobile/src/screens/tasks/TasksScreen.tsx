@@ -42,11 +42,10 @@ function EmptyTasksView({ canManage, hasHistory }: { canManage: boolean; hasHist
   return <EmptyView icon="checkbox" title="No tasks yet" message={message} />;
 }
 
-function GroupedTasks({ canManage }: { canManage: boolean }) {
+function GroupedTasks({ canManage, hasSidebar }: { canManage: boolean; hasSidebar: boolean }) {
   const household = useHousehold();
   const today = useToday();
   const tasks = useRecords(taskCollection);
-  const hasSidebar = useIsWideWindow() && !household.members.every(isAdult);
   const [grouping, setGrouping] = useState<Grouping>(canManage ? "person" : "date");
   const sections = useMemo(
     () => SECTION_BUILDERS[grouping](tasks, household, today),
@@ -78,11 +77,14 @@ function GroupedTasks({ canManage }: { canManage: boolean }) {
 
 export function TasksScreen() {
   const navigation = useNavigation();
-  const canManage = isAdult(useHousehold().currentMember);
+  const { members, currentMember } = useHousehold();
+  const canManage = isAdult(currentMember);
+  const hasSidebar = useIsWideWindow() && !members.every(isAdult);
   return (
     <Screen
       title="Tasks"
       isTab
+      isFullWidth={hasSidebar}
       isScrollable={false}
       headerActions={
         <Button
@@ -99,7 +101,7 @@ export function TasksScreen() {
         )
       }
     >
-      <GroupedTasks canManage={canManage} />
+      <GroupedTasks canManage={canManage} hasSidebar={hasSidebar} />
     </Screen>
   );
 }
