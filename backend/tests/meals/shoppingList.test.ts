@@ -168,3 +168,10 @@ describe("a corrected aisle", () => {
     expect((await neighbour.post("/shopping-items", { name: "tortillas" })).aisle).toBe("Bakery");
   });
 });
+
+test("the assistant reads out the rows that the screen shows", async () => {
+  await makeListOfOneItem("1½ onions");
+  await parent.post("/shopping-items", { name: "onions", qty: 3 });
+  const { reply } = await parent.post("/ai/voice", { transcript: "what's on the shopping list?" });
+  expect(reply).toBe("1 thing on the shopping list:\n• onions 5");
+});

@@ -2,6 +2,8 @@ import {
   addDays,
   createDayRange,
   formatCount,
+  formatShoppingItem,
+  groupOpenItemsByAisle,
   hasEnded,
   isAdult,
   MEALS,
@@ -11,6 +13,7 @@ import {
 import type { Question } from "../../../reading/speech/intents";
 import { capitalize } from "../../../reading/text";
 import { memberRules } from "../../family/memberRules";
+import { shoppingItemRules } from "../../meals/shoppingItemRules";
 import { listVisibleRecords } from "../../records/recordQueries";
 import {
   describeDay,
@@ -27,10 +30,10 @@ import { formatList, type Outcome, type Turn } from "../turn";
 const MAX_LIST_LENGTH = 520;
 const UPCOMING_DAY_COUNT = 7;
 
-export function buildListAnswer(
+export function buildListAnswer<E extends Pick<Entry, "link">>(
   heading: string,
-  entries: Entry[],
-  formatLine: (entry: Entry) => string,
+  entries: E[],
+  formatLine: (entry: E) => string,
 ): Outcome {
   const lines: string[] = [];
   for (const entry of entries) {
@@ -128,8 +131,10 @@ export function answerMeals(turn: Turn, question: Question): Outcome {
   return { reply: `${describeMeal(firstEntry)}.`, links: [firstEntry.link] };
 }
 
-export function answerShoppingList(turn: Turn): Outcome {
-  const entries = findEntries(turn, { terms: [], memberIds: [], when: {} }, ["shopping"]);
+export function answerShoppingList({ caller, today }: Turn): Outcome {
+  const entries = groupOpenItemsByAisle(listVisibleRecords(caller, shoppingItemRules), [], today)
+    .flatMap((group) => group.items)
+    .map((item) => ({ link: { kind: "shopping" as const, id: item.id, label: formatShoppingItem(item) } }));
   if (entries.length === 0) return { reply: "The shopping list is empty." };
   return buildListAnswer(
     `${formatCount(entries.length, "thing")} on the shopping list`,
