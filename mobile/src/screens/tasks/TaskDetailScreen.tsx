@@ -81,7 +81,8 @@ function useReplacingInstance(task: Task | undefined): Task | undefined {
   const today = useToday();
   const tasks = useRecords(taskCollection);
   if (!task || isTaskCurrent(task, today, timeZone)) return undefined;
-  return listOutstandingSuccessors(task, (taskId) => tasks.find(({ id }) => id === taskId))[0];
+  const tasksById = new Map(tasks.map((instance) => [instance.id, instance]));
+  return listOutstandingSuccessors(task, (id) => tasksById.get(id))[0];
 }
 
 export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail">) {
