@@ -1,5 +1,5 @@
 import { compareStrings } from "../records";
-import { addDays, combineDayAndTime, isDay, MINUTE_MS, type Day } from "../time";
+import { combineDayAndTime, getDayStart, isDay, MINUTE_MS, type Day } from "../time";
 import type { Task } from "./task";
 import { isTaskOutstanding } from "./taskTransitions";
 
@@ -43,9 +43,7 @@ export function sortTasksByDeadline(tasks: readonly Task[], timeZone: string): T
 
 function isOutstandingOrCompletedToday(task: Task, today: Day, timeZone: string): boolean {
   if (isTaskOutstanding(task)) return true;
-  return (
-    task.completedAt !== null && Date.parse(task.completedAt) > getDayEndMs(addDays(today, -1), timeZone)
-  );
+  return task.completedAt !== null && task.completedAt >= getDayStart(today, timeZone);
 }
 
 /** Whether the task is outstanding, awaits approval, or was completed `today`. All others are history. */
