@@ -5,15 +5,11 @@ import { taskEndpoints } from "../routes/tasks";
 import { advanceRepeatingTasks } from "../services/chores/advanceRepeats";
 import { choreRules } from "../services/chores/choreRules";
 import { pointEntryRules } from "../services/chores/ledger";
-import { pruneTaskInstances } from "../services/chores/pruneInstances";
 import { redemptionRules, rewardRules } from "../services/chores/redemptions";
 import type { Feature } from "./feature";
 
 export const choresFeature: Feature = {
   collections: [choreRules, rewardRules, redemptionRules, pointEntryRules],
   routes: [...taskEndpoints, ...rewardEndpoints, ...childModeEndpoints],
-  jobs: [
-    { name: "task repeats", intervalMs: MINUTE_MS, run: advanceRepeatingTasks },
-    { name: "task pruning", intervalMs: MINUTE_MS, run: pruneTaskInstances },
-  ],
+  jobs: [{ name: "task repeats", intervalMs: MINUTE_MS, run: advanceRepeatingTasks }],
 };

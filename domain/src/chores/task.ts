@@ -10,9 +10,6 @@ import {
 import type { FieldsOf, RecordOf, RecordSource } from "../records";
 import { repeatSchema, weekdaysSchema, type Day } from "../time";
 
-/** How long a closed instance of a daily or weekly task is kept. */
-export const TASK_HISTORY_DAYS = 90;
-
 const MAX_TASK_POINTS = 1000;
 const POINTS_MESSAGE = `Use a whole number from 0 to ${MAX_TASK_POINTS}`;
 
