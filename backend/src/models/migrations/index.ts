@@ -17,10 +17,9 @@ import album from "./015_album";
 import model from "./016_model";
 import identity from "./017_identity";
 import idempotency from "./018_idempotency";
-import historyIndexes from "./019_historyIndexes";
+import lookupIndexes from "./019_lookupIndexes";
 import operations from "./020_operations";
 import grantRevocations from "./021_grantRevocations";
-import lookupIndexes from "./022_lookupIndexes";
 
 /** Append only: a database's `user_version` is the number of these that it has run. */
 const MIGRATIONS = [
@@ -42,10 +41,9 @@ const MIGRATIONS = [
   model,
   identity,
   idempotency,
-  historyIndexes,
+  lookupIndexes,
   operations,
   grantRevocations,
-  lookupIndexes,
 ];
 
 export function applyMigrations(connection: Sqlite.Database): void {
