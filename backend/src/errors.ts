@@ -46,20 +46,6 @@ export class RateLimitError extends HttpError {
   }
 }
 
-export function isStorageFullError(error: unknown): boolean {
-  const { code } = Object(error) as { code?: string };
-  return code === "SQLITE_FULL" || code === "ENOSPC";
-}
-
-/** For bookkeeping that a read does on the side, since reads must keep working on a full disk. */
-export function skipIfStorageFull(write: () => unknown): void {
-  try {
-    write();
-  } catch (error) {
-    if (!isStorageFullError(error)) throw error;
-  }
-}
-
 export function parseOrThrow<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);
   if (!result.success) throw new ValidationError(collectFieldErrors(result.error));

@@ -1,10 +1,9 @@
 import type { ErrorResponse } from "@wrenhouse/domain";
 import type { ErrorRequestHandler, RequestHandler } from "express";
 import type { Logger } from "pino";
-import { HttpError, isStorageFullError } from "../errors";
+import { HttpError } from "../errors";
+import { classifyStorageFault } from "../models/storageFaults";
 import { getRoutePattern } from "./requestLog";
-
-const STORAGE_FAULT_CODE_PATTERN = /^(SQLITE_(BUSY|IOERR|READONLY)|EROFS$|EIO$)/;
 
 export const rejectUnknownRoute: RequestHandler = (request) => {
   throw new HttpError(404, "unknown_route", `No route matches ${request.method} ${request.path}`);
@@ -13,26 +12,16 @@ export const rejectUnknownRoute: RequestHandler = (request) => {
 /** Maps the errors of Express, its body parser and the file system that a client can act on. */
 function toHttpError(error: unknown): HttpError | undefined {
   if (error instanceof HttpError) return error;
-  const {
-    type,
-    status,
-    code = "",
-    message,
-  } = Object(error) as {
-    type?: string;
-    status?: number;
-    code?: string;
-    message?: string;
-  };
+  const { type, status, message } = Object(error) as { type?: string; status?: number; message?: string };
   if (type === "entity.too.large")
     return new HttpError(413, "body_too_large", "The request body is larger than 1 MB.");
   if (type === "entity.parse.failed")
     return new HttpError(400, "invalid_json", "The request body is not valid JSON.");
-  if (isStorageFullError(error)) {
+  const storageFault = classifyStorageFault(error);
+  if (storageFault === "full")
     return new HttpError(507, "storage_full", "The server is out of storage space, so this wasn't saved.");
-  }
   // Not a 500: phones set an edit aside after five of those, and this failure is not the edit's.
-  if (STORAGE_FAULT_CODE_PATTERN.test(code))
+  if (storageFault === "unavailable")
     return new HttpError(503, "storage_unavailable", "The server can't reach its storage. Try again later.");
   const isMalformedRequest = status === 400 || status === 415 || status === 416;
   return isMalformedRequest

@@ -1,11 +1,13 @@
 import { DAY_MS } from "@wrenhouse/domain";
 import * as sessions from "../../src/models/sessions";
+import { pairDashboard } from "../support/dashboards";
 import { setUpServer } from "../support/setUpServer";
+import { connectSocket } from "../support/sockets";
 
-jest.mock("../../src/models/sessions", () => ({
-  ...jest.requireActual("../../src/models/sessions"),
-  setSessionExpiry: jest.fn(),
-}));
+jest.mock("../../src/models/sessions", () => {
+  const actual = jest.requireActual("../../src/models/sessions");
+  return { ...actual, setSessionExpiry: jest.fn(actual.setSessionExpiry) };
+});
 
 const server = setUpServer();
 let parent;
@@ -18,6 +20,7 @@ beforeEach(async () => {
 /** SQLite never sets the limit below the current size, and reports reaching it as a full disk. */
 const setMaxPageCount = (pageCount) =>
   server.context.database.connection.pragma(`max_page_count = ${pageCount}`);
+const makeDatabaseReadOnly = () => server.context.database.connection.pragma("query_only = ON");
 const postLargeRecipe = () =>
   parent.send("POST", "/recipes", { title: "Stew", steps: Array(20).fill("Stir. ".repeat(80)) });
 
@@ -52,6 +55,19 @@ test("a read works although its session cannot be extended", async () => {
 });
 
 test("a write to a database that has become read-only gets 503, so that phones retry it", async () => {
-  server.context.database.connection.pragma("query_only = ON");
+  makeDatabaseReadOnly();
   expect((await postLargeRecipe()).status).toBe(503);
+});
+
+test("a socket connects although its session cannot be extended", async () => {
+  server.clock.advance(2 * DAY_MS);
+  makeDatabaseReadOnly();
+  const socket = await connectSocket(server.url, parent.token);
+  expect(socket.connected).toBe(true);
+});
+
+test("a wall gets its view although its last-seen time cannot be stored", async () => {
+  const wall = await pairDashboard(parent);
+  makeDatabaseReadOnly();
+  expect((await wall.send("GET", "/dashboards/view")).status).toBe(200);
 });

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@wrenhouse/domain";
 import type { AppContext } from "../../context";
-import { skipIfStorageFull } from "../../errors";
 import {
   deleteSession,
   findSession,
@@ -10,6 +9,7 @@ import {
   setSessionExpiry,
   type Session,
 } from "../../models/sessions";
+import { skipOnStorageFault } from "../../models/storageFaults";
 import { generateToken, hashToken } from "./secrets";
 
 const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
@@ -35,7 +35,7 @@ function extendSession({ database, clock }: AppContext, session: Session): void 
   const expiresAtMs = clock.now() + SESSION_IDLE_TIMEOUT_MS;
   // Extended at most once a day, so that reads do not each cost a disk write.
   if (expiresAtMs - session.expiresAtMs <= DAY_MS) return;
-  skipIfStorageFull(() => setSessionExpiry(database, session.id, expiresAtMs));
+  skipOnStorageFault(() => setSessionExpiry(database, session.id, expiresAtMs));
 }
 
 export function resumeSession(context: AppContext, token: string): Session | undefined {

@@ -15,9 +15,9 @@ import {
 } from "@wrenhouse/domain";
 import type { Dashboard, DashboardView, Day } from "@wrenhouse/domain";
 import type { FamilyScope } from "../../context";
-import { skipIfStorageFull } from "../../errors";
 import { countOpenTasks, listMostUrgentTasks } from "../../models/dashboardTasks";
 import { listActiveReminders } from "../../models/reminders";
+import { skipOnStorageFault } from "../../models/storageFaults";
 import { listFamilySchedule } from "../calendar/occurrences";
 import { listMembers } from "../family/memberRules";
 import { listPlannedMeals } from "../meals/plannedMeals";
@@ -81,7 +81,7 @@ function updateLastSeen(scope: FamilyScope, dashboard: Dashboard): void {
   const nowMs = scope.clock.now();
   if (dashboard.lastSeenAt !== null && nowMs - Date.parse(dashboard.lastSeenAt) < LAST_SEEN_INTERVAL_MS)
     return;
-  skipIfStorageFull(() => updateRecord(scope, dashboardRules, dashboard, { lastSeenAt: toInstant(nowMs) }));
+  skipOnStorageFault(() => updateRecord(scope, dashboardRules, dashboard, { lastSeenAt: toInstant(nowMs) }));
 }
 
 export function getDashboardView(scope: FamilyScope, dashboard: Dashboard): DashboardView {
