@@ -31,3 +31,7 @@ export function findAssistantReply(
   const content = database.prepare<string>(sql).pluck().get(memberId, keyHash, nowMs);
   return content === undefined ? undefined : (JSON.parse(content) as AssistantReply);
 }
+
+export function deleteAssistantReplies(database: Database, memberId: string): void {
+  database.prepare("DELETE FROM assistant_replies WHERE member_id = ?").run(memberId);
+}

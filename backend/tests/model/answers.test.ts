@@ -41,3 +41,22 @@ test("a child's question sends only the child's own notes", async () => {
   const { records } = JSON.parse(model.requests[0].body.messages[1].content);
   expect(records.map(({ text }) => text)).toEqual(["My locker is by the gym"]);
 });
+
+test("a question that was cancelled during the model call is answered on its retry", async () => {
+  const { server, parent, model } = fixture;
+  const keyHeader = { "idempotency-key": "first request" };
+  const controller = new AbortController();
+  const heldRequest = model.holdNextRequest();
+  const firstAttempt = fetch(`${server.url}/ai/voice`, {
+    method: "POST",
+    headers: { ...keyHeader, authorization: `Bearer ${parent.token}`, "content-type": "application/json" },
+    body: JSON.stringify({ transcript: QUESTION }),
+    signal: controller.signal,
+  });
+  await heldRequest.received;
+  controller.abort();
+  await Promise.allSettled([firstAttempt, heldRequest.closed]);
+
+  model.queueReply({ answer: { recordNumber: 0, quote: "behind the dryer" } });
+  expect((await parent.post("/ai/voice", { transcript: QUESTION }, keyHeader)).reply).toContain(NOTE_TEXT);
+});

@@ -1,13 +1,12 @@
 import { randomUUID } from "node:crypto";
 import type { VoiceRequest, VoiceResponse } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
-import type { SmallTalkTopic, SpeechIntent } from "../../reading/speech/intents";
+import type { Question, SmallTalkTopic, SpeechIntent } from "../../reading/speech/intents";
 import type { UtteranceReading } from "../../reading/speech/readUtterance";
 import { answerWithModel } from "../model/answerWithModel";
 import { startModelSession, type ModelSession } from "../model/modelSession";
 import { readSpeechWithModel } from "../model/readSpeechWithModel";
 import { runMeteredAction } from "../plans/planLimits";
-import { saveIdempotencyKey } from "../records/idempotency";
 import { buildAnswerLinks } from "./answers/answerLinks";
 import { answerQuestion } from "./answers/answerQuestion";
 import { createTurn, saveTurnState } from "./conversationTurns";
@@ -16,7 +15,7 @@ import { amendLastDraft } from "./pendingDrafts";
 import { proposeEdit, resumePendingEdit } from "./proposeEdit";
 import { proposeItems } from "./proposeItems";
 import { readTranscript } from "./readTranscript";
-import { saveReplyForRepeat } from "./repeatedTurns";
+import { saveTurnForReplay } from "./repeatedTurns";
 import type { Outcome, Turn } from "./turn";
 
 /** Each question or edit searches the family's records, so one request may hold only a few. */
@@ -74,25 +73,46 @@ async function readIntents(
   return model && needsModel ? readSpeechWithModel(model, transcript, context, intents) : intents;
 }
 
+/** The model gets the transcript as the question, so the transcript must be one question that stands alone. */
+function findSoleQuestion([intent, ...otherIntents]: SpeechIntent[]): Question | undefined {
+  if (intent?.type !== "question" || intent.question.isFollowUp || otherIntents.length > 0) return undefined;
+  return intent.question;
+}
+
+function buildResponse({ conversationId, context }: Turn, outcomes: Outcome[]): VoiceResponse {
+  return {
+    conversationId,
+    reply: outcomes.map(({ reply }) => reply).join("\n\n"),
+    links: outcomes.flatMap(({ links = [] }) => buildAnswerLinks(links, context)),
+    choices: outcomes.findLast(({ choices }) => choices)?.choices ?? [],
+    drafts: outcomes.flatMap(({ drafts = [] }) => drafts),
+  };
+}
+
+function saveTurn(turn: Turn, outcomes: Outcome[]): void {
+  turn.caller.database.transaction(() => {
+    saveTurnState(turn, outcomes);
+    saveTurnForReplay(turn.caller, buildResponse(turn, outcomes));
+  });
+}
+
 async function runTurn(turn: Turn, model: ModelSession | undefined): Promise<Outcome[]> {
   const reading = await readTranscript(turn);
   const intents = await readIntents(turn, reading, model);
-  const outcomes = turn.caller.database.transaction(() => {
-    const builtInOutcomes = handleIntents(turn, reading, intents);
-    saveTurnState(turn, builtInOutcomes);
-    const draftIds = builtInOutcomes.flatMap(({ drafts = [] }) => drafts.map(({ id }) => id));
-    saveIdempotencyKey(turn.caller, [turn.conversationId, ...draftIds]);
-    return builtInOutcomes;
+  const question = model && findSoleQuestion(intents);
+  const builtIn = turn.caller.database.transaction(() => {
+    const outcomes = handleIntents(turn, reading, intents);
+    const isFinal = !question || !outcomes[0]?.isUnanswered;
+    if (isFinal) saveTurn(turn, outcomes);
+    return { outcomes, isFinal };
   });
+  if (builtIn.isFinal || !question) return builtIn.outcomes;
 
-  // The model gets the transcript as the question, so the transcript must be one question that stands alone.
-  const [intent] = intents;
-  const isSoleQuestion = intents.length === 1 && intent?.type === "question" && !intent.question.isFollowUp;
-  if (!model || !isSoleQuestion || !outcomes[0]?.isUnanswered) return outcomes;
-  const answer = await answerWithModel(model, turn, intent.question);
-  if (!answer) return outcomes;
-  saveTurnState(turn, [answer]);
-  return [answer];
+  // An unanswered question has stored nothing, so a request that is cancelled during this call can be retried.
+  const modelAnswer = await answerWithModel(model, turn, question);
+  const outcomes = modelAnswer ? [modelAnswer] : builtIn.outcomes;
+  saveTurn(turn, outcomes);
+  return outcomes;
 }
 
 /** Answers one transcript. It changes only drafts and the conversation's state, never the family's records. */
@@ -102,18 +122,11 @@ export async function respondToSpeech(
   cancelSignal?: AbortSignal,
 ): Promise<VoiceResponse> {
   const turn = createTurn(caller, request.conversationId ?? randomUUID(), request.transcript);
-  const { conversationId, context } = turn;
   const outcomes = await runMeteredAction(
     caller,
     "aiActions",
     () => runTurn(turn, startModelSession(caller, cancelSignal)),
     (results) => results.some(({ isChargeable }) => isChargeable),
   );
-  const assistantReply = {
-    reply: outcomes.map(({ reply }) => reply).join("\n\n"),
-    links: outcomes.flatMap(({ links = [] }) => buildAnswerLinks(links, context)),
-    choices: outcomes.findLast(({ choices }) => choices)?.choices ?? [],
-  };
-  saveReplyForRepeat(caller, assistantReply);
-  return { ...assistantReply, conversationId, drafts: outcomes.flatMap(({ drafts = [] }) => drafts) };
+  return buildResponse(turn, outcomes);
 }

@@ -2,6 +2,7 @@ import { canManageRole, isAdult, isLastParent, MAX_FAMILY_SIZE, memberCollection
 import type { Member, Role } from "@wrenhouse/domain";
 import type { Caller, FamilyScope } from "../../context";
 import { ConflictError, ForbiddenError } from "../../errors";
+import { deleteAssistantReplies } from "../../models/assistantReplies";
 import { deleteInvitesOfMember } from "../../models/invites";
 import { memberTable } from "../../models/members";
 import { listChildModeSessionIds, listSessionIdsOfMember } from "../../models/sessions";
@@ -44,7 +45,8 @@ export const memberRules: CollectionRules<typeof memberCollection> = {
 
   afterSave(scope, after, before) {
     if (!before || before.role === after.role) return;
-    // Invites and child-mode sessions rest on the roles that their members had when they were made.
+    // Replies, invites and child-mode sessions depend on the role that the member had when they were made.
+    deleteAssistantReplies(scope.database, after.id);
     deleteInvitesOfMember(scope.database, after.id);
     for (const sessionId of listChildModeSessionIds(scope.database, after)) revokeSession(scope, sessionId);
     if (isAdult(before) && !isAdult(after)) rotateFeedAddress(scope);
