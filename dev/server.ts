@@ -3,7 +3,7 @@ import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { createAdapters, type Adapters } from "@wrenhouse/backend/src/adapters";
 import { loadSettings } from "@wrenhouse/backend/src/config/settings";
-import { DATABASE_FILE_NAME, openDatabase } from "@wrenhouse/backend/src/models/database";
+import { getDatabasePath, openDatabase } from "@wrenhouse/backend/src/models/database";
 import { startServer } from "@wrenhouse/backend/src/server";
 import cors from "cors";
 import express from "express";
@@ -51,7 +51,7 @@ async function main(): Promise<void> {
     settings,
     clock: Date,
     logger: pino({ level: "warn" }),
-    database: openDatabase(path.join(settings.DATA_DIR, DATABASE_FILE_NAME)),
+    database: openDatabase(getDatabasePath(settings.DATA_DIR)),
     adapters: standIns.reduce<Adapters>(
       (adapters, standIn) => ({ ...adapters, ...standIn.createAdapters?.(settings) }),
       createAdapters(settings, SOURCE_WORKERS),

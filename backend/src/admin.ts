@@ -1,15 +1,14 @@
 // The operator's command line: `npm run admin -- <command>`. It reads the same settings as the server.
-import { existsSync } from "node:fs";
 import path from "node:path";
 import { emailSchema, planSchema } from "@wrenhouse/domain";
 import { loadSettings, type Settings } from "./config/settings";
 import { parseOrThrow } from "./errors";
-import { DATABASE_FILE_NAME } from "./models/database";
 import { findMemberByUserId } from "./models/members";
 import { findUserByEmail } from "./models/users";
 import { createProductionDependencies, exitWithError } from "./production";
 import { createContext } from "./server";
 import { createBackup } from "./services/operations/backup";
+import { assertHasDatabase } from "./services/operations/dataDirectory";
 import { restoreBackup } from "./services/operations/restore";
 import { setBasePlan } from "./services/plans/subscriptions";
 
@@ -21,8 +20,7 @@ const USAGE = `Usage: npm run admin -- <command>
   restore DIRECTORY --replace   The same over existing data, which is kept in a subdirectory`;
 
 function setPlan(settings: Settings, email: string, plan: string): string {
-  if (!existsSync(path.join(settings.DATA_DIR, DATABASE_FILE_NAME)))
-    throw new Error(`DATA_DIR: no database in ${settings.DATA_DIR}`);
+  assertHasDatabase(settings.DATA_DIR);
   const context = createContext(createProductionDependencies(settings));
   const user = findUserByEmail(context.database, parseOrThrow(emailSchema, email));
   const member = user && findMemberByUserId(context.database, user.id);

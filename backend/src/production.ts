@@ -1,11 +1,11 @@
-import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { createAdapters } from "./adapters";
 import { createLogger } from "./adapters/logger";
 import type { Settings } from "./config/settings";
-import { DATABASE_FILE_NAME, openDatabase } from "./models/database";
+import { getDatabasePath, openDatabase } from "./models/database";
 import type { FileLock } from "./models/fileLock";
 import type { ServerDependencies } from "./server";
+import { assertNoOrphanedMedia } from "./services/operations/dataDirectory";
 import { acquireServerLock } from "./services/operations/locks";
 
 /** SQLite's errors, such as "disk I/O error", name neither the setting nor the path. */
@@ -21,10 +21,7 @@ function accessDataDirectory<T>({ DATA_DIR }: Settings, access: () => T): T {
 }
 
 export function lockDataDirectory(settings: Settings): FileLock {
-  return accessDataDirectory(settings, () => {
-    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-    return acquireServerLock(settings.DATA_DIR);
-  });
+  return accessDataDirectory(settings, () => acquireServerLock(settings.DATA_DIR));
 }
 
 /** The real database, clock and adapters, for the built server and its command line. */
@@ -35,9 +32,10 @@ export function createProductionDependencies(settings: Settings): ServerDependen
     settings,
     logger: createLogger(settings.LOG_LEVEL, process.stdout),
     clock: Date,
-    database: accessDataDirectory(settings, () =>
-      openDatabase(path.join(settings.DATA_DIR, DATABASE_FILE_NAME)),
-    ),
+    database: accessDataDirectory(settings, () => {
+      assertNoOrphanedMedia(settings.DATA_DIR);
+      return openDatabase(getDatabasePath(settings.DATA_DIR));
+    }),
     adapters: createAdapters(settings, {
       directory: path.join(__dirname, "workers"),
       extension: ".js",

@@ -1,3 +1,4 @@
+import path from "node:path";
 import Sqlite from "better-sqlite3";
 import { applyMigrations } from "./migrations";
 
@@ -42,6 +43,10 @@ export class Database {
   close(): void {
     this.connection.close();
   }
+}
+
+export function getDatabasePath(directory: string): string {
+  return path.join(directory, DATABASE_FILE_NAME);
 }
 
 export function openDatabase(filePath: string): Database {

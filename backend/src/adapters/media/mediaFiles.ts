@@ -16,6 +16,10 @@ function buildFilePath(
   return path.join(rootDirectory, familyId, `${imageId}.${variant}.jpg`);
 }
 
+export function isFamilyDirectoryName(name: string): boolean {
+  return idSchema.safeParse(name).success;
+}
+
 export function listImageFilePaths(rootDirectory: string, familyId: string, imageId: string): string[] {
   return IMAGE_VARIANTS.map((variant) => buildFilePath(rootDirectory, familyId, imageId, variant));
 }
@@ -46,7 +50,7 @@ export function createMediaFiles(rootDirectory: string) {
 
     async listFamilyIds(): Promise<string[]> {
       await createDirectory(rootDirectory);
-      return (await readdir(rootDirectory)).filter((name) => idSchema.safeParse(name).success);
+      return (await readdir(rootDirectory)).filter(isFamilyDirectoryName);
     },
 
     async deleteFamilyImages(familyId: string) {

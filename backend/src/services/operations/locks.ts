@@ -1,3 +1,4 @@
+import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { acquireFileLock, isFileLocked, type FileLock } from "../../models/fileLock";
 
@@ -6,6 +7,7 @@ const BACKUP_LOCK_FILE_NAME = "backup.lock";
 
 /** Two servers on one directory would each run every job, and neither would hint at the other's changes. */
 export function acquireServerLock(dataDirectory: string): FileLock {
+  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
   const lock = acquireFileLock(path.join(dataDirectory, SERVER_LOCK_FILE_NAME));
   if (!lock) throw new Error(`DATA_DIR: a running server or restore is using ${dataDirectory}`);
   return lock;

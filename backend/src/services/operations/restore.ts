@@ -1,11 +1,11 @@
 import { existsSync } from "node:fs";
-import { mkdir, mkdtemp, rename, rm } from "node:fs/promises";
+import { mkdtemp, rename, rm } from "node:fs/promises";
 import path from "node:path";
 import { MEDIA_DIRECTORY_NAME } from "../../adapters/media/mediaFiles";
-import { DATABASE_FILE_NAME, openDatabase } from "../../models/database";
+import { DATABASE_FILE_NAME, getDatabasePath, openDatabase } from "../../models/database";
 import { insertErasures } from "../../models/erasure";
 import { listErasuresInFile, renewDatabaseEpoch } from "../../models/snapshots";
-import { assertHasDatabase, copyDataDirectory } from "./backup";
+import { assertHasDatabase, copyDataDirectory } from "./dataDirectory";
 import { acquireServerLock } from "./locks";
 
 /** In the order in which they are moved: a directory counts as complete once it has the database. */
@@ -35,7 +35,7 @@ async function moveDataEntries(sourceDirectory: string, targetDirectory: string)
 /** Returns undefined if the database is missing, damaged, or from a release that kept no such list. */
 function readErasures(dataDirectory: string): string[] | undefined {
   try {
-    return listErasuresInFile(path.join(dataDirectory, DATABASE_FILE_NAME));
+    return listErasuresInFile(getDatabasePath(dataDirectory));
   } catch {
     return undefined;
   }
@@ -43,7 +43,7 @@ function readErasures(dataDirectory: string): string[] | undefined {
 
 /** The server repeats `erasures` when it starts, before it accepts a request. */
 function prepareRestoredDatabase(directory: string, erasures: string[]): void {
-  const database = openDatabase(path.join(directory, DATABASE_FILE_NAME));
+  const database = openDatabase(getDatabasePath(directory));
   renewDatabaseEpoch(database);
   insertErasures(database, erasures);
   database.close();
@@ -81,7 +81,6 @@ export async function restoreBackup(
   assertHasDatabase(backupDirectory);
   if (!canReplace && listDataEntries(dataDirectory).length > 0)
     throw new Error(`DATA_DIR: ${dataDirectory} is not empty. Leave it as it is, and add --replace.`);
-  await mkdir(dataDirectory, { recursive: true, mode: 0o700 });
   const lock = acquireServerLock(dataDirectory);
   return replaceData(backupDirectory, dataDirectory).finally(lock.release);
 }
