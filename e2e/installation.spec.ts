@@ -75,3 +75,9 @@ test("the wall switches to a new release by itself within an hour", async ({
   await page.clock.fastForward("01:00:00");
   await expect(page).toHaveTitle("Second release");
 });
+
+base("the phone app asks for HTTPS where the browser withholds its locks", async ({ page, server }) => {
+  await page.addInitScript(() => delete Navigator.prototype.locks);
+  await page.goto(server.url);
+  await expect(page.getByText("Wrenhouse needs an https:// address")).toBeVisible();
+});

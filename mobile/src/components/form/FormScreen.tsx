@@ -4,6 +4,7 @@ import { Text } from "@wrenhouse/ui";
 import { useEffect, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues } from "react-hook-form";
 import { useDevice } from "../../hooks/useDevice";
+import { useUnsavedInputProtection } from "../../hooks/useUnsavedInputProtection";
 import { Button } from "../Button";
 import { OnlineButton } from "../OnlineButton";
 import { Screen } from "../Screen";
@@ -45,6 +46,7 @@ export function FormScreen<Values extends FieldValues>({ frame, form, children }
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const hasUnsavedInput = (isDirty || frame.hasUnsavedInput === true) && !isSubmitSuccessful;
 
+  useUnsavedInputProtection(hasUnsavedInput);
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     void dialogs
       .confirm({

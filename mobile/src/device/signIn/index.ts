@@ -1,10 +1,10 @@
 import { maybeCompleteAuthSession } from "expo-web-browser";
-import type { InstanceLock } from "../instanceLock";
+import { nativeInstanceLock, type InstanceLock } from "../instanceLock";
 import { appleSignIn } from "./appleSignIn";
 import { createOAuthBrowser } from "./oauthBrowser";
 
 /** Never granted, so a sign-in popup stays on the splash view and its opener keeps running until it closes the popup. */
-const popupInstanceLock: InstanceLock = { acquire: () => new Promise(() => {}) };
+const popupInstanceLock: InstanceLock = { ...nativeInstanceLock, acquire: () => new Promise(() => {}) };
 
 /** Hands the result of a sign-in to the window that opened this one, and returns whether there was one. */
 function completeSignInPopup(): boolean {
