@@ -1,6 +1,5 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import { useIsFocused, type TabNavigationState } from "@react-navigation/native";
-import type { Day } from "@wrenhouse/domain";
 import { Icon, TYPOGRAPHY, useIsWideWindow, useTheme } from "@wrenhouse/ui";
 import { useDeferredValue, type ReactNode } from "react";
 import { Platform, useWindowDimensions, type ViewStyle } from "react-native";
@@ -13,7 +12,7 @@ import { TodayScreen } from "../screens/today/TodayScreen";
 
 export type TabParams = {
   Today: undefined;
-  Calendar: { day: Day } | undefined;
+  Calendar: undefined;
   Tasks: undefined;
   Meals: undefined;
   More: undefined;
@@ -36,12 +35,15 @@ const TAB_ICONS = {
 // keyboard focus. This style stops both and keeps their layout. React Native's types lack it.
 const INACTIVE_SCENE_STYLE = Platform.select({ web: { contentVisibility: "hidden" } as ViewStyle });
 
-/** The tabs are a rail at the side of a wide landscape window, and a bar at the bottom of any other. */
+/**
+ * The tabs are a rail at the side of a wide landscape window, and a bar at the bottom of any other. Either layout
+ * applies the bottom inset, which a tab's Screen leaves out.
+ */
 function useTabBarLayout(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   return useIsWideWindow() && width > height && height >= RAIL_MIN_WINDOW_HEIGHT
-    ? { tabBarPosition: "left", tabBarVariant: "material" }
+    ? { tabBarPosition: "left", tabBarVariant: "material", sceneStyle: { paddingBottom: insets.bottom } }
     : { tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom } };
 }
 
@@ -65,7 +67,10 @@ export function TabNavigator() {
         ...tabBarLayout,
         headerShown: false,
         lazy: false,
-        sceneStyle: getFocusedTabName(navigation.getState()) !== route.name && INACTIVE_SCENE_STYLE,
+        sceneStyle: [
+          tabBarLayout.sceneStyle,
+          getFocusedTabName(navigation.getState()) !== route.name && INACTIVE_SCENE_STYLE,
+        ],
         tabBarInactiveTintColor: colors.secondary,
         // The bar has a fixed height.
         tabBarAllowFontScaling: false,

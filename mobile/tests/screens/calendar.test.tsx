@@ -1,4 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
+import { GRID_METRICS } from "../../src/screens/calendar/grid/gridMetrics";
+import { SwipePager } from "../../src/screens/calendar/pager/SwipePager";
 import { createFamily, renderApp } from "../support/renderApp";
 
 async function openNewEventForm(parent) {
@@ -30,4 +33,25 @@ test("the last day of an all-day event is stored as an exclusive end", async () 
   fireEvent(screen.getByLabelText("All day"), "valueChange", true);
   pickDate("End date", "2027-03-12T12:00:00Z");
   await expectSavedEvent(parent, { allDay: true, start: "2027-03-10", end: "2027-03-13" });
+});
+
+test("the hours open near the time of the first visit, not that of the app's start", async () => {
+  let now = "2027-03-10T15:00:00.000Z";
+  await renderApp(await createFamily(), { clock: { now: () => Date.parse(now) } });
+  now = "2027-03-11T00:00:00.000Z";
+  fireEvent.press(screen.getByText("Calendar"));
+  const expectedOffset = { x: 0, y: 15 * GRID_METRICS.week.hourHeight, animated: false };
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(expectedOffset));
+});
+
+test("two swipes that end before the next render turn two pages", async () => {
+  await renderApp(await createFamily());
+  fireEvent.press(screen.getByText("Calendar"));
+  await screen.findByLabelText("Wednesday, March 10");
+  const { onPage } = screen.UNSAFE_getByType(SwipePager).props;
+  act(() => {
+    onPage(1);
+    onPage(1);
+  });
+  expect(screen.getByLabelText("Wednesday, March 24")).toBeOnTheScreen();
 });

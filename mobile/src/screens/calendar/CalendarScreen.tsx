@@ -1,4 +1,3 @@
-import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { combineDayAndTime, eventCollection, formatDay, isAdult, type Day } from "@wrenhouse/domain";
 import { useState } from "react";
@@ -11,7 +10,6 @@ import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";
 import { useStableCallback } from "../../hooks/useStableCallback";
-import type { TabParams } from "../../navigation/TabNavigator";
 import { CalendarToolbar } from "./CalendarToolbar";
 import { formatWallHour } from "./grid/gridMetrics";
 import { TimeGrid } from "./grid/TimeGrid";
@@ -20,24 +18,25 @@ import { MonthView } from "./month/MonthView";
 import { SwipePager } from "./pager/SwipePager";
 import { useOccurrenceSource } from "./useOccurrenceSource";
 
-/** Paging keeps the day in state, because new route params would render every navigator again. */
-function useSelectedDay(params: TabParams["Calendar"]) {
+/** The selection follows today while it is undefined. */
+function useSelectedDay(view: CalendarView) {
   const today = useToday();
-  const [selection, setSelection] = useState({ params, day: params?.day });
-  return {
-    selectedDay: (selection.params === params ? selection.day : params?.day) ?? today,
-    selectDay: (day: Day | undefined) => setSelection({ params, day }),
-  };
+  const [selectedDay = today, selectDay] = useState<Day>();
+  // An updater, because a second swipe can end before the first one has rendered.
+  const changePage = useStableCallback((direction: number) =>
+    selectDay((day = today) => shiftSelectedDay(view, day, direction)),
+  );
+  return { selectedDay, selectDay, changePage };
 }
 
-export function CalendarScreen({ route }: BottomTabScreenProps<TabParams, "Calendar">) {
+export function CalendarScreen() {
   const navigation = useNavigation();
   const { family, currentMember } = useHousehold();
   const isLoaded = useIsLoaded(eventCollection);
   const hasEvents = useRecords(eventCollection).length > 0;
   const [view, setView] = useState<CalendarView>("week");
   const [memberIds, setMemberIds] = useState<string[]>([]);
-  const { selectedDay, selectDay } = useSelectedDay(route.params);
+  const { selectedDay, selectDay, changePage } = useSelectedDay(view);
   const listOccurrences = useOccurrenceSource(memberIds);
   const canAddEvents = isAdult(currentMember);
 
@@ -46,9 +45,6 @@ export function CalendarScreen({ route }: BottomTabScreenProps<TabParams, "Calen
     const start = combineDayAndTime(day, formatWallHour(hour), family.timeZone);
     navigation.navigate("EventEditor", { start, memberIds });
   });
-  const changePage = useStableCallback((direction: number) =>
-    selectDay(shiftSelectedDay(view, selectedDay, direction)),
-  );
   const openDay = useStableCallback((day: Day) => {
     setView("day");
     selectDay(day);

@@ -1,10 +1,10 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { toInstant, type Day } from "@wrenhouse/domain";
-import { useCallback, useRef, useState } from "react";
+import { getDayOf, toInstant, type Day } from "@wrenhouse/domain";
+import { useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { useDevice } from "../../../hooks/useDevice";
 import { useHousehold } from "../../../hooks/useHousehold";
-import { useToday } from "../../../hooks/useNow";
+import { useStableCallback } from "../../../hooks/useStableCallback";
 import { getMinuteOfDay } from "../layout/blocks";
 import { getVisibleRange } from "../layout/period";
 import { GRID_METRICS, type GridView } from "./gridMetrics";
@@ -16,23 +16,27 @@ const HOURS_SHOWN_BEFORE_NOW = 3;
 export function useInitialScroll(view: GridView, selectedDay: Day) {
   const { locale, timeZone } = useHousehold().family;
   const { clock } = useDevice();
-  const today = useToday();
   const ref = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
-  const [contentOffset] = useState(() => {
+
+  function computeOffset() {
+    const now = toInstant(clock.now());
+    const today = getDayOf(now, timeZone);
     const { from, to } = getVisibleRange(view, selectedDay, locale);
-    const showsToday = from <= today && today < to;
-    const currentHour = showsToday ? getMinuteOfDay(toInstant(clock.now()), today, timeZone) / 60 : 0;
+    const currentHour = from <= today && today < to ? getMinuteOfDay(now, today, timeZone) / 60 : 0;
     const hour = Math.max(EARLIEST_INITIAL_HOUR, currentHour - HOURS_SHOWN_BEFORE_NOW);
     return { x: 0, y: hour * GRID_METRICS[view].hourHeight };
-  });
+  }
 
-  // A browser ignores contentOffset, and iOS does not limit it to the content's end as it limits scrollTo.
+  const [contentOffset] = useState(computeOffset);
+
+  // The tab can mount hours before its first visit. Also, a browser ignores contentOffset, and iOS does not limit it
+  // to the content's end as it limits scrollTo.
   useFocusEffect(
-    useCallback(() => {
-      if (!hasScrolledRef.current) ref.current?.scrollTo({ ...contentOffset, animated: false });
+    useStableCallback(() => {
+      if (!hasScrolledRef.current) ref.current?.scrollTo({ ...computeOffset(), animated: false });
       hasScrolledRef.current = true;
-    }, [contentOffset]),
+    }),
   );
   return { ref, contentOffset };
 }
