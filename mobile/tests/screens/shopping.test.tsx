@@ -50,3 +50,16 @@ describe("a row that sums a planned item and one added by hand", () => {
     expect(await screen.findByText("onions 4")).toBeOnTheScreen();
   });
 });
+
+test("a row that sums single items keeps its plural name when its amount is edited", async () => {
+  const parent = await createFamily();
+  await parent.post("/shopping-items", { name: "lemon", qty: 1 });
+  await parent.post("/shopping-items", { name: "lemon", qty: 1 });
+  await renderApp(parent);
+  await userEvent.press(screen.getByText("Meals"));
+  await userEvent.press(await screen.findByLabelText("Shopping list, 1 item"));
+  await userEvent.press(await screen.findByText("lemons 2"));
+  await userEvent.paste(await screen.findByLabelText("Amount"), "3");
+  await userEvent.press(screen.getByText("Save"));
+  expect(await screen.findByText("lemons 3")).toBeOnTheScreen();
+});

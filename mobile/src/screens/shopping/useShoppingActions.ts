@@ -114,14 +114,15 @@ export function useShoppingActions() {
 
   /** A new amount is the row's total, so the first part takes all of it and the others leave the list. */
   async function editItem(item: MergedItem, fields: ShoppingItemFields): Promise<void> {
-    const { qty, unit } = fields;
+    const { name, qty, unit } = fields;
     const changes = diffFields(shoppingItemCollection, item, fields);
     if (qty === item.qty && unit === item.unit) {
       for (const { id } of item.parts) await writer.editRecord(shoppingItemCollection, id, changes);
       return;
     }
     const [firstPart, ...otherParts] = item.parts;
-    await writer.editRecord(shoppingItemCollection, firstPart.id, { ...changes, qty, unit });
+    // The name goes too, because the row can show the plural of its first part's.
+    await writer.editRecord(shoppingItemCollection, firstPart.id, { ...changes, name, qty, unit });
     if (otherParts.length > 0) await writer.enqueueCommand(buildClearCommand(otherParts));
   }
 
