@@ -4,4 +4,5 @@ export * from "./fieldClocks";
 export * from "./fields";
 export * from "./groupBy";
 export * from "./protocol";
+export * from "./recordChanges";
 export * from "./validation";

@@ -1,5 +1,5 @@
 import type { HttpRequest } from "@wrenhouse/client";
-import type { Collection, RecordBase, RecordOf } from "@wrenhouse/domain";
+import type { Collection, RecordBase, RecordChanges, RecordOf } from "@wrenhouse/domain";
 
 /** What an entry is expected to do to one record. Screens see it until the server's own result has been pulled. */
 export type Effect = { collectionName: string; recordId: string } & (
@@ -43,6 +43,17 @@ export function buildUpdateEffect<C extends Collection>(
 
 export function buildDeleteEffect(collection: Collection, recordId: string): Effect {
   return { type: "delete", collectionName: collection.name, recordId };
+}
+
+export function buildEffects<C extends Collection>(
+  collection: C,
+  { created, updated, deleted }: RecordChanges<RecordOf<C>>,
+): Effect[] {
+  return [
+    ...created.map((record) => buildCreateEffect(collection, record)),
+    ...updated.map(({ record, changes }) => buildUpdateEffect(collection, record.id, changes)),
+    ...deleted.map((record) => buildDeleteEffect(collection, record.id)),
+  ];
 }
 
 const TEXT_FIELDS = [

@@ -13,9 +13,9 @@ import type { CollectionRules } from "../records/collectionRules";
 import { insertRecord, removeRecord, updateRecord } from "../records/recordStore";
 import { saveAisleCorrection } from "./aisleCorrections";
 
-export function applyListChanges(scope: FamilyScope, { created, updated, removed }: ListChanges): void {
-  for (const item of removed) removeRecord(scope, shoppingItemRules, item);
-  for (const { item, changes } of updated) updateRecord(scope, shoppingItemRules, item, changes);
+export function applyListChanges(scope: FamilyScope, { created, updated, deleted }: ListChanges): void {
+  for (const item of deleted) removeRecord(scope, shoppingItemRules, item);
+  for (const { record, changes } of updated) updateRecord(scope, shoppingItemRules, record, changes);
   for (const item of created) insertRecord(scope, shoppingItemRules, item);
 }
 

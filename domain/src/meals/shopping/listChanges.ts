@@ -1,16 +1,12 @@
 // The server applies these changes, and a phone shows the same ones until the server's result arrives.
-import { deriveUuid, diffFields, groupBy, NEVER_EDITED } from "../../records";
+import { deriveUuid, diffRecords, groupBy, NEVER_EDITED, type RecordChanges } from "../../records";
 import { addDays, countDaysBetween, toInstant, type Day } from "../../time";
 import { WEEK_DAY_COUNT } from "../mealSlot";
 import { findAisle, type AisleCorrection } from "./aisles";
 import { sumQuantities, type Requirement } from "./requirements";
 import { isOpenItem, shoppingItemCollection, type PlanLink, type ShoppingItem } from "./shoppingItem";
 
-export interface ListChanges {
-  created: ShoppingItem[];
-  updated: { item: ShoppingItem; changes: Partial<ShoppingItem> }[];
-  removed: ShoppingItem[];
-}
+export type ListChanges = RecordChanges<ShoppingItem>;
 
 interface WeekContext {
   familyId: string;
@@ -45,21 +41,6 @@ function coverTotal(group: PlannedItem[], total: Omit<PlannedItem, "id">): Plann
   if (isCovered) return boughtItems;
   const openItem = group.find(isOpenItem) ?? { ...total, id: deriveUnusedId(total, group) };
   return [...boughtItems, { ...openItem, qty: shortfall, unit: total.unit }];
-}
-
-function diffItems(before: ShoppingItem[], after: ShoppingItem[]): ListChanges {
-  const beforeIds = new Set(before.map((item) => item.id));
-  const afterById = new Map(after.map((item) => [item.id, item]));
-  return {
-    created: after.filter((item) => !beforeIds.has(item.id)),
-    updated: before
-      .map((item) => ({
-        item,
-        changes: diffFields(shoppingItemCollection, item, afterById.get(item.id) ?? item),
-      }))
-      .filter(({ changes }) => Object.keys(changes).length > 0),
-    removed: before.filter((item) => !afterById.has(item.id)),
-  };
 }
 
 function applyRequirement(
@@ -107,7 +88,11 @@ export function computeWeekChanges(
   const surplusItems = weekItems
     .filter((item) => !isOpenItem(item) && !requiredKeys.has(item.plan.mergeKey))
     .map((item) => ({ ...item, plan: { ...item.plan, totalQty: 0 } }));
-  return diffItems([...weekItems, ...expiredItems], [...requiredItems, ...surplusItems]);
+  return diffRecords(
+    shoppingItemCollection,
+    [...weekItems, ...expiredItems],
+    [...requiredItems, ...surplusItems],
+  );
 }
 
 /**
@@ -119,7 +104,7 @@ export function computeTickChanges(
   before: ShoppingItem,
   after: ShoppingItem,
 ): ListChanges {
-  if (!isPlannedItem(after)) return diffItems([], []);
+  if (!isPlannedItem(after)) return { created: [], updated: [], deleted: [] };
   const otherItems = items
     .filter(isPlannedItem)
     .filter(
@@ -128,5 +113,9 @@ export function computeTickChanges(
     .filter(({ plan }) => plan.weekStart === after.plan.weekStart);
   const qty = sumQuantities([before, ...otherItems].map((item) => item.qty));
   const group = [after, ...otherItems];
-  return diffItems(group, coverTotal(group, { ...after, qty, checked: false, cleared: false }));
+  return diffRecords(
+    shoppingItemCollection,
+    group,
+    coverTotal(group, { ...after, qty, checked: false, cleared: false }),
+  );
 }

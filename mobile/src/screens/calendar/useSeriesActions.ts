@@ -10,20 +10,10 @@ import { showUndoToast } from "../../components/toasts";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
-import {
-  buildCreateEffect,
-  buildDeleteEffect,
-  buildUpdateEffect,
-  type Effect,
-} from "../../offline/outboxEntry";
+import { buildEffects, type Effect } from "../../offline/outboxEntry";
 
 function buildSeriesEffects(before: Series, after: Series): Effect[] {
-  const { created, updated, deleted } = diffSeries(before, after);
-  return [
-    ...created.map((record) => buildCreateEffect(eventCollection, record)),
-    ...updated.map(({ record, changes }) => buildUpdateEffect(eventCollection, record.id, changes)),
-    ...deleted.map((record) => buildDeleteEffect(eventCollection, record.id)),
-  ];
+  return buildEffects(eventCollection, diffSeries(before, after));
 }
 
 /** Each action is one outbox entry, however many of the series' records it changes. */

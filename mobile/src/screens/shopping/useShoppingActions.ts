@@ -14,26 +14,13 @@ import {
   shoppingItemCollection,
   sumQuantities,
 } from "@wrenhouse/domain";
-import type { Day, ListChanges, MergedItem, NamedAmount, ShoppingItem } from "@wrenhouse/domain";
+import type { Day, MergedItem, NamedAmount, ShoppingItem } from "@wrenhouse/domain";
 import { showUndoToast } from "../../components/toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
-import {
-  buildCreateEffect,
-  buildDeleteEffect,
-  buildUpdateEffect,
-  type Effect,
-} from "../../offline/outboxEntry";
+import { buildDeleteEffect, buildEffects, buildUpdateEffect } from "../../offline/outboxEntry";
 import type { ShoppingItemFields } from "./ShoppingItemForm";
-
-function buildListEffects({ created, updated, removed }: ListChanges): Effect[] {
-  return [
-    ...removed.map((item) => buildDeleteEffect(shoppingItemCollection, item.id)),
-    ...updated.map(({ item, changes }) => buildUpdateEffect(shoppingItemCollection, item.id, changes)),
-    ...created.map((item) => buildCreateEffect(shoppingItemCollection, item)),
-  ];
-}
 
 function buildClearCommand(items: ShoppingItem[]) {
   return {
@@ -73,7 +60,7 @@ export function useShoppingActions() {
       path: "/shopping-items/from-week",
       body: { start: weekStart },
       label: "Make the shopping list",
-      effects: buildListEffects(changes),
+      effects: buildEffects(shoppingItemCollection, changes),
     });
   }
 
@@ -102,7 +89,10 @@ export function useShoppingActions() {
       label: `${checked ? "Check off" : "Uncheck"} ${item.name}`,
       effects: [
         buildUpdateEffect(shoppingItemCollection, item.id, changes),
-        ...buildListEffects(computeTickChanges(listItems(), item, { ...item, ...changes })),
+        ...buildEffects(
+          shoppingItemCollection,
+          computeTickChanges(listItems(), item, { ...item, ...changes }),
+        ),
       ],
     });
   }
