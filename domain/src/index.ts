@@ -18,4 +18,5 @@ export * from "./records";
 export * from "./recurrence";
 export * from "./reminders";
 export * from "./search";
+export * from "./text";
 export * from "./time";

@@ -1,6 +1,6 @@
 import type { Clock } from "@wrenhouse/domain";
+import { floorToMinute } from "@wrenhouse/domain";
 import { useSyncExternalStore } from "react";
-import { floorToMinute } from "../rules/wallClock";
 
 const CLOCK_POLL_INTERVAL_MS = 1000;
 

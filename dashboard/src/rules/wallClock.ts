@@ -1,11 +1,7 @@
-import { formatTime, getWallTime, MINUTE_MS, type RegionalSettings } from "@wrenhouse/domain";
+import { formatTime, getWallTime, type RegionalSettings } from "@wrenhouse/domain";
 
 const NIGHT_START = "22:00";
 const NIGHT_END = "06:00";
-
-export function floorToMinute(epochMs: number): number {
-  return epochMs - (epochMs % MINUTE_MS);
-}
 
 export function isNight(now: string, timeZone: string): boolean {
   const wallTime = getWallTime(now, timeZone);

@@ -1,7 +1,12 @@
 import { createSerialQueue, ResponseError, ServerConnection } from "@wrenhouse/client";
-import { PAIRING_PENDING_CODE, toInstant, type DashboardView, type Pairing } from "@wrenhouse/domain";
+import {
+  floorToMinute,
+  PAIRING_PENDING_CODE,
+  toInstant,
+  type DashboardView,
+  type Pairing,
+} from "@wrenhouse/domain";
 import type { Device } from "../device";
-import { floorToMinute } from "../rules/wallClock";
 import type { PairedState, WallState } from "./wallState";
 import { WallStorage } from "./wallStorage";
 

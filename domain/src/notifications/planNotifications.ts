@@ -1,7 +1,8 @@
 import { createDayRange, eventCollection, formatTimeSpan, listOccurrences } from "../calendar";
 import { isTaskOutstanding, redemptionCollection, taskCollection } from "../chores";
-import { isAdult } from "../family";
+import { isAdult, listMemberNames, selectMembers } from "../family";
 import { findNextRepeat, reminderCollection, scheduleReminders } from "../reminders";
+import { joinDetails } from "../text";
 import {
   addDays,
   combineDayAndTime,
@@ -35,7 +36,7 @@ function getAlertTime(dayOrInstant: string, timeZone: string): number {
 
 /** What is for nobody, or for someone who cannot sign in to a device, goes to the adults. */
 function isAddressedToMember({ currentMember, members }: Planning, memberIds: (string | null)[]): boolean {
-  const addressees = members.filter((member) => memberIds.includes(member.id));
+  const addressees = selectMembers(members, memberIds);
   const needsAdult = addressees.length === 0 || addressees.some((member) => member.userId === null);
   return memberIds.includes(currentMember.id) || (needsAdult && isAdult(currentMember));
 }
@@ -45,8 +46,8 @@ function buildBody(
   memberIds: (string | null)[],
   ...details: (string | null)[]
 ): string {
-  const others = members.filter((member) => member.id !== currentMember.id && memberIds.includes(member.id));
-  return [...details, others.map((member) => member.displayName).join(", ")].filter(Boolean).join(" · ");
+  const otherIds = memberIds.filter((id) => id !== currentMember.id);
+  return joinDetails(...details, listMemberNames(members, otherIds).join(", "));
 }
 
 function planReminders(planning: Planning, dayCount: number): Candidate[] {
@@ -82,12 +83,12 @@ function planEvents(planning: Planning, dayCount: number): Candidate[] {
     if (occurrence.reminderMinutes === null || !isAddressedToMember(planning, occurrence.memberIds))
       return [];
     const fireAtMs = getAlertTime(occurrence.start, family.timeZone) - occurrence.reminderMinutes * MINUTE_MS;
-    const timeText = formatTimeSpan(occurrence, getDayAt(fireAtMs, family.timeZone), family);
+    const getTimeText = () => formatTimeSpan(occurrence, getDayAt(fireAtMs, family.timeZone), family);
     return {
       kind: "events",
       fireAtMs,
       title: occurrence.title,
-      getBody: () => buildBody(planning, occurrence.memberIds, timeText, occurrence.location),
+      getBody: () => buildBody(planning, occurrence.memberIds, getTimeText(), occurrence.location),
       link: {
         collectionName: eventCollection.name,
         recordId: occurrence.id,

@@ -1,4 +1,5 @@
-import { addDays, formatCount, formatDay } from "../time";
+import { formatCount } from "../text";
+import { addDays, formatDay } from "../time";
 import { LAST_IN_MONTH, type Frequency, type RecurrenceRule } from "./rule";
 
 const REFERENCE_SUNDAY = "2023-12-31";

@@ -17,6 +17,10 @@ export function toInstant(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
 
+export function floorToMinute(epochMs: number): number {
+  return epochMs - (epochMs % MINUTE_MS);
+}
+
 // toISOString is the slowest step of expanding a series.
 const formatEpochDay = memoize((epochDay: number): Day => toInstant(epochDay * DAY_MS).slice(0, DAY_LENGTH));
 

@@ -1,3 +1,4 @@
+import { formatCount } from "../text";
 import { addDays, countDaysBetween, DAY_MS, getWeekday, HOUR_MS, isDay, MINUTE_MS, type Day } from "./days";
 import { memoize } from "./memoize";
 import { getDayOf, getWallTime } from "./wallClock";
@@ -77,10 +78,6 @@ export function formatRelativeDay(day: Day, today: Day, locale: string): string 
 export function formatDayOrInstant(dayOrInstant: string, today: Day, regional: RegionalSettings): string {
   const dayText = formatRelativeDay(getDayOf(dayOrInstant, regional.timeZone), today, regional.locale);
   return isDay(dayOrInstant) ? dayText : `${dayText} · ${formatTime(dayOrInstant, regional)}`;
-}
-
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
 }
 
 export function formatElapsed(instant: string, nowMs: number): string {

@@ -1,13 +1,9 @@
-import { getDayAt, MINUTE_MS, type Day } from "@wrenhouse/domain";
+import { floorToMinute, getDayAt, type Day } from "@wrenhouse/domain";
 import { useCallback, useSyncExternalStore } from "react";
 import { useDevice } from "./useDevice";
 import { useHousehold } from "./useHousehold";
 
 const CLOCK_POLL_INTERVAL_MS = 5000;
-
-function truncateToMinute(epochMs: number): number {
-  return epochMs - (epochMs % MINUTE_MS);
-}
 
 /** Re-renders only when the value that `select` derives from the time changes. */
 function useClockValue<T extends string | number>(select: (nowMs: number) => T): T {
@@ -28,7 +24,7 @@ function useClockValue<T extends string | number>(select: (nowMs: number) => T):
 
 /** Returns the start of the current minute, in epoch milliseconds. */
 export function useNow(): number {
-  return useClockValue(truncateToMinute);
+  return useClockValue(floorToMinute);
 }
 
 /** Returns the current day in the family's zone. */

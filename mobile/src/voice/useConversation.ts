@@ -2,10 +2,9 @@ import { describeError } from "@wrenhouse/client";
 import { draftCollection, type VoiceResponse } from "@wrenhouse/domain";
 import { useRef, useState } from "react";
 import { useDevice } from "../hooks/useDevice";
+import { DRAFT_REQUEST_TIMEOUT_MS } from "../hooks/useDraftRequest";
 import { useReaderWarmUp } from "../hooks/useReaderWarmUp";
 import { useSyncEngine } from "../hooks/useSyncEngine";
-
-const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface Exchange {
   transcript: string;
@@ -27,7 +26,7 @@ export function useConversation(onUnsent: (transcript: string) => void) {
     if (controllerRef.current) return onUnsent(transcript);
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    const deadlineMs = clock.now() + REQUEST_TIMEOUT_MS;
+    const deadlineMs = clock.now() + DRAFT_REQUEST_TIMEOUT_MS;
     setErrorMessage(undefined);
     setPendingTranscript(transcript);
     try {
@@ -35,7 +34,7 @@ export function useConversation(onUnsent: (transcript: string) => void) {
         method: "POST",
         path: "/ai/voice",
         body: { transcript, conversationId },
-        timeoutMs: REQUEST_TIMEOUT_MS,
+        timeoutMs: DRAFT_REQUEST_TIMEOUT_MS,
         signal,
       });
       setExchanges((earlier) => [...earlier, { transcript, response }]);

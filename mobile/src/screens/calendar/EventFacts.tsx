@@ -2,6 +2,7 @@ import {
   describeRecurrence,
   formatCount,
   parseRrule,
+  selectMembers,
   type Occurrence,
   type RecordSource,
 } from "@wrenhouse/domain";
@@ -11,7 +12,7 @@ import { StyleSheet } from "react-native";
 import { Column, Row } from "../../components/layout";
 import { ListCard } from "../../components/ListCard";
 import { useHousehold } from "../../hooks/useHousehold";
-import { describeReminder } from "./reminderOptions";
+import { describeReminderOffset } from "./reminderOptions";
 
 const SOURCE_TEXTS: Record<RecordSource, string> = {
   app: "in Wrenhouse",
@@ -47,7 +48,7 @@ function describeRepeat(rrule: string | null, locale: string): string | null {
 export function EventFacts({ occurrence }: { occurrence: Occurrence }) {
   const { family, members } = useHousehold();
   const { location, reminderMinutes, allDay, notes, source, sourceName, memberIds, createdBy } = occurrence;
-  const attendees = members.filter((member) => memberIds.includes(member.id));
+  const attendees = selectMembers(members, memberIds);
   const author = members.find((member) => member.id === createdBy);
   const repeatText = describeRepeat(occurrence.rrule, family.locale);
 
@@ -77,7 +78,7 @@ export function EventFacts({ occurrence }: { occurrence: Occurrence }) {
       )}
       {reminderMinutes !== null && (
         <FactRow icon="notifications-outline" label="Reminder">
-          {describeReminder(reminderMinutes, allDay)}
+          {describeReminderOffset(reminderMinutes, allDay)}
         </FactRow>
       )}
       {notes !== "" && (

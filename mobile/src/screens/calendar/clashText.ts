@@ -1,8 +1,8 @@
-import { formatTime, type Clash, type ClashSubject } from "@wrenhouse/domain";
+import { formatTime, listMemberNames, type Clash, type ClashSubject } from "@wrenhouse/domain";
 import type { Household } from "../../hooks/useHousehold";
 
 function joinMemberNames({ memberIds }: Clash, { members }: Household): string {
-  const names = members.filter(({ id }) => memberIds.includes(id)).map((member) => member.displayName);
+  const names = listMemberNames(members, memberIds);
   return [names.slice(0, -1).join(", "), names.at(-1)].filter(Boolean).join(" and ");
 }
 

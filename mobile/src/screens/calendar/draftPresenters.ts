@@ -3,6 +3,7 @@ import {
   eventCollection,
   findSeriesOccurrence,
   formatTimeSpan,
+  joinDetails,
   moveSpanToDay,
   occurrenceSelectionSchema,
   parseRrule,
@@ -19,16 +20,12 @@ export const calendarDraftPresenters: DraftPresenters = {
 
     summarize(fields, { today, family }) {
       const rule = fields.scope === "this" ? null : parseRrule(fields.rrule);
-      const details = [
+      const detail = joinDetails(
         formatTimeSpan(fields, today, family),
         rule && describeRecurrence(rule, family.locale),
         fields.location,
-      ];
-      return {
-        title: fields.title,
-        detail: details.filter(Boolean).join(" · "),
-        memberIds: fields.memberIds,
-      };
+      );
+      return { title: fields.title, detail, memberIds: fields.memberIds };
     },
 
     resolveTarget(target, draft, { views, family }) {

@@ -8,7 +8,7 @@ const WEEK_MINUTES = 7 * DAY_MINUTES;
 const TIMED_OFFSETS = [0, 10, 30, HOUR_MINUTES, DAY_MINUTES];
 const ALL_DAY_OFFSETS = [0, DAY_MINUTES, WEEK_MINUTES];
 
-export function describeReminder(minutes: number, allDay: boolean): string {
+export function describeReminderOffset(minutes: number, allDay: boolean): string {
   if (minutes === 0) return allDay ? "On the day" : "At the start";
   if (minutes % WEEK_MINUTES === 0) return `${formatCount(minutes / WEEK_MINUTES, "week")} before`;
   if (minutes % DAY_MINUTES === 0) return `${formatCount(minutes / DAY_MINUTES, "day")} before`;
@@ -23,6 +23,6 @@ export function listReminderOptions(currentMinutes: number | null, allDay: boole
     { value: null, label: "None" },
     ...[...offsets]
       .sort((left, right) => left - right)
-      .map((value) => ({ value, label: describeReminder(value, allDay) })),
+      .map((value) => ({ value, label: describeReminderOffset(value, allDay) })),
   ];
 }

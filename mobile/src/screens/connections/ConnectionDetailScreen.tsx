@@ -1,5 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { connectionCollection, isConnectionOwner, type CalendarConnection } from "@wrenhouse/domain";
+import {
+  connectionCollection,
+  isConnectionOwner,
+  listMemberNames,
+  type CalendarConnection,
+} from "@wrenhouse/domain";
 import { Button } from "../../components/Button";
 import { IconTile } from "../../components/IconTile";
 import { ListCard, ListRow } from "../../components/ListCard";
@@ -18,9 +23,7 @@ export function ConnectionDetail({ connection }: { connection: CalendarConnectio
   const { currentMember, members } = useHousehold();
   const deleteWithUndo = useDeleteWithUndo();
   const { id, displayName, provider, memberIds, detail } = connection;
-  const memberNames = members
-    .filter((member) => memberIds.includes(member.id))
-    .map((member) => member.displayName);
+  const memberNames = listMemberNames(members, memberIds);
 
   async function removeConnection() {
     navigation.goBack();

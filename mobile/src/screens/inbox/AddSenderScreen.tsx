@@ -1,6 +1,7 @@
 import { codeRequestSchema, codeVerificationSchema, SIGN_IN_CODE_LENGTH } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
 import { useState } from "react";
+import { EmailField } from "../../components/form/EmailField";
 import { FormError } from "../../components/form/FormError";
 import { FormScreen } from "../../components/form/FormScreen";
 import { TextField } from "../../components/form/TextField";
@@ -58,16 +59,11 @@ export function AddSenderScreen({ route }: ScreenProps<"AddInboxSender">) {
   if (emailedAddress) return <SenderCodeForm email={emailedAddress} />;
   return (
     <Screen title="Add an address" footer={<OnlineButton label="Email me a code" onPress={submit} />}>
-      <TextField
+      <EmailField
         control={control}
         name="email"
         label="Email address"
         hint="Another address of yours, such as work. We'll email a code to check that it's you."
-        placeholder="name@example.com"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         onSubmitEditing={() => void submit()}
       />
       <FormError control={control} />

@@ -1,4 +1,13 @@
-import { addDays, formatDay, getWeekStart, listDays, MEALS, WEEK_DAY_COUNT } from "@wrenhouse/domain";
+import {
+  addDays,
+  countMonthsBetween,
+  formatDay,
+  getDayOfMonth,
+  getWeekStart,
+  listDays,
+  MEALS,
+  WEEK_DAY_COUNT,
+} from "@wrenhouse/domain";
 import type { Day, SlotKey } from "@wrenhouse/domain";
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, Text } from "@wrenhouse/ui";
 import { StyleSheet, View } from "react-native";
@@ -15,14 +24,12 @@ interface WeekProps {
   onChangeWeek: (weekStart: Day) => void;
 }
 
-const getDayOfMonth = (day: Day) => String(new Date(day).getUTCDate());
-
 /** Returns "March 7 – 13" or "7 – 13 March". Hermes has no Intl formatRange. */
 function formatWeekRange(weekStart: Day, locale: string): string {
   const lastDay = addDays(weekStart, WEEK_DAY_COUNT - 1);
   const firstText = formatDay(weekStart, locale, "monthAndDay");
-  return new Date(weekStart).getUTCMonth() === new Date(lastDay).getUTCMonth()
-    ? firstText.replace(getDayOfMonth(weekStart), (day) => `${day} – ${getDayOfMonth(lastDay)}`)
+  return countMonthsBetween(weekStart, lastDay) === 0
+    ? firstText.replace(String(getDayOfMonth(weekStart)), (day) => `${day} – ${getDayOfMonth(lastDay)}`)
     : `${firstText} – ${formatDay(lastDay, locale, "monthAndDay")}`;
 }
 

@@ -1,3 +1,4 @@
+import { joinDetails } from "@wrenhouse/domain";
 import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
 import { NoteForm, type NoteFields } from "./NoteForm";
 
@@ -5,7 +6,7 @@ export const noteDraftPresenters: DraftPresenters = {
   memory: defineDraftPresenter<NoteFields>({
     noun: "note",
     icon: "bookmark",
-    summarize: ({ text, tags }) => ({ title: text, detail: ["Memory note", ...tags].join(" · ") }),
+    summarize: ({ text, tags }) => ({ title: text, detail: joinDetails("Memory note", ...tags) }),
     Form: NoteForm,
   }),
 };

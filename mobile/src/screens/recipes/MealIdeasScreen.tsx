@@ -6,12 +6,12 @@ import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
+import { useDraftRequest } from "../../hooks/useDraftRequest";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
 import { AiAllowancePill } from "../plans/AiAllowancePill";
 import { IdeaProgress } from "./IdeaProgress";
 import { IdeaResults } from "./IdeaResults";
 import { UndecidedIdeas } from "./UndecidedIdeas";
-import { useDraftRequest } from "./useDraftRequest";
 
 const DIETARY_NOTES_KEY = "dietaryNotes";
 const BLANK_REQUEST: IdeaRequest = { dietaryNotes: "", pantry: "", excludedTitles: [] };

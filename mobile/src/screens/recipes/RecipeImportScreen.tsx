@@ -7,9 +7,9 @@ import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
+import { useDraftRequest } from "../../hooks/useDraftRequest";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 import { RecipeDraft } from "./RecipeDraft";
-import { useDraftRequest } from "./useDraftRequest";
 
 export function RecipeImportScreen({ navigation }: ScreenProps<"RecipeImport">) {
   const requestImport = useDraftRequest("/recipes/import");

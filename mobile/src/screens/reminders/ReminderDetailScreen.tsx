@@ -4,6 +4,7 @@ import {
   HOUR_MS,
   isAdult,
   isReminderForToday,
+  listMemberNames,
   MINUTE_MS,
   reminderCollection,
   type ScheduledReminder,
@@ -63,9 +64,7 @@ export function ReminderDetailScreen({ navigation, route }: ScreenProps<"Reminde
 
   const canEdit = isAdult(currentMember);
   const isCurrent = isReminderForToday(reminder, today, family.timeZone);
-  const memberNames = members
-    .filter(({ id }) => reminder.memberIds.includes(id))
-    .map((member) => member.displayName);
+  const memberNames = listMemberNames(members, reminder.memberIds);
   const headerActions = canEdit && (
     <>
       <IconButton

@@ -1,4 +1,4 @@
-import { describeRecurrence, formatDayOrInstant, getRepeatRule } from "@wrenhouse/domain";
+import { describeRecurrence, formatDayOrInstant, getRepeatRule, joinDetails } from "@wrenhouse/domain";
 import type { Day, RegionalSettings, ReminderSchedule } from "@wrenhouse/domain";
 
 /** Returns, for example, "Tomorrow · 7:00 PM · Weekly". */
@@ -11,11 +11,9 @@ export function describeReminder(
   if (dueAt === null) return "No date";
   const rule = getRepeatRule(reminder);
   const isSnoozed = dueAt === reminder.snoozedUntil;
-  return [
+  return joinDetails(
     isSnoozed && "Snoozed",
     formatDayOrInstant(dueAt, today, regional),
     rule && describeRecurrence(rule, regional.locale),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { DAY_MS, formatCount, isAdult, redemptionCollection } from "@wrenhouse/domain";
+import { DAY_MS, formatCount, isAdult, joinDetails, redemptionCollection } from "@wrenhouse/domain";
 import type { Member, Redemption, Reward } from "@wrenhouse/domain";
 import { createThemedStyles, Pill, RADIUS, SPACING, Text, useTheme } from "@wrenhouse/ui";
 import { View } from "react-native";
@@ -9,7 +9,6 @@ import { Touchable } from "../../components/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow } from "../../hooks/useNow";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
-import { joinDetails } from "../tasks/describeTask";
 
 const DECLINE_NOTICE_DURATION_MS = 2 * DAY_MS;
 

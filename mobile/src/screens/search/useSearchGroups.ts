@@ -1,14 +1,15 @@
 import {
   addDays,
   compareByCreation,
+  compareStrings,
   createDayRange,
   eventCollection,
   formatCount,
   formatTimeSpan,
-  getSeriesId,
   getDayStart,
-  compareStrings,
+  getSeriesId,
   isTaskOutstanding,
+  joinDetails,
   listOccurrences,
   noteCollection,
   omitPastInstances,
@@ -23,7 +24,7 @@ import { useToday } from "../../hooks/useNow";
 import { useRecords } from "../../hooks/useRecords";
 import { useScheduledReminders } from "../../hooks/useReminders";
 import { describeReminder } from "../reminders/describeReminder";
-import { describeTaskState, joinDetails } from "../tasks/describeTask";
+import { describeTaskState } from "../tasks/describeTask";
 import { searchEvents, searchNotes, searchRecipes, searchReminders, searchTasks } from "./recordSearches";
 
 export const MAX_HITS_PER_GROUP = 10;
@@ -127,7 +128,7 @@ export function useSearchGroups(query: string): SearchGroup[] {
       hits: takeHits(searchNotes(notes, query), ({ id, text, tags }) => ({
         id,
         title: text,
-        detail: tags.join(" · "),
+        detail: joinDetails(...tags),
       })),
     },
     {

@@ -3,6 +3,7 @@ import {
   formatDay,
   formatShoppingItem,
   isAdult,
+  joinDetails,
   recipeCollection,
   type Day,
   type MergedItem,
@@ -14,7 +15,6 @@ import { Checkbox } from "../../components/Checkbox";
 import { Touchable } from "../../components/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecords } from "../../hooks/useRecords";
-import { joinDetails } from "../tasks/describeTask";
 import { useShoppingActions } from "./useShoppingActions";
 
 interface Props {

@@ -4,6 +4,7 @@ import {
   formatDayOrInstant,
   formatElapsed,
   getDayOf,
+  joinDetails,
   memberCollection,
   rewardCollection,
   sumPoints,
@@ -19,7 +20,6 @@ import { useHousehold } from "../../hooks/useHousehold";
 import { useNow, useToday } from "../../hooks/useNow";
 import { usePointEntries } from "../../hooks/usePointEntries";
 import { useRecord } from "../../hooks/useRecords";
-import { joinDetails } from "./describeTask";
 import { PointsPill } from "./PointsPill";
 import { TaskDecisionButtons } from "./TaskDecisionButtons";
 

@@ -7,6 +7,7 @@ import {
   getRepeatRule,
   isAdult,
   isDay,
+  joinDetails,
 } from "@wrenhouse/domain";
 import type { Day, Family, Member, Task, TaskFields } from "@wrenhouse/domain";
 import type { Household } from "../../hooks/useHousehold";
@@ -18,10 +19,6 @@ interface DescriptionContext extends Household {
   /** Set when a heading already says "Today" or "Tomorrow". */
   hidesDay?: boolean;
   hidesCadence?: boolean;
-}
-
-export function joinDetails(...details: (string | false | undefined)[]): string {
-  return details.filter(Boolean).join(" · ");
 }
 
 function listNames(memberIds: readonly string[], members: readonly Member[]): string[] {

@@ -1,6 +1,6 @@
-import { formatCount, formatDayOrInstant, type TaskFields } from "@wrenhouse/domain";
+import { formatCount, formatDayOrInstant, joinDetails, type TaskFields } from "@wrenhouse/domain";
 import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
-import { describeTaskRepeat, joinDetails } from "./describeTask";
+import { describeTaskRepeat } from "./describeTask";
 import { TaskForm } from "./TaskForm";
 
 export const taskDraftPresenters: DraftPresenters = {

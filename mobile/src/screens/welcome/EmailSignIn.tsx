@@ -1,8 +1,8 @@
 import { codeRequestSchema, type PendingLink } from "@wrenhouse/domain";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../components/Button";
+import { EmailField } from "../../components/form/EmailField";
 import { FormError } from "../../components/form/FormError";
-import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { useEmailSignIn } from "../../hooks/useEmailSignIn";
 import { CodeStep } from "./CodeStep";
@@ -39,16 +39,11 @@ export function EmailSignIn({ title, message, emailHint, pendingLink, children }
   }
   return (
     <OnboardingLayout title={title} message={message}>
-      <TextField
+      <EmailField
         control={control}
         name="email"
         label="Email address"
         hint={emailHint}
-        placeholder="name@example.com"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         onSubmitEditing={() => void submit()}
       />
       <FormError control={control} />

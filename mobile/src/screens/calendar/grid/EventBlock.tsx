@@ -1,4 +1,4 @@
-import { formatCount, formatTimeRange, type Occurrence } from "@wrenhouse/domain";
+import { formatCount, formatTimeRange, joinDetails, selectMembers, type Occurrence } from "@wrenhouse/domain";
 import {
   AvatarGroup,
   createThemedStyles,
@@ -64,11 +64,11 @@ function WideTile({ occurrence, height, isCompact }: TileProps) {
           </GridText>
         </Column>
         {sourceName !== null && !hasThirdLine && <Icon name="link" size={14} color="text" />}
-        {!isCompact && <AvatarGroup members={members.filter(({ id }) => memberIds.includes(id))} size={18} />}
+        {!isCompact && <AvatarGroup members={selectMembers(members, memberIds)} size={18} />}
       </Row>
       {height >= MIN_HEIGHT_FOR_DETAILS && (
         <GridText numberOfLines={1} style={styles.details}>
-          {[formatTimeRange(occurrence, family), location].filter(Boolean).join(" · ")}
+          {joinDetails(formatTimeRange(occurrence, family), location)}
         </GridText>
       )}
       {sourceName !== null && hasThirdLine && (

@@ -1,5 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatDay, formatTimeRange, getSpanDays, memoize, type Occurrence } from "@wrenhouse/domain";
+import {
+  formatDay,
+  formatTimeRange,
+  getSpanDays,
+  listMemberNames,
+  memoize,
+  type Occurrence,
+} from "@wrenhouse/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Touchable } from "../../../components/Touchable";
@@ -15,7 +22,7 @@ function describeOccurrence(occurrence: Occurrence, { family, members }: Househo
     occurrence.title,
     formatDay(getSpanDays(occurrence, family.timeZone).firstDay, family.locale, "long"),
     formatTimeRange(occurrence, family),
-    ...members.filter(({ id }) => occurrence.memberIds.includes(id)).map((member) => member.displayName),
+    ...listMemberNames(members, occurrence.memberIds),
     occurrence.sourceName && `from ${occurrence.sourceName}`,
   ]
     .filter(Boolean)

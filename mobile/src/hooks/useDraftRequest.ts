@@ -1,7 +1,7 @@
 import { draftCollection, type Draft } from "@wrenhouse/domain";
-import { useSyncEngine } from "../../hooks/useSyncEngine";
+import { useSyncEngine } from "./useSyncEngine";
 
-const DRAFT_REQUEST_TIMEOUT_MS = 30_000;
+export const DRAFT_REQUEST_TIMEOUT_MS = 30_000;
 
 /** Returns a function that posts a request for drafts, and resolves once they are in the cache. */
 export function useDraftRequest<Response extends { drafts: Draft[] }>(path: string) {
