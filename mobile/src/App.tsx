@@ -9,6 +9,7 @@ import { ToastHost } from "./components/toasts";
 import type { Device } from "./device";
 import { DeviceContext } from "./hooks/useDevice";
 import { SessionRouter } from "./navigation/SessionRouter";
+import { useReportAppMounted } from "./notifications/mountedApp";
 import { InstanceGate } from "./screens/welcome/InstanceGate";
 
 interface Props {
@@ -39,6 +40,7 @@ function ThemedApp({ device, welcomeFooter }: Props) {
 }
 
 export function App(props: Props) {
+  useReportAppMounted();
   return (
     <ThemeProvider>
       <ThemedApp {...props} />

@@ -95,3 +95,14 @@ export function listOccurrences(
     .filter(isInRange);
   return mergeExternalCopies(sortOccurrences([...storedOccurrences, ...expandedOccurrences], timeZone));
 }
+
+/** An event that names nobody is the whole family's, so every filter keeps it. */
+export function filterOccurrencesByMembers(
+  occurrences: Occurrence[],
+  selectedIds: readonly string[],
+): Occurrence[] {
+  if (selectedIds.length === 0) return occurrences;
+  return occurrences.filter(
+    ({ memberIds }) => memberIds.length === 0 || memberIds.some((id) => selectedIds.includes(id)),
+  );
+}

@@ -1,1 +1,2 @@
+export * from "./searchOccurrences";
 export * from "./textMatcher";

@@ -4,14 +4,12 @@ import { useCallback, useEffect, useMemo, useState, type ReactNode } from "react
 import { SplashView } from "../components/SplashView";
 import { useDevice } from "../hooks/useDevice";
 import { SessionContext } from "../hooks/useSession";
-import { useReportAppMounted } from "../notifications/mountedApp";
 import { buildSession, readStoredSession, writeStoredSession, type StoredSession } from "./storedSession";
 
 export function SessionProvider({ children }: { children: ReactNode }) {
   const { secretStorage, transport, clock } = useDevice();
   const [session, setSession] = useState<StoredSession | null>();
   const [hasReadFailed, setHasReadFailed] = useState(false);
-  useReportAppMounted();
 
   // A failed keychain read is not a sign-out, so it offers a retry instead of Welcome.
   const loadSession = useCallback(

@@ -5,6 +5,7 @@ import {
   inboxSenderCollection,
   type EmailText,
 } from "@wrenhouse/domain";
+import { useRecords } from "./useRecords";
 import { useIsOnline, useSyncEngine } from "./useSyncEngine";
 
 /** An email's text is not synced, so it is fetched when it is shown. */
@@ -16,6 +17,13 @@ export function useEmailText(emailId: string) {
     enabled: useIsOnline(),
     staleTime: Infinity,
   });
+}
+
+/** The sender of a forward gets no reply, and would otherwise assume that its dates are taken care of. */
+export function useUnreadEmailCount(): number {
+  return useRecords(inboundEmailCollection).filter(
+    ({ status, reason }) => status === "failed" || reason === "plan_limit",
+  ).length;
 }
 
 /** Each action needs the server, and resolves once its result is in the cache. */

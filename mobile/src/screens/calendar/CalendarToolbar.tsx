@@ -1,10 +1,10 @@
 import { SPACING, useIsWideWindow } from "@wrenhouse/ui";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { HomeTimeNotice } from "../../components/HomeTimeNotice";
 import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/layout";
 import { SegmentedControl, type Option } from "../../components/SegmentedControl";
-import { HomeTimeNotice } from "../today/HomeTimeNotice";
 import type { CalendarView } from "./layout/period";
 import { MemberFilter } from "./MemberFilter";
 

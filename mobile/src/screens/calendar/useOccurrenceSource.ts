@@ -1,5 +1,6 @@
 import {
   eventCollection,
+  filterOccurrencesByMembers,
   listSchedule,
   memoize,
   type Day,
@@ -13,21 +14,13 @@ import { useRecords } from "../../hooks/useRecords";
 /** Lists, in order, the occurrences and birthdays that touch `range`. */
 export type OccurrenceSource = (range: DayRange) => Occurrence[];
 
-/** An event that names nobody is the whole family's, so every filter keeps it. */
-function filterByMembers(occurrences: Occurrence[], selectedIds: readonly string[]): Occurrence[] {
-  if (selectedIds.length === 0) return occurrences;
-  return occurrences.filter(
-    ({ memberIds }) => memberIds.length === 0 || memberIds.some((id) => selectedIds.includes(id)),
-  );
-}
-
 /** The source, and its result for each range, keep their identity until an event, a member or `memberIds` changes. */
 export function useOccurrenceSource(memberIds: readonly string[]): OccurrenceSource {
   const events = useRecords(eventCollection);
   const { family, members } = useHousehold();
   return useMemo(() => {
     const listBetween = memoize((from: Day, to: Day) =>
-      filterByMembers(listSchedule(events, members, { from, to }, family.timeZone), memberIds),
+      filterOccurrencesByMembers(listSchedule(events, members, { from, to }, family.timeZone), memberIds),
     );
     return ({ from, to }) => listBetween(from, to);
   }, [events, members, family.timeZone, memberIds]);

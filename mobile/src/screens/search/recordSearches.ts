@@ -1,11 +1,6 @@
 import { createRecordSearch } from "@wrenhouse/domain";
-import type { CalendarEvent, MemoryNote, Recipe, ScheduledReminder, Task } from "@wrenhouse/domain";
+import type { MemoryNote, Recipe, ScheduledReminder, Task } from "@wrenhouse/domain";
 
-export const searchEvents = createRecordSearch((event: CalendarEvent) => [
-  event.title,
-  event.location,
-  event.notes,
-]);
 export const searchTasks = createRecordSearch((task: Task) => [task.title]);
 export const searchReminders = createRecordSearch((reminder: ScheduledReminder) => [reminder.title]);
 export const searchNotes = createRecordSearch((note: MemoryNote) => [note.text, ...note.tags]);

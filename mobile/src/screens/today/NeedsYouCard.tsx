@@ -4,7 +4,7 @@ import { IconTile } from "../../components/IconTile";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { usePendingApprovals } from "../../hooks/useApprovals";
 import { useDraftsToDecide } from "../../hooks/useDrafts";
-import { useUnreadEmailCount } from "../inbox/UnreadEmailNotice";
+import { useUnreadEmailCount } from "../../hooks/useInbox";
 
 export function NeedsYouCard() {
   const navigation = useNavigation();

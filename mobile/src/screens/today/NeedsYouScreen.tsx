@@ -5,7 +5,8 @@ import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { usePendingApprovals } from "../../hooks/useApprovals";
 import { useDraftsToDecide } from "../../hooks/useDrafts";
-import { UnreadEmailNotice, useUnreadEmailCount } from "../inbox/UnreadEmailNotice";
+import { useUnreadEmailCount } from "../../hooks/useInbox";
+import { UnreadEmailNotice } from "../inbox/UnreadEmailNotice";
 import { ApprovalQueue } from "../tasks/ApprovalQueue";
 import { DraftBatch, groupIntoBatches } from "./DraftBatch";
 

@@ -1,17 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatDay, isAdult } from "@wrenhouse/domain";
+import { HomeTimeNotice } from "../../components/HomeTimeNotice";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { QueuedPhotosCard } from "../capture/QueuedPhotosCard";
-import { ChildTodayScreen } from "../child/ChildTodayScreen";
 import { ReconnectNotices } from "../connections/ReconnectNotices";
-import { DinnerSection } from "../meals/DinnerSection";
 import { AiConsentNotice } from "../model/AiConsentNotice";
 import { CaptureButtons } from "./CaptureButtons";
-import { ChildReminders } from "./ChildReminders";
-import { HomeTimeNotice } from "./HomeTimeNotice";
+import { ChildTodayScreen } from "./ChildTodayScreen";
 import { NeedsYouCard } from "./NeedsYouCard";
 import { ProfileButton } from "./ProfileButton";
 import { TodayAgenda } from "./TodayAgenda";
@@ -21,15 +19,7 @@ export function TodayScreen() {
   const { family, currentMember } = useHousehold();
   const today = useToday();
 
-  if (!isAdult(currentMember)) {
-    return (
-      <ChildTodayScreen floatingButtons={<CaptureButtons />}>
-        <QueuedPhotosCard />
-        <ChildReminders />
-        <DinnerSection />
-      </ChildTodayScreen>
-    );
-  }
+  if (!isAdult(currentMember)) return <ChildTodayScreen />;
   const headerActions = (
     <>
       <IconButton

@@ -14,8 +14,8 @@ import { FormScreen, type RecordFormProps } from "../../../components/form/FormS
 import { TextField } from "../../../components/form/TextField";
 import { useMemberOptions } from "../../../components/form/useMemberOptions";
 import { useSchemaForm } from "../../../components/form/useSchemaForm";
+import { HomeTimeNotice } from "../../../components/HomeTimeNotice";
 import { useHousehold } from "../../../hooks/useHousehold";
-import { HomeTimeNotice } from "../../today/HomeTimeNotice";
 import { ClashNotices } from "../ClashNotices";
 import { listReminderOptions } from "../reminderOptions";
 import { EventTimeFields } from "./EventTimeFields";

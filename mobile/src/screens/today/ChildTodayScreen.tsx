@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { createDayRange, formatDay } from "@wrenhouse/domain";
-import type { ReactNode } from "react";
+import { createDayRange, filterOccurrencesByMembers, formatDay } from "@wrenhouse/domain";
 import { Button } from "../../components/Button";
 import { Pane, Panes } from "../../components/Panes";
 import { Screen } from "../../components/Screen";
@@ -10,11 +9,15 @@ import { useToday } from "../../hooks/useNow";
 import { useRewards } from "../../hooks/useRewards";
 import { OccurrenceList } from "../calendar/OccurrenceList";
 import { useOccurrences } from "../calendar/useOccurrences";
+import { QueuedPhotosCard } from "../capture/QueuedPhotosCard";
+import { ChildTasksSection } from "../child/ChildTasksSection";
+import { DinnerSection } from "../meals/DinnerSection";
 import { PointsBanner } from "../rewards/PointsBanner";
 import { RewardList } from "../rewards/RewardList";
-import { NeedsYouCard } from "../today/NeedsYouCard";
-import { ProfileButton } from "../today/ProfileButton";
-import { ChildTasksSection } from "./ChildTasksSection";
+import { CaptureButtons } from "./CaptureButtons";
+import { ChildReminders } from "./ChildReminders";
+import { NeedsYouCard } from "./NeedsYouCard";
+import { ProfileButton } from "./ProfileButton";
 
 const PREVIEWED_REWARD_COUNT = 3;
 
@@ -40,9 +43,7 @@ function RewardsPreview() {
 function OwnSchedule() {
   const { currentMember } = useHousehold();
   const today = useToday();
-  const occurrences = useOccurrences(createDayRange(today)).filter(
-    ({ memberIds }) => memberIds.length === 0 || memberIds.includes(currentMember.id),
-  );
+  const occurrences = filterOccurrencesByMembers(useOccurrences(createDayRange(today)), [currentMember.id]);
   if (occurrences.length === 0) return null;
   return (
     <Section title="My day">
@@ -51,13 +52,7 @@ function OwnSchedule() {
   );
 }
 
-interface Props {
-  floatingButtons?: ReactNode;
-  /** Sections that the adults' Today has too. They follow the child's own. */
-  children?: ReactNode;
-}
-
-export function ChildTodayScreen({ floatingButtons, children }: Props) {
+export function ChildTodayScreen() {
   const navigation = useNavigation();
   const { family, currentMember } = useHousehold();
   return (
@@ -66,7 +61,7 @@ export function ChildTodayScreen({ floatingButtons, children }: Props) {
       overline={formatDay(useToday(), family.locale, "long")}
       isTab
       headerActions={<ProfileButton />}
-      floatingButtons={floatingButtons}
+      floatingButtons={<CaptureButtons />}
     >
       <Panes>
         <Pane>
@@ -80,7 +75,9 @@ export function ChildTodayScreen({ floatingButtons, children }: Props) {
         <Pane>
           <RewardsPreview />
           <OwnSchedule />
-          {children}
+          <QueuedPhotosCard />
+          <ChildReminders />
+          <DinnerSection />
         </Pane>
       </Panes>
     </Screen>

@@ -1,8 +1,8 @@
 import { formatTime, getWallTime, toInstant } from "@wrenhouse/domain";
-import { Notice } from "../../components/Notice";
-import { useDevice } from "../../hooks/useDevice";
-import { useHousehold } from "../../hooks/useHousehold";
-import { useNow } from "../../hooks/useNow";
+import { useDevice } from "../hooks/useDevice";
+import { useHousehold } from "../hooks/useHousehold";
+import { useNow } from "../hooks/useNow";
+import { Notice } from "./Notice";
 
 /** Shown only while the phone's clock differs from the clock at home. */
 export function HomeTimeNotice() {
