@@ -6,7 +6,6 @@ import { shoppingItemCollection } from "./shopping/shoppingItem";
 export * from "./ingredients/formatAmount";
 export * from "./ingredients/parseIngredient";
 export { foodNameSchema } from "./ingredients/schemas";
-export { findUnit } from "./ingredients/units";
 export * from "./limits";
 export * from "./matchRecipes";
 export * from "./mealSlot";

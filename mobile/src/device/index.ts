@@ -9,12 +9,12 @@ import { Platform, TextInput, type TextInputProps } from "react-native";
 import { v4 as formatRandomUuid } from "uuid";
 import type { Billing } from "./billing";
 import { createCaptureAdapters } from "./capture";
-import { createChoreAdapters } from "./chores";
 import { BrowserDateTimeInput } from "./dateTimeInput/BrowserDateTimeInput";
 import { NativeDateTimeInput } from "./dateTimeInput/NativeDateTimeInput";
 import { createBrowserDialogs } from "./dialogs/browserDialogs";
 import { nativeDialogs } from "./dialogs/dialogs";
 import { createDownloadAdapters } from "./downloads";
+import { createHaptics } from "./haptics";
 import { browserInstanceLock, nativeInstanceLock } from "./instanceLock";
 import { createLifecycle } from "./lifecycle";
 import { createBrowserNotifications } from "./notifications/browserNotifications";
@@ -24,7 +24,8 @@ import { createSignInAdapters } from "./signIn";
 import { createBrowserStorage } from "./storage/browserStorage";
 import { nativeStorage } from "./storage/nativeStorage";
 import { createTextSharing } from "./textSharing";
-import { createVoiceAdapters } from "./voice";
+import { createSpeechRecognizer } from "./voice/speechRecognizer";
+import { speechSynthesizer } from "./voice/speechSynthesizer";
 
 /** Creates the real adapters for this platform. The dev entry and the tests spread their stand-ins over them. */
 export function createDevice(serverUrl: string) {
@@ -50,8 +51,9 @@ export function createDevice(serverUrl: string) {
     textSharing: createTextSharing(isBrowser),
     DateTimeInput: isBrowser ? BrowserDateTimeInput : NativeDateTimeInput,
     SheetTextInput,
-    ...createVoiceAdapters(isBrowser),
-    ...createChoreAdapters(isBrowser),
+    speechRecognizer: createSpeechRecognizer(isBrowser),
+    speechSynthesizer,
+    haptics: createHaptics(isBrowser),
     ...createSignInAdapters(isBrowser),
     ...createCaptureAdapters(isBrowser),
     ...createDownloadAdapters(isBrowser),

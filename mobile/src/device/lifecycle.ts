@@ -3,7 +3,7 @@ import { AppState, BackHandler, type AppStateStatus } from "react-native";
 
 type Subscribe = (listener: () => void) => () => void;
 
-export interface Lifecycle {
+interface Lifecycle {
   /** Fires when the app comes to the foreground or the network changes: the moments to try the server again. */
   onResume: Subscribe;
   /** Fires when the app goes to the background, where a phone pauses its timers. */

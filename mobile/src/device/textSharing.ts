@@ -1,7 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import { Share } from "react-native";
 
-export interface TextSharing {
+interface TextSharing {
   copyText: (text: string) => Promise<void>;
   /** Absent in browsers that have no share sheet. */
   shareText?: (text: string) => Promise<void>;

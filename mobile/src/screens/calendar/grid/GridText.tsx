@@ -3,10 +3,10 @@ import type { ComponentProps } from "react";
 import { StyleSheet, type StyleProp, type TextStyle } from "react-native";
 
 /** Grid cells have fixed sizes. The lists and the details follow the system's text size in full. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_GRID_FONT_SCALE = 1.2;
 
 export function GridText(textProps: ComponentProps<typeof Text>) {
-  return <Text variant="grid" maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps} />;
+  return <Text variant="grid" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} {...textProps} />;
 }
 
 /** Shows the words or letters that fit on one line. An ellipsis would take most of a narrow cell. */

@@ -1,7 +1,7 @@
 import { getWallClock, type Day, type Occurrence } from "@wrenhouse/domain";
 import { assignLanes } from "./bars";
 
-export const DAY_MINUTES = 24 * 60;
+const DAY_MINUTES = 24 * 60;
 /** A shorter occurrence is drawn at this length, so that its title fits. */
 const MIN_BLOCK_MINUTES = 30;
 

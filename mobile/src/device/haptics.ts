@@ -14,6 +14,6 @@ const haptics: Haptics = {
 const silentHaptics: Haptics = { playTick: () => undefined, playSuccess: () => undefined };
 
 /** A browser can only run the vibration motor, which feels like an alert rather than a tap. */
-export function createChoreAdapters(isBrowser: boolean) {
-  return { haptics: isBrowser ? silentHaptics : haptics };
+export function createHaptics(isBrowser: boolean): Haptics {
+  return isBrowser ? silentHaptics : haptics;
 }
