@@ -29,7 +29,11 @@ export default defineConfig(
   forbidImports(["backend/src/services/**/*.ts"], ["**/routes/**", "**/middleware/**", "**/features/**"]),
   forbidImports(["backend/src/{models,adapters}/**/*.ts"], ["**/routes/**", "**/services/**"]),
   forbidImports(["backend/src/reading/**/*.ts"], ["**/routes/**", "**/services/**", "**/models/**"]),
-  forbidImports(["mobile/src/{offline,device,hooks}/**/*.{ts,tsx}"], ["**/screens/**"]),
+  forbidImports(
+    ["mobile/src/{auth,components,device,hooks,notifications,uploads,voice}/**/*.{ts,tsx}"],
+    ["**/screens/**"],
+  ),
+  forbidImports(["mobile/src/offline/*.ts"], ["../*"]),
   {
     // What Chromium and Node have and a phone lacks. Browser adapters live in device/ and platform/.
     files: ["{mobile,dashboard,ui,client,domain}/src/**/*.{ts,tsx}"],
@@ -54,6 +58,11 @@ export default defineConfig(
         {
           selector: "JSXOpeningElement[name.name='Switch'] > JSXAttribute[name.name='aria-label']",
           message: "On a phone, Switch ignores aria-label. Use accessibilityLabel.",
+        },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+          message: "On a phone, text must be inside a Text.",
         },
       ],
     },

@@ -94,7 +94,6 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDet
           )}
         </Pane>
         <Pane>
-          {" "}
           {steps.length > 0 && (
             <Section title="Steps">
               <Card>
