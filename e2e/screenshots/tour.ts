@@ -40,13 +40,6 @@ async function openWithLargeText(page, server, client) {
   }, LARGE_TEXT_SCALE);
 }
 
-async function openSetup(page, server, client) {
-  const { user } = await client.get("/me");
-  const session = JSON.stringify({ token: client.token, email: user.email, membership: null });
-  await page.addInitScript((json) => localStorage.setItem("wrenhouse.session", json), session);
-  await openApp(page, server);
-}
-
 /** The free plan allows one wall screen, and each viewport pairs its own. */
 async function openOnlyWall(page, server, client) {
   for (const { id } of await client.list("/dashboards")) await client.delete(`/dashboards/${id}`);
@@ -57,7 +50,7 @@ const openWelcome = (page, server) => openApp(page, server);
 
 const TOURS = {
   welcome: { account: "newUser", open: openWelcome, stops: stops.WELCOME_STOPS },
-  setup: { account: "newUser", open: openSetup, stops: stops.SETUP_STOPS },
+  setup: { account: "newUser", open: openApp, stops: stops.SETUP_STOPS },
   empty: { account: "emptyParent", stops: stops.EMPTY_STOPS },
   crowded: { account: "crowdedParent", stops: stops.CROWDED_STOPS },
   adult: { account: "crowdedAdult", stops: stops.ADULT_STOPS },

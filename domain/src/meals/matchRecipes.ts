@@ -33,7 +33,7 @@ export function findRecipesForDish<R extends { title: string }>(
 }
 
 const searchTitles = createRecordSearch<Recipe>(({ title }) => [title]);
-const searchContents = createRecordSearch<Recipe>(({ title, ingredients }) => [
+export const searchRecipes = createRecordSearch<Recipe>(({ title, ingredients }) => [
   title,
   ...ingredients.map(({ name }) => name),
 ]);
@@ -43,5 +43,5 @@ export function filterRecipes(recipes: readonly Recipe[], query: string): Recipe
   const sortedRecipes = [...recipes].sort((left, right) =>
     compareStrings(left.title.toLowerCase(), right.title.toLowerCase()),
   );
-  return [...new Set([...searchTitles(sortedRecipes, query), ...searchContents(sortedRecipes, query)])];
+  return [...new Set([...searchTitles(sortedRecipes, query), ...searchRecipes(sortedRecipes, query)])];
 }

@@ -3,7 +3,7 @@ import { createContext, useContext, type ReactNode } from "react";
 import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
 import { DARK_PALETTE, LIGHT_PALETTE, WIDE_WINDOW_MIN_WIDTH, type Palette } from "./tokens";
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Palette;
   /** Maps a member's stored color to the one that this theme draws. */

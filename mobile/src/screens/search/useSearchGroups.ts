@@ -10,6 +10,7 @@ import {
   recipeCollection,
   reminderCollection,
   searchOccurrences,
+  searchRecipes,
   taskCollection,
 } from "@wrenhouse/domain";
 import type { Day, Task } from "@wrenhouse/domain";
@@ -20,7 +21,7 @@ import { useRecords } from "../../hooks/useRecords";
 import { useScheduledReminders } from "../../hooks/useReminders";
 import { describeReminder } from "../reminders/describeReminder";
 import { describeTaskState } from "../tasks/describeTask";
-import { searchNotes, searchRecipes, searchReminders, searchTasks } from "./recordSearches";
+import { searchNotes, searchReminders, searchTasks } from "./recordSearches";
 
 export const MAX_HITS_PER_GROUP = 10;
 
