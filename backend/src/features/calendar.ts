@@ -1,9 +1,9 @@
 import { eventEndpoints } from "../routes/events";
 import { familyFeedEndpoints } from "../routes/familyFeed";
-import { eventRules } from "../services/calendar/eventRules";
+import { eventRulesWithDrafts } from "../services/calendar/eventDrafts";
 import type { Feature } from "./feature";
 
 export const calendarFeature: Feature = {
-  collections: [eventRules],
+  collections: [eventRulesWithDrafts],
   routes: [...eventEndpoints, ...familyFeedEndpoints],
 };

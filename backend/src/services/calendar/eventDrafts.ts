@@ -34,7 +34,7 @@ function isCoveredBy(fields: EventFields, occurrence: Occurrence): boolean {
 }
 
 /** A draft with no time also matches a timed occurrence on its day. */
-export function findDuplicateEventId({ database, family }: Caller, fields: EventFields): string | undefined {
+function findDuplicateEventId({ database, family }: Caller, fields: EventFields): string | undefined {
   const range = createDayRange(getDayOf(fields.start, family.timeZone));
   const titleWords = listWords(fields.title);
   const events = searchEvents(database, family.id, range, (text) =>
@@ -45,7 +45,7 @@ export function findDuplicateEventId({ database, family }: Caller, fields: Event
 }
 
 /** A payload with `originalDay`, and optionally `scope`, selects occurrences of the target's series. */
-export function applyEventDraft(caller: Caller, draft: Draft, payload: DraftPayload): string {
+function applyEventDraft(caller: Caller, draft: Draft, payload: DraftPayload): string {
   const { targetId, action } = draft;
   if (targetId === null) return applyDraftToCollection(caller, eventRules, draft, payload);
   if (!payload.originalDay) {
@@ -59,3 +59,10 @@ export function applyEventDraft(caller: Caller, draft: Draft, payload: DraftPayl
   else changeSeries(caller, targetId, selection, payload);
   return targetId;
 }
+
+/** The rules that the feature registers. The draft hooks are added here, because they use `eventRules` themselves. */
+export const eventRulesWithDrafts: typeof eventRules = {
+  ...eventRules,
+  findDuplicateId: findDuplicateEventId,
+  applyDraft: applyEventDraft,
+};

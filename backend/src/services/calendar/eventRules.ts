@@ -2,7 +2,6 @@ import { createZonedEventSchema, eventCollection, memberCollection } from "@wren
 import { ConflictError, parseOrThrow } from "../../errors";
 import { eventTable } from "../../models/events";
 import type { CollectionRules } from "../records/collectionRules";
-import { applyEventDraft, findDuplicateEventId } from "./eventDrafts";
 
 export const eventRules: CollectionRules<typeof eventCollection> = {
   collection: eventCollection,
@@ -22,7 +21,4 @@ export const eventRules: CollectionRules<typeof eventCollection> = {
     }
     if (after?.rrule) parseOrThrow(createZonedEventSchema(family.timeZone), after);
   },
-
-  findDuplicateId: findDuplicateEventId,
-  applyDraft: applyEventDraft,
 };
