@@ -1,15 +1,19 @@
-import { formatCount, MINUTE_MS } from "@wrenhouse/domain";
+import { formatCount, HOUR_MS, MINUTE_MS } from "@wrenhouse/domain";
 import type { AppContext } from "../../context";
 import { RateLimitError } from "../../errors";
 import { findAttemptCounter, saveAttemptCounter } from "../../models/attemptCounters";
 import { hashWithSecret } from "./secrets";
 
 /** A fixed-window limit for codes and PINs. It is stored, so a restart does not reset it. */
-export interface AttemptLimit {
+interface AttemptLimit {
   /** Names the action and the account or client address that is counted. */
   key: string;
   maxAttempts: number;
   windowMs: number;
+}
+
+export function buildHourlyLimit(key: string, maxAttempts: number): AttemptLimit {
+  return { key, maxAttempts, windowMs: HOUR_MS };
 }
 
 export function assertAttemptsRemain(
@@ -37,4 +41,10 @@ export function recordAttempt({ database, settings, clock }: AppContext, limits:
       });
     }
   });
+}
+
+/** For an action that counts whether it succeeds or not. */
+export function consumeAttempt(context: AppContext, limits: AttemptLimit[]): void {
+  assertAttemptsRemain(context, limits);
+  recordAttempt(context, limits);
 }

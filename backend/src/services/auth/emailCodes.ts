@@ -1,8 +1,8 @@
-import { HOUR_MS, MINUTE_MS, SIGN_IN_CODE_LENGTH } from "@wrenhouse/domain";
+import { MINUTE_MS, SIGN_IN_CODE_LENGTH } from "@wrenhouse/domain";
 import type { AppContext } from "../../context";
 import { HttpError } from "../../errors";
 import { deleteSignInCode, findSignInCode, saveSignInCode } from "../../models/signInCodes";
-import { assertAttemptsRemain, recordAttempt } from "./attemptLimits";
+import { assertAttemptsRemain, buildHourlyLimit, consumeAttempt, recordAttempt } from "./attemptLimits";
 import { generateDigits, hashWithSecret } from "./secrets";
 
 const CODE_LIFETIME_MINUTES = 10;
@@ -26,16 +26,10 @@ export async function sendEmailCode(
 ): Promise<void> {
   const { database, settings, clock } = context;
   const { purpose, email, clientAddress } = challenge;
-  const limits = [
-    { key: `code request for ${email}`, maxAttempts: MAX_CODES_PER_ADDRESS_PER_HOUR, windowMs: HOUR_MS },
-    {
-      key: `code request from ${clientAddress}`,
-      maxAttempts: MAX_CODES_PER_CLIENT_PER_HOUR,
-      windowMs: HOUR_MS,
-    },
-  ];
-  assertAttemptsRemain(context, limits);
-  recordAttempt(context, limits);
+  consumeAttempt(context, [
+    buildHourlyLimit(`code request for ${email}`, MAX_CODES_PER_ADDRESS_PER_HOUR),
+    buildHourlyLimit(`code request from ${clientAddress}`, MAX_CODES_PER_CLIENT_PER_HOUR),
+  ]);
 
   const code = generateDigits(SIGN_IN_CODE_LENGTH);
   saveSignInCode(database, {
@@ -66,13 +60,7 @@ export async function sendEmailCode(
 export function consumeEmailCode(context: AppContext, challenge: EmailChallenge, code: string): boolean {
   const { database, settings, clock } = context;
   const { purpose, email, clientAddress } = challenge;
-  const limits = [
-    {
-      key: `code failure from ${clientAddress}`,
-      maxAttempts: MAX_FAILURES_PER_CLIENT_PER_HOUR,
-      windowMs: HOUR_MS,
-    },
-  ];
+  const limits = [buildHourlyLimit(`code failure from ${clientAddress}`, MAX_FAILURES_PER_CLIENT_PER_HOUR)];
   assertAttemptsRemain(context, limits);
 
   const stored = findSignInCode(database, hashWithSecret(settings, purpose, email), clock.now());
@@ -84,4 +72,9 @@ export function consumeEmailCode(context: AppContext, challenge: EmailChallenge,
   if (stored) saveSignInCode(database, { ...stored, failureCount: stored.failureCount + 1 });
   recordAttempt(context, limits);
   return false;
+}
+
+/** Like consumeEmailCode, but throws 401. Only for a caller with no session, since a 401 signs a phone out. */
+export function verifySignInCode(context: AppContext, challenge: EmailChallenge, code: string): void {
+  if (!consumeEmailCode(context, challenge, code)) throw new HttpError(401, "invalid_code", "Code not valid");
 }

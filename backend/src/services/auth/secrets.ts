@@ -13,12 +13,17 @@ export function generateDigits(length: number): string {
   return String(randomInt(10 ** length)).padStart(length, "0");
 }
 
-/** Returns a code that a person reads from one screen and types into another. */
-export function generateReadableCode(): string {
+/** Uses four of `bytes` for each character, so that the remainder has no bias that matters. */
+function encodeReadableCode(bytes: Buffer): string {
   return Array.from(
     { length: READABLE_CODE_LENGTH },
-    () => READABLE_ALPHABET[randomInt(READABLE_ALPHABET.length)],
+    (_, index) => READABLE_ALPHABET[bytes.readUInt32BE(index * 4) % READABLE_ALPHABET.length],
   ).join("");
+}
+
+/** Returns a code that a person reads from one screen and types into another. */
+export function generateReadableCode(): string {
+  return encodeReadableCode(randomBytes(32));
 }
 
 /** A token has 256 random bits, so an unkeyed hash is enough. */
@@ -32,11 +37,7 @@ export function deriveKey(settings: Settings, purpose: string): Buffer {
 
 /** Returns a code like those of generateReadableCode, and the same one for the same `seed` and APP_SECRET. */
 export function deriveReadableCode(settings: Settings, seed: string): string {
-  const bytes = deriveKey(settings, `readable code ${seed}`);
-  return Array.from(
-    { length: READABLE_CODE_LENGTH },
-    (_, index) => READABLE_ALPHABET[bytes.readUInt32BE(index * 4) % READABLE_ALPHABET.length],
-  ).join("");
+  return encodeReadableCode(deriveKey(settings, `readable code ${seed}`));
 }
 
 /** Keyed, because a short code or an email address could be recovered from a plain hash by trying them all. */

@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { AppContext } from "../../context";
-import { HttpError } from "../../errors";
 import { findUserByEmail, insertUser, type User } from "../../models/users";
-import { consumeEmailCode, sendEmailCode } from "./emailCodes";
+import { sendEmailCode, verifySignInCode } from "./emailCodes";
 import { startSession } from "./sessions";
 
 const PURPOSE = "sign-in";
@@ -28,9 +27,7 @@ export function signInWithCode(
   { email, code }: { email: string; code: string },
   clientAddress: string,
 ): { token: string } {
-  if (!consumeEmailCode(context, { purpose: PURPOSE, email, clientAddress }, code)) {
-    throw new HttpError(401, "invalid_code", "Code not valid");
-  }
+  verifySignInCode(context, { purpose: PURPOSE, email, clientAddress }, code);
   return context.database.transaction(() => ({
     token: startSession(context, findOrCreateUser(context, email).id),
   }));

@@ -1,10 +1,10 @@
-import { HOUR_MS, MINUTE_MS, PAIRING_LIFETIME_MINUTES } from "@wrenhouse/domain";
+import { MINUTE_MS, PAIRING_LIFETIME_MINUTES } from "@wrenhouse/domain";
 import type { Dashboard, Pairing, PairingRequest } from "@wrenhouse/domain";
 import type { AccountScope, AppContext, Caller } from "../../context";
 import { HttpError } from "../../errors";
 import { consumePairing, insertPairing } from "../../models/dashboardPairings";
 import { dashboardTable, insertDashboardToken } from "../../models/dashboards";
-import { assertAttemptsRemain, recordAttempt } from "../auth/attemptLimits";
+import { assertAttemptsRemain, buildHourlyLimit, consumeAttempt, recordAttempt } from "../auth/attemptLimits";
 import { generateReadableCode, generateToken, hashToken, hashWithSecret } from "../auth/secrets";
 import { commitWithKey } from "../records/idempotency";
 import { createRecord } from "../records/recordCommands";
@@ -27,15 +27,9 @@ function hashCode({ settings }: AppContext, code: string): string {
 
 export function startPairing(context: AppContext, clientAddress: string): Pairing {
   const { database, clock } = context;
-  const limits = [
-    {
-      key: `pairing code for ${clientAddress}`,
-      maxAttempts: MAX_CODES_PER_CLIENT_PER_HOUR,
-      windowMs: HOUR_MS,
-    },
-  ];
-  assertAttemptsRemain(context, limits);
-  recordAttempt(context, limits);
+  consumeAttempt(context, [
+    buildHourlyLimit(`pairing code for ${clientAddress}`, MAX_CODES_PER_CLIENT_PER_HOUR),
+  ]);
 
   const token = generateToken();
   const pairing = {
@@ -69,16 +63,8 @@ export function pairDashboard(
   if (alreadyPaired) return alreadyPaired;
 
   const limits = [
-    {
-      key: `pairing guess by ${session.userId}`,
-      maxAttempts: MAX_GUESSES_PER_ACCOUNT_PER_HOUR,
-      windowMs: HOUR_MS,
-    },
-    {
-      key: `pairing guess from ${clientAddress}`,
-      maxAttempts: MAX_GUESSES_PER_CLIENT_PER_HOUR,
-      windowMs: HOUR_MS,
-    },
+    buildHourlyLimit(`pairing guess by ${session.userId}`, MAX_GUESSES_PER_ACCOUNT_PER_HOUR),
+    buildHourlyLimit(`pairing guess from ${clientAddress}`, MAX_GUESSES_PER_CLIENT_PER_HOUR),
   ];
   assertAttemptsRemain(caller, limits);
   try {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { DAY_MS, HOUR_MS, INVITE_LIFETIME_DAYS, toInstant } from "@wrenhouse/domain";
+import { DAY_MS, INVITE_LIFETIME_DAYS, toInstant } from "@wrenhouse/domain";
 import type { Account, Invite, InviteRequest, JoinRequest } from "@wrenhouse/domain";
 import type { AccountScope, Caller } from "../../context";
 import { ConflictError, HttpError } from "../../errors";
@@ -11,7 +11,7 @@ import {
   type StoredInvite,
 } from "../../models/invites";
 import { memberTable } from "../../models/members";
-import { assertAttemptsRemain, recordAttempt } from "../auth/attemptLimits";
+import { assertAttemptsRemain, buildHourlyLimit, recordAttempt } from "../auth/attemptLimits";
 import { deriveReadableCode, hashWithSecret } from "../auth/secrets";
 import { saveIdempotencyKey } from "../records/idempotency";
 import { getRecord } from "../records/recordQueries";
@@ -59,16 +59,8 @@ export function replayInvite(caller: Caller, [seed = ""]: string[]): Invite | un
 
 function getInvite(account: AccountScope, code: string, clientAddress: string): StoredInvite {
   const limits = [
-    {
-      key: `invite guess by ${account.session.userId}`,
-      maxAttempts: MAX_GUESSES_PER_ACCOUNT_PER_HOUR,
-      windowMs: HOUR_MS,
-    },
-    {
-      key: `invite guess from ${clientAddress}`,
-      maxAttempts: MAX_GUESSES_PER_CLIENT_PER_HOUR,
-      windowMs: HOUR_MS,
-    },
+    buildHourlyLimit(`invite guess by ${account.session.userId}`, MAX_GUESSES_PER_ACCOUNT_PER_HOUR),
+    buildHourlyLimit(`invite guess from ${clientAddress}`, MAX_GUESSES_PER_CLIENT_PER_HOUR),
   ];
   assertAttemptsRemain(account, limits);
   const invite = findInvite(

@@ -2,7 +2,6 @@ import { MINUTE_MS } from "@wrenhouse/domain";
 import type { LinkCodeRequest, LinkCodeVerification, ProviderSignInResult } from "@wrenhouse/domain";
 import type { VerifiedIdentity } from "../../adapters/identity/idTokenVerifier";
 import type { AppContext } from "../../context";
-import { HttpError } from "../../errors";
 import {
   deletePendingIdentity,
   findPendingIdentity,
@@ -13,7 +12,7 @@ import {
   type PendingIdentity,
   type StoredIdentity,
 } from "../../models/identities";
-import { consumeEmailCode, sendEmailCode } from "../auth/emailCodes";
+import { sendEmailCode, verifySignInCode } from "../auth/emailCodes";
 import { generateToken, hashToken } from "../auth/secrets";
 import { startSession } from "../auth/sessions";
 import { findOrCreateUser } from "../auth/signIn";
@@ -81,9 +80,7 @@ export function verifyLinkCode(
   clientAddress: string,
 ): { token: string } {
   const identity = getPendingIdentity(context, linkToken);
-  if (!consumeEmailCode(context, { purpose: getCodePurpose(identity), email, clientAddress }, code)) {
-    throw new HttpError(401, "invalid_code", "Code not valid");
-  }
+  verifySignInCode(context, { purpose: getCodePurpose(identity), email, clientAddress }, code);
   return context.database.transaction(() =>
     startLinkedSession(context, findOrCreateUser(context, email).id, identity),
   );

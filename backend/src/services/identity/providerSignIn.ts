@@ -1,4 +1,4 @@
-import { APP_OAUTH_RETURN_URL, HOUR_MS } from "@wrenhouse/domain";
+import { APP_OAUTH_RETURN_URL } from "@wrenhouse/domain";
 import type {
   AppleChallenge,
   IdentityProviderId,
@@ -7,7 +7,7 @@ import type {
   ProviderSignInResult,
 } from "@wrenhouse/domain";
 import type { AppContext } from "../../context";
-import { assertAttemptsRemain, recordAttempt } from "../auth/attemptLimits";
+import { buildHourlyLimit, consumeAttempt } from "../auth/attemptLimits";
 import { hashWithSecret } from "../auth/secrets";
 import { consumeState, getRedirectUri, issueState } from "../oauth/states";
 import { signInWithIdentity } from "./accountLinks";
@@ -31,15 +31,9 @@ function issueChallenge(
   returnUrl: string,
   clientAddress: string,
 ) {
-  const limits = [
-    {
-      key: `provider sign-in from ${clientAddress}`,
-      maxAttempts: MAX_STARTS_PER_CLIENT_PER_HOUR,
-      windowMs: HOUR_MS,
-    },
-  ];
-  assertAttemptsRemain(context, limits);
-  recordAttempt(context, limits);
+  consumeAttempt(context, [
+    buildHourlyLimit(`provider sign-in from ${clientAddress}`, MAX_STARTS_PER_CLIENT_PER_HOUR),
+  ]);
   const state = issueState(context, getStatePurpose(provider), returnUrl);
   return { state, nonce: deriveNonce(context, state) };
 }
