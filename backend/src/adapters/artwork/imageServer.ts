@@ -1,6 +1,6 @@
 import { MAX_IMAGE_MEGABYTES, type ArtworkStyle } from "@wrenhouse/domain";
 import { z } from "zod";
-import { readResponseBody } from "../responseBody";
+import { fetchConfiguredUrl } from "../configuredFetch";
 
 /** Leaves the built-in painter time to take over within the app's 30 seconds. */
 const DEFAULT_TIMEOUT_MS = 23_000;
@@ -54,18 +54,15 @@ export function createImageServer({
       body.append("size", selectImageSize(aspectRatio));
       if (model) body.append("model", model);
 
-      const signal = AbortSignal.timeout(timeoutMs);
-      const response = await fetch(`${baseUrl}/images/edits`, {
+      const request = {
         method: "POST",
-        headers: apiKey ? { authorization: `Bearer ${apiKey}` } : {},
+        headers: apiKey ? { authorization: `Bearer ${apiKey}` } : undefined,
         body,
-        // A parent's consent covers this host only.
-        redirect: "error",
-        signal,
-      });
-      const responseBody = await readResponseBody(response, MAX_RESPONSE_BYTES, signal);
+        signal: AbortSignal.timeout(timeoutMs),
+      };
+      const response = await fetchConfiguredUrl(`${baseUrl}/images/edits`, request, MAX_RESPONSE_BYTES);
       if (!response.ok) throw new ImageServerError(response.status);
-      const { data } = editResponseSchema.parse(JSON.parse(responseBody.toString()));
+      const { data } = editResponseSchema.parse(JSON.parse(response.body));
       return Buffer.from(data[0].b64_json, "base64");
     },
   };

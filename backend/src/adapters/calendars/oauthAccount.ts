@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { GuardedFetch } from "../guardedFetch";
+import { parseJson } from "../parseJson";
 import {
   createStatusError,
   createUnexpectedResponseError,
@@ -7,7 +8,7 @@ import {
   ProviderError,
   type CalendarAccount,
 } from "./calendarAccount";
-import { parseJsonBody, type OAuthClient } from "./oauthClient";
+import type { OAuthClient } from "./oauthClient";
 
 const SIGN_IN_REQUIRED_CODES = ["invalid_grant", "interaction_required", "consent_required"];
 const CLIENT_REFUSED_CODES = ["invalid_client", "unauthorized_client"];
@@ -41,13 +42,13 @@ async function requestTokens(
   const fields = { ...grant, client_id: client.clientId, client_secret: client.clientSecret };
   const response = await guardedFetch(client.endpoints.tokenUrl, buildFormRequest(fields));
   if (!response.ok) {
-    const errorCode = parseJsonBody(response, tokenErrorSchema)?.error ?? "";
+    const errorCode = parseJson(response.body, tokenErrorSchema)?.error ?? "";
     if (SIGN_IN_REQUIRED_CODES.includes(errorCode)) throw new CredentialRefusedError(ACCESS_ENDED_MESSAGE);
     if (!CLIENT_REFUSED_CODES.includes(errorCode)) throw createStatusError(response);
     throw new ProviderError("This server's calendar sign-in isn't set up correctly. Tell whoever runs it.");
   }
 
-  const body = parseJsonBody(response, tokenResponseSchema);
+  const body = parseJson(response.body, tokenResponseSchema);
   // Microsoft returns a new refresh token with each refresh, and Google returns none.
   const refreshToken = body?.refresh_token ?? grant.refresh_token;
   if (!body || !refreshToken) throw createUnexpectedResponseError();
@@ -78,7 +79,7 @@ export async function revokeGrant(
   guardedFetch: GuardedFetch,
 ): Promise<void> {
   const response = await guardedFetch(revocationUrl, buildFormRequest({ token: refreshToken }));
-  const isAlreadyRevoked = parseJsonBody(response, tokenErrorSchema)?.error === "invalid_token";
+  const isAlreadyRevoked = parseJson(response.body, tokenErrorSchema)?.error === "invalid_token";
   if (!response.ok && !isAlreadyRevoked) throw createStatusError(response);
 }
 
@@ -108,7 +109,7 @@ export function openOAuthAccount(
     if (response.status === 401) throw new CredentialRefusedError(ACCESS_ENDED_MESSAGE);
     if (!response.ok) throw createStatusError(response);
 
-    const body = parseJsonBody(response, schema);
+    const body = parseJson(response.body, schema);
     if (body === undefined) throw createUnexpectedResponseError();
     return body;
   });

@@ -1,6 +1,5 @@
 import type { z } from "zod";
 import { assertEventCount } from "../../reading/calendars/calendarContentError";
-import type { GuardedResponse } from "../guardedFetch";
 import { createUnexpectedResponseError, type CalendarAccount } from "./calendarAccount";
 
 const MAX_PAGE_COUNT = 500;
@@ -29,15 +28,6 @@ export interface OAuthClient extends OAuthRegistration {
   scopes: string[];
   authorizationParameters: Record<string, string>;
   openAccount: (getFromApi: ApiGetter) => CalendarAccount;
-}
-
-/** Returns undefined if the body is not JSON that matches `schema`. */
-export function parseJsonBody<Body>(response: GuardedResponse, schema: z.ZodType<Body>): Body | undefined {
-  try {
-    return schema.parse(JSON.parse(response.body.toString()));
-  } catch {
-    return undefined;
-  }
 }
 
 /** Follows `nextUrl` to the last page. A page may be empty and still have a successor. */

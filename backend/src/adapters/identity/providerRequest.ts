@@ -1,5 +1,6 @@
 import type { z } from "zod";
-import { readResponseBody } from "../responseBody";
+import { fetchConfiguredUrl } from "../configuredFetch";
+import { parseJson } from "../parseJson";
 
 const REQUEST_TIMEOUT_MS = 5000;
 const MAX_RESPONSE_BYTES = 1024 ** 2;
@@ -10,20 +11,19 @@ export class IdentityRefusedError extends Error {}
 /** The provider is unreachable or faulty, or refuses the operator's settings. */
 export class ProviderUnavailableError extends Error {}
 
-/** Returns the body of a 2xx response. `url` comes from the operator's settings, so it needs no address guard. */
+/** Returns the body of a 2xx response. */
 export async function fetchProviderText(url: string, request: RequestInit = {}): Promise<string> {
-  let response: Response;
-  let body: string;
-  try {
-    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    response = await fetch(url, { ...request, redirect: "error", signal });
-    body = (await readResponseBody(response, MAX_RESPONSE_BYTES, signal)).toString();
-  } catch (cause) {
+  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  const { ok, status, body } = await fetchConfiguredUrl(
+    url,
+    { ...request, signal },
+    MAX_RESPONSE_BYTES,
+  ).catch((cause: unknown) => {
     throw new ProviderUnavailableError(`No response from ${url}`, { cause });
-  }
-  if (response.ok) return body;
+  });
+  if (ok) return body;
   if (body.includes("invalid_grant")) throw new IdentityRefusedError(`${url} returned invalid_grant`);
-  throw new ProviderUnavailableError(`${url} returned status ${response.status}`);
+  throw new ProviderUnavailableError(`${url} returned status ${status}`);
 }
 
 export async function fetchProviderJson<Body>(
@@ -31,11 +31,8 @@ export async function fetchProviderJson<Body>(
   schema: z.ZodType<Body>,
   request?: RequestInit,
 ): Promise<Body> {
-  const body = await fetchProviderText(url, request);
-  try {
-    return schema.parse(JSON.parse(body));
-  } catch {
-    // The parser's error is dropped, because it can quote a token from the body.
+  const body = parseJson(await fetchProviderText(url, request), schema);
+  if (body === undefined)
     throw new ProviderUnavailableError(`${url} returned a body that does not match the expected schema`);
-  }
+  return body;
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { ModelPrompt } from "../../reading/model/prompt";
-import { readResponseBody } from "../responseBody";
+import { fetchConfiguredUrl } from "../configuredFetch";
+import { parseJson } from "../parseJson";
 import { buildChatRequest } from "./chatRequest";
 import { ModelServerError } from "./modelServerError";
 
@@ -20,12 +21,11 @@ interface ModelServerConfig {
   apiKey?: string;
 }
 
-function parseJson<Output>(text: string, schema: z.ZodType<Output>, description: string): Output {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
+function parseModelJson<Output>(text: string, schema: z.ZodType<Output>, description: string): Output {
+  const output = parseJson(text, schema);
+  if (output === undefined)
     throw new ModelServerError("invalid_reply", `The ${description} is not JSON of the expected shape`);
-  }
+  return output;
 }
 
 /** A bare origin gets "/v1", the prefix that llama.cpp, Ollama and vLLM share. */
@@ -44,27 +44,23 @@ export class ModelClient {
       const isImageRejected = prompt.jpegImage && IMAGE_REJECTION_STATUSES.includes(status);
       throw new ModelServerError(isImageRejected ? "image_rejected" : "request_rejected", `HTTP ${status}`);
     }
-    const [choice] = parseJson(body, completionSchema, "response body").choices;
+    const [choice] = parseModelJson(body, completionSchema, "response body").choices;
     if (choice.finish_reason === "length") {
       throw new ModelServerError("truncated", "The reply reached max_tokens or the server's context size");
     }
-    return parseJson(choice.message.content ?? "", prompt.replySchema, "message content");
+    return parseModelJson(choice.message.content ?? "", prompt.replySchema, "message content");
   }
 
   private async postPrompt(prompt: ModelPrompt<unknown>, signal: AbortSignal) {
     const { baseUrl, model, apiKey } = this.config;
-    const body = JSON.stringify(buildChatRequest(model, prompt));
+    const request = {
+      method: "POST",
+      headers: { "content-type": "application/json", ...(apiKey && { authorization: `Bearer ${apiKey}` }) },
+      body: JSON.stringify(buildChatRequest(model, prompt)),
+      signal,
+    };
     try {
-      const response = await fetch(buildCompletionsUrl(baseUrl), {
-        method: "POST",
-        headers: { "content-type": "application/json", ...(apiKey && { authorization: `Bearer ${apiKey}` }) },
-        body,
-        // A parent's consent covers this host only.
-        redirect: "error",
-        signal,
-      });
-      const responseBody = await readResponseBody(response, MAX_RESPONSE_BYTES, signal);
-      return { ok: response.ok, status: response.status, body: responseBody.toString() };
+      return await fetchConfiguredUrl(buildCompletionsUrl(baseUrl), request, MAX_RESPONSE_BYTES);
     } catch (error) {
       // fetch wraps a network error, such as ECONNREFUSED, in a TypeError that says only "fetch failed".
       const { cause = error } = error as Error;
