@@ -3,6 +3,7 @@ import { getUploadedImage, parseImageUpload } from "../middleware/imageUpload";
 import { assignDrafts } from "../services/capture/assignDrafts";
 import { capturePhoto } from "../services/capture/capturePhoto";
 import { captureRules } from "../services/capture/captureRules";
+import { warmUpCapture } from "../services/capture/warmUpCapture";
 import { draftRules } from "../services/drafts/draftRules";
 import { definePullRoute } from "./collectionRoutes";
 import { createDisconnectSignal } from "./disconnectSignal";
@@ -22,6 +23,8 @@ export const captureEndpoints = [
     }),
     replay: replayDrafts,
   }),
+  // Called as the camera opens, so that the reader loads before the photo arrives.
+  defineRoute({ method: "post", path: "/ai/photo/warm-up", access: "member", handle: warmUpCapture }),
   defineCommand({
     method: "post",
     path: "/drafts/assign",
