@@ -23,7 +23,7 @@ interface ServerOptions extends ServerDependencies {
   webRoots?: WebRoots;
 }
 
-export interface RunningServer {
+interface RunningServer {
   context: AppContext;
   port: number;
   /** Runs every background job once, as the timers do. */

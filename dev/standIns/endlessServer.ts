@@ -33,7 +33,7 @@ const BEHAVIORS = {
   "floods an SMTP reply": () => floodBytes(PREAMBLES.smtpReply),
 };
 
-export type EndlessBehavior = keyof typeof BEHAVIORS;
+type EndlessBehavior = keyof typeof BEHAVIORS;
 
 /** A loopback server that never ends its response. */
 export async function startEndlessServer(behavior: EndlessBehavior) {

@@ -15,7 +15,7 @@ export function createAdapters(settings: Settings, workerScripts: WorkerScripts)
     mailer: createSmtpMailer(settings),
     workerPool: createWorkerPool(workerScripts),
     ...createCalendarAdapters(settings),
-    ...createInboxAdapters(settings),
+    ...createInboxAdapters(),
     ...createMediaAdapters(settings),
     ...createIdentityAdapters(settings),
     ...createModelAdapters(settings),

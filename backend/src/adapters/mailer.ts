@@ -4,7 +4,7 @@ import type { Settings } from "../config/settings";
 const STEP_TIMEOUT_MS = 10_000;
 const DEFAULT_TOTAL_TIMEOUT_MS = 20_000;
 
-export interface Mailer {
+interface Mailer {
   send(message: { to: string; subject: string; text: string }): Promise<void>;
 }
 

@@ -29,7 +29,7 @@ export interface WorkerTask extends WorkerOptions {
 
 type WorkerMethod = (input: never) => unknown;
 
-export interface WorkerPool {
+interface WorkerPool {
   run<Method extends WorkerMethod>(
     task: WorkerTask,
     familyId: string,

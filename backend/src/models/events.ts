@@ -34,6 +34,11 @@ export const SINGLES_IN_RANGE_CLAUSES = `WHERE rrule IS NULL AND series_id IS NU
   UNION ALL SELECT rowid FROM events INDEXED BY long_events
     WHERE family_id = :familyId AND start < :to AND end >= :from AND julianday(end) - julianday(start) > 31)`;
 
+/** The parameters of the clauses above. One more day on each side of `range` covers every zone's offset. */
+export function buildRangeParameters(familyId: string, range: DayRange) {
+  return { familyId, from: addDays(range.from, -1), to: addDays(range.to, 1) };
+}
+
 export function listSeriesRecords(database: Database, familyId: string, seriesId: string): CalendarEvent[] {
   return [
     ...eventTable.select(database, "WHERE family_id = ? AND id = ?", familyId, seriesId),
@@ -57,12 +62,9 @@ export function listOwnSingleEvents(
   return eventTable.select(database, clauses, familyId, after.end, after.id, limit);
 }
 
-/**
- * Lists the single events within a day of `range`, which covers every zone's offset, and the series records that
- * start, or replace an occurrence, before that ends.
- */
+/** Lists the single events near `range`, and the series records that start, or replace an occurrence, before its end. */
 export function listEventsNearRange(database: Database, familyId: string, range: DayRange): CalendarEvent[] {
-  const parameters = { familyId, from: addDays(range.from, -1), to: addDays(range.to, 1) };
+  const parameters = buildRangeParameters(familyId, range);
   return [
     ...eventTable.select(database, `${SERIES_CLAUSES} AND (start < :to OR original_day < :to)`, parameters),
     ...eventTable.select(database, SINGLES_IN_RANGE_CLAUSES, parameters),

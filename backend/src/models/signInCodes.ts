@@ -1,6 +1,6 @@
 import type { Database } from "./database";
 
-export interface SignInCode {
+interface SignInCode {
   emailHash: string;
   codeHash: string;
   failureCount: number;

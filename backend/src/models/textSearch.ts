@@ -1,15 +1,7 @@
 // Decoding a row costs far more than reading its text, so these queries decode only the rows whose text passes a filter.
-import {
-  addDays,
-  type CalendarEvent,
-  type Day,
-  type DayRange,
-  type MemoryNote,
-  type RecordBase,
-  type Task,
-} from "@wrenhouse/domain";
+import type { CalendarEvent, Day, DayRange, MemoryNote, RecordBase, Task } from "@wrenhouse/domain";
 import type { Database } from "./database";
-import { eventTable, SERIES_CLAUSES, SINGLES_IN_RANGE_CLAUSES } from "./events";
+import { buildRangeParameters, eventTable, SERIES_CLAUSES, SINGLES_IN_RANGE_CLAUSES } from "./events";
 import { noteTable } from "./notes";
 import type { RecordTable } from "./recordTable";
 import { OUTSTANDING_TASK_CLAUSES, taskTable } from "./tasks";
@@ -42,7 +34,7 @@ export function searchEvents(
   const selection = "SELECT id, concat_ws(' ', title, location) FROM events";
   const sql = `${selection} ${SERIES_CLAUSES} AND series_id IS NULL AND start < :to
     UNION ALL ${selection} ${SINGLES_IN_RANGE_CLAUSES}`;
-  const parameters = { familyId, from: addDays(range.from, -1), to: addDays(range.to, 1) };
+  const parameters = buildRangeParameters(familyId, range);
   return [
     ...selectFiltered(database, eventTable, sql, parameters, filter),
     ...eventTable.select(database, `${SERIES_CLAUSES} AND series_id IS NOT NULL`, parameters),

@@ -9,13 +9,13 @@ import { buildFeedDocument } from "../services/calendar/feedDocument";
 import { commitWithKey } from "../services/records/idempotency";
 import { defineRoute, type Route } from "./route";
 
-function defineFeedWrite(method: "post" | "delete", changeFeed: (caller: Caller) => unknown): Route {
+function defineFeedWrite(method: "post" | "delete", changeFeed: (caller: Caller) => void): Route {
   return defineRoute({
     method,
     path: "/family-feed",
     access: "adult",
     handle(caller) {
-      commitWithKey(caller, () => void changeFeed(caller));
+      commitWithKey(caller, () => changeFeed(caller));
       return getFamilyFeed(caller);
     },
     replay: getFamilyFeed,

@@ -1,6 +1,6 @@
 import { clamp, mix, smoothStep, type Plane } from "./plane";
 
-export type Channel = 0 | 1 | 2;
+type Channel = 0 | 1 | 2;
 export type Rgb<T> = readonly [T, T, T];
 /** Red, green and blue, each from 0 to 1. */
 export type Color = Rgb<number>;

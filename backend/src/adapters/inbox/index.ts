@@ -1,9 +1,8 @@
 import dns from "node:dns/promises";
 import type { DNSResolver } from "mailauth";
-import type { Settings } from "../../config/settings";
 import { KeyedLoops } from "./keyedLoops";
 
-export function createInboxAdapters(_settings: Settings) {
+export function createInboxAdapters() {
   return {
     resolveDns: ((name, recordType) => dns.resolve(name, recordType)) as DNSResolver,
     /** One parsing loop for each family that has unparsed email. */

@@ -18,14 +18,12 @@ export function getFamilyFeed(scope: FamilyScope): FamilyFeed {
 }
 
 /** Turns the feed on at a new address. Any earlier address stops working. */
-export function issueFeedAddress(scope: FamilyScope): FamilyFeed {
+export function issueFeedAddress(scope: FamilyScope): void {
   saveFeedId(scope.database, scope.family.id, randomUUID());
-  return getFamilyFeed(scope);
 }
 
-export function disableFamilyFeed(scope: FamilyScope): FamilyFeed {
+export function disableFamilyFeed(scope: FamilyScope): void {
   deleteFeed(scope.database, scope.family.id);
-  return getFamilyFeed(scope);
 }
 
 /** Called when an adult, who may have copied the address, leaves or becomes a child. A feed that is off stays off. */

@@ -9,7 +9,7 @@ import { canReadRecord } from "../records/collectionRules";
 
 const RESERVATION_MS = HOUR_MS;
 
-export interface StoredImage {
+interface StoredImage {
   path: string;
   thumbPath: string;
   /** Of the image and its thumbnail together. */

@@ -11,20 +11,11 @@ function getCursorPrefix({ database, member }: Caller): string {
   return `${getDatabaseEpoch(database)}.${member.id}.${member.roleVersion}.`;
 }
 
-function isCursorValid(cursor: string, prefix: string, latestChangeNumber: number): boolean {
+/** Returns the change number in `cursor`, or undefined if the cursor is not valid. */
+function parseCursor(cursor: string, prefix: string, latestChangeNumber: number): number | undefined {
   const digits = cursor.slice(prefix.length);
-  return cursor.startsWith(prefix) && /^\d+$/.test(digits) && Number(digits) <= latestChangeNumber;
-}
-
-function parseCursor(cursor: string, prefix: string, latestChangeNumber: number): number {
-  if (!isCursorValid(cursor, prefix, latestChangeNumber)) {
-    throw new HttpError(
-      410,
-      "cursor_expired",
-      "The cursor in `since` is no longer valid; pull again without it.",
-    );
-  }
-  return Number(cursor.slice(prefix.length));
+  const isValid = cursor.startsWith(prefix) && /^\d+$/.test(digits) && Number(digits) <= latestChangeNumber;
+  return isValid ? Number(digits) : undefined;
 }
 
 export function pullChanges<C extends Collection>(
@@ -36,6 +27,13 @@ export function pullChanges<C extends Collection>(
   const prefix = getCursorPrefix(caller);
   const latestChangeNumber = getLatestChangeNumber(database, family.id);
   const after = cursor ? parseCursor(cursor, prefix, latestChangeNumber) : 0;
+  if (after === undefined) {
+    throw new HttpError(
+      410,
+      "cursor_expired",
+      "The cursor in `since` is no longer valid; pull again without it.",
+    );
+  }
 
   const records = rules.table.listChangedSince(database, family.id, after, PAGE_SIZE);
   const lastOfFullPage = records[PAGE_SIZE - 1];
@@ -59,10 +57,10 @@ export function summarizeChanges(caller: Caller, cursor = ""): ChangeSummary {
   const { database, family } = caller;
   const prefix = getCursorPrefix(caller);
   const latestChangeNumber = getLatestChangeNumber(database, family.id);
+  const after = parseCursor(cursor, prefix, latestChangeNumber);
 
   function needsPull({ collection, table }: CollectionRules): boolean {
-    if (!isCursorValid(cursor, prefix, latestChangeNumber)) return true;
-    const after = parseCursor(cursor, prefix, latestChangeNumber);
+    if (after === undefined) return true;
     return (
       table.listChangedSince(database, family.id, after, 1).length > 0 ||
       listDeletedIds(database, family.id, collection.name, { after, upTo: latestChangeNumber }).length > 0
