@@ -1,4 +1,3 @@
-import { setUpSharedWorkerPool } from "../tests/connections/sharedWorkerPool";
 import {
   buildCalendar,
   buildEvent,
@@ -15,10 +14,7 @@ import { startRadicale } from "./radicale";
 
 const PASSWORD = "app-password";
 
-const server = setUpServer({
-  settings: CONNECTION_TEST_SETTINGS,
-  adapters: { workerPool: setUpSharedWorkerPool() },
-});
+const server = setUpServer({ settings: CONNECTION_TEST_SETTINGS });
 let radicale;
 let parent;
 let signIn;

@@ -1,10 +1,8 @@
 import { buildImageForm } from "../../../dev/pageImages";
-import { setUpSharedWorkerPool } from "../connections/sharedWorkerPool";
 import { addPhoto, drawStrip } from "../support/album";
 import { setUpServer } from "../support/setUpServer";
 
-const workerPool = setUpSharedWorkerPool();
-const server = setUpServer({ adapters: { workerPool }, settings: { DEFAULT_PLAN: "premium" } });
+const server = setUpServer({ settings: { DEFAULT_PLAN: "premium" } });
 let parent;
 let adult;
 beforeEach(async () => {

@@ -1,14 +1,12 @@
 import { DAY_MS, DRAFT_LIFETIME_DAYS, getStylePreviewPath, PLAN_LIMITS } from "@wrenhouse/domain";
 import sharp from "sharp";
 import { setBasePlan } from "../../src/services/plans/subscriptions";
-import { setUpSharedWorkerPool } from "../connections/sharedWorkerPool";
 import { addPhoto, fillDisk, listMediaFiles } from "../support/album";
 import { createCapture } from "../support/captures";
 import { setUpServer } from "../support/setUpServer";
 import { spendAiActions } from "../support/usage";
 
-const workerPool = setUpSharedWorkerPool();
-const server = setUpServer({ settings: { DEFAULT_PLAN: "premium" }, adapters: { workerPool } });
+const server = setUpServer({ settings: { DEFAULT_PLAN: "premium" } });
 let parent;
 let photo;
 let photoFiles;

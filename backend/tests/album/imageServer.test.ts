@@ -1,17 +1,14 @@
 import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
 import { createImageServer } from "../../src/adapters/artwork/imageServer";
-import { setUpSharedWorkerPool } from "../connections/sharedWorkerPool";
 import { decideAiConsent } from "../support/aiConsent";
 import { addPhoto, drawStrip } from "../support/album";
 import { setUpServer } from "../support/setUpServer";
 import { respondWithImage, startStandInImageServer } from "./standInImageServer";
 
 let standIn;
-const workerPool = setUpSharedWorkerPool();
 const server = setUpServer(async () => {
   standIn = await startStandInImageServer(respondWithImage(await drawStrip(300, 200)));
   return {
-    adapters: { workerPool },
     settings: {
       DEFAULT_PLAN: "premium",
       IMAGE_SERVER_URL: standIn.url,

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 import { buildImageForm } from "../../../dev/pageImages";
-import { setUpSharedWorkerPool } from "../connections/sharedWorkerPool";
 import { addPhoto, drawStrip, fillAlbum, fillDisk, listMediaFiles } from "../support/album";
 import { setUpServer } from "../support/setUpServer";
 import { setBasePlan } from "../../src/services/plans/subscriptions";
@@ -9,8 +8,7 @@ import { setBasePlan } from "../../src/services/plans/subscriptions";
 const ROTATE_90_ORIENTATION = 6;
 const FILES_PER_IMAGE = 2;
 
-const workerPool = setUpSharedWorkerPool();
-const server = setUpServer({ adapters: { workerPool } });
+const server = setUpServer();
 let parent;
 beforeEach(async () => {
   parent = await server.createFamily();

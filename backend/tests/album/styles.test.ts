@@ -2,8 +2,8 @@ import { ARTWORK_STYLES } from "@wrenhouse/domain";
 import sharp from "sharp";
 import { drawScene, FRIENDS } from "../../../dev/pictures/scenes";
 import { PAINT_TASK } from "../../src/services/album/renderArtwork";
-import { setUpSharedWorkerPool } from "../connections/sharedWorkerPool";
 import { drawStrip } from "../support/album";
+import { setUpSharedWorkerPool } from "../support/testWorkerPool";
 
 const SIDE_PIXELS = 600;
 const SCENE_SCALE = 0.5;

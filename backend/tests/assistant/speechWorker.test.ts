@@ -1,5 +1,5 @@
-import { setUpSharedWorkerPool } from "../connections/sharedWorkerPool";
 import { setUpServer } from "../support/setUpServer";
+import { setUpSharedWorkerPool } from "../support/testWorkerPool";
 
 const workerPool = setUpSharedWorkerPool();
 const server = setUpServer({ adapters: { workerPool } });

@@ -3,7 +3,6 @@ import { DAY_MS, MINUTE_MS } from "@wrenhouse/domain";
 import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
 import { setUpServer } from "../support/setUpServer";
 import { startTestServer } from "../support/testServer";
-import { setUpSharedWorkerPool } from "./sharedWorkerPool";
 import {
   buildCalendar,
   buildEvent,
@@ -21,10 +20,7 @@ const PICNIC = buildEvent("UID:picnic", "SUMMARY:Picnic", "DTSTART;VALUE=DATE:20
 const FEED = buildCalendar(GAME, PICNIC);
 const LARGE_FEED = buildCalendar(buildEvent("UID:lunch", "DTSTART:20200101", "RRULE:FREQ=DAILY"));
 
-const serverOptions = {
-  settings: CONNECTION_TEST_SETTINGS,
-  adapters: { workerPool: setUpSharedWorkerPool() },
-};
+const serverOptions = { settings: CONNECTION_TEST_SETTINGS };
 const server = setUpServer(serverOptions);
 let feedServer;
 let handleFeedRequest;
@@ -139,7 +135,7 @@ describe("a later sync", () => {
 
   test("does not parse an unchanged feed again", async () => {
     const connection = await connectFeed();
-    const runTask = jest.spyOn(serverOptions.adapters.workerPool, "run");
+    const runTask = jest.spyOn(server.context.adapters.workerPool, "run");
     expect(await resyncCalendar(parent, connection)).toMatchObject({ state: "active", eventCount: 2 });
     expect(runTask).not.toHaveBeenCalled();
   });

@@ -3,10 +3,8 @@ import { startProviderServer } from "../../../dev/standIns/calendars/providerSer
 import { signInAtStandIn } from "../../../dev/standIns/calendars/standInSignIn";
 import { setUpServer } from "../support/setUpServer";
 import { TEST_NOW, TEST_TIME_ZONE } from "../support/testServer";
-import { setUpSharedWorkerPool } from "./sharedWorkerPool";
 import { connectCalendar, CONNECTION_TEST_SETTINGS, resyncCalendar } from "./support";
 
-const workerPool = setUpSharedWorkerPool();
 let providers;
 let googleAccount;
 let parent;
@@ -16,7 +14,7 @@ const server = setUpServer(async () => {
   googleAccount = providers.accounts.oauth_a;
   return {
     settings: { ...CONNECTION_TEST_SETTINGS, DEFAULT_PLAN: "premium" },
-    adapters: { ...providers.adapters, workerPool },
+    adapters: providers.adapters,
   };
 });
 beforeEach(async () => {

@@ -4,7 +4,6 @@ import { startProviderServer } from "../../../dev/standIns/calendars/providerSer
 import { signInAtStandIn } from "../../../dev/standIns/calendars/standInSignIn";
 import { setUpServer } from "../support/setUpServer";
 import { startTestServer, TEST_NOW, TEST_TIME_ZONE } from "../support/testServer";
-import { setUpSharedWorkerPool } from "./sharedWorkerPool";
 import {
   connectCalendar,
   CONNECTION_TEST_SETTINGS,
@@ -23,12 +22,11 @@ const MEETING = {
 };
 const HOLIDAY = { id: "holiday", title: "Holiday", start: "2027-02-15", end: "2027-02-16" };
 
-const workerPool = setUpSharedWorkerPool();
 let providers;
 let parent;
 const server = setUpServer(async () => {
   providers = await startProviderServer(Date.parse(TEST_NOW), TEST_TIME_ZONE);
-  return { settings: CONNECTION_TEST_SETTINGS, adapters: { ...providers.adapters, workerPool } };
+  return { settings: CONNECTION_TEST_SETTINGS, adapters: providers.adapters };
 });
 beforeEach(async () => {
   parent = await server.createFamily();

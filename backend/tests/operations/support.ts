@@ -2,17 +2,20 @@ import { mkdirSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { RestClient } from "../../../dev/restClient";
-import { DATABASE_FILE_NAME } from "../../src/models/database";
+import { getDatabasePath } from "../../src/models/database";
 import { startTestServer } from "../support/testServer";
+import { setUpSharedWorkerPool } from "../support/testWorkerPool";
 
 /** Before each test, starts a server on a DATA_DIR that outlives its restarts. */
 export function setUpInstallation(settings = {}) {
+  const sharedWorkerPool = setUpSharedWorkerPool();
   const installation = {
     async startServer(changedSettings = {}) {
       const { dataDirectory } = installation;
       mkdirSync(dataDirectory, { recursive: true });
       installation.server = await startTestServer({
-        databasePath: path.join(dataDirectory, DATABASE_FILE_NAME),
+        sharedWorkerPool,
+        databasePath: getDatabasePath(dataDirectory),
         settings: { ...settings, DATA_DIR: dataDirectory, ...changedSettings },
       });
     },

@@ -30,7 +30,8 @@ export function createTestClock(startInstant = TEST_NOW, isRunning = false) {
 
 /**
  * Starts the real server on in-memory SQLite, a free port and an SMTP sink.
- * Options: `clock`, `settings` (environment variables), `adapters` (stand-ins), `webRoots`, `databasePath`.
+ * Options: `clock`, `settings` (environment variables), `adapters` (stand-ins), `webRoots`, `databasePath`,
+ * `sharedWorkerPool`.
  */
 export async function startTestServer(options = {}) {
   const { clock = createTestClock(), databasePath = ":memory:" } = options;
@@ -48,12 +49,13 @@ export async function startTestServer(options = {}) {
     ...options.settings,
   });
   const adapters = createAdapters(settings, SOURCE_WORKERS);
+  const workerPool = createTestWorkerPool(options.sharedWorkerPool ?? adapters.workerPool);
   const server = await startServer({
     settings,
     clock,
     logger: pino({ level: "error" }),
     database: openDatabase(databasePath),
-    adapters: { ...adapters, workerPool: createTestWorkerPool(adapters.workerPool), ...options.adapters },
+    adapters: { ...adapters, workerPool, ...options.adapters },
     webRoots: options.webRoots,
   });
   let userCount = 0;

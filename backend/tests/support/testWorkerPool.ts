@@ -1,3 +1,5 @@
+import { SOURCE_WORKERS } from "../../../dev/sourceWorkers";
+import { createWorkerPool } from "../../src/adapters/workerPool";
 import { extractSearchTerms } from "../../src/reading/speech/questions/searchTerms";
 import { readUtterance } from "../../src/reading/speech/readUtterance";
 import { SPEECH_WORKER } from "../../src/services/assistant/readTranscript";
@@ -14,4 +16,11 @@ export function createTestWorkerPool(pool) {
         : pool.run(task, familyId, input),
     warmUp: () => {},
   };
+}
+
+/** Returns a pool that outlives each test's server, so that a test file starts each worker once. */
+export function setUpSharedWorkerPool() {
+  const pool = createWorkerPool(SOURCE_WORKERS);
+  afterAll(() => pool.close());
+  return { ...pool, close: async () => {} };
 }
