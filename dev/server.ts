@@ -15,7 +15,7 @@ import { DEV_PORTS } from "./ports";
 import { SOURCE_WORKERS } from "./sourceWorkers";
 import { startCalendarStandIn } from "./standIns/calendars";
 import { startIdentityStandIn } from "./standIns/identity";
-import { startInboxStandIn } from "./standIns/inbox";
+import { createInboxStandIn } from "./standIns/inbox";
 import { createPurchaseStandIn } from "./standIns/purchases";
 import type { StandIn } from "./standIns/standIn";
 import { createTestLoginRouter } from "./testLoginRouter";
@@ -30,7 +30,7 @@ async function main(): Promise<void> {
   const standIns: StandIn[] = [
     await startCalendarStandIn(),
     await startIdentityStandIn(),
-    await startInboxStandIn(),
+    createInboxStandIn(),
     createPurchaseStandIn(Date),
   ];
 

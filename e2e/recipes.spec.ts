@@ -1,5 +1,5 @@
 import { drawPage } from "../dev/pageImages";
-import { startLoopbackServer } from "../dev/standIns/calendars/loopbackServer";
+import { startLoopbackServer } from "../dev/standIns/loopbackServer";
 import { fillField, openApp, openTab, pressButton } from "./support/app";
 import { expect, expectAccessibleScreen, test } from "./support/fixtures";
 

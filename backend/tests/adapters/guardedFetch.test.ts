@@ -1,6 +1,6 @@
 import { gzipSync } from "node:zlib";
 import express from "express";
-import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
+import { startLoopbackServer } from "../../../dev/standIns/loopbackServer";
 import { createGuardedFetch } from "../../src/adapters/guardedFetch";
 import { isPublicAddress } from "../../src/adapters/publicAddressAgent";
 

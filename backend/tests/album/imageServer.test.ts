@@ -1,4 +1,4 @@
-import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
+import { startLoopbackServer } from "../../../dev/standIns/loopbackServer";
 import { createImageServer } from "../../src/adapters/artwork/imageServer";
 import { decideAiConsent } from "../support/aiConsent";
 import { addPhoto, drawStrip } from "../support/album";

@@ -1,6 +1,6 @@
 import { eventCollection, isDay } from "@wrenhouse/domain";
 import fc from "fast-check";
-import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
+import { startLoopbackServer } from "../../../dev/standIns/loopbackServer";
 import { CalendarContentError } from "../../src/reading/calendars/calendarContentError";
 import { startTestServer } from "../support/testServer";
 import { damagedFeedArbitrary, feedArbitrary } from "./icsArbitraries";

@@ -1,6 +1,6 @@
 import path from "node:path";
 import { DAY_MS, MINUTE_MS } from "@wrenhouse/domain";
-import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
+import { startLoopbackServer } from "../../../dev/standIns/loopbackServer";
 import { setUpServer } from "../support/setUpServer";
 import { startTestServer } from "../support/testServer";
 import {

@@ -1,5 +1,5 @@
 import { APP_OAUTH_RETURN_URL, MINUTE_MS } from "@wrenhouse/domain";
-import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
+import { startLoopbackServer } from "../../../dev/standIns/loopbackServer";
 import { startProviderServer } from "../../../dev/standIns/calendars/providerServer";
 import { signInAtStandIn } from "../../../dev/standIns/calendars/standInSignIn";
 import { setUpServer } from "../support/setUpServer";

@@ -1,7 +1,7 @@
 import { generateKeyPairSync, randomUUID } from "node:crypto";
 import express from "express";
 import { jwtVerify } from "jose";
-import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
+import { startLoopbackServer } from "../../../dev/standIns/loopbackServer";
 import { createAppleProvider } from "../../src/adapters/identity/appleProvider";
 
 const ISSUER = "https://appleid.apple.com";

@@ -1,4 +1,4 @@
-import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
+import { startLoopbackServer } from "../../../dev/standIns/loopbackServer";
 import { startTestServer } from "../support/testServer";
 import { countAiActions } from "../support/usage";
 

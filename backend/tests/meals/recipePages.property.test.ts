@@ -1,6 +1,6 @@
 import { recipeCollection } from "@wrenhouse/domain";
 import fc from "fast-check";
-import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
+import { startLoopbackServer } from "../../../dev/standIns/loopbackServer";
 import { readRecipePage } from "../../src/reading/recipes/readRecipePage";
 import { mutateText, ODD_TEXTS } from "../support/mutatedText";
 import { startTestServer } from "../support/testServer";

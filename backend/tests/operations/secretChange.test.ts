@@ -1,4 +1,4 @@
-import { startLoopbackServer } from "../../../dev/standIns/calendars/loopbackServer";
+import { startLoopbackServer } from "../../../dev/standIns/loopbackServer";
 import {
   buildCalendar,
   connectCalendar,

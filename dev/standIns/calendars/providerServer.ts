@@ -1,8 +1,8 @@
 import { createGoogleClient } from "@wrenhouse/backend/src/adapters/calendars/googleClient";
 import { createMicrosoftClient } from "@wrenhouse/backend/src/adapters/calendars/microsoftClient";
 import express from "express";
+import { startLoopbackServer } from "../loopbackServer";
 import { createGoogleRouter } from "./googleRouter";
-import { startLoopbackServer } from "./loopbackServer";
 import { createMicrosoftRouter } from "./microsoftRouter";
 import { createPersonalCalendars, createWorkCalendars, TEAM_FEED } from "./sampleCalendars";
 import { CLIENT_SECRET, StandInAccount } from "./standInAccount";

@@ -2,7 +2,7 @@ import { hash, randomUUID } from "node:crypto";
 import { createOpenIdProvider, GOOGLE_ISSUER } from "@wrenhouse/backend/src/adapters/identity/openIdProvider";
 import escapeHtml from "escape-html";
 import express from "express";
-import { startLoopbackServer } from "../calendars/loopbackServer";
+import { startLoopbackServer } from "../loopbackServer";
 import type { QueryParameters } from "../calendars/oauthRouter";
 import type { createTokenSigner } from "./tokenSigner";
 

@@ -1,6 +1,6 @@
 import { EventEmitter, once } from "node:events";
 import { json } from "node:stream/consumers";
-import { startLoopbackServer } from "../../../../dev/standIns/calendars/loopbackServer";
+import { startLoopbackServer } from "../../../../dev/standIns/loopbackServer";
 
 export function createStatusResponder(status, message = "") {
   return (response) => response.writeHead(status).end(JSON.stringify({ error: { code: status, message } }));
