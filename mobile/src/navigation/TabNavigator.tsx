@@ -2,13 +2,14 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@reac
 import { useIsFocused, type TabNavigationState } from "@react-navigation/native";
 import { Icon, TYPOGRAPHY, useIsWideWindow, useTheme } from "@wrenhouse/ui";
 import { useDeferredValue, type ReactNode } from "react";
-import { Platform, useWindowDimensions, type ViewStyle } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CalendarScreen } from "../screens/calendar/CalendarScreen";
 import { MealsScreen } from "../screens/meals/MealsScreen";
 import { MoreScreen } from "../screens/more/MoreScreen";
 import { TasksScreen } from "../screens/tasks/TasksScreen";
 import { TodayScreen } from "../screens/today/TodayScreen";
+import { INVISIBLE_STYLE } from "./invisibleStyle";
 
 export type TabParams = {
   Today: undefined;
@@ -30,10 +31,6 @@ const TAB_ICONS = {
   Meals: "restaurant",
   More: "grid",
 } as const;
-
-// In a browser the navigator keeps the other tabs behind the current one, where they are still painted and take
-// keyboard focus. This style stops both and keeps their layout. React Native's types lack it.
-const INACTIVE_SCENE_STYLE = Platform.select({ web: { contentVisibility: "hidden" } as ViewStyle });
 
 /**
  * The tabs are a rail at the side of a wide landscape window, and a bar at the bottom of any other. Either layout
@@ -67,9 +64,10 @@ export function TabNavigator() {
         ...tabBarLayout,
         headerShown: false,
         lazy: false,
+        // A browser would paint the tabs behind the current one, and give them keyboard focus.
         sceneStyle: [
           tabBarLayout.sceneStyle,
-          getFocusedTabName(navigation.getState()) !== route.name && INACTIVE_SCENE_STYLE,
+          getFocusedTabName(navigation.getState()) !== route.name && INVISIBLE_STYLE,
         ],
         tabBarInactiveTintColor: colors.secondary,
         // The bar has a fixed height.

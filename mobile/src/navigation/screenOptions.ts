@@ -1,10 +1,8 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
-import { Platform, type ViewStyle } from "react-native";
+import { Platform } from "react-native";
+import { INVISIBLE_STYLE } from "./invisibleStyle";
 import { SCREENS, type RouteParams } from "./routes";
 import type { ScreenProps } from "./screenRegistry";
-
-// React Native's types lack `visibility`, which react-native-web supports.
-const INVISIBLE_STYLE = { visibility: "hidden" } as ViewStyle;
 
 /**
  * In a browser the stack hides a covered screen with `display: none`. A FlashList there measures every row as 0 high,

@@ -1,4 +1,3 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { getDayOf, toInstant, type Day } from "@wrenhouse/domain";
 import { useRef, useState } from "react";
 import type { ScrollView } from "react-native";
@@ -17,7 +16,6 @@ export function useInitialScroll(view: GridView, selectedDay: Day) {
   const { locale, timeZone } = useHousehold().family;
   const { clock } = useDevice();
   const ref = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
 
   function computeOffset() {
     const now = toInstant(clock.now());
@@ -32,11 +30,6 @@ export function useInitialScroll(view: GridView, selectedDay: Day) {
 
   // The tab can mount hours before its first visit. Also, a browser ignores contentOffset, and iOS does not limit it
   // to the content's end as it limits scrollTo.
-  useFocusEffect(
-    useStableCallback(() => {
-      if (!hasScrolledRef.current) ref.current?.scrollTo({ ...computeOffset(), animated: false });
-      hasScrolledRef.current = true;
-    }),
-  );
+  useEffect(() => ref.current?.scrollTo({ ...contentOffset, animated: false }), [contentOffset]);
   return { ref, contentOffset };
 }
