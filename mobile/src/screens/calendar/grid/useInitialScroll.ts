@@ -1,3 +1,4 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { getDayOf, toInstant, type Day } from "@wrenhouse/domain";
 import { useRef, useState } from "react";
 import type { ScrollView } from "react-native";
@@ -16,6 +17,7 @@ export function useInitialScroll(view: GridView, selectedDay: Day) {
   const { locale, timeZone } = useHousehold().family;
   const { clock } = useDevice();
   const ref = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
 
   function computeOffset() {
     const now = toInstant(clock.now());
@@ -30,6 +32,11 @@ export function useInitialScroll(view: GridView, selectedDay: Day) {
 
   // The tab can mount hours before its first visit. Also, a browser ignores contentOffset, and iOS does not limit it
   // to the content's end as it limits scrollTo.
-  useEffect(() => ref.current?.scrollTo({ ...contentOffset, animated: false }), [contentOffset]);
+  useFocusEffect(
+    useStableCallback(() => {
+      if (!hasScrolledRef.current) ref.current?.scrollTo({ ...computeOffset(), animated: false });
+      hasScrolledRef.current = true;
+    }),
+  );
   return { ref, contentOffset };
 }
