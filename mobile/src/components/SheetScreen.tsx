@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDevice } from "../hooks/useDevice";
+import { useDiscardConfirmation } from "../hooks/useDiscardConfirmation";
 import { IconButton } from "./IconButton";
 import { Row } from "./layout";
 import { ScreenTitle } from "./ScreenTitle";
@@ -23,6 +24,7 @@ interface Props {
   footer?: ReactNode;
   /** Set to false when the content brings its own BottomSheetScrollView. */
   isScrollable?: boolean;
+  hasUnsavedInput?: boolean;
 }
 
 /**
@@ -36,6 +38,7 @@ export function SheetScreen({
   headerActions,
   footer,
   isScrollable = true,
+  hasUnsavedInput = false,
 }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -53,6 +56,7 @@ export function SheetScreen({
     if (navigation.isFocused()) navigation.goBack();
   }, [navigation]);
   useFocusEffect(useCallback(() => lifecycle.onEscapeKey(closeSheet), [lifecycle, closeSheet]));
+  useDiscardConfirmation(hasUnsavedInput);
 
   return (
     <GestureHandlerRootView style={styles.scrim}>
@@ -62,7 +66,8 @@ export function SheetScreen({
         {...position}
         topInset={insets.top}
         enableDynamicSizing={false}
-        enablePanDownToClose
+        // A drag would hide the sheet before the user is asked.
+        enablePanDownToClose={!hasUnsavedInput}
         // Over-drag adds hidden padding, which a browser scrolls into view when an input takes focus.
         enableOverDrag={false}
         overDragResistanceFactor={0}

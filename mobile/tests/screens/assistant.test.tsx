@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { ExpoSpeechRecognitionModule as recognizerMock } from "expo-speech-recognition";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Alert } from "react-native";
 import { createNodeTransport } from "../support/nodeTransport";
 import { createFamily, renderApp } from "../support/renderApp";
 
@@ -94,4 +94,20 @@ test("a refused permission says to type instead", async () => {
   recognizerMock.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await userEvent.press(await openAssistant());
   expect(await screen.findByText(/The microphone is off/)).toBeOnTheScreen();
+});
+
+test("closing the sheet asks before an unsent message is lost", async () => {
+  const alertSpy = jest.spyOn(Alert, "alert");
+  await openAssistant();
+  await userEvent.paste(screen.getByLabelText("Message"), "judo Monday");
+  await userEvent.press(screen.getByLabelText("Close"));
+  expect(alertSpy.mock.lastCall?.[0]).toBe("Discard your changes?");
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("judo Monday");
+});
+
+test("the sheet closes at once while its box holds only an example", async () => {
+  await openAssistant();
+  await userEvent.press(screen.getByText("Haircut on Friday at 3"));
+  await userEvent.press(screen.getByLabelText("Close"));
+  expect(screen.queryByLabelText("Message")).toBeNull();
 });

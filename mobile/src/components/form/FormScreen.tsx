@@ -1,10 +1,9 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
 import { useEffect, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues } from "react-hook-form";
-import { useDevice } from "../../hooks/useDevice";
-import { useUnsavedInputProtection } from "../../hooks/useUnsavedInputProtection";
+import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { Button } from "../Button";
 import { OnlineButton } from "../OnlineButton";
 import { Screen } from "../Screen";
@@ -42,21 +41,8 @@ interface Props<Values extends FieldValues> {
 /** Goes back after a successful submit, and asks before leaving with unsaved input. */
 export function FormScreen<Values extends FieldValues>({ frame, form, children }: Props<Values>) {
   const navigation = useNavigation();
-  const { dialogs } = useDevice();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
-  const hasUnsavedInput = (isDirty || frame.hasUnsavedInput === true) && !isSubmitSuccessful;
-
-  useUnsavedInputProtection(hasUnsavedInput);
-  usePreventRemove(hasUnsavedInput, ({ data }) => {
-    void dialogs
-      .confirm({
-        title: "Discard your changes?",
-        message: "What you entered hasn't been saved.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-      })
-      .then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  useDiscardConfirmation((isDirty || frame.hasUnsavedInput === true) && !isSubmitSuccessful);
 
   useEffect(() => {
     if (isSubmitSuccessful && navigation.isFocused()) navigation.goBack();

@@ -32,10 +32,16 @@ export function AssistantSheet({ route }: ScreenProps<"Assistant">) {
   const { speechSynthesizer } = useDevice();
   const isOnline = useIsOnline();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  const [text, setText] = useState(route.params?.initialText ?? "");
+  const [prefilledText, setPrefilledText] = useState(route.params?.initialText ?? "");
+  const [text, setText] = useState(prefilledText);
   const conversation = useConversation((unsent) => setText((typed) => `${unsent} ${typed}`.trim()));
   const { exchanges, pendingTranscript, errorMessage } = conversation;
   const spokenReplies = useSpokenReplies(exchanges.at(-1)?.response);
+
+  function prefillText(suggestion: string) {
+    setPrefilledText(suggestion);
+    setText(suggestion);
+  }
 
   function sendText(spokenText = "") {
     setText("");
@@ -80,13 +86,19 @@ export function AssistantSheet({ route }: ScreenProps<"Assistant">) {
   );
 
   return (
-    <SheetScreen title="Assistant" isScrollable={false} headerActions={headerActions} footer={footer}>
+    <SheetScreen
+      title="Assistant"
+      isScrollable={false}
+      hasUnsavedInput={text.trim() !== "" && text !== prefilledText}
+      headerActions={headerActions}
+      footer={footer}
+    >
       <BottomSheetScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {exchanges.length === 0 && isIdle && <Suggestions onSelect={setText} />}
+        {exchanges.length === 0 && isIdle && <Suggestions onSelect={prefillText} />}
         <Column
           gap="md"
           role="log"

@@ -5,7 +5,6 @@ import { StyleSheet, View, type TextInput } from "react-native";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/layout";
 import { TextBox } from "../../components/TextBox";
-import { useUnsavedInputProtection } from "../../hooks/useUnsavedInputProtection";
 import { MicButton } from "./MicButton";
 
 interface Props {
@@ -35,7 +34,6 @@ export function Composer({
   const hasText = text.trim() !== "";
   const idlePlaceholder = isSpeechBlocked ? "Type here" : "Type, or hold the mic to talk";
   const canSend = hasText && !isDisabled && !isListening;
-  useUnsavedInputProtection(hasText);
 
   useEffect(() => {
     if (isSpeechBlocked) inputRef.current?.focus();
