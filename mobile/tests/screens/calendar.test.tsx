@@ -55,3 +55,18 @@ test("two swipes that end before the next render turn two pages", async () => {
   });
   expect(screen.getByLabelText("Wednesday, March 24")).toBeOnTheScreen();
 });
+
+test("the filter drops a member who is removed from the family", async () => {
+  const parent = await createFamily();
+  const sam = await parent.post("/members", { displayName: "Sam" });
+  await parent.post("/events", { title: "Dentist", start: "2027-03-10", memberIds: [parent.member.id] });
+  const connectSocket = jest.fn(() => () => {});
+  await renderApp(parent, { connectSocket });
+  fireEvent.press(screen.getByText("Calendar"));
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Sam" }));
+
+  await parent.request({ method: "DELETE", path: `/members/${sam.id}` });
+  const [, socketListener] = connectSocket.mock.lastCall;
+  socketListener.onHint("member.changed");
+  expect(await screen.findByLabelText(/^Dentist/)).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { combineDayAndTime, eventCollection, formatDay, isAdult, type Day } from "@wrenhouse/domain";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { Button } from "../../components/Button";
 import { LoadingView } from "../../components/EmptyView";
 import { FloatingButton } from "../../components/FloatingButton";
@@ -29,13 +29,24 @@ function useSelectedDay(view: CalendarView) {
   return { selectedDay, selectDay, changePage };
 }
 
+/** Leaves out a member who has been removed, and so has no chip to deselect. */
+function useMemberFilter() {
+  const { members } = useHousehold();
+  const [selectedIds, setMemberIds] = useState<string[]>([]);
+  const memberIds = useMemo(
+    () => selectedIds.filter((id) => members.some((member) => member.id === id)),
+    [selectedIds, members],
+  );
+  return { memberIds, setMemberIds };
+}
+
 export function CalendarScreen() {
   const navigation = useNavigation();
   const { family, currentMember } = useHousehold();
   const isLoaded = useIsLoaded(eventCollection);
   const hasEvents = useRecords(eventCollection).length > 0;
   const [view, setView] = useState<CalendarView>("week");
-  const [memberIds, setMemberIds] = useState<string[]>([]);
+  const { memberIds, setMemberIds } = useMemberFilter();
   const { selectedDay, selectDay, changePage } = useSelectedDay(view);
   const listOccurrences = useOccurrenceSource(memberIds);
   const canAddEvents = isAdult(currentMember);
