@@ -1,6 +1,6 @@
 import { proposeDrafts } from "../backend/src/services/drafts/proposeDrafts";
 import { createCaller } from "../backend/src/services/scopes";
-import { fillField, openApp, openSettings, openTab, pressButton } from "./support/app";
+import { chooseOption, fillField, openApp, openSettings, openTab, pressButton } from "./support/app";
 import { expect, expectAccessibleScreen, test } from "./support/fixtures";
 
 /** Returns the start and end of an event on a day of March 2027, before the family's clocks change. */
@@ -43,7 +43,6 @@ async function openCalendar(page, server, client) {
   await openTab(page, "Calendar");
 }
 
-const chooseOption = (page, name) => page.getByRole("radio", { name, exact: true }).click();
 const findButtons = (page, name) => page.getByRole("button", { name });
 
 async function listStarts(parent, title) {

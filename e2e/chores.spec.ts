@@ -1,9 +1,8 @@
-import { fillField, openApp, openSettings, openTab, pressButton } from "./support/app";
+import { chooseOption, fillField, openApp, openSettings, openTab, pressButton } from "./support/app";
 import { expect, expectAccessibleScreen, test } from "./support/fixtures";
 
 const getBalanceButton = (page, points) =>
   page.getByRole("button", { name: new RegExp(`^${points} points`) });
-const chooseOption = (scope, name) => scope.getByRole("radio", { name, exact: true }).click();
 
 let sam;
 test.beforeEach(async ({ server, parent }) => {

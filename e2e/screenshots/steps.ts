@@ -1,10 +1,10 @@
 // A step is a function of the page, or the name of a button to press.
 import { expect } from "@playwright/test";
 import { drawPage } from "../../dev/pageImages";
-import { fillField, openTab } from "../support/app";
+import { chooseOption, fillField, openTab } from "../support/app";
 
 export const selectTab = (name) => (page) => openTab(page, name);
-export const selectOption = (name) => (page) => page.getByRole("radio", { name, exact: true }).click();
+export const selectOption = (name) => (page) => chooseOption(page, name);
 export const enterText = (name, text) => (page) => fillField(page, name, text);
 export const waitForText = (text) => (page) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();

@@ -32,6 +32,10 @@ export function fillField(scope, name, text) {
   return scope.getByRole("textbox", options).or(scope.getByRole("searchbox", options)).fill(text);
 }
 
+export function chooseOption(scope, name) {
+  return scope.getByRole("radio", { name, exact: true }).click();
+}
+
 export function openTab(page, name) {
   return page.getByRole("tab", { name }).click();
 }

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { SessionProvider } from "./auth/SessionProvider";
 import { BannerHost } from "./components/Banner";
-import { ToastHost } from "./components/toasts";
+import { ToastHost } from "./components/ToastHost";
 import type { Device } from "./device";
 import { DeviceContext } from "./hooks/useDevice";
 import { SessionRouter } from "./navigation/SessionRouter";

@@ -6,8 +6,8 @@ import { IconButton } from "./IconButton";
 import { IconTile } from "./IconTile";
 import { Column } from "./layout";
 import { ListRow } from "./ListCard";
+import { TOAST_CONTAINER_STYLE } from "./ToastHost";
 import { ToastOverlay } from "./ToastOverlay";
-import { TOAST_CONTAINER_STYLE } from "./toasts";
 
 const BANNER_TOASTER_ID = "banners";
 /** A banner covers the header, and Today keeps listing the approval. */

@@ -2,7 +2,8 @@ import { act, render, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import { Toaster } from "sonner-native";
-import { dismissAllToasts, showToast, ToastHost } from "../../src/components/toasts";
+import { ToastHost } from "../../src/components/ToastHost";
+import { dismissAllToasts, showToast } from "../../src/components/toasts";
 
 afterEach(() => act(dismissAllToasts));
 

@@ -1,16 +1,12 @@
-import { describeError, hasStatus } from "@wrenhouse/client";
 import { DARK_PALETTE, MAX_WIDTH } from "@wrenhouse/ui";
-import { toast, Toaster } from "sonner-native";
+import { Toaster } from "sonner-native";
 import { useKeyboardHeight } from "../hooks/useKeyboardHeight";
-import { UNDO_WINDOW_MS } from "../offline/recordWriter";
 import { ToastOverlay } from "./ToastOverlay";
 
 /** Clears the tab bar and the floating buttons. */
 const TOAST_BOTTOM_OFFSET = 150;
 /** Clears the footer, which sits on the keyboard. */
 const TOAST_KEYBOARD_OFFSET = 120;
-/** The toast leaves this long before the held command is sent, so that a last-moment Undo still works. */
-const UNDO_MARGIN_MS = 500;
 
 export const TOAST_CONTAINER_STYLE = {
   width: "100%",
@@ -46,28 +42,4 @@ export function ToastHost() {
       }}
     />
   );
-}
-
-export function showToast(message: string): void {
-  toast.success(message);
-}
-
-export function showErrorToast(error: unknown): void {
-  // The upgrade sheet explains a 402.
-  if (!hasStatus(error, 402)) toast.error(describeError(error));
-}
-
-export function dismissAllToasts(): void {
-  toast.dismiss();
-}
-
-export function showUndoToast(message: string, undo: () => Promise<boolean>): void {
-  async function handleUndo() {
-    toast.dismiss(toastId);
-    if (!(await undo())) toast.error("It's too late to undo that.");
-  }
-  const toastId = toast.success(message, {
-    duration: UNDO_WINDOW_MS - UNDO_MARGIN_MS,
-    action: { label: "Undo", onClick: () => void handleUndo().catch(showErrorToast) },
-  });
 }
