@@ -8,7 +8,7 @@ import { SwitchRow } from "../../components/SwitchRow";
 import { showErrorToast } from "../../components/toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
-import { useNotificationSettings } from "../../hooks/useNotificationSettings";
+import { useNotificationSettings } from "../../notifications/useNotificationSettings";
 
 const KINDS: { kind: NotificationKind; label: string; hint: string }[] = [
   { kind: "reminders", label: "Reminders", hint: "At their time, or in the morning if they have none" },

@@ -1,10 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import type { NotificationKind } from "@wrenhouse/domain";
 import { useEffect } from "react";
-import { mountedApp } from "../notifications/mountedApp";
-import { readNotificationSetting, writeNotificationSetting } from "../notifications/notificationSettings";
-import { useDevice } from "./useDevice";
-import { useSyncEngine } from "./useSyncEngine";
+import { useDevice } from "../hooks/useDevice";
+import { useSyncEngine } from "../hooks/useSyncEngine";
+import { mountedApp } from "./mountedApp";
+import { readNotificationSetting, writeNotificationSetting } from "./notificationSettings";
 
 export function useNotificationSettings() {
   const { notifications, lifecycle } = useDevice();
