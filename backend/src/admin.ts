@@ -1,6 +1,6 @@
 // The operator's command line: `npm run admin -- <command>`. It reads the same settings as the server.
 import path from "node:path";
-import { emailSchema, planSchema } from "@wrenhouse/domain";
+import { emailSchema, formatCount, planSchema } from "@wrenhouse/domain";
 import { loadSettings, type Settings } from "./config/settings";
 import { parseOrThrow } from "./errors";
 import { findMemberByUserId } from "./models/members";
@@ -8,7 +8,7 @@ import { findUserByEmail } from "./models/users";
 import { createProductionDependencies, exitWithError } from "./production";
 import { createContext } from "./server";
 import { createBackup } from "./services/operations/backup";
-import { assertHasDatabase } from "./services/operations/dataDirectory";
+import { assertHasDatabase, type CopyResult } from "./services/operations/dataDirectory";
 import { restoreBackup } from "./services/operations/restore";
 import { setBasePlan } from "./services/plans/subscriptions";
 
@@ -30,12 +30,24 @@ function setPlan(settings: Settings, email: string, plan: string): string {
   return `The family of ${email} is on the ${resultingPlan} plan.`;
 }
 
+function describeMissingImages(sourceDirectory: string, { missingImageCount }: CopyResult): string[] {
+  if (missingImageCount === 0) return [];
+  return [
+    `Warning: ${sourceDirectory} lacks ${formatCount(missingImageCount, "image")} that its database lists.`,
+  ];
+}
+
+async function runBackup({ DATA_DIR }: Settings, backupDirectory: string): Promise<string> {
+  const result = await createBackup(DATA_DIR, backupDirectory);
+  return [`Backed up to ${backupDirectory}.`, ...describeMissingImages(DATA_DIR, result)].join("\n");
+}
+
 async function runRestore(settings: Settings, backupDirectory: string, canReplace: boolean): Promise<string> {
-  const { replacedDirectory, areErasuresKnown } = await restoreBackup(backupDirectory, settings.DATA_DIR, {
-    canReplace,
-  });
+  const result = await restoreBackup(backupDirectory, settings.DATA_DIR, { canReplace });
+  const { replacedDirectory, areErasuresKnown } = result;
   const lines = [
     `Restored ${backupDirectory}.`,
+    ...describeMissingImages(backupDirectory, result),
     areErasuresKnown
       ? "Accounts and families that were deleted from the replaced database stay deleted."
       : "DATA_DIR had no readable list of deletions, so accounts and families deleted since the backup are back.",
@@ -49,10 +61,7 @@ async function runCommand([command, argument, secondArgument]: string[]): Promis
   const getSettings = () => loadSettings(process.env);
   if (command === "set-plan" && argument && secondArgument)
     return setPlan(getSettings(), argument, secondArgument);
-  if (command === "backup" && argument) {
-    await createBackup(getSettings().DATA_DIR, path.resolve(argument));
-    return `Backed up to ${path.resolve(argument)}.`;
-  }
+  if (command === "backup" && argument) return runBackup(getSettings(), path.resolve(argument));
   if (command === "restore" && argument)
     return runRestore(getSettings(), path.resolve(argument), secondArgument === "--replace");
   throw new Error(USAGE);

@@ -16,8 +16,9 @@ export function copyDatabase(sourcePath: string, targetPath: string): void {
   readDatabaseFile(sourcePath, (connection) => connection.prepare("VACUUM INTO ?").run(targetPath));
 }
 
+/** Leaves out the images that are still reserved: no record holds them, and their files may not exist. */
 export function listImagesInFile(databasePath: string): { familyId: string; id: string }[] {
-  const sql = "SELECT family_id AS familyId, id FROM images";
+  const sql = "SELECT family_id AS familyId, id FROM images WHERE reserved_until_ms = 0";
   return readDatabaseFile(databasePath, (connection) =>
     connection.prepare<[], { familyId: string; id: string }>(sql).all(),
   );

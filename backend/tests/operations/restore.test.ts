@@ -2,6 +2,7 @@ import { rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { DATABASE_FILE_NAME } from "../../src/models/database";
 import { findFamily } from "../../src/models/families";
+import { reserveImage } from "../../src/models/images";
 import { createBackup } from "../../src/services/operations/backup";
 import { restoreBackup } from "../../src/services/operations/restore";
 import { addPhoto, listMediaFiles } from "../support/album";
@@ -113,4 +114,19 @@ test("restoring the replaced data undoes a restore", async () => {
   const { replacedDirectory } = await restoreAndRestart();
   await restoreAndRestart(replacedDirectory);
   expect(await reconnectClient(parent).list("/notes")).toEqual([note]);
+});
+
+test("a restore counts the images that its backup lacks", async () => {
+  await addPhoto(parent);
+  await takeBackup();
+  rmSync(path.join(installation.backupDirectory, "media"), { recursive: true });
+  expect(await restoreAndRestart()).toMatchObject({ missingImageCount: 1 });
+});
+
+test("an upload that was unfinished during the backup does not count as missing", async () => {
+  const { database, clock } = installation.server.context;
+  await addPhoto(parent);
+  reserveImage(database, parent.family.id, "unfinished upload", clock.now());
+  await takeBackup();
+  expect(await restoreAndRestart()).toMatchObject({ missingImageCount: 0 });
 });

@@ -9,6 +9,11 @@ import {
 import { DATABASE_FILE_NAME, getDatabasePath } from "../../models/database";
 import { copyDatabase, listImagesInFile } from "../../models/snapshots";
 
+export interface CopyResult {
+  /** How many images the source's database lists and its media directory lacks. */
+  missingImageCount: number;
+}
+
 /** An empty file does not count, because SQLite would open it as a new database. */
 function hasDatabase(directory: string): boolean {
   const databasePath = getDatabasePath(directory);
@@ -31,25 +36,37 @@ export function assertNoOrphanedMedia(dataDirectory: string): void {
   throw new Error(`DATA_DIR: ${dataDirectory} has media but no ${DATABASE_FILE_NAME}. ${advice}`);
 }
 
-async function copyImageFile(sourcePath: string, targetPath: string): Promise<void> {
+/** Returns false if `sourcePath` does not exist. One lost image must not stop the rest from being copied. */
+async function copyImageFile(sourcePath: string, targetPath: string): Promise<boolean> {
   try {
     await cp(sourcePath, targetPath);
+    return true;
   } catch (error) {
-    // An image's row is stored before its files and deleted after them. No record holds it at those times.
     if (existsSync(sourcePath)) throw error;
+    return false;
   }
 }
 
 /** The database gets its name last, so an interrupted copy is never mistaken for a complete one. */
-export async function copyDataDirectory(sourceDirectory: string, targetDirectory: string): Promise<void> {
+export async function copyDataDirectory(
+  sourceDirectory: string,
+  targetDirectory: string,
+): Promise<CopyResult> {
   await mkdir(targetDirectory, { recursive: true, mode: 0o700 });
   if ((await readdir(targetDirectory)).length > 0) throw new Error(`${targetDirectory} is not empty`);
 
   const snapshotPath = `${getDatabasePath(targetDirectory)}.partial`;
   copyDatabase(getDatabasePath(sourceDirectory), snapshotPath);
+  const missingImageIds = new Set<string>();
   for (const { familyId, id } of listImagesInFile(snapshotPath)) {
-    for (const filePath of listImageFilePaths(MEDIA_DIRECTORY_NAME, familyId, id))
-      await copyImageFile(path.join(sourceDirectory, filePath), path.join(targetDirectory, filePath));
+    for (const filePath of listImageFilePaths(MEDIA_DIRECTORY_NAME, familyId, id)) {
+      const isCopied = await copyImageFile(
+        path.join(sourceDirectory, filePath),
+        path.join(targetDirectory, filePath),
+      );
+      if (!isCopied) missingImageIds.add(id);
+    }
   }
   await rename(snapshotPath, getDatabasePath(targetDirectory));
+  return { missingImageCount: missingImageIds.size };
 }

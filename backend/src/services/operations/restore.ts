@@ -5,7 +5,7 @@ import { MEDIA_DIRECTORY_NAME } from "../../adapters/media/mediaFiles";
 import { DATABASE_FILE_NAME, getDatabasePath, openDatabase } from "../../models/database";
 import { insertErasures } from "../../models/erasure";
 import { listErasuresInFile, renewDatabaseEpoch } from "../../models/snapshots";
-import { assertHasDatabase, copyDataDirectory } from "./dataDirectory";
+import { assertHasDatabase, copyDataDirectory, type CopyResult } from "./dataDirectory";
 import { acquireServerLock } from "./locks";
 
 /** In the order in which they are moved: a directory counts as complete once it has the database. */
@@ -16,7 +16,7 @@ const DATA_ENTRY_NAMES = [
   DATABASE_FILE_NAME,
 ];
 
-interface RestoreResult {
+interface RestoreResult extends CopyResult {
   /** Where the database and media that were in the data directory are now. */
   replacedDirectory?: string;
   /** False if there was no database to list the accounts and families deleted since the backup. */
@@ -62,12 +62,12 @@ async function replaceData(backupDirectory: string, dataDirectory: string): Prom
   const removeStagingDirectory = () => rm(stagingDirectory, { recursive: true, force: true });
   await removeStagingDirectory();
   try {
-    await copyDataDirectory(backupDirectory, stagingDirectory);
+    const { missingImageCount } = await copyDataDirectory(backupDirectory, stagingDirectory);
     const erasures = readErasures(dataDirectory);
     prepareRestoredDatabase(stagingDirectory, erasures ?? []);
     const replacedDirectory = await archiveCurrentData(dataDirectory);
     await moveDataEntries(stagingDirectory, dataDirectory);
-    return { replacedDirectory, areErasuresKnown: erasures !== undefined };
+    return { missingImageCount, replacedDirectory, areErasuresKnown: erasures !== undefined };
   } finally {
     await removeStagingDirectory();
   }
