@@ -13,9 +13,9 @@ export const shoppingItemEndpoints = [
     method: "post",
     path: "/shopping-items/from-week",
     access: "adult",
-    bodySchema: z.object({ start: daySchema }),
+    bodySchema: z.object({ start: daySchema, skipBefore: daySchema.optional() }),
     rules: shoppingItemRules,
-    execute: (caller, { body }) => makeListFromWeek(caller, body.start),
+    execute: (caller, { body }) => makeListFromWeek(caller, body.start, body.skipBefore),
   }),
   defineCommand({
     method: "post",

@@ -39,6 +39,13 @@ describe("making the list", () => {
     expect(await readList()).toEqual(["eggs 5"]);
   });
 
+  test("leaves out the meals dated before skipBefore", async () => {
+    await planMeal("2027-03-09", ["9 eggs"]);
+    await planMeal("2027-03-10", ["2 eggs"]);
+    await parent.post("/shopping-items/from-week", { start: THIS_WEEK, skipBefore: "2027-03-10" });
+    expect(await readList()).toEqual(["eggs 2"]);
+  });
+
   test("a second time writes nothing", async () => {
     await makeListOfOneItem("2 eggs");
     const { cursor } = await parent.get("/shopping-items");

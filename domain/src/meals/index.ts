@@ -13,6 +13,7 @@ export * from "./recipe";
 export * from "./recipeRequests";
 export * from "./recipeText";
 export * from "./shopping/aisles";
+export * from "./shopping/firstListedDay";
 export * from "./shopping/listChanges";
 export * from "./shopping/listText";
 export * from "./shopping/mergedItems";

@@ -18,6 +18,22 @@ test("sharing hands the unticked items, by aisle, to the phone's share sheet", a
   await waitFor(() => expect(shareSpy).toHaveBeenCalledWith({ message }));
 });
 
+test("a list made on Wednesday leaves out Monday's meal", async () => {
+  const parent = await createFamily();
+  const recipe = await parent.post("/recipes", { title: "Omelet", ingredients: ["2 eggs"] });
+  await parent.post("/meal-slots", { date: "2027-03-08", recipeId: recipe.id });
+  await parent.post("/meal-slots", { date: "2027-03-11", recipeId: recipe.id });
+  await renderApp(parent);
+
+  await userEvent.press(screen.getByText("Meals"));
+  await screen.findAllByText("Omelet");
+  await userEvent.press(screen.getByText("Make shopping list"));
+
+  await waitFor(async () =>
+    expect((await parent.get("/shopping-items")).items).toMatchObject([{ name: "eggs", qty: 2 }]),
+  );
+});
+
 describe("a row that sums a planned item and one added by hand", () => {
   let parent;
   const listItems = async () => (await parent.get("/shopping-items")).items;

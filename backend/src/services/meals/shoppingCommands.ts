@@ -17,13 +17,19 @@ import { deleteRecord, editRecord, isDeleted } from "../records/recordCommands";
 import { getRecord } from "../records/recordQueries";
 import { applyListChanges, shoppingItemRules } from "./shoppingItemRules";
 
-/** Sets the list's amounts for the seven days from `weekStart`. It never adds to them, so it is safe to repeat. */
-export function makeListFromWeek(caller: Caller, weekStart: Day): void {
+/**
+ * Sets the list's amounts for the seven days from `weekStart`, without the meals dated before `skipBefore`. It never
+ * adds to the amounts, so it is safe to repeat.
+ */
+export function makeListFromWeek(caller: Caller, weekStart: Day, skipBefore = weekStart): void {
   const { database, family, clock } = caller;
   const nowMs = clock.now();
   database.transaction(() => {
     const slots = listMealSlotsBetween(database, family.id, weekStart, addDays(weekStart, WEEK_DAY_COUNT));
-    const requirements = computeRequirements(slots, (id) => recipeTable.find(database, family.id, id));
+    const requirements = computeRequirements(
+      slots.filter(({ date }) => date >= skipBefore),
+      (id) => recipeTable.find(database, family.id, id),
+    );
     const changes = computeWeekChanges(shoppingItemTable.list(database, family.id), requirements, {
       familyId: family.id,
       weekStart,

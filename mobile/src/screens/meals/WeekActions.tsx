@@ -1,8 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { EMPTY_DISH, formatCount, listWeekSlots, mealSlotCollection, type Day } from "@wrenhouse/domain";
+import {
+  EMPTY_DISH,
+  findFirstListedDay,
+  formatCount,
+  listWeekSlots,
+  mealSlotCollection,
+  shoppingItemCollection,
+  type Day,
+} from "@wrenhouse/domain";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/layout";
 import { showToast, showUndoToast } from "../../components/toasts";
+import { useHousehold } from "../../hooks/useHousehold";
+import { useToday } from "../../hooks/useNow";
 import { useRecords } from "../../hooks/useRecords";
 import { useShoppingActions } from "../shopping/useShoppingActions";
 import { useCopiesOfLastWeek, useMealPlanActions } from "./useMealPlan";
@@ -10,11 +20,20 @@ import { useCopiesOfLastWeek, useMealPlanActions } from "./useMealPlan";
 export function WeekActions({ weekStart }: { weekStart: Day }) {
   const navigation = useNavigation();
   const { makeListFromWeek } = useShoppingActions();
-  const hasRecipes = listWeekSlots(useRecords(mealSlotCollection), weekStart).some((slot) => slot.recipeId);
+  const { timeZone } = useHousehold().family;
+  const today = useToday();
+  const items = useRecords(shoppingItemCollection);
+  const recipeSlots = listWeekSlots(useRecords(mealSlotCollection), weekStart).filter(
+    (slot) => slot.recipeId,
+  );
 
   async function makeAndOpenList() {
-    await makeListFromWeek(weekStart);
-    if (hasRecipes) navigation.navigate("ShoppingList");
+    const firstDay = findFirstListedDay(recipeSlots, items, { weekStart, today, timeZone });
+    await makeListFromWeek(weekStart, firstDay);
+
+    const skippedCount = recipeSlots.filter(({ date }) => date < firstDay).length;
+    if (skippedCount > 0) showToast(`Left out ${formatCount(skippedCount, "meal")} from earlier in the week`);
+    if (recipeSlots.length > 0) navigation.navigate("ShoppingList");
     else showToast("Nothing to buy. Plan a recipe for this week first.");
   }
 

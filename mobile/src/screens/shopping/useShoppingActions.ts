@@ -42,11 +42,12 @@ export function useShoppingActions() {
   const { haptics } = useDevice();
   const listItems = () => views.getView(shoppingItemCollection).records;
 
-  async function makeListFromWeek(weekStart: Day): Promise<void> {
+  async function makeListFromWeek(weekStart: Day, skipBefore: Day): Promise<void> {
     const nowMs = connection.getServerTime();
     const slots = listWeekSlots(views.getView(mealSlotCollection).records, weekStart);
-    const requirements = computeRequirements(slots, (id) =>
-      views.getView(recipeCollection).recordsById.get(id),
+    const requirements = computeRequirements(
+      slots.filter(({ date }) => date >= skipBefore),
+      (id) => views.getView(recipeCollection).recordsById.get(id),
     );
     const changes = computeWeekChanges(listItems(), requirements, {
       familyId: family.id,
@@ -58,7 +59,7 @@ export function useShoppingActions() {
     await writer.enqueueCommand({
       method: "POST",
       path: "/shopping-items/from-week",
-      body: { start: weekStart },
+      body: { start: weekStart, skipBefore },
       label: "Make the shopping list",
       effects: buildEffects(shoppingItemCollection, changes),
     });
