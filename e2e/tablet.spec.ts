@@ -43,3 +43,11 @@ test("an approval beside the task list updates the child's balance", async ({ pa
 
   await expect(page.getByRole("button", { name: /^Mia 10 points/ })).toBeVisible();
 });
+
+test("a tile under More opens its screen", async ({ page, server, parent }) => {
+  await openApp(page, server, parent);
+  await openTab(page, "More");
+  await pressButton(page, /^Memory/);
+
+  await expect(page.getByRole("heading", { name: "Memory", exact: true })).toBeVisible();
+});

@@ -8,7 +8,7 @@ type RouteWithoutParams = {
   [Name in keyof RouteParams]: RouteParams[Name] extends undefined ? Name : never;
 }[keyof RouteParams];
 
-interface Props {
+export interface MenuLink {
   route: RouteWithoutParams;
   icon: IconName;
   title: string;
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** A menu row that opens a screen. */
-export function LinkRow({ route, icon, title, detail }: Props) {
+export function LinkRow({ route, icon, title, detail }: MenuLink) {
   const navigation = useNavigation();
   return (
     <ListRow

@@ -1,49 +1,60 @@
 import { isAdult } from "@wrenhouse/domain";
-import { LinkRow } from "../../components/LinkRow";
+import { useIsWideWindow } from "@wrenhouse/ui";
+import { LinkRow, type MenuLink } from "../../components/LinkRow";
 import { ListCard } from "../../components/ListCard";
-import { Pane, Panes } from "../../components/Panes";
 import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
+import { LinkGrid } from "./LinkGrid";
+
+const LIST_LINKS: MenuLink[] = [
+  { route: "ShoppingList", icon: "cart", title: "Shopping list", detail: "Sorted by aisle" },
+  { route: "Rewards", icon: "gift", title: "Rewards", detail: "Points, and what they buy" },
+  { route: "Reminders", icon: "notifications", title: "Reminders", detail: "Everything that's coming up" },
+];
+
+const ARCHIVE_LINKS: MenuLink[] = [
+  { route: "Album", icon: "images", title: "Album", detail: "Family photos and artwork" },
+  { route: "Memory", icon: "bookmark", title: "Memory", detail: "Codes, sizes and other details" },
+];
+
+const ADULT_LINK_GROUPS: MenuLink[][] = [
+  LIST_LINKS,
+  [
+    ...ARCHIVE_LINKS,
+    { route: "Inbox", icon: "mail", title: "Inbox", detail: "Forward an email, get its dates" },
+  ],
+  [
+    {
+      route: "Settings",
+      icon: "settings",
+      title: "Family & Settings",
+      detail: "Members, calendars, account",
+    },
+  ],
+];
+
+const CHILD_LINK_GROUPS: MenuLink[][] = [
+  LIST_LINKS,
+  ARCHIVE_LINKS,
+  [{ route: "Notifications", icon: "alarm", title: "Notifications", detail: "What this device tells you" }],
+];
 
 export function MoreScreen() {
-  const isAdultMember = isAdult(useHousehold().currentMember);
+  const linkGroups = isAdult(useHousehold().currentMember) ? ADULT_LINK_GROUPS : CHILD_LINK_GROUPS;
+  const isWideWindow = useIsWideWindow();
   return (
     <Screen title="More" isTab>
-      <Panes>
-        <Pane>
-          <ListCard>
-            <LinkRow route="ShoppingList" icon="cart" title="Shopping list" detail="Sorted by aisle" />
-            <LinkRow route="Rewards" icon="gift" title="Rewards" detail="Points, and what they buy" />
-            <LinkRow
-              route="Reminders"
-              icon="notifications"
-              title="Reminders"
-              detail="Everything that's coming up"
-            />
+      {isWideWindow ? (
+        <LinkGrid links={linkGroups.flat()} />
+      ) : (
+        linkGroups.map((links, index) => (
+          <ListCard key={index}>
+            {links.map((link) => (
+              <LinkRow key={link.route} {...link} />
+            ))}
           </ListCard>
-        </Pane>
-        <Pane>
-          <ListCard>
-            <LinkRow route="Album" icon="images" title="Album" detail="Family photos and artwork" />
-            <LinkRow route="Memory" icon="bookmark" title="Memory" detail="Codes, sizes and other details" />
-            {isAdultMember && (
-              <LinkRow route="Inbox" icon="mail" title="Inbox" detail="Forward an email, get its dates" />
-            )}
-          </ListCard>
-          <ListCard>
-            {isAdultMember ? (
-              <LinkRow
-                route="Settings"
-                icon="settings"
-                title="Family & Settings"
-                detail="Members, calendars, account"
-              />
-            ) : (
-              <LinkRow route="Notifications" icon="alarm" title="Notifications" />
-            )}
-          </ListCard>
-        </Pane>
-      </Panes>
+        ))
+      )}
     </Screen>
   );
 }
