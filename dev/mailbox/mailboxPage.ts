@@ -34,6 +34,7 @@ export function renderMailboxPage(sampleNames: string[], messages: CapturedMail[
   return `<!doctype html>
     <html lang="en">
     <meta name="viewport" content="width=device-width, initial-scale=1">
+    <link rel="icon" href="data:,">
     <title>Wrenhouse mailbox</title>
     <style>${STYLE}</style>
     <h1>Wrenhouse mailbox</h1>
