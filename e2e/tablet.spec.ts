@@ -51,3 +51,16 @@ test("a tile under More opens its screen", async ({ page, server, parent }) => {
 
   await expect(page.getByRole("heading", { name: "Memory", exact: true })).toBeVisible();
 });
+
+test("Escape cancels the question about a sheet's typed text", async ({ page, server, parent }) => {
+  await openApp(page, server, parent);
+  await pressButton(page, "Open the assistant");
+  await fillField(page, "Message", "dentist Friday");
+  await pressButton(page, "Close");
+  const question = page.getByRole("dialog", { name: "Discard your changes?" });
+  await question.waitFor();
+  await page.keyboard.press("Escape");
+
+  await expect(question).toBeHidden();
+  await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue("dentist Friday");
+});

@@ -17,12 +17,15 @@ export function createBrowserDialogs(): Dialogs {
     store.setState({ dialog: undefined });
   }
 
+  // Modal resubscribes to Escape when `onRequestClose` changes, and would miss a key that a sheet handles first.
+  const cancelDialog = () => closeDialog(false);
+
   function Host() {
     const styles = useStyles();
     const { dialog } = useStore(store);
     if (!dialog) return null;
     return (
-      <Modal transparent aria-label={dialog.title} onRequestClose={() => closeDialog(false)}>
+      <Modal transparent aria-label={dialog.title} onRequestClose={cancelDialog}>
         <View style={styles.scrim}>
           <Card style={styles.dialog}>
             <Text variant="heading" role="heading">
@@ -30,11 +33,7 @@ export function createBrowserDialogs(): Dialogs {
             </Text>
             <Text color="secondary">{dialog.message}</Text>
             <View style={styles.actions}>
-              <Button
-                label={dialog.cancelLabel ?? "Cancel"}
-                variant="secondary"
-                onPress={() => closeDialog(false)}
-              />
+              <Button label={dialog.cancelLabel ?? "Cancel"} variant="secondary" onPress={cancelDialog} />
               <Button label={dialog.confirmLabel} variant="danger" onPress={() => closeDialog(true)} />
             </View>
           </Card>
