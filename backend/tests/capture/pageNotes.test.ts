@@ -20,3 +20,10 @@ test("doubtful text is flagged", () => {
 test("illegible text gives no proposal", () => {
   expect(readPage(layOutPage(["Gate code 7741"], 0.7), "memory", READING_CONTEXT)).toEqual([]);
 });
+
+test("a page that is too long for one note is flagged", () => {
+  const rows = Array(100).fill("Hold the reset button until the light turns green");
+  expect(readRows(rows, "memory")[0].warnings).toEqual([
+    { field: "text", message: expect.stringContaining("too long") },
+  ]);
+});

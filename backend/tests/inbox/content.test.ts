@@ -119,6 +119,16 @@ describe("parts that cannot be read", () => {
     });
   });
 
+  test("a PDF page with over 1,000 lines gives a notice", async () => {
+    const commands = Array.from(
+      { length: 1001 },
+      (_, index) => `BT /F 4 Tf ${20 + 40 * (index % 20)} ${580 - 10 * Math.floor(index / 20)} Td (-) Tj ET`,
+    );
+    expect((await sendAttachment(buildPdf(commands.join("\n")))).notices).toEqual([
+      "“file” has a very full page, which was read only in part.",
+    ]);
+  });
+
   test("a damaged PDF gives a notice, and the text is still read", async () => {
     expect(await sendAndWait(server, parent, { attachments: [damagedPdf] })).toMatchObject({
       notices: [expect.stringContaining("“menu.pdf” couldn't be opened")],

@@ -1,4 +1,5 @@
 import { getDocumentProxy } from "unpdf";
+import { exceedsPageLimits } from "../page/pageLimits";
 import type { PositionedLine } from "../page/positionedLine";
 import { encodePageScan, type PdfPageProxy } from "./pdfScans";
 
@@ -10,7 +11,7 @@ const MIN_WORD_GAP = 0.12;
 const MIN_CELL_GAP = 0.9;
 
 /** A page has a text layer, or else a scanned image for OCR. */
-export type PdfPage = { lines: PositionedLine[] } | { image: Buffer };
+export type PdfPage = { lines: PositionedLine[]; isTruncated: boolean } | { image: Buffer };
 
 /** PDF writers split a line into many text items; this joins those that are not in separate table cells. */
 function appendTextItem(lines: PositionedLine[], item: PositionedLine): void {
@@ -51,7 +52,7 @@ export async function readPdfPages({ bytes, maxPages }: { bytes: Uint8Array; max
       const lines = await readTextLayer(page);
       const hasText = lines.map(({ text }) => text).join("").length >= MIN_TEXT_LENGTH;
       const image = hasText ? undefined : await encodePageScan(page);
-      pages.push(image ? { image } : { lines });
+      pages.push(image ? { image } : { lines, isTruncated: exceedsPageLimits(lines) });
     }
     return { pages, pageCount: document.numPages };
   } finally {

@@ -15,6 +15,7 @@ import { isList, readList } from "./lists";
 import { startsWithVerb } from "./lists/listLines";
 import { repairMisreadings } from "./misreadings";
 import type { PageContext } from "./pageContext";
+import { truncatePage } from "./pageLimits";
 import type { PositionedLine } from "./positionedLine";
 import { readMenu } from "./recipes/menu";
 import { isRecipe, readRecipe } from "./recipes/recipe";
@@ -22,14 +23,15 @@ import { omitScreenControls } from "./screenshots";
 
 /** Print and hand-printing score above this, and cursive scores below it. */
 const MIN_LEGIBLE_CONFIDENCE = 0.83;
-// No legible page has more, but a PDF's text layer can, and the time to read it grows with the square of each.
-const MAX_LINE_COUNT = 1000;
-const MAX_LINE_LENGTH = 500;
+const NOTE_LENGTH_WARNING = {
+  field: "text",
+  message: "This is too long for one note, so its end is missing.",
+};
 const DOT_LEADER = /[.…·](?: ?[.…·]){3,}/g;
 
 /** A PDF's text can have no-break and repeated spaces. Only recognized text has misreadings. */
 function toCleanSegment(line: PositionedLine): Segment {
-  const text = line.text.slice(0, MAX_LINE_LENGTH).replace(DOT_LEADER, " - ").replace(/\s+/g, " ").trim();
+  const text = line.text.replace(DOT_LEADER, " - ").replace(/\s+/g, " ").trim();
   return toSegment({ ...line, text: line.confidence < 1 ? repairMisreadings(text) : text });
 }
 
@@ -43,8 +45,10 @@ export function getPageText(lines: PositionedLine[]): string {
 }
 
 function readNote(lines: PositionedLine[]): Proposal[] {
+  const rows = listRows(lines);
+  const warnings = joinTexts(rows).length > MAX_NOTES_LENGTH ? [NOTE_LENGTH_WARNING] : [];
   return [
-    { kind: "memory", payload: { text: getPageText(lines) }, ...describeSource(listRows(lines), "text") },
+    { kind: "memory", payload: { text: getPageText(lines) }, ...describeSource(rows, "text", warnings) },
   ];
 }
 
@@ -74,8 +78,7 @@ function readAnyPage(fragments: Segment[], context: PageContext): Proposal[] {
  * kind.
  */
 export function readPage(lines: PositionedLine[], intent: CaptureIntent, context: PageContext): Proposal[] {
-  const segments = lines
-    .slice(0, MAX_LINE_COUNT)
+  const segments = truncatePage(lines)
     .map(toCleanSegment)
     .filter(({ text }) => text !== "");
   const fragments = omitScreenControls(segments, context);

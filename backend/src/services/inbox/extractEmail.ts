@@ -39,8 +39,10 @@ async function listPages(scope: FamilyScope, file: AttachedFile, content: EmailC
 async function addFilePages(scope: FamilyScope, file: AttachedFile, content: EmailContent): Promise<void> {
   try {
     for (const page of await listPages(scope, file, content)) {
-      const { lines } = "image" in page ? await recognizeText(scope, page.image) : page;
+      const { lines, isTruncated } = "image" in page ? await recognizeText(scope, page.image) : page;
       content.pages.push(lines);
+      if (isTruncated)
+        content.notices.push(`${file.label} has a very full page, which was read only in part.`);
     }
   } catch (error) {
     scope.logger.info({ kind: file.kind, err: error }, "An attachment could not be read");
