@@ -209,3 +209,8 @@ test("a date that is wrapped over two lines is read whole", async () => {
   const body = "We are very pleased to be able to tell you that the art show is on April\n22 at 5 pm.";
   expect(await summarizeEmail(composeMessage(body))).toEqual(["Art show @ 04-22 17:00"]);
 });
+
+test("an email with over 1,500 lines gives a notice", async () => {
+  const { notices } = await unpackEmail(Buffer.from(composeMessage("Hello\n".repeat(1501))));
+  expect(notices).toEqual(["This email is very long, so only its first part was read."]);
+});

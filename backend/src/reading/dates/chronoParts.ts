@@ -1,4 +1,4 @@
-import { getDateFormatter, type Day } from "@wrenhouse/domain";
+import { getDateFormatter, memoize, type Day } from "@wrenhouse/domain";
 import type * as chronoNode from "chrono-node";
 import type { ParsedComponents, ParsedResult } from "chrono-node";
 import { DateTime } from "luxon";
@@ -16,14 +16,20 @@ const CALENDAR_DATE = pattern`${MONTH}|\d[/.-]\d`;
 const RELATIVE_DATE = pattern`^(?:today|tomorrow|tmrw?|yesterday|(?:in|within) .+|.+ from now)$`;
 /** chrono-node reads the "20" of "March 3 20 points" as a year. */
 const TWO_DIGIT_YEAR = pattern`(?<=\d${ORDINAL_SUFFIX}?|\d.*${MONTH}\.?),? \d\d$`;
+const STARTS_WITH_MONTH = pattern`^${MONTH}`;
 const RANK_SUFFIX = pattern`^ ?${RANKED_NOUN}\b`;
 const ALWAYS_OPEN_IDIOM = "24/7";
 /** The " cup" of "1/2 cup". */
 const FRACTION_UNIT = pattern`^ ?(?:${COUNTED_NOUN}|off)\b`;
 
-function isDayFirstLocale(locale: string): boolean {
-  return getDateFormatter(locale, { month: "numeric", day: "numeric" }).formatToParts(0)[0]?.type === "day";
-}
+const isDayFirstLocale = memoize(
+  (locale: string) =>
+    getDateFormatter(locale, { month: "numeric", day: "numeric" }).formatToParts(0)[0]?.type === "day",
+);
+
+const getOffsetMinutes = memoize(
+  (instantMs: number, zone: string) => DateTime.fromMillis(instantMs, { zone }).offset,
+);
 
 /** Rejects "in 99999 years", and reference numbers that look like dates. */
 function isPlausibleYear(year: number): boolean {
@@ -51,7 +57,7 @@ function readRelativeDate({ start }: ParsedResult, { timeZone }: DateContext): W
 
 /** chrono-node reads "March 25 - 3rd grade concert" as a range of days. */
 function isFalseRange({ start, end, index, text: dateText }: ParsedResult, text: string): boolean {
-  if (!end || !pattern`^${MONTH}`.test(dateText)) return false;
+  if (!end || !STARTS_WITH_MONTH.test(dateText)) return false;
   return (
     (end.get("day") ?? 0) <= (start.get("day") ?? 0) || RANK_SUFFIX.test(text.slice(index + dateText.length))
   );
@@ -95,7 +101,7 @@ export const findChronoDates: PartFinder = (text, context) => {
   const { parsers } = isDayFirstLocale(context.locale) ? en.GB : en.casual;
   // The refiners are left out: they merge results in the server's zone, and discard what was and was not stated.
   const chrono = new Chrono({ parsers, refiners: [] });
-  const { offset } = DateTime.fromMillis(context.referenceMs, { zone: context.timeZone });
+  const offset = getOffsetMinutes(context.referenceMs, context.timeZone);
   const getLength = (part: DatePart) => part.endIndex - part.startIndex;
   const longestFirst = chrono
     .parse(text, { instant: new Date(context.referenceMs), timezone: offset })

@@ -10,6 +10,8 @@ import { parsePlainTextBody } from "./plainTextBlocks";
 const MAX_MESSAGE_COUNT = 10;
 const MAX_MULTIPART_COUNT = 20;
 const MAX_TEXT_LENGTH = 50_000;
+/** Each block has a fixed cost to read, however short it is. */
+const MAX_BLOCK_COUNT = 1500;
 const OPAQUE_TYPE_PREFIX = "application/x-unparsed-";
 const PARSER_OPTIONS = { forceRfc822Attachments: true, maxNestingDepth: MAX_MULTIPART_COUNT + 1 };
 
@@ -47,9 +49,9 @@ function readBody({ html = "", text = "" }: Email) {
   const hasHtmlText = htmlBody.blocks.length > 0;
   const allBlocks = hasHtmlText ? htmlBody.blocks : parsePlainTextBody(text.slice(0, MAX_TEXT_LENGTH));
   let textLength = 0;
-  const blocks: TextBlock[] = allBlocks.filter(
-    (block) => (textLength += block.text.length) <= MAX_TEXT_LENGTH,
-  );
+  const blocks: TextBlock[] = allBlocks
+    .slice(0, MAX_BLOCK_COUNT)
+    .filter((block) => (textLength += block.text.length) <= MAX_TEXT_LENGTH);
   const isSourceTruncated = htmlBody.isTruncated || (!hasHtmlText && text.length > MAX_TEXT_LENGTH);
   return { ...htmlBody, blocks, isTruncated: isSourceTruncated || blocks.length < allBlocks.length };
 }

@@ -1,12 +1,12 @@
 import { findMemberMentions } from "../names";
 import { cleanTitle, createWordSet, foldText, hasWord, pattern, removeSpans, splitWords } from "../text";
 import { GENERIC_EVENT_NOUNS, isSpecificEventNoun, MESSAGE_WORDS, namesEvent } from "../vocabulary";
-import { measureTitleOverlap } from "./duplicates";
 import { OPPONENT } from "./eventTitles";
 import { isPlaceLine, hasEventNoun } from "./nounPhrases";
 import type { Passage, ProseDocument } from "./passage";
 import { readSentenceTitle, sumEvidence } from "./sentenceTitles";
 import { isFragment, type Statement } from "./statements";
+import { measureTitleOverlap } from "./titleOverlap";
 import { extractTopic } from "./topics";
 
 const MAX_HEADING_WORDS = 9;

@@ -1,20 +1,6 @@
-import { DAY_MS, getDayOf, isDay } from "@wrenhouse/domain";
-import { hasWord, splitWords } from "../text";
-import { MESSAGE_WORDS } from "../vocabulary";
+import { getDayOf, groupBy, isDay } from "@wrenhouse/domain";
 import type { Finding } from "./passage";
-
-function listKeywords(title: string): string[] {
-  const words = splitWords(title).filter(({ folded }) => !hasWord(MESSAGE_WORDS, folded));
-  return [...new Set(words.map(({ folded }) => folded.replace(/'?s$/, "")))];
-}
-
-/** Returns the share, from 0 to 1, of the shorter title's keywords that the other title has too. */
-export function measureTitleOverlap(leftTitle: string, rightTitle: string): number {
-  const [left, right] = [listKeywords(leftTitle), listKeywords(rightTitle)];
-  return (
-    left.filter((word) => right.includes(word)).length / Math.max(1, Math.min(left.length, right.length))
-  );
-}
+import { listKeywords, measureKeywordOverlap } from "./titleOverlap";
 
 /** Returns the start or due date of `finding`, or "" if it has none. */
 export function getFindingDate({ payload }: Finding): string {
@@ -22,19 +8,37 @@ export function getFindingDate({ payload }: Finding): string {
   return typeof date === "string" ? date : "";
 }
 
-function haveSimilarTitles(left: Finding, right: Finding): boolean {
-  return measureTitleOverlap(String(left.payload.title), String(right.payload.title)) > 0.5;
+/** Only findings of one kind on one day can be about the same thing. */
+function getKindAndDay(finding: Finding, timeZone: string): string {
+  const date = getFindingDate(finding);
+  return `${finding.kind} ${date && getDayOf(date, timeZone)}`;
 }
 
-function isRepetition(left: Finding, right: Finding, timeZone: string): boolean {
-  const [leftDate, rightDate] = [getFindingDate(left), getFindingDate(right)];
-  const areNear = Math.abs(Date.parse(leftDate) - Date.parse(rightDate)) < 2 * DAY_MS;
-  if (left.kind !== right.kind || !areNear) return false;
-  if (isDay(leftDate) || isDay(rightDate)) {
-    return getDayOf(leftDate, timeZone) === getDayOf(rightDate, timeZone) && haveSimilarTitles(left, right);
-  }
-  const haveSameMembers = String(left.payload.memberIds) === String(right.payload.memberIds);
-  return leftDate === rightDate && (haveSameMembers || haveSimilarTitles(left, right));
+/** A finding with the values that it is compared by, which are too costly to compute for each pair. */
+interface Mention {
+  finding: Finding;
+  kindAndDay: string;
+  keywords: string[];
+}
+
+function toMention(finding: Finding, timeZone: string): Mention {
+  return {
+    finding,
+    kindAndDay: getKindAndDay(finding, timeZone),
+    keywords: listKeywords(String(finding.payload.title)),
+  };
+}
+
+function haveSimilarTitles(left: Mention, right: Mention): boolean {
+  return measureKeywordOverlap(left.keywords, right.keywords) > 0.5;
+}
+
+function isRepetition(left: Mention, right: Mention): boolean {
+  if (left.kindAndDay !== right.kindAndDay) return false;
+  const [leftDate, rightDate] = [getFindingDate(left.finding), getFindingDate(right.finding)];
+  if (isDay(leftDate) || isDay(rightDate)) return haveSimilarTitles(left, right);
+  const haveSameMembers = String(left.finding.payload.memberIds) === String(right.finding.payload.memberIds);
+  return leftDate !== "" && leftDate === rightDate && (haveSameMembers || haveSimilarTitles(left, right));
 }
 
 /** Keeps the earlier mention, unless only the later one has a time. A task takes the fuller title. */
@@ -68,23 +72,24 @@ function mergeReplacement(cancelled: Finding, replacement: Finding): Finding {
 
 /** Merges the findings that are about the same thing, keeping their order. */
 export function mergeFindings(findings: Finding[], timeZone: string): Finding[] {
-  const merged: Finding[] = [];
+  const merged: Mention[] = [];
   for (const finding of findings) {
+    const mention = toMention(finding, timeZone);
     const previous = merged.at(-1);
-    const repeated = merged.find((earlier) => isRepetition(earlier, finding, timeZone));
+    const repeated = merged.find((earlier) => isRepetition(earlier, mention));
     if (
-      previous?.update?.action === "cancel" &&
+      previous?.finding.update?.action === "cancel" &&
       finding.update?.action === "change" &&
-      haveSimilarTitles(previous, finding)
+      haveSimilarTitles(previous, mention)
     ) {
-      merged[merged.length - 1] = mergeReplacement(previous, finding);
+      merged[merged.length - 1] = toMention(mergeReplacement(previous.finding, finding), timeZone);
     } else if (repeated) {
-      merged[merged.indexOf(repeated)] = mergeMentions(repeated, finding);
+      merged[merged.indexOf(repeated)] = toMention(mergeMentions(repeated.finding, finding), timeZone);
     } else {
-      merged.push(finding);
+      merged.push(mention);
     }
   }
-  return merged;
+  return merged.map(({ finding }) => finding);
 }
 
 /**
@@ -96,11 +101,11 @@ export function mergeCoverMessage(
   attachedFindings: Finding[],
   timeZone: string,
 ): Finding[] {
-  const getKey = (finding: Finding) =>
-    `${finding.kind} ${getFindingDate(finding) && getDayOf(getFindingDate(finding), timeZone)}`;
-  const findOnlyMatch = (finding: Finding, findings: Finding[]) => {
-    const matches = findings.filter((other) => getKey(other) === getKey(finding));
-    return matches.length === 1 ? matches[0] : undefined;
+  const getKey = (finding: Finding) => getKindAndDay(finding, timeZone);
+  const [coverByKey, attachedByKey] = [groupBy(coverFindings, getKey), groupBy(attachedFindings, getKey)];
+  const findOnlyMatch = (finding: Finding, findingsByKey: Map<string, Finding[]>) => {
+    const matches = findingsByKey.get(getKey(finding));
+    return matches?.length === 1 ? matches[0] : undefined;
   };
   const unmerged = new Set(attachedFindings);
   const merged = coverFindings
@@ -108,7 +113,7 @@ export function mergeCoverMessage(
       (finding) => getFindingDate(finding) || !attachedFindings.some(({ kind }) => kind === finding.kind),
     )
     .map((finding) => {
-      const attached = findOnlyMatch(finding, coverFindings) && findOnlyMatch(finding, attachedFindings);
+      const attached = findOnlyMatch(finding, coverByKey) && findOnlyMatch(finding, attachedByKey);
       if (!attached) return finding;
       unmerged.delete(attached);
       return mergeMentions(finding, attached);

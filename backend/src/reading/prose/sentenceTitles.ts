@@ -1,6 +1,5 @@
 import { createWordSet, hasWord } from "../text";
 import { GENERIC_EVENT_NOUNS, isSpecificEventNoun, MESSAGE_WORDS, SCHEDULING_VERBS } from "../vocabulary";
-import { measureTitleOverlap } from "./duplicates";
 import {
   INVITATION_GOVERNOR,
   listNounPhrases,
@@ -9,6 +8,7 @@ import {
   type NounPhrase,
 } from "./nounPhrases";
 import type { ProseDocument } from "./passage";
+import { measureTitleOverlap } from "./titleOverlap";
 import { joinTokens, splitRuns, type Token } from "./tokens";
 import { isCapitalized } from "./wordRoles";
 

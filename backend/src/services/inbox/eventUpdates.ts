@@ -2,7 +2,8 @@ import { addDays, createDayRange, getDayOf, isDay, moveSpanToDay, toInstant } fr
 import type { DraftPayload, Occurrence, Proposal } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import type { Finding } from "../../reading/prose";
-import { getFindingDate, measureTitleOverlap } from "../../reading/prose/duplicates";
+import { getFindingDate } from "../../reading/prose/duplicates";
+import { measureTitleOverlap } from "../../reading/prose/titleOverlap";
 import { listFamilyOccurrences } from "../calendar/occurrences";
 
 /** How far from its new date a moved event is looked for, when the email does not give the old date. */
