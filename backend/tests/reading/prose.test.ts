@@ -189,3 +189,17 @@ test.each([
     },
   ]);
 });
+
+describe.each([
+  ["upper", (text) => text.toUpperCase()],
+  ["lower", (text) => text.toLowerCase()],
+])("in %s case", (_name, convertCase) => {
+  test.each([
+    "The picnic is on April 9 at Casa Bonita.",
+    "Signed waivers must be turned in by April 9.",
+    "The crew paved the road on Monday and left.",
+    "The hike is on April 9. It runs from 9 a.m. to 2 p.m. Please return the slip by April 2.",
+  ])("a text gives the same findings: %s", (text) => {
+    expect(summarizeText(convertCase(text)).map(convertCase)).toEqual(summarizeText(text).map(convertCase));
+  });
+});

@@ -8,7 +8,7 @@ const FORWARD_MARKER = /^\W*(begin )?forwarded message\W*$/i;
 const SEPARATOR_LINE = /^\W*(original message\W*)?$/i;
 const HEADER_LINE =
   /^(from|to|cc|bcc|reply-to|sent|date|subject|importance|attachments|organi[sz]ation):\s*(.*)/i;
-const REPLY_ATTRIBUTION = /^On (.{6,200})\bwrote:$/;
+const REPLY_ATTRIBUTION = /^On (.{6,200})\bwrote:$/i;
 const RUN_TOGETHER_HEADERS = /From: .*(Sent|Date|Subject): /;
 const HEADER_BOUNDARY = /(?=(?:From|To|Cc|Sent|Date|Subject): )/;
 

@@ -12,7 +12,7 @@ const CELL_SEPARATOR = /\s*[\t|]\s*| {3,}|(?<![.!?:,]) {2}/;
 const WIDE_GAP = / {2,}/g;
 const DRAWN_SEPARATOR = /[\t|]/;
 /** A sentence's end, or a gap before a word that starts no cell. */
-const PROSE_SIGN = /\p{L}{2}[.!?]$| {2}(?!vs|at |noon|due|bye|home|away)\p{Ll}/u;
+const PROSE_SIGN = /\p{L}{2}[.!?]$|\S {2}(?!vs|at |noon|due|bye|home|away)\p{Ll}/u;
 const BULLET_OR_LABEL = /^([-*•] |[A-Z][\w&/ -]{1,20}:(\s|$)|[-_=]{3})/;
 const LEADING_NUMBER = /^\d+[.)] /;
 const LEADING_DATE =

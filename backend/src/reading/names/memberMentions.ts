@@ -15,13 +15,15 @@ const AMBIGUOUS_NAMES = createWordSet(`
   robin, rose, rosemary, ruby, sage, scout, skip, sky, star, sue, summer, sunny, van, violet, wade, will, winter`);
 const WORDS_BEFORE_PERSON = createWordSet(
   `for, with, remind, tell, ask, give, assign, take, have, does, is, can, should, mean, not, has, did, sorry, sign,
-  signed, pick, up, drop, drive, make, let`,
+  signed, pick, up, drop, drive, make, let, about, welcome, booked, enrolled`,
 );
 /** After one of these, "to" leads to a person: "give the dishes to Will". */
 const WORDS_BEFORE_RECIPIENT = createWordSet("assign, give, goes, points");
 const WORDS_AFTER_PERSON = createWordSet(`
   has, have, had, is, was, needs, need, gets, got, should, must, will, can, wants, goes, does, to, and, still,
   also, hasn't, said, promised, starts`);
+/** These follow a name anywhere in a sentence. The suffix covers "missed", but not "need". */
+const THIRD_PERSON_VERB = /^(?:has|needs|is|gets|will|can|\w+[^e]ed)$/;
 const DETERMINERS = createWordSet("the, a, an, my, our, your, his, their, some, this, in, of");
 
 function stripPossessive(word: string): string {
@@ -43,8 +45,8 @@ function isUsedAsName(words: Word[], index: number, isAfterMention: boolean): bo
     WORDS_BEFORE_PERSON.has(previous?.folded ?? "") ||
     (previous?.folded === "to" &&
       words.slice(0, index).some(({ folded }) => WORDS_BEFORE_RECIPIENT.has(folded))) ||
-    (WORDS_AFTER_PERSON.has(next?.folded ?? "") &&
-      (!previous || ["has", "needs", "is", "gets"].includes(next?.folded ?? "")))
+    (WORDS_AFTER_PERSON.has(next?.folded ?? "") && !previous) ||
+    THIRD_PERSON_VERB.test(next?.folded ?? "")
   );
 }
 

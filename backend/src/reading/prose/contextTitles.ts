@@ -1,6 +1,6 @@
 import { findMemberMentions } from "../names";
 import { cleanTitle, createWordSet, foldText, hasWord, pattern, removeSpans, splitWords } from "../text";
-import { GENERIC_EVENT_NOUNS, isSpecificEventNoun, MESSAGE_WORDS, namesEvent } from "../vocabulary";
+import { GENERIC_EVENT_NOUNS, MESSAGE_WORDS, namesEvent } from "../vocabulary";
 import { OPPONENT } from "./eventTitles";
 import { isPlaceLine, hasEventNoun } from "./nounPhrases";
 import type { Passage, ProseDocument } from "./passage";
@@ -11,6 +11,7 @@ import { extractTopic } from "./topics";
 
 const MAX_HEADING_WORDS = 9;
 const MAX_TOPIC_WORDS = 6;
+const MAX_VAGUE_TOPIC_WORDS = 4;
 /** A nearby line must score above this to be a better title than the topic. */
 const TOPIC_SCORE = 3.5;
 const UNSPECIFIC_WORDS = createWordSet(
@@ -20,12 +21,6 @@ const GREETING = pattern`^(?:hi|hello|hey|dear|good \w+|thanks?)\b|^\S+(?: \S+){
 
 function removeMembers(title: string, { context }: ProseDocument): string {
   return removeSpans(title, findMemberMentions(title, context.members));
-}
-
-function hasSpecificName(title: string): boolean {
-  return splitWords(title).some(
-    ({ text, folded }, index) => isSpecificEventNoun(folded) || (index > 0 && /^\p{Lu}/u.test(text)),
-  );
 }
 
 /** Whether `title` could be any event, as "Practice" or "Sam's first appointment" could. */
@@ -92,7 +87,7 @@ function addTopic(title: string, topic: string, document: ProseDocument): string
   if (isGenericTitle(topic, document) || splitWords(topic).length > MAX_TOPIC_WORDS) return title;
   // The title is only the end of a name: the "House" of "Graduation open house".
   if (foldText(topic).endsWith(` ${foldText(title)}`)) return topic;
-  const isMoreSpecific = namesEvent(topic) || !namesEvent(title) || !hasSpecificName(title);
+  const isMoreSpecific = namesEvent(topic) || !namesEvent(title) || isGenericTitle(title, document);
   return isMoreSpecific && measureTitleOverlap(title, topic) === 0 ? cleanTitle(`${topic}: ${title}`) : title;
 }
 
@@ -111,6 +106,6 @@ export function addSourceToTitle(title: string, document: ProseDocument): string
     fullTitle === topic &&
     !namesEvent(topic) &&
     !/'s /.test(topic) &&
-    !hasSpecificName(removeMembers(topic, document));
+    splitWords(topic).length <= MAX_VAGUE_TOPIC_WORDS;
   return isOnlyTopic && senderName ? cleanTitle(`${senderName}: ${topic}`) : fullTitle;
 }

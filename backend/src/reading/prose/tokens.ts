@@ -2,6 +2,7 @@ import { addDays } from "@wrenhouse/domain";
 import nlp from "compromise/two";
 import { convertNumberWords, findDatePhrases, type DatePhrase } from "../dates";
 import {
+  capitalize,
   collapseSpaces,
   foldText,
   getReferenceDay,
@@ -11,6 +12,7 @@ import {
   type ReadingContext,
 } from "../text";
 import { PLACE_NOUNS } from "../vocabulary";
+import { isCaselessSentence, needsCapital } from "./letterCase";
 import { getWordRole } from "./wordRoles";
 
 /** A word, or a whole date phrase. */
@@ -31,7 +33,7 @@ export interface Token {
 const DATE_PLACEHOLDER = "xdatex";
 const NEIGHBOUR_COUNT = 4;
 const POSSESSIVE_SUFFIX = /^['’]s\b/;
-const CAPITALIZED_SENTENCE_WORD = /\b(?:IS|ARE|WAS|WILL|HAS|HAVE|PLEASE|YOU|WE|US)\b/;
+const SENTENCE_START = /^ (?:\p{Lu}|(?:please|i|we|you|it|there)\b)/u;
 const LIST_MARKER = /^\s*(?:\(?\d{1,2}[.)]|[-*•·])\s+/;
 /** Other number words stay, since they may be part of a title. */
 const SPELLED_TIME = joinAlternatives(
@@ -56,13 +58,11 @@ export function joinTokens(tokens: readonly Token[]): string {
     .replace(/\([^)]*$/, "$&)");
 }
 
-/**
- * A date becomes one word, so that the periods of "Sat. Mar. 3, 5 p.m." end a sentence only before a capital.
- */
+/** A date becomes one word, so that the periods of "Sat. Mar. 3, 5 p.m." end a sentence only where another starts. */
 function replaceDates(text: string, dates: DatePhrase[]): string {
   return dates.reduceRight((result, { startIndex, endIndex }) => {
     const rest = result.slice(endIndex).replace(POSSESSIVE_SUFFIX, "");
-    const period = text[endIndex - 1] === "." && /^ \p{Lu}/u.test(rest) ? "." : "";
+    const period = text[endIndex - 1] === "." && SENTENCE_START.test(rest) ? "." : "";
     return `${result.slice(0, startIndex)} ${DATE_PLACEHOLDER}${period}${rest.replace(/^[.,:;!?)]*/, "$& ")}`;
   }, text);
 }
@@ -86,9 +86,8 @@ function skipCurrentWeekday(date: DatePhrase, context: ReadingContext): DatePhra
 
 /** Splits `line` into sentences of tokens. */
 export function tokenizeSentences(line: string, context: ReadingContext): Token[][] {
-  // Capitals mark names, so in a sentence that is all capitals every word would pass for one.
-  const casedLine =
-    !/\p{Ll}{3}/u.test(line) && CAPITALIZED_SENTENCE_WORD.test(line) ? line.toLowerCase() : line;
+  const isCaseless = isCaselessSentence(line);
+  const casedLine = isCaseless ? line.toLowerCase() : line;
   const text = casedLine.replace(LIST_MARKER, "").replace(toGlobal(SPELLED_TIME), convertNumberWords);
   const dates = findDatePhrases(text, context).map((date) => skipCurrentWeekday(date, context));
   return nlp(normalizePunctuation(replaceDates(text, dates))).docs.map((terms) => {
@@ -116,12 +115,10 @@ export function tokenizeSentences(line: string, context: ReadingContext): Token[
       });
     }
     for (const [index, token] of tokens.entries()) {
-      token.endsPhrase = hasPhrasePunctuation(token, tokens[index - 1]);
-      token.role = getWordRole(
-        token,
-        tokens.slice(Math.max(0, index - NEIGHBOUR_COUNT), index),
-        tokens.slice(index + 1, index + 1 + NEIGHBOUR_COUNT),
-      );
+      const preceding = tokens.slice(Math.max(0, index - NEIGHBOUR_COUNT), index);
+      if (isCaseless && needsCapital(token, preceding)) token.text = capitalize(token.text);
+      token.endsPhrase = hasPhrasePunctuation(token, preceding.at(-1));
+      token.role = getWordRole(token, preceding, tokens.slice(index + 1, index + 1 + NEIGHBOUR_COUNT));
     }
     return tokens;
   });

@@ -1,5 +1,12 @@
 import { createWordSet, hasWord } from "../text";
-import { ACTION_VERBS, isEventNoun, PAPERWORK_NOUNS, PAYMENT_NOUNS, SCHEDULING_VERBS } from "../vocabulary";
+import {
+  ACTION_VERBS,
+  isEventNoun,
+  PAPERWORK_NOUNS,
+  PAYMENT_NOUNS,
+  PLACE_NOUNS,
+  SCHEDULING_VERBS,
+} from "../vocabulary";
 import type { Token } from "./tokens";
 
 const FUNCTION_TAGS = [
@@ -31,11 +38,11 @@ export function isPersonalPronoun({ word }: Token): boolean {
   return PERSONAL_PRONOUN.test(word);
 }
 
-function isFunctionWord({ word, tags }: Token): boolean {
+export function isFunctionWord({ word, tags }: Token): boolean {
   return FUNCTION_WORDS.has(word) || FUNCTION_TAGS.some((tag) => tags.has(tag));
 }
 
-function isAuxiliary({ word, tags }: Token): boolean {
+export function isAuxiliary({ word, tags }: Token): boolean {
   return tags.has("Copula") || tags.has("Modal") || LIGHT_VERBS.has(word);
 }
 
@@ -82,7 +89,7 @@ function isVerb(token: Token, preceding: Token[], following: Token[]): boolean {
   // A singular noun cannot be the subject of a bare verb, so the "check" of "retainer check" is a noun.
   const isCompoundNoun =
     followsNoun &&
-    ([PAPERWORK_NOUNS, PAYMENT_NOUNS].some((nouns) => hasWord(nouns, word)) ||
+    ([PAPERWORK_NOUNS, PAYMENT_NOUNS, PLACE_NOUNS].some((nouns) => hasWord(nouns, word)) ||
       (tags.has("Infinitive") && !previous.tags.has("Plural")));
   const modifiesNoun = (!followsNoun || tags.has("Gerund")) && continuesNounPhrase(following);
   return tags.has("Verb") && !isEventNoun(word) && !isCompoundNoun && !modifiesNoun;
