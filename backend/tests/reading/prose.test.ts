@@ -203,3 +203,36 @@ describe.each([
     expect(summarizeText(convertCase(text)).map(convertCase)).toEqual(summarizeText(text).map(convertCase));
   });
 });
+
+test.each([
+  ["an approximate hour", "The picnic is on April 9. Come about 11.", "event | Picnic | 04-09 11:00"],
+  ["a suggested hour", "The picnic is on April 9, maybe 4?", "event | Picnic | 04-09 16:00"],
+  ["a formal date", "The auction is on the 9th day of April.", "event | Auction | 04-09"],
+  [
+    "an offset from an earlier day",
+    "The hike is on April 9. I need the waivers a week before.",
+    "task | Send waivers | 04-02",
+  ],
+  [
+    "a day two sentences back",
+    "The hike is on April 9. Wear boots. Please sign the waiver by then.",
+    "task | Sign the waiver | 04-09",
+  ],
+  [
+    "an order with an indirect object",
+    "If you want a shirt get me your size by April 9.",
+    "task | Get me your size | 04-09",
+  ],
+])("loose wording with %s is read", (_description, text, expected) => {
+  expect(summarizeText(text)).toContain(expected);
+});
+
+test("a task whose object is a pronoun names the subject of its email", () => {
+  expect(summarizeText("Please send them my way by April 9.", { topic: "Receipts for camp" })).toEqual([
+    expect.stringMatching(/camp: Send them/i),
+  ]);
+});
+
+test("thanks for a past weekday give nothing", () => {
+  expect(readText("Thank you for having Ava over on Sunday, she had fun and was asleep by 7.")).toEqual([]);
+});

@@ -83,7 +83,7 @@ export const DESCRIBED_DAY_FINDERS = [
     readDayInMonth(groups, today, getMonthEnd),
   ),
   createPartFinder(
-    pattern`\b(?:the )?(?<date>\d\d?)${ORDINAL_SUFFIX} of (?:the|this|(?<next>next)) month\b`,
+    pattern`\b(?:the )?(?<date>\d\d?)${ORDINAL_SUFFIX} (?:day of|of(?! ${MONTH})) ${MONTH_REFERENCE}\b`,
     (groups, { today }) => readDayInMonth(groups, today, (start) => addDays(start, Number(groups.date) - 1)),
   ),
   createPartFinder(

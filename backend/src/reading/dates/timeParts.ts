@@ -57,10 +57,15 @@ export const CLOCK_TIME_FINDERS = [
   createPartFinder(TIME_AFTER_AT, readClockTime),
 ];
 
+const ARRIVAL_VERB = toAlternation("arrive, begin, come, come by, come over, leave, meet, start, be there");
+/** "Maybe 6?" */
+const SUGGESTION_WORD = toAlternation("maybe, perhaps, say, how about");
 const BARE_HOUR = pattern`${HOUR}(?:\.(?<minute>\d\d))?${NOT_A_QUANTITY}`;
 
 /** Numbers that are hours only if no date has claimed them. */
 export const BARE_HOUR_FINDERS = [
+  createPartFinder(pattern`(?<=\b${ARRIVAL_VERB} about )${BARE_HOUR}`, readClockTime),
+  createPartFinder(pattern`(?<=\b${SUGGESTION_WORD} )${BARE_HOUR}(?=\?)`, readClockTime),
   createPartFinder(
     pattern`(?<=\b(?:by|before|after|until|till?|around|at about) )${BARE_HOUR}`,
     readClockTime,

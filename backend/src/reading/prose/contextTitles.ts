@@ -1,6 +1,6 @@
 import { findMemberMentions } from "../names";
 import { cleanTitle, createWordSet, foldText, hasWord, pattern, removeSpans, splitWords } from "../text";
-import { GENERIC_EVENT_NOUNS, MESSAGE_WORDS, namesEvent } from "../vocabulary";
+import { GENERIC_EVENT_NOUNS, hasPlaceHead, MESSAGE_WORDS, namesEvent } from "../vocabulary";
 import { OPPONENT } from "./eventTitles";
 import { isPlaceLine, hasEventNoun } from "./nounPhrases";
 import type { Passage, ProseDocument } from "./passage";
@@ -17,7 +17,9 @@ const TOPIC_SCORE = 3.5;
 const UNSPECIFIC_WORDS = createWordSet(
   "time, first, last, big, annual, regular, same, special, great, fun, make-up, makeup, order, received, ticket, eticket",
 );
-const GREETING = pattern`^(?:hi|hello|hey|dear|good \w+|thanks?)\b|^\S+(?: \S+){0,2}[,!]$`;
+const GREETING = pattern`^(?:hi|hello|hey|dear)\b`;
+/** "Good morning", "Thanks" or "Best wishes,". */
+const COURTESY = pattern`^(?:good \w+|thanks?)\b|^\S+(?: \S+){0,2}[,!]$`;
 
 function removeMembers(title: string, { context }: ProseDocument): string {
   return removeSpans(title, findMemberMentions(title, context.members));
@@ -34,7 +36,8 @@ function readNeighbourTitle(statement: Statement, document: ProseDocument): stri
   const { tokens, text, rawText, fields } = statement;
   if (fields.title) return fields.title;
   if (!isFragment(statement)) return readSentenceTitle(tokens, document);
-  const isOtherKindOfLine = !hasEventNoun(tokens) && (GREETING.test(rawText) || /: ./.test(rawText));
+  const isOtherKindOfLine =
+    GREETING.test(rawText) || (!hasEventNoun(tokens) && (COURTESY.test(rawText) || /: ./.test(rawText)));
   return tokens.length > MAX_HEADING_WORDS || isOtherKindOfLine || isPlaceLine(tokens)
     ? ""
     : extractTopic(text, document.context);
@@ -84,7 +87,9 @@ export function completeTitle(ownTitle: string, contextTitles: string[], documen
 
 /** `topic` is the subject or heading that an event has to itself, which may say more than its sentence did. */
 function addTopic(title: string, topic: string, document: ProseDocument): string {
-  if (isGenericTitle(topic, document) || splitWords(topic).length > MAX_TOPIC_WORDS) return title;
+  const isOnlyPlace = hasPlaceHead(splitWords(title).map(({ folded }) => folded));
+  const isInformative = !isGenericTitle(topic, document) || (isOnlyPlace && namesEvent(topic));
+  if (!isInformative || splitWords(topic).length > MAX_TOPIC_WORDS) return title;
   // The title is only the end of a name: the "House" of "Graduation open house".
   if (foldText(topic).endsWith(` ${foldText(title)}`)) return topic;
   const isMoreSpecific = namesEvent(topic) || !namesEvent(title) || isGenericTitle(title, document);

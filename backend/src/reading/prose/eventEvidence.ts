@@ -4,6 +4,7 @@ import { BILL_NOUN, isSpecificEventNoun, namesEvent, PAYMENT_NOUNS } from "../vo
 import { hasEventNoun } from "./nounPhrases";
 import { findChildIds, type Passage } from "./passage";
 import { isFragment, type Statement } from "./statements";
+import { measureTitleOverlap } from "./titleOverlap";
 import { getPrecedingWords } from "./tokens";
 
 /** "If your child is going, come on May 3" limits who attends, and not whether the event happens. */
@@ -12,7 +13,7 @@ const BYE_WEEK = String.raw`\bbye\b|, off$|^vs\. no `;
 const REFUSAL = toAlternation("can't, cannot, doesn't work, won't work, unavailable");
 const NOT_AN_EVENT = pattern`${LEADING_CONDITION}|${BYE_WEEK}|\b${REFUSAL}\b(?! wait)`;
 const INVITATION_PHRASE = toAlternation(`
-  join us, save the date, mark your calendars?, see you, (?:it|this) (?:is|will), it's, date is`);
+  join us, let's meet, save the date, mark your calendars?, see you, (?:it|this) (?:is|will), it's, date is`);
 const INVITATION_CUE = pattern`\b${INVITATION_PHRASE}\b`;
 const LIMIT_PREPOSITION = pattern`^(?:until|through|thru|after|since)$`;
 const PROPER_NAME = /^\p{Lu}\S* \p{Lu}/u;
@@ -45,6 +46,11 @@ function suppliesDate({ statement, before: [previous], document }: Passage, { la
   );
 }
 
+/** Under the subject "Snacks", "You are on snacks this Saturday" gives the date of what the message is about. */
+function restatesTopic({ statement, document }: Passage): boolean {
+  return /\byou\b/i.test(statement.text) && measureTitleOverlap(statement.text, document.topic) === 1;
+}
+
 /** A date alone does not make an event: the vaguer the date, the more the statement itself must say. */
 export function describesEvent(passage: Passage, when: When, ownTitle: string): boolean {
   const { statement, document } = passage;
@@ -56,6 +62,7 @@ export function describesEvent(passage: Passage, when: When, ownTitle: string): 
   if (isToday) return when.time !== undefined && (isNamedEvent || when.daySource === "relative");
   if (when.time) return true;
   if (isBillEntry(passage) || statesLimit(statement, when)) return false;
-  if (isNamedEvent || PROPER_NAME.test(ownTitle)) return true;
-  return when.daySource === "date" && (ownTitle !== "" || suppliesDate(passage, when));
+  if (isNamedEvent || PROPER_NAME.test(ownTitle) || restatesTopic(passage)) return true;
+  const isCalendarDay = when.daySource === "date" || when.daySource === "dayOfMonth";
+  return isCalendarDay && (ownTitle !== "" || suppliesDate(passage, when));
 }

@@ -48,5 +48,7 @@ export function completeWhen(ownWhen: When, title: string, passage: Passage): Wh
   const isDayRange = ownWhen.lastDay !== undefined && !ownWhen.repeat && !repeat?.weekdays.length;
   const details =
     time && !ownWhen.time && !isDayRange ? { time, endTime, durationMinutes, timeZone, repeat } : {};
-  return applyImpliedPeriod({ ...details, ...ownWhen }, title);
+  const { statement, document } = passage;
+  const isOnlyDay = !document.statements.some((other) => other !== statement && other.tokens.some(hasDay));
+  return applyImpliedPeriod({ ...details, ...ownWhen }, isOnlyDay ? `${document.topic} ${title}` : title);
 }

@@ -50,7 +50,7 @@ export function listNounPhrases(tokens: Token[]): NounPhrase[] {
 }
 
 export function hasEventNoun(tokens: Token[]): boolean {
-  return tokens.some(({ word }) => isEventNoun(word));
+  return tokens.some(({ word, date }) => !date && isEventNoun(word));
 }
 
 function namesPlace({ text, tokens }: NounPhrase): boolean {

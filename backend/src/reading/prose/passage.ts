@@ -54,10 +54,14 @@ export function findPassageMemberIds({ statement, before, document }: Passage): 
     ({ paragraphIndex }) => paragraphIndex >= statement.paragraphIndex - 1,
   );
   const children = context.members.filter(({ role }) => role === "child");
+  const listLabelledIds = ({ fields }: Statement) => [
+    ...new Set(findPossibleMemberIds(fields.people ?? "", children)),
+  ];
   const candidates = [
-    [...new Set(findPossibleMemberIds(statement.fields.people ?? "", children))],
+    listLabelledIds(statement),
     findChildIds(`${statement.fields.title ?? ""} ${statement.text}`, context),
     document.memberIds,
+    ...nearbyStatements.map(listLabelledIds),
     ...nearbyStatements.map(({ rawText }) => findChildIds(rawText, context)),
   ];
   return candidates.find((ids) => ids.length > 0) ?? document.childIds;

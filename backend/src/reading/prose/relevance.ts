@@ -64,12 +64,19 @@ function isPastTense(tokens: Token[], dayToken: Token): boolean {
     .some(({ word }) => PRESENT_AUXILIARY.test(word));
 }
 
+/** A further clause may look ahead, as in "Thanks for helping on Saturday, we start at 9", so its tense decides. */
+function isPraise(tokens: Token[], dayToken: Token): boolean {
+  const endIndex = tokens.indexOf(dayToken) + 1;
+  const nextVerb = tokens.slice(endIndex).find(({ role }) => role === "verb");
+  return PRAISE.test(joinTokens(nextVerb?.tags.has("PastTense") ? tokens.slice(0, endIndex) : tokens));
+}
+
 function isPastDay(tokens: Token[], dayToken: Token, context: ReadingContext): boolean {
   const { day = "", lastDay = day, daySource, hasYear } = dayToken.date?.when ?? {};
   const daysAhead = countDaysBetween(getReferenceDay(context), lastDay);
   if (daysAhead < 0 || hasYear) return daysAhead < 0;
   if (COMMON_FRACTION.test(dayToken.text)) return daysAhead > MAX_DOUBTFUL_DAYS_AHEAD;
-  if (BARE_WEEKDAY.test(dayToken.text) && PRAISE.test(joinTokens(tokens))) return true;
+  if (BARE_WEEKDAY.test(dayToken.text) && isPraise(tokens, dayToken)) return true;
   if (!isPastTense(tokens, dayToken)) return daysAhead > MAX_DAYS_AHEAD;
   return daySource !== "date" || daysAhead === 0 || daysAhead > MAX_DOUBTFUL_DAYS_AHEAD;
 }

@@ -11,6 +11,7 @@ import type { Token } from "./tokens";
 const PLACE_OR_TIME_WORD = pattern`^(?:at|in|until|to|sharp|\d.*)$`;
 const DATE_REFERENCE = pattern`\b(?:by|before) (?:then|th(?:at|is) date)\b`;
 const DAYS_PER_WEEK = 7;
+const REFERENCE_RADIUS = 3;
 const SERIES_RADIUS = 3;
 const SERIES_START_CUE = pattern`\b(?:first|start\w*|begin\w*)\b`;
 const SERIES_END_CUE = pattern`\b(?:last|final|ends?|ending|through|until)\b`;
@@ -78,9 +79,13 @@ function applySeriesBounds(statements: Statement[]): Statement[] {
   return bounded.filter((statement) => !usedBounds.has(statement));
 }
 
-/** Gives "Please renew by then" the date of the statement before it. */
-function applyDateReference(statement: Statement, previous: Statement | undefined): Statement {
-  const dayToken = DATE_REFERENCE.test(statement.text) && previous?.tokens.findLast(hasDay);
+/** Gives "Please renew by then" the latest date of the statements just before it. */
+function applyDateReference(statement: Statement, index: number, statements: Statement[]): Statement {
+  if (!DATE_REFERENCE.test(statement.text)) return statement;
+  const dayToken = statements
+    .slice(Math.max(0, index - REFERENCE_RADIUS), index)
+    .flatMap(({ tokens }) => tokens)
+    .findLast(hasDay);
   if (!dayToken) return statement;
   const prepositionIndex = statement.tokens.findLastIndex(({ word }) => word === "by" || word === "before");
   return { ...statement, tokens: [...statement.tokens.slice(0, prepositionIndex + 1), dayToken] };
@@ -138,8 +143,6 @@ function applyTrailingDetails(statement: Statement): Statement {
 }
 
 export function applySharedDates(statements: Statement[]): Statement[] {
-  const dated = statements
-    .map((statement, index) => applyDateReference(statement, statements[index - 1]))
-    .map(applyTrailingDetails);
+  const dated = statements.map(applyDateReference).map(applyTrailingDetails);
   return applySeriesBounds(applyDayHeadings(applyWeekHeadings(dated)));
 }

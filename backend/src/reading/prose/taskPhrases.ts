@@ -43,7 +43,7 @@ export function findImperativeVerb(tokens: Token[]): Token | undefined {
       token.role === "verb" &&
       token.tags.has("Infinitive") &&
       !NON_ACTION_VERBS.has(token.word) &&
-      ORDER_LEAD_IN.test(getPrecedingWords(tokens, token, 2)) &&
+      (ORDER_LEAD_IN.test(getPrecedingWords(tokens, token, 2)) || tokens[index + 1]?.word === "me") &&
       // In "Display boards are due", the tagger takes the first noun for a verb.
       !(
         index === 0 &&
@@ -83,17 +83,24 @@ export function readSubject(tokens: Token[]): string {
     tokens[verbIndex - 1]?.word === "and"
       ? tokens.findIndex(({ role }, index) => index > 0 && role === "verb")
       : verbIndex;
+  // In "the league wants them", the subject is who asks, and what is due comes before it.
+  const hasPronounObject =
+    verbIndex > 0 && /^(?:it|them|these|those)$/.test(tokens[verbIndex + 1]?.word ?? "");
   const predicateIndex = verbIndex < 0 ? cueIndex : subjectVerbIndex;
   const subject =
     runs.findLast(
-      ([first]) => first && !first.tags.has("Preposition") && tokens.indexOf(first) < predicateIndex,
+      ([first]) =>
+        first &&
+        !hasPronounObject &&
+        !first.tags.has("Preposition") &&
+        tokens.indexOf(first) < predicateIndex,
     ) ??
     runs[0] ??
     [];
   return joinTokens(subject.slice(subject.findIndex(({ role }) => role === "content")));
 }
 
-/** Drops the clauses before the one with the date: "[I am ordering shirts, so] send me sizes by Friday". */
+/** Drops the clauses around the one with the date: "[I am ordering shirts, so] send sizes by Friday [we are late]". */
 export function findDatedClause(tokens: Token[]): Token[] {
   const dateIndex = tokens.findLastIndex(({ date }) => date?.when.day);
   const startIndex = tokens.findLastIndex((token, index) => {
@@ -103,5 +110,8 @@ export function findDatedClause(tokens: Token[]): Token[] {
       : previous?.separator.includes(";");
     return index < dateIndex && followsBreak;
   });
-  return tokens.slice(Math.max(0, startIndex));
+  const nextToken = tokens[dateIndex + 1];
+  const followsVerb = tokens.slice(0, dateIndex + 1).some(({ role }) => role === "verb");
+  const endsAtDate = followsVerb && nextToken !== undefined && isPersonalPronoun(nextToken);
+  return tokens.slice(Math.max(0, startIndex), endsAtDate ? dateIndex + 1 : undefined);
 }

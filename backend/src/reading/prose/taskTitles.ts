@@ -1,5 +1,6 @@
 import { MONTH } from "../dates/calendarDays";
 import {
+  capitalize,
   cleanTitle,
   containsWord,
   createWordSet,
@@ -120,7 +121,10 @@ function describeAction(action: string, { document, topic, occasion, antecedent 
   const isPayment = /^pay\b/i.test(action) || mentionsPayment(object.replace(/.* /, ""));
   if (isPayment && isVague(object, PAYMENT_NOUNS))
     return occasion ? appendTopic(action, occasion) : describeBill(document);
-  if (!isVague(object, ACTION_VERBS)) return action;
+  if (!isVague(object, ACTION_VERBS)) {
+    const needsTopic = document.topic !== "" && object.trim().search(OBJECT_PRONOUN) === 0;
+    return needsTopic ? `${document.topic}: ${capitalize(action)}` : action;
+  }
   return OBJECT_PRONOUN.test(action)
     ? action.replace(OBJECT_PRONOUN, () => lowerFirstLetter(antecedent ?? topic))
     : appendTopic(action, topic);

@@ -10,7 +10,7 @@ import { getPrecedingWords, joinTokens, type Token } from "./tokens";
 
 /** After these words, "by" sets no deadline for the reader. */
 const NON_DEADLINE_WORD = toAlternation(`
-  (?:stop|drop|pop)(?:s|ping)?, com(?:es?|ing), swing(?:s|ing)?, arriv(?:es?|ing), followed, appear,
+  (?:stop|drop|pop)(?:s|ping)?, com(?:es?|ing), swing(?:s|ing)?, arriv(?:es?|ing), be, followed, appear,
   delivered, there`);
 const DEADLINE_FILLER = toAlternation("the, end of day, on");
 const DEADLINE_PREPOSITION = pattern`

@@ -78,7 +78,7 @@ function isVerb(token: Token, preceding: Token[], following: Token[]): boolean {
   if (WORDS_BEFORE_NOUN.has(previousWord) || isPartOfName(token, previous, following)) return false;
   if (SCHEDULING_VERBS.has(word) || isAuxiliary(token)) return true;
   if (!previous && following[0]?.tags.has("Copula")) return false;
-  if (previousWord === "to") return tags.has("Verb");
+  if (previousWord === "to" || following[0]?.word === "me") return tags.has("Verb");
 
   const followsNoun = previousWord !== "" && previous?.role === "content";
   if (word === "meet") return !followsNoun;
@@ -112,7 +112,8 @@ export function getWordRole(token: Token, preceding: Token[], following: Token[]
   )
     return "content";
   const isAdverb = token.tags.has("Adverb") && token.word.endsWith("ly") && token.word !== "early";
-  const isInterjection = !previous && token.endsPhrase && INTERJECTIONS.has(token.word);
+  const isInterjection =
+    !previous && token.endsPhrase && (token.tags.has("Expression") || INTERJECTIONS.has(token.word));
   if (isFunctionWord(token) || isAdverb || isInterjection) return "function";
   return isVerb(token, preceding, following) ? "verb" : "content";
 }

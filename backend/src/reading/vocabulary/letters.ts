@@ -28,7 +28,7 @@ export const MESSAGE_WORDS = createWordSet(`
   note, notice, notification, now, of, on, our, plans, please, postponed, question, quick, ready, receipt,
   registered, registration, remember, reminder, required, rescheduled, rsvp, save, schedule, scheduled,
   scheduling, see, set, sign, signed, signup, soon, tba, tbd, thank, the, thing, this, to, up, upcoming,
-  update, updated, urgent, us, we're, weekly, welcome, what's, you, you're, your`);
+  update, updated, urgent, us, we, we're, weekly, welcome, what's, you, you're, your`);
 
 const RECORD_DATE_KIND = toAlternation(`
   order, statement, invoice, bill, billing, issue, purchase, transaction, birth, rain, notice, read, original,

@@ -33,7 +33,7 @@ const REPORTED_MOVE = pattern`(?:(?:${PASSIVE_AUXILIARY}|has) )?${MOVE_PARTICIPL
 /** These match the spoken words, since "from Monday to Friday" is here two days and not a range. */
 export const MOVE_FORMS = [
   pattern`^${MOVE_VERB} (?<target>.+?) (?<value>${TIME_AMOUNT})$`, // "push piano back an hour"
-  pattern`^(?:${MOVE_VERB}|give|assign) (?<target>.+?) (?:to|until|till) (?<value>.+)`, // "move piano to 4"
+  pattern`^(?:${MOVE_VERB}|give|assign) (?<target>.+?)(?: back| forward)? (?:to|until|till) (?<value>.+)`, // "move piano to 4"
   pattern`^${MOVE_VERB} (?<target>.+) (?:to|until|till|for) (?<value>.+)`, // "move the trip to Ohio to May"
   pattern`^(?<target>.+?) (?:${REPORTED_MOVE}|is now) (?<value>.+)`, // "piano got moved to 4"
   pattern`^(?<target>.+?) is (?<value>.+) (?:now|instead)$`, // "piano is at 4 now"
