@@ -26,6 +26,7 @@ test.each([
   ["a preamble", "be sure to remind me about the fair on friday", [{ kind: "reminder", title: "Fair" }]],
   ["products alone", "bread milk eggs", [{ name: "bread" }, { name: "milk" }, { name: "eggs" }]],
   ["two meals with no conjunction", "tacos monday soup tuesday", [{ note: "Tacos" }, { note: "Soup" }]],
+  ["an informal word for remind", "buzz zoe at 5 to leave", [{ kind: "reminder", memberIds: ["zoe"] }]],
   ["a changed code", "the gate code is now 1111", [{ kind: "memory" }]],
   ["a corrected name", "haircut for zoe sorry sam on friday", [{ title: "Haircut", memberIds: ["sam"] }]],
   [

@@ -26,7 +26,7 @@ interface Span {
 }
 
 /** `left` and `size` are in pixels of the level page. */
-export interface Checkbox {
+interface Checkbox {
   isFilled: boolean;
   left: number;
   size: number;

@@ -1,4 +1,5 @@
 import type { SourceBox } from "@wrenhouse/domain";
+import { getMedian } from "../../reading/page/layout/bounds";
 import type { Bounds, PositionedLine } from "../../reading/page/positionedLine";
 import { hasCheckedBox, listCheckboxes } from "./checkboxes";
 import { detectText } from "./detectText";
@@ -31,11 +32,9 @@ interface LocatedLine extends RecognizedLine {
 export type PageRecognizer = (image: Raster, knownNames: string[]) => Promise<RecognizedPage>;
 
 function findMedianTilt(rects: RotatedRect[]): number {
-  const angles = rects
-    .filter((rect) => rect.width > MIN_TILT_ASPECT_RATIO * rect.height)
-    .map((rect) => rect.angle)
-    .sort((left, right) => left - right);
-  return angles[Math.floor(angles.length / 2)] ?? 0;
+  return getMedian(
+    rects.filter((rect) => rect.width > MIN_TILT_ASPECT_RATIO * rect.height).map((rect) => rect.angle),
+  );
 }
 
 function toLevelBounds({ center, width, height }: RotatedRect, tilt: number): Bounds {

@@ -10,6 +10,7 @@ const LEAP_CYCLE_MONTHS = 48;
 
 export const WEEKDAY = `(?:${WEEKDAY_NAMES.join("|")})`;
 export const SHORT_WEEKDAY = "(?:mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)";
+export const FULL_OR_SHORT_WEEKDAY = `(?:${WEEKDAY}|${SHORT_WEEKDAY})`;
 export const MONTH = `(?:${MONTH_NAMES.join("|")}|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)`;
 export const ORDINAL_SUFFIX = "(?:st|nd|rd|th)";
 const WEEK_ORDINAL = `(?:${WEEK_ORDINALS.join("|")}|1st|2nd|3rd|4th|last)`;

@@ -1,10 +1,10 @@
 import { createRule, type Frequency } from "@wrenhouse/domain";
 import { pattern, toGlobal } from "../text";
-import { toIsoWeekday, parseWeekOrdinal, NTH_WEEKDAY, SHORT_WEEKDAY, WEEKDAY } from "./calendarDays";
+import { FULL_OR_SHORT_WEEKDAY, NTH_WEEKDAY, parseWeekOrdinal, toIsoWeekday, WEEKDAY } from "./calendarDays";
 import { createPartFinder, type MatchGroups } from "./dateParts";
 import type { DayPeriod, When } from "./when";
 
-const ANY_WEEKDAY = pattern`\b(?:${WEEKDAY}|${SHORT_WEEKDAY})s?\b`;
+const ANY_WEEKDAY = pattern`\b${FULL_OR_SHORT_WEEKDAY}s?\b`;
 /** The ", Wednesday and Friday" after a first weekday. */
 const MORE_WEEKDAYS = pattern`(?:(?:,? and |,? | ?[&/] ?)${ANY_WEEKDAY})*`;
 /** "Every other ", "and repeat it each ". */

@@ -11,13 +11,13 @@ import { getReferenceDay, type ReadingContext } from "../text";
 import type { ClockTime, When } from "./when";
 
 /** Days or instants as the API takes them. An all-day `end` is exclusive; null means that none was stated. */
-export interface Schedule {
+interface Schedule {
   start: string;
   end: string | null;
 }
 
 const HALF_DAY_MINUTES = 12 * 60;
-const DAY_MINUTES = 24 * 60;
+export const DAY_MINUTES = 24 * 60;
 const LAST_AFTERNOON_HOUR = 6;
 /** Long enough to hold two occurrences of a monthly repeat. */
 const REPEAT_SEARCH_DAYS = 70;

@@ -1,6 +1,9 @@
 import type { PositionedLine } from "../page/positionedLine";
 import type { TextBlock } from "../prose/textBlock";
 
+/** A reply and the two messages before it. Older ones are mostly superseded. */
+const LATEST_MESSAGE_COUNT = 3;
+
 export interface EmailMessage {
   subject: string;
   senderName: string;
@@ -30,4 +33,8 @@ export interface EmailContent {
 
 export function getMessageText(message: EmailMessage | undefined): string {
   return message?.blocks.map(({ text }) => text).join("\n") ?? "";
+}
+
+export function listLatestMessages(thread: EmailThread): EmailMessage[] {
+  return thread.slice(0, LATEST_MESSAGE_COUNT);
 }

@@ -6,13 +6,11 @@ import { getFindingDate } from "../prose/duplicates";
 import { readProposals } from "../speech/proposals/readProposals";
 import { pattern, toAlternation, type ReadingContext } from "../text";
 import { STARTS_WITH_TASK_VERB } from "../vocabulary";
-import { getMessageText, type EmailMessage, type EmailThread } from "./emailContent";
+import { getMessageText, listLatestMessages, type EmailMessage, type EmailThread } from "./emailContent";
 import { completeMonthLists } from "./monthLists";
 import { readNote, toReminderNote } from "./notes";
 
 const NOON = { hour: 12, minute: 0, isExact: true };
-/** A reply and the two messages before it. Older ones are mostly superseded. */
-const MAX_MESSAGES_READ = 3;
 const MAX_SHORT_REPLY_LENGTH = 500;
 const NEW_TIME_CUE = pattern`\b${toAlternation("make it, instead, say, we do, about, works, better, move, push")}\b`;
 
@@ -68,7 +66,7 @@ function completeReply(reply: EmailMessage, quotedEvent: Finding, context: Readi
 
 /** The latest message that names a date has the last word. A bare "See you then!" defers to what it quotes. */
 export function readThread(thread: EmailThread, context: ReadingContext, memberIds: string[]): Finding[] {
-  return thread.slice(0, MAX_MESSAGES_READ).reduceRight<Finding[]>((quotedFindings, message) => {
+  return listLatestMessages(thread).reduceRight<Finding[]>((quotedFindings, message) => {
     const messageContext = getMessageContext(message, context);
     const [quotedEvent, ...otherEvents] = quotedFindings.filter(({ kind }) => kind === "event");
     const completed =

@@ -1,9 +1,6 @@
-import type { EmailContent, EmailMessage } from "../mail/emailContent";
+import { listLatestMessages, type EmailContent, type EmailMessage } from "../mail/emailContent";
 import { groupRows } from "../page/layout/bounds";
 import { joinTexts, toSegment } from "../page/layout/segments";
-
-/** A reply and the two messages before it. Older ones are mostly superseded. */
-const MAX_MESSAGE_COUNT = 3;
 
 /** A message or an attached page, as text. */
 interface EmailPart {
@@ -14,13 +11,11 @@ interface EmailPart {
 
 /** Lists the parts that a model reads. Invitations, reservations and the forwarder's note stay with the built-in reader. */
 export function listEmailParts({ threads, pages }: EmailContent): EmailPart[] {
-  const messageParts = threads
-    .flatMap((thread) => thread.slice(0, MAX_MESSAGE_COUNT))
-    .map((message) => {
-      const { senderName, subject, blocks } = message;
-      const lines = [`From: ${senderName}`, `Subject: ${subject}`, ...blocks.map(({ text }) => text)];
-      return { text: lines.join("\n"), message };
-    });
+  const messageParts = threads.flatMap(listLatestMessages).map((message) => {
+    const { senderName, subject, blocks } = message;
+    const lines = [`From: ${senderName}`, `Subject: ${subject}`, ...blocks.map(({ text }) => text)];
+    return { text: lines.join("\n"), message };
+  });
   const pageParts = pages.map((lines) => {
     const rows = groupRows(lines.map(toSegment)).map((row) => joinTexts(row));
     return { text: rows.join("\n"), message: threads[0]?.[0] };

@@ -1,5 +1,5 @@
 import { MAX_NOTES_LENGTH, type CaptureIntent, type Proposal } from "@wrenhouse/domain";
-import { getReferenceDay, type ReadingContext } from "../text";
+import { collapseSpaces, getReferenceDay, type ReadingContext } from "../text";
 import { readEvents } from "./events";
 import { isConversation } from "./events/conversation";
 import { groupRows } from "./layout/bounds";
@@ -31,7 +31,7 @@ const DOT_LEADER = /[.…·](?: ?[.…·]){3,}/g;
 
 /** A PDF's text can have no-break and repeated spaces. Only recognized text has misreadings. */
 function toCleanSegment(line: PositionedLine): Segment {
-  const text = line.text.replace(DOT_LEADER, " - ").replace(/\s+/g, " ").trim();
+  const text = collapseSpaces(line.text.replace(DOT_LEADER, " - "));
   return toSegment({ ...line, text: line.confidence < 1 ? repairMisreadings(text) : text });
 }
 

@@ -1,5 +1,5 @@
 import { Info } from "luxon";
-import { MONTH, SHORT_WEEKDAY, WEEKDAY } from "../dates/calendarDays";
+import { FULL_OR_SHORT_WEEKDAY, MONTH, WEEKDAY } from "../dates/calendarDays";
 import { pattern, toGlobal } from "../text";
 
 /** Letters that OCR returns for digits. A crossed 7 looks like a z. */
@@ -34,7 +34,7 @@ const MISSING_SPACE_POSITIONS = {
   afterMonth: String.raw`(?<=\b${MONTH}\.?)(?=\d)`,
   afterDayOfMonth: String.raw`(?<=\b${MONTH} \d\d?\.)(?=\d)`,
   afterLeadingNumber: String.raw`(?=[a-z]{3})(?<=^\W*\d+)`,
-  afterWeekday: String.raw`(?<=\b(?:${WEEKDAY}|${SHORT_WEEKDAY})\.?)(?=\d)`,
+  afterWeekday: String.raw`(?<=\b${FULL_OR_SHORT_WEEKDAY}\.?)(?=\d)`,
   beforePreposition: String.raw`(?<=\d)(?=${TIME_PREPOSITION} ?\d)`,
   afterPreposition: String.raw`(?<=(?:\b|\d)${TIME_PREPOSITION})(?=\d)`,
 };

@@ -13,7 +13,7 @@ import { isRequest, isTask, readTask } from "./tasks";
 import type { TextBlock } from "./textBlock";
 import { extractTopic } from "./topics";
 
-export type { Finding, ProseSource, TextBlock };
+export type { Finding, TextBlock };
 
 /** How many statements on each side of a date can add to it. */
 const PASSAGE_RADIUS = 8;

@@ -1,5 +1,5 @@
 // Steps that move a date into the statement that it belongs to, when the writer put it in another.
-import { countDaysBetween } from "@wrenhouse/domain";
+import { countDaysBetween, WEEK_DAY_COUNT } from "@wrenhouse/domain";
 import type { When } from "../dates";
 import { findNextWeekday } from "../dates/calendarDays";
 import { pattern } from "../text";
@@ -10,7 +10,6 @@ import type { Token } from "./tokens";
 
 const PLACE_OR_TIME_WORD = pattern`^(?:at|in|until|to|sharp|\d.*)$`;
 const DATE_REFERENCE = pattern`\b(?:by|before) (?:then|th(?:at|is) date)\b`;
-const DAYS_PER_WEEK = 7;
 const REFERENCE_RADIUS = 3;
 const SERIES_RADIUS = 3;
 const SERIES_START_CUE = pattern`\b(?:first|start\w*|begin\w*)\b`;
@@ -94,7 +93,7 @@ function applyDateReference(statement: Statement, index: number, statements: Sta
 /** Returns the first day of a range of at most one week, such as "next week" or "May 3-7". */
 function findWeekStart({ tokens }: Statement): string | undefined {
   const { day, lastDay } = tokens.find(({ date }) => date?.when.lastDay)?.date?.when ?? {};
-  return day && lastDay && countDaysBetween(day, lastDay) < DAYS_PER_WEEK ? day : undefined;
+  return day && lastDay && countDaysBetween(day, lastDay) < WEEK_DAY_COUNT ? day : undefined;
 }
 
 /** Dates list lines such as "Friday: Hat day" within the week that is named just above them. */

@@ -1,6 +1,6 @@
 // Finds the words of a sentence that say what is to be done.
 import { createWordSet, pattern, tagWords } from "../text";
-import { ACTION_VERBS } from "../vocabulary";
+import { ACTION_VERBS, VERB_PARTICLES } from "../vocabulary";
 import { getPrecedingWords, joinTokens, splitRuns, type Token } from "./tokens";
 import { isPersonalPronoun } from "./wordRoles";
 
@@ -21,7 +21,7 @@ const SUBJECT_END_WORDS = createWordSet(
   "due, deadline, back, no, by, before, prior, that, who, closes, close, expires, expire, expiration, ends, valid",
 );
 const DEADLINE_WORDS = createWordSet("date, reminder, friendly, note, later");
-const VERB_PARTICLES = createWordSet("in, out, up, off, back");
+const PARTICLE_WORDS = createWordSet(VERB_PARTICLES);
 
 /** Finds one of ACTION_VERBS that is addressed to the reader. */
 export function findActionVerb(tokens: Token[]): Token | undefined {
@@ -58,7 +58,7 @@ export function readPassiveVerb(tokens: Token[]): string | undefined {
   const [participle, next] = index < 0 ? [] : tokens.slice(index + 1);
   const root = participle && tagWords(`we have ${participle.word} it`)[2]?.root;
   if (!root || !ACTION_VERBS.has(root)) return undefined;
-  return next && VERB_PARTICLES.has(next.word) ? `${root} ${next.word}` : root;
+  return next && PARTICLE_WORDS.has(next.word) ? `${root} ${next.word}` : root;
 }
 
 /** The verb and its object: "return the signed slip". */

@@ -1,4 +1,5 @@
 import { textContent } from "domutils";
+import { collapseSpaces } from "../text/spans";
 import type { HtmlLine } from "./htmlLines";
 import type { HtmlPage } from "./parseHtml";
 
@@ -11,7 +12,7 @@ function getMetaContent({ metadataElements }: HtmlPage, property: string): strin
 
 export function getWindowTitle({ metadataElements }: HtmlPage): string {
   const text = textContent(metadataElements.find(({ name }) => name === "title") ?? []);
-  return text.replace(/\s+/g, " ").trim().slice(0, MAX_WINDOW_TITLE_LENGTH);
+  return collapseSpaces(text).slice(0, MAX_WINDOW_TITLE_LENGTH);
 }
 
 /** The window's title repeats the recipe's heading, as "Recipe | Site" or as "Site: Recipe". */

@@ -1,6 +1,6 @@
+import { DAY_MINUTES } from "../dates";
 import { getMatchSpan, pattern, toAlternation, toGlobal, type TextSpan } from "../text";
 
-const DAY_MINUTES = 24 * 60;
 const MINUTES_BY_UNIT: Partial<Record<string, number>> = {
   hour: 60,
   day: DAY_MINUTES,

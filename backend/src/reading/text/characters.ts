@@ -1,3 +1,5 @@
+import { collapseSpaces } from "./spans";
+
 const windows1252Decoder = new TextDecoder("windows-1252");
 
 /**
@@ -19,5 +21,5 @@ export function cleanCharacters(text: string): string {
 }
 
 export function cleanLine(text: string): string {
-  return cleanCharacters(text).replace(/\s+/g, " ").trim();
+  return collapseSpaces(cleanCharacters(text));
 }

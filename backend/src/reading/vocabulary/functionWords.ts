@@ -7,3 +7,5 @@ export const QUESTION_WORD = toAlternation("what, when, where, who, whose, which
 export const WORD_BEFORE_OBJECT = toAlternation(
   "about, and, for, from, meet, off, see, take, to, up, visit, with",
 );
+/** The second word of "turn in" or "put away". */
+export const VERB_PARTICLES = "in, out, up, off, back, away";

@@ -1,12 +1,12 @@
-import { SHORT_WEEKDAY, toIsoWeekday, WEEKDAY } from "../../dates/calendarDays";
+import { WEEK_DAY_COUNT } from "@wrenhouse/domain";
+import { FULL_OR_SHORT_WEEKDAY, toIsoWeekday } from "../../dates/calendarDays";
 import { pattern } from "../../text";
 import { findMinimum, getCenterX, getCenterY, getMedian, groupRows, isAbove } from "../layout/bounds";
 import type { Segment } from "../layout/segments";
 
-const DAYS_PER_WEEK = 7;
 const MIN_HEADER_COUNT = 5;
 const MIN_DAY_NUMBER_COUNT = 8;
-const WEEKDAY_HEADER = pattern`^(?:${WEEKDAY}|${SHORT_WEEKDAY})\.?$`;
+const WEEKDAY_HEADER = pattern`^${FULL_OR_SHORT_WEEKDAY}\.?$`;
 
 export interface GridCell {
   /** Less than 1, or past the month's end, in a cell of the previous or next month. */
@@ -28,7 +28,7 @@ function findColumn(fragment: Segment, headers: Segment[]): { weekday: number; c
   const weekday = getHeaderWeekday(
     findMinimum(headers, (header) => Math.abs(getCenterX(header) - getCenterX(fragment))),
   );
-  return { weekday, columnIndex: (weekday - getHeaderWeekday(headers[0]) + DAYS_PER_WEEK) % DAYS_PER_WEEK };
+  return { weekday, columnIndex: (weekday - getHeaderWeekday(headers[0]) + WEEK_DAY_COUNT) % WEEK_DAY_COUNT };
 }
 
 /**
@@ -43,7 +43,7 @@ function findDayNumbers(fragments: Segment[], headers: Segment[]): DayNumber[] {
       rowStartDay: Number(number.text) - findColumn(number, headers).columnIndex,
     }));
   const listAgreeing = (number: DayNumber) =>
-    numbers.filter((other) => (other.rowStartDay - number.rowStartDay) % DAYS_PER_WEEK === 0);
+    numbers.filter((other) => (other.rowStartDay - number.rowStartDay) % WEEK_DAY_COUNT === 0);
   return findMinimum(numbers.map(listAgreeing), (agreeing) => -agreeing.length) ?? [];
 }
 
@@ -52,7 +52,7 @@ function estimateRowHeight(numbers: DayNumber[]): number {
     numbers.flatMap((upper) =>
       numbers
         .filter((lower) => lower.rowStartDay > upper.rowStartDay)
-        .map((lower) => ((lower.y - upper.y) * DAYS_PER_WEEK) / (lower.rowStartDay - upper.rowStartDay)),
+        .map((lower) => ((lower.y - upper.y) * WEEK_DAY_COUNT) / (lower.rowStartDay - upper.rowStartDay)),
     ),
   );
 }
@@ -80,7 +80,7 @@ export function findGridCells(fragments: Segment[]): GridCell[] | undefined {
     );
     if (!nearest) continue;
     const rowStartDay =
-      nearest.rowStartDay + DAYS_PER_WEEK * Math.floor((getCenterY(fragment) - nearest.y) / rowHeight);
+      nearest.rowStartDay + WEEK_DAY_COUNT * Math.floor((getCenterY(fragment) - nearest.y) / rowHeight);
     if (rowStartDay > lastRowStartDay) continue;
 
     const { weekday, columnIndex } = findColumn(fragment, headers);

@@ -1,10 +1,10 @@
-import { MONTH, SHORT_WEEKDAY, WEEKDAY } from "../../dates/calendarDays";
+import { FULL_OR_SHORT_WEEKDAY, MONTH } from "../../dates/calendarDays";
 import { DAY_NUMBER, insertMonth, readMonthHeading } from "../../dates/monthHeadings";
 import { pattern } from "../../text";
 import { findItemAbove, findMinimum, getCenterX, getVerticalGap, isAbove, sharesRow } from "../layout/bounds";
 import type { Segment } from "../layout/segments";
 
-const LEADING_WEEKDAY = pattern`^(?:${WEEKDAY}|${SHORT_WEEKDAY})\b`;
+const LEADING_WEEKDAY = pattern`^${FULL_OR_SHORT_WEEKDAY}\b`;
 /** As in "Swim team - March". */
 const MONTH_IN_TITLE = pattern`^\D*\b(${MONTH})\b\D*(?:\d{4}\D*)?$`;
 const LONE_DAY = pattern`^${DAY_NUMBER}$`;

@@ -1,10 +1,10 @@
 import { findRecipesForDish, type Proposal, type RecipeFields } from "@wrenhouse/domain";
-import { SHORT_WEEKDAY, WEEKDAY } from "../../dates/calendarDays";
+import { FULL_OR_SHORT_WEEKDAY } from "../../dates/calendarDays";
 import { getStarterRecipes } from "../../ideas/selectIdeas";
 import { cleanTitle, pattern, toGlobal } from "../../text";
 import { describeSource, joinFragments, type Segment } from "../layout/segments";
 
-const LEADING_WEEKDAY = String.raw`^\W*(?:${WEEKDAY}|${SHORT_WEEKDAY})\b\W*`;
+const LEADING_WEEKDAY = String.raw`^\W*${FULL_OR_SHORT_WEEKDAY}\b\W*`;
 const PRICE_OR_DOT_LEADER = String.raw`[$£€]?\d[\d.,]*|\.{2,}`;
 const ACCOMPANIMENT = "(?: (?:served )?with | w/|,| [-–] ).*";
 const NOT_THE_DISH = pattern`${LEADING_WEEKDAY}|${PRICE_OR_DOT_LEADER}|${ACCOMPANIMENT}`;

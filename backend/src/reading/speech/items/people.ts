@@ -1,13 +1,12 @@
 import { joinAlternatives, pattern, toAlternation } from "../../text";
 import { WORD_BEFORE_OBJECT } from "../../vocabulary";
 import { getMemberIds, MEMBER, removeDetails, type Clause } from "../clause";
-import { PEOPLE } from "./cues";
+import { CHILDREN, PEOPLE, REMIND_VERB } from "./cues";
 
-const CHILDREN = pattern`\b(?:the|both) (?:kids|children)\b`;
 const WHOLE_FAMILY = pattern`\b(?:everyone|everybody|whole family|all of us)\b`;
 const SPEAKER = pattern`\b(?:i|me)\b`;
 const SPEAKER_ATTENDS = pattern`\bi (?:have|am)\b|\b(?:for|and) me\b|\bme and\b|\band i\b`;
-const WORD_BEFORE_RECIPIENT = toAlternation("remind, alert, notify, ping, nudge, nag, let, reminder for");
+const WORD_BEFORE_RECIPIENT = pattern`${REMIND_VERB}|let|reminder for`;
 const REMINDED_PEOPLE = pattern`\b${WORD_BEFORE_RECIPIENT} (${PEOPLE})`;
 
 const OPENING_BEFORE_ASSIGNEE = toAlternation(

@@ -2,7 +2,7 @@ import { joinAlternatives, pattern, toAlternation } from "../../../text";
 import { DATE } from "../../clause";
 import { ADD_VERB, CREATION_PREFIX, PEOPLE, WISH_VERB } from "./sharedPhrases";
 
-const REMIND_VERB = toAlternation("remind, alert, notify, ping, nudge, buzz, bug, nag");
+export const REMIND_VERB = toAlternation("remind, alert, notify, ping, nudge, buzz, bug, nag");
 const REMINDER_NOUN = toAlternation("reminders?(?: alert| set| list)?, notification, nudge");
 const ALARM_NOUN = toAlternation("alarm(?! code), alert, heads up");
 const PROHIBITION = toAlternation("don't, (?:i|we) (?:can't|mustn't|must not), i don't want to");

@@ -2,7 +2,7 @@ import { joinAlternatives, pattern, toAlternation } from "../../../text";
 import { DATE, MEMBER } from "../../clause";
 
 const PERSON_WORD = toAlternation("me, i, us, we, everyone, everybody, the whole family, all of us");
-const CHILDREN = pattern`${toAlternation("the, both, both the, all the")} (?:kids|children)`;
+export const CHILDREN = pattern`\b${toAlternation("the, both, both the, all the")} (?:kids|children)\b`;
 const PERSON = pattern`(?:${MEMBER}|${PERSON_WORD}|${CHILDREN})\b(?!')`;
 /** Speech has no commas, so a space alone separates two names. */
 const PERSON_SEPARATOR = pattern`,? and |, | & | (?=_)`;

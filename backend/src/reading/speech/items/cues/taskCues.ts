@@ -1,4 +1,5 @@
 import { joinAlternatives, pattern, toAlternation } from "../../../text";
+import { VERB_PARTICLES } from "../../../vocabulary";
 import { MEMBER } from "../../clause";
 import { ADD_VERB, CREATION_PREFIX, INTO, OWNER, PEOPLE } from "./sharedPhrases";
 
@@ -31,7 +32,7 @@ export const OBLIGATION_CUE = joinAlternatives(
 );
 
 const PASSIVE_AUXILIARY = pattern`(?:needs?|has|have) to (?:be|get) |needs? (?=\w+ing\b)`;
-const VERB_PARTICLE = toAlternation("in, out, up, off, back, away");
+const VERB_PARTICLE = toAlternation(VERB_PARTICLES);
 /** "The porch needs to be swept" or "the porch needs sweeping". Group 1 is the object and group 2 the verb. */
 export const PASSIVE_OBLIGATION = pattern`^(.+) ${PASSIVE_AUXILIARY}(\w+(?: ${VERB_PARTICLE}\b)?)`;
 
