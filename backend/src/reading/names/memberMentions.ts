@@ -1,4 +1,11 @@
-import { createWordSet, splitWords, type ReadingMember, type TextSpan, type Word } from "../text";
+import {
+  createWordSet,
+  splitWords,
+  type ReadingContext,
+  type ReadingMember,
+  type TextSpan,
+  type Word,
+} from "../text";
 
 export interface MemberMention extends TextSpan {
   memberId: string;
@@ -101,4 +108,12 @@ export function findMemberIds(text: string, members: readonly ReadingMember[]): 
 export function findPossibleMemberIds(text: string, members: readonly ReadingMember[]): string[] {
   const firstWord = splitWords(text)[0]?.text ?? "";
   return [...findMemberIds(firstWord, members), ...findMemberIds(text, members)];
+}
+
+/** Only children are looked for, because a letter names adults in its greeting whoever it is about. */
+export function findChildIds(text: string, { members }: ReadingContext): string[] {
+  return findMemberIds(
+    text,
+    members.filter(({ role }) => role === "child"),
+  );
 }

@@ -1,8 +1,9 @@
 import type { When } from "../dates";
+import { findChildIds } from "../names";
 import { containsWord, getReferenceDay, pattern, toAlternation } from "../text";
 import { BILL_NOUN, isSpecificEventNoun, namesEvent, PAYMENT_NOUNS } from "../vocabulary";
 import { hasEventNoun } from "./nounPhrases";
-import { findChildIds, type Passage } from "./passage";
+import type { Passage } from "./passage";
 import { isFragment, type Statement } from "./statements";
 import { measureTitleOverlap } from "./titleOverlap";
 import { getPrecedingWords } from "./tokens";

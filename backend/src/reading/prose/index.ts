@@ -1,11 +1,12 @@
 import type { Proposal } from "@wrenhouse/domain";
+import { findChildIds } from "../names";
 import type { ReadingContext } from "../text";
 import { isAdvertisement } from "./advertisements";
 import { anchorPartialDays } from "./anchoredDates";
 import { mergeFindings } from "./duplicates";
 import { readEvent } from "./events";
 import { addHeadingToTitle, addSourceToTitle } from "./contextTitles";
-import { findChildIds, type Finding, type Passage, type ProseDocument, type ProseSource } from "./passage";
+import type { Finding, Passage, ProseDocument, ProseSource } from "./passage";
 import { isRelevant } from "./relevance";
 import { applySharedDates, isUndatedSeries } from "./sharedDates";
 import { hasDay, splitStatements, type Statement } from "./statements";

@@ -1,5 +1,5 @@
 import type { Proposal } from "@wrenhouse/domain";
-import { findMemberIds, findPossibleMemberIds } from "../names";
+import { findChildIds, findPossibleMemberIds } from "../names";
 import type { ReadingContext } from "../text";
 import { isFragment, type Statement } from "./statements";
 
@@ -38,14 +38,6 @@ export interface Finding extends Proposal {
     previousStart: string | undefined;
     hasStatedEnd: boolean;
   };
-}
-
-/** Only children are looked for, because a letter names adults in its greeting whoever it is about. */
-export function findChildIds(text: string, { members }: ReadingContext): string[] {
-  return findMemberIds(
-    text,
-    members.filter(({ role }) => role === "child"),
-  );
 }
 
 export function findPassageMemberIds({ statement, before, document }: Passage): string[] {

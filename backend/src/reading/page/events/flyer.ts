@@ -1,7 +1,6 @@
 import type { Proposal } from "@wrenhouse/domain";
 import { applyImpliedPeriod, buildEventPayload, listDateWarnings, mergeWhens, type When } from "../../dates";
-import { findMemberIds } from "../../names";
-import { findChildIds } from "../../prose/passage";
+import { findChildIds, findMemberIds } from "../../names";
 import { cleanTitle, pattern, type ReadingContext } from "../../text";
 import { namesEvent } from "../../vocabulary";
 import { findMinimum, getDistance } from "../layout/bounds";
