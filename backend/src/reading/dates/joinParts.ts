@@ -14,7 +14,7 @@ const PART_CONNECTOR = toAlternation(
 /** The ", starting at " of "Friday, starting at 5". */
 const ADJACENT_GAP = pattern`^(?:[\s,.·•|@:()/-]|\b${PART_CONNECTOR}\b){0,12}$`;
 
-/** Returns the joined value of two neighbouring parts, or null if they are separate. */
+/** Returns the joined value of two neighboring parts, or null if they are separate. */
 type JoinRule = (left: DatePart, right: DatePart, text: string) => When | null;
 
 function getGap(left: DatePart, right: DatePart, text: string): string {

@@ -1,4 +1,4 @@
-import { pattern, toAlternation } from "../text";
+import { joinAlternatives, pattern, toAlternation } from "../text";
 import { COUNTED_NOUN, STREET_TYPES } from "../vocabulary";
 import { MONTH } from "./calendarDays";
 import { createPartFinder, type MatchGroups } from "./dateParts";
@@ -11,8 +11,12 @@ const NUMBER_CONTINUATION = pattern`[\w%/]|[.,:]\d|-[a-z]`;
 const NOT_A_QUANTITY = pattern`(?!${NUMBER_CONTINUATION}| (?:${COUNTED_NOUN}|${STREET_NAME})\b)`;
 const NUMBER_START = pattern`(?<![\w$£€#/]|\d[.:])`;
 const HOUR = pattern`(?<hour>\d{1,2})`;
-/** " pm", "a.m.", or the single letter of "5:30p" and "8a-12p". */
-const MERIDIEM = pattern`(?<meridiem> ?[ap](?:\. ?m\b\.?|m\b)|(?<=:\d\d|\d[ap]? ?- ?\d\d?)[ap]\b|[ap](?= ?- ?[\d:]{1,5}[ap]\b))`;
+const MERIDIEM_SPELLING = joinAlternatives(
+  pattern` ?[ap](?:\. ?m\b\.?|m\b)`, // " pm", "a.m."
+  pattern`(?<=:\d\d|\d[ap]? ?- ?\d\d?)[ap]\b`, // the "p" of "5:30p" and "8-12p"
+  pattern`[ap](?= ?- ?[\d:]{1,5}[ap]\b)`, // the "a" of "8a-12p"
+);
+const MERIDIEM = pattern`(?<meridiem>${MERIDIEM_SPELLING})`;
 
 const ZONES_BY_NAME: Record<string, string> = {
   "e[sd]?t|eastern": "America/New_York",

@@ -1,5 +1,6 @@
+import { FULL_OR_SHORT_WEEKDAY } from "../dates/calendarDays";
 import type { TextBlock } from "../prose/textBlock";
-import { cleanCharacters, cleanLine } from "../text";
+import { cleanCharacters, cleanLine, joinAlternatives, pattern } from "../text";
 
 // Mail programs wrap plain text at a column in this range.
 const MIN_WRAP_COLUMN = 66;
@@ -15,8 +16,12 @@ const DRAWN_SEPARATOR = /[\t|]/;
 const PROSE_SIGN = /\p{L}{2}[.!?]$|\S {2}(?!vs|at |noon|due|bye|home|away)\p{Ll}/u;
 const BULLET_OR_LABEL = /^([-*•] |[A-Z][\w&/ -]{1,20}:(\s|$)|[-_=]{3})/;
 const LEADING_NUMBER = /^\d+[.)] /;
-const LEADING_DATE =
-  /^((mon|tue|wed|thu|fri|sat|sun)\w*\W+)?([a-z]{3,9}\.? \d|\d{1,2}(\/|\w{0,2} [a-z]{3}))/i;
+const DATE_SHAPE = joinAlternatives(
+  pattern`[a-z]{3,9}\.? \d`, // "May 3"
+  pattern`\d\d?/`, // "5/3"
+  pattern`\d\d?\w{0,2} [a-z]{3}`, // "3rd May"
+);
+const LEADING_DATE = pattern`^(?:${FULL_OR_SHORT_WEEKDAY}s?\W+)?${DATE_SHAPE}`;
 
 /** Spaces divide a line into cells only in a table, which has other such lines nearby. Elsewhere they are a slip. */
 function collapseStraySpaces(line: string, index: number, lines: string[]): string {

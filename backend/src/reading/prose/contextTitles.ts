@@ -15,7 +15,7 @@ const MAX_VAGUE_TOPIC_WORDS = 4;
 /** A nearby line must score above this to be a better title than the topic. */
 const TOPIC_SCORE = 3.5;
 const UNSPECIFIC_WORDS = createWordSet(
-  "time, first, last, big, annual, regular, same, special, great, fun, make-up, makeup, order, received, ticket, eticket",
+  "time, first, last, big, annual, regular, same, special, great, fun, make-up, makeup, order, received, ticket",
 );
 const GREETING = pattern`^(?:hi|hello|hey|dear)\b`;
 /** "Good morning", "Thanks" or "Best wishes,". */
@@ -32,7 +32,7 @@ function isGenericTitle(title: string, document: ProseDocument): boolean {
   return words.every(({ folded }) => /^\d+$/.test(folded) || wordLists.some((list) => hasWord(list, folded)));
 }
 
-function readNeighbourTitle(statement: Statement, document: ProseDocument): string {
+function readNeighborTitle(statement: Statement, document: ProseDocument): string {
   const { tokens, text, rawText, fields } = statement;
   if (fields.title) return fields.title;
   if (!isFragment(statement)) return readSentenceTitle(tokens, document);
@@ -45,14 +45,14 @@ function readNeighbourTitle(statement: Statement, document: ProseDocument): stri
 
 /** Lists what the text around a statement is about, likeliest first. */
 export function listContextTitles({ statement, before, document }: Passage): string[] {
-  const candidates = before.map((neighbour, index) => {
-    const title = readNeighbourTitle(neighbour, document);
-    const paragraphDistance = statement.paragraphIndex - neighbour.paragraphIndex;
+  const candidates = before.map((neighbor, index) => {
+    const title = readNeighborTitle(neighbor, document);
+    const paragraphDistance = statement.paragraphIndex - neighbor.paragraphIndex;
     const isTitleLine =
-      neighbour.fields.title !== undefined || (isFragment(neighbour) && !/[.?]$/.test(neighbour.rawText));
+      neighbor.fields.title !== undefined || (isFragment(neighbor) && !/[.?]$/.test(neighbor.rawText));
     const score = sumEvidence([
-      [hasEventNoun(neighbour.tokens), 2],
-      [neighbour.isHeading, 1],
+      [hasEventNoun(neighbor.tokens), 2],
+      [neighbor.isHeading, 1],
       // A line of figures, such as a running time or an account number, is a detail.
       [isTitleLine && /\d+\b.*\d/.test(title) && !namesEvent(title), -3],
       [isTitleLine, 1],

@@ -10,6 +10,7 @@ import { getPrecedingWords } from "./tokens";
 
 /** "If your child is going, come on May 3" limits who attends, and not whether the event happens. */
 const LEADING_CONDITION = String.raw`^(?:if(?! you[^,\d]*,)|unless|in case)\b`;
+/** A fixture list's row for a week without a game: "Bye", "Off", or "No game" as the opponent. */
 const BYE_WEEK = String.raw`\bbye\b|, off$|^vs\. no `;
 const REFUSAL = toAlternation("can't, cannot, doesn't work, won't work, unavailable");
 const NOT_AN_EVENT = pattern`${LEADING_CONDITION}|${BYE_WEEK}|\b${REFUSAL}\b(?! wait)`;

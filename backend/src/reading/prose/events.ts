@@ -1,4 +1,5 @@
 import { buildEventPayload, listDateWarnings, resolveWhen, type When } from "../dates";
+import { joinAlternatives, pattern, toAlternation, toGlobal } from "../text";
 import { isCancellation, isChange, isPostponement, listOldDates, splitMovedRange } from "./changes";
 import { completeTitle, listContextTitles } from "./contextTitles";
 import { describesEvent } from "./eventEvidence";
@@ -7,8 +8,13 @@ import { combineDates, completeWhen } from "./eventTimes";
 import { readOwnTitle } from "./eventTitles";
 import { findPassageMemberIds, type Finding, type Passage } from "./passage";
 
-const CANCELLATION_WORDS =
-  /^(?:.* )?no |\b(?:is |are )?(?:cancell?ed|postponed|moved|rescheduled)\b.*| back$/gi;
+const UPDATE_PARTICIPLE = toAlternation("cancell?ed, postponed, moved, rescheduled");
+/** The words of a title that announce a change or a cancellation, and do not name the event. */
+const UPDATE_WORDS = joinAlternatives(
+  pattern`^(?:.* )?no `, // "No [practice]"
+  pattern`\b(?:is |are )?${UPDATE_PARTICIPLE}\b.*`, // "[Practice] is moved indoors"
+  pattern` back$`, // "[Pushing practice] back"
+);
 
 /** Separates what a statement says about an event's new date from what it says about the old one. */
 function readSchedule({ statement, document }: Passage): {
@@ -41,7 +47,7 @@ export function readEvent(passage: Passage, previousEvent: Finding | undefined):
   const { context } = document;
   const schedule = readSchedule(passage);
   const removeUpdateWords = (text: string) =>
-    schedule.action ? text.replace(CANCELLATION_WORDS, "").trim() : text;
+    schedule.action ? text.replace(toGlobal(UPDATE_WORDS), "").trim() : text;
   const ownTitle = removeUpdateWords(readOwnTitle(statement, document));
 
   const continuesPrevious =

@@ -31,7 +31,7 @@ export interface Token {
 }
 
 const DATE_PLACEHOLDER = "xdatex";
-const NEIGHBOUR_COUNT = 4;
+const NEIGHBOR_COUNT = 4;
 const POSSESSIVE_SUFFIX = /^['’]s\b/;
 const SENTENCE_START = /^ (?:\p{Lu}|(?:please|i|we|you|it|there)\b)/u;
 const LIST_MARKER = /^\s*(?:\(?\d{1,2}[.)]|[-*•·])\s+/;
@@ -115,10 +115,10 @@ export function tokenizeSentences(line: string, context: ReadingContext): Token[
       });
     }
     for (const [index, token] of tokens.entries()) {
-      const preceding = tokens.slice(Math.max(0, index - NEIGHBOUR_COUNT), index);
+      const preceding = tokens.slice(Math.max(0, index - NEIGHBOR_COUNT), index);
       if (isCaseless && needsCapital(token, preceding)) token.text = capitalize(token.text);
       token.endsPhrase = hasPhrasePunctuation(token, preceding.at(-1));
-      token.role = getWordRole(token, preceding, tokens.slice(index + 1, index + 1 + NEIGHBOUR_COUNT));
+      token.role = getWordRole(token, preceding, tokens.slice(index + 1, index + 1 + NEIGHBOR_COUNT));
     }
     return tokens;
   });

@@ -69,7 +69,7 @@ function isPartOfName(token: Token, previous: Token | undefined, following: Toke
   );
 }
 
-/** The tagger often takes nouns such as "swim", "practice" and "show" for verbs, so their neighbours decide. */
+/** The tagger often takes nouns such as "swim", "practice" and "show" for verbs, so their neighbors decide. */
 function isVerb(token: Token, preceding: Token[], following: Token[]): boolean {
   const previous = preceding.at(-1);
   const { word, tags } = token;

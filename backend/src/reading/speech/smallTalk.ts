@@ -30,6 +30,9 @@ const CONFIRMATION = joinAlternatives(
   pattern`(?:confirm|save|do|add) (?:it|that)`,
   pattern`(?:sounds|looks) (?:good|right)`,
 );
+const DEPARTURE = pattern`(?:i )?(?:have|need) to (?:go|run)(?: now)?`;
+/** "Talk to you later", but not "[go] talk to the coach". */
+const PARTING_WORDS = pattern`(?:bye|talk|see you)\b(?! to (?!you\b)).*`;
 const CLOCK_QUESTION = pattern`what (?:time|day) is it(?: ${DATE})?`;
 const DEVICE_VERB = toAlternation(
   "play(?! date), pause, mute, dim, sing, turn on, turn off, turn up, turn down",
@@ -46,10 +49,7 @@ const COMPLETION = joinAlternatives(
 const SMALL_TALK_CLAUSES: [SmallTalkTopic, RegExp][] = [
   ["help", pattern`^${HELP_REQUEST}$`],
   ["greeting", pattern`^${GREETING}$`],
-  [
-    "farewell",
-    pattern`^(?:i )?(?:have|need) to (?:go|run)(?: now)?(?:,? (?:bye|talk|see you)\b(?! to [^y]).*)?$`,
-  ],
+  ["farewell", pattern`^${DEPARTURE}(?:,? ${PARTING_WORDS})?$`],
   ["confirmation", pattern`^${CONFIRMATION}$`],
   ["other", pattern`^(?:${CLOCK_QUESTION}|${DEVICE_COMMAND})$`],
   ["completion", pattern`^${COMPLETION}$`],

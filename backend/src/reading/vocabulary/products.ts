@@ -23,7 +23,7 @@ export const PRODUCT_FORMS =
   powder, refills, rolls, sauce, seasoning, seeds, sheets, shells, slices, soup, spray, starch, sticks, stock, tablets,
   tabs, tenders, tenderloin, thighs, towel, towels, tubes, wings`);
 
-/** Neighbouring words that belong to one product although each could be a product or end one. */
+/** Neighboring words that belong to one product although each could be a product or end one. */
 export const COMPOUND_PRODUCTS = createWordSet(`cream cheese, cheddar cheese, feta cheese, mozzarella cheese,
   parmesan cheese, ricotta cheese, chocolate milk, chocolate chips, chocolate chip, chocolate syrup, chocolate ice,
   coffee beans, corn tortillas, corn chips, corn syrup, flour tortillas, garlic bread, garlic salt, rice vinegar,

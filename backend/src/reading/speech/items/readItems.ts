@@ -42,8 +42,8 @@ function readEvent(clause: Clause): ItemFields[] {
   const { location, remainder } = extractLocation(clause);
   const subject = removeMatches(extractSubject(remainder, "event"), TRAILING_NAME);
   // "In Denver" says little without the name.
-  const traveller = WHEREABOUTS.test(subject) ? (pattern`${MEMBER}`.exec(clause.text)?.[0] ?? "") : "";
-  const title = toTitle(clause, `${traveller} ${subject}`) || (location ?? "");
+  const traveler = WHEREABOUTS.test(subject) ? (pattern`${MEMBER}`.exec(clause.text)?.[0] ?? "") : "";
+  const title = toTitle(clause, `${traveler} ${subject}`) || (location ?? "");
   return [{ title, location, memberIds: listAttendees(clause), reminderMinutes: getReminderMinutes(clause) }];
 }
 
