@@ -36,14 +36,18 @@ export function findActionVerb(tokens: Token[]): Token | undefined {
   });
 }
 
+/** True for the verbs of "please remit" and "get me". */
+function hasImperativeForm(tokens: Token[], verb: Token): boolean {
+  if (tokens[tokens.indexOf(verb) + 1]?.word === "me") return !verb.tags.has("PastTense") && !verb.tags.has("Gerund");
+  return verb.tags.has("Infinitive") && ORDER_LEAD_IN.test(getPrecedingWords(tokens, verb, 2));
+}
+
 /** Finds a verb that only the tagger and its position mark as an order: "please remit payment". */
 export function findImperativeVerb(tokens: Token[]): Token | undefined {
   return tokens.find(
     (token, index) =>
       token.role === "verb" &&
-      token.tags.has("Infinitive") &&
-      !NON_ACTION_VERBS.has(token.word) &&
-      (ORDER_LEAD_IN.test(getPrecedingWords(tokens, token, 2)) || tokens[index + 1]?.word === "me") &&
+      !NON_ACTION_VERBS.has(token.word) && hasImperativeForm(tokens, token) &&
       // In "Display boards are due", the tagger takes the first noun for a verb.
       !(
         index === 0 &&

@@ -78,7 +78,8 @@ function isVerb(token: Token, preceding: Token[], following: Token[]): boolean {
   if (WORDS_BEFORE_NOUN.has(previousWord) || isPartOfName(token, previous, following)) return false;
   if (SCHEDULING_VERBS.has(word) || isAuxiliary(token)) return true;
   if (!previous && following[0]?.tags.has("Copula")) return false;
-  if (previousWord === "to" || following[0]?.word === "me") return tags.has("Verb");
+  if (following[0]?.word === "me" && !token.endsPhrase) return true;
+  if (previousWord === "to") return tags.has("Verb");
 
   const followsNoun = previousWord !== "" && previous?.role === "content";
   if (word === "meet") return !followsNoun;
