@@ -3,7 +3,8 @@ import { pattern, type ReadingContext } from "../text";
 import { isChange } from "./changes";
 import { groupFields, type FieldBlock, type Fields } from "./labelledFields";
 import type { TextBlock } from "./textBlock";
-import { getPrecedingWords, joinTokens, tokenizeSentences, type Token } from "./tokens";
+import { tokenizeSentences } from "./tokenizer";
+import { getPrecedingWords, joinTokens, type Token } from "./tokens";
 import { isPersonalPronoun } from "./wordRoles";
 
 /** A clause, list line or record that is about at most one date. */

@@ -38,7 +38,8 @@ export function findActionVerb(tokens: Token[]): Token | undefined {
 
 /** True for the verbs of "please remit" and "get me". */
 function hasImperativeForm(tokens: Token[], verb: Token): boolean {
-  if (tokens[tokens.indexOf(verb) + 1]?.word === "me") return !verb.tags.has("PastTense") && !verb.tags.has("Gerund");
+  if (tokens[tokens.indexOf(verb) + 1]?.word === "me")
+    return !verb.tags.has("PastTense") && !verb.tags.has("Gerund");
   return verb.tags.has("Infinitive") && ORDER_LEAD_IN.test(getPrecedingWords(tokens, verb, 2));
 }
 
@@ -47,7 +48,8 @@ export function findImperativeVerb(tokens: Token[]): Token | undefined {
   return tokens.find(
     (token, index) =>
       token.role === "verb" &&
-      !NON_ACTION_VERBS.has(token.word) && hasImperativeForm(tokens, token) &&
+      !NON_ACTION_VERBS.has(token.word) &&
+      hasImperativeForm(tokens, token) &&
       // In "Display boards are due", the tagger takes the first noun for a verb.
       !(
         index === 0 &&

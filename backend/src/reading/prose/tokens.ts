@@ -1,19 +1,5 @@
-import { addDays } from "@wrenhouse/domain";
-import nlp from "compromise/two";
-import { convertNumberWords, findDatePhrases, type DatePhrase } from "../dates";
-import {
-  capitalize,
-  collapseSpaces,
-  foldText,
-  getReferenceDay,
-  joinAlternatives,
-  pattern,
-  toGlobal,
-  type ReadingContext,
-} from "../text";
-import { PLACE_NOUNS } from "../vocabulary";
-import { isCaselessSentence, needsCapital } from "./letterCase";
-import { getWordRole } from "./wordRoles";
+import type { DatePhrase } from "../dates";
+import { collapseSpaces } from "../text";
 
 /** A word, or a whole date phrase. */
 export interface Token {
@@ -30,25 +16,6 @@ export interface Token {
   date?: DatePhrase;
 }
 
-const DATE_PLACEHOLDER = "xdatex";
-const NEIGHBOR_COUNT = 4;
-const POSSESSIVE_SUFFIX = /^['’]s\b/;
-const SENTENCE_START = /^ (?:\p{Lu}|(?:please|i|we|you|it|there)\b)/u;
-const LIST_MARKER = /^\s*(?:\(?\d{1,2}[.)]|[-*•·])\s+/;
-/** Other number words stay, since they may be part of a title. */
-const SPELLED_TIME = joinAlternatives(
-  pattern`\b(?:[a-z-]{1,10} (?:to |until )?){1,2}(?=o'clock|[ap]\.?m\b|in the (?:morning|afternoon|evening))`,
-  pattern`(?<=(?:day|\d\w{0,2}),? at )[a-z]+(?: fifteen| thirty| forty-five)?\b(?! [a-z]{3,}s\b)`, // "Friday at one"
-  pattern`\b(?:with)?in [a-z]+ (?=days|weeks)`,
-);
-
-/** The period of "Elm Dr." ends a phrase, and that of "with Dr. Lee" does not. */
-function hasPhrasePunctuation({ separator, word }: Token, previous: Token | undefined): boolean {
-  const isStreetAbbreviation =
-    PLACE_NOUNS.has(word) && previous?.role === "content" && !/^\p{Ll}/u.test(previous.text);
-  return /[^\s&'"#/.]/.test(separator) || (isStreetAbbreviation && separator.startsWith("."));
-}
-
 export function joinTokens(tokens: readonly Token[]): string {
   const parts = tokens.map(({ text, separator }, index) =>
     index < tokens.length - 1 ? text + separator : text,
@@ -56,72 +23,6 @@ export function joinTokens(tokens: readonly Token[]): string {
   return collapseSpaces(parts.join(""))
     .replaceAll("( ", "(")
     .replace(/\([^)]*$/, "$&)");
-}
-
-/** A date becomes one word, so that the periods of "Sat. Mar. 3, 5 p.m." end a sentence only where another starts. */
-function replaceDates(text: string, dates: DatePhrase[]): string {
-  return dates.reduceRight((result, { startIndex, endIndex }) => {
-    const rest = result.slice(endIndex).replace(POSSESSIVE_SUFFIX, "");
-    const period = text[endIndex - 1] === "." && SENTENCE_START.test(rest) ? "." : "";
-    return `${result.slice(0, startIndex)} ${DATE_PLACEHOLDER}${period}${rest.replace(/^[.,:;!?)]*/, "$& ")}`;
-  }, text);
-}
-
-/** compromise would keep these marks inside a word, or end a sentence at "vs.". */
-function normalizePunctuation(text: string): string {
-  const normalized = text
-    .replace(/ *[|·•⋅]/g, ", ")
-    .replace(/[–—(]/g, " $& ")
-    .replace(/\b(vs?)\./gi, "$1");
-  return collapseSpaces(normalized);
-}
-
-/** Someone who writes "on Monday" on a Monday means the next one, or would have written "today". */
-function skipCurrentWeekday(date: DatePhrase, context: ReadingContext): DatePhrase {
-  const { day, daySource, lastDay, dayPeriod } = date.when;
-  const isCurrentWeekday =
-    daySource === "weekday" && !lastDay && !dayPeriod && day === getReferenceDay(context);
-  return isCurrentWeekday ? { ...date, when: { ...date.when, day: addDays(day, 7) } } : date;
-}
-
-/** Splits `line` into sentences of tokens. */
-export function tokenizeSentences(line: string, context: ReadingContext): Token[][] {
-  const isCaseless = isCaselessSentence(line);
-  const casedLine = isCaseless ? line.toLowerCase() : line;
-  const text = casedLine.replace(LIST_MARKER, "").replace(toGlobal(SPELLED_TIME), convertNumberWords);
-  const dates = findDatePhrases(text, context).map((date) => skipCurrentWeekday(date, context));
-  return nlp(normalizePunctuation(replaceDates(text, dates))).docs.map((terms) => {
-    const tokens: Token[] = [];
-    for (const { pre, text: termText, post, tags = new Set<string>() } of terms) {
-      const previous = tokens.at(-1);
-      if (previous) previous.separator += pre;
-      // compromise splits hyphenated words, and adds an empty term for the second half of a contraction.
-      if (previous && (termText === "" || previous.separator === "-")) {
-        if (termText !== "") previous.text += `-${termText}`;
-        previous.word = foldText(previous.text);
-        previous.separator = termText === "" ? previous.separator + post : post;
-        continue;
-      }
-      const date = termText.includes(DATE_PLACEHOLDER) ? dates.shift() : undefined;
-      const tokenText = date?.text ?? termText;
-      tokens.push({
-        text: tokenText,
-        word: foldText(tokenText),
-        separator: post,
-        endsPhrase: false,
-        tags,
-        role: "content",
-        date,
-      });
-    }
-    for (const [index, token] of tokens.entries()) {
-      const preceding = tokens.slice(Math.max(0, index - NEIGHBOR_COUNT), index);
-      if (isCaseless && needsCapital(token, preceding)) token.text = capitalize(token.text);
-      token.endsPhrase = hasPhrasePunctuation(token, preceding.at(-1));
-      token.role = getWordRole(token, preceding, tokens.slice(index + 1, index + 1 + NEIGHBOR_COUNT));
-    }
-    return tokens;
-  });
 }
 
 /** Returns up to `wordCount` words before `token`, in lower case, for matching against cue words. */
