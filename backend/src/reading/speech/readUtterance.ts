@@ -5,7 +5,7 @@ import type { RecordReference, SpeechReading } from "./intents";
 import { readSpeech } from "./readSpeech";
 
 /** A transcript, with what its conversation has left open. */
-export interface Utterance {
+interface Utterance {
   transcript: string;
   context: ReadingContext;
   /** Whether the last reply asked "which one?". */
