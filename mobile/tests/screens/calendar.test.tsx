@@ -40,7 +40,7 @@ test("the hours open near the time of the first visit, not that of the app's sta
   await renderApp(await createFamily(), { clock: { now: () => Date.parse(now) } });
   now = "2027-03-11T00:00:00.000Z";
   fireEvent.press(screen.getByText("Calendar"));
-  const expectedOffset = { x: 0, y: 15 * GRID_METRICS.week.hourHeight, animated: false };
+  const expectedOffset = { x: 0, y: 9 * GRID_METRICS.week.hourHeight, animated: false };
   await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(expectedOffset));
 });
 

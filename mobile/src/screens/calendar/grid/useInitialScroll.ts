@@ -10,7 +10,8 @@ import { getVisibleRange } from "../layout/period";
 import { GRID_METRICS, type GridView } from "./gridMetrics";
 
 const EARLIEST_INITIAL_HOUR = 7.75;
-const HOURS_SHOWN_BEFORE_NOW = 3;
+/** A week also shows the days to come, whose earlier hours still matter. */
+const HOURS_SHOWN_BEFORE_NOW = { day: 3, week: 9 };
 
 /** Returns the props that open the grid's scroll view at the morning, or near the current hour if it shows today. */
 export function useInitialScroll(view: GridView, selectedDay: Day) {
@@ -24,7 +25,7 @@ export function useInitialScroll(view: GridView, selectedDay: Day) {
     const today = getDayOf(now, timeZone);
     const { from, to } = getVisibleRange(view, selectedDay, locale);
     const currentHour = from <= today && today < to ? getMinuteOfDay(now, today, timeZone) / 60 : 0;
-    const hour = Math.max(EARLIEST_INITIAL_HOUR, currentHour - HOURS_SHOWN_BEFORE_NOW);
+    const hour = Math.max(EARLIEST_INITIAL_HOUR, currentHour - HOURS_SHOWN_BEFORE_NOW[view]);
     return { x: 0, y: hour * GRID_METRICS[view].hourHeight };
   }
 
