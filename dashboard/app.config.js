@@ -27,7 +27,7 @@ function withAndroidTvLauncher(config) {
 module.exports = {
   name: "Wrenhouse Wall",
   slug: "wrenhouse-wall",
-  version: "0.1.0",
+  version: "0.2.0",
   icon: `${ASSET_DIRECTORY}/icon.png`,
   userInterfaceStyle: "dark",
   backgroundColor: PAGE_COLOR,

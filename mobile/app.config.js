@@ -42,7 +42,7 @@ module.exports = {
   name: "Wrenhouse",
   slug: "wrenhouse",
   scheme: "wrenhouse",
-  version: "0.1.0",
+  version: "0.2.0",
   icon: `${ASSET_DIRECTORY}/icon.png`,
   userInterfaceStyle: "automatic",
   ios: {
