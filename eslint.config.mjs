@@ -30,9 +30,10 @@ export default defineConfig(
   forbidImports(["backend/src/{models,adapters}/**/*.ts"], ["**/routes/**", "**/services/**"]),
   forbidImports(["backend/src/reading/**/*.ts"], ["**/routes/**", "**/services/**", "**/models/**"]),
   forbidImports(
-    ["mobile/src/{auth,components,device,hooks,notifications,uploads,voice}/**/*.{ts,tsx}"],
+    ["mobile/src/{auth,components,device,notifications,uploads,voice}/**/*.{ts,tsx}"],
     ["**/screens/**"],
   ),
+  forbidImports(["mobile/src/hooks/*.ts"], ["**/screens/**", "**/navigation/**", "**/components/**"]),
   forbidImports(["mobile/src/offline/*.ts"], ["../*"]),
   {
     // What Chromium and Node have and a phone lacks. Browser adapters live in device/ and platform/.

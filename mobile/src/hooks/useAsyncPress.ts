@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { showErrorToast } from "../components/toasts";
+import { showErrorToast } from "../toasts";
 
 /** May return a promise. The control then ignores presses until it settles, and shows a toast if it rejects. */
 export type PressHandler = () => unknown;

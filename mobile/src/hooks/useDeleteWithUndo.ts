@@ -1,5 +1,5 @@
 import type { Collection } from "@wrenhouse/domain";
-import { showUndoToast } from "../components/toasts";
+import { showUndoToast } from "../toasts";
 import { useSyncEngine } from "./useSyncEngine";
 
 export function useDeleteWithUndo(): (

@@ -7,7 +7,7 @@ import {
 } from "@wrenhouse/domain";
 import type { Draft, DraftConfirmation } from "@wrenhouse/domain";
 import { useMemo } from "react";
-import { showUndoToast } from "../components/toasts";
+import { showUndoToast } from "../toasts";
 import { buildUpdateEffect } from "../offline/outboxEntry";
 import { useHousehold } from "./useHousehold";
 import { useRecords } from "./useRecords";

@@ -6,7 +6,7 @@ import {
   toInstant,
   type Task,
 } from "@wrenhouse/domain";
-import { showUndoToast } from "../components/toasts";
+import { showUndoToast } from "../toasts";
 import { buildDeleteEffect, buildUpdateEffect } from "../offline/outboxEntry";
 import { useHousehold } from "./useHousehold";
 import { useSyncEngine } from "./useSyncEngine";

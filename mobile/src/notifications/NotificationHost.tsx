@@ -2,7 +2,7 @@ import { HOUR_MS } from "@wrenhouse/domain";
 import { useEffect, useEffectEvent } from "react";
 import { hasSessionEnded } from "../auth/storedSession";
 import { dismissBanner, showBanner } from "../components/Banner";
-import { dismissAllToasts, showErrorToast } from "../components/toasts";
+import { dismissAllToasts, showErrorToast } from "../toasts";
 import { createTimerChannel } from "../device/notifications/timerChannel";
 import { useDevice } from "../hooks/useDevice";
 import { useOpenRecord } from "../hooks/useOpenRecord";

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { useEffect, useState, type ReactNode } from "react";
 import { hasSessionEnded } from "../auth/storedSession";
-import { showErrorToast } from "../components/toasts";
+import { showErrorToast } from "../toasts";
 import type { Device } from "../device";
 import { useDevice } from "../hooks/useDevice";
 import { useSyncEngine } from "../hooks/useSyncEngine";

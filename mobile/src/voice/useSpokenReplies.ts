@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { showErrorToast } from "../components/toasts";
+import { showErrorToast } from "../toasts";
 import { useDevice } from "../hooks/useDevice";
 import { useSpeechLanguage } from "./useSpeechLanguage";
 

@@ -3,7 +3,7 @@ import { DeviceEventEmitter } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import { Toaster } from "sonner-native";
 import { ToastHost } from "../../src/components/ToastHost";
-import { dismissAllToasts, showToast } from "../../src/components/toasts";
+import { dismissAllToasts, showToast } from "../../src/toasts";
 
 afterEach(() => act(dismissAllToasts));
 

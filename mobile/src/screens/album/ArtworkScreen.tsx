@@ -10,7 +10,7 @@ import { useState } from "react";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
-import { showToast } from "../../components/toasts";
+import { showToast } from "../../toasts";
 import { useArtwork } from "../../hooks/useArtwork";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useMonthlyAllowance } from "../../hooks/usePlan";

@@ -6,7 +6,7 @@ import {
   selectSeries,
 } from "@wrenhouse/domain";
 import type { EventFields, Series, SeriesEditTarget, SeriesOccurrence, SeriesScope } from "@wrenhouse/domain";
-import { showUndoToast } from "../../components/toasts";
+import { showUndoToast } from "../../toasts";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { useSyncEngine } from "../../hooks/useSyncEngine";

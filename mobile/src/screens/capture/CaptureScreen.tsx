@@ -7,7 +7,7 @@ import { EmptyView } from "../../components/EmptyView";
 import { Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
-import { showErrorToast } from "../../components/toasts";
+import { showErrorToast } from "../../toasts";
 import { useCapturePhoto } from "../../hooks/useCaptures";
 import { useDevice } from "../../hooks/useDevice";
 import { useIsOnline } from "../../hooks/useSyncEngine";

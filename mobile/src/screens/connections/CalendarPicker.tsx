@@ -3,7 +3,7 @@ import { Card, Text } from "@wrenhouse/ui";
 import { Column } from "../../components/layout";
 import { Section } from "../../components/Section";
 import { SwitchRow } from "../../components/SwitchRow";
-import { showErrorToast } from "../../components/toasts";
+import { showErrorToast } from "../../toasts";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
 
 export function CalendarPicker({

@@ -8,7 +8,7 @@ import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
-import { showToast } from "../../components/toasts";
+import { showToast } from "../../toasts";
 import { useInboxActions } from "../../hooks/useInbox";
 import type { ScreenProps } from "../../navigation/screenRegistry";
 

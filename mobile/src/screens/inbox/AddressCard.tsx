@@ -1,7 +1,7 @@
 import { Card, createThemedStyles, RADIUS, SPACING, Text } from "@wrenhouse/ui";
 import { Button } from "../../components/Button";
 import { Column } from "../../components/layout";
-import { showToast } from "../../components/toasts";
+import { showToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";
 
 export function AddressCard({ address }: { address: string }) {

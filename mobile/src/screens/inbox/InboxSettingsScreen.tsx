@@ -7,7 +7,7 @@ import { MemberAvatars } from "../../components/MemberAvatars";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
-import { showToast } from "../../components/toasts";
+import { showToast } from "../../toasts";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useDevice } from "../../hooks/useDevice";
 import { useInboxActions } from "../../hooks/useInbox";

@@ -7,7 +7,7 @@ import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/layout";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { SheetScreen } from "../../components/SheetScreen";
-import { showUndoToast } from "../../components/toasts";
+import { showUndoToast } from "../../toasts";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
 import type { ScreenProps } from "../../navigation/screenRegistry";

@@ -2,7 +2,7 @@ import { recipeCollection, type SlotKey } from "@wrenhouse/domain";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
-import { showToast } from "../../components/toasts";
+import { showToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";

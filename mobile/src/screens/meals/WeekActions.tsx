@@ -10,7 +10,7 @@ import {
 } from "@wrenhouse/domain";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/layout";
-import { showToast, showUndoToast } from "../../components/toasts";
+import { showToast, showUndoToast } from "../../toasts";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { useRecords } from "../../hooks/useRecords";

@@ -3,7 +3,7 @@ import { Card, Icon, Text } from "@wrenhouse/ui";
 import { Column, Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { OnlineButton } from "../../components/OnlineButton";
-import { showToast } from "../../components/toasts";
+import { showToast } from "../../toasts";
 import { useHousehold } from "../../hooks/useHousehold";
 import { usePurchases } from "../../hooks/usePlan";
 

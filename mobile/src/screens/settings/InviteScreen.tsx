@@ -8,7 +8,7 @@ import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { SegmentedControl } from "../../components/SegmentedControl";
-import { showToast } from "../../components/toasts";
+import { showToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSyncEngine } from "../../hooks/useSyncEngine";

@@ -5,7 +5,7 @@ import { LoadingView } from "../../components/EmptyView";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { SwitchRow } from "../../components/SwitchRow";
-import { showErrorToast } from "../../components/toasts";
+import { showErrorToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNotificationSettings } from "../../notifications/useNotificationSettings";

@@ -4,7 +4,7 @@ import { useRef, useState } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 import { IconButton } from "../../components/IconButton";
 import { TextBox } from "../../components/TextBox";
-import { showErrorToast } from "../../components/toasts";
+import { showErrorToast } from "../../toasts";
 import { useShoppingActions } from "./useShoppingActions";
 
 export function AddItemBox() {

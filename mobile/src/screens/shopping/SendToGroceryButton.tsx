@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { buildGroceryUrl, formatPlainList, hasItemPlaceholder, type ShoppingItem } from "@wrenhouse/domain";
 import { Linking } from "react-native";
 import { OnlineButton } from "../../components/OnlineButton";
-import { showToast } from "../../components/toasts";
+import { showToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 

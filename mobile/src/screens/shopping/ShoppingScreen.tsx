@@ -2,7 +2,7 @@ import { formatListByAisle, isAdult, shoppingItemCollection } from "@wrenhouse/d
 import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
-import { showToast } from "../../components/toasts";
+import { showToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsLoaded } from "../../hooks/useRecords";

@@ -15,7 +15,7 @@ import {
   sumQuantities,
 } from "@wrenhouse/domain";
 import type { Day, MergedItem, NamedAmount, ShoppingItem } from "@wrenhouse/domain";
-import { showUndoToast } from "../../components/toasts";
+import { showUndoToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSyncEngine } from "../../hooks/useSyncEngine";

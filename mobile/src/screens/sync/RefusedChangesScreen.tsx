@@ -5,7 +5,7 @@ import { EmptyView } from "../../components/EmptyView";
 import { Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
-import { showToast } from "../../components/toasts";
+import { showToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
 import { collectTypedText, type OutboxEntry } from "../../offline/outboxEntry";

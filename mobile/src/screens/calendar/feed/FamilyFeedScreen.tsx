@@ -7,7 +7,7 @@ import { Column, Row } from "../../../components/layout";
 import { ListCard, ListRow } from "../../../components/ListCard";
 import { OnlineButton } from "../../../components/OnlineButton";
 import { Screen } from "../../../components/Screen";
-import { showToast } from "../../../components/toasts";
+import { showToast } from "../../../toasts";
 import { useDevice } from "../../../hooks/useDevice";
 import { useFamilyFeed } from "./useFamilyFeed";
 

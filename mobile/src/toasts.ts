@@ -1,6 +1,6 @@
 import { describeError, hasStatus } from "@wrenhouse/client";
 import { toast } from "sonner-native";
-import { UNDO_WINDOW_MS } from "../offline/recordWriter";
+import { UNDO_WINDOW_MS } from "./offline/recordWriter";
 
 /** The toast leaves this long before the held command is sent, so that a last-moment Undo still works. */
 const UNDO_MARGIN_MS = 500;
