@@ -187,6 +187,14 @@ test("a note keeps the event that precedes its instruction", async () => {
   expect(await summarizeEmail(message)).toEqual(["Buy flowers @ 05-02 09:00", "Recital @ 05-03 16:00"]);
 });
 
+test("the instructions after the tenth are kept as unread text", async () => {
+  const body = `${"Remind me to buy milk\n\n".repeat(10)}Remind me to call the vet`;
+  expect((await readFindings(composeMessage(body, "text/plain", "List"))).at(-1)).toMatchObject({
+    payload: { title: "" },
+    rawText: "Remind me to call the vet",
+  });
+});
+
 test("an email with only a subject is read", async () => {
   expect(await summarizeEmail(composeMessage("", "text/plain", "Vet May 3 at 4"))).toEqual([
     "Vet @ 05-03 16:00",

@@ -39,16 +39,23 @@ function removeInstruction(text: string): string {
   return instructionIndex < 0 ? text : sentences.slice(0, instructionIndex).join(" ");
 }
 
+/** Without a title, this becomes a "Couldn't read this" draft that shows the text of `instructions`. */
+function buildUnreadFinding(instructions: string[]): Finding {
+  return { kind: "reminder", payload: { title: "" }, rawText: instructions.join("\n") };
+}
+
 /** A forwarder's instruction, such as "remind me to buy a card", is read as if it had been spoken. */
 export function readNote({ blocks }: EmailMessage, context: ReadingContext, eventDay?: Day): Finding[] {
-  const instructions = blocks
-    .flatMap(({ text }) => INSTRUCTION.exec(text)?.[0] ?? [])
-    .slice(0, MAX_INSTRUCTION_COUNT);
+  const instructions = blocks.flatMap(({ text }) => INSTRUCTION.exec(text)?.[0] ?? []);
+  const excessInstructions = instructions.slice(MAX_INSTRUCTION_COUNT);
   const otherBlocks = blocks.map((block) => ({ ...block, text: removeInstruction(block.text) }));
   return [
-    ...instructions.flatMap((instruction) =>
-      readProposals(eventDay ? replaceLeadTime(instruction, eventDay) : instruction, context),
-    ),
+    ...instructions
+      .slice(0, MAX_INSTRUCTION_COUNT)
+      .flatMap((instruction) =>
+        readProposals(eventDay ? replaceLeadTime(instruction, eventDay) : instruction, context),
+      ),
+    ...(excessInstructions.length > 0 ? [buildUnreadFinding(excessInstructions)] : []),
     ...listProseFindings(otherBlocks, context).filter(getFindingDate),
   ];
 }
