@@ -85,6 +85,8 @@ export function mountRoutes(app: Express, context: AppContext, routes: Route[]):
       createAccessGuard(context, route),
       route.path.startsWith(IMAGE_PATH_PREFIX) ? imageRateLimiter : rateLimiter,
       route.bodyParser ?? jsonParser,
+      // A body can take minutes to arrive, and its sender can lose access meanwhile.
+      createAccessGuard(context, route),
       createHandler(context, route),
     );
   }
