@@ -27,18 +27,19 @@ interface TileProps {
   height: number;
   /** The tile has a phone's narrowest lane of its kind, which has room for less. */
   isCompact: boolean;
+  /** Otherwise each word gets its own clipped line, because wrapping would break long words. */
+  canWrapTitle: boolean;
 }
 
-function NarrowTile({ occurrence, height, isCompact }: TileProps) {
+function NarrowTile({ occurrence, height, isCompact, canWrapTitle }: TileProps) {
   const styles = useStyles();
-  const isWideWindow = useIsWideWindow();
   const lineCount = Math.floor((height - BLOCK_VERTICAL_PADDING) / TYPOGRAPHY.grid.lineHeight);
   const hasSourceIcon = occurrence.sourceName !== null && lineCount > 1;
   const titleLineCount = hasSourceIcon ? lineCount - 1 : lineCount;
   const words = splitTitleLines(occurrence.title).slice(0, isCompact ? 1 : titleLineCount);
   return (
     <OccurrenceTile occurrence={occurrence} style={styles.narrowTile}>
-      {isWideWindow ? (
+      {canWrapTitle ? (
         <GridText allowFontScaling={false} numberOfLines={titleLineCount}>
           {occurrence.title}
         </GridText>
@@ -101,8 +102,8 @@ export function EventBlock({ block, view, onShowMore }: Props) {
   const minuteHeight = GRID_METRICS[view].hourHeight / 60;
   const height = (end - start) * minuteHeight;
   const Tile = view === "day" && laneCount <= MAX_WIDE_LANE_COUNT ? WideTile : NarrowTile;
-  const isCompact =
-    !useIsWideWindow() && (view === "week" ? laneCount > 1 : laneCount === MAX_WIDE_LANE_COUNT);
+  const isWideWindow = useIsWideWindow();
+  const isCompact = !isWideWindow && (view === "week" ? laneCount > 1 : laneCount === MAX_WIDE_LANE_COUNT);
   return (
     <View
       style={[
@@ -112,7 +113,12 @@ export function EventBlock({ block, view, onShowMore }: Props) {
       ]}
     >
       {occurrences.length === 1 ? (
-        <Tile occurrence={occurrences[0]} height={height} isCompact={isCompact} />
+        <Tile
+          occurrence={occurrences[0]}
+          height={height}
+          isCompact={isCompact}
+          canWrapTitle={isWideWindow && laneCount === 1}
+        />
       ) : (
         <OverflowTile count={occurrences.length} onPress={onShowMore} />
       )}
