@@ -2,12 +2,12 @@ import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { expect } from "@playwright/test";
 import Sqlite from "better-sqlite3";
-import { findFreePort } from "../dev/freePort";
+import { reservePort } from "../dev/reservePort";
 import { RestClient } from "../dev/restClient";
 import { PARENT_EMAIL, test, waitForLog } from "./support/operator";
 
 async function expectStartToFail(operator, settings, expectedLine) {
-  expect(await operator.runScript("main", [], { PORT: await findFreePort(), ...settings })).toMatchObject({
+  expect(await operator.runScript("main", [], { PORT: await reservePort(), ...settings })).toMatchObject({
     status: 1,
     stderr: expect.stringMatching(expectedLine),
   });
@@ -85,7 +85,7 @@ test.describe("the log", () => {
   });
 
   test("names SMTP_URL when that server is unreachable", async ({ operator }) => {
-    const server = await operator.startServer({ SMTP_URL: `smtp://127.0.0.1:${await findFreePort()}` });
+    const server = await operator.startServer({ SMTP_URL: `smtp://127.0.0.1:${await reservePort()}` });
     await new RestClient(server.url).send("POST", "/auth/code/request", { email: PARENT_EMAIL });
     await waitForLog(server, "Sending through SMTP_URL failed");
   });

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { findFreePort } from "../../dev/freePort";
+import { reservePort } from "../../dev/reservePort";
 
 function waitUntilReady(serverProcess) {
   let log = "";
@@ -24,7 +24,7 @@ export async function startRadicale() {
   const directory = mkdtempSync(path.join(tmpdir(), "wrenhouse-radicale-"));
   const usersPath = path.join(directory, "users");
   const configPath = path.join(directory, "config");
-  const address = `127.0.0.1:${await findFreePort()}`;
+  const address = `127.0.0.1:${await reservePort()}`;
   writeFileSync(usersPath, "");
   writeFileSync(
     configPath,

@@ -3,7 +3,7 @@ import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 import { test as base, expect } from "@playwright/test";
-import { findFreePort } from "../../dev/freePort";
+import { reservePort } from "../../dev/reservePort";
 import { startSmtpSink } from "../../dev/mailbox/smtpSink";
 import { RestClient } from "../../dev/restClient";
 import { LOOPBACK_DNS_PRELOAD } from "../../dev/standIns/inbox/dnsStandIn";
@@ -27,7 +27,7 @@ export async function createOperator(dataDirectory) {
   const servers = [];
 
   async function startServer(settings = {}) {
-    const [port, inboxPort] = await Promise.all([findFreePort(), findFreePort()]);
+    const [port, inboxPort] = await Promise.all([reservePort(), reservePort()]);
     const serverProcess = spawn(
       process.execPath,
       ["--require", LOOPBACK_DNS_PRELOAD, getScriptPath("main")],

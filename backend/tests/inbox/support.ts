@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { DateTime } from "luxon";
-import { findFreePort } from "../../../dev/freePort";
+import { reservePort } from "../../../dev/reservePort";
 import { createDnsStandIn, LOOPBACK_SPF_RECORD } from "../../../dev/standIns/inbox/dnsStandIn";
 import { composeForward } from "../../../dev/standIns/inbox/forwards";
 import { deliverEmail } from "../../../dev/standIns/inbox/mailSender";
@@ -22,7 +22,7 @@ export async function createInboxOptions(txtRecords = {}, settings = {}) {
     ...txtRecords,
   });
   return {
-    settings: { INBOX_DOMAIN: "inbox.test", INBOX_SMTP_PORT: String(await findFreePort()), ...settings },
+    settings: { INBOX_DOMAIN: "inbox.test", INBOX_SMTP_PORT: String(await reservePort()), ...settings },
     adapters: { resolveDns },
   };
 }

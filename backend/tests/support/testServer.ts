@@ -2,7 +2,6 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import pino from "pino";
-import { findFreePort } from "../../../dev/freePort";
 import { startSmtpSink } from "../../../dev/mailbox/smtpSink";
 import { RestClient } from "../../../dev/restClient";
 import { SOURCE_WORKERS } from "../../../dev/sourceWorkers";
@@ -37,11 +36,8 @@ export async function startTestServer(options = {}) {
   const { clock = createTestClock(), databasePath = ":memory:" } = options;
   const smtpSink = await startSmtpSink();
   const dataDirectory = mkdtempSync(path.join(tmpdir(), "wrenhouse-test-"));
-  const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
   const settings = loadSettings({
-    PORT: String(port),
-    PUBLIC_URL: url,
+    PORT: "0",
     DATA_DIR: dataDirectory,
     APP_SECRET: "a secret that only the tests use, long enough",
     SMTP_URL: smtpSink.url,
@@ -58,6 +54,9 @@ export async function startTestServer(options = {}) {
     adapters: { ...adapters, workerPool, ...options.adapters },
     webRoots: options.webRoots,
   });
+  const url = `http://127.0.0.1:${server.port}`;
+  // The port is known only once the server listens. These settings are read for each request.
+  Object.assign(settings, { PORT: server.port, PUBLIC_URL: url });
   let userCount = 0;
 
   /** Returns a client with a session, without the round trip by email. */

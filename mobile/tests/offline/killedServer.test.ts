@@ -2,7 +2,7 @@ import { rmSync } from "node:fs";
 import { loadSettings } from "../../../backend/src/config/settings";
 import { seedHousehold } from "../../../bench/harness/seeding";
 import { createDataDirectory, spawnServer } from "../../../bench/harness/serverProcess";
-import { findFreePort } from "../../../dev/freePort";
+import { reservePort } from "../../../dev/reservePort";
 import { RestClient } from "../../../dev/restClient";
 import { listTitles, NETWORKS, startDevice } from "./support/testDevice";
 
@@ -13,7 +13,7 @@ const ACKNOWLEDGEMENTS_BEFORE_KILL = 40;
 let environment;
 let serverProcess;
 beforeEach(async () => {
-  const port = await findFreePort();
+  const port = await reservePort();
   environment = {
     PORT: String(port),
     PUBLIC_URL: `http://127.0.0.1:${port}`,
