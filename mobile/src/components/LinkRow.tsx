@@ -1,12 +1,12 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import type { IconName } from "@wrenhouse/ui";
-import type { RouteParams } from "../navigation/routes";
+import type { RouteName, RouteParams } from "../routeParams";
 import { IconTile } from "./IconTile";
 import { ListRow } from "./ListCard";
 
 type RouteWithoutParams = {
-  [Name in keyof RouteParams]: RouteParams[Name] extends undefined ? Name : never;
-}[keyof RouteParams];
+  [Name in RouteName]: RouteParams[Name] extends undefined ? Name : never;
+}[RouteName];
 
 export interface MenuLink {
   route: RouteWithoutParams;

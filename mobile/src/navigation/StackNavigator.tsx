@@ -9,10 +9,10 @@ import { useState } from "react";
 import { Platform } from "react-native";
 import { useHousehold } from "../hooks/useHousehold";
 import { NotificationHost } from "../notifications/NotificationHost";
+import type { RouteName, RouteParams } from "../routeParams";
 import { UpgradePrompt } from "../screens/plans/UpgradePrompt";
 import { getAboveSheetOptions, getCoveredScreenOptions } from "./screenOptions";
-import { SCREENS, type RouteParams } from "./routes";
-import type { ScreenRegistration } from "./screenRegistry";
+import { SCREENS, type ScreenRegistration } from "./stackScreens";
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -25,8 +25,6 @@ const BROWSER_HISTORY: LinkingOptions<RouteParams> = {
   getPathFromState: () => "/",
   getStateFromPath: () => undefined,
 };
-
-type RouteName = keyof RouteParams;
 
 export function StackNavigator() {
   const { colors, isDark } = useTheme();

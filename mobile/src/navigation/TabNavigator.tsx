@@ -4,20 +4,13 @@ import { Icon, TYPOGRAPHY, useIsWideWindow, useTheme } from "@wrenhouse/ui";
 import { useDeferredValue, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { TabParams } from "../routeParams";
 import { CalendarScreen } from "../screens/calendar/CalendarScreen";
 import { MealsScreen } from "../screens/meals/MealsScreen";
 import { MoreScreen } from "../screens/more/MoreScreen";
 import { TasksScreen } from "../screens/tasks/TasksScreen";
 import { TodayScreen } from "../screens/today/TodayScreen";
 import { INVISIBLE_STYLE } from "./invisibleStyle";
-
-export type TabParams = {
-  Today: undefined;
-  Calendar: undefined;
-  Tasks: undefined;
-  Meals: undefined;
-  More: undefined;
-};
 
 const Tab = createBottomTabNavigator<TabParams>();
 

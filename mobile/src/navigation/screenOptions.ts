@@ -1,8 +1,8 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import { Platform } from "react-native";
+import type { RouteName, ScreenProps } from "../routeParams";
 import { INVISIBLE_STYLE } from "./invisibleStyle";
-import { SCREENS, type RouteParams } from "./routes";
-import type { ScreenProps } from "./screenRegistry";
+import { SCREENS } from "./stackScreens";
 
 /**
  * In a browser the stack hides a covered screen with `display: none`. A FlashList there measures every row as 0 high,
@@ -11,7 +11,7 @@ import type { ScreenProps } from "./screenRegistry";
 export function getCoveredScreenOptions({
   navigation,
   route,
-}: ScreenProps<keyof RouteParams>): NativeStackNavigationOptions {
+}: ScreenProps<RouteName>): NativeStackNavigationOptions {
   if (Platform.OS !== "web") return {};
   const { routes } = navigation.getState();
   const routesAbove = routes.slice(routes.findIndex(({ key }) => key === route.key) + 1);
@@ -26,7 +26,7 @@ export function getCoveredScreenOptions({
 export function getAboveSheetOptions({
   navigation,
   route,
-}: ScreenProps<keyof RouteParams>): NativeStackNavigationOptions {
+}: ScreenProps<RouteName>): NativeStackNavigationOptions {
   if (Platform.OS !== "ios") return {};
   const { routes } = navigation.getState();
   const routesBelow = routes.slice(

@@ -15,7 +15,7 @@ import { useArtwork } from "../../hooks/useArtwork";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useMonthlyAllowance } from "../../hooks/usePlan";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { FittedImage } from "./albumImages";
 import { ArtworkProgress } from "./ArtworkProgress";
 import { ArtworkReview } from "./ArtworkReview";

@@ -8,7 +8,7 @@ import { Column, Row } from "../../components/layout";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Screen } from "../../components/Screen";
 import { useRecords } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { ArtworkButton, PhotoActions } from "./PhotoActions";
 import { usePhotoLabels } from "./photoLabels";
 import { PhotoPager } from "./PhotoPager";

@@ -10,7 +10,7 @@ import type { RecognitionFailure } from "../../device/voice/speechRecognizer";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useDevice } from "../../hooks/useDevice";
 import { useIsOnline } from "../../hooks/useSyncEngine";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { useConversation } from "../../voice/useConversation";
 import { useDictation } from "../../voice/useDictation";
 import { useSpokenReplies } from "../../voice/useSpokenReplies";

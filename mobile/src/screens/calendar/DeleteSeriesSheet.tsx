@@ -6,7 +6,7 @@ import { ListCard, ListRow } from "../../components/ListCard";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { SheetScreen } from "../../components/SheetScreen";
 import { useHousehold } from "../../hooks/useHousehold";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { SERIES_SCOPE_OPTIONS } from "./seriesScopes";
 import { useOccurrence } from "./useOccurrences";
 import { useSeriesActions } from "./useSeriesActions";

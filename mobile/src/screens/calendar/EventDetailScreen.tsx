@@ -16,7 +16,7 @@ import { Screen } from "../../components/Screen";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { ClashNotices } from "./ClashNotices";
 import { EventFacts } from "./EventFacts";
 import { useOccurrenceColor } from "./useOccurrenceColor";

@@ -6,7 +6,7 @@ import { RecordEditor } from "../../components/form/RecordEditor";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { useHousehold } from "../../hooks/useHousehold";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { EventForm } from "./form/EventForm";
 import { useDefaultStart } from "./form/useDefaultStart";
 import { SERIES_SCOPE_OPTIONS } from "./seriesScopes";

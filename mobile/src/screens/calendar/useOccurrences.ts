@@ -4,9 +4,7 @@ import { useMemo } from "react";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { useRecord, useRecords } from "../../hooks/useRecords";
-
-/** Without `originalDay`, a series stands for its next occurrence. */
-export type OccurrenceParams = { eventId: string; originalDay?: Day };
+import type { OccurrenceParams } from "../../routeParams";
 
 export function getOccurrenceParams({ id, seriesId, originalDay }: Occurrence): OccurrenceParams {
   return { eventId: seriesId ?? id, originalDay: originalDay ?? undefined };

@@ -11,7 +11,7 @@ import { showErrorToast } from "../../toasts";
 import { useCapturePhoto } from "../../hooks/useCaptures";
 import { useDevice } from "../../hooks/useDevice";
 import { useIsOnline } from "../../hooks/useSyncEngine";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { AiAllowancePill } from "../plans/AiAllowancePill";
 import { IntentPicker } from "./IntentPicker";
 import { PhotoPreview } from "./PhotoPreview";

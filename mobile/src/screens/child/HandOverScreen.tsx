@@ -7,7 +7,7 @@ import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { useChildMode } from "../../hooks/useChildMode";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { PinField } from "./PinField";
 
 export function HandOverScreen({ route }: ScreenProps<"HandOver">) {

@@ -7,7 +7,7 @@ import { useChildMode } from "../../hooks/useChildMode";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { PinField } from "./PinField";
 
 export function PinEditorScreen({ route, navigation }: ScreenProps<"PinEditor">) {

@@ -18,7 +18,7 @@ import { useConnectionActions } from "../../hooks/useCalendarConnections";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { ConnectionDetail } from "./ConnectionDetailScreen";
 import { PROVIDERS } from "./providers";
 import { BLANK_CONNECTION, SharingFields } from "./SharingFields";

@@ -13,7 +13,7 @@ import { Screen } from "../../components/Screen";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { CalendarPicker } from "./CalendarPicker";
 import { ConnectionStatusCard } from "./ConnectionStatusCard";
 import { DETAIL_LABELS } from "./SharingFields";

@@ -10,7 +10,7 @@ import { RecordEditor } from "../../components/form/RecordEditor";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { BLANK_CONNECTION, SharingFields } from "./SharingFields";
 
 function ConnectionForm({ frame, initialValues, onSubmit }: RecordFormProps<ConnectionFields>) {

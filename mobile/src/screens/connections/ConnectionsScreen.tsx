@@ -12,7 +12,7 @@ import { Section } from "../../components/Section";
 import { Touchable } from "../../components/Touchable";
 import { useCalendarConnections, useOAuthProviders } from "../../hooks/useCalendarConnections";
 import { useIsLoaded } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { ConnectionSummary } from "./ConnectionSummary";
 import { PROVIDERS } from "./providers";
 

@@ -3,7 +3,7 @@ import { FormProvider } from "react-hook-form";
 import { FormScreen } from "../../components/form/FormScreen";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { useConnectionActions } from "../../hooks/useCalendarConnections";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { BLANK_SIGN_INS, CaldavSignInFields, FeedSignInFields } from "./SignInFields";
 
 export function ReconnectCalendarScreen({ route }: ScreenProps<"ReconnectCalendar">) {

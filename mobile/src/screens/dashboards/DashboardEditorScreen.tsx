@@ -7,7 +7,7 @@ import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { OnlineButton } from "../../components/OnlineButton";
 import { useDevice } from "../../hooks/useDevice";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 
 /** Bypasses the outbox: a screen that looks removed must already have lost its access. */
 function RemoveDashboardButton({ dashboardId, name }: { dashboardId: string; name: string }) {

@@ -7,7 +7,7 @@ import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { useNow } from "../../hooks/useNow";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 
 function describeLastSeen(dashboard: Dashboard, nowMs: number): string {
   if (dashboard.lastSeenAt === null) return "Waiting for the screen to connect";

@@ -17,7 +17,7 @@ import { SegmentedControl, type Option } from "../../components/SegmentedControl
 import { useDraftActions } from "../../hooks/useDrafts";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { DRAFT_PRESENTERS } from "./presenters";
 import { useDraftTarget } from "./useDraftTarget";
 

@@ -10,7 +10,7 @@ import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { showToast } from "../../toasts";
 import { useInboxActions } from "../../hooks/useInbox";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 
 function SenderCodeForm({ email }: { email: string }) {
   const { requestSenderCode, addSender } = useInboxActions();

@@ -8,7 +8,7 @@ import { Screen } from "../../components/Screen";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useDraftBatch } from "../../hooks/useDraftBatch";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { DraftReview } from "../review/DraftReview";
 import { EmailOverview } from "./EmailOverview";
 import { EmailText } from "./EmailText";

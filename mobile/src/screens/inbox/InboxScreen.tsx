@@ -10,7 +10,7 @@ import { Touchable } from "../../components/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";
 import { useSession } from "../../hooks/useSession";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { AddressCard } from "./AddressCard";
 import { EmailSummary } from "./EmailSummary";
 

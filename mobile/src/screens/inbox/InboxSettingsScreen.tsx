@@ -13,7 +13,7 @@ import { useDevice } from "../../hooks/useDevice";
 import { useInboxActions } from "../../hooks/useInbox";
 import { useRecords } from "../../hooks/useRecords";
 import { useSession } from "../../hooks/useSession";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 
 const AUTOMATIC_FORWARDING_STEPS = [
   "In your mail settings, add your family's address as a forwarding address.",

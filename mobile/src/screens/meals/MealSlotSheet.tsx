@@ -10,7 +10,7 @@ import { SheetScreen } from "../../components/SheetScreen";
 import { showUndoToast } from "../../toasts";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { DishPicker } from "./DishPicker";
 import { formatSlotName } from "./mealLabels";
 import { useMealPlanActions, usePlannedMeal, type PlannedMeal } from "./useMealPlan";

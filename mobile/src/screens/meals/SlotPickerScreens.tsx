@@ -6,7 +6,7 @@ import { showToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { formatSlotName } from "./mealLabels";
 import { MealWeekGrid } from "./MealWeekGrid";
 import { useMealPlanActions } from "./useMealPlan";

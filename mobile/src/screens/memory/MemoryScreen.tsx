@@ -8,7 +8,7 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/Floa
 import { Screen } from "../../components/Screen";
 import { TextBox } from "../../components/TextBox";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { searchNotes } from "../search/recordSearches";
 import { NoteCard } from "./NoteCard";
 

@@ -1,6 +1,6 @@
 import { noteCollection } from "@wrenhouse/domain";
 import { RecordEditor } from "../../components/form/RecordEditor";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { NoteForm } from "./NoteForm";
 
 export function NoteEditorScreen({ route }: ScreenProps<"NoteEditor">) {

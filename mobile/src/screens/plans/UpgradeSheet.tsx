@@ -5,7 +5,7 @@ import { Button } from "../../components/Button";
 import { EmptyView } from "../../components/EmptyView";
 import { SheetScreen } from "../../components/SheetScreen";
 import { useHousehold } from "../../hooks/useHousehold";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { PremiumOffer } from "./PremiumOffer";
 
 export function UpgradeSheet({ navigation, route }: ScreenProps<"Upgrade">) {

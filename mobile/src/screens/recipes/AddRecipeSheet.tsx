@@ -1,7 +1,7 @@
 import { IconTile } from "../../components/IconTile";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { SheetScreen } from "../../components/SheetScreen";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 
 export function AddRecipeSheet({ navigation }: ScreenProps<"AddRecipe">) {
   return (

@@ -15,7 +15,7 @@ import { StoredImage } from "../../components/StoredImage";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { IngredientChecklist } from "./IngredientChecklist";
 import { RecipeSteps } from "./RecipeSteps";
 

@@ -1,7 +1,7 @@
 import { recipeCollection, type RecipeFields } from "@wrenhouse/domain";
 import type { RecordFormProps } from "../../components/form/FormScreen";
 import { RecordEditor } from "../../components/form/RecordEditor";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { RecipeForm } from "./RecipeForm";
 
 function PastedRecipeForm(props: RecordFormProps<RecipeFields>) {

@@ -8,7 +8,7 @@ import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { useDraftRequest } from "../../hooks/useDraftRequest";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { RecipeDraft } from "./RecipeDraft";
 
 export function RecipeImportScreen({ navigation }: ScreenProps<"RecipeImport">) {

@@ -9,7 +9,7 @@ import { Screen } from "../../components/Screen";
 import { TextBox } from "../../components/TextBox";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { RecipeRow } from "./RecipeRow";
 
 export function RecipesScreen({ navigation }: ScreenProps<"Recipes">) {

@@ -21,7 +21,7 @@ import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { useReminderActions, useScheduledReminders } from "../../hooks/useReminders";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { describeReminder } from "./describeReminder";
 
 const SNOOZE_OPTIONS = [

@@ -1,6 +1,6 @@
 import { reminderCollection } from "@wrenhouse/domain";
 import { RecordEditor } from "../../components/form/RecordEditor";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { ReminderForm } from "./ReminderForm";
 
 export function ReminderEditorScreen({ route }: ScreenProps<"ReminderEditor">) {

@@ -7,7 +7,7 @@ import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsLoaded } from "../../hooks/useRecords";
 import { useScheduledReminders } from "../../hooks/useReminders";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { ReminderRow } from "./ReminderRow";
 
 export function RemindersScreen({ navigation }: ScreenProps<"Reminders">) {

@@ -10,7 +10,7 @@ import { useQueuedCaptures } from "../../hooks/useCaptures";
 import { useDraftBatch } from "../../hooks/useDraftBatch";
 import { useDraftActions } from "../../hooks/useDrafts";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { QueuedPhotoScreen } from "../capture/QueuedPhotoScreen";
 import { DraftReview } from "./DraftReview";
 import { MarkedPhoto } from "./MarkedPhoto";

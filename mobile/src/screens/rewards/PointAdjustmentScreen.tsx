@@ -6,7 +6,7 @@ import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { useRecord } from "../../hooks/useRecords";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { PointsBanner } from "./PointsBanner";
 
 const SIGN_OPTIONS = [

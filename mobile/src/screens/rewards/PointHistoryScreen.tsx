@@ -14,7 +14,7 @@ import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { usePointEntries } from "../../hooks/usePointEntries";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { PointsBanner } from "./PointsBanner";
 
 function describeReason({ reason, delta }: PointEntry): { label: string; icon: IconName; tone: Tone } {

@@ -6,7 +6,7 @@ import { RecordEditor } from "../../components/form/RecordEditor";
 import { SwitchField } from "../../components/form/SwitchField";
 import { IntegerField, TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 
 type RewardFields = FieldsOf<typeof rewardCollection>;
 

@@ -11,7 +11,7 @@ import { usePendingApprovals } from "../../hooks/useApprovals";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsLoaded } from "../../hooks/useRecords";
 import { useRewards } from "../../hooks/useRewards";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { RedemptionApprovalCard } from "../tasks/ApprovalCards";
 import { PointsBanner } from "./PointsBanner";
 import { RewardList } from "./RewardList";

@@ -12,7 +12,7 @@ import { showToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { listAssignableRoles, ROLE_DESCRIPTIONS } from "./roles";
 
 function InviteCard({ code }: { code: string }) {

@@ -1,6 +1,6 @@
 import { memberCollection } from "@wrenhouse/domain";
 import { RecordEditor } from "../../components/form/RecordEditor";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { MemberForm } from "./MemberForm";
 
 export function MemberEditorScreen({ route }: ScreenProps<"MemberEditor">) {

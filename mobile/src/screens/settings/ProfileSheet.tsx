@@ -6,7 +6,7 @@ import { SheetScreen } from "../../components/SheetScreen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSession } from "../../hooks/useSession";
 import { useSignOut } from "../../hooks/useSignOut";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { ChildModeCard } from "../child/ChildModeCard";
 import { ROLE_LABELS } from "./roles";
 

@@ -11,7 +11,7 @@ import { Section } from "../../components/Section";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSession } from "../../hooks/useSession";
 import { useSignOut } from "../../hooks/useSignOut";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { PinSection } from "../child/PinSection";
 import { ROLE_LABELS } from "./roles";
 

@@ -8,7 +8,7 @@ import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useLinkedProviders } from "../../hooks/useLinkedProviders";
 import { useSignOut } from "../../hooks/useSignOut";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { SubscriptionWarning } from "../plans/SubscriptionWarning";
 import { ExportButton } from "./ExportButton";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { IconButton } from "../../components/IconButton";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { ShoppingItemForm } from "./ShoppingItemForm";
 import { useShoppingActions } from "./useShoppingActions";
 import { useShoppingList } from "./useShoppingList";

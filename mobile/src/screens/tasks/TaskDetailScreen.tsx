@@ -20,7 +20,7 @@ import { useHousehold } from "../../hooks/useHousehold";
 import { useNow, useToday } from "../../hooks/useNow";
 import { useRecord, useRecords } from "../../hooks/useRecords";
 import { useTaskActions } from "../../hooks/useTaskActions";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { describeTaskRepeat, describeTurnOrder, UNASSIGNED_LABEL } from "./describeTask";
 import { TaskStatusButtons } from "./TaskStatusButtons";
 

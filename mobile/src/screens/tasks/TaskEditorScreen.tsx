@@ -1,7 +1,7 @@
 import { taskCollection, type TaskFields } from "@wrenhouse/domain";
 import type { RecordFormProps } from "../../components/form/FormScreen";
 import { RecordEditor } from "../../components/form/RecordEditor";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 import { TaskForm } from "./TaskForm";
 
 function NewTaskForm(props: RecordFormProps<TaskFields>) {

@@ -6,7 +6,7 @@ import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { useApprovalActions } from "../../hooks/useApprovals";
 import { useRecord } from "../../hooks/useRecords";
-import type { ScreenProps } from "../../navigation/screenRegistry";
+import type { ScreenProps } from "../../routeParams";
 
 export function TaskRejectionScreen({ route }: ScreenProps<"TaskRejection">) {
   const { taskId } = route.params;
