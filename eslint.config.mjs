@@ -1,8 +1,63 @@
+import path from "node:path";
 import js from "@eslint/js";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import tseslint from "typescript-eslint";
+import importRules from "./eslint.importRules.mjs";
+
+/** The parts of mobile/src. Each imports only from those after it. */
+const APP_LAYERS = [
+  "App.tsx",
+  "navigation",
+  "screens/today",
+  "screens/more",
+  "screens/welcome",
+  "screens/settings",
+  "screens/dashboards",
+  "screens/connections",
+  "screens/model",
+  "screens/sync",
+  "screens/assistant",
+  "screens/inbox",
+  "screens/review",
+  "screens/recipeDrafts",
+  "screens/drafts",
+  "screens/drafts/presenters",
+  "screens/album",
+  "screens/calendar",
+  "screens/calendar/feed",
+  "screens/calendar/form",
+  "screens/calendar/month",
+  "screens/calendar/grid",
+  "screens/calendar/pager",
+  "screens/calendar/layout",
+  "screens/calendar/occurrences",
+  "screens/capture",
+  "screens/child",
+  "screens/rewards",
+  "screens/meals",
+  "screens/recipes",
+  "screens/shopping",
+  "screens/memory",
+  "screens/search",
+  "screens/reminders",
+  "screens/tasks",
+  "screens/plans",
+  "providers",
+  "notifications",
+  "voice",
+  "components/form",
+  "components",
+  "hooks",
+  "device",
+  "controls",
+  "toasts.ts",
+  "uploads",
+  "offline",
+  "auth",
+  "routeParams.ts",
+];
 
 function forbidImports(files, group) {
   const message = "Imports run one way; see docs/architecture.md.";
@@ -29,12 +84,20 @@ export default defineConfig(
   forbidImports(["backend/src/services/**/*.ts"], ["**/routes/**", "**/middleware/**", "**/features/**"]),
   forbidImports(["backend/src/{models,adapters}/**/*.ts"], ["**/routes/**", "**/services/**"]),
   forbidImports(["backend/src/reading/**/*.ts"], ["**/routes/**", "**/services/**", "**/models/**"]),
-  forbidImports(
-    ["mobile/src/{auth,components,device,notifications,uploads,voice}/**/*.{ts,tsx}"],
-    ["**/screens/**"],
-  ),
-  forbidImports(["mobile/src/hooks/*.ts"], ["**/screens/**", "**/navigation/**", "**/components/**"]),
-  forbidImports(["mobile/src/offline/*.ts"], ["../*"]),
+  {
+    files: ["{mobile,dashboard,ui,client}/src/**/*.{ts,tsx}"],
+    plugins: { imports: importRules },
+    rules: { "imports/no-cycle": "error" },
+  },
+  {
+    files: ["mobile/src/**/*.{ts,tsx}"],
+    rules: {
+      "imports/no-upward-import": [
+        "error",
+        { rootDirectory: path.join(import.meta.dirname, "mobile/src"), layers: APP_LAYERS },
+      ],
+    },
+  },
   {
     // What Chromium and Node have and a phone lacks. Browser adapters live in device/ and platform/.
     files: ["{mobile,dashboard,ui,client,domain}/src/**/*.{ts,tsx}"],

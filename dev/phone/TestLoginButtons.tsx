@@ -1,4 +1,4 @@
-import { Chip } from "@wrenhouse/mobile/src/components/Chip";
+import { Chip } from "@wrenhouse/mobile/src/controls/Chip";
 import { Row } from "@wrenhouse/mobile/src/components/layout";
 import { useSession } from "@wrenhouse/mobile/src/hooks/useSession";
 import { Card, Text } from "@wrenhouse/ui";

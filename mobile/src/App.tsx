@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { SessionProvider } from "./auth/SessionProvider";
+import { SessionProvider } from "./providers/SessionProvider";
 import { BannerHost } from "./components/Banner";
 import { ToastHost } from "./components/ToastHost";
 import type { Device } from "./device";

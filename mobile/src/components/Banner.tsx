@@ -2,7 +2,7 @@ import type { PlannedNotification } from "@wrenhouse/domain";
 import { Card, SPACING } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
 import { toast, Toaster } from "sonner-native";
-import { IconButton } from "./IconButton";
+import { IconButton } from "../controls/IconButton";
 import { IconTile } from "./IconTile";
 import { Column } from "./layout";
 import { ListRow } from "./ListCard";

@@ -2,7 +2,7 @@ import { Icon, MIN_TOUCH_SIZE, SPACING, Text, type ColorName, type IconName } fr
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Column, Row } from "./layout";
-import { Touchable } from "./Touchable";
+import { Touchable } from "../controls/Touchable";
 
 /** Takes the checkbox's place in a row that the member cannot check. */
 export function ChecklistIcon({ name, color }: { name: IconName; color: ColorName }) {

@@ -1,9 +1,9 @@
 import { Card, createThemedStyles, Icon, SPACING, Text } from "@wrenhouse/ui";
 import { Children, isValidElement, type ReactNode } from "react";
 import { View } from "react-native";
-import type { PressHandler } from "../hooks/useAsyncPress";
+import type { PressHandler } from "../controls/useAsyncPress";
 import { Column } from "./layout";
-import { Touchable } from "./Touchable";
+import { Touchable } from "../controls/Touchable";
 
 /** A card of rows with a line between them. */
 export function ListCard({ children }: { children: ReactNode }) {

@@ -11,8 +11,8 @@ import {
 } from "@wrenhouse/ui";
 import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "../hooks/useAnnouncement";
-import type { PressHandler } from "../hooks/useAsyncPress";
-import { Touchable } from "./Touchable";
+import type { PressHandler } from "../controls/useAsyncPress";
+import { Touchable } from "../controls/Touchable";
 
 interface Props {
   message: string;

@@ -2,7 +2,7 @@ import { createThemedStyles, MAX_WIDTH, SPACING, useIsWideWindow } from "@wrenho
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { FLOATING_BUTTON_CLEARANCE } from "./FloatingButton";
+import { FLOATING_BUTTON_CLEARANCE } from "../controls/FloatingButton";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { SyncStatusStrip } from "./SyncStatusStrip";
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { SPACING, Text } from "@wrenhouse/ui";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { IconButton } from "./IconButton";
+import { IconButton } from "../controls/IconButton";
 import { Column, Row } from "./layout";
 import { ScreenTitle } from "./ScreenTitle";
 

@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDevice } from "../hooks/useDevice";
 import { useDiscardConfirmation } from "../hooks/useDiscardConfirmation";
-import { IconButton } from "./IconButton";
+import { IconButton } from "../controls/IconButton";
 import { Row } from "./layout";
 import { ScreenTitle } from "./ScreenTitle";
 import { useSheetPosition } from "./useSheetPosition";

@@ -1,6 +1,6 @@
 import { Logo, SPACING, Text, useTheme } from "@wrenhouse/ui";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { Button, type ButtonProps } from "./Button";
+import { Button, type ButtonProps } from "../controls/Button";
 
 /** Fills the window before any screen can be shown: while loading, or with the reason and a way on. */
 export function SplashView({ message, action }: { message?: string; action?: ButtonProps }) {

@@ -15,12 +15,13 @@ import { createBrowserDialogs } from "./dialogs/browserDialogs";
 import { nativeDialogs } from "./dialogs/dialogs";
 import { createDownloadAdapters } from "./downloads";
 import { createHaptics } from "./haptics";
-import { browserInstanceLock, nativeInstanceLock } from "./instanceLock";
+import { browserInstanceLock, nativeInstanceLock, popupInstanceLock } from "./instanceLock";
 import { createLifecycle } from "./lifecycle";
 import { createBrowserNotifications } from "./notifications/browserNotifications";
 import { createNativeNotifications } from "./notifications/nativeNotifications";
 import { getDeviceRegionalSettings } from "./regionalSettings";
-import { createSignInAdapters } from "./signIn";
+import { appleSignIn } from "./signIn/appleSignIn";
+import { completeSignInPopup, createOAuthBrowser } from "./signIn/oauthBrowser";
 import { createBrowserStorage } from "./storage/browserStorage";
 import { nativeStorage } from "./storage/nativeStorage";
 import { createTextSharing } from "./textSharing";
@@ -30,6 +31,8 @@ import { speechSynthesizer } from "./voice/speechSynthesizer";
 /** Creates the real adapters for this platform. The dev entry and the tests spread their stand-ins over them. */
 export function createDevice(serverUrl: string) {
   const isBrowser = Platform.OS === "web";
+  const isSignInPopup = isBrowser && completeSignInPopup();
+  const appInstanceLock = isBrowser ? browserInstanceLock : nativeInstanceLock;
   const clock: Clock = Date;
   // The sheet's own input, which keeps the sheet above the keyboard, throws on blur in a browser.
   const SheetTextInput: ComponentType<TextInputProps> = isBrowser ? TextInput : BottomSheetTextInput;
@@ -45,7 +48,7 @@ export function createDevice(serverUrl: string) {
     lifecycle: createLifecycle(serverUrl, isBrowser),
     storage: isBrowser ? createBrowserStorage() : nativeStorage,
     secretStorage: isBrowser ? browserSecretStorage : createNativeSecretStorage(AsyncStorage),
-    instanceLock: isBrowser ? browserInstanceLock : nativeInstanceLock,
+    instanceLock: isSignInPopup ? popupInstanceLock : appInstanceLock,
     dialogs: isBrowser ? createBrowserDialogs() : nativeDialogs,
     notifications: isBrowser ? createBrowserNotifications(clock) : createNativeNotifications(clock),
     textSharing: createTextSharing(isBrowser),
@@ -54,7 +57,8 @@ export function createDevice(serverUrl: string) {
     speechRecognizer: createSpeechRecognizer(isBrowser),
     speechSynthesizer,
     haptics: createHaptics(isBrowser),
-    ...createSignInAdapters(isBrowser),
+    appleSignIn,
+    oauthBrowser: createOAuthBrowser(isBrowser),
     ...createCaptureAdapters(isBrowser),
     ...createDownloadAdapters(isBrowser),
   };

@@ -43,3 +43,9 @@ export const nativeInstanceLock: InstanceLock = {
   protectUnsavedInput: () => () => {},
   hasUnsavedInput: () => Promise.resolve(false),
 };
+
+/** Never granted, so a sign-in popup stays on the splash view and its opener keeps running until it closes the popup. */
+export const popupInstanceLock: InstanceLock = {
+  ...nativeInstanceLock,
+  acquire: () => new Promise(() => {}),
+};

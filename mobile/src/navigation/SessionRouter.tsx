@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { HouseholdProvider } from "../auth/HouseholdProvider";
+import { HouseholdProvider } from "../providers/HouseholdProvider";
 import { useSession } from "../hooks/useSession";
 import { FamilySetupScreen } from "../screens/welcome/FamilySetupScreen";
 import { WelcomeScreen } from "../screens/welcome/WelcomeScreen";
-import { UploadQueueProvider } from "../uploads/UploadQueueProvider";
+import { UploadQueueProvider } from "../providers/UploadQueueProvider";
 import { StackNavigator } from "./StackNavigator";
 
 export function SessionRouter({ welcomeFooter }: { welcomeFooter: ReactNode }) {

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { Touchable } from "../../src/components/Touchable";
+import { Touchable } from "../../src/controls/Touchable";
 
 let clockMs = 0;
 let pressedLabels;

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
-import { Chip } from "../Chip";
+import { Chip } from "../../controls/Chip";
 import { Row } from "../layout";
-import type { Option } from "../SegmentedControl";
+import type { Option } from "../../controls/SegmentedControl";
 import { Field, useField, type FieldProps } from "./Field";
 
 interface Props<Values extends FieldValues, Value> extends FieldProps<Values> {

@@ -4,7 +4,7 @@ import { Text } from "@wrenhouse/ui";
 import { useEffect, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues } from "react-hook-form";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
-import { Button } from "../Button";
+import { Button } from "../../controls/Button";
 import { OnlineButton } from "../OnlineButton";
 import { Screen } from "../Screen";
 import { FormError } from "./FormError";

@@ -2,8 +2,8 @@ import { combineDayAndTime, getDayOf, getWallTime, HOUR_MS, isDay, toInstant } f
 import type { FieldValues } from "react-hook-form";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow, useToday } from "../../hooks/useNow";
-import { Button } from "../Button";
-import { IconButton } from "../IconButton";
+import { Button } from "../../controls/Button";
+import { IconButton } from "../../controls/IconButton";
 import { Row } from "../layout";
 import { DayOrInstantInput } from "./DayOrInstantInput";
 import { Field, useField, type FieldProps } from "./Field";

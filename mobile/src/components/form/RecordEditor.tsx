@@ -4,7 +4,7 @@ import { useState, type ComponentType } from "react";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useRecord } from "../../hooks/useRecords";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
-import { IconButton } from "../IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { MissingRecordScreen } from "../MissingRecordScreen";
 import type { RecordFormProps } from "./FormScreen";
 

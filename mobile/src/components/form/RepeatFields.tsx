@@ -2,7 +2,7 @@ import { formatDay, getWeekday, getWeekStart, listDays, type Repeat } from "@wre
 import type { FieldValues } from "react-hook-form";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
-import type { Option } from "../SegmentedControl";
+import type { Option } from "../../controls/SegmentedControl";
 import { MultipleChoiceField } from "./ChoiceFields";
 import type { FieldProps } from "./Field";
 

@@ -12,7 +12,7 @@ import {
 } from "@wrenhouse/domain";
 import { useTheme } from "@wrenhouse/ui";
 import { Platform } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import type { DateTimeInputProps } from "./dateTimeInputProps";
 
 // The values have no zone, so the picker runs in UTC, where the phone's own zone cannot shift them.

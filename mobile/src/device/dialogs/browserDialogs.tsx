@@ -1,7 +1,7 @@
 import { Card, createThemedStyles, SPACING, Text } from "@wrenhouse/ui";
 import { Modal, View } from "react-native";
 import { createStore, useStore } from "zustand";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import type { Confirmation, Dialogs } from "./dialogs";
 
 interface OpenDialog extends Confirmation {

@@ -1,6 +1,6 @@
 import { APP_OAUTH_RETURN_URL, type OAuthAuthorization } from "@wrenhouse/domain";
 import { AuthRequest } from "expo-auth-session";
-import { openAuthSessionAsync } from "expo-web-browser";
+import { maybeCompleteAuthSession, openAuthSessionAsync } from "expo-web-browser";
 
 interface OAuthBrowser {
   /** Where the server's callback must send the browser to end the sign-in. */
@@ -25,4 +25,11 @@ export function createOAuthBrowser(isBrowser: boolean): OAuthBrowser {
       return code && request.codeVerifier ? { code, codeVerifier: request.codeVerifier } : null;
     },
   };
+}
+
+/** Hands the result of a sign-in to the window that opened this one, and returns whether there was one. */
+export function completeSignInPopup(): boolean {
+  // An abandoned sign-in leaves its marker in localStorage, where it would also match an ordinary page load.
+  const hasResult = new URLSearchParams(window.location.search).has("state");
+  return hasResult && maybeCompleteAuthSession().type === "success";
 }

@@ -1,7 +1,7 @@
 import { formatCount, photoCollection } from "@wrenhouse/domain";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
-import { FloatingButton } from "../../components/FloatingButton";
+import { FloatingButton } from "../../controls/FloatingButton";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useAddPhotos, useAlbumUploads } from "../../hooks/useAlbumUploads";

@@ -1,6 +1,6 @@
 import type { ArtworkFields, Draft } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { OnlineButton } from "../../components/OnlineButton";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { canDeletePhoto, getDayOf, photoCollection, type Photo } from "@wrenhouse/domain";
-import { Button } from "../../components/Button";
-import { IconButton } from "../../components/IconButton";
+import { Button } from "../../controls/Button";
+import { IconButton } from "../../controls/IconButton";
 import { OnlineButton } from "../../components/OnlineButton";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useDownload } from "../../hooks/useDownload";

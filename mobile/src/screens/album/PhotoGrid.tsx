@@ -3,7 +3,7 @@ import { formatCount, formatDay, groupPhotosByMonth, type Day, type Photo } from
 import { MAX_WIDTH, SPACING, Text } from "@wrenhouse/ui";
 import { useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { FLOATING_BUTTON_CLEARANCE } from "../../components/FloatingButton";
+import { FLOATING_BUTTON_CLEARANCE } from "../../controls/FloatingButton";
 import { Column, Row } from "../../components/layout";
 import { Section } from "../../components/Section";
 import { useHousehold } from "../../hooks/useHousehold";

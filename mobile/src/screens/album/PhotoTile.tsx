@@ -3,7 +3,7 @@ import type { Photo } from "@wrenhouse/domain";
 import { createThemedStyles, Icon, RADIUS, SPACING } from "@wrenhouse/ui";
 import { View } from "react-native";
 import { StoredImage } from "../../components/StoredImage";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 import { usePhotoLabels } from "./photoLabels";
 
 export function PhotoTile({ photo }: { photo: Photo }) {

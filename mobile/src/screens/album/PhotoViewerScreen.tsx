@@ -3,7 +3,7 @@ import { photoCollection, sortNewestFirst, type Photo } from "@wrenhouse/domain"
 import { Text, ThemeProvider } from "@wrenhouse/ui";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, useState } from "react";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { Column, Row } from "../../components/layout";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Screen } from "../../components/Screen";

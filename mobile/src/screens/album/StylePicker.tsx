@@ -2,7 +2,7 @@ import { ARTWORK_STYLES, getStylePreviewPath, type ArtworkStyle, type Photo } fr
 import { createThemedStyles, Icon, RADIUS, SPACING, Text, useIsWideWindow } from "@wrenhouse/ui";
 import { View } from "react-native";
 import { Row } from "../../components/layout";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 import { FramedImage } from "./albumImages";
 import { STYLE_LABELS } from "./photoLabels";
 

@@ -1,6 +1,6 @@
 import type { AnswerLink } from "@wrenhouse/domain";
 import { Icon } from "@wrenhouse/ui";
-import { Chip } from "../../components/Chip";
+import { Chip } from "../../controls/Chip";
 import { Row } from "../../components/layout";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { DRAFT_PRESENTERS } from "../drafts/presenters";

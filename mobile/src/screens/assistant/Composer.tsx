@@ -2,7 +2,7 @@ import { MAX_TRANSCRIPT_LENGTH } from "@wrenhouse/domain";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@wrenhouse/ui";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { Row } from "../../components/layout";
 import { TextBox } from "../../components/TextBox";
 import { MicButton } from "./MicButton";

@@ -1,6 +1,6 @@
 import { createThemedStyles, RADIUS, SPACING, Text, useTheme } from "@wrenhouse/ui";
 import { ActivityIndicator, View } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Row } from "../../components/layout";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 

@@ -1,7 +1,7 @@
 import { Icon, MIN_TOUCH_SIZE } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
-import { Touchable } from "../../components/Touchable";
-import type { PressHandler } from "../../hooks/useAsyncPress";
+import { Touchable } from "../../controls/Touchable";
+import type { PressHandler } from "../../controls/useAsyncPress";
 
 export function SpokenRepliesSwitch({ isEnabled, onToggle }: { isEnabled: boolean; onToggle: PressHandler }) {
   return (

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { combineDayAndTime, eventCollection, formatDay, isAdult, type Day } from "@wrenhouse/domain";
 import { useMemo, useState } from "react";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { LoadingView } from "../../components/EmptyView";
-import { FloatingButton } from "../../components/FloatingButton";
+import { FloatingButton } from "../../controls/FloatingButton";
 import { Column } from "../../components/layout";
 import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
@@ -16,7 +16,7 @@ import { TimeGrid } from "./grid/TimeGrid";
 import { getPeriodIndex, shiftSelectedDay, type CalendarView } from "./layout/period";
 import { MonthView } from "./month/MonthView";
 import { SwipePager } from "./pager/SwipePager";
-import { useOccurrenceSource } from "./useOccurrenceSource";
+import { useOccurrenceSource } from "./occurrences/useOccurrenceSource";
 
 /** The selection follows today while it is undefined. */
 function useSelectedDay(view: CalendarView) {

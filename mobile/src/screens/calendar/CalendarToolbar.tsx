@@ -2,9 +2,9 @@ import { SPACING, useIsWideWindow } from "@wrenhouse/ui";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { HomeTimeNotice } from "../../components/HomeTimeNotice";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { Column, Row } from "../../components/layout";
-import { SegmentedControl, type Option } from "../../components/SegmentedControl";
+import { SegmentedControl, type Option } from "../../controls/SegmentedControl";
 import type { CalendarView } from "./layout/period";
 import { MemberFilter } from "./MemberFilter";
 

@@ -8,7 +8,7 @@ import { SheetScreen } from "../../components/SheetScreen";
 import { useHousehold } from "../../hooks/useHousehold";
 import type { ScreenProps } from "../../routeParams";
 import { SERIES_SCOPE_OPTIONS } from "./seriesScopes";
-import { useOccurrence } from "./useOccurrences";
+import { useOccurrence } from "./occurrences/useOccurrences";
 import { useSeriesActions } from "./useSeriesActions";
 
 function ScopeList({ occurrence }: { occurrence: SeriesOccurrence }) {

@@ -9,7 +9,7 @@ import {
 import { RADIUS, Text } from "@wrenhouse/ui";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Column, Row } from "../../components/layout";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Screen } from "../../components/Screen";
@@ -17,10 +17,10 @@ import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import type { ScreenProps } from "../../routeParams";
-import { ClashNotices } from "./ClashNotices";
+import { ClashNotices } from "./occurrences/ClashNotices";
 import { EventFacts } from "./EventFacts";
-import { useOccurrenceColor } from "./useOccurrenceColor";
-import { getOccurrenceParams, useOccurrence } from "./useOccurrences";
+import { useOccurrenceColor } from "./occurrences/useOccurrenceColor";
+import { getOccurrenceParams, useOccurrence } from "./occurrences/useOccurrences";
 
 function EventHeading({ occurrence }: { occurrence: Occurrence }) {
   return (

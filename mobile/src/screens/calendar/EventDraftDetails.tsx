@@ -1,6 +1,6 @@
 import type { Draft } from "@wrenhouse/domain";
 import { Notice } from "../../components/Notice";
-import { ClashNotices } from "./ClashNotices";
+import { ClashNotices } from "./occurrences/ClashNotices";
 import type { EventFormValues } from "./form/EventForm";
 
 const SCOPE_MESSAGES = {

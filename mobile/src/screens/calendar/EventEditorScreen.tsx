@@ -4,13 +4,13 @@ import { useState } from "react";
 import { Field } from "../../components/form/Field";
 import { RecordEditor } from "../../components/form/RecordEditor";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedControl } from "../../controls/SegmentedControl";
 import { useHousehold } from "../../hooks/useHousehold";
 import type { ScreenProps } from "../../routeParams";
 import { EventForm } from "./form/EventForm";
 import { useDefaultStart } from "./form/useDefaultStart";
 import { SERIES_SCOPE_OPTIONS } from "./seriesScopes";
-import { useOccurrence } from "./useOccurrences";
+import { useOccurrence } from "./occurrences/useOccurrences";
 import { useSeriesActions } from "./useSeriesActions";
 
 function SeriesEditor({ occurrence }: { occurrence: SeriesOccurrence }) {

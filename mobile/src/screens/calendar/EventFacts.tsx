@@ -12,7 +12,7 @@ import { StyleSheet } from "react-native";
 import { Column, Row } from "../../components/layout";
 import { ListCard } from "../../components/ListCard";
 import { useHousehold } from "../../hooks/useHousehold";
-import { describeReminderOffset } from "./reminderOptions";
+import { describeReminderOffset } from "./form/reminderOptions";
 
 const SOURCE_TEXTS: Record<RecordSource, string> = {
   app: "in Wrenhouse",

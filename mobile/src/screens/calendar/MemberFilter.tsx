@@ -1,7 +1,7 @@
 import { SPACING } from "@wrenhouse/ui";
 import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { Chip } from "../../components/Chip";
+import { Chip } from "../../controls/Chip";
 import { useMemberOptions } from "../../components/form/useMemberOptions";
 
 interface Props {

@@ -1,5 +1,5 @@
 import type { SeriesScope } from "@wrenhouse/domain";
-import type { Option } from "../../components/SegmentedControl";
+import type { Option } from "../../controls/SegmentedControl";
 
 export const SERIES_SCOPE_OPTIONS: Option<SeriesScope>[] = [
   { value: "this", label: "This event" },

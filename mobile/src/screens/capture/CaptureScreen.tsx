@@ -2,7 +2,7 @@ import { NEEDS_CONNECTION } from "@wrenhouse/client";
 import { Card } from "@wrenhouse/ui";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { EmptyView } from "../../components/EmptyView";
 import { Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";

@@ -1,6 +1,6 @@
 import { captureIntentSchema, type CaptureIntent } from "@wrenhouse/domain";
 import { Icon, Text, useIsWideWindow, type IconName } from "@wrenhouse/ui";
-import { Chip } from "../../components/Chip";
+import { Chip } from "../../controls/Chip";
 import { Column, Row } from "../../components/layout";
 
 const QUESTION = "What's in the photo?";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Card, Text, useTheme } from "@wrenhouse/ui";
 import { ActivityIndicator } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Row } from "../../components/layout";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Screen } from "../../components/Screen";

@@ -1,8 +1,8 @@
 import { canReopenTask, isTaskOutstanding, isTaskOverdue, type Task } from "@wrenhouse/domain";
 import { createThemedStyles, Icon, RADIUS, SPACING, Text } from "@wrenhouse/ui";
 import { Column, Row } from "../../components/layout";
-import { Touchable } from "../../components/Touchable";
-import type { PressHandler } from "../../hooks/useAsyncPress";
+import { Touchable } from "../../controls/Touchable";
+import type { PressHandler } from "../../controls/useAsyncPress";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow, useToday } from "../../hooks/useNow";
 import { useTaskActions } from "../../hooks/useTaskActions";

@@ -1,5 +1,5 @@
 import { pinEntrySchema } from "@wrenhouse/domain";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { FormScreen } from "../../components/form/FormScreen";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { useChildMode } from "../../hooks/useChildMode";

@@ -5,7 +5,7 @@ import {
   listMemberNames,
   type CalendarConnection,
 } from "@wrenhouse/domain";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { IconTile } from "../../components/IconTile";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";

@@ -9,7 +9,7 @@ import { MemberAvatars } from "../../components/MemberAvatars";
 import { Pane, Panes } from "../../components/Panes";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 import { useCalendarConnections, useOAuthProviders } from "../../hooks/useCalendarConnections";
 import { useIsLoaded } from "../../hooks/useRecords";
 import type { ScreenProps } from "../../routeParams";

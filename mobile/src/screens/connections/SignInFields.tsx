@@ -2,7 +2,7 @@ import type { CaldavSignIn, FeedSignIn } from "@wrenhouse/domain";
 import { useFormContext } from "react-hook-form";
 import { Field, useField } from "../../components/form/Field";
 import { TextField } from "../../components/form/TextField";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedControl } from "../../controls/SegmentedControl";
 
 const ICLOUD_URL = "https://caldav.icloud.com";
 const CALDAV_SERVICES = [

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { NEEDS_CONNECTION } from "@wrenhouse/client";
 import { canConfirmDraft, type Draft } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Row } from "../../components/layout";
 import { useDraftActions } from "../../hooks/useDrafts";
 import { useHousehold } from "../../hooks/useHousehold";

@@ -8,7 +8,7 @@ import { MemberAvatars } from "../../components/MemberAvatars";
 import { Notice } from "../../components/Notice";
 import { DraftActions } from "./DraftActions";
 import { DraftNotices } from "./DraftNotices";
-import type { DraftSummary } from "./draftPresenter";
+import type { DraftSummary } from "./presenters/draftPresenter";
 import { DRAFT_PRESENTERS } from "./presenters";
 import { useDraftTarget, useSummaryContext } from "./useDraftTarget";
 

@@ -13,7 +13,7 @@ import { Card, Text } from "@wrenhouse/ui";
 import { useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
-import { SegmentedControl, type Option } from "../../components/SegmentedControl";
+import { SegmentedControl, type Option } from "../../controls/SegmentedControl";
 import { useDraftActions } from "../../hooks/useDrafts";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";

@@ -3,7 +3,7 @@ import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { useRecord } from "../../hooks/useRecords";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
-import type { SummaryContext } from "./draftPresenter";
+import type { SummaryContext } from "./presenters/draftPresenter";
 import { DRAFT_PRESENTERS } from "./presenters";
 
 export function useSummaryContext(): SummaryContext {

@@ -1,5 +1,5 @@
 import { Card, createThemedStyles, RADIUS, SPACING, Text } from "@wrenhouse/ui";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Column } from "../../components/layout";
 import { showToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { InboundEmail } from "@wrenhouse/domain";
 import { Card, SPACING, Text } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { OnlineButton } from "../../components/OnlineButton";

@@ -1,8 +1,8 @@
 import { inboundEmailCollection, type InboundEmail } from "@wrenhouse/domain";
 import { createThemedStyles, SPACING, Text } from "@wrenhouse/ui";
 import { useState } from "react";
-import { Button } from "../../components/Button";
-import { IconButton } from "../../components/IconButton";
+import { Button } from "../../controls/Button";
+import { IconButton } from "../../controls/IconButton";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Screen } from "../../components/Screen";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";

@@ -3,10 +3,10 @@ import { compareByCreation, inboundEmailCollection, type InboundEmail } from "@w
 import { Card, Icon, SPACING } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";
 import { useSession } from "../../hooks/useSession";

@@ -1,6 +1,6 @@
 import { compareByCreation, inboxSenderCollection } from "@wrenhouse/domain";
 import { Card, Pill, Text } from "@wrenhouse/ui";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { Column, Row } from "../../components/layout";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { MemberAvatars } from "../../components/MemberAvatars";

@@ -8,7 +8,7 @@ import {
 } from "@wrenhouse/domain";
 import { Icon, Text } from "@wrenhouse/ui";
 import { useState } from "react";
-import { Chip } from "../../components/Chip";
+import { Chip } from "../../controls/Chip";
 import { Column, Row } from "../../components/layout";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { TextBox } from "../../components/TextBox";

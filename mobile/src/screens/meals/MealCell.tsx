@@ -9,7 +9,7 @@ import {
   useIsWideWindow,
 } from "@wrenhouse/ui";
 import { View } from "react-native";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { formatSlotName, hyphenateLongWords } from "./mealLabels";
 import { usePlannedMeal, type PlannedMeal } from "./useMealPlan";

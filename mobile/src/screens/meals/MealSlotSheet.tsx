@@ -1,8 +1,8 @@
 import { EMPTY_DISH, formatDay, MAX_SERVINGS, mealSlotCollection, type Dish } from "@wrenhouse/domain";
 import { Pill } from "@wrenhouse/ui";
 import { useState } from "react";
-import { Button } from "../../components/Button";
-import { CountStepper } from "../../components/CountStepper";
+import { Button } from "../../controls/Button";
+import { CountStepper } from "../../controls/CountStepper";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/layout";
 import { ListCard, ListRow } from "../../components/ListCard";

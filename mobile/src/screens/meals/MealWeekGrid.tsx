@@ -11,9 +11,9 @@ import {
 import type { Day, SlotKey } from "@wrenhouse/domain";
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, Text } from "@wrenhouse/ui";
 import { StyleSheet, View } from "react-native";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { Column, Row } from "../../components/layout";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { MealCell, type MealCellActions } from "./MealCell";

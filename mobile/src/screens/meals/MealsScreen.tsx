@@ -8,7 +8,7 @@ import {
   type Day,
   type SlotKey,
 } from "@wrenhouse/domain";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { LoadingView } from "../../components/EmptyView";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";

@@ -8,7 +8,7 @@ import {
   shoppingItemCollection,
   type Day,
 } from "@wrenhouse/domain";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Row } from "../../components/layout";
 import { showToast, showUndoToast } from "../../toasts";
 import { useHousehold } from "../../hooks/useHousehold";

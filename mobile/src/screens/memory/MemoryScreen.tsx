@@ -4,7 +4,7 @@ import { MAX_WIDTH, SPACING } from "@wrenhouse/ui";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/FloatingButton";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../controls/FloatingButton";
 import { Screen } from "../../components/Screen";
 import { TextBox } from "../../components/TextBox";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";

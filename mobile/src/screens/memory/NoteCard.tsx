@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { Row } from "../../components/layout";
 import { MemberAvatars } from "../../components/MemberAvatars";
 import { StoredImage } from "../../components/StoredImage";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 

@@ -1,4 +1,4 @@
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { Screen } from "../../components/Screen";
 import { useAiServers } from "../../hooks/useAiServers";

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { IconTile } from "../../components/IconTile";
 import { Column } from "../../components/layout";
 import type { MenuLink } from "../../components/LinkRow";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 
 /** A menu for a wide window, as three tiles to a row. */
 export function LinkGrid({ links }: { links: MenuLink[] }) {

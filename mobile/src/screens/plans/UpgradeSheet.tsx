@@ -1,7 +1,7 @@
 import { describeReachedLimit, isAdult } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
 import { useState } from "react";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { EmptyView } from "../../components/EmptyView";
 import { SheetScreen } from "../../components/SheetScreen";
 import { useHousehold } from "../../hooks/useHousehold";

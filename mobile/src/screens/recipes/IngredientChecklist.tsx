@@ -3,7 +3,7 @@ import { Icon, MIN_TOUCH_SIZE, SPACING, Text } from "@wrenhouse/ui";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ListCard } from "../../components/ListCard";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 
 /** The tick only helps the cook keep track, so it is not stored. */
 function IngredientRow({ line }: { line: string }) {

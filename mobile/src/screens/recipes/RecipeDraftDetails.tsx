@@ -2,7 +2,7 @@ import type { Draft, RecipeFields } from "@wrenhouse/domain";
 import { Pill, Text } from "@wrenhouse/ui";
 import { useState } from "react";
 import { Column, Row } from "../../components/layout";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 import { listIngredientNames } from "./describeRecipe";
 import { RecipeSteps } from "./RecipeSteps";
 

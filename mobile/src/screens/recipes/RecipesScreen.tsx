@@ -1,10 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import { filterRecipes, isAdult, recipeCollection } from "@wrenhouse/domain";
 import { useState } from "react";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { CardSegment } from "../../components/CardSegment";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/FloatingButton";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../controls/FloatingButton";
 import { Screen } from "../../components/Screen";
 import { TextBox } from "../../components/TextBox";
 import { useHousehold } from "../../hooks/useHousehold";

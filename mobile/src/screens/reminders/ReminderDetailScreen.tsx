@@ -10,9 +10,9 @@ import {
   type ScheduledReminder,
 } from "@wrenhouse/domain";
 import { Card, Pill, Text } from "@wrenhouse/ui";
-import { Button } from "../../components/Button";
-import { Chip } from "../../components/Chip";
-import { IconButton } from "../../components/IconButton";
+import { Button } from "../../controls/Button";
+import { Chip } from "../../controls/Chip";
+import { IconButton } from "../../controls/IconButton";
 import { Row } from "../../components/layout";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Screen } from "../../components/Screen";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { canCompleteReminder, isReminderOverdue, type ScheduledReminder } from "@wrenhouse/domain";
 import { Icon } from "@wrenhouse/ui";
-import { Checkbox } from "../../components/Checkbox";
+import { Checkbox } from "../../controls/Checkbox";
 import { ChecklistIcon, ChecklistRow } from "../../components/ChecklistRow";
 import { MemberAvatars } from "../../components/MemberAvatars";
 import { useHousehold } from "../../hooks/useHousehold";

@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { isAdult, reminderCollection } from "@wrenhouse/domain";
 import { CardSegment } from "../../components/CardSegment";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/FloatingButton";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../controls/FloatingButton";
 import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsLoaded } from "../../hooks/useRecords";

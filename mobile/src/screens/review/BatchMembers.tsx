@@ -1,7 +1,7 @@
 import { isAdult, isAssignableDraft, type Draft } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
 import { ScrollView } from "react-native";
-import { Chip } from "../../components/Chip";
+import { Chip } from "../../controls/Chip";
 import { useMemberOptions } from "../../components/form/useMemberOptions";
 import { Column, Row } from "../../components/layout";
 import { useAssignDrafts } from "../../hooks/useDraftBatch";

@@ -3,7 +3,7 @@ import { formatCount, type Draft } from "@wrenhouse/domain";
 import { SPACING, useIsWideWindow } from "@wrenhouse/ui";
 import { useState, type ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { useDraftBatch } from "../../hooks/useDraftBatch";

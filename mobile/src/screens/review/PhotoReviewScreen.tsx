@@ -2,10 +2,10 @@ import { captureCollection, type Capture, type CaptureIntent, type Draft } from 
 import { useIsWideWindow } from "@wrenhouse/ui";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Notice } from "../../components/Notice";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 import { useQueuedCaptures } from "../../hooks/useCaptures";
 import { useDraftBatch } from "../../hooks/useDraftBatch";
 import { useDraftActions } from "../../hooks/useDrafts";

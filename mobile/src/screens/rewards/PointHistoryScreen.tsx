@@ -3,7 +3,7 @@ import { compareByCreation, formatRelativeDay, getDayOf, isAdult, memberCollecti
 import type { PointEntry } from "@wrenhouse/domain";
 import { SPACING, Text, type IconName, type Tone } from "@wrenhouse/ui";
 import { useMemo } from "react";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { CardSegment } from "../../components/CardSegment";
 import { EmptyView } from "../../components/EmptyView";
 import { IconTile } from "../../components/IconTile";

@@ -3,7 +3,7 @@ import type { Member } from "@wrenhouse/domain";
 import { Icon, RADIUS, SPACING, Text, useTheme } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
 import { Column, Row } from "../../components/layout";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { usePointEntries } from "../../hooks/usePointEntries";

@@ -3,9 +3,9 @@ import { DAY_MS, formatCount, isAdult, joinDetails, redemptionCollection } from 
 import type { Member, Redemption, Reward } from "@wrenhouse/domain";
 import { createThemedStyles, Pill, RADIUS, SPACING, Text, useTheme } from "@wrenhouse/ui";
 import { View } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Column, Row } from "../../components/layout";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../controls/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow } from "../../hooks/useNow";
 import { useSyncEngine } from "../../hooks/useSyncEngine";

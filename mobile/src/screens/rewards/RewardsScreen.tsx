@@ -1,10 +1,10 @@
 import { isAdult, rewardCollection } from "@wrenhouse/domain";
 import { Avatar } from "@wrenhouse/ui";
 import { useState } from "react";
-import { Button } from "../../components/Button";
-import { Chip } from "../../components/Chip";
+import { Button } from "../../controls/Button";
+import { Chip } from "../../controls/Chip";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
-import { FloatingButton } from "../../components/FloatingButton";
+import { FloatingButton } from "../../controls/FloatingButton";
 import { Row } from "../../components/layout";
 import { Screen } from "../../components/Screen";
 import { usePendingApprovals } from "../../hooks/useApprovals";

@@ -1,7 +1,7 @@
 import { Text } from "@wrenhouse/ui";
 import { useKeepAwake } from "expo-keep-awake";
 import { useState } from "react";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Column, Row } from "../../components/layout";
 import { OnlineButton } from "../../components/OnlineButton";
 import { useDownload } from "../../hooks/useDownload";

@@ -1,13 +1,13 @@
 import { canManageRole, INVITE_LIFETIME_DAYS, type Invite, type Role } from "@wrenhouse/domain";
 import { Avatar, Card, Text } from "@wrenhouse/ui";
 import { useState } from "react";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Row } from "../../components/layout";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedControl } from "../../controls/SegmentedControl";
 import { showToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";

@@ -9,7 +9,7 @@ import {
 import type { FieldsOf, Member } from "@wrenhouse/domain";
 import { Avatar } from "@wrenhouse/ui";
 import { useWatch } from "react-hook-form";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { SingleChoiceField } from "../../components/form/ChoiceFields";
 import { FormScreen, type RecordFormProps } from "../../components/form/FormScreen";
 import { OptionalDateField } from "../../components/form/OptionalDateField";

@@ -1,6 +1,6 @@
 import { isAdult, type NotificationKind } from "@wrenhouse/domain";
 import { Card, Pill, Text } from "@wrenhouse/ui";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { LoadingView } from "../../components/EmptyView";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";

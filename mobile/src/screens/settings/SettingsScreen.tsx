@@ -1,6 +1,6 @@
 import type { Member } from "@wrenhouse/domain";
 import { Avatar } from "@wrenhouse/ui";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/layout";
 import { LinkRow } from "../../components/LinkRow";

@@ -1,5 +1,5 @@
 import { canManageRole, roleSchema, type Member, type Role } from "@wrenhouse/domain";
-import type { Option } from "../../components/SegmentedControl";
+import type { Option } from "../../controls/SegmentedControl";
 
 export const ROLE_LABELS: Record<Role, string> = { parent: "Parent", adult: "Adult", child: "Child" };
 

@@ -2,7 +2,7 @@ import { MAX_INGREDIENT_LENGTH, parseShoppingLines } from "@wrenhouse/domain";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@wrenhouse/ui";
 import { useRef, useState } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { TextBox } from "../../components/TextBox";
 import { showErrorToast } from "../../toasts";
 import { useShoppingActions } from "./useShoppingActions";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import type { ScreenProps } from "../../routeParams";
 import { ShoppingItemForm } from "./ShoppingItemForm";

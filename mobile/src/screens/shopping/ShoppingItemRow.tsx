@@ -11,8 +11,8 @@ import {
 import { SPACING, Text } from "@wrenhouse/ui";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { Checkbox } from "../../components/Checkbox";
-import { Touchable } from "../../components/Touchable";
+import { Checkbox } from "../../controls/Checkbox";
+import { Touchable } from "../../controls/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecords } from "../../hooks/useRecords";
 import { useShoppingActions } from "./useShoppingActions";

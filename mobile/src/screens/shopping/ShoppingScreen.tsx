@@ -1,6 +1,6 @@
 import { formatListByAisle, isAdult, shoppingItemCollection } from "@wrenhouse/domain";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { Screen } from "../../components/Screen";
 import { showToast } from "../../toasts";
 import { useDevice } from "../../hooks/useDevice";

@@ -3,7 +3,7 @@ import { EARLIER_WEEKS_TITLE, formatCount, getWeekStart, isAdult } from "@wrenho
 import type { AisleGroup, MergedItem } from "@wrenhouse/domain";
 import { MIN_TOUCH_SIZE, SPACING, Text } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { CardSegment } from "../../components/CardSegment";
 import { Row } from "../../components/layout";
 import { useHousehold } from "../../hooks/useHousehold";

@@ -1,6 +1,6 @@
 import { Card, Text } from "@wrenhouse/ui";
 import { useStore } from "zustand";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { EmptyView } from "../../components/EmptyView";
 import { Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Column } from "../../components/layout";
 import { OnlineButton } from "../../components/OnlineButton";
 import { useApprovalActions, usePendingApprovals } from "../../hooks/useApprovals";

@@ -9,7 +9,7 @@ import {
 } from "@wrenhouse/domain";
 import type { RecordSource, Task } from "@wrenhouse/domain";
 import { Avatar, Pill, Text, type Tone } from "@wrenhouse/ui";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { IconTile } from "../../components/IconTile";
 import { Column, Row } from "../../components/layout";
 import { ListCard, ListRow } from "../../components/ListCard";

@@ -9,7 +9,7 @@ import {
 } from "@wrenhouse/domain";
 import { Pill } from "@wrenhouse/ui";
 import { memo } from "react";
-import { Checkbox } from "../../components/Checkbox";
+import { Checkbox } from "../../controls/Checkbox";
 import { ChecklistIcon, ChecklistRow } from "../../components/ChecklistRow";
 import { MemberAvatars } from "../../components/MemberAvatars";
 import { useDevice } from "../../hooks/useDevice";

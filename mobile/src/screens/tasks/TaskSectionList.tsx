@@ -4,7 +4,7 @@ import { Avatar, SPACING, Text } from "@wrenhouse/ui";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CardSegment } from "../../components/CardSegment";
-import { FLOATING_BUTTON_CLEARANCE } from "../../components/FloatingButton";
+import { FLOATING_BUTTON_CLEARANCE } from "../../controls/FloatingButton";
 import { Section } from "../../components/Section";
 import { TaskRow } from "./TaskRow";
 import type { TaskSection } from "./taskSections";

@@ -6,7 +6,7 @@ import {
   isTaskOutstanding,
 } from "@wrenhouse/domain";
 import type { Task } from "@wrenhouse/domain";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Row } from "../../components/layout";
 import { Notice } from "../../components/Notice";
 import { useHousehold } from "../../hooks/useHousehold";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { formatCount, isAdult } from "@wrenhouse/domain";
 import { Avatar, SPACING } from "@wrenhouse/ui";
 import { ScrollView, StyleSheet } from "react-native";
-import { FLOATING_BUTTON_CLEARANCE } from "../../components/FloatingButton";
+import { FLOATING_BUTTON_CLEARANCE } from "../../controls/FloatingButton";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { Section } from "../../components/Section";
 import { useHousehold } from "../../hooks/useHousehold";

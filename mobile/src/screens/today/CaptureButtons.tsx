@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { FloatingButton } from "../../components/FloatingButton";
+import { FloatingButton } from "../../controls/FloatingButton";
 import { useMonthlyAllowance } from "../../hooks/usePlan";
 
 export function CaptureButtons() {

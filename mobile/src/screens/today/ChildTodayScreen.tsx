@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { createDayRange, filterOccurrencesByMembers, formatDay } from "@wrenhouse/domain";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Pane, Panes } from "../../components/Panes";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { useRewards } from "../../hooks/useRewards";
-import { OccurrenceList } from "../calendar/OccurrenceList";
-import { useOccurrences } from "../calendar/useOccurrences";
+import { OccurrenceList } from "../calendar/occurrences/OccurrenceList";
+import { useOccurrences } from "../calendar/occurrences/useOccurrences";
 import { QueuedPhotosCard } from "../capture/QueuedPhotosCard";
 import { ChildTasksSection } from "../child/ChildTasksSection";
 import { DinnerSection } from "../meals/DinnerSection";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { inboundEmailCollection, type Draft, type DraftOrigin } from "@wrenhouse/domain";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Section } from "../../components/Section";
 import { useRecord } from "../../hooks/useRecords";
 import { DraftCard } from "../drafts/DraftCard";

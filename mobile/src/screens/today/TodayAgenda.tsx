@@ -10,7 +10,7 @@ import {
   type Task,
 } from "@wrenhouse/domain";
 import { useDeferredValue, useMemo } from "react";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { Pane, Panes } from "../../components/Panes";
@@ -19,8 +19,8 @@ import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";
 import { useRemindersForToday } from "../../hooks/useReminders";
-import { OccurrenceList } from "../calendar/OccurrenceList";
-import { useOccurrences } from "../calendar/useOccurrences";
+import { OccurrenceList } from "../calendar/occurrences/OccurrenceList";
+import { useOccurrences } from "../calendar/occurrences/useOccurrences";
 import { DinnerSection } from "../meals/DinnerSection";
 import { usePlannedMeal } from "../meals/useMealPlan";
 import { ReminderRow } from "../reminders/ReminderRow";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatDay, isAdult } from "@wrenhouse/domain";
 import { HomeTimeNotice } from "../../components/HomeTimeNotice";
-import { IconButton } from "../../components/IconButton";
+import { IconButton } from "../../controls/IconButton";
 import { Screen } from "../../components/Screen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";

@@ -1,6 +1,6 @@
 import { codeVerificationSchema, SIGN_IN_CODE_LENGTH } from "@wrenhouse/domain";
 import { useEffect } from "react";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { FormError } from "../../components/form/FormError";
 import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";

@@ -1,6 +1,6 @@
 import { codeRequestSchema, type PendingLink } from "@wrenhouse/domain";
 import { useState, type ReactNode } from "react";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { EmailField } from "../../components/form/EmailField";
 import { FormError } from "../../components/form/FormError";
 import { useSchemaForm } from "../../components/form/useSchemaForm";

@@ -1,12 +1,12 @@
 import { joinRequestSchema, newFamilySchema } from "@wrenhouse/domain";
 import { useState } from "react";
 import type { StoredSession } from "../../auth/storedSession";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { FormError } from "../../components/form/FormError";
 import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { Column, Row } from "../../components/layout";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedControl } from "../../controls/SegmentedControl";
 import { useDevice } from "../../hooks/useDevice";
 import { useOnboarding } from "../../hooks/useOnboarding";
 import { TimeZoneField } from "../settings/RegionalFields";

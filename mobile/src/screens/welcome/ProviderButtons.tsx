@@ -1,9 +1,9 @@
 import type { PendingLink } from "@wrenhouse/domain";
 import { createThemedStyles, Text } from "@wrenhouse/ui";
 import { View } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Column, Row } from "../../components/layout";
-import { useAsyncPress } from "../../hooks/useAsyncPress";
+import { useAsyncPress } from "../../controls/useAsyncPress";
 import { useDevice } from "../../hooks/useDevice";
 import { useIdentityProviders, useProviderSignIn } from "../../hooks/useProviderSignIn";
 

@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import type { PendingLink } from "@wrenhouse/domain";
 import { useState, type ReactNode } from "react";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { EmailSignIn } from "./EmailSignIn";
 import { ProviderButtons } from "./ProviderButtons";
 

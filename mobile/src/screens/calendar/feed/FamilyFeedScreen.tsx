@@ -1,6 +1,6 @@
 import { FEED_MONTHS } from "@wrenhouse/domain";
 import { Card, Pill, Text } from "@wrenhouse/ui";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../controls/Button";
 import { EmptyView, LoadingView } from "../../../components/EmptyView";
 import { IconTile } from "../../../components/IconTile";
 import { Column, Row } from "../../../components/layout";

@@ -1,7 +1,7 @@
 import { createRule, formatRrule, getDayOf, getWeekday, parseRrule } from "@wrenhouse/domain";
 import type { EventFields, Repeat } from "@wrenhouse/domain";
 import { useWatch, type Control } from "react-hook-form";
-import { Chip } from "../../../components/Chip";
+import { Chip } from "../../../controls/Chip";
 import { Field, useField } from "../../../components/form/Field";
 import { REPEAT_OPTIONS } from "../../../components/form/RepeatFields";
 import { Column, Row } from "../../../components/layout";

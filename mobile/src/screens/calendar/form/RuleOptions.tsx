@@ -13,12 +13,12 @@ import {
 } from "@wrenhouse/domain";
 import type { Day, RecurrenceRule } from "@wrenhouse/domain";
 import { Card, Text } from "@wrenhouse/ui";
-import { Chip } from "../../../components/Chip";
-import { CountStepper } from "../../../components/CountStepper";
+import { Chip } from "../../../controls/Chip";
+import { CountStepper } from "../../../controls/CountStepper";
 import { DayOrInstantInput } from "../../../components/form/DayOrInstantInput";
 import { Field } from "../../../components/form/Field";
 import { Row } from "../../../components/layout";
-import { SegmentedControl } from "../../../components/SegmentedControl";
+import { SegmentedControl } from "../../../controls/SegmentedControl";
 import { useHousehold } from "../../../hooks/useHousehold";
 
 const DEFAULT_COUNT = 10;

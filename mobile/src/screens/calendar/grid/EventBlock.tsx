@@ -10,7 +10,7 @@ import {
 } from "@wrenhouse/ui";
 import { View } from "react-native";
 import { Column, Row } from "../../../components/layout";
-import { Touchable } from "../../../components/Touchable";
+import { Touchable } from "../../../controls/Touchable";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { splitTitleLines, type Block } from "../layout/blocks";
 import { getColumnSpanStyle, GRID_METRICS, type GridView } from "./gridMetrics";

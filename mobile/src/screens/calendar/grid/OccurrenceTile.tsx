@@ -9,10 +9,10 @@ import {
 } from "@wrenhouse/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { Touchable } from "../../../components/Touchable";
+import { Touchable } from "../../../controls/Touchable";
 import { useHousehold, type Household } from "../../../hooks/useHousehold";
-import { useOccurrenceColor } from "../useOccurrenceColor";
-import { getOccurrenceParams } from "../useOccurrences";
+import { useOccurrenceColor } from "../occurrences/useOccurrenceColor";
+import { getOccurrenceParams } from "../occurrences/useOccurrences";
 
 /** The alpha of a tile's background, as the last two digits of a hex colour. */
 const TINT_ALPHA = "26";

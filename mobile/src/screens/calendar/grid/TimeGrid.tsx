@@ -2,7 +2,7 @@ import { countDaysBetween, createDayRange, createRangeFilter, listDays } from "@
 import { Card, SPACING } from "@wrenhouse/ui";
 import { memo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { FLOATING_BUTTON_CLEARANCE } from "../../../components/FloatingButton";
+import { FLOATING_BUTTON_CLEARANCE } from "../../../controls/FloatingButton";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useToday } from "../../../hooks/useNow";
 import { lastsWholeDay } from "../layout/bars";

@@ -1,7 +1,7 @@
 import { formatDay, getWeekStart, listDays, type Day } from "@wrenhouse/domain";
 import { SPACING } from "@wrenhouse/ui";
 import { StyleSheet, View } from "react-native";
-import { Touchable } from "../../../components/Touchable";
+import { Touchable } from "../../../controls/Touchable";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useToday } from "../../../hooks/useNow";
 import { DayNumber } from "./DayNumber";

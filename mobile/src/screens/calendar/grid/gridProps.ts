@@ -1,5 +1,5 @@
 import type { Day } from "@wrenhouse/domain";
-import type { OccurrenceSource } from "../useOccurrenceSource";
+import type { OccurrenceSource } from "../occurrences/useOccurrenceSource";
 import type { GridView } from "./gridMetrics";
 
 /** The props of the time grid, which it passes on to each page with that page's `selectedDay`. */

@@ -1,12 +1,12 @@
 import { createDayRange, createRangeFilter, formatDay, type Day } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
 import { memo, useState } from "react";
-import { Button } from "../../../components/Button";
+import { Button } from "../../../controls/Button";
 import { Section } from "../../../components/Section";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { getVisibleRange } from "../layout/period";
-import { OccurrenceList } from "../OccurrenceList";
-import type { OccurrenceSource } from "../useOccurrenceSource";
+import { OccurrenceList } from "../occurrences/OccurrenceList";
+import type { OccurrenceSource } from "../occurrences/useOccurrenceSource";
 
 const INITIAL_ROW_COUNT = 10;
 

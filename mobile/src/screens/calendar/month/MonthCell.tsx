@@ -2,7 +2,7 @@ import { countMonthsBetween, formatCount, formatDay, type Day } from "@wrenhouse
 import { createThemedStyles, useIsWideWindow } from "@wrenhouse/ui";
 import { createContext } from "react";
 import type { DateData } from "react-native-calendars";
-import { Touchable } from "../../../components/Touchable";
+import { Touchable } from "../../../controls/Touchable";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useRequiredContext } from "../../../hooks/useRequiredContext";
 import { DAY_NUMBER_SIZE, DayNumber } from "../grid/DayNumber";

@@ -13,7 +13,7 @@ import { useHousehold } from "../../../hooks/useHousehold";
 import { useToday } from "../../../hooks/useNow";
 import { layOutBars } from "../layout/bars";
 import { getVisibleRange } from "../layout/period";
-import type { OccurrenceSource } from "../useOccurrenceSource";
+import type { OccurrenceSource } from "../occurrences/useOccurrenceSource";
 import { MonthCell, MonthContext, type MonthCellContent } from "./MonthCell";
 
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };

@@ -2,7 +2,7 @@ import { formatDay, getWeekStart, listDays } from "@wrenhouse/domain";
 import { Card, SPACING } from "@wrenhouse/ui";
 import { memo, useDeferredValue } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { FLOATING_BUTTON_CLEARANCE } from "../../../components/FloatingButton";
+import { FLOATING_BUTTON_CLEARANCE } from "../../../controls/FloatingButton";
 import { useHousehold } from "../../../hooks/useHousehold";
 import { useToday } from "../../../hooks/useNow";
 import { GridText } from "../grid/GridText";

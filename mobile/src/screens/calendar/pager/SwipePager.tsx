@@ -4,7 +4,6 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Easing, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { suppressDragClick } from "../../../device/suppressDragClick";
-import { useStableCallback } from "../../../hooks/useStableCallback";
 
 const ACTIVATION_DISTANCE = 16;
 const PAGING_DISTANCE = 56;
@@ -22,7 +21,7 @@ export const PagerContext = createContext<Pager | null>(null);
 interface Props {
   /** Consecutive pages have consecutive indexes. */
   pageIndex: number;
-  /** `direction` is 1 for the next page and -1 for the previous one. */
+  /** `direction` is 1 for the next page and -1 for the previous one. A new function rebuilds the gesture. */
   onPage: (direction: number) => void;
   children: ReactNode;
 }
@@ -32,7 +31,6 @@ export function SwipePager({ pageIndex, onPage, children }: Props) {
   const position = useSharedValue(pageIndex);
   const targetIndex = useSharedValue(pageIndex);
   const pageWidth = useSharedValue(useWindowDimensions().width);
-  const changePage = useStableCallback(onPage);
 
   useLayoutEffect(() => {
     // A swipe is already sliding to this page. Any other change shows it at once.
@@ -55,9 +53,9 @@ export function SwipePager({ pageIndex, onPage, children }: Props) {
             withTiming(targetIndex.get(), { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) }),
           );
           scheduleOnRN(suppressDragClick);
-          if (isPaging) scheduleOnRN(changePage, direction);
+          if (isPaging) scheduleOnRN(onPage, direction);
         }),
-    [position, targetIndex, pageWidth, changePage],
+    [position, targetIndex, pageWidth, onPage],
   );
 
   return (

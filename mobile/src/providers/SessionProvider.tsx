@@ -4,7 +4,12 @@ import { useCallback, useEffect, useMemo, useState, type ReactNode } from "react
 import { SplashView } from "../components/SplashView";
 import { useDevice } from "../hooks/useDevice";
 import { SessionContext } from "../hooks/useSession";
-import { buildSession, readStoredSession, writeStoredSession, type StoredSession } from "./storedSession";
+import {
+  buildSession,
+  readStoredSession,
+  writeStoredSession,
+  type StoredSession,
+} from "../auth/storedSession";
 
 export function SessionProvider({ children }: { children: ReactNode }) {
   const { secretStorage, transport, clock } = useDevice();

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import { useAsyncPress, type PressHandler } from "../hooks/useAsyncPress";
-import { useDoubleTapGuard } from "../hooks/useDoubleTapGuard";
+import { useAsyncPress, type PressHandler } from "./useAsyncPress";
+import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 const PRESSED_STYLE = { opacity: 0.6 };
 

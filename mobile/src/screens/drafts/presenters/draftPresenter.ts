@@ -1,9 +1,9 @@
 import type { Day, Draft, DraftKind, DraftPayload } from "@wrenhouse/domain";
 import type { IconName } from "@wrenhouse/ui";
 import type { ComponentType } from "react";
-import type { RecordFormProps } from "../../components/form/FormScreen";
-import type { Household } from "../../hooks/useHousehold";
-import type { RecordViews } from "../../offline/recordViews";
+import type { RecordFormProps } from "../../../components/form/FormScreen";
+import type { Household } from "../../../hooks/useHousehold";
+import type { RecordViews } from "../../../offline/recordViews";
 
 export interface DraftSummary {
   title: string;

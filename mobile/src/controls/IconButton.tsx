@@ -1,6 +1,6 @@
 import { Icon, MIN_TOUCH_SIZE, type ColorName, type IconName } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
-import type { PressHandler } from "../hooks/useAsyncPress";
+import type { PressHandler } from "./useAsyncPress";
 import { Touchable } from "./Touchable";
 
 interface Props {

@@ -5,7 +5,7 @@ import { Notice } from "../../components/Notice";
 import { Section } from "../../components/Section";
 import { useRecords } from "../../hooks/useRecords";
 import { RecipeDraft } from "./RecipeDraft";
-import { RecipeRow } from "./RecipeRow";
+import { RecipeRow } from "../recipes/RecipeRow";
 
 export function IdeaResults({ familyRecipes, drafts, excludedFoods, unrecognizedNotes }: IdeaResponse) {
   const recipes = useRecords(recipeCollection).filter((recipe) =>

@@ -1,7 +1,7 @@
 import { recipeImportSchema, type Draft } from "@wrenhouse/domain";
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { FormError } from "../../components/form/FormError";
 import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";

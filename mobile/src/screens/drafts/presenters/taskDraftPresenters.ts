@@ -1,7 +1,7 @@
 import { formatCount, formatDayOrInstant, joinDetails, type TaskFields } from "@wrenhouse/domain";
-import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
-import { describeTaskRepeat } from "./describeTask";
-import { TaskForm } from "./TaskForm";
+import { defineDraftPresenter, type DraftPresenters } from "./draftPresenter";
+import { describeTaskRepeat } from "../../tasks/describeTask";
+import { TaskForm } from "../../tasks/TaskForm";
 
 export const taskDraftPresenters: DraftPresenters = {
   task: defineDraftPresenter<TaskFields>({

@@ -3,7 +3,7 @@ import { Pill } from "@wrenhouse/ui";
 import { ListCard } from "../../components/ListCard";
 import { useRecord } from "../../hooks/useRecords";
 import { DraftCard } from "../drafts/DraftCard";
-import { RecipeRow } from "./RecipeRow";
+import { RecipeRow } from "../recipes/RecipeRow";
 
 /** A recipe's draft card, which turns into a link to the recipe once it is confirmed. */
 export function RecipeDraft({ draftId }: { draftId: string }) {

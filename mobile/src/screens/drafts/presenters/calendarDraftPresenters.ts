@@ -9,9 +9,9 @@ import {
   parseRrule,
   selectSeries,
 } from "@wrenhouse/domain";
-import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
-import { EventDraftDetails } from "./EventDraftDetails";
-import { EventForm, type EventFormValues } from "./form/EventForm";
+import { defineDraftPresenter, type DraftPresenters } from "./draftPresenter";
+import { EventDraftDetails } from "../../calendar/EventDraftDetails";
+import { EventForm, type EventFormValues } from "../../calendar/form/EventForm";
 
 export const calendarDraftPresenters: DraftPresenters = {
   event: defineDraftPresenter<EventFormValues>({

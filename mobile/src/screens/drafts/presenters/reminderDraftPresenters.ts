@@ -1,6 +1,6 @@
-import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
-import { describeReminder } from "./describeReminder";
-import { ReminderForm, type ReminderFields } from "./ReminderForm";
+import { defineDraftPresenter, type DraftPresenters } from "./draftPresenter";
+import { describeReminder } from "../../reminders/describeReminder";
+import { ReminderForm, type ReminderFields } from "../../reminders/ReminderForm";
 
 export const reminderDraftPresenters: DraftPresenters = {
   reminder: defineDraftPresenter<ReminderFields>({

@@ -11,7 +11,7 @@ import {
   type IconName,
 } from "@wrenhouse/ui";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import type { PressHandler } from "../hooks/useAsyncPress";
+import type { PressHandler } from "./useAsyncPress";
 import { Touchable } from "./Touchable";
 
 const VARIANTS = {

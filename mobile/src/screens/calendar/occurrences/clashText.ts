@@ -1,5 +1,5 @@
 import { formatTime, listMemberNames, type Clash, type ClashSubject } from "@wrenhouse/domain";
-import type { Household } from "../../hooks/useHousehold";
+import type { Household } from "../../../hooks/useHousehold";
 
 function joinMemberNames({ memberIds }: Clash, { members }: Household): string {
   const names = listMemberNames(members, memberIds);

@@ -1,5 +1,5 @@
 import { findClashes, type Day, type Occurrence } from "@wrenhouse/domain";
-import { ListCard } from "../../components/ListCard";
+import { ListCard } from "../../../components/ListCard";
 import { OccurrenceRow } from "./OccurrenceRow";
 
 /** One day's schedule. Of two occurrences that clash, the later one is flagged. */

@@ -6,7 +6,7 @@ import type { Device } from "../device";
 import { useDevice } from "../hooks/useDevice";
 import { useSyncEngine } from "../hooks/useSyncEngine";
 import { UploadQueueContext } from "../hooks/useUploads";
-import { UploadQueue } from "./uploadQueue";
+import { UploadQueue } from "../uploads/uploadQueue";
 
 /** A member's cached images and downloads must not outlive their session. Until then the album needs them offline. */
 async function clearCachesIfSignedOut(device: Device, memberId: string): Promise<void> {

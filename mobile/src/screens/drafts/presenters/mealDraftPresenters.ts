@@ -5,14 +5,14 @@ import {
   recipeCollection,
   type RecipeFields,
 } from "@wrenhouse/domain";
-import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
-import { describeRecipe } from "../recipes/describeRecipe";
-import { RecipeDraftDetails } from "../recipes/RecipeDraftDetails";
-import { RecipeForm } from "../recipes/RecipeForm";
-import { ShoppingItemForm, type ShoppingItemFields } from "../shopping/ShoppingItemForm";
-import { MEAL_LABELS } from "./mealLabels";
-import { MealSlotForm, type MealSlotFields } from "./MealSlotForm";
-import { ReplacedMealNotice } from "./ReplacedMealNotice";
+import { defineDraftPresenter, type DraftPresenters } from "./draftPresenter";
+import { describeRecipe } from "../../recipes/describeRecipe";
+import { RecipeDraftDetails } from "../../recipes/RecipeDraftDetails";
+import { RecipeForm } from "../../recipes/RecipeForm";
+import { ShoppingItemForm, type ShoppingItemFields } from "../../shopping/ShoppingItemForm";
+import { MEAL_LABELS } from "../../meals/mealLabels";
+import { MealSlotForm, type MealSlotFields } from "../../meals/MealSlotForm";
+import { ReplacedMealNotice } from "../../meals/ReplacedMealNotice";
 
 export const mealDraftPresenters: DraftPresenters = {
   recipe: defineDraftPresenter<RecipeFields>({

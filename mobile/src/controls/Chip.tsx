@@ -1,7 +1,7 @@
 import { createThemedStyles, Icon, MIN_TOUCH_SIZE, RADIUS, SPACING, Text } from "@wrenhouse/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { PressHandler } from "../hooks/useAsyncPress";
+import type { PressHandler } from "./useAsyncPress";
 import { Touchable } from "./Touchable";
 
 const CHECK_SIZE = 14;

@@ -1,6 +1,6 @@
 import type { Occurrence } from "@wrenhouse/domain";
 import { useTheme } from "@wrenhouse/ui";
-import { useHousehold } from "../../hooks/useHousehold";
+import { useHousehold } from "../../../hooks/useHousehold";
 
 /** Returns the colour of the occurrence's first member, or grey if it has none. */
 export function useOccurrenceColor({ memberIds }: Occurrence): string {

@@ -1,5 +1,5 @@
 import { formatCount } from "@wrenhouse/domain";
-import type { Option } from "../../components/SegmentedControl";
+import type { Option } from "../../../controls/SegmentedControl";
 
 const HOUR_MINUTES = 60;
 const DAY_MINUTES = 24 * HOUR_MINUTES;

@@ -1,5 +1,5 @@
 import { Text } from "@wrenhouse/ui";
-import { Button } from "../../components/Button";
+import { Button } from "../../controls/Button";
 import { Column, Row } from "../../components/layout";
 
 export function IdeaProgress({ onCancel }: { onCancel: () => void }) {

@@ -1,7 +1,7 @@
 import type { ArtworkFields } from "@wrenhouse/domain";
-import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
-import { ArtworkImage } from "./ArtworkReview";
-import { describeKind } from "./photoLabels";
+import { defineDraftPresenter, type DraftPresenters } from "./draftPresenter";
+import { ArtworkImage } from "../../album/ArtworkReview";
+import { describeKind } from "../../album/photoLabels";
 
 export const albumDraftPresenters: DraftPresenters = {
   artwork: defineDraftPresenter<ArtworkFields>({

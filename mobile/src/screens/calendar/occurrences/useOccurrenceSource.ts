@@ -8,8 +8,8 @@ import {
   type Occurrence,
 } from "@wrenhouse/domain";
 import { useMemo } from "react";
-import { useHousehold } from "../../hooks/useHousehold";
-import { useRecords } from "../../hooks/useRecords";
+import { useHousehold } from "../../../hooks/useHousehold";
+import { useRecords } from "../../../hooks/useRecords";
 
 /** Lists, in order, the occurrences and birthdays that touch `range`. */
 export type OccurrenceSource = (range: DayRange) => Occurrence[];

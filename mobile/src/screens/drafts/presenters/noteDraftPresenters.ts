@@ -1,6 +1,6 @@
 import { joinDetails } from "@wrenhouse/domain";
-import { defineDraftPresenter, type DraftPresenters } from "../drafts/draftPresenter";
-import { NoteForm, type NoteFields } from "./NoteForm";
+import { defineDraftPresenter, type DraftPresenters } from "./draftPresenter";
+import { NoteForm, type NoteFields } from "../../memory/NoteForm";
 
 export const noteDraftPresenters: DraftPresenters = {
   memory: defineDraftPresenter<NoteFields>({

@@ -6,8 +6,8 @@ import {
   type ClashSubject,
   type Occurrence,
 } from "@wrenhouse/domain";
-import { Notice } from "../../components/Notice";
-import { useHousehold } from "../../hooks/useHousehold";
+import { Notice } from "../../../components/Notice";
+import { useHousehold } from "../../../hooks/useHousehold";
 import { describeClash } from "./clashText";
 import { useOccurrences } from "./useOccurrences";
 

@@ -1,10 +1,10 @@
 import { eventCollection, findOccurrence, listSchedule } from "@wrenhouse/domain";
-import type { Day, DayRange, Occurrence } from "@wrenhouse/domain";
+import type { DayRange, Occurrence } from "@wrenhouse/domain";
 import { useMemo } from "react";
-import { useHousehold } from "../../hooks/useHousehold";
-import { useToday } from "../../hooks/useNow";
-import { useRecord, useRecords } from "../../hooks/useRecords";
-import type { OccurrenceParams } from "../../routeParams";
+import { useHousehold } from "../../../hooks/useHousehold";
+import { useToday } from "../../../hooks/useNow";
+import { useRecord, useRecords } from "../../../hooks/useRecords";
+import type { OccurrenceParams } from "../../../routeParams";
 
 export function getOccurrenceParams({ id, seriesId, originalDay }: Occurrence): OccurrenceParams {
   return { eventId: seriesId ?? id, originalDay: originalDay ?? undefined };

@@ -1,5 +1,5 @@
 import { createThemedStyles, Icon, RADIUS, type IconName } from "@wrenhouse/ui";
-import type { PressHandler } from "../hooks/useAsyncPress";
+import type { PressHandler } from "./useAsyncPress";
 import { Touchable } from "./Touchable";
 
 /** The space that scrolling content leaves at its end, so that floating buttons hide none of it. */
