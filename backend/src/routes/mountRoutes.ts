@@ -30,6 +30,14 @@ function createAccessGuard(context: AppContext, route: Route): RequestHandler {
   };
 }
 
+/** A body can take minutes to arrive, and its sender can lose access meanwhile. */
+function repeatAfterBody(accessGuard: RequestHandler): RequestHandler {
+  return (request, response, next) => {
+    const hasBody = "content-length" in request.headers || "transfer-encoding" in request.headers;
+    return hasBody ? accessGuard(request, response, next) : next();
+  };
+}
+
 function createRateLimiter(requestsPerMinute: number): RequestHandler {
   return rateLimit({
     windowMs: MINUTE_MS,
@@ -80,13 +88,13 @@ export function mountRoutes(app: Express, context: AppContext, routes: Route[]):
   );
   const jsonParser = [rejectNonJsonBody, express.json({ limit: MAX_JSON_BODY })];
   for (const route of routes) {
+    const accessGuard = createAccessGuard(context, route);
     app[route.method](
       route.path,
-      createAccessGuard(context, route),
+      accessGuard,
       route.path.startsWith(IMAGE_PATH_PREFIX) ? imageRateLimiter : rateLimiter,
       route.bodyParser ?? jsonParser,
-      // A body can take minutes to arrive, and its sender can lose access meanwhile.
-      createAccessGuard(context, route),
+      repeatAfterBody(accessGuard),
       createHandler(context, route),
     );
   }
