@@ -21,15 +21,16 @@ export function allocateChangeNumber(database: Database, familyId: string, count
   return getLatestChangeNumber(database, familyId) - count + 1;
 }
 
-export function insertTombstone(
+export function insertTombstones(
   database: Database,
   familyId: string,
   collection: string,
-  recordId: string,
+  recordIds: string[],
 ): void {
-  database
-    .prepare("INSERT INTO tombstones (family_id, collection, record_id, change_number) VALUES (?, ?, ?, ?)")
-    .run(familyId, collection, recordId, allocateChangeNumber(database, familyId));
+  const firstChangeNumber = allocateChangeNumber(database, familyId, recordIds.length);
+  const sql = `INSERT INTO tombstones (family_id, collection, record_id, change_number)
+    SELECT ?, ?, value, ? + key FROM json_each(?)`;
+  database.prepare(sql).run(familyId, collection, firstChangeNumber, JSON.stringify(recordIds));
 }
 
 export function deleteTombstones(

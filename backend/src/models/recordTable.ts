@@ -87,10 +87,12 @@ export class RecordTable<R extends RecordBase> {
 
   /** Lists the records whose `field` is `targetId`, or is a list that contains it. */
   listReferencing(database: Database, familyId: string, field: string, targetId: string): R[] {
-    const columnName = toSnakeCase(field);
-    const isList = this.columns.some((column) => column.field === field && column.encoding === "json");
-    const condition = isList ? `? IN (SELECT value FROM json_each(${columnName}))` : `${columnName} = ?`;
-    return this.select(database, `WHERE family_id = ? AND ${condition}`, familyId, targetId);
+    return this.select(database, this.buildReferenceClauses(field), familyId, targetId);
+  }
+
+  listReferencingIds(database: Database, familyId: string, field: string, targetId: string): string[] {
+    const sql = `SELECT id FROM ${this.name} ${this.buildReferenceClauses(field)}`;
+    return database.prepare<string>(sql).pluck().all(familyId, targetId);
   }
 
   /** Looks in every family. */
@@ -126,8 +128,37 @@ export class RecordTable<R extends RecordBase> {
       .run(...this.encodeRecord(record, this.mutableColumns), changeNumber, record.id);
   }
 
-  delete(database: Database, id: string): void {
-    database.prepare(`DELETE FROM ${this.name} WHERE id = ?`).run(id);
+  /** Removes `targetId` from `field` of the records in `ids`, which get consecutive change numbers. */
+  clearReference(
+    database: Database,
+    ids: string[],
+    { field, targetId }: { field: string; targetId: string },
+    firstChangeNumber: number,
+  ): void {
+    const columnName = toSnakeCase(field);
+    const clearedValue = this.isListField(field)
+      ? `(SELECT json_group_array(value) FROM json_each(${columnName}) WHERE value != :targetId)`
+      : "NULL";
+    const sql = `UPDATE ${this.name} SET ${columnName} = ${clearedValue}, change_number = :firstChangeNumber + ids.key
+      FROM json_each(:ids) AS ids WHERE ${this.name}.id = ids.value`;
+    database.prepare(sql).run({ ids: JSON.stringify(ids), targetId, firstChangeNumber });
+  }
+
+  /** Returns those of `ids` that existed. */
+  delete(database: Database, ids: string[]): string[] {
+    const sql = `DELETE FROM ${this.name} WHERE id IN (SELECT value FROM json_each(?)) RETURNING id`;
+    return database.prepare<string>(sql).pluck().all(JSON.stringify(ids));
+  }
+
+  private isListField(field: string): boolean {
+    return this.columns.some((column) => column.field === field && column.encoding === "json");
+  }
+
+  private buildReferenceClauses(field: string): string {
+    const columnName = toSnakeCase(field);
+    // Searching a list's JSON text for the quoted id is several times faster than parsing it.
+    const condition = this.isListField(field) ? `instr(${columnName}, json_quote(?))` : `${columnName} = ?`;
+    return `WHERE family_id = ? AND ${condition}`;
   }
 
   private encodeRecord(record: R, columns: Column[]): unknown[] {

@@ -4,10 +4,9 @@ import type { CalendarConnection } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { ForbiddenError } from "../../errors";
 import { connectionTable } from "../../models/connections";
-import { eventTable } from "../../models/events";
 import { eventRules } from "../calendar/eventRules";
 import type { CollectionRules } from "../records/collectionRules";
-import { removeRecord } from "../records/recordStore";
+import { removeReferencingRecords } from "../records/recordStore";
 import { requestGrantRevocation } from "./grantRevocations";
 
 export function assertConnectionOwner({ member }: Caller, connection: CalendarConnection): void {
@@ -40,11 +39,8 @@ export const connectionRules: CollectionRules<typeof connectionCollection> = {
   },
 
   beforeDelete(scope, connection) {
-    const { database, family, adapters } = scope;
-    void adapters.calendarSyncQueue.abort(connection.id);
+    void scope.adapters.calendarSyncQueue.abort(connection.id);
     requestGrantRevocation(scope, connection);
-    for (const event of eventTable.listReferencing(database, family.id, "connectionId", connection.id)) {
-      removeRecord(scope, eventRules, event);
-    }
+    removeReferencingRecords(scope, eventRules, "connectionId", connection.id);
   },
 };

@@ -2,8 +2,8 @@
 // rule and advances no edit time: members write through recordCommands.ts, and the server writes here.
 import { getHintName, type Collection, type RecordOf } from "@wrenhouse/domain";
 import type { FamilyScope } from "../../context";
-import { allocateChangeNumber, deleteTombstones, insertTombstone } from "../../models/changeLog";
-import type { CollectionRules, Reference } from "./collectionRules";
+import { allocateChangeNumber, deleteTombstones, insertTombstones } from "../../models/changeLog";
+import type { CollectionRules } from "./collectionRules";
 import { omitReferencedIds } from "./references";
 
 function publishHintAfterCommit({ database, family, realtime }: FamilyScope, collection: Collection): void {
@@ -54,20 +54,56 @@ export function updateRecord<C extends Collection>(
   });
 }
 
-function releaseReference(
+/** Reads each record just before its turn, because a hook or cascade of an earlier one may have changed or deleted it. */
+function forEachCurrentRecord<C extends Collection>(
+  { database, family }: FamilyScope,
+  rules: CollectionRules<C>,
+  ids: string[],
+  handleRecord: (record: RecordOf<C>) => void,
+): void {
+  for (const id of ids) {
+    const record = rules.table.find(database, family.id, id);
+    if (record) handleRecord(record);
+  }
+}
+
+/** Removes `targetId` from `field` of each record. Without an `afterSave` hook, one statement updates them all. */
+function clearReferences(scope: FamilyScope, rules: CollectionRules, field: string, targetId: string): void {
+  const { database, family } = scope;
+  const ids = rules.table.listReferencingIds(database, family.id, field, targetId);
+  if (ids.length === 0) return;
+  if (rules.afterSave) {
+    forEachCurrentRecord(scope, rules, ids, (record) =>
+      updateRecord(scope, rules, record, omitReferencedIds(record, field, [targetId])),
+    );
+  } else {
+    const firstChangeNumber = allocateChangeNumber(database, family.id, ids.length);
+    rules.table.clearReference(database, ids, { field, targetId }, firstChangeNumber);
+    publishHintAfterCommit(scope, rules.collection);
+  }
+}
+
+function releaseReferences(scope: FamilyScope, target: Collection, targetIds: string[]): void {
+  for (const rules of scope.collections) {
+    for (const reference of rules.references ?? []) {
+      if (reference.target !== target) continue;
+      const releaseTarget = reference.onDelete === "cascade" ? removeReferencingRecords : clearReferences;
+      for (const targetId of targetIds) releaseTarget(scope, rules, reference.field, targetId);
+    }
+  }
+}
+
+/** Does not run the `beforeDelete` hook of `rules`. */
+function deleteRows<C extends Collection>(
   scope: FamilyScope,
-  rules: CollectionRules,
-  reference: Reference,
-  targetId: string,
+  rules: CollectionRules<C>,
+  ids: string[],
 ): void {
   const { database, family } = scope;
-  for (const { id } of rules.table.listReferencing(database, family.id, reference.field, targetId)) {
-    // Read again, because a hook or cascade of an earlier iteration may have changed or deleted the row.
-    const record = rules.table.find(database, family.id, id);
-    if (!record) continue;
-    if (reference.onDelete === "cascade") removeRecord(scope, rules, record);
-    else updateRecord(scope, rules, record, omitReferencedIds(record, reference.field, [targetId]));
-  }
+  releaseReferences(scope, rules.collection, ids);
+  const deletedIds = rules.table.delete(database, ids);
+  insertTombstones(database, family.id, rules.collection.name, deletedIds);
+  publishHintAfterCommit(scope, rules.collection);
 }
 
 export function removeRecord<C extends Collection>(
@@ -75,17 +111,25 @@ export function removeRecord<C extends Collection>(
   rules: CollectionRules<C>,
   record: RecordOf<C>,
 ): void {
-  const { database, family } = scope;
-  database.transaction(() => {
+  scope.database.transaction(() => {
     rules.beforeDelete?.(scope, record);
-    for (const referringRules of scope.collections) {
-      for (const reference of referringRules.references ?? []) {
-        if (reference.target === rules.collection)
-          releaseReference(scope, referringRules, reference, record.id);
-      }
-    }
-    rules.table.delete(database, record.id);
-    insertTombstone(database, family.id, rules.collection.name, record.id);
-    publishHintAfterCommit(scope, rules.collection);
+    deleteRows(scope, rules, [record.id]);
+  });
+}
+
+/** Removes the records whose `field` holds `targetId`. Without a `beforeDelete` hook, one statement deletes them all. */
+export function removeReferencingRecords<C extends Collection>(
+  scope: FamilyScope,
+  rules: CollectionRules<C>,
+  field: string,
+  targetId: string,
+): void {
+  const { database, family } = scope;
+  const ids = rules.table.listReferencingIds(database, family.id, field, targetId);
+  if (ids.length === 0) return;
+  database.transaction(() => {
+    if (rules.beforeDelete)
+      forEachCurrentRecord(scope, rules, ids, (record) => removeRecord(scope, rules, record));
+    else deleteRows(scope, rules, ids);
   });
 }
