@@ -31,6 +31,7 @@ export function startScheduler(context: AppContext, jobs: Job[]) {
   // Timers stand still while the host is suspended, so intervals are measured on the system's wall clock.
   function startDueJobs(): void {
     for (const job of jobs) {
+      if (context.database.isReadOnly) return;
       if (Math.abs(Date.now() - (lastStartTimes.get(job) ?? 0)) < job.intervalMs) continue;
       lastStartTimes.set(job, Date.now());
       void startRun(job);

@@ -9,6 +9,7 @@ export class Database {
   private readonly statements = new Map<string, Sqlite.Statement>();
   private readonly commitCallbacks = new Map<string, () => void>();
   private readonly runInTransaction: (work: () => unknown) => unknown;
+  private readOnlyPeriod: Promise<void> | undefined;
 
   constructor(readonly connection: Sqlite.Database) {
     const transaction = connection.transaction((work: () => unknown) => work());
@@ -38,6 +39,27 @@ export class Database {
   afterCommit(key: string, callback: () => void): void {
     if (this.connection.inTransaction) this.commitCallbacks.set(key, callback);
     else callback();
+  }
+
+  get isReadOnly(): boolean {
+    return this.readOnlyPeriod !== undefined;
+  }
+
+  /**
+   * For `work` in which another process holds the write lock. Until it settles, a write throws SQLITE_READONLY at once,
+   * where it would otherwise block the thread while it waits for that lock.
+   */
+  async stayReadOnlyDuring(work: () => Promise<void>): Promise<void> {
+    this.connection.pragma("query_only = ON");
+    this.readOnlyPeriod = work().finally(() => {
+      this.readOnlyPeriod = undefined;
+      this.connection.pragma("query_only = OFF");
+    });
+    await this.readOnlyPeriod;
+  }
+
+  async waitUntilWritable(): Promise<void> {
+    await this.readOnlyPeriod?.catch(() => undefined);
   }
 
   close(): void {

@@ -1,5 +1,23 @@
 import { hash } from "node:crypto";
 import type { Database } from "./database";
+import { listTablesWithColumn } from "./schema";
+
+/** Tables that grow with a family's history. Only a member, a wall screen or a feed address can read their rows. */
+const LARGE_TABLE_NAMES = [
+  "events",
+  "tasks",
+  "point_entries",
+  "reminders",
+  "notes",
+  "recipes",
+  "meal_slots",
+  "shopping_items",
+  "photos",
+  "images",
+  "tombstones",
+  "idempotency_keys",
+];
+const DELETION_BATCH_SIZE = 100;
 
 /** A personal record that stayed with a family after its author was removed from it. */
 interface FormerMemberRecord {
@@ -32,8 +50,8 @@ export function insertErasures(database: Database, idHashes: string[]): void {
     .run(JSON.stringify(idHashes));
 }
 
-/** Lists the rows that exist although they have an erasure, as they can after a restore. */
-export function listRestoredErasedIds(database: Database, tableName: "families" | "users"): string[] {
+/** Lists the rows that exist although they have an erasure, as after a restore or an interrupted deletion. */
+export function listErasedIds(database: Database, tableName: "families" | "users"): string[] {
   const findErasure = database.prepare("SELECT 1 FROM erasures WHERE id_hash = ?");
   const ids = database.prepare<string>(`SELECT id FROM ${tableName}`).pluck().all();
   return ids.filter((id) => findErasure.get(hashId(id)) !== undefined);
@@ -44,24 +62,30 @@ export function deleteUser(database: Database, userId: string): void {
   database.prepare("DELETE FROM users WHERE id = ?").run(userId);
 }
 
-/** Foreign keys cascade from this row to everything that the family has. */
-export function deleteFamilyRows(database: Database, familyId: string): void {
+/**
+ * Deletes all that gives access to a family: its members, tokens, addresses and every other row outside
+ * LARGE_TABLE_NAMES. Its erasure marks the remaining rows for deletion.
+ */
+export function deactivateFamily(database: Database, familyId: string): void {
   insertErasures(database, [hashId(familyId)]);
+  database.prepare("UPDATE families SET inbox_address = NULL WHERE id = ?").run(familyId);
+  for (const tableName of listTablesWithColumn(database, "family_id")) {
+    if (tableName === "families" || LARGE_TABLE_NAMES.includes(tableName)) continue;
+    database.prepare(`DELETE FROM ${tableName} WHERE family_id = ?`).run(familyId);
+  }
+}
+
+/** Foreign keys cascade from this row to everything that the family has. */
+export function deleteFamilyRow(database: Database, familyId: string): void {
   database.prepare("DELETE FROM families WHERE id = ?").run(familyId);
 }
 
-/** Until it is truncated, the write-ahead log keeps the earlier versions of erased pages. */
-export function truncateWriteAheadLog(database: Database): void {
-  database.connection.pragma("wal_checkpoint(TRUNCATE)");
-}
-
-export function requestCompaction(database: Database, nowMs: number): void {
-  database.prepare("INSERT INTO compaction_requests (requested_at_ms) VALUES (?)").run(nowMs);
-}
-
-/** `secure_delete` zeroes a deleted row, but not the copies that page splits left in unused space. VACUUM does. */
-export function compactIfRequestedBefore(database: Database, cutoffMs: number): void {
-  if (!database.prepare("SELECT 1 FROM compaction_requests WHERE requested_at_ms <= ?").get(cutoffMs)) return;
-  database.connection.exec("VACUUM; DELETE FROM compaction_requests");
-  truncateWriteAheadLog(database);
+/** Deletes some rows of a deactivated family or, once they are gone, its own row. Returns whether any remain. */
+export function deleteFamilyRowBatch(database: Database, familyId: string): boolean {
+  for (const tableName of LARGE_TABLE_NAMES) {
+    const sql = `DELETE FROM ${tableName} WHERE family_id = ? LIMIT ${DELETION_BATCH_SIZE}`;
+    if (database.prepare(sql).run(familyId).changes > 0) return true;
+  }
+  deleteFamilyRow(database, familyId);
+  return false;
 }

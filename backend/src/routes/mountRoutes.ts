@@ -4,6 +4,7 @@ import { ipKeyGenerator, rateLimit } from "express-rate-limit";
 import type { AccountScope, AppContext } from "../context";
 import { HttpError, parseOrThrow, RateLimitError } from "../errors";
 import { authenticateRequest, authorizeRequest } from "../middleware/access";
+import { createWritePause } from "../middleware/writePause";
 import { ReplayGuard } from "../services/records/replayGuard";
 import type { Route, RouteInput } from "./route";
 
@@ -86,11 +87,13 @@ export function mountRoutes(app: Express, context: AppContext, routes: Route[]):
   const imageRateLimiter = createRateLimiter(
     context.settings.RATE_LIMIT_PER_MINUTE * IMAGE_RATE_LIMIT_FACTOR,
   );
+  const writePause = createWritePause(context.database);
   const jsonParser = [rejectNonJsonBody, express.json({ limit: MAX_JSON_BODY })];
   for (const route of routes) {
     const accessGuard = createAccessGuard(context, route);
     app[route.method](
       route.path,
+      route.method === "get" ? [] : writePause,
       accessGuard,
       route.path.startsWith(IMAGE_PATH_PREFIX) ? imageRateLimiter : rateLimiter,
       route.bodyParser ?? jsonParser,

@@ -1,13 +1,14 @@
 import { isFamilyName, isLastParent } from "@wrenhouse/domain";
 import type { AccountScope, AppContext, Caller, FamilyScope } from "../../context";
 import { ConflictError, NotFoundError, ValidationError } from "../../errors";
+import { requestCompaction } from "../../models/compaction";
 import { connectionTable } from "../../models/connections";
+import type { Database } from "../../models/database";
 import {
-  deleteFamilyRows,
+  deactivateFamily,
+  deleteFamilyRowBatch,
   deleteUser,
   listFormerMemberRecords,
-  requestCompaction,
-  truncateWriteAheadLog,
 } from "../../models/erasure";
 import { listIdentitiesOfUser, type LinkedIdentity } from "../../models/identities";
 import { findMemberByUserId } from "../../models/members";
@@ -16,6 +17,7 @@ import { requestGrantRevocation } from "../connections/grantRevocations";
 import { dashboardRules } from "../dashboards/dashboardRules";
 import { listMembers, memberRules } from "../family/memberRules";
 import { revokeAppleGrants } from "../identity/appleGrants";
+import { writeInSteps } from "../records/batchedWrites";
 import { removeRecord } from "../records/recordStore";
 import { createFamilyScope } from "../scopes";
 import { erasePersonalRecords, erasePersonalReminders } from "./personalRecords";
@@ -31,7 +33,6 @@ async function runErasure(context: AppContext, eraseRecords: () => string[]): Pr
     }
     requestCompaction(database, clock.now());
   });
-  truncateWriteAheadLog(database);
   await revokeAppleGrants(context, deletedIdentities);
 }
 
@@ -46,8 +47,8 @@ export function eraseUserRecords(context: AppContext, userId: string): void {
   erasePersonalRecords(context, userId);
 }
 
-/** Returns the ids of the users who were its members. */
-export function eraseFamilyRecords(scope: FamilyScope): string[] {
+/** Ends all access to the family, and leaves most of its rows to delete. Returns the ids of its members' users. */
+export function revokeFamilyAccess(scope: FamilyScope): string[] {
   const { database, family } = scope;
   const userIds = listMembers(scope).flatMap((member) => member.userId ?? []);
   for (const userId of userIds) revokeUserSessions(scope, userId);
@@ -55,8 +56,13 @@ export function eraseFamilyRecords(scope: FamilyScope): string[] {
     removeRecord(scope, dashboardRules, dashboard);
   for (const connection of connectionTable.list(database, family.id))
     requestGrantRevocation(scope, connection);
-  deleteFamilyRows(database, family.id);
+  deactivateFamily(database, family.id);
   return userIds;
+}
+
+/** Deletes the rows that `revokeFamilyAccess` left, which would block other requests if one transaction did it. */
+export function purgeFamily(database: Database, familyId: string): Promise<void> {
+  return writeInSteps(database, () => deleteFamilyRowBatch(database, familyId));
 }
 
 export function eraseAccount(account: AccountScope): Promise<void> {
@@ -71,14 +77,15 @@ export function eraseAccount(account: AccountScope): Promise<void> {
   });
 }
 
-export function eraseFamily(caller: Caller, familyId: string, typedName: string): Promise<void> {
+export async function eraseFamily(caller: Caller, familyId: string, typedName: string): Promise<void> {
   const { database, family } = caller;
   if (familyId !== family.id) throw new NotFoundError("family");
   if (!isFamilyName(family, typedName))
     throw new ValidationError({ confirm: `Type ${family.name} to confirm` });
 
   // An account that has records in an earlier family stays, so that its owner can still erase them.
-  return runErasure(caller, () =>
-    eraseFamilyRecords(caller).filter((userId) => listFormerMemberRecords(database, userId).length === 0),
+  await runErasure(caller, () =>
+    revokeFamilyAccess(caller).filter((userId) => listFormerMemberRecords(database, userId).length === 0),
   );
+  await purgeFamily(database, familyId);
 }

@@ -1,11 +1,12 @@
 import { compareByCreation, isLastParent } from "@wrenhouse/domain";
 import type { AppContext } from "../../context";
-import { deleteUser, listRestoredErasedIds, requestCompaction } from "../../models/erasure";
+import { requestCompaction } from "../../models/compaction";
+import { deleteFamilyRow, deleteUser, listErasedIds } from "../../models/erasure";
 import { findMemberByUserId } from "../../models/members";
 import { listMembers, memberRules } from "../family/memberRules";
 import { updateRecord } from "../records/recordStore";
 import { createFamilyScope } from "../scopes";
-import { eraseFamilyRecords, eraseUserRecords } from "./deletion";
+import { eraseUserRecords, revokeFamilyAccess } from "./deletion";
 
 /** A last parent had to name a successor before deleting their account, but the backup may predate that. */
 function promoteSuccessor(context: AppContext, userId: string): void {
@@ -20,15 +21,21 @@ function promoteSuccessor(context: AppContext, userId: string): void {
   else context.logger.warn({ familyId: member.familyId }, "A restored family has no adult with an account");
 }
 
-/** Erases the accounts and families that a restored backup holds although they were deleted after it was taken. */
+/**
+ * Erases the accounts and families that a restored backup holds although they were deleted after it was taken, and
+ * any family whose deletion a crash interrupted.
+ */
 export function repeatRestoredErasures(context: AppContext): void {
   const { database, clock, logger } = context;
-  const familyIds = listRestoredErasedIds(database, "families");
-  const userIds = listRestoredErasedIds(database, "users");
+  const familyIds = listErasedIds(database, "families");
+  const userIds = listErasedIds(database, "users");
   if (familyIds.length === 0 && userIds.length === 0) return;
 
   database.transaction(() => {
-    for (const familyId of familyIds) eraseFamilyRecords(createFamilyScope(context, familyId));
+    for (const familyId of familyIds) {
+      revokeFamilyAccess(createFamilyScope(context, familyId));
+      deleteFamilyRow(database, familyId);
+    }
     for (const userId of userIds) {
       promoteSuccessor(context, userId);
       eraseUserRecords(context, userId);
@@ -38,6 +45,6 @@ export function repeatRestoredErasures(context: AppContext): void {
   });
   logger.info(
     { familyCount: familyIds.length, accountCount: userIds.length },
-    "Repeated erasures after a restore",
+    "Repeated erasures after a restore or a crash",
   );
 }

@@ -98,6 +98,7 @@ function saveFailure(scope: SyncScope, error: Error): void {
 
 /** Stores the outcome on the connection. An aborted sync rejects and stores none, so it stays due. */
 export async function syncConnection(scope: SyncScope): Promise<void> {
+  await scope.database.waitUntilWritable();
   try {
     // An edit sets this state and clears the hash.
     const mayBeEdited =

@@ -53,7 +53,8 @@ function storeDrafts(
 }
 
 /** Does nothing if the email was deleted while it was being parsed. */
-function markFailed(scope: FamilyScope, emailId: string, error?: Error): void {
+async function markFailed(scope: FamilyScope, emailId: string, error?: Error): Promise<void> {
+  await scope.database.waitUntilWritable();
   const email = emailRules.table.find(scope.database, scope.family.id, emailId);
   if (!email) return;
   if (error) scope.logger.error({ emailId, err: error }, "Parsing an email failed");
@@ -70,10 +71,11 @@ export async function parseEmail(scope: FamilyScope, email: InboundEmail): Promi
   try {
     const content = await extractEmail(scope, email);
     if (!content) {
-      markFailed(scope, email.id);
+      await markFailed(scope, email.id);
       return [];
     }
     const findings = await proposeFromEmail(createForwarderCaller(scope, email), email, content);
+    await scope.database.waitUntilWritable();
     // A new caller, because the member or the family may have changed while the workers ran.
     const caller = createForwarderCaller(scope, email);
     const proposals = resolveEventUpdates(caller, findings.slice(0, MAX_DRAFTS_PER_EMAIL)).map((proposal) =>
@@ -83,7 +85,7 @@ export async function parseEmail(scope: FamilyScope, email: InboundEmail): Promi
       findings.length > MAX_DRAFTS_PER_EMAIL ? [...content.notices, DRAFT_LIMIT_NOTICE] : content.notices;
     return storeDrafts(caller, email.id, proposals, { notices, isRetryable: content.hasFileError });
   } catch (error) {
-    markFailed(scope, email.id, error as Error);
+    await markFailed(scope, email.id, error as Error);
     return [];
   }
 }

@@ -93,6 +93,7 @@ export async function startReceiving(context: AppContext): Promise<() => Promise
     const fingerprint = messageId ? `${messageId} ${subject}` : hash("sha256", raw);
     const message = { raw, subject, authentication, fingerprint };
     for (const recipient of recipients) {
+      await database.waitUntilWritable();
       await waitForTurn(delivery);
       const family = findFamilyByInboxAddress(database, recipient);
       if (family) storeMessage({ ...context, family }, message);

@@ -19,20 +19,30 @@ async function waitUntilEventLoopIdle(): Promise<void> {
   }
 }
 
-/** Passes `items` to `writeBatch` in batches, in short transactions between which the server answers other requests. */
+/** Calls `writeStep` until it returns false, in short transactions between which the server answers other requests. */
+export async function writeInSteps(database: Database, writeStep: () => boolean): Promise<void> {
+  let hasMoreSteps = true;
+  while (hasMoreSteps) {
+    await turnQueue.run("", waitUntilEventLoopIdle);
+    await database.waitUntilWritable();
+    database.transaction(() => {
+      const deadlineMs = performance.now() + MAX_TRANSACTION_MS;
+      while (hasMoreSteps && performance.now() < deadlineMs) hasMoreSteps = writeStep();
+    });
+  }
+}
+
+/** Passes `items` to `writeBatch` in batches, each of which is one step of `writeInSteps`. */
 export async function writeInBatches<Item>(
   database: Database,
   items: Item[],
   batchSize: number,
   writeBatch: (batch: Item[]) => void,
 ): Promise<void> {
+  if (items.length === 0) return;
   const remainingItems = [...items];
-  while (remainingItems.length > 0) {
-    await turnQueue.run("", waitUntilEventLoopIdle);
-    database.transaction(() => {
-      const deadlineMs = performance.now() + MAX_TRANSACTION_MS;
-      while (remainingItems.length > 0 && performance.now() < deadlineMs)
-        writeBatch(remainingItems.splice(0, batchSize));
-    });
-  }
+  await writeInSteps(database, () => {
+    writeBatch(remainingItems.splice(0, batchSize));
+    return remainingItems.length > 0;
+  });
 }

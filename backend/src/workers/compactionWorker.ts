@@ -1,0 +1,4 @@
+import { worker } from "workerpool";
+import { compactDatabase } from "../models/compaction";
+
+worker({ compactDatabase });
