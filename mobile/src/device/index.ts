@@ -28,9 +28,11 @@ import { createTextSharing } from "./textSharing";
 import { createSpeechRecognizer } from "./voice/speechRecognizer";
 import { speechSynthesizer } from "./voice/speechSynthesizer";
 
-/** Creates the real adapters for this platform. The dev entry and the tests spread their stand-ins over them. */
-export function createDevice(serverUrl: string) {
-  const isBrowser = Platform.OS === "web";
+/**
+ * `isBrowser` is a parameter so that Metro cannot fold it. Folding leaves the other platform's imports unused, and
+ * inline requires load an unused import at start.
+ */
+function createAdapters(serverUrl: string, isBrowser: boolean) {
   const isSignInPopup = isBrowser && completeSignInPopup();
   const appInstanceLock = isBrowser ? browserInstanceLock : nativeInstanceLock;
   const clock: Clock = Date;
@@ -62,6 +64,11 @@ export function createDevice(serverUrl: string) {
     ...createCaptureAdapters(isBrowser),
     ...createDownloadAdapters(isBrowser),
   };
+}
+
+/** Creates the real adapters for this platform. The dev entry and the tests spread their stand-ins over them. */
+export function createDevice(serverUrl: string) {
+  return createAdapters(serverUrl, Platform.OS === "web");
 }
 
 export type Device = ReturnType<typeof createDevice> & { billing?: Billing };
