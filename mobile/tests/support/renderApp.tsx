@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { configure, render, screen } from "@testing-library/react-native";
 import { ServerConnection } from "@wrenhouse/client";
+import { toast } from "sonner-native";
 import { App } from "../../src/App";
 import { buildSession, writeStoredSession } from "../../src/auth/storedSession";
 import { createDevice } from "../../src/device";
@@ -11,6 +12,8 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+// Toasts are kept in a module, so they and their timers would outlive the test.
+afterEach(() => void toast.dismiss());
 
 const clock = { now: () => Date.parse("2027-03-10T15:00:00.000Z") };
 const transport = createNodeTransport(process.env.TEST_SERVER_URL);
