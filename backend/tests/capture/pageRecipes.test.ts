@@ -39,6 +39,17 @@ test("whole amounts and typed fractions are not flagged", () => {
   expect(recipe.warnings).toEqual([]);
 });
 
+test.each([
+  ["2 cups plain four", "2 cups plain flour"],
+  ["1 head caulifiower, chopped", "1 head cauliflower, chopped"],
+  ["1 cup strong cofee", "1 cup strong coffee"],
+  ["2 tsp curnin", "2 tsp cumin"],
+  ["1 buddha's hand, cut in four", "1 buddha's hand, cut in four"],
+])("the ingredient %j is read as %j", (line, expected) => {
+  const [recipe] = readPayloads(["# Supper", "2 cups rice", line, "Simmer gently."], "recipe");
+  expect(recipe.ingredients[1]).toBe(expected);
+});
+
 test("a menu's dishes are matched to the family's recipes and the starter cookbook", () => {
   const [starterRecipe] = getStarterRecipes();
   const familyRecipe = { ...starterRecipe, title: "Smoky eggplant moussaka", origin: "manual" };

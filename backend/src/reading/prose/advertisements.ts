@@ -4,11 +4,11 @@ const SALES_PHRASES = `
   offer (?:valid|ends|expires), limited time, while supplies last, clearance, deals?, save up to, new arrivals,
   watch now, upgrade (?:now|today|by), months? free, free trial, special offer, exclusive,
   (?:bonus|double|reward) points, buy one, chance to win,
-  (?:terms|exclusions|restrictions|dates) apply, participating stores`;
+  (?:terms|exclusions|restrictions) apply, participating stores`;
 /** Sales language that a real announcement can have too. */
 const WEAK_SALES_PHRASES = `
   (?:order|book) now, buy tickets, save [$£€]?\\d+, (?:get|for) a free, unsubscribe, (?:just|only|from) [$£€]\\d+, hurry, offer, promotions?, discounts?,
-  savings, rewards?, fares, last chance`;
+  savings, rewards?, last chance`;
 
 /** Marks one sentence as promotional, in any text. */
 export const SALES_PHRASE = pattern`(?<!\bthe )\b${toAlternation(SALES_PHRASES)}(?!\w)`;

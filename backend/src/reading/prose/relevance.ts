@@ -15,7 +15,7 @@ const COMMON_FRACTION = /^[1-3]\/[2-4]$/;
 const OPENING_HOURS = toAlternation(`
   hours:, (?:office|business|opening|store|our|regular|desk|library|clinic) hours, hours are,
   hours of operation, m-f, m-th, open daily, (?:we're|we are|is|are) open, open (?:mon|tue|weekdays|\\d)\\w*,
-  in the office mon\\w*, customer (?:care|service)`);
+  customer (?:care|service)`);
 const FOOTER = toAlternation(`
   unsubscribe, all rights reserved, privacy policy, copyright, sent from my, get outlook for,
   you are receiving, you received this, view (?:this email )?in (?:your )?browser, do not reply,

@@ -22,6 +22,8 @@ const OBJECT_GOVERNORS = createWordSet(
 const PEOPLE_NOUNS = createWordSet(`
   student, parent, family, families, kid, child, children, everyone, team, crew, technician, teacher, volunteer,
   friend, grader, staff, bus, door`);
+/** Event nouns that stand for their members when they act, as in "the choir will perform". */
+const GROUP_NOUNS = createWordSet("choir, class, club");
 /** In "The pool opens on May 29", the event is the opening. */
 const TRANSITION_VERBS = createWordSet("opens, reopens, closes, resume, resumes, ends");
 const MIN_SCORE = 2.5;
@@ -54,10 +56,9 @@ function scorePhrase(phrase: NounPhrase, sentence: Token[], { topic }: ProseDocu
     ({ word, tags }) => tags.has("Value") || hasWord(MESSAGE_WORDS, word) || hasWord(TIME_NOUNS, word),
   );
   if (isFiller || ADVERBIAL_PREPOSITIONS.has(governor) || (isPerson && !hasEventNoun(tokens))) return 0;
-  // In "our class will perform", the class is the children.
-  if (headWord === "class" && governor === "" && !isScheduledSubject(phrase, sentence) && tokens.length === 1)
-    return 0;
   const isCompound = tokens.length > 1;
+  const isAgent = governor === "" && !isCompound && !isScheduledSubject(phrase, sentence);
+  if (isAgent && GROUP_NOUNS.has(headWord)) return 0;
   return sumEvidence([
     [hasEventNoun(tokens), 3],
     [hasEventNoun(tokens.slice(-1)), 1],

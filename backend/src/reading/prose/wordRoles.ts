@@ -21,13 +21,15 @@ const FUNCTION_TAGS = [
 const FUNCTION_WORDS = createWordSet(`
   my, our, your, his, her, their, its, all, any, each, please, due, payable, there, there's, here, here's,
   just, also, now, still, again, only, upcoming, next, following, hi, hey, hello, dear, yes, ok, okay, sure,
-  itself, instead, year's, month's, season's, vs, versus, against, @`);
+  itself, instead, vs, versus, against, @`);
 const INTERJECTIONS = createWordSet("great, perfect, lovely, wonderful, sorry, thanks, congratulations");
 const LIGHT_VERBS = createWordSet("has, have, having, hosting, holding, need, needs, works, sounds");
 const WORDS_BEFORE_VERB = createWordSet(
   "please, we, i, you, they, will, we'll, i'll, let's, must, should, can, not",
 );
 const WORDS_BEFORE_NOUN = createWordSet("a, an, the, my, our, your, his, their, no, annual");
+/** As in "this year's fair", where it is a determiner. */
+const PERIOD_POSSESSIVE = /^(?:week|weekend|month|term|semester|season|year)'s$/;
 const PERSONAL_PRONOUN = /^(?:i|we|you|he|she|it|they|me|us|him|them)(?:'|$)/;
 
 export function isCapitalized({ text }: Token): boolean {
@@ -39,7 +41,9 @@ export function isPersonalPronoun({ word }: Token): boolean {
 }
 
 export function isFunctionWord({ word, tags }: Token): boolean {
-  return FUNCTION_WORDS.has(word) || FUNCTION_TAGS.some((tag) => tags.has(tag));
+  return (
+    FUNCTION_WORDS.has(word) || PERIOD_POSSESSIVE.test(word) || FUNCTION_TAGS.some((tag) => tags.has(tag))
+  );
 }
 
 export function isAuxiliary({ word, tags }: Token): boolean {

@@ -47,7 +47,7 @@ const POINTS_PREFIX = joinAlternatives(
 /** "Each time", but not the "each" of "each Monday". */
 const POINTS_SUFFIX = pattern` each(?: time)?(?! \w*day| week| night| morning)| apiece`;
 /** "Worth 5 points each". Group 1 is the number. */
-const POINTS_PHRASE = pattern`\b${POINTS_PREFIX}?(\d+)[ -](?:points?|pts|stars?)\b(?: points)?${POINTS_SUFFIX}?`;
+const POINTS_PHRASE = pattern`\b${POINTS_PREFIX}?(\d+)[ -](?:points?|pts|stars?)\b${POINTS_SUFFIX}?`;
 
 export function annotateTranscript(transcript: string, context: ReadingContext): Clause {
   const entities = new Map<string, Entity>();

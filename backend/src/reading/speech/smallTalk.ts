@@ -10,7 +10,7 @@ const WITHDRAWAL = toAlternation(
 
 /** After these, a withdrawal's words are part of a sentence: "don't let me forget it". */
 const WORD_BEFORE_VERB = toAlternation("don't, not, me, i, we, will, always");
-const WITHDRAWAL_SUFFIX = pattern`[ ,]+(?:thanks|then|sorry|i will do it \w+)`;
+const WITHDRAWAL_SUFFIX = pattern`[ ,]+(?:thanks|then|sorry)`;
 /** Ends a transcript that the speaker gave up on. */
 const ENDS_IN_WITHDRAWAL = pattern`(?<!${WORD_BEFORE_VERB} )\b${WITHDRAWAL}${WITHDRAWAL_SUFFIX}?[.!]*$`;
 

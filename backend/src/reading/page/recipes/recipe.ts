@@ -1,17 +1,16 @@
 import { findServings, removeListMarker, type Proposal } from "@wrenhouse/domain";
 import { groupColumns } from "../layout/bounds";
 import { describeSource, joinFragments, type Segment } from "../layout/segments";
+import { correctFoodName } from "./foodNames";
 import { hasUnit, isAmountCell, listFractionWarnings, removeFractionMark } from "./quantities";
 import { groupRecipeLines, removeStepNumber, type RecipeLine } from "./recipeLines";
 import { findTitleLines, formatTitle } from "./recipeTitle";
 
 const MIN_INGREDIENT_COUNT = 2;
-/** Books set "fl" as one glyph, which the OCR alphabet lacks. */
-const MISREAD_FLOUR = /(?<=\w )f[i1]?our(?=,|$)|(?<=the )(?:fi)?our\b/g;
 
 function listTexts(lines: RecipeLine[], role: RecipeLine["role"]): string[] {
   return groupColumns(lines.filter((line) => line.role === role)).flatMap((column) =>
-    column.map(({ text }) => text.replace(MISREAD_FLOUR, "flour")),
+    column.map(({ text }) => text),
   );
 }
 
@@ -51,7 +50,7 @@ export function readRecipe(fragments: Segment[]): Proposal[] {
   const payload = {
     title,
     servings,
-    ingredients: ingredients.map(removeFractionMark),
+    ingredients: ingredients.map(removeFractionMark).map(correctFoodName),
     steps,
   };
   return [

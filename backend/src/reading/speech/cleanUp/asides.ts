@@ -10,7 +10,7 @@ const CORRECTION_OPENING = toAlternation("i mean, make it, make that");
 const LEADING_ASIDE = pattern`^(?<aside>.{1,120}?)(?<pause>(?:[ ,.!]+${PAUSE}\b)+)[ ,.]+(?!${CORRECTION_OPENING})(?=\w)`;
 
 const ENDEARMENT = toAlternation("honey, sweetie, sweetheart, buddy, guys");
-const SECOND_PERSON = toAlternation("your, you can, you may, you 2");
+const SECOND_PERSON = toAlternation("your, you can, you may");
 const COMMAND_TO_CHILD = joinAlternatives(
   toAlternation("stop(?! by| at| for), don't(?! let| forget), quiet, shh+, come here, not now, quit"),
   pattern`(?:put \w+|get|sit)\b.* (?:down|off|away|back)`, // "put that down"

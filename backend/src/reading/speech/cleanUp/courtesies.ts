@@ -1,4 +1,6 @@
 import { pattern, toAlternation } from "../../text";
+import { QUESTION_WORD } from "../../vocabulary";
+import { FACT_NOUN } from "../items/cues/noteCues";
 
 const GREETINGS = "hey, hi, hello, good morning, wrenhouse, assistant";
 const DISCOURSE_MARKERS = `ok, okay, alright, all right, right, so, well, oh, oh no, oh yeah, oops, yeah, yes, and,
@@ -11,7 +13,7 @@ const POLITE_REQUESTS = String.raw`please, kindly, go ahead and, help me(?! out)
   i (?:need|want|would like) (?:for )?you to, i (?:want|would like) to,
   (?:(?:can|could|may) i|let's|let me)(?= ${REQUEST_VERB}\b)`;
 const RECOLLECTIONS = String.raw`i just remembered, before i forget, i just (?:found out|heard|reali[sz]ed),
-  i forgot(?! what| when| where| the \w+ (?:code|password)), (?:i )?(?:almost|nearly|totally|completely) forgot`;
+  i forgot(?! ${QUESTION_WORD}\b| .*\b${FACT_NOUN}$), (?:i )?(?:almost|nearly|totally|completely) forgot`;
 const CONTACTED = String.raw`(?:the )?\w+ (?:just )?(?:called|rang|emailed|texted)`;
 /** "The school called and they said that". */
 const REPORTED_SPEECH = `${CONTACTED} (?:and )?(?:they |she |he )?(?:have )?(?:said|says|to say)(?: that)?, (?:the )?\\w+ just called`;

@@ -16,7 +16,7 @@ const DISFLUENCY_REWRITES: Rewrite[] = [
   [pattern`(?:, )?\b${FILLER}\b(?!-),?`, " "],
   [/\s+/, " "],
   // "hang on, shoes off please, okay"
-  [pattern`(?:^sorry,? \w+,? )?\b${INTERRUPTION}\b.{0,60}?(?:[ ,]+${RESUMPTION}\b,?)+`, ""],
+  [pattern`\b${INTERRUPTION}\b.{0,60}?(?:[ ,]+${RESUMPTION}\b,?)+`, ""],
   [pattern`\b(${STUTTERED_PHRASE})(?: \1\b)+`, "$1"], // "the the"
 ];
 

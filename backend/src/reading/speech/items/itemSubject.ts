@@ -35,10 +35,8 @@ const PASSIVE_ENDING =
 /** What is left of "make sure … is on the list" or "the list needs … added to it" once the list is removed. */
 const INDIRECT_REQUEST = joinAlternatives(
   pattern`^(?:make sure|ensure)(?: that)?(?: i have)?\b`,
-  pattern`^(?:can )?be updated with\b`,
   pattern`^(?:if|can|could)\b(?! of)`,
   pattern`^i ${WISH_VERB}(?! to\b)\b`,
-  pattern`^i (?:need|want) to show\b`,
   pattern`^needs(?: to (?:have|include))?\b`,
   pattern`^should (?:also )?(?:have|include|show)\b`,
   pattern`^update(?: with| to include)?\b`,

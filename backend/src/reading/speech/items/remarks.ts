@@ -2,7 +2,7 @@ import { pattern, toAlternation } from "../../text";
 
 const FEELING =
   toAlternation(`believe, hope, wish, feel, feels, feeling, love, hate, miss, can't wait, tired, exhausted,
-  glad, dreading, looking forward, don't know, don't want, ready for, roll on`);
+  glad, dreading, looking forward, don't know, don't want, ready for`);
 const PLEASANTRY = toAlternation(
   "thank, (?:see|meet|to|with) you, have a (?:good|nice|great|lovely), happy(?! hour)",
 );

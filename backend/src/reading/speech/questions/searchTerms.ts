@@ -36,9 +36,7 @@ for (const [words, alternatives] of [
 }
 
 function normalizeSpelling(text: string): string {
-  return foldText(text)
-    .replace(/\bwi[ -]fi\b/g, "wifi")
-    .replace(/\b(?:house|door) key/g, "key");
+  return foldText(text).replace(/\bwi[ -]fi\b/g, "wifi");
 }
 
 function listSearchWords(text: string): string[] {

@@ -8,7 +8,7 @@ export const UNSEARCHED_WORDS = createWordSet(`
   could, current, currently, date, day, days, details, diary, did, didn't, do, does, doesn't, doing, don't,
   done, dos, due, early, earned, else, end, ends, event, events, ever, everybody, everyone, everything,
   exactly, family, far, find, finish, finished, finishes, first, for, forget, forgot, free, from, get, gets,
-  give, go, goes, going, got, guests, had, happen, happening, happens, has, hasn't, have, haven't, having, he,
+  give, go, goes, going, got, had, happen, happening, happens, has, hasn't, have, haven't, having, he,
   hear, her, him, his, how, i, if, in, info, information, into, is, isn't, it, item, items, its, job, jobs,
   just, keep, kept, kid, kid's, kids, kind, know, last, late, later, left, let, like, lined, list, lists,
   located, location, long, look, looking, looks, many, me, mine, much, must, my, need, needed, needs, next,
@@ -25,7 +25,7 @@ export const GENERIC_EVENT_WORDS = "appointment, appt, visit, session, activity,
 
 /** In each group, every word finds the others. */
 export const SYNONYM_GROUPS = [
-  "code, passcode, pin, combination, combo, keypad, password, punch, login",
+  "code, passcode, pin, combination, combo, keypad, password, login",
   "wifi, internet, wireless, network, router",
   "doctor, dr, pediatrician, paediatrician, physician, gp",
   "dentist, dental, teeth",
@@ -40,7 +40,7 @@ export const SYNONYM_GROUPS = [
   "medicine, medication, meds, drug, prescription, antibiotic",
   "spare, extra, backup, hidden",
   "car, auto, vehicle, van",
-  "shoe, sneaker, trainer, boot, cleat, feet",
+  "shoe, sneaker, trainer, boot, cleat",
   "trash, garbage, rubbish, bin",
   "grandma, grandmother, granny, gran, nana",
   "grandpa, grandfather, grandad",
