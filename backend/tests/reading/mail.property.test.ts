@@ -1,18 +1,8 @@
 import fc from "fast-check";
 import { MAIL_CLIENTS } from "../../../dev/standIns/inbox/forwards";
-import { readEmail } from "../../src/reading/mail/readEmail";
-import { unpackEmail } from "../../src/reading/mail/unpackEmail";
 import { anyRawEmail, cleanLetter, composeRawForward } from "./support/mailArbitraries";
-import { READING_CONTEXT } from "./support/readingContext";
+import { readDrafts } from "./support/readDrafts";
 import { pickOne, RETYPINGS, spelledStart, toComparable } from "./support/textArbitraries";
-
-async function readDrafts(raw) {
-  const unpacked = await unpackEmail(raw);
-  const findings = unpacked
-    ? readEmail({ content: { ...unpacked, pages: [] }, context: READING_CONTEXT })
-    : [];
-  return findings.map(({ kind, payload, update }) => ({ kind, update, ...payload }));
-}
 
 /** Asserts that the forward which `composeVariant` makes of a letter gives the drafts of its plain Gmail forward. */
 function assertSameDrafts(composeVariant) {

@@ -1,25 +1,4 @@
-import { isDay } from "@wrenhouse/domain";
-import { DateTime } from "luxon";
-import { parsePlainTextBody } from "../../src/reading/mail/plainTextBlocks";
-import { listProseFindings } from "../../src/reading/prose";
-import { READING_CONTEXT } from "./support/readingContext";
-
-const readText = (text, source) => listProseFindings(parsePlainTextBody(text), READING_CONTEXT, source);
-
-function formatLocal(date) {
-  return (
-    date &&
-    DateTime.fromISO(date, { zone: READING_CONTEXT.timeZone }).toFormat(isDay(date) ? "MM-dd" : "MM-dd HH:mm")
-  );
-}
-
-function summarizeText(text, source) {
-  return readText(text, source).map(({ kind, payload }) =>
-    [kind, payload.title, formatLocal(payload.start ?? payload.dueAt), payload.location]
-      .filter(Boolean)
-      .join(" | "),
-  );
-}
+import { readText, summarizeText } from "./support/readText";
 
 test.each([
   [
@@ -235,4 +214,15 @@ test("a task whose object is a pronoun names the subject of its email", () => {
 
 test("thanks for a past weekday give nothing", () => {
   expect(readText("Thank you for having Ava over on Sunday, she had fun and was asleep by 7.")).toEqual([]);
+});
+
+test("another place for the same day is a change and not a cancellation", () => {
+  expect(readText("Choir is at the chapel instead of school on Friday.")).toMatchObject([
+    { payload: { start: "2027-03-12", location: "Chapel" }, update: { action: "change" } },
+  ]);
+});
+
+test("a series that starts this week does not end with it", () => {
+  const [{ payload }] = readText("Choir is every Sunday at 7 pm starting this week.");
+  expect(payload.rrule).toBe("FREQ=WEEKLY;BYDAY=SU");
 });

@@ -3,11 +3,11 @@ import { pattern, toAlternation } from "../text";
 import { findNextDate } from "./calendarDays";
 import type { DatePart } from "./dateParts";
 import { joinDayRange } from "./dayRanges";
-import { mergeWhens, type When } from "./when";
+import { isCalendarDay, mergeWhens, type When } from "./when";
 
 const RANGE_CONNECTOR = toAlternation("-+, to, till?, until, through, thru");
 /** The " to the " of "May 3 to the 7th". */
-const RANGE_GAP = pattern`^[.,]? *${RANGE_CONNECTOR} *(?:the )?$`;
+const RANGE_GAP = pattern`^[.,]? *${RANGE_CONNECTOR} *(?:(?:the|about|around) )?$`;
 const PART_CONNECTOR = toAlternation(
   "at, on, the, from, between, by, before, after, around, about, like, starting, starts, beginning",
 );
@@ -56,16 +56,19 @@ const joinComplements: JoinRule = (left, right, text) => {
   // A lone number is an hour in "8 in the morning" or "8 tonight", but not in "bus 8 Friday" or "Friday 8 eggs".
   const isLoneNumber = ({ isAmbiguous, when }: DatePart) => isAmbiguous && when.time && !when.endTime;
   if (isLoneNumber(left) && !right.when.dayPeriod) return null;
-  if (isLoneNumber(right) && !left.when.dayPeriod && /\w/.test(text.slice(right.endIndex))) return null;
+  const isMarkedAsHour = left.when.dayPeriod ?? /\b(?:from|about|like)\b/i.test(gap);
+  if (isLoneNumber(right) && !isMarkedAsHour && /\w/.test(text.slice(right.endIndex))) return null;
 
   if (left.when.day && right.when.day) {
-    const isDate = ({ daySource }: When) => daySource === "date" || daySource === "dayOfMonth";
-    const namesSameDay = isDate(left.when)
+    const namesSameDay = isCalendarDay(left.when)
       ? !left.when.weekday && right.when.weekday && !RANGE_GAP.test(gap)
-      : isDate(right.when) || left.when.day === right.when.day;
+      : isCalendarDay(right.when) || left.when.day === right.when.day;
     if (!namesSameDay) return null;
   }
-  return matchStatedWeekday(mergeWhens([left.when, right.when]));
+  // "Every Sunday starting this week" does not end with the week.
+  const { lastDay, ...start } = right.when;
+  const startsInPeriod = start.daySource === "period" && /starting|beginning/i.test(gap);
+  return matchStatedWeekday(mergeWhens([left.when, startsInPeriod ? start : right.when]));
 };
 
 function applyRule(parts: DatePart[], rule: JoinRule, text: string): DatePart[] {

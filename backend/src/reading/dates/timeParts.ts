@@ -1,6 +1,7 @@
+import { addDays } from "@wrenhouse/domain";
 import { joinAlternatives, pattern, toAlternation } from "../text";
 import { COUNTED_NOUN, STREET_TYPES } from "../vocabulary";
-import { MONTH } from "./calendarDays";
+import { MONTH, SHORT_WEEKDAY } from "./calendarDays";
 import { createPartFinder, type MatchGroups } from "./dateParts";
 import type { DayPeriod, When } from "./when";
 
@@ -54,21 +55,21 @@ export const CLOCK_TIME_FINDERS = [
   createPartFinder(TIME_WITH_MERIDIEM, readClockTime),
   createPartFinder(TIME_WITH_MINUTES, readClockTime),
   createPartFinder(FULL_HOUR, readClockTime),
-  createPartFinder(pattern`\b(?:12 ?)?(?:noon|midday|(?<midnight>midnight))\b`, ({ midnight }) => ({
+  createPartFinder(pattern`\b(?:12 ?)?(?:noon(?:-?ish)?|midday|(?<midnight>midnight))\b`, ({ midnight }) => ({
     // "Friday at midnight" means the end of Friday.
     time: midnight ? { hour: 24, minute: 0, isExact: true } : { hour: 12, minute: 0, isExact: true },
   })),
   createPartFinder(TIME_AFTER_AT, readClockTime),
 ];
 
-const ARRIVAL_VERB = toAlternation("arrive, begin, come, come by, come over, leave, meet, start, be there");
+const ARRIVAL_WORD = toAlternation("arrive, begin, come, leave, meet, start, by, over, here, there");
 /** "Maybe 6?" */
-const SUGGESTION_WORD = toAlternation("maybe, perhaps, say, how about");
+const SUGGESTION_WORD = toAlternation("maybe, perhaps, say, like, (?:how|what) about");
 const BARE_HOUR = pattern`${HOUR}(?:\.(?<minute>\d\d))?${NOT_A_QUANTITY}`;
 
 /** Numbers that are hours only if no date has claimed them. */
 export const BARE_HOUR_FINDERS = [
-  createPartFinder(pattern`(?<=\b${ARRIVAL_VERB} about )${BARE_HOUR}`, readClockTime),
+  createPartFinder(pattern`(?<=\b${ARRIVAL_WORD} about )${BARE_HOUR}`, readClockTime),
   createPartFinder(pattern`(?<=\b${SUGGESTION_WORD} )${BARE_HOUR}(?=\?)`, readClockTime),
   createPartFinder(
     pattern`(?<=\b(?:by|before|after|until|till?|around|at about) )${BARE_HOUR}`,
@@ -101,12 +102,17 @@ export const DAY_PERIOD_FINDERS = [
     daySource: "relative",
     dayPeriod: period as DayPeriod,
   })),
+  createPartFinder(pattern`(?<!\b(?:the|our) )\blast night\b`, (_, { today }) => ({
+    day: addDays(today, -1),
+    daySource: "relative",
+    dayPeriod: "night",
+  })),
   createPartFinder(pattern`\b(?:in the|at) ${DAY_PERIOD}s?\b`, ({ period }) => ({
     dayPeriod: period as DayPeriod,
   })),
   // Only directly after a day, since the "night" of "movie night Friday" belongs to the title.
   createPartFinder(
-    pattern`(?<=(?:days?|tomorrow) )${DAY_PERIOD}s?\b`,
+    pattern`(?<=(?:days?|tomorrow|\b${SHORT_WEEKDAY}\.?) )${DAY_PERIOD}s?\b`,
     ({ period }) => ({
       dayPeriod: period as DayPeriod,
     }),

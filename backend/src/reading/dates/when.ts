@@ -36,6 +36,11 @@ export interface When {
   repeat?: RecurrenceRule;
 }
 
+/** True for "March 13" and "the 13th", and false for "Saturday" and "tomorrow". */
+export function isCalendarDay({ daySource }: When): boolean {
+  return daySource === "date" || daySource === "dayOfMonth";
+}
+
 /** The inverse of `resolveWhen` for a start. */
 export function toWhen(dayOrInstant: string, timeZone: string): When & { day: Day } {
   const { day, time } = getWallClock(dayOrInstant, timeZone);

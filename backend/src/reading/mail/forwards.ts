@@ -9,8 +9,8 @@ const SEPARATOR_LINE = /^\W*(original message\W*)?$/i;
 const HEADER_LINE =
   /^(from|to|cc|bcc|reply-to|sent|date|subject|importance|attachments|organi[sz]ation):\s*(.*)/i;
 const REPLY_ATTRIBUTION = /^On (.{6,200})\bwrote:$/i;
-const RUN_TOGETHER_HEADERS = /From: .*(Sent|Date|Subject): /;
-const HEADER_BOUNDARY = /(?=(?:From|To|Cc|Sent|Date|Subject): )/;
+const RUN_TOGETHER_HEADERS = /From: .*(Sent|Date|Subject): /i;
+const HEADER_BOUNDARY = /(?=(?:From|To|Cc|Sent|Date|Subject): )/i;
 
 interface Section extends EmailMessage {
   /** The section before this one forwards it, as opposed to replying to it. */

@@ -12,8 +12,9 @@ const EMPHASIS = /(?<!\S)\*(\w[^*]*)\*/g;
 const CELL_SEPARATOR = /\s*[\t|]\s*| {3,}|(?<![.!?:,]) {2}/;
 const WIDE_GAP = / {2,}/g;
 const DRAWN_SEPARATOR = /[\t|]/;
-/** A sentence's end, or a gap before a word that starts no cell. */
-const PROSE_SIGN = /\p{L}{2}[.!?]$|\S {2}(?!vs|at |noon|due|bye|home|away)\p{Ll}/u;
+const SENTENCE_END = /\p{L}{2}[.!?]$/u;
+/** In a line that has capitals, few cells start without one. */
+const GAP_INSIDE_CELL = /\S {2}(?!vs|at |noon|due|bye|home|away)\p{Ll}/u;
 const BULLET_OR_LABEL = /^([-*•] |[A-Z][\w&/ -]{1,20}:(\s|$)|[-_=]{3})/;
 const LEADING_NUMBER = /^\d+[.)] /;
 const DATE_SHAPE = joinAlternatives(
@@ -23,9 +24,13 @@ const DATE_SHAPE = joinAlternatives(
 );
 const LEADING_DATE = pattern`^(?:${FULL_OR_SHORT_WEEKDAY}s?\W+)?${DATE_SHAPE}`;
 
+function isRow(line: string): boolean {
+  const isProse = SENTENCE_END.test(line) || (/\p{Lu}/u.test(line) && GAP_INSIDE_CELL.test(line));
+  return CELL_SEPARATOR.test(line) && !isProse;
+}
+
 /** Spaces divide a line into cells only in a table, which has other such lines nearby. Elsewhere they are a slip. */
 function collapseStraySpaces(line: string, index: number, lines: string[]): string {
-  const isRow = (each: string) => CELL_SEPARATOR.test(each) && !PROSE_SIGN.test(each);
   const isInTable = isRow(line) && lines.slice(Math.max(0, index - 2), index + 3).filter(isRow).length > 1;
   return isInTable || DRAWN_SEPARATOR.test(line) ? line : line.replace(WIDE_GAP, " ");
 }

@@ -64,14 +64,21 @@ function completeReply(reply: EmailMessage, quotedEvent: Finding, context: Readi
   };
 }
 
+/** A reply is about the members of the event that it quotes, unless it names others. */
+function readReply(reply: EmailMessage, quotedEvent: Finding, context: ReadingContext): Finding[] {
+  const { memberIds = [] } = quotedEvent.payload as { memberIds?: string[] };
+  return readMessage(completeReply(reply, quotedEvent, context), context, memberIds);
+}
+
 /** The latest message that names a date has the last word. A bare "See you then!" defers to what it quotes. */
 export function readThread(thread: EmailThread, context: ReadingContext, memberIds: string[]): Finding[] {
   return listLatestMessages(thread).reduceRight<Finding[]>((quotedFindings, message) => {
     const messageContext = getMessageContext(message, context);
     const [quotedEvent, ...otherEvents] = quotedFindings.filter(({ kind }) => kind === "event");
-    const completed =
-      quotedEvent && otherEvents.length === 0 ? completeReply(message, quotedEvent, messageContext) : message;
-    const findings = readMessage(completed, messageContext, memberIds);
+    const findings =
+      quotedEvent && otherEvents.length === 0
+        ? readReply(message, quotedEvent, messageContext)
+        : readMessage(message, messageContext, memberIds);
     return findings.some(getFindingDate) || quotedFindings.length === 0 ? findings : quotedFindings;
   }, []);
 }

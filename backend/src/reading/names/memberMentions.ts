@@ -22,7 +22,7 @@ const AMBIGUOUS_NAMES = createWordSet(`
   robin, rose, rosemary, ruby, sage, scout, skip, sky, star, sue, summer, sunny, van, violet, wade, will, winter`);
 const WORDS_BEFORE_PERSON = createWordSet(
   `for, with, remind, tell, ask, give, assign, take, have, does, is, can, should, mean, not, has, did, sorry, sign,
-  signed, pick, up, drop, drive, make, let, about, welcome, booked, enrolled`,
+  signed, pick, up, drop, drive, make, let, about, welcome, booked, enrolled, bring, see, send, invite`,
 );
 /** After one of these, "to" leads to a person: "give the dishes to Will". */
 const WORDS_BEFORE_RECIPIENT = createWordSet("assign, give, goes, points");
@@ -30,7 +30,7 @@ const WORDS_AFTER_PERSON = createWordSet(`
   has, have, had, is, was, needs, need, gets, got, should, must, will, can, wants, goes, does, to, and, still,
   also, hasn't, said, promised, starts`);
 /** These follow a name anywhere in a sentence. The suffix covers "missed", but not "need". */
-const THIRD_PERSON_VERB = /^(?:has|needs|is|gets|will|can|\w+[^e]ed)$/;
+const THIRD_PERSON_VERB = /^(?:has|needs|is|gets|got|will|can|\w+[^e]ed)$/;
 const DETERMINERS = createWordSet("the, a, an, my, our, your, his, their, some, this, in, of");
 
 function stripPossessive(word: string): string {

@@ -7,6 +7,7 @@ import {
   WEEK_DAY_COUNT,
   type Day,
 } from "@wrenhouse/domain";
+import { isCalendarDay } from "../dates";
 import { findNextDate, findNextWeekday, MONTH, parseMonth } from "../dates/calendarDays";
 import { pattern } from "../text";
 import type { Statement } from "./statements";
@@ -17,8 +18,8 @@ const DAY_COUNTS_BY_UNIT = new Map([
   ["day", 1],
   ["week", WEEK_DAY_COUNT],
 ]);
-/** "The 10th" is in the month of a date just before it, unless that puts it this long before the date. */
-const MAX_LEAD_DAYS = 14;
+/** "The 10th" is in the month of a date just before it, unless that puts it further than this from the date. */
+const MAX_ANCHOR_DISTANCE_DAYS = 15;
 
 function findAnchoredDay(token: Token, earlierTokens: Token[], anchorDay: Day | undefined): Day | undefined {
   const { day, daySource, weekday, lastDay } = token.date?.when ?? {};
@@ -33,7 +34,8 @@ function findAnchoredDay(token: Token, earlierTokens: Token[], anchorDay: Day | 
   // "Tuition for April is due on the 25th" may be due in March, so only a month that stands apart counts.
   if (month?.endsPhrase) return findNextDate(day, getDayOfMonth(day), parseMonth(month.word));
   const dayInAnchorMonth = anchorDay && findNextDate(getMonthStart(anchorDay, 0), getDayOfMonth(day));
-  const isNearAnchor = dayInAnchorMonth && countDaysBetween(dayInAnchorMonth, anchorDay) <= MAX_LEAD_DAYS;
+  const isNearAnchor =
+    dayInAnchorMonth && Math.abs(countDaysBetween(dayInAnchorMonth, anchorDay)) <= MAX_ANCHOR_DISTANCE_DAYS;
   return isNearAnchor && dayInAnchorMonth > day ? dayInAnchorMonth : undefined;
 }
 
@@ -68,7 +70,7 @@ export function anchorPartialDays(statements: Statement[]): Statement[] {
       if (dayOffset && anchorDay) return toDayToken(token, addDays(anchorDay, dayOffset));
       if (!date) return token;
       const day = findAnchoredDay(token, statement.tokens.slice(0, index), anchorDay);
-      if (date.when.daySource === "date") anchor = { day: date.when.day, paragraphIndex };
+      if (isCalendarDay(date.when)) anchor = { day: day ?? date.when.day, paragraphIndex };
       return day ? toDayToken(token, day) : token;
     });
     return { ...statement, tokens };

@@ -3,7 +3,7 @@ import { cleanTitle, createWordSet, foldText, hasWord, pattern, removeSpans, spl
 import { GENERIC_EVENT_NOUNS, hasPlaceHead, MESSAGE_WORDS, namesEvent } from "../vocabulary";
 import { OPPONENT } from "./eventTitles";
 import { isPlaceLine, hasEventNoun } from "./nounPhrases";
-import type { Passage, ProseDocument } from "./passage";
+import { isAboutTopic, type Passage, type ProseDocument } from "./passage";
 import { readSentenceTitle, sumEvidence } from "./sentenceTitles";
 import { isFragment, type Statement } from "./statements";
 import { measureTitleOverlap } from "./titleOverlap";
@@ -35,6 +35,7 @@ function isGenericTitle(title: string, document: ProseDocument): boolean {
 function readNeighborTitle(statement: Statement, document: ProseDocument): string {
   const { tokens, text, rawText, fields } = statement;
   if (fields.title) return fields.title;
+  if (!isFragment(statement) && document.isPersonal && /^thank/i.test(text)) return "";
   if (!isFragment(statement)) return readSentenceTitle(tokens, document);
   const isOtherKindOfLine =
     GREETING.test(rawText) || (!hasEventNoun(tokens) && (COURTESY.test(rawText) || /: ./.test(rawText)));
@@ -44,7 +45,7 @@ function readNeighborTitle(statement: Statement, document: ProseDocument): strin
 }
 
 /** Lists what the text around a statement is about, likeliest first. */
-export function listContextTitles({ statement, before, document }: Passage): string[] {
+export function listContextTitles({ statement, before, after, document }: Passage): string[] {
   const candidates = before.map((neighbor, index) => {
     const title = readNeighborTitle(neighbor, document);
     const paragraphDistance = statement.paragraphIndex - neighbor.paragraphIndex;
@@ -63,7 +64,12 @@ export function listContextTitles({ statement, before, document }: Passage): str
     ]);
     return { title, score };
   });
-  return [...candidates, { title: document.topic, score: TOPIC_SCORE }]
+  const laterCandidates = after
+    .filter(
+      ({ paragraphIndex, tokens }) => paragraphIndex === statement.paragraphIndex && hasEventNoun(tokens),
+    )
+    .map(({ tokens }) => ({ title: readSentenceTitle(tokens, document), score: 0 }));
+  return [...candidates, { title: document.topic, score: TOPIC_SCORE }, ...laterCandidates]
     .sort((left, right) => right.score - left.score)
     .flatMap(({ title }) => title || []);
 }
@@ -92,7 +98,9 @@ function addTopic(title: string, topic: string, document: ProseDocument): string
   if (!isInformative || splitWords(topic).length > MAX_TOPIC_WORDS) return title;
   // The title is only the end of a name: the "House" of "Graduation open house".
   if (foldText(topic).endsWith(` ${foldText(title)}`)) return topic;
-  const isMoreSpecific = namesEvent(topic) || !namesEvent(title) || isGenericTitle(title, document);
+  if (isAboutTopic(document) && namesEvent(topic) && !namesEvent(title)) return topic;
+  const isMoreSpecific =
+    isAboutTopic(document) || namesEvent(topic) || !namesEvent(title) || isGenericTitle(title, document);
   return isMoreSpecific && measureTitleOverlap(title, topic) === 0 ? cleanTitle(`${topic}: ${title}`) : title;
 }
 
@@ -108,9 +116,9 @@ export function addSourceToTitle(title: string, document: ProseDocument): string
   const { topic, senderName } = document;
   const fullTitle = addTopic(title, topic, document);
   const isOnlyTopic =
-    fullTitle === topic &&
+    foldText(fullTitle) === foldText(topic) &&
     !namesEvent(topic) &&
-    !/'s /.test(topic) &&
+    !/'s /i.test(topic) &&
     splitWords(topic).length <= MAX_VAGUE_TOPIC_WORDS;
   return isOnlyTopic && senderName ? cleanTitle(`${senderName}: ${topic}`) : fullTitle;
 }

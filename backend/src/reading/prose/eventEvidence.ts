@@ -1,28 +1,41 @@
-import type { When } from "../dates";
+import { isCalendarDay, type When } from "../dates";
 import { findChildIds } from "../names";
 import { containsWord, getReferenceDay, pattern, toAlternation } from "../text";
 import { BILL_NOUN, isSpecificEventNoun, namesEvent, PAYMENT_NOUNS } from "../vocabulary";
 import { hasEventNoun } from "./nounPhrases";
 import type { Passage } from "./passage";
-import { isFragment, type Statement } from "./statements";
+import { findDayClause, isFragment, type Statement } from "./statements";
+import { isRequest } from "./tasks";
 import { measureTitleOverlap } from "./titleOverlap";
-import { getPrecedingWords } from "./tokens";
+import { getPrecedingWords, joinTokens } from "./tokens";
+import { isPersonalPronoun } from "./wordRoles";
 
 /** "If your child is going, come on May 3" limits who attends, and not whether the event happens. */
 const LEADING_CONDITION = String.raw`^(?:if(?! you[^,\d]*,)|unless|in case)\b`;
 /** A fixture list's row for a week without a game: "Bye", "Off", or "No game" as the opponent. */
 const BYE_WEEK = String.raw`\bbye\b|, off$|^vs\. no `;
-const REFUSAL = toAlternation("can't, cannot, doesn't work, won't work, unavailable");
-const NOT_AN_EVENT = pattern`${LEADING_CONDITION}|${BYE_WEEK}|\b${REFUSAL}\b(?! wait)`;
+const REFUSAL = toAlternation(`
+  can't(?! wait| believe), cannot, (?:doesn't|won't) work, won't (?:be (?:there|able)|make), unavailable, no good,
+  is (?:out(?! of| at)|bad), skip`);
+const REFUSAL_CUE = pattern`\b${REFUSAL}\b`;
+const NOT_AN_EVENT = pattern`${LEADING_CONDITION}|${BYE_WEEK}`;
 const INVITATION_PHRASE = toAlternation(`
-  join us, let's meet, save the date, mark your calendars?, see you, (?:it|this) (?:is|will), it's, date is`);
+  join us, let's meet, save the date, mark your calendars?, see you, (?:it|this) (?:is|will), it's, it'll, date is`);
 const INVITATION_CUE = pattern`\b${INVITATION_PHRASE}\b`;
 const LIMIT_PREPOSITION = pattern`^(?:until|through|thru|after|since)$`;
 const PROPER_NAME = /^\p{Lu}\S* \p{Lu}/u;
 
-function describesPayment({ text, tokens }: Statement, { time, endTime }: When): boolean {
+/** A refusal in an earlier clause is about another day: "I can't come then, but Friday works". */
+function isDeclined(statement: Statement): boolean {
+  const clause = findDayClause(statement);
+  const startIndex = statement.tokens.findIndex((token) => token === clause[0]);
+  return REFUSAL_CUE.test(joinTokens(statement.tokens.slice(startIndex)));
+}
+
+function describesPayment({ text, tokens, isTableRow }: Statement, { time, endTime }: When): boolean {
   const hasAmount = tokens.some(({ tags }) => tags.has("Money"));
-  return containsWord(text, PAYMENT_NOUNS) && (!time || (hasAmount && !endTime));
+  const isAboutMoney = containsWord(text, PAYMENT_NOUNS) || (isTableRow && hasAmount && !time);
+  return isAboutMoney && (!time || (hasAmount && !endTime));
 }
 
 /** The untimed dates of a bill are those of its charges. */
@@ -58,13 +71,22 @@ export function describesEvent(passage: Passage, when: When, ownTitle: string): 
   const { statement, document } = passage;
   const isToday = when.day === getReferenceDay(document.context);
   const isNamedEvent = ownTitle !== "" && (hasEventNoun(statement.tokens) || /school|closed/i.test(ownTitle));
-  if (NOT_AN_EVENT.test(statement.text) || NOT_AN_EVENT.test(ownTitle)) return false;
+  if (isDeclined(statement) || NOT_AN_EVENT.test(statement.text) || NOT_AN_EVENT.test(ownTitle)) return false;
   if (!isNamedEvent && describesPayment(statement, when)) return false;
   if (!when.day || when.daySource === "period") return when.repeat !== undefined && when.time !== undefined;
   if (isToday) return when.time !== undefined && (isNamedEvent || when.daySource === "relative");
   if (when.time) return true;
   if (isBillEntry(passage) || statesLimit(statement, when)) return false;
   if (isNamedEvent || PROPER_NAME.test(ownTitle) || restatesTopic(passage)) return true;
-  const isCalendarDay = when.daySource === "date" || when.daySource === "dayOfMonth";
-  return isCalendarDay && (ownTitle !== "" || suppliesDate(passage, when));
+  return isCalendarDay(when) && (ownTitle !== "" || document.isPersonal || suppliesDate(passage, when));
+}
+
+/** A parent forwards a personal message for its date, so any clause that looks ahead to a day may be the plan. */
+export function impliesEvent({ statement, after, document }: Passage, when: When, ownTitle: string): boolean {
+  if ((ownTitle || document.topic) === "" || NOT_AN_EVENT.test(statement.text)) return false;
+  // "I can't drive on Friday. Could you take them?" hands the day to the reader.
+  if (isDeclined(statement) && !after.some(isRequest)) return false;
+  const isAhead = when.day !== undefined && when.day > getReferenceDay(document.context);
+  const hasVerb = findDayClause(statement).some((token) => token.role === "verb" || isPersonalPronoun(token));
+  return isAhead && hasVerb && !statesLimit(statement, when);
 }

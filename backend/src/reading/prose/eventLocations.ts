@@ -1,18 +1,26 @@
 import { MAX_TITLE_LENGTH } from "@wrenhouse/domain";
-import { capitalize } from "../text";
+import { capitalize, foldText, pattern } from "../text";
 import { namesEvent, STARTS_WITH_TASK_VERB } from "../vocabulary";
-import { isPlaceLine, listNounPhrases, listPlaces } from "./nounPhrases";
-import { listDetailStatements, type Passage } from "./passage";
-import { hasDay, isFragment, type Statement } from "./statements";
+import { hasEventNoun, isPlaceLine, listNounPhrases, listPlaces } from "./nounPhrases";
+import { listDetailStatements, type Passage, type ProseDocument } from "./passage";
+import { findDayClause, hasDay, isFragment, type Statement } from "./statements";
 import { joinTokens } from "./tokens";
 import { isCapitalized } from "./wordRoles";
 
-/** What is left of "at our place". */
-const SENDERS_HOME = /^(?:house|place)\b/;
+const BARE_HOME = /^(?:house|place)\b/i;
+const OTHER_HOME_OWNER = /\b(?:your|his|her|their)(?= house| place)/i;
+const VENUE_CUE = pattern`\b(?:it|we|address|come|meet)\b`;
 
 function readOwnLocation({ tokens, fields }: Statement): string {
   const places = listPlaces(listNounPhrases(tokens));
   return fields.location ?? places.map(({ text }) => text).join(", ");
+}
+
+function describesArrangement(statement: Statement): boolean {
+  const { text, tokens } = statement;
+  return (
+    isFragment(statement) || hasEventNoun(tokens) || tokens.some(({ date }) => date) || VENUE_CUE.test(text)
+  );
 }
 
 /** On a card, a name on a line of its own under the date is the venue, unless it is the signature. */
@@ -21,7 +29,7 @@ function isVenueName({ tokens, text, rawText }: Statement, { document }: Passage
     (token) => token.role === "content" && isCapitalized(token) && !token.endsPhrase,
   );
   const isSignature =
-    document.senderName.includes(text) ||
+    foldText(document.senderName).includes(foldText(text)) ||
     tokens.some(({ tags }) => tags.has("LastName") || tags.has("Honorific"));
   return (
     isName &&
@@ -33,25 +41,35 @@ function isVenueName({ tokens, text, rawText }: Statement, { document }: Passage
   );
 }
 
-export function findLocation(passage: Passage): string | null {
+/** A noun phrase leaves out the "our" of "at our place". */
+function restoreHomeOwner(location: string, { text, senderName }: ProseDocument): string {
+  const owner = OTHER_HOME_OWNER.exec(text)?.[0] ?? (senderName && `${senderName}'s`);
+  return owner && BARE_HOME.test(location) ? `${owner} ${location}` : location;
+}
+
+export function findLocation(passage: Passage, title: string): string | null {
   const { statement, before, document } = passage;
   const details = listDetailStatements(passage);
   const isAboutOtherDay = ({ paragraphIndex }: Statement) =>
     paragraphIndex !== statement.paragraphIndex &&
     document.statements.some((other) => other.paragraphIndex === paragraphIndex && other.tokens.some(hasDay));
   const introduction = before.slice(0, 2).filter((each) => !isFragment(each) && !isAboutOtherDay(each));
+  // A personal message digresses, and names places that are not the event's.
+  const isOnTopic = (each: Statement) => !document.isPersonal || describesArrangement(each);
   const undatedTokens = statement.tokens.filter(({ date }) => !date);
   const candidates = [
+    readOwnLocation({ ...statement, tokens: findDayClause(statement) }),
     readOwnLocation(statement),
     ...[...details, ...before.slice(0, 1)].map(({ fields }) => fields.location),
-    ...details.map((each) => (isPlaceLine(each.tokens) ? each.text : readOwnLocation(each))),
-    ...introduction.map(readOwnLocation),
+    ...details
+      .filter(isOnTopic)
+      .map((each) => (isPlaceLine(each.tokens) ? each.text : readOwnLocation(each))),
+    ...introduction.filter(isOnTopic).map(readOwnLocation),
     ...(isFragment(statement) ? details.filter((each) => isVenueName(each, passage)) : []).map(
       ({ text }) => text,
     ),
     isPlaceLine(undatedTokens) ? joinTokens(undatedTokens) : "",
   ];
-  const location = candidates.find(Boolean);
-  const owner = document.senderName && SENDERS_HOME.test(location ?? "") ? `${document.senderName}'s ` : "";
-  return location ? capitalize(`${owner}${location}`.slice(0, MAX_TITLE_LENGTH)) : null;
+  const location = candidates.find((candidate) => candidate && foldText(candidate) !== foldText(title));
+  return location ? capitalize(restoreHomeOwner(location, document).slice(0, MAX_TITLE_LENGTH)) : null;
 }

@@ -2,7 +2,7 @@ import { applyImpliedPeriod, mergeWhens, type When } from "../dates";
 import { pattern, toAlternation } from "../text";
 import { PRELIMINARY_TIME_CUE } from "../vocabulary";
 import { listDetailStatements, type Passage } from "./passage";
-import { hasDay, isRangeEnd, type Statement } from "./statements";
+import { hasDay, isDated, isRangeEnd, type Statement } from "./statements";
 import { getPrecedingWords, type Token } from "./tokens";
 
 const CUE_WORD_COUNT = 6;
@@ -15,6 +15,15 @@ function getWhen(tokens: Token[], token: Token): When {
   const when = token.date?.when ?? {};
   const isLastDay = hasDay(token) && isRangeEnd(tokens, token) && token !== tokens.find(({ date }) => date);
   return isLastDay ? { lastDay: when.day, endTime: when.time } : when;
+}
+
+/** "Doors open at 6", "be there by 6" and "it closes at 6, so come at 5" state a 6 that is not the start. */
+function isPreliminaryTime(tokens: Token[], token: Token): boolean {
+  const cue = getPrecedingWords(tokens, token, CUE_WORD_COUNT);
+  const resultIndex = tokens.findLastIndex(({ word }) => word === "so");
+  const isReason =
+    resultIndex > tokens.indexOf(token) && tokens.slice(resultIndex).some(({ date }) => date?.when.time);
+  return isReason || PRELIMINARY_TIME_CUE.test(cue) || (!hasDay(token) && /\b(?:by|until|till)$/.test(cue));
 }
 
 /** Combines the date tokens of `statements`. An arrival time counts only if no start time is given. */
@@ -33,7 +42,7 @@ export function combineDates(
       if (!time || START_TIME_CUE.test(cue)) main.push(when);
       else if (when.endTime) main.push(main.some((earlier) => earlier.time) ? {} : when);
       else if (hasStartTime && END_TIME_CUE.test(cue)) main.push({ ...untimed, endTime: time });
-      else (PRELIMINARY_TIME_CUE.test(cue) ? preliminary : main).push(when);
+      else (isPreliminaryTime(tokens, token) ? preliminary : main).push(when);
     }
   }
   return mergeWhens([...main, ...preliminary]);
@@ -49,6 +58,6 @@ export function completeWhen(ownWhen: When, title: string, passage: Passage): Wh
   const details =
     time && !ownWhen.time && !isDayRange ? { time, endTime, durationMinutes, timeZone, repeat } : {};
   const { statement, document } = passage;
-  const isOnlyDay = !document.statements.some((other) => other !== statement && other.tokens.some(hasDay));
+  const isOnlyDay = !document.statements.some((other) => other !== statement && isDated(other));
   return applyImpliedPeriod({ ...details, ...ownWhen }, isOnlyDay ? `${document.topic} ${title}` : title);
 }

@@ -1,5 +1,5 @@
 import { findMemberMentions } from "../names";
-import { hasWord, pattern, toAlternation } from "../text";
+import { foldText, hasWord, pattern, toAlternation } from "../text";
 import { MESSAGE_WORDS, PLACE_NOUNS } from "../vocabulary";
 import { isChange } from "./changes";
 import { findDestination, listNounPhrases, listPlaces, hasEventNoun } from "./nounPhrases";
@@ -57,8 +57,10 @@ function readProseTitle({ text, tokens }: Statement, document: ProseDocument): s
   const title = readSentenceTitle(removeReasonClause(tokens), document);
   const signUpNoun = SIGN_UP_OPENING.exec(text)?.[1];
   if (signUpNoun) {
-    const subject = title.replace(/ opens$/, "") || document.topic;
-    return subject.includes(signUpNoun) ? `${subject} opens` : `${signUpNoun} opens for ${subject}`;
+    const subject = title.replace(/ opens$/i, "") || document.topic;
+    return foldText(subject).includes(foldText(signUpNoun))
+      ? `${subject} opens`
+      : `${signUpNoun} opens for ${subject}`;
   }
   if (title !== "") return title;
   const destination = findDestination(tokens);

@@ -16,6 +16,8 @@ const UPDATE_WORDS = joinAlternatives(
   pattern` back$`, // "[Pushing practice] back"
 );
 
+const SUBSTITUTION_CUE = pattern`\b(?:instead of|rather than)\b`;
+
 /** Separates what a statement says about an event's new date from what it says about the old one. */
 function readSchedule({ statement, document }: Passage): {
   when: When;
@@ -27,7 +29,10 @@ function readSchedule({ statement, document }: Passage): {
   const oldDates = isChange(text) ? listOldDates(tokens) : [];
   const when = combineDates([{ tokens }], (token) => !oldDates.includes(token));
   const previous = combineDates([{ tokens }], (token) => oldDates.includes(token));
-  if (oldDates.length > 0 && !when.day && !when.time) return { when: previous, action: "cancel", previous };
+  if (oldDates.length > 0 && !when.day && !when.time) {
+    // "At the park instead of school on Friday" changes only the place.
+    return { when: previous, action: SUBSTITUTION_CUE.test(text) ? "change" : "cancel", previous };
+  }
   if (oldDates.length > 0) {
     const unchanged = when.day
       ? previous.time && { time: previous.time }
@@ -42,7 +47,11 @@ function readSchedule({ statement, document }: Passage): {
  * `previousEvent` is the event read just before this one; "It will now be on Friday" takes its title from
  * there.
  */
-export function readEvent(passage: Passage, previousEvent: Finding | undefined): Finding | undefined {
+export function readEvent(
+  passage: Passage,
+  previousEvent: Finding | undefined,
+  isEvent = describesEvent,
+): Finding | undefined {
   const { statement, before, document } = passage;
   const { context } = document;
   const schedule = readSchedule(passage);
@@ -62,9 +71,14 @@ export function readEvent(passage: Passage, previousEvent: Finding | undefined):
   const isReplacementDate =
     schedule.action === "change" && previousEvent?.update?.action === "cancel" && when.daySource === "date";
   const isKnownEvent = schedule.action === "cancel" || isReplacementDate;
-  if (title === "" || (!isKnownEvent && !describesEvent(passage, when, ownTitle))) return undefined;
+  if (title === "" || (!isKnownEvent && !isEvent(passage, when, ownTitle))) return undefined;
 
-  const fields = { title, when, location: findLocation(passage), memberIds: findPassageMemberIds(passage) };
+  const fields = {
+    title,
+    when,
+    location: findLocation(passage, title),
+    memberIds: findPassageMemberIds(passage),
+  };
   return {
     kind: "event",
     payload: buildEventPayload(fields, context),

@@ -1,15 +1,16 @@
 import type { Proposal } from "@wrenhouse/domain";
 import { findChildIds } from "../names";
-import type { ReadingContext } from "../text";
+import { tagWords, type ReadingContext } from "../text";
 import { isAdvertisement } from "./advertisements";
 import { anchorPartialDays } from "./anchoredDates";
 import { mergeFindings } from "./duplicates";
+import { impliesEvent } from "./eventEvidence";
 import { readEvent } from "./events";
 import { addHeadingToTitle, addSourceToTitle } from "./contextTitles";
 import type { Finding, Passage, ProseDocument, ProseSource } from "./passage";
 import { isRelevant } from "./relevance";
 import { applySharedDates, isUndatedSeries } from "./sharedDates";
-import { hasDay, splitStatements, type Statement } from "./statements";
+import { isDated, splitStatements, type Statement } from "./statements";
 import { isRequest, isTask, readTask } from "./tasks";
 import type { TextBlock } from "./textBlock";
 import { extractTopic } from "./topics";
@@ -18,9 +19,10 @@ export type { Finding, TextBlock };
 
 /** How many statements on each side of a date can add to it. */
 const PASSAGE_RADIUS = 8;
+const FIRST_PERSON = /\b(?:i(?![-.]\w)|me)\b/i;
 
-function isDated({ tokens }: Statement): boolean {
-  return tokens.some(hasDay);
+function isPersonName(name: string): boolean {
+  return name !== "" && tagWords(name).every(({ tags }) => tags.has("Person"));
 }
 
 /** "We meet on Mondays at 4" is a schedule of its own, unless it follows the date that the series starts on. */
@@ -85,14 +87,28 @@ function readPassages(passages: Passage[]): Finding[] {
   });
 }
 
+/** For a personal message in which no statement announces an event outright. */
+function readImpliedEvent(passages: Passage[]): Finding | undefined {
+  for (const passage of passages) {
+    const { statement, document } = passage;
+    const isCandidate = document.isPersonal && isDated(statement) && !isTask(statement);
+    const event = isCandidate && readEvent(passage, undefined, impliesEvent);
+    if (!event) continue;
+    return {
+      ...event,
+      payload: { ...event.payload, title: addSourceToTitle(String(event.payload.title), document) },
+    };
+  }
+  return undefined;
+}
+
 /**
  * A request with no date counts only in a text that has nothing else, since most letters have incidental
  * ones.
  */
-function readUndatedRequest(passages: Passage[]): Finding[] {
+function readUndatedRequest(passages: Passage[]): Finding | undefined {
   const passage = passages.find(({ statement }) => isRequest(statement));
-  const task = passage && readTask(passage, undefined);
-  return task ? [task] : [];
+  return passage && readTask(passage, undefined);
 }
 
 /** Finds the events, deadlines, changes and cancellations in a letter, each with its source sentence. */
@@ -114,11 +130,14 @@ export function listProseFindings(
     context,
     senderName,
     memberIds,
-    childIds: findChildIds(text, context),
+    isPersonal: FIRST_PERSON.test(text) || isPersonName(senderName),
+    childIds: findChildIds([text, ...statements.map((statement) => statement.text)].join("\n"), context),
     topic: extractTopic(topic, context),
   });
   const findings = mergeFindings(readPassages(passages), context.timeZone);
-  return findings.length > 0 ? findings : readUndatedRequest(passages);
+  if (findings.length > 0) return findings;
+  const finding = readImpliedEvent(passages) ?? readUndatedRequest(passages);
+  return finding ? [finding] : [];
 }
 
 /**

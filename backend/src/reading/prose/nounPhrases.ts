@@ -1,5 +1,5 @@
 import { createWordSet, pattern, toAlternation } from "../text";
-import { hasPlaceHead, isEventNoun } from "../vocabulary";
+import { COUNTED_NOUN, hasPlaceHead, isEventNoun, STREET_TYPES } from "../vocabulary";
 import { getPrecedingWords, joinTokens, splitRuns, type Token } from "./tokens";
 import { isCapitalized, isPersonalPronoun } from "./wordRoles";
 
@@ -24,7 +24,10 @@ export const INVITATION_GOVERNOR = "invited to";
 /** "Dr. Lee", "no school" and "same field" contain a place noun without naming a place. */
 const NOT_A_PLACE = pattern`^(?:dr|no|same|usual)\b`;
 const OUTING_CUE = pattern`\b(?:(?:go|going|heading|headed|off) to|visit|visiting|do|doing)(?: the)?$`;
-const STREET_ADDRESS = /^\d+\w? \p{Lu}/u;
+/** "8 Elm Drive", but not "20 minute drive". */
+const FULL_STREET_ADDRESS = pattern`^\d+\w? (?!${COUNTED_NOUN}\b).+ ${toAlternation(STREET_TYPES)}$`;
+/** With no word for a street, a single digit is more often a count: "2 Adults". */
+const STREET_ADDRESS = /^\d{2,}\w? \p{Lu}/u;
 
 function findGovernor(tokens: Token[], phraseIndex: number): string {
   const token = tokens.slice(0, phraseIndex).findLast((each) => each.endsPhrase || !ARTICLES.has(each.word));
@@ -60,13 +63,15 @@ function namesPlace({ text, tokens }: NounPhrase): boolean {
 }
 
 function isProperName({ tokens }: NounPhrase): boolean {
+  const words = tokens.filter(({ word }) => !/^\d+$/.test(word));
   return (
-    tokens.some((token) => isCapitalized(token) && !token.tags.has("Date")) && !hasEventNoun(tokens.slice(-1))
+    words.some((token) => isCapitalized(token) && !token.tags.has("Date")) && !hasEventNoun(words.slice(-1))
   );
 }
 
 function isPlace(phrase: NounPhrase, isFirstPhrase: boolean): boolean {
-  const { tokens, governor } = phrase;
+  const { text, tokens, governor } = phrase;
+  if (FULL_STREET_ADDRESS.test(text)) return true;
   if (PLACE_PREPOSITIONS.has(governor))
     return namesPlace(phrase) || isProperName(phrase) || (phrase.followsDate && !hasEventNoun(tokens));
   if (governor === "to")

@@ -1,7 +1,7 @@
 import type { Proposal } from "@wrenhouse/domain";
 import { findChildIds, findPossibleMemberIds } from "../names";
 import type { ReadingContext } from "../text";
-import { isFragment, type Statement } from "./statements";
+import { isDated, isFragment, type Statement } from "./statements";
 
 /** What is known about a text from outside it. */
 export interface ProseSource {
@@ -24,6 +24,8 @@ export interface Passage {
 
 export interface ProseDocument extends Required<ProseSource> {
   text: string;
+  /** Whether one person writes to the family, as opposed to an organization. */
+  isPersonal: boolean;
   /** The children that `text` names anywhere. */
   childIds: string[];
   statements: Statement[];
@@ -38,6 +40,11 @@ export interface Finding extends Proposal {
     previousStart: string | undefined;
     hasStatedEnd: boolean;
   };
+}
+
+/** The subject of a personal message with a single date names what that date is for. */
+export function isAboutTopic({ isPersonal, statements }: ProseDocument): boolean {
+  return isPersonal && statements.filter(isDated).length <= 1;
 }
 
 export function findPassageMemberIds({ statement, before, document }: Passage): string[] {

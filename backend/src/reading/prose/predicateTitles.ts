@@ -1,6 +1,7 @@
 import { stemmer } from "stemmer";
 import { parseWordList, pattern } from "../text";
 import { SCHEDULING_VERBS } from "../vocabulary";
+import { hasEventNoun } from "./nounPhrases";
 import { joinTokens, splitRuns, type Token } from "./tokens";
 import { isPersonalPronoun } from "./wordRoles";
 
@@ -20,8 +21,8 @@ function isPlannedVerb({ role, word, tags }: Token, previous: Token | undefined)
   return role === "verb" && isInformative && isPlanned;
 }
 
-function hasContentWord(tokens: Token[]): boolean {
-  return tokens.some(({ role }) => role === "content");
+function hasNoun(tokens: Token[]): boolean {
+  return tokens.some(({ role, tags }) => role === "content" && tags.has("Noun"));
 }
 
 /** The "fit the retainer" of "Come back on Friday to fit the retainer". */
@@ -30,7 +31,7 @@ function readPurpose(tokens: Token[]): string {
     ({ role }, index) => role === "verb" && tokens[index - 1]?.word === "to" && tokens[index - 2]?.date,
   );
   const [purpose = []] = verbIndex < 0 ? [] : splitRuns(tokens.slice(verbIndex), ({ date }) => !date);
-  return hasContentWord(purpose) ? joinTokens(purpose) : "";
+  return hasNoun(purpose) ? joinTokens(purpose) : "";
 }
 
 /**
@@ -38,7 +39,10 @@ function readPurpose(tokens: Token[]): string {
  * early", or the "serve at the food pantry" of "We'll serve at the food pantry". Returns "" if there are none.
  */
 export function readPredicateTitle(tokens: Token[]): string {
-  for (const clause of splitRuns(tokens, ({ date }) => !date)) {
+  // Unless the date opens the sentence, what follows it is advice: "come at 10, wear boots".
+  const dateIndex = tokens.findLastIndex(({ date }) => date);
+  const hasEarlierVerb = tokens.slice(0, dateIndex + 1).some(({ role }) => role === "verb");
+  for (const clause of splitRuns(hasEarlierVerb ? tokens.slice(0, dateIndex) : tokens, ({ date }) => !date)) {
     const verbIndex = clause.findIndex((token, index) => isPlannedVerb(token, clause[index - 1]));
     if (verbIndex < 0) continue;
     const subject = clause.slice(0, verbIndex);
@@ -46,7 +50,7 @@ export function readPredicateTitle(tokens: Token[]): string {
       ? -1
       : subject.findIndex(({ role }) => role === "content");
     const words = clause.slice(subjectIndex < 0 ? verbIndex : subjectIndex);
-    if (hasContentWord(words)) return joinTokens(words);
+    if (hasNoun(words) || hasEventNoun(words)) return joinTokens(words);
   }
   return readPurpose(tokens);
 }

@@ -1,12 +1,13 @@
 import { countDaysBetween } from "@wrenhouse/domain";
 import { MAX_DAYS_AHEAD } from "../dates";
 import { WEEKDAY } from "../dates/calendarDays";
-import { getReferenceDay, pattern, toAlternation, type ReadingContext } from "../text";
+import { getReferenceDay, joinAlternatives, pattern, toAlternation, type ReadingContext } from "../text";
 import { RECORD_DATE_CUE, SCHEDULING_VERBS } from "../vocabulary";
 import { SALES_PHRASE } from "./advertisements";
 import { isCancellation, isChange } from "./changes";
+import { findClause } from "./clauses";
 import { hasDay, type Statement } from "./statements";
-import { joinTokens, type Token } from "./tokens";
+import { getPrecedingWords, joinTokens, type Token } from "./tokens";
 
 /** Replaces MAX_DAYS_AHEAD for a date in a past-tense sentence, and for one that may be a fraction. */
 const MAX_DOUBTFUL_DAYS_AHEAD = 150;
@@ -26,8 +27,19 @@ const BOILERPLATE = pattern`©|\b${FOOTER}(?!\w)|${RECORD_DATE_CUE}|${SALES_PHRA
 const POLICY_TOPIC = toAlternation("late fees?, late charges?, cancellations, refunds?, returns");
 const TERMS_AND_CONDITIONS = pattern`^(?:\w+ )?${POLICY_TOPIC}\b|free cancellation`;
 /** "Thanks for coming on Saturday" and "Great game on Saturday" look back, although they have no tense. */
-const PRAISE = pattern`^(?:thanks?\b.* for \w+ing|great|good job|well done|congratulations|what an?)\b[^,;]*$`;
+const PRAISE = pattern`(?:^|, )(?:thanks?\b.* for \w+ing|loved|enjoyed|great|good job|well done|congratulations|what an?)\b[^,;]*$`;
 const BARE_WEEKDAY = pattern`^${WEEKDAY}(?:'s| \w+ing| night)?$`;
+const FUTURE_DAY = pattern`\b(?:next|coming|tomorrow)\b`;
+const ARRANGEMENT_VERB = toAlternation(
+  "added, arranged, got us, lined up, organi[sz]ed, picked up, reserved",
+);
+const ARRANGEMENT_CUE = joinAlternatives(
+  pattern`(?<!\b(?:thanks|thank you|much|sorry) )\bfor$`, // "I got a table for"
+  pattern`\b(?:you|us) (?:up|down) for\b`, // "I signed you up for snacks on"
+  pattern`\b${ARRANGEMENT_VERB} (?:an?|another|some)\b`, // "We added a game on"
+);
+/** The tagger gives an auxiliary no tense. */
+const PAST_AUXILIARY = pattern`^(?:had|did)$`;
 const PRESENT_CONTRACTION = toAlternation("it's, that's, s?he's, \\w+'(?:re|ve|ll)");
 const PRESENT_AUXILIARY = pattern`^(?:is|are|am|be|been|being|has|have|will|${PRESENT_CONTRACTION})$`;
 
@@ -46,12 +58,17 @@ function statesOpeningHours(sentence: Token[]): boolean {
   return isHoursList || sentence.some(isWeekdayRange) || OPENING_HOURS_CUE.test(joinTokens(sentence));
 }
 
-/** Judges by the verb nearest before `dayToken`, or else the first one after it. */
+/** Finds the verb nearest before `dayToken`, or else the first one after it. */
+function findNearestVerb(tokens: Token[], dayToken: Token): Token | undefined {
+  const isVerb = ({ role, tags }: Token) => role === "verb" && !tags.has("Particle");
+  return tokens.slice(0, tokens.indexOf(dayToken)).findLast(isVerb) ?? tokens.find(isVerb);
+}
+
 function isPastTense(tokens: Token[], dayToken: Token): boolean {
-  const isVerb = ({ role }: Token) => role === "verb";
-  const verb = tokens.slice(0, tokens.indexOf(dayToken)).findLast(isVerb) ?? tokens.find(isVerb);
+  const verb = findNearestVerb(findClause(tokens, dayToken), dayToken) ?? findNearestVerb(tokens, dayToken);
   if (
-    !verb?.tags.has("PastTense") ||
+    !verb ||
+    !(verb.tags.has("PastTense") || PAST_AUXILIARY.test(verb.word)) ||
     SCHEDULING_VERBS.has(verb.word) ||
     isChange(verb.word) ||
     isCancellation(verb.word)
@@ -71,13 +88,18 @@ function isPraise(tokens: Token[], dayToken: Token): boolean {
   return PRAISE.test(joinTokens(nextVerb?.tags.has("PastTense") ? tokens.slice(0, endIndex) : tokens));
 }
 
+/** Whatever the tense, "next Friday" is ahead, and so is the day that something was arranged for. */
+function isUpcoming(tokens: Token[], dayToken: Token): boolean {
+  return FUTURE_DAY.test(dayToken.text) || ARRANGEMENT_CUE.test(getPrecedingWords(tokens, dayToken, 10));
+}
+
 function isPastDay(tokens: Token[], dayToken: Token, context: ReadingContext): boolean {
   const { day = "", lastDay = day, daySource, hasYear } = dayToken.date?.when ?? {};
   const daysAhead = countDaysBetween(getReferenceDay(context), lastDay);
   if (daysAhead < 0 || hasYear) return daysAhead < 0;
   if (COMMON_FRACTION.test(dayToken.text)) return daysAhead > MAX_DOUBTFUL_DAYS_AHEAD;
   if (BARE_WEEKDAY.test(dayToken.text) && isPraise(tokens, dayToken)) return true;
-  if (!isPastTense(tokens, dayToken)) return daysAhead > MAX_DAYS_AHEAD;
+  if (isUpcoming(tokens, dayToken) || !isPastTense(tokens, dayToken)) return daysAhead > MAX_DAYS_AHEAD;
   return daySource !== "date" || daysAhead === 0 || daysAhead > MAX_DOUBTFUL_DAYS_AHEAD;
 }
 

@@ -1,5 +1,6 @@
 import { createWordSet, hasWord } from "../text";
 import { GENERIC_EVENT_NOUNS, isSpecificEventNoun, MESSAGE_WORDS, SCHEDULING_VERBS } from "../vocabulary";
+import { findClause } from "./clauses";
 import {
   INVITATION_GOVERNOR,
   listNounPhrases,
@@ -17,15 +18,17 @@ const COMPLEMENT_PREPOSITIONS = createWordSet("to, with, vs, versus, against, of
 const ADVERBIAL_PREPOSITIONS = createWordSet("after, before, during, since, until, from");
 /** Words whose object tends to be the event, as in "has a hearing check" and "for your boiler repair". */
 const OBJECT_GOVERNORS = createWordSet(
-  "has, have, for, about, take, welcome, celebrate, booked, scheduled, confirm, present, perform",
+  `has, have, for, about, take, welcome, celebrate, booked, scheduled, confirm, present, perform, got, play, playing,
+  making, move, push, reschedule`,
 );
 const PEOPLE_NOUNS = createWordSet(`
   student, parent, family, families, kid, child, children, everyone, team, crew, technician, teacher, volunteer,
-  friend, grader, staff, bus, door`);
+  friend, grader, boy, girl, staff, bus, door`);
 /** Event nouns that stand for their members when they act, as in "the choir will perform". */
 const GROUP_NOUNS = createWordSet("choir, class, club");
 /** In "The pool opens on May 29", the event is the opening. */
-const TRANSITION_VERBS = createWordSet("opens, reopens, closes, resume, resumes, ends");
+const TRANSITION_VERBS = createWordSet("opens, reopens, closes, resume, resumes, ends, arrives");
+const MODIFIER_TAGS = ["Adjective", "Adverb", "Possessive", "Value"];
 const MIN_SCORE = 2.5;
 /** A stated time already shows that the sentence is about an event, so its name needs less evidence. */
 const MIN_SCORE_WITH_TIME = 1.5;
@@ -42,6 +45,11 @@ function isScheduledSubject({ tokens }: NounPhrase, sentence: Token[]): boolean 
   return isSubject && SCHEDULING_VERBS.has(verbs.at(-1)?.word ?? "") && !hasOtherPredicate;
 }
 
+function isInUndatedClause({ tokens: [firstToken] }: NounPhrase, sentence: Token[]): boolean {
+  const isDate = ({ date }: Token) => date !== undefined;
+  return firstToken !== undefined && sentence.some(isDate) && !findClause(sentence, firstToken).some(isDate);
+}
+
 export function sumEvidence(evidence: [isPresent: boolean, weight: number][]): number {
   return evidence.reduce((score, [isPresent, weight]) => score + (isPresent ? weight : 0), 0);
 }
@@ -52,10 +60,14 @@ function scorePhrase(phrase: NounPhrase, sentence: Token[], { topic }: ProseDocu
   const headWord = tokens.at(-1)?.word ?? "";
   const isPerson =
     governor === "with" || hasWord(PEOPLE_NOUNS, headWord) || tokens.every(({ tags }) => tags.has("Person"));
-  const isFiller = tokens.every(
-    ({ word, tags }) => tags.has("Value") || hasWord(MESSAGE_WORDS, word) || hasWord(TIME_NOUNS, word),
-  );
-  if (isFiller || ADVERBIAL_PREPOSITIONS.has(governor) || (isPerson && !hasEventNoun(tokens))) return 0;
+  const isFiller =
+    tokens[0]?.word === "same" ||
+    tokens.every(
+      ({ word, tags }) => tags.has("Value") || hasWord(MESSAGE_WORDS, word) || hasWord(TIME_NOUNS, word),
+    );
+  const lacksNoun = tokens.every(({ tags }) => MODIFIER_TAGS.some((tag) => tags.has(tag)));
+  if (isFiller || ADVERBIAL_PREPOSITIONS.has(governor) || ((isPerson || lacksNoun) && !hasEventNoun(tokens)))
+    return 0;
   const isCompound = tokens.length > 1;
   const isAgent = governor === "" && !isCompound && !isScheduledSubject(phrase, sentence);
   if (isAgent && GROUP_NOUNS.has(headWord)) return 0;
@@ -65,11 +77,12 @@ function scorePhrase(phrase: NounPhrase, sentence: Token[], { topic }: ProseDocu
     [isSpecificEventNoun(headWord), 1.5],
     [!isCompound && hasWord(GENERIC_EVENT_NOUNS, headWord), -1.5],
     [isCompound, 0.5],
-    [isCompound && OBJECT_GOVERNORS.has(governor), 1.5],
+    [(isCompound || topic === "") && OBJECT_GOVERNORS.has(governor), 1.5],
     [governor === INVITATION_GOVERNOR, 3],
     [tokens.filter(isCapitalized).length > 1, 2],
     [isScheduledSubject(phrase, sentence), 2.5],
     [measureTitleOverlap(text, topic) > 0.5, 1.5],
+    [isInUndatedClause(phrase, sentence), -1.5],
   ]);
 }
 

@@ -78,16 +78,16 @@ function applySeriesBounds(statements: Statement[]): Statement[] {
   return bounded.filter((statement) => !usedBounds.has(statement));
 }
 
-/** Gives "Please renew by then" the latest date of the statements just before it. */
+/** Gives "Please renew by then" the latest date of its own statement, or of those just before it. */
 function applyDateReference(statement: Statement, index: number, statements: Statement[]): Statement {
   if (!DATE_REFERENCE.test(statement.text)) return statement;
   const dayToken = statements
-    .slice(Math.max(0, index - REFERENCE_RADIUS), index)
+    .slice(Math.max(0, index - REFERENCE_RADIUS), index + 1)
     .flatMap(({ tokens }) => tokens)
     .findLast(hasDay);
   if (!dayToken) return statement;
   const prepositionIndex = statement.tokens.findLastIndex(({ word }) => word === "by" || word === "before");
-  return { ...statement, tokens: [...statement.tokens.slice(0, prepositionIndex + 1), dayToken] };
+  return { ...statement, tokens: [...statement.tokens.slice(0, prepositionIndex + 1), { ...dayToken }] };
 }
 
 /** Returns the first day of a range of at most one week, such as "next week" or "May 3-7". */

@@ -1,6 +1,7 @@
 import { getWeekday, type SourceBox } from "@wrenhouse/domain";
 import { pattern, type ReadingContext } from "../text";
 import { isChange } from "./changes";
+import { findClause } from "./clauses";
 import { groupFields, type FieldBlock, type Fields } from "./labelledFields";
 import type { TextBlock } from "./textBlock";
 import { tokenizeSentences } from "./tokenizer";
@@ -33,6 +34,15 @@ const RANGE_END_CUE = pattern`\b(?:until|till|through|thru|ends?|ending|returnin
 
 export function hasDay({ date }: Token): boolean {
   return date?.when.day !== undefined && date.when.daySource !== "period";
+}
+
+export function isDated({ tokens }: Statement): boolean {
+  return tokens.some(hasDay);
+}
+
+export function findDayClause({ tokens }: Statement): Token[] {
+  const dayToken = tokens.findLast(hasDay);
+  return dayToken ? findClause(tokens, dayToken) : tokens;
 }
 
 export function isRangeEnd(tokens: Token[], token: Token): boolean {

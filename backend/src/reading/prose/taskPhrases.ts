@@ -1,6 +1,7 @@
 // Finds the words of a sentence that say what is to be done.
 import { createWordSet, pattern, tagWords } from "../text";
-import { ACTION_VERBS, VERB_PARTICLES } from "../vocabulary";
+import { ACTION_VERBS, DEMAND_VERBS, VERB_PARTICLES } from "../vocabulary";
+import { findClause } from "./clauses";
 import { getPrecedingWords, joinTokens, splitRuns, type Token } from "./tokens";
 import { isPersonalPronoun } from "./wordRoles";
 
@@ -9,10 +10,11 @@ const WORDS_BEFORE_ACTION = createWordSet(
   "please, kindly, to, you, must, should, can, could, would, and, also, just, so, him, her, them, child",
 );
 /** After these words any verb is an order. So is one that starts its clause. */
-const ORDER_LEAD_IN = pattern`^(?:so)?$|\b(?:please|kindly|must|should|(?:needs?|has|have|sure|remember|forget) to)$`;
+const ORDER_LEAD_IN = pattern`^(?:so)?$|\b(?:please|kindly|must|should|(?:can|could|would) you|(?:needs?|has|have|sure|remember|forget|try|want) to)$`;
 /** These introduce an order, or have the thing that is due as their subject: "books must come back". */
 const NON_ACTION_VERBS = createWordSet(
-  "arrive, be, come, go, reach, do, don't, forget, hope, let, need, note, remember, see, thank",
+  `arrive, be, believe, come, go, reach, do, don't, forget, hope, imagine, join, let, like, need, note, remember, see,
+  thank, try, want`,
 );
 const ACTION_END_WORDS = createWordSet(`
   by, before, prior, no, so, if, when, because, as, is, are, will, using, via, through, within, until, earliest,
@@ -21,6 +23,7 @@ const SUBJECT_END_WORDS = createWordSet(
   "due, deadline, back, no, by, before, prior, that, who, closes, close, expires, expire, expiration, ends, valid",
 );
 const DEADLINE_WORDS = createWordSet("date, reminder, friendly, note, later");
+const OBJECT_PRONOUNS = createWordSet("it, that, them, these, those");
 const PARTICLE_WORDS = createWordSet(VERB_PARTICLES);
 
 /** Finds one of ACTION_VERBS that is addressed to the reader. */
@@ -53,7 +56,9 @@ export function findImperativeVerb(tokens: Token[]): Token | undefined {
       // In "Display boards are due", the tagger takes the first noun for a verb.
       !(
         index === 0 &&
-        tokens.some(({ word, tags }) => word === "due" || tags.has("Modal") || tags.has("Copula"))
+        findClause(tokens, token).some(
+          ({ word, tags }) => word === "due" || tags.has("Modal") || tags.has("Copula"),
+        )
       ),
   );
 }
@@ -69,18 +74,26 @@ export function readPassiveVerb(tokens: Token[]): string | undefined {
 
 /** The verb and its object: "return the signed slip". */
 export function readAction(tokens: Token[], verb: Token): string {
-  const rest = tokens.slice(tokens.indexOf(verb)).slice(0, MAX_ACTION_WORDS);
+  const clause = findClause(tokens, verb);
+  const rest = clause.slice(clause.indexOf(verb)).slice(0, MAX_ACTION_WORDS);
   const [action = []] = splitRuns(rest, ({ date, word }) => !date && !ACTION_END_WORDS.has(word));
   return joinTokens(action.slice(0, action.findLastIndex(({ word }) => word !== "your") + 1));
+}
+
+/** In "the office needs the form", the subject is who asks. What is due is the object, or comes before an "it". */
+function omitRequester(tokens: Token[]): Token[] {
+  const verbIndex = tokens.findIndex(({ word }) => DEMAND_VERBS.has(word));
+  const object = tokens.slice(verbIndex + 1);
+  return !object[0] || object[0].word === "to" || OBJECT_PRONOUNS.has(object[0].word) ? tokens : object;
 }
 
 /** What is due: the "Health forms" of "Health forms must be in by Friday" and of "The deadline for health forms". */
 export function readSubject(tokens: Token[]): string {
   const isSubjectWord = (token: Token) =>
     token.role !== "verb" && !token.date && !SUBJECT_END_WORDS.has(token.word) && !isPersonalPronoun(token);
-  const isInformative = ({ role, word }: Token) =>
-    role === "content" && /\p{L}/u.test(word) && !DEADLINE_WORDS.has(word);
-  const runs = splitRuns(tokens, isSubjectWord).filter((run) => run.some(isInformative));
+  const isInformative = ({ role, word, tags }: Token) =>
+    role === "content" && /\p{L}/u.test(word) && !DEADLINE_WORDS.has(word) && !tags.has("Adjective");
+  const runs = splitRuns(omitRequester(tokens), isSubjectWord).filter((run) => run.some(isInformative));
 
   const cueIndex = tokens.findIndex(({ word }) => word !== "that" && SUBJECT_END_WORDS.has(word));
   const verbIndex = tokens.slice(0, cueIndex).findLastIndex(({ role }) => role === "verb");
@@ -89,9 +102,7 @@ export function readSubject(tokens: Token[]): string {
     tokens[verbIndex - 1]?.word === "and"
       ? tokens.findIndex(({ role }, index) => index > 0 && role === "verb")
       : verbIndex;
-  // In "the league wants them", the subject is who asks, and what is due comes before it.
-  const hasPronounObject =
-    verbIndex > 0 && /^(?:it|them|these|those)$/.test(tokens[verbIndex + 1]?.word ?? "");
+  const hasPronounObject = verbIndex > 0 && OBJECT_PRONOUNS.has(tokens[verbIndex + 1]?.word ?? "");
   const predicateIndex = verbIndex < 0 ? cueIndex : subjectVerbIndex;
   const subject =
     runs.findLast(

@@ -13,6 +13,7 @@ import {
 import {
   ACTION_VERBS,
   BILL_NOUN,
+  DEMAND_VERBS,
   MESSAGE_WORDS,
   namesEvent,
   PAPERWORK_NOUNS,
@@ -30,10 +31,12 @@ import {
   readPassiveVerb,
   readSubject,
 } from "./taskPhrases";
+import { measureTitleOverlap } from "./titleOverlap";
 import { joinTokens, type Token } from "./tokens";
 
-const REPLY_CUE = pattern`\b${toAlternation(`
-  rsvps?, r\\.s\\.v\\.p, regrets, respond, reply, let(?: \\S+){1,3} know, head ?count, get back to`)}\b`;
+export const REPLY_CUE = pattern`\b${toAlternation(`
+  rsvps?, r\\.s\\.v\\.p, regrets, respond, reply, let(?: \\S+){1,3} know, lmk, (?:i|we) need to know, (?:tell|text|email) me, head ?count,
+  get back to`)}\b`;
 const SENDER_SUBJECT = "(?:we|i)(?:'re|'ll| are| will)?(?: still| also)?";
 const NEED_VERB = toAlternation("need, missing, require, (?:have not|haven't)(?: yet)? received");
 const VOLUNTEER_OBJECT = String.raw` your help|(?: \w+){0,2} (?:volunteer|chaperone|helper|driver)s`;
@@ -54,6 +57,7 @@ export const RECALL_CUE = pattern`\b(?:is|are) (?:now )?(?:over)?due for\b`;
 /** Words that do not say what a task is about. */
 const VAGUE_WORDS = createWordSet(`
   it, them, they, these, those, one, yours, me, following, item, form, online, here, back, in, out, off, early,
+  rest,
   today, and, or, remaining, current, final, full, child, spot, order, ordering, sale, entries, submission, last, day`);
 
 function isVague(text: string, ...extraWordLists: ReadonlySet<string>[]): boolean {
@@ -91,7 +95,11 @@ function appendTopic(title: string, topic: string): string {
   return foldText(topic).includes(foldText(title)) ? topic : `${cleanTitle(title)} for ${topic}`;
 }
 
-/** Finds what the "it" or "them" of `clause` stands for: the first thing that the words just before it name. */
+function namesThing({ tags }: Token): boolean {
+  return !["Adjective", "Person", "PhrasalVerb"].some((tag) => tags.has(tag));
+}
+
+/** Finds what the "it" or "them" of `clause` stands for: what the words before it ask for, or else name first. */
 function findAntecedent({ statement, document }: Passage, clause: Token[]): string | undefined {
   const { sentence, paragraphIndex } = statement;
   const previous = document.statements[document.statements.indexOf(statement) - 1];
@@ -102,9 +110,10 @@ function findAntecedent({ statement, document }: Passage, clause: Token[]): stri
     ),
     previous?.paragraphIndex === paragraphIndex ? previous.tokens : [],
   ];
-  return earlierClauses
+  const phrases = earlierClauses
     .flatMap(listNounPhrases)
-    .find(({ text, tokens }) => !isVague(text) && !tokens.at(-1)?.tags.has("Person"))?.text;
+    .filter(({ text, tokens }) => !isVague(text) && tokens.slice(-1).every(namesThing));
+  return (phrases.find(({ governor }) => DEMAND_VERBS.has(governor)) ?? phrases[0])?.text;
 }
 
 /** What a task's own words leave unsaid. */
@@ -166,11 +175,22 @@ function describeTask(passage: Passage, eventTitle: string | undefined): string 
     return describeAction(readAction(clause, verb), setting);
 
   const statedSubject = statement.fields.title ?? readSubject(clause);
+  const amount = clause.find(({ tags }) => tags.has("Money"));
+  if (amount && document.isPersonal && isVague(statedSubject)) return `Pay ${amount.text}`;
   const subject = isVague(statedSubject) ? (antecedent ?? statedSubject) : statedSubject;
   const isPayment = mentionsPayment(subject || document.text) && !EXPIRY_CUE.test(statement.text);
   return isPayment ? describePayment(subject, setting) : describeSubject(subject, clause, setting);
 }
 
 export function readTaskTitle(passage: Passage, eventTitle: string | undefined): string {
-  return cleanTitle(describeTask(passage, eventTitle));
+  const { isPersonal, topic } = passage.document;
+  const title = cleanTitle(describeTask(passage, eventTitle));
+  // A person's request leans on the subject line: "Get those to me by Friday".
+  const needsTopic =
+    isPersonal &&
+    title !== "" &&
+    !REPLY_CUE.test(title) &&
+    !isVague(topic) &&
+    measureTitleOverlap(title, topic) === 0;
+  return needsTopic ? cleanTitle(`${topic}: ${title}`) : title;
 }

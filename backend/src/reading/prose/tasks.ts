@@ -3,30 +3,32 @@ import { containsWord, getReferenceDay, pattern, toAlternation } from "../text";
 import { PAYMENT_NOUNS } from "../vocabulary";
 import { hasEventNoun } from "./nounPhrases";
 import type { Finding, Passage } from "./passage";
-import { hasDay, isFragment, type Statement } from "./statements";
-import { findActionVerb, findDatedClause } from "./taskPhrases";
-import { MISSING_ITEM_CUE, readTaskTitle, RECALL_CUE, statesExpiry } from "./taskTitles";
+import { findDayClause, hasDay, isFragment, type Statement } from "./statements";
+import { findActionVerb, findDatedClause, findImperativeVerb } from "./taskPhrases";
+import { MISSING_ITEM_CUE, readTaskTitle, RECALL_CUE, REPLY_CUE, statesExpiry } from "./taskTitles";
 import { getPrecedingWords, joinTokens, type Token } from "./tokens";
 
 /** After these words, "by" sets no deadline for the reader. */
 const NON_DEADLINE_WORD = toAlternation(`
-  (?:stop|drop|pop)(?:s|ping)?, com(?:es?|ing), swing(?:s|ing)?, arriv(?:es?|ing), be, followed, appear,
+  (?:stop|drop|pop)(?:s|ping)?(?: it| them)?, com(?:es?|ing), swing(?:s|ing)?, arriv(?:es?|ing), be, followed, appear,
   delivered, there`);
 const DEADLINE_FILLER = toAlternation("the, end of day, on");
 const DEADLINE_PREPOSITION = pattern`
   (?<!\b${NON_DEADLINE_WORD} )\b(?:by|before|prior to|later than)(?: ${DEADLINE_FILLER})*$`;
 const OBLIGATION = toAlternation("must, should, needs? to, has to, have to");
 const CLOSING_NOUN = toAlternation(`
-  registration, sign-?ups?, orders?, ordering, enrollment, entries, applications, sales, store, survey, voting, it`);
+  registration, sign-?ups?, orders?, ordering, enrollment, entries, applications, sales, store, survey, voting, it,
+  that, which`);
 const DEADLINE_CUE = pattern`\b${toAlternation(`
   due(?! to), (?:is|are) due, payable, deadline, rsvps?, overdue, (?:last|final) (?:day|chance) to, expires?,
-  expiration date, cut-?off, ha(?:s|ve) until, (?:hold|accept\\w*)(?: \\w+){0,4} (?:until|through),
+  expiration date, cut-?off, (?:has|have|got) (?:until|till), (?:hold|accept\\w*)(?: \\w+){0,4} (?:until|through),
   ${OBLIGATION} (?:come back|be (?:returned|submitted|paid|completed|\\w+ (?:in|back))),
-  ${CLOSING_NOUN}(?: \\w+){0,4} (?:closes?|(?<!it )ends?)`)}\b`;
+  ${CLOSING_NOUN}(?: \\w+){0,4} (?:closes?|(?<!(?:it|that|which) )ends?)`)}\b`;
 /** "Results will be posted by Friday" is the sender's promise, unless it also asks for something. */
 const PROMISE = pattern`(?:\bwill|'ll)\b(?!.*\b(?:need|needed|required?|have to|due)\b)`;
+const DIRECT_REQUEST = pattern`\b(?:(?:could|can|would) you(?! make it)|you(?:'ll| will| may| might) want to)`;
 const REQUEST_CUE = pattern`\b${toAlternation(`
-  please, kindly, needs? to, forget to, remember to, sure to, (?:could|can|would) you, ask that, must,
+  please, kindly, needs? to, forget to, remember to, sure to, ${DIRECT_REQUEST.source}, ask that, must,
   time to`)}\b`;
 /** Offers of help and instructions for special cases, which ask for nothing. */
 const COURTESY = pattern`\b(?:if|questions?|feel free|hesitate|unless|to (?:cancel|reschedule))\b`;
@@ -40,21 +42,36 @@ function findDeadline({ tokens }: Statement): Token | undefined {
   );
 }
 
-export function isRequest({ text, tokens }: Statement): boolean {
-  const asksForAction = findActionVerb(tokens) !== undefined && REQUEST_CUE.test(text);
+export function isRequest({ text, tokens }: Pick<Statement, "text" | "tokens">): boolean {
+  // "Please" also introduces pleasantries, such as "please enjoy", so it needs one of the listed verbs.
+  const verb = findActionVerb(tokens) ?? (DIRECT_REQUEST.test(text) ? findImperativeVerb(tokens) : undefined);
+  const asksForAction = verb !== undefined && REQUEST_CUE.test(text);
   return (asksForAction || MISSING_ITEM_CUE.test(text) || RECALL_CUE.test(text)) && !COURTESY.test(text);
+}
+
+/** As in "I need to know who is coming by May 1" and "Please buy shoes before our race on May 1". */
+function asksBeforeDate(statement: Statement): boolean {
+  const clause = findDayClause(statement);
+  const tokens = clause.slice(0, clause.findIndex(hasDay));
+  const text = joinTokens(tokens);
+  return /\b(?:by$|before\b)/i.test(text) && (REPLY_CUE.test(text) || isRequest({ text, tokens }));
 }
 
 /** Whether a dated statement asks for something to be done, as opposed to announcing an event. */
 export function isTask(statement: Statement): boolean {
   const { text, tokens } = statement;
   if (findDeadline(statement) || DEADLINE_CUE.test(text) || statesExpiry(text)) return true;
+  if (asksBeforeDate(statement)) return true;
   if (findActionVerb(tokens) && tokens.some(({ date, word }) => date && word.startsWith("within ")))
     return true;
   if (hasEventNoun(tokens) || tokens.some(({ date }) => date?.when.time)) return false;
   if (isFragment(statement))
     return containsWord(text, PAYMENT_NOUNS) && tokens.some(({ tags }) => tags.has("Money"));
-  return (tokens[0] === findActionVerb(tokens) && !tokens[1]?.tags.has("Value")) || isRequest(statement);
+  const dayClause = findDayClause(statement);
+  return (
+    (tokens[0] === findActionVerb(tokens) && !tokens[1]?.tags.has("Value")) ||
+    isRequest({ text: joinTokens(dayClause), tokens: dayClause })
+  );
 }
 
 function isPromise({ tokens }: Statement): boolean {

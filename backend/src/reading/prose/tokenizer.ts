@@ -1,8 +1,7 @@
 import { addDays } from "@wrenhouse/domain";
 import nlp from "compromise/two";
-import { convertNumberWords, findDatePhrases, type DatePhrase } from "../dates";
+import { convertNumberWords, findDateCandidates, type DatePhrase } from "../dates";
 import {
-  capitalize,
   collapseSpaces,
   foldText,
   getReferenceDay,
@@ -12,11 +11,12 @@ import {
   type ReadingContext,
 } from "../text";
 import { PLACE_NOUNS } from "../vocabulary";
-import { isCaselessSentence, needsCapital } from "./letterCase";
+import { restoreLetterCase } from "./letterCase";
 import type { Token } from "./tokens";
 import { getWordRole } from "./wordRoles";
 
 const DATE_PLACEHOLDER = "xdatex";
+const COMPOUND_TAGS = new Set(["Noun"]);
 const NEIGHBOR_COUNT = 4;
 const POSSESSIVE_SUFFIX = /^['’]s\b/;
 const SENTENCE_START = /^ (?:\p{Lu}|(?:please|i|we|you|it|there)\b)/u;
@@ -29,9 +29,12 @@ const SPELLED_TIME = joinAlternatives(
 );
 
 /** The period of "Elm Dr." ends a phrase, and that of "with Dr. Lee" does not. */
-function hasPhrasePunctuation({ separator, word }: Token, previous: Token | undefined): boolean {
-  const isStreetAbbreviation =
-    PLACE_NOUNS.has(word) && previous?.role === "content" && !/^\p{Ll}/u.test(previous.text);
+function hasPhrasePunctuation({ separator, word }: Token, preceding: Token[]): boolean {
+  const previous = preceding.at(-1);
+  const followsStreetName =
+    !/^\p{Ll}/u.test(previous?.text ?? "") || /^\d+$/.test(preceding.at(-2)?.word ?? "");
+  const isHonorific = (word === "dr" || word === "st") && !followsStreetName;
+  const isStreetAbbreviation = PLACE_NOUNS.has(word) && previous?.role === "content" && !isHonorific;
   return /[^\s&'"#/.]/.test(separator) || (isStreetAbbreviation && separator.startsWith("."));
 }
 
@@ -61,12 +64,24 @@ function skipCurrentWeekday(date: DatePhrase, context: ReadingContext): DatePhra
   return isCurrentWeekday ? { ...date, when: { ...date.when, day: addDays(day, 7) } } : date;
 }
 
+/** A number is an hour if commas set it off after the day of its sentence: "on Sunday at the pool, 12-3." */
+function isAppendedHour(text: string, date: DatePhrase, previous: DatePhrase | undefined): boolean {
+  if (!date.when.time || !previous?.when.day || previous.when.time || previous.isAmbiguous) return false;
+  const [gap, rest] = [text.slice(previous.endIndex, date.startIndex), text.slice(date.endIndex)];
+  return /^[^.!?]*, $/.test(gap) && /^(?:[.,!?]|$)/.test(rest);
+}
+
 /** Splits `line` into sentences of tokens. */
 export function tokenizeSentences(line: string, context: ReadingContext): Token[][] {
-  const isCaseless = isCaselessSentence(line);
-  const casedLine = isCaseless ? line.toLowerCase() : line;
-  const text = casedLine.replace(LIST_MARKER, "").replace(toGlobal(SPELLED_TIME), convertNumberWords);
-  const dates = findDatePhrases(text, context).map((date) => skipCurrentWeekday(date, context));
+  const text = restoreLetterCase(line.replace(LIST_MARKER, "")).replace(
+    toGlobal(SPELLED_TIME),
+    convertNumberWords,
+  );
+  const dates = findDateCandidates(text, context)
+    .filter(
+      (date, index, candidates) => !date.isAmbiguous || isAppendedHour(text, date, candidates[index - 1]),
+    )
+    .map((date) => skipCurrentWeekday(date, context));
   return nlp(normalizePunctuation(replaceDates(text, dates))).docs.map((terms) => {
     const tokens: Token[] = [];
     for (const { pre, text: termText, post, tags = new Set<string>() } of terms) {
@@ -74,7 +89,8 @@ export function tokenizeSentences(line: string, context: ReadingContext): Token[
       if (previous) previous.separator += pre;
       // compromise splits hyphenated words, and adds an empty term for the second half of a contraction.
       if (previous && (termText === "" || previous.separator === "-")) {
-        if (termText !== "") previous.text += `-${termText}`;
+        if (termText !== "")
+          Object.assign(previous, { text: `${previous.text}-${termText}`, tags: COMPOUND_TAGS });
         previous.word = foldText(previous.text);
         previous.separator = termText === "" ? previous.separator + post : post;
         continue;
@@ -93,8 +109,7 @@ export function tokenizeSentences(line: string, context: ReadingContext): Token[
     }
     for (const [index, token] of tokens.entries()) {
       const preceding = tokens.slice(Math.max(0, index - NEIGHBOR_COUNT), index);
-      if (isCaseless && needsCapital(token, preceding)) token.text = capitalize(token.text);
-      token.endsPhrase = hasPhrasePunctuation(token, preceding.at(-1));
+      token.endsPhrase = hasPhrasePunctuation(token, preceding);
       token.role = getWordRole(token, preceding, tokens.slice(index + 1, index + 1 + NEIGHBOR_COUNT));
     }
     return tokens;

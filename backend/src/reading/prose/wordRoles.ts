@@ -19,10 +19,11 @@ const FUNCTION_TAGS = [
   "Condition",
 ];
 const FUNCTION_WORDS = createWordSet(`
-  my, our, your, his, her, their, its, all, any, each, please, due, payable, there, there's, here, here's,
+  my, our, your, his, her, their, its, all, any, both, each, please, due, payable, there, there's, here, here's,
   just, also, now, still, again, only, upcoming, next, following, hi, hey, hello, dear, yes, ok, okay, sure,
-  itself, instead, vs, versus, against, @`);
+  itself, instead, so, then, almost, maybe, too, vs, versus, against, behind, near, @`);
 const INTERJECTIONS = createWordSet("great, perfect, lovely, wonderful, sorry, thanks, congratulations");
+const ADVERBIAL_IDIOMS = createWordSet("of course, at least, as usual, as always, for sure");
 const LIGHT_VERBS = createWordSet("has, have, having, hosting, holding, need, needs, works, sounds");
 const WORDS_BEFORE_VERB = createWordSet(
   "please, we, i, you, they, will, we'll, i'll, let's, must, should, can, not",
@@ -30,6 +31,7 @@ const WORDS_BEFORE_VERB = createWordSet(
 const WORDS_BEFORE_NOUN = createWordSet("a, an, the, my, our, your, his, their, no, annual");
 /** As in "this year's fair", where it is a determiner. */
 const PERIOD_POSSESSIVE = /^(?:week|weekend|month|term|semester|season|year)'s$/;
+const INDEFINITE_PRONOUN = /^(?:any|every|some)(?:body|one|thing)(?:'s)?$/;
 const PERSONAL_PRONOUN = /^(?:i|we|you|he|she|it|they|me|us|him|them)(?:'|$)/;
 
 export function isCapitalized({ text }: Token): boolean {
@@ -40,13 +42,16 @@ export function isPersonalPronoun({ word }: Token): boolean {
   return PERSONAL_PRONOUN.test(word);
 }
 
-export function isFunctionWord({ word, tags }: Token): boolean {
+export function isFunctionWord({ word, tags }: Pick<Token, "word" | "tags">): boolean {
   return (
-    FUNCTION_WORDS.has(word) || PERIOD_POSSESSIVE.test(word) || FUNCTION_TAGS.some((tag) => tags.has(tag))
+    FUNCTION_WORDS.has(word) ||
+    INDEFINITE_PRONOUN.test(word) ||
+    PERIOD_POSSESSIVE.test(word) ||
+    FUNCTION_TAGS.some((tag) => tags.has(tag))
   );
 }
 
-export function isAuxiliary({ word, tags }: Token): boolean {
+export function isAuxiliary({ word, tags }: Pick<Token, "word" | "tags">): boolean {
   return tags.has("Copula") || tags.has("Modal") || LIGHT_VERBS.has(word);
 }
 
@@ -116,7 +121,9 @@ export function getWordRole(token: Token, preceding: Token[], following: Token[]
     (isInsideName && !FUNCTION_WORDS.has(token.word) && !token.tags.has("Copula"))
   )
     return "content";
-  const isAdverb = token.tags.has("Adverb") && token.word.endsWith("ly") && token.word !== "early";
+  const isAdverb =
+    (token.tags.has("Adverb") && token.word.endsWith("ly") && token.word !== "early") ||
+    ADVERBIAL_IDIOMS.has(`${previous?.word} ${token.word}`);
   const isInterjection =
     !previous && token.endsPhrase && (token.tags.has("Expression") || INTERJECTIONS.has(token.word));
   if (isFunctionWord(token) || isAdverb || isInterjection) return "function";

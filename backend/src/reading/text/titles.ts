@@ -1,5 +1,5 @@
 import { collapseSpaces } from "./spans";
-import { createWordSet } from "./words";
+import { createWordSet, WORD_PATTERN } from "./words";
 
 const MAX_READ_TITLE_LENGTH = 80;
 
@@ -32,11 +32,18 @@ function truncateAtWord(text: string): string {
   return text.slice(0, spaceIndex > 0 ? spaceIndex : MAX_READ_TITLE_LENGTH);
 }
 
-function restoreCase(word: string, isAllCapitals: boolean): string {
-  const lowerCased = word.toLowerCase();
-  if (ACRONYMS.has(lowerCased)) return word.toUpperCase();
-  if (!isAllCapitals || /\d/.test(word)) return word;
-  return MINOR_WORDS.has(lowerCased) ? lowerCased : capitalize(lowerCased);
+function restoreAcronym(word: string): string {
+  return ACRONYMS.has(word.toLowerCase()) ? word.toUpperCase() : word;
+}
+
+/** A word with a digit, such as "U10" or "5pm", keeps its letter case. */
+export function toTitleCase(text: string): string {
+  const titleCased = text.replace(WORD_PATTERN, (word) => {
+    const lowerCased = word.toLowerCase();
+    if (/\d/.test(word)) return word;
+    return MINOR_WORDS.has(lowerCased) ? lowerCased : restoreAcronym(capitalize(lowerCased));
+  });
+  return capitalize(titleCased);
 }
 
 /**
@@ -45,9 +52,7 @@ function restoreCase(word: string, isAllCapitals: boolean): string {
  */
 export function cleanTitle(text: string): string {
   const line = collapseSpaces(text.replace(/\(\s*\)/g, " ")).replace(/(?: ?,)+/g, ",");
-  const isAllCapitals = line === line.toUpperCase();
-  const title = trimConnectors(truncateAtWord(line).split(" "))
-    .map((word) => restoreCase(word, isAllCapitals))
-    .join(" ");
+  const casedLine = line === line.toUpperCase() ? toTitleCase(line) : line;
+  const title = trimConnectors(truncateAtWord(casedLine).split(" ")).map(restoreAcronym).join(" ");
   return capitalize(title.replace(/^[-–—•*·|:;,.]+|[-–—•*·|:;,.!?]+$/g, ""));
 }

@@ -6,6 +6,8 @@ export const SCHEDULING_VERBS = createWordSet(`
   takes, kick, kicks, off, up, opens, resume, resumes, returns, moves, falls, scheduled, planned, booked,
   confirmed, set, coming, departs, leaves`);
 
+export const DEMAND_VERBS = createWordSet("need, needs, want, wants, require, requires");
+
 export const PAPERWORK_NOUNS = createWordSet("form, log, packet, sheet, slip, waiver");
 
 export const PAYMENT_NOUNS = createWordSet(`
@@ -22,12 +24,12 @@ export const BILL_NOUN = /\b(?:e?bill|invoice|statement)\b(?!')/i;
 export const MESSAGE_WORDS = createWordSet(`
   a, about, action, ahead, alert, all, an, announcement, are, at, attached, available, been, before, booked,
   calendar, canceled, cancellation, cancelled, change, changed, coming, confirm, confirmation, confirmed,
-  courtesy, date, detail, don't, due, enrolled, enrollment, event, few, flyer, for, forget, friendly, from,
-  fyi, glance, happening, has, heads, here, important, info, information, invitation, invite, invited, is,
+  couple, courtesy, date, detail, don't, due, enrolled, enrollment, event, favor, few, flyer, for, forget, friendly, from,
+  fyi, glance, happening, has, heads, hello, here, hey, hi, important, info, information, invitation, invite, invited, is,
   it's, join, key, logistics, looking, mark, message, month, moved, needed, new, news, newsletter, next,
-  note, notice, notification, now, of, on, our, plans, please, postponed, question, quick, ready, receipt,
+  note, notice, notification, now, of, on, oops, our, plans, please, postponed, question, quick, ready, receipt,
   registered, registration, remember, reminder, required, rescheduled, rsvp, save, schedule, scheduled,
-  scheduling, see, set, sign, signed, signup, soon, tba, tbd, thank, the, thing, this, to, up, upcoming,
+  scheduling, see, set, sign, signed, signup, soon, sorry, stuff, tba, tbd, thank, the, thing, this, to, up, upcoming,
   update, updated, urgent, us, we, we're, weekly, welcome, what's, you, you're, your`);
 
 const RECORD_DATE_KIND = toAlternation(`

@@ -12,7 +12,7 @@ export const STORES = `
 export const PLACE_NOUNS = createWordSet(
   `academy, airport, aquarium, arena, auditorium, beach, building, cafe, cafeteria, campground, campus,
   center, centre, chapel, church, cinema, classroom, clinic, clubhouse, college, commons, complex,
-  courthouse, courtyard, diamond, dojo, dr, elementary, fairground, farm, field, fieldhouse, gallery, garden,
+  county, courthouse, courtyard, diamond, dojo, dr, elementary, fairground, farm, field, fieldhouse, gallery, garden,
   ground, gym, gymnasium, hall, high, hospital, hotel, house, hs, inn, lab, lake, lawn, library, lobby,
   lodge, lot, mosque, museum, office, orchard, park, pavilion, pitch, place, planetarium, playground, plaza,
   pool, restaurant, rink, room, route, school, shelter, stadium, station, studio, suite, synagogue, temple,

@@ -55,7 +55,7 @@ export function readReference(clause: Clause): RecordReference {
   const description = words
     .replace(REQUEST_TO_TELL, "")
     .replace(phrase, " ")
-    .replace(toGlobal(MEMBER_WORD), (word) => (word.endsWith("'s") ? "my" : "she"));
+    .replace(toGlobal(MEMBER_WORD), (word) => (/'s$/i.test(word) ? "my" : "she"));
   const timeBound = (["before", "after"] as const).find((word) =>
     listEntities(clause).some(({ when, text }) => when?.time && text.toLowerCase().includes(`${word} `)),
   );

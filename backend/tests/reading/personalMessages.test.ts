@@ -1,0 +1,50 @@
+import { summarizeText } from "./support/readText";
+
+const readMessage = (text) => summarizeText(text, { topic: "Kayaks" });
+
+test("a personal message's only upcoming day is an event that is named after its subject", () => {
+  expect(readMessage("I'm around on Saturday.")).toEqual(["event | Kayaks | 03-13"]);
+});
+
+test("the same wording from an organization gives nothing", () => {
+  expect(summarizeText("We're around on Saturday.", { topic: "Kayaks", senderName: "Hill Water" })).toEqual(
+    [],
+  );
+});
+
+test.each([
+  "I won't be there Saturday.",
+  "I have a shift on Saturday so that won't work.",
+  "I had it out on Saturday.",
+  "I was worried, but on Saturday they paddled well.",
+])("a day that is declined or past gives nothing: %s", (text) => {
+  expect(readMessage(text)).toEqual([]);
+});
+
+test.each(["I rented them for Saturday at 9.", "I reserved some on Saturday at 9."])(
+  "an arrangement in the past tense is for an upcoming day: %s",
+  (text) => {
+    expect(readMessage(text)).toEqual(["event | Kayaks | 03-13 09:00"]);
+  },
+);
+
+test.each([
+  ["after a comma", "I can go on Saturday with you, 4."],
+  ["in an open range", "I can go on Saturday from 4 until we tire."],
+  ["after a limit", "I can go on Saturday. I'm done by noon. Want to go at 4?"],
+  ["after its reason", "I can go on Saturday. Sunset is at 6 so come at 4."],
+])("a start time is read %s", (_position, text) => {
+  expect(readMessage(text)).toEqual(["event | Kayaks | 03-13 16:00"]);
+});
+
+test.each([
+  ["I need the $40 by Friday.", "Kayaks: Pay $40"],
+  ["The marina needs your waiver by Friday.", "Waiver"],
+  ["Tell me by Friday.", "RSVP for Kayaks"],
+])("the request %j is titled %j", (text, expected) => {
+  expect(readMessage(text)).toEqual([`task | ${expected} | 03-12`]);
+});
+
+test("a day of the month is in the month that puts it nearest to the date before it", () => {
+  expect(readMessage("The race is on April 3. Please RSVP by the 27th.")[1]).toMatch(/03-27$/);
+});
