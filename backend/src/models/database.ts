@@ -53,7 +53,8 @@ export class Database {
     this.connection.pragma("query_only = ON");
     this.readOnlyPeriod = work().finally(() => {
       this.readOnlyPeriod = undefined;
-      this.connection.pragma("query_only = OFF");
+      // A shutdown may have closed the connection meanwhile.
+      if (this.connection.open) this.connection.pragma("query_only = OFF");
     });
     await this.readOnlyPeriod;
   }
