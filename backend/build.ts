@@ -2,16 +2,21 @@ import { rmSync } from "node:fs";
 import { buildSync } from "esbuild";
 import manifest from "./package.json";
 
-// Finding and reading the several hundred files of these packages would be a quarter of the start-up time.
+// Finding and reading the several hundred files of these packages would be a quarter of the start-up time, and
+// would block requests where a package loads on first use.
 const BUNDLED_PACKAGES = [
   "compression",
   "cors",
   "express",
   "express-rate-limit",
   "ipaddr.js",
+  "mailauth",
   "multer",
+  "nodemailer",
   "postal-mime",
+  "smtp-server",
   "socket.io",
+  "undici",
   "zod",
 ];
 

@@ -1,6 +1,7 @@
 import { lookup as lookupWithSystemResolver } from "node:dns/promises";
 import type { Dispatcher, RequestInit, Response } from "undici";
 import { FetchError } from "./fetchError";
+import { createLazyImport } from "./lazyImport";
 import { createPublicAddressAgent, type AddressLookup } from "./publicAddressAgent";
 import { readResponseBody } from "./responseBody";
 import { createTimeoutSignal } from "./timeoutSignal";
@@ -9,6 +10,9 @@ const DEFAULT_MAX_BYTES = 10 * 1024 * 1024;
 const DEFAULT_TIMEOUT_MS = 20_000;
 // Some calendar and recipe hosts refuse a user agent that does not start with "Mozilla/5.0".
 const USER_AGENT = "Mozilla/5.0 (compatible; Wrenhouse)";
+
+// Loaded on first use, to keep it out of start-up time and idle memory.
+const importUndici = createLazyImport(() => import("undici"));
 
 interface GuardedRequest extends Pick<RequestInit, "method" | "redirect"> {
   headers?: Record<string, string>;
@@ -57,8 +61,7 @@ export function createGuardedFetch(
   let dispatcher: Promise<Dispatcher> | undefined;
 
   return async (url, { maxBytes = DEFAULT_MAX_BYTES, timeoutMs = DEFAULT_TIMEOUT_MS, ...request } = {}) => {
-    // Loaded on first use, because undici would be a seventh of the server's start-up time.
-    const { fetch } = await import("undici");
+    const { fetch } = await importUndici();
     dispatcher ??= createPublicAddressAgent(allowedHosts, lookupAddresses);
 
     const { signal, clearTimer } = createTimeoutSignal(timeoutMs, request.signal);

@@ -1,7 +1,12 @@
 import type { DKIMVerifyResult, DNSResolver, SPFResult } from "mailauth";
+import { createLazyImport } from "../lazyImport";
 import type { Delivery } from "./smtpListener";
 
 const SPF_TIMEOUT_MS = 20_000;
+
+// Loaded with the first delivery, to keep mailauth out of start-up time and idle memory.
+const importDkim = createLazyImport(() => import("mailauth/lib/dkim/verify"));
+const importSpf = createLazyImport(() => import("mailauth/lib/spf"));
 
 /** An address that a message claims to come from, in lower case. */
 interface SenderClaim {
@@ -52,9 +57,8 @@ export async function authenticateSender(
   { raw, envelopeSender, clientIp, heloName }: Delivery,
   resolver: DNSResolver,
 ): Promise<SenderAuthentication> {
-  // Loaded with the first delivery, because mailauth would be a third of the server's start-up time.
-  const { dkimVerify } = await import("mailauth/lib/dkim/verify");
-  const { spf } = await import("mailauth/lib/spf");
+  const { dkimVerify } = await importDkim();
+  const { spf } = await importSpf();
   const [dkimResult, spfResult] = await Promise.all([
     dkimVerify(raw, { resolver }),
     spf({ resolver, sender: envelopeSender, ip: clientIp, helo: heloName, maxElapsedTime: SPF_TIMEOUT_MS }),
