@@ -1,3 +1,4 @@
+import { DAY_MS } from "@wrenhouse/domain";
 import { chooseOption, fillField, openApp, openSettings, openTab, pressButton } from "./support/app";
 import { expect, expectAccessibleScreen, test } from "./support/fixtures";
 
@@ -84,6 +85,28 @@ test("a child's Done works offline and pays after reconnecting", async ({ page, 
 
   await page.context().setOffline(false);
   await expect(getBalanceButton(page, 10)).toBeVisible();
+});
+
+test("a tablet that is offline for two nights shows each day's chore, and each Done pays", async ({
+  page,
+  server,
+  parent,
+}) => {
+  await addTask(parent, { repeat: "daily" });
+  await openApp(page, server, sam);
+  await page.getByText("Tidy bedroom").waitFor();
+  await page.context().setOffline(true);
+  for (const morning of ["2027-03-11T15:00:00Z", "2027-03-12T15:00:00Z"]) {
+    await pressButton(page, "Done: Tidy bedroom");
+    await expect(page.getByText("That's everything for today")).toBeVisible();
+    server.clock.set(morning);
+    await server.runJobs();
+    await page.clock.fastForward(DAY_MS);
+  }
+  await pressButton(page, "Done: Tidy bedroom");
+
+  await page.context().setOffline(false);
+  await expect(getBalanceButton(page, 30)).toBeVisible();
 });
 
 test("skipping a chore that takes turns brings the next member's instance", async ({

@@ -33,8 +33,8 @@ describe("the next instance", () => {
     expect(completeInstance(onClockChange).dueAt).toBe("2027-03-15T07:30:00.000Z");
   });
 
-  test("is due tomorrow if today's time has passed", () => {
-    const task = buildTask({ repeat: "daily", dueAt: "2027-03-05T13:00:00.000Z" });
+  test("is due tomorrow if the series was added after today's time", () => {
+    const task = buildTask({ repeat: "daily", dueAt: "2027-03-05T13:00:00.000Z", createdAt: NOW });
     expect(completeInstance(task).dueAt).toBe("2027-03-11T13:00:00.000Z");
   });
 

@@ -75,6 +75,21 @@ test("a task due on a day alerts at 09:00 home time", () => {
   ).toEqual(["2027-03-11T15:00:00.000Z"]);
 });
 
+test("a daily chore alerts for a week beyond its latest instance", () => {
+  const chore = buildRecord(taskCollection, { title: "Dishes", dueAt: IN_AN_HOUR, repeat: "daily" });
+  const fireTimes = listFireTimes({ tasks: [chore] });
+  expect([fireTimes.length, fireTimes.at(-1)]).toEqual([8, "2027-03-17T15:00:00.000Z"]);
+});
+
+test("a chore that takes turns alerts only on the member's own days", () => {
+  const rotation = [mia.id, dana.id];
+  const fields = { title: "Dishes", dueAt: "2027-03-13", repeat: "daily", assigneeId: mia.id, rotation };
+  expect(listFireTimes({ tasks: [buildRecord(taskCollection, fields)] })).toEqual([
+    "2027-03-14T14:00:00.000Z",
+    "2027-03-16T14:00:00.000Z",
+  ]);
+});
+
 test("a finished task does not alert", () => {
   expect(
     listFireTimes({

@@ -32,6 +32,11 @@ export function listOutstandingRepeatingTaskKeys(database: Database, dueBefore: 
   return database.prepare<Pick<Task, "id" | "familyId">>(sql).all(dueBefore);
 }
 
+export function listOutstandingRepeatingTaskIds(database: Database, familyId: string): string[] {
+  const sql = `SELECT id FROM tasks ${OUTSTANDING_TASK_CLAUSES} AND repeat != 'none'`;
+  return database.prepare<string>(sql).pluck().all({ familyId });
+}
+
 export function findOutstandingDuplicate(
   database: Database,
   familyId: string,

@@ -8,6 +8,7 @@ export * from "./reward";
 export * from "./task";
 export * from "./taskDeadlines";
 export * from "./taskGroups";
+export * from "./taskProjection";
 export * from "./taskSeries";
 export * from "./taskTransitions";
 

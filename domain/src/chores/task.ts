@@ -2,6 +2,7 @@ import { z } from "zod";
 import {
   createOptionalLineSchema,
   dayOrInstantSchema,
+  daySchema,
   defineCollection,
   idSchema,
   memberIdsSchema,
@@ -55,5 +56,8 @@ export const taskCollection = defineCollection({
 });
 export type Task = RecordOf<typeof taskCollection>;
 export type TaskFields = FieldsOf<typeof taskCollection>;
+
+/** `dueDay` is the day that the sender showed for the instance. After a change of schedule, its id can mean another. */
+export const taskTransitionSchema = z.object({ dueDay: daySchema.optional() });
 
 export const taskRejectionSchema = z.object({ reason: createOptionalLineSchema() });

@@ -10,7 +10,7 @@ function getDayEndMs(day: Day, timeZone: string): number {
 }
 
 /** A task that names only a day is on time until that day ends in `timeZone`. */
-function getDeadlineMs({ dueAt }: Pick<Task, "dueAt">, timeZone: string): number {
+export function getDeadlineMs({ dueAt }: Pick<Task, "dueAt">, timeZone: string): number {
   if (dueAt === null) return NO_DEADLINE_MS;
   return isDay(dueAt) ? getDayEndMs(dueAt, timeZone) : Date.parse(dueAt);
 }

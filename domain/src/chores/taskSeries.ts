@@ -1,11 +1,23 @@
 // A repeating task is a chain of instances. Each is an ordinary task, built from the one before it.
 import { deriveUuid, NEVER_EDITED } from "../records";
 import { findNextRecurrenceDay, getRepeatRule, isRecurrenceDay, type RecurrenceRule } from "../recurrence";
-import { addDays, combineDayAndTime, getDayAt, getDayOf, getWallTime, isDay, toInstant } from "../time";
+import {
+  addDays,
+  combineDayAndTime,
+  DAY_MS,
+  getDayAt,
+  getDayOf,
+  getWallTime,
+  isDay,
+  toInstant,
+} from "../time";
 import type { Day } from "../time";
 import type { Task, TaskFields } from "./task";
-import { isTaskOverdue } from "./taskDeadlines";
+import { getDeadlineMs, isTaskOverdue } from "./taskDeadlines";
 import { isTaskOutstanding } from "./taskTransitions";
+
+/** Limits the instances that are built after a long outage or a jump of the clock. */
+const MAX_CATCH_UP_MS = 90 * DAY_MS;
 
 export type TaskSchedule = Pick<TaskFields, "dueAt" | "repeat" | "weekdays">;
 
@@ -55,9 +67,18 @@ function getNextAssigneeId({ assigneeId, rotation }: Task): string | null {
 }
 
 /** Returns the day on which a repeating task with no date starts, or null if the task does not repeat. */
-export function findFirstDueDay(task: TaskSchedule, today: Day): Day | null {
+function findFirstDueDay(task: TaskSchedule, today: Day): Day | null {
   const rule = getRepeatRule(task);
   return rule && findNextRecurrenceDay(rule, today, addDays(today, -1));
+}
+
+/** A series needs a date to count from, and a new rotation starts with its first member. */
+export function applySeriesDefaults<T extends TaskFields>(task: T, today: Day, isNew: boolean): T {
+  return {
+    ...task,
+    dueAt: task.dueAt ?? findFirstDueDay(task, today),
+    assigneeId: task.assigneeId ?? (isNew ? (task.rotation[0] ?? null) : null),
+  };
 }
 
 /** Returns `dueAt`, moved forward to the first of the chosen weekdays. Its wall-clock time stays. */
@@ -67,16 +88,26 @@ export function alignDueAtToWeekdays(task: TaskSchedule, timeZone: string): stri
   return firstDay === null ? task.dueAt : getDueAtOn({ start: task.dueAt, timeZone }, firstDay);
 }
 
+/**
+ * Returns when a server that never stopped would have built the instance after `task`. Building as of that time
+ * gives each id the same day and assignee on that server, on one that was off, and on an offline device.
+ */
+function getSuccessorCreationMs(task: Task, nowMs: number, timeZone: string): number {
+  const lastWriteMs = Math.max(Date.parse(task.createdAt), Date.parse(task.editedAt));
+  return Math.min(nowMs, Math.max(getDeadlineMs(task, timeZone), lastWriteMs, nowMs - MAX_CATCH_UP_MS));
+}
+
 /** Returns the instance that should follow `task` at `nowMs`: none while `task` is outstanding and on time. */
 export function buildNextInstance(task: Task, nowMs: number, timeZone: string): Task | undefined {
   if (isTaskOutstanding(task) && !isTaskOverdue(task, nowMs, timeZone)) return undefined;
   const series = findSeries(task, timeZone);
-  const dueAt = series && findNextDueAt(series, nowMs);
+  const createdAtMs = getSuccessorCreationMs(task, nowMs, timeZone);
+  const dueAt = series && findNextDueAt(series, createdAtMs);
   if (!series || !dueAt) return undefined;
   return {
     ...task,
     id: deriveUuid(task.id, "next instance"),
-    createdAt: toInstant(nowMs),
+    createdAt: toInstant(createdAtMs),
     editedAt: NEVER_EDITED,
     assigneeId: getNextAssigneeId(task),
     dueAt,
@@ -87,6 +118,22 @@ export function buildNextInstance(task: Task, nowMs: number, timeZone: string): 
     availableFrom: addDays(series.dueDay, 1),
     nextInstanceId: null,
   };
+}
+
+/** Yields, without end, the instances that will follow `task` unless the series is edited. */
+export function* generateFutureInstances(task: Task, timeZone: string): Generator<Task, undefined> {
+  const buildSuccessor = (instance: Task) =>
+    buildNextInstance(instance, getDeadlineMs(instance, timeZone) + 1, timeZone);
+  for (let next = buildSuccessor(task); next; next = buildSuccessor(next)) yield next;
+}
+
+/** Returns the first instance after `task` that its rotation gives to `memberId`. */
+export function findNextTurn(task: Task, memberId: string, timeZone: string): Task | undefined {
+  if (!task.rotation.includes(memberId)) return undefined;
+  for (const instance of generateFutureInstances(task, timeZone)) {
+    if (instance.assigneeId === memberId) return instance;
+  }
+  return undefined;
 }
 
 /** Whether an outstanding instance has reached the day of the next one. */

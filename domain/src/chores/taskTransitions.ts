@@ -20,6 +20,10 @@ export function isTaskAvailable({ availableFrom }: Task, today: Day): boolean {
   return availableFrom === null || availableFrom <= today;
 }
 
+export function canReadTask(member: Member, task: Task): boolean {
+  return isAdult(member) || task.assigneeId === member.id;
+}
+
 /** Whether the app offers the tick. The server also accepts a child's tick of a missed task, made offline. */
 export function canCompleteTask(member: Member, task: Task, today: Day): boolean {
   return isAdult(member) || (task.status !== "missed" && isTaskAvailable(task, today));

@@ -1,5 +1,12 @@
 import { createDayRange, eventCollection, formatTimeSpan, listOccurrences } from "../calendar";
-import { isTaskOutstanding, redemptionCollection, taskCollection } from "../chores";
+import {
+  generateFutureInstances,
+  isTaskDueBy,
+  isTaskOutstanding,
+  redemptionCollection,
+  taskCollection,
+} from "../chores";
+import type { Task } from "../chores";
 import { isAdult, listMemberNames, selectMembers } from "../family";
 import { findNextRepeat, reminderCollection, scheduleReminders } from "../reminders";
 import { joinDetails } from "../text";
@@ -21,6 +28,8 @@ import type { NotificationSources, PlannedNotification } from "./notification";
 const MAX_SCHEDULED_COUNT = 45;
 /** Tried in order until one fills the schedule, so that a busy family's distant days are never expanded. */
 const HORIZON_DAY_COUNTS = [2, 10, 45];
+/** Kept short, so that daily chores do not take the whole schedule from later events. */
+const FUTURE_INSTANCE_DAY_COUNT = 7;
 /** When something that has a day but no time is announced. */
 const ALL_DAY_ALERT_TIME = "09:00";
 
@@ -98,11 +107,31 @@ function planEvents(planning: Planning, dayCount: number): Candidate[] {
   });
 }
 
+/** Lists the instances that do not exist yet, so that a device announces them even if it never syncs meanwhile. */
+function listFutureInstances(planning: Planning, dayCount: number): Task[] {
+  const { today, family, tasks } = planning;
+  const lastDay = addDays(today, Math.min(dayCount, FUTURE_INSTANCE_DAY_COUNT));
+  const latestInstances = tasks.filter(
+    ({ repeat, nextInstanceId, assigneeId, rotation }) =>
+      repeat !== "none" &&
+      nextInstanceId === null &&
+      isAddressedToMember(planning, [assigneeId, ...rotation]),
+  );
+  const futureInstances: Task[] = [];
+  for (const task of latestInstances) {
+    for (const instance of generateFutureInstances(task, family.timeZone)) {
+      if (!isTaskDueBy(instance, lastDay, family.timeZone)) break;
+      futureInstances.push(instance);
+    }
+  }
+  return futureInstances;
+}
+
 function planTasks(planning: Planning, dayCount: number): Candidate[] {
   const { today, family } = planning;
   // Compared as strings with a day of slack, which is much cheaper than converting thousands of times to the zone.
   const [earliestDay, latestDay] = [addDays(today, -1), addDays(today, dayCount + 1)];
-  return planning.tasks.flatMap((task) => {
+  return [...planning.tasks, ...listFutureInstances(planning, dayCount)].flatMap((task) => {
     const { dueAt, assigneeId } = task;
     if (dueAt === null || dueAt < earliestDay || dueAt > latestDay) return [];
     if (!isTaskOutstanding(task) || !isAddressedToMember(planning, [assigneeId])) return [];

@@ -1,39 +1,22 @@
-import {
-  getProgressAfterCompletion,
-  getProgressAfterReopening,
-  listOutstandingSuccessors,
-  taskCollection,
-  toInstant,
-  type Task,
-} from "@wrenhouse/domain";
+import { listOutstandingSuccessors, taskCollection, type Task } from "@wrenhouse/domain";
 import { showUndoToast } from "../toasts";
-import { buildDeleteEffect, buildUpdateEffect } from "../offline/outboxEntry";
+import { buildDeleteEffect } from "../offline/outboxEntry";
+import { buildCompleteCommand, buildReopenCommand, buildSkipCommand } from "../offline/taskCommands";
 import { useHousehold } from "./useHousehold";
 import { useSyncEngine } from "./useSyncEngine";
 
 /** The task commands that go through the outbox. For those that need the server, see `useApprovalActions`. */
 export function useTaskActions() {
   const { writer, views, connection } = useSyncEngine();
-  const { currentMember } = useHousehold();
-
-  function enqueueTransition(task: Task, action: string, verb: string, changes: Partial<Task>) {
-    return writer.enqueueCommand({
-      method: "POST",
-      path: `/tasks/${task.id}/${action}`,
-      label: `${verb} ${task.title}`,
-      effects: [buildUpdateEffect(taskCollection, task.id, changes)],
-    });
-  }
+  const { family, currentMember } = useHousehold();
 
   return {
-    completeTask: (task: Task) => {
-      const progress = getProgressAfterCompletion(task, currentMember, toInstant(connection.getServerTime()));
-      return enqueueTransition(task, "complete", "Finish", progress);
-    },
+    completeTask: (task: Task) =>
+      writer.enqueueCommand(buildCompleteCommand(task, family, currentMember, connection.getServerTime())),
 
-    reopenTask: (task: Task) => enqueueTransition(task, "reopen", "Reopen", getProgressAfterReopening(task)),
+    reopenTask: (task: Task) => writer.enqueueCommand(buildReopenCommand(task, family)),
 
-    skipTask: (task: Task) => enqueueTransition(task, "skip", "Skip", { status: "skipped" }),
+    skipTask: (task: Task) => writer.enqueueCommand(buildSkipCommand(task, family)),
 
     deleteTaskWithSuccessors: async (task: Task): Promise<void> => {
       const { recordsById } = views.getView(taskCollection);

@@ -1,5 +1,11 @@
 import { coalesceRuns, hasStatus, type ServerConnection } from "@wrenhouse/client";
-import { canReadCollection, type Collection, type Member, type PullPage } from "@wrenhouse/domain";
+import {
+  canReadCollection,
+  taskCollection,
+  type Collection,
+  type Member,
+  type PullPage,
+} from "@wrenhouse/domain";
 import type { Outbox } from "./outbox";
 import type { RecordCache } from "./recordCache";
 import { applyPage, EMPTY_SNAPSHOT, type Snapshot } from "./snapshot";
@@ -13,6 +19,11 @@ interface PullerDependencies {
   outbox: Outbox;
   getMember: () => Member | undefined;
   isStopped: () => boolean;
+}
+
+function buildPullPath(collection: Collection, cursor: string): string {
+  const path = `/${collection.name}?since=${encodeURIComponent(cursor)}`;
+  return collection === taskCollection ? `${path}&turns=true` : path;
 }
 
 /** Brings one collection of the cache up to date. */
@@ -74,7 +85,7 @@ export class CollectionPuller {
       const expectsFullPage: boolean = snapshot.cursor === "" || page !== undefined;
       page = await this.dependencies.connection.request<PullPage>({
         method: "GET",
-        path: `/${this.collection.name}?since=${encodeURIComponent(snapshot.cursor)}`,
+        path: buildPullPath(this.collection, snapshot.cursor),
         ...(expectsFullPage && { timeoutMs: FULL_PAGE_TIMEOUT_MS }),
       });
       for (const id of page.removed) removedIds.add(id);

@@ -1,5 +1,14 @@
-import type { Collection, RecordBase, RecordOf } from "@wrenhouse/domain";
+import {
+  familyCollection,
+  getDayAt,
+  groupBy,
+  memberCollection,
+  projectTasks,
+  taskCollection,
+} from "@wrenhouse/domain";
+import type { Collection, PulledTask, RecordBase, RecordOf, Task } from "@wrenhouse/domain";
 import { shallow } from "zustand/vanilla/shallow";
+import type { MonotonicClock } from "./monotonicClock";
 import type { Outbox } from "./outbox";
 import type { Effect, OutboxEntry } from "./outboxEntry";
 import type { RecordCache } from "./recordCache";
@@ -20,11 +29,15 @@ interface MemoizedView {
   view: CollectionView<RecordBase>;
 }
 
-function applyEffect(recordsById: Map<string, RecordBase>, effect: Effect): void {
-  const record = recordsById.get(effect.recordId);
-  if (effect.type === "delete") recordsById.delete(effect.recordId);
-  if (effect.type === "create" && !record) recordsById.set(effect.recordId, effect.record);
-  if (effect.type === "update" && record) recordsById.set(effect.recordId, { ...record, ...effect.changes });
+function applyEffect(record: RecordBase | undefined, effect: Effect): RecordBase | undefined {
+  switch (effect.type) {
+    case "create":
+      return record ?? effect.record;
+    case "update":
+      return record && { ...record, ...effect.changes };
+    case "delete":
+      return undefined;
+  }
 }
 
 function buildView(buckets: Snapshot["buckets"] | undefined, effects: Effect[]): CollectionView<RecordBase> {
@@ -32,17 +45,24 @@ function buildView(buckets: Snapshot["buckets"] | undefined, effects: Effect[]):
   for (const bucket of Object.values(buckets ?? {})) {
     for (const record of Object.values(bucket)) recordsById.set(record.id, record);
   }
-  for (const effect of effects) applyEffect(recordsById, effect);
+  for (const effect of effects) {
+    const record = applyEffect(recordsById.get(effect.recordId), effect);
+    if (record) recordsById.set(effect.recordId, record);
+    else recordsById.delete(effect.recordId);
+  }
   return { isLoaded: buckets !== undefined, records: [...recordsById.values()], recordsById };
 }
 
-/** What screens read: the cache with the outbox's effects laid over it. */
+/** What screens read: the cache with the outbox's effects laid over it, and repeating tasks advanced to today. */
 export class RecordViews {
   private readonly memoizedViews = new Map<string, MemoizedView>();
+  private memoizedTaskView: { inputs: unknown[]; view: CollectionView<Task> } | undefined;
 
   constructor(
     private readonly cache: RecordCache,
     private readonly outbox: Outbox,
+    private readonly clock: MonotonicClock,
+    private readonly viewer: { memberId: string; familyId: string },
   ) {}
 
   getView<C extends Collection>({ name }: C): CollectionView<RecordOf<C>> {
@@ -50,27 +70,54 @@ export class RecordViews {
   }
 
   getViewByName(collectionName: string): CollectionView<RecordBase> {
+    return collectionName === taskCollection.name ? this.getTaskView() : this.getStoredView(collectionName);
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    const sources = [this.cache, this.outbox.store, this.clock];
+    const unsubscribeFunctions = sources.map((source) => source.subscribe(listener));
+    return () => {
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+    };
+  };
+
+  private listEffects(collectionName: string): Effect[] {
+    return this.outbox.entries
+      .flatMap((entry) => entry.effects)
+      .filter((effect) => effect.collectionName === collectionName);
+  }
+
+  private getStoredView(collectionName: string): CollectionView<RecordBase> {
     const buckets = this.cache.getSnapshot(collectionName)?.buckets;
     const { entries } = this.outbox;
     const memoized = this.memoizedViews.get(collectionName);
     const hasSameBuckets = memoized !== undefined && memoized.buckets === buckets;
     if (hasSameBuckets && memoized.entries === entries) return memoized.view;
 
-    const effects = entries
-      .flatMap((entry) => entry.effects)
-      .filter((effect) => effect.collectionName === collectionName);
+    const effects = this.listEffects(collectionName);
     const view =
       hasSameBuckets && shallow(memoized.effects, effects) ? memoized.view : buildView(buckets, effects);
     this.memoizedViews.set(collectionName, { buckets, entries, effects, view });
     return view;
   }
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    const unsubscribeFromCache = this.cache.subscribe(listener);
-    const unsubscribeFromOutbox = this.outbox.store.subscribe(listener);
-    return () => {
-      unsubscribeFromCache();
-      unsubscribeFromOutbox();
-    };
-  };
+  private getTaskView(): CollectionView<Task> {
+    const storedView = this.getStoredView(taskCollection.name) as CollectionView<PulledTask>;
+    const member = this.getView(memberCollection).recordsById.get(this.viewer.memberId);
+    const timeZone = this.getView(familyCollection).recordsById.get(this.viewer.familyId)?.timeZone;
+    if (!member || !timeZone) return storedView;
+
+    const nowMs = this.clock.now();
+    const inputs = [storedView, member.role, timeZone, getDayAt(nowMs, timeZone)];
+    if (this.memoizedTaskView && shallow(this.memoizedTaskView.inputs, inputs))
+      return this.memoizedTaskView.view;
+
+    const effectsByRecordId = groupBy(this.listEffects(taskCollection.name), (effect) => effect.recordId);
+    const applyPendingEdits = (instance: Task) =>
+      (effectsByRecordId.get(instance.id) ?? []).reduce(applyEffect, instance) as Task | undefined;
+    const records = projectTasks(storedView.records, { member, nowMs, timeZone, applyPendingEdits });
+    const view = { ...storedView, records, recordsById: new Map(records.map((task) => [task.id, task])) };
+    this.memoizedTaskView = { inputs, view };
+    return view;
+  }
 }

@@ -11,6 +11,7 @@ import { pullChangedCollections } from "./catchUp";
 import { CollectionPuller } from "./collectionPuller";
 import { createNamespace, type KeyValueStorage } from "./keyValueStorage";
 import { MemberStorage } from "./memberStorage";
+import { MonotonicClock } from "./monotonicClock";
 import type { Outbox } from "./outbox";
 import { OutboxSender } from "./outboxSender";
 import type { RecordCache } from "./recordCache";
@@ -44,6 +45,7 @@ export class SyncEngine {
   readonly sender: OutboxSender;
 
   private readonly memberStorage: MemberStorage;
+  private readonly monotonicClock: MonotonicClock;
   private readonly pullers: Map<string, { pull: () => Promise<void>; requestPull: () => void }>;
   private readonly retryTimer = new RetryTimer(() => void this.synchronize());
   private closeSocket: (() => void) | undefined;
@@ -60,13 +62,14 @@ export class SyncEngine {
     this.memberStorage = new MemberStorage(this.storage, isStopped);
     this.cache = this.memberStorage.cache;
     this.outbox = this.memberStorage.outbox;
-    this.views = new RecordViews(this.cache, this.outbox);
     this.connection = new ServerConnection({
       transport,
       clock,
       token: identity.token,
       onUnauthorized: () => this.handleUnauthorized(),
     });
+    this.monotonicClock = new MonotonicClock(this.connection);
+    this.views = new RecordViews(this.cache, this.outbox, this.monotonicClock, identity);
 
     const { connection, outbox, views } = this;
     const onAcknowledged = (collectionName: string) => this.requestPull(collectionName);
@@ -84,7 +87,9 @@ export class SyncEngine {
 
   /** Loads what the device has stored. It needs no network. */
   async restore(): Promise<void> {
-    this.connection.store.setState(await this.memberStorage.restore());
+    const { clockOffsetMs, latestTimeMs } = await this.memberStorage.restore();
+    this.connection.store.setState({ clockOffsetMs });
+    this.monotonicClock.advanceTo(latestTimeMs);
   }
 
   start(): void {
@@ -121,10 +126,11 @@ export class SyncEngine {
       this.runWithRetry(this.sender.sendEntries),
       this.runWithRetry(() => pullChangedCollections(this)),
     ]);
-    if (!results.every(Boolean) || this.isStopped) return;
-    this.retryTimer.resetDelay();
+    if (this.isStopped) return;
+    if (results.every(Boolean)) this.retryTimer.resetDelay();
     const { clockOffsetMs } = this.connection.store.getState();
-    await this.runWithRetry(() => this.memberStorage.storeClockOffset(clockOffsetMs));
+    const clockState = { clockOffsetMs, latestTimeMs: this.monotonicClock.now() };
+    await this.runWithRetry(() => this.memberStorage.storeClockState(clockState));
   });
 
   /** Resolves to whether the cache now holds everything that the server had when this was called. */

@@ -1,9 +1,9 @@
 import {
+  applySeriesDefaults,
   buildNextInstance,
+  canReadTask,
   diffFields,
-  findFirstDueDay,
   getDayAt,
-  isAdult,
   isTaskOverdue,
   listOutstandingSuccessors,
   memberCollection,
@@ -26,14 +26,19 @@ export const choreRules: CollectionRules<typeof taskCollection> = {
     { field: "rotation", target: memberCollection },
     { field: "createdBy", target: memberCollection },
   ],
-  canRead: (member, task) => isAdult(member) || task.assigneeId === member.id,
+  canRead: canReadTask,
 
   afterSave(scope, after, before) {
     if (after.status === "done" && before?.status !== "done") creditTask(scope, after);
     if (after.status !== "done" && before?.status === "done") reverseTaskCredit(scope, after);
     if (after.repeat === "none" && after.nextInstanceId === null) return;
 
-    const defaults = getSeriesDefaults(scope, after, before === undefined);
+    const today = getDayAt(scope.clock.now(), scope.family.timeZone);
+    const defaults = diffFields(
+      taskCollection,
+      after,
+      applySeriesDefaults(after, today, before === undefined),
+    );
     // Storing the defaults runs this hook again.
     if (Object.keys(defaults).length > 0) updateRecord(scope, choreRules, after, defaults);
     else reconcileNextInstance(scope, after);
@@ -50,14 +55,6 @@ export const choreRules: CollectionRules<typeof taskCollection> = {
     findOutstandingDuplicate(database, family.id, fields)?.id,
 };
 
-/** A series needs a date to count from, and a new rotation starts with its first member. */
-function getSeriesDefaults({ clock, family }: FamilyScope, task: Task, isNew: boolean): Partial<Task> {
-  return diffFields<Partial<Task>>(taskCollection, task, {
-    dueAt: task.dueAt ?? findFirstDueDay(task, getDayAt(clock.now(), family.timeZone)),
-    assigneeId: task.assigneeId ?? (isNew ? (task.rotation[0] ?? null) : null),
-  });
-}
-
 function isUnusedInstance({ clock, family }: FamilyScope, task: Task): boolean {
   return (
     task.status === "open" &&
@@ -67,12 +64,22 @@ function isUnusedInstance({ clock, family }: FamilyScope, task: Task): boolean {
 }
 
 /**
+ * An instance that came due while the server was off is stored as missed. It adds nothing to do, and a completion
+ * that a device made meanwhile still finds it.
+ */
+function buildInstanceToStore({ clock, family }: FamilyScope, previous: Task): Task | undefined {
+  const instance = buildNextInstance(previous, clock.now(), family.timeZone);
+  const hasPassed = instance && isTaskOverdue(instance, clock.now(), family.timeZone);
+  return hasPassed ? { ...instance, status: "missed" } : instance;
+}
+
+/**
  * Creates the instance that follows `task`. Until someone uses or deletes that instance, it also takes over
  * edits of `task`, and is removed if `task` is reopened in time.
  */
 export function reconcileNextInstance(scope: FamilyScope, task: Task): void {
-  const { database, family, clock } = scope;
-  const expected = buildNextInstance(task, clock.now(), family.timeZone);
+  const { database, family } = scope;
+  const expected = buildInstanceToStore(scope, task);
   if (task.nextInstanceId === null) {
     if (!expected) return;
     insertRecord(scope, choreRules, expected);

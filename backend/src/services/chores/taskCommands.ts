@@ -1,6 +1,8 @@
 import {
+  canReadTask,
   canReopenTask,
   getDayAt,
+  getDayOf,
   getProgressAfterCompletion,
   getProgressAfterReopening,
   isAdult,
@@ -9,14 +11,16 @@ import {
   isTaskOutstanding,
   MINUTE_MS,
   toInstant,
+  type Day,
   type Task,
 } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
 import { ConflictError, ForbiddenError } from "../../errors";
 import { taskTable } from "../../models/tasks";
-import { isLatestEdit, storeEdit } from "../records/recordCommands";
+import { createRecord, deleteRecord, editRecord, isLatestEdit, storeEdit } from "../records/recordCommands";
 import { getRecord } from "../records/recordQueries";
 import { updateRecord } from "../records/recordStore";
+import { catchUpSeries } from "./advanceRepeats";
 import { choreRules } from "./choreRules";
 
 /** A request that arrives this long after its edit time has waited in an outbox. */
@@ -32,9 +36,42 @@ function isCompletionTooLate({ database, family, clock, editedAtMs }: Caller, ta
   return !successor || !isTaskOutstanding(successor);
 }
 
-export function completeTask(caller: Caller, id: string): Task {
+/** A move of the due date that was made after the caller's edit does not count. */
+function wasDueOn(caller: Caller, task: Task, dueDay: Day): boolean {
+  const isDueOnDay = task.dueAt !== null && getDayOf(task.dueAt, caller.family.timeZone) === dueDay;
+  return isDueOnDay || !isLatestEdit(caller, choreRules, task.id, "dueAt");
+}
+
+/** With `dueDay`, throws unless `id` still names the instance that the caller's device showed for that day. */
+function getTransitionTarget(caller: Caller, id: string, dueDay: Day | undefined): Task {
+  catchUpSeries(caller, id);
+  if (dueDay === undefined) return getRecord(caller, choreRules, id);
+  const task = taskTable.find(caller.database, caller.family.id, id);
+  if (task && canReadTask(caller.member, task) && wasDueOn(caller, task, dueDay)) return task;
+  throw new ConflictError(
+    "task_changed",
+    "This didn't count, because the chore was changed or deleted in the meantime.",
+  );
+}
+
+/** Creates the task as of its edit time, so that a series added offline gets the instances that the device showed. */
+export function createTask(caller: Caller, body: object): Task {
+  return createRecord({ ...caller, clock: { now: () => caller.editedAtMs } }, choreRules, body);
+}
+
+export function editTask(caller: Caller, id: string, body: object): Task {
+  catchUpSeries(caller, id);
+  return editRecord(caller, choreRules, id, body);
+}
+
+export function deleteTask(caller: Caller, id: string): void {
+  catchUpSeries(caller, id);
+  deleteRecord(caller, choreRules, id);
+}
+
+export function completeTask(caller: Caller, id: string, dueDay?: Day): Task {
   const { member, family, clock, editedAtMs } = caller;
-  const task = getRecord(caller, choreRules, id);
+  const task = getTransitionTarget(caller, id, dueDay);
   if (!isLatestEdit(caller, choreRules, id, "status")) return task;
   // Each completion creates the next instance, so a child who could work ahead could earn without limit.
   if (!isAdult(member) && !isTaskAvailable(task, getDayAt(clock.now(), family.timeZone))) {
@@ -46,16 +83,16 @@ export function completeTask(caller: Caller, id: string): Task {
   return storeEdit(caller, choreRules, task, getProgressAfterCompletion(task, member, toInstant(editedAtMs)));
 }
 
-export function reopenTask(caller: Caller, id: string): Task {
-  const task = getRecord(caller, choreRules, id);
+export function reopenTask(caller: Caller, id: string, dueDay?: Day): Task {
+  const task = getTransitionTarget(caller, id, dueDay);
   if (!isLatestEdit(caller, choreRules, id, "status")) return task;
   if (!canReopenTask(caller.member, task)) throw new ForbiddenError("Only a grown-up can undo this now.");
   return storeEdit(caller, choreRules, task, getProgressAfterReopening(task));
 }
 
 /** A skip advances no edit time and leaves a finished task alone, so a completion wins in either order. */
-export function skipTask(caller: Caller, id: string): Task {
-  const task = getRecord(caller, choreRules, id);
+export function skipTask(caller: Caller, id: string, dueDay?: Day): Task {
+  const task = getTransitionTarget(caller, id, dueDay);
   if (task.repeat === "none")
     throw new ConflictError("task_not_repeating", "Only a repeating task can be skipped.");
   if (isTaskFinished(task) || !isLatestEdit(caller, choreRules, id, "status")) return task;

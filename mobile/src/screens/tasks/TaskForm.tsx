@@ -1,5 +1,6 @@
 import {
   alignDueAtToWeekdays,
+  applySeriesDefaults,
   formatDayOrInstant,
   isAdult,
   memberIdsSchema,
@@ -68,7 +69,8 @@ export function TaskForm({ frame, initialValues, onSubmit, allowsCopies }: Props
   }
 
   async function saveTasks({ siblingIds, ...values }: z.output<typeof taskFormSchema>) {
-    const fields = { ...clearHiddenFields(values), dueAt: resolveDueAt(values) };
+    const enteredFields = { ...clearHiddenFields(values), dueAt: resolveDueAt(values) };
+    const fields = applySeriesDefaults(enteredFields, today, initialValues.id === undefined);
     await onSubmit(fields);
     for (const { value: assigneeId } of listSiblingOptions(values)) {
       if (siblingIds.includes(assigneeId)) await onSubmit({ ...fields, assigneeId });

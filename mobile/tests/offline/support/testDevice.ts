@@ -30,8 +30,9 @@ class TestDevice {
 
   constructor(server, { clockSkewMs = 0, hasSocket = false }) {
     const transport = createAxiosTransport(server.url);
+    this.clockSkewMs = clockSkewMs;
     this.adapters = {
-      clock: { now: () => server.clock.now() + clockSkewMs },
+      clock: { now: () => server.clock.now() + this.clockSkewMs },
       createId: randomUUID,
       transport: (request) => this.network(request, () => transport(request)),
       connectSocket: hasSocket ? createSocketConnector(server.url) : () => () => {},
