@@ -95,6 +95,16 @@ export async function startDevice(server, client, options = {}) {
   return device;
 }
 
+/** Returns an offline device that has opened `storedValues`, an object of storage keys and values, as `client`. */
+export async function restoreDevice(server, client, storedValues) {
+  const device = new TestDevice(server, {});
+  device.network = NETWORKS.offline;
+  device.storage = createMemoryStorage(new Map(Object.entries(storedValues)));
+  await device.signIn(client);
+  runningDevices.add(device);
+  return device;
+}
+
 export function listTitles(records) {
   return records.map((record) => record.title).sort();
 }
