@@ -12,7 +12,7 @@ import { createCaptureAdapters } from "./capture";
 import { BrowserDateTimeInput } from "./dateTimeInput/BrowserDateTimeInput";
 import { NativeDateTimeInput } from "./dateTimeInput/NativeDateTimeInput";
 import { createBrowserDialogs } from "./dialogs/browserDialogs";
-import { nativeDialogs } from "./dialogs/dialogs";
+import { createNativeDialogs } from "./dialogs/dialogs";
 import { createDownloadAdapters } from "./downloads";
 import { createHaptics } from "./haptics";
 import { browserInstanceLock, nativeInstanceLock, popupInstanceLock } from "./instanceLock";
@@ -51,7 +51,7 @@ function createAdapters(serverUrl: string, isBrowser: boolean) {
     storage: isBrowser ? createBrowserStorage() : nativeStorage,
     secretStorage: isBrowser ? browserSecretStorage : createNativeSecretStorage(AsyncStorage),
     instanceLock: isSignInPopup ? popupInstanceLock : appInstanceLock,
-    dialogs: isBrowser ? createBrowserDialogs() : nativeDialogs,
+    dialogs: isBrowser ? createBrowserDialogs() : createNativeDialogs(),
     notifications: isBrowser ? createBrowserNotifications(clock) : createNativeNotifications(clock),
     textSharing: createTextSharing(isBrowser),
     DateTimeInput: isBrowser ? BrowserDateTimeInput : NativeDateTimeInput,

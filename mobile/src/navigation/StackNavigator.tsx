@@ -7,6 +7,7 @@ import { isAdult } from "@wrenhouse/domain";
 import { useTheme } from "@wrenhouse/ui";
 import { useState } from "react";
 import { Platform } from "react-native";
+import { useDevice } from "../hooks/useDevice";
 import { useHousehold } from "../hooks/useHousehold";
 import { NotificationHost } from "../notifications/NotificationHost";
 import type { RouteName, RouteParams } from "../routeParams";
@@ -28,6 +29,7 @@ const BROWSER_HISTORY: LinkingOptions<RouteParams> = {
 
 export function StackNavigator() {
   const { colors, isDark } = useTheme();
+  const { dialogs } = useDevice();
   const { currentMember } = useHousehold();
   // A tap that launched the app can open its record only once the navigator is ready.
   const [isReady, setIsReady] = useState(false);
@@ -50,6 +52,8 @@ export function StackNavigator() {
       theme={theme}
       linking={BROWSER_HISTORY}
       documentTitle={DOCUMENT_TITLE}
+      // A confirmation belongs to the screen that asked for it.
+      onStateChange={dialogs.cancel}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator

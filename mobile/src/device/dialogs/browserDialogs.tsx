@@ -47,6 +47,7 @@ export function createBrowserDialogs(): Dialogs {
       closeDialog(false);
       return new Promise((resolve) => store.setState({ dialog: { ...confirmation, resolve } }));
     },
+    cancel: cancelDialog,
     Host,
   };
 }
