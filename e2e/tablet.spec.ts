@@ -64,3 +64,15 @@ test("Escape cancels the question about a sheet's typed text", async ({ page, se
   await expect(question).toBeHidden();
   await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue("dentist Friday");
 });
+
+test("a list scrolls with the pointer beside its centered column", async ({ page, server, parent }) => {
+  for (let number = 10; number < 30; number++) await parent.post("/recipes", { title: `Soup ${number}` });
+  await openApp(page, server, parent);
+  await openTab(page, "Meals");
+  await pressButton(page, "Recipes");
+  await expect(page.getByText("Soup 10")).toBeInViewport();
+  await page.mouse.move(50, LANDSCAPE.height / 2);
+  await page.mouse.wheel(0, LANDSCAPE.height);
+
+  await expect(page.getByText("Soup 10")).not.toBeInViewport();
+});

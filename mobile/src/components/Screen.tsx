@@ -7,8 +7,10 @@ import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { SyncStatusStrip } from "./SyncStatusStrip";
 
 interface Props extends ScreenHeaderProps {
-  children: ReactNode;
-  /** Set to false when the content scrolls itself, as a FlashList does. */
+  children?: ReactNode;
+  /** Scrolls itself across the whole window, as a ScreenList does. `children` then stay fixed above it. */
+  list?: ReactNode;
+  /** Set to false when `children` fill the screen and scroll themselves. */
   isScrollable?: boolean;
   /** For grids, pictures and panes, and the default for a tab. Other screens are one centered column. */
   isFullWidth?: boolean;
@@ -20,7 +22,8 @@ interface Props extends ScreenHeaderProps {
 /** The frame of every signed-in screen: safe areas, header, sync status, scrolling and the keyboard. */
 export function Screen({
   children,
-  isScrollable = true,
+  list,
+  isScrollable = !list,
   isTab,
   isFullWidth = isTab,
   footer,
@@ -64,8 +67,13 @@ export function Screen({
               {children}
             </ScrollView>
           ) : (
-            <View style={[widthStyle, styles.flexible, styles.content]}>{children}</View>
+            children && (
+              <View style={[widthStyle, styles.content, list ? styles.aboveList : styles.flexible]}>
+                {children}
+              </View>
+            )
           )}
+          {list}
           {floatingButtons && <View style={[widthStyle, styles.floatingButtons]}>{floatingButtons}</View>}
         </View>
         {footer && (
@@ -91,6 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
   columnWidth: { width: "100%", maxWidth: MAX_WIDTH.column, alignSelf: "center" },
   fullWidth: { width: "100%", maxWidth: MAX_WIDTH.page, alignSelf: "center" },
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, gap: SPACING.lg },
+  aboveList: { flexGrow: 0, paddingBottom: SPACING.lg },
   floatingButtons: {
     position: "absolute",
     bottom: SPACING.lg,

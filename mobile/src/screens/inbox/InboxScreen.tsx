@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { compareByCreation, inboundEmailCollection, type InboundEmail } from "@wrenhouse/domain";
 import { Card, Icon, SPACING } from "@wrenhouse/ui";
 import { StyleSheet } from "react-native";
@@ -6,6 +5,7 @@ import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { IconButton } from "../../controls/IconButton";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
+import { ScreenList } from "../../components/ScreenList";
 import { Touchable } from "../../controls/Touchable";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";
@@ -53,25 +53,21 @@ export function InboxScreen({ navigation }: ScreenProps<"Inbox">) {
   );
   const unavailableNotice = emails.length > 0 ? <Notice message={UNAVAILABLE_MESSAGE} /> : null;
 
-  return (
-    <Screen title="Inbox" isScrollable={false} headerActions={inboxAddress !== null && settingsButton}>
-      <FlashList
-        data={emails}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => renderEmail(item)}
-        // New mail arrives at the top, where it must come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={inboxAddress ? <AddressCard address={inboxAddress} /> : unavailableNotice}
-        ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={EmptyInbox}
-        contentContainerStyle={styles.content}
-      />
-    </Screen>
+  const list = (
+    <ScreenList
+      data={emails}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => renderEmail(item)}
+      ListHeaderComponent={inboxAddress ? <AddressCard address={inboxAddress} /> : unavailableNotice}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={EmptyInbox}
+    />
   );
+
+  return <Screen title="Inbox" list={list} headerActions={inboxAddress !== null && settingsButton} />;
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   header: { paddingBottom: SPACING.lg },
   item: { marginBottom: SPACING.sm },
   card: { flexDirection: "row", alignItems: "center", padding: SPACING.md },

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { filterRecipes, isAdult, recipeCollection } from "@wrenhouse/domain";
 import { useState } from "react";
 import { Button } from "../../controls/Button";
@@ -6,6 +5,7 @@ import { CardSegment } from "../../components/CardSegment";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../controls/FloatingButton";
 import { Screen } from "../../components/Screen";
+import { ScreenList } from "../../components/ScreenList";
 import { TextBox } from "../../components/TextBox";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsLoaded, useRecords } from "../../hooks/useRecords";
@@ -37,10 +37,26 @@ export function RecipesScreen({ navigation }: ScreenProps<"Recipes">) {
     );
   }
 
+  const list = (
+    <ScreenList
+      data={matches}
+      keyExtractor={(recipe) => recipe.id}
+      paddingBottom={FLOATING_BUTTON_CLEARANCE}
+      ListEmptyComponent={
+        <EmptyView icon="search" title="No recipe matches" message="Try another name or ingredient." />
+      }
+      renderItem={({ item: recipe, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
+          <RecipeRow recipe={recipe} />
+        </CardSegment>
+      )}
+    />
+  );
+
   return (
     <Screen
       title="Recipes"
-      isScrollable={false}
+      list={list}
       floatingButtons={canAdd && <FloatingButton icon="add" label="Add a recipe" onPress={openAddSheet} />}
     >
       <TextBox
@@ -51,21 +67,6 @@ export function RecipesScreen({ navigation }: ScreenProps<"Recipes">) {
         autoCorrect={false}
         returnKeyType="search"
         clearButtonMode="while-editing"
-      />
-      <FlashList
-        data={matches}
-        keyExtractor={(recipe) => recipe.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
-        ListEmptyComponent={
-          <EmptyView icon="search" title="No recipe matches" message="Try another name or ingredient." />
-        }
-        renderItem={({ item: recipe, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
-            <RecipeRow recipe={recipe} />
-          </CardSegment>
-        )}
       />
     </Screen>
   );

@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { isAdult, reminderCollection } from "@wrenhouse/domain";
 import { CardSegment } from "../../components/CardSegment";
 import { EmptyView, LoadingView } from "../../components/EmptyView";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../controls/FloatingButton";
 import { Screen } from "../../components/Screen";
+import { ScreenList } from "../../components/ScreenList";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useIsLoaded } from "../../hooks/useRecords";
 import { useScheduledReminders } from "../../hooks/useReminders";
@@ -22,10 +22,30 @@ export function RemindersScreen({ navigation }: ScreenProps<"Reminders">) {
     ? "Add one here, or tell the assistant “remind me to…”."
     : "Reminders for you will show here.";
 
+  const list = (
+    <ScreenList
+      data={reminders}
+      keyExtractor={(reminder) => reminder.id}
+      paddingBottom={FLOATING_BUTTON_CLEARANCE}
+      ListEmptyComponent={
+        isLoaded ? (
+          <EmptyView icon="notifications" title="No reminders" message={emptyMessage} />
+        ) : (
+          <LoadingView />
+        )
+      }
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === reminders.length - 1}>
+          <ReminderRow reminder={item} />
+        </CardSegment>
+      )}
+    />
+  );
+
   return (
     <Screen
       title="Reminders"
-      isScrollable={false}
+      list={list}
       floatingButtons={
         canAdd && (
           <FloatingButton
@@ -35,25 +55,6 @@ export function RemindersScreen({ navigation }: ScreenProps<"Reminders">) {
           />
         )
       }
-    >
-      <FlashList
-        data={reminders}
-        keyExtractor={(reminder) => reminder.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
-        ListEmptyComponent={
-          isLoaded ? (
-            <EmptyView icon="notifications" title="No reminders" message={emptyMessage} />
-          ) : (
-            <LoadingView />
-          )
-        }
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === reminders.length - 1}>
-            <ReminderRow reminder={item} />
-          </CardSegment>
-        )}
-      />
-    </Screen>
+    />
   );
 }

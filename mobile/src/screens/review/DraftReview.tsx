@@ -6,6 +6,7 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "../../controls/Button";
 import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
+import { LIST_COLUMN_STYLE } from "../../components/ScreenList";
 import { useDraftBatch } from "../../hooks/useDraftBatch";
 import { useBulkConfirmation } from "../../hooks/useDrafts";
 import { DraftCard } from "../drafts/DraftCard";
@@ -55,45 +56,49 @@ export function DraftReview({
   const source = renderSource(selectedDraft);
   const isSideBySide = useIsWideWindow() && isSourcePinned;
 
+  const cards = (
+    <ScrollView
+      tabIndex={0}
+      style={styles.flexible}
+      contentContainerStyle={[styles.cards, !isSideBySide && LIST_COLUMN_STYLE]}
+    >
+      {!isSourcePinned && source}
+      <BatchMembers batchId={batchId} drafts={drafts} />
+      {drafts.map((draft) => (
+        // Selecting only moves the marks on the source, so screen readers go straight to the card's controls.
+        <Pressable key={draft.id} accessible={false} tabIndex={-1} onPress={() => setSelectedId(draft.id)}>
+          <DraftCard draft={draft} isHighlighted={draft === selectedDraft && draft.sourceBoxes.length > 0}>
+            {renderCardContent?.(draft)}
+          </DraftCard>
+        </Pressable>
+      ))}
+      {children}
+    </ScrollView>
+  );
+
   return (
     <Screen
       title={title ?? `Review ${formatCount(drafts.length, "draft")}`}
       headerActions={headerActions}
       isScrollable={false}
       isFullWidth={isSideBySide}
+      list={!isSideBySide && cards}
       footer={<ConfirmAllButton drafts={drafts} />}
     >
-      <View style={[styles.body, isSideBySide && styles.sideBySide]}>
-        {isSourcePinned && <View style={isSideBySide && styles.flexible}>{source}</View>}
-        <ScrollView tabIndex={0} style={styles.flexible} contentContainerStyle={styles.cards}>
-          {!isSourcePinned && source}
-          <BatchMembers batchId={batchId} drafts={drafts} />
-          {drafts.map((draft) => (
-            // Selecting only moves the marks on the source, so screen readers go straight to the card's controls.
-            <Pressable
-              key={draft.id}
-              accessible={false}
-              tabIndex={-1}
-              onPress={() => setSelectedId(draft.id)}
-            >
-              <DraftCard
-                draft={draft}
-                isHighlighted={draft === selectedDraft && draft.sourceBoxes.length > 0}
-              >
-                {renderCardContent?.(draft)}
-              </DraftCard>
-            </Pressable>
-          ))}
-          {children}
-        </ScrollView>
-      </View>
+      {isSideBySide ? (
+        <View style={styles.sideBySide}>
+          <View style={styles.flexible}>{source}</View>
+          {cards}
+        </View>
+      ) : (
+        isSourcePinned && source
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: SPACING.lg },
-  sideBySide: { flexDirection: "row", gap: SPACING.xl },
+  sideBySide: { flex: 1, flexDirection: "row", gap: SPACING.xl },
   flexible: { flex: 1 },
   cards: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.xl },
 });

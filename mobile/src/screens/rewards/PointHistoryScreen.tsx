@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { compareByCreation, formatRelativeDay, getDayOf, isAdult, memberCollection } from "@wrenhouse/domain";
 import type { PointEntry } from "@wrenhouse/domain";
-import { SPACING, Text, type IconName, type Tone } from "@wrenhouse/ui";
+import { Text, type IconName, type Tone } from "@wrenhouse/ui";
 import { useMemo } from "react";
 import { Button } from "../../controls/Button";
 import { CardSegment } from "../../components/CardSegment";
@@ -10,6 +9,7 @@ import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListCard";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Screen } from "../../components/Screen";
+import { ScreenList } from "../../components/ScreenList";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { usePointEntries } from "../../hooks/usePointEntries";
@@ -51,10 +51,25 @@ export function PointHistoryScreen({ route, navigation }: ScreenProps<"PointHist
   const entries = useMemo(() => [...unsortedEntries].sort(compareByCreation).reverse(), [unsortedEntries]);
   if (!member) return <MissingRecordScreen noun="member" />;
 
+  const list = (
+    <ScreenList
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
+          <PointEntryRow entry={item} />
+        </CardSegment>
+      )}
+      ListEmptyComponent={
+        <EmptyView icon="star" title="No points yet" message="Finish a task that has points to earn some." />
+      }
+    />
+  );
+
   return (
     <Screen
       title={memberId === currentMember.id ? "My points" : `${member.displayName}'s points`}
-      isScrollable={false}
+      list={list}
       footer={
         isAdult(currentMember) && (
           <Button
@@ -65,26 +80,6 @@ export function PointHistoryScreen({ route, navigation }: ScreenProps<"PointHist
       }
     >
       <PointsBanner member={member} />
-      <FlashList
-        tabIndex={0}
-        data={entries}
-        keyExtractor={(entry) => entry.id}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
-            <PointEntryRow entry={item} />
-          </CardSegment>
-        )}
-        ListEmptyComponent={
-          <EmptyView
-            icon="star"
-            title="No points yet"
-            message="Finish a task that has points to earn some."
-          />
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: SPACING.xl }}
-      />
     </Screen>
   );
 }

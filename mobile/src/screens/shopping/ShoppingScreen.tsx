@@ -35,18 +35,15 @@ export function ShoppingScreen() {
   return (
     <Screen
       title="Shopping list"
-      isScrollable={false}
+      list={
+        <ShoppingSections groups={groups} cartItems={cartItems} emptyView={<EmptyList canEdit={canEdit} />} />
+      }
       headerActions={
         hasOpenItems && <IconButton icon="share-outline" label="Share the list" onPress={shareList} />
       }
       footer={canEdit && hasOpenItems && <SendToGroceryButton items={openItems} />}
     >
       {canEdit && <AddItemBox />}
-      {hasOpenItems || cartItems.length > 0 ? (
-        <ShoppingSections groups={groups} cartItems={cartItems} />
-      ) : (
-        <EmptyList canEdit={canEdit} />
-      )}
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import { EARLIER_WEEKS_TITLE, formatCount, getWeekStart, isAdult } from "@wrenhouse/domain";
 import type { AisleGroup, MergedItem } from "@wrenhouse/domain";
 import { MIN_TOUCH_SIZE, SPACING, Text } from "@wrenhouse/ui";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../controls/Button";
 import { CardSegment } from "../../components/CardSegment";
 import { Row } from "../../components/layout";
+import { ScreenList } from "../../components/ScreenList";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useToday } from "../../hooks/useNow";
 import { ShoppingItemRow } from "./ShoppingItemRow";
@@ -33,7 +34,13 @@ function buildSectionRows({ aisle, items }: AisleGroup): SectionRow[] {
   return items.length === 0 ? [] : [{ type: "heading", key: aisle, items }, ...itemRows];
 }
 
-export function ShoppingSections({ groups, cartItems }: { groups: AisleGroup[]; cartItems: MergedItem[] }) {
+interface Props {
+  groups: AisleGroup[];
+  cartItems: MergedItem[];
+  emptyView: ReactElement;
+}
+
+export function ShoppingSections({ groups, cartItems, emptyView }: Props) {
   const { family, currentMember } = useHousehold();
   const { clearItems } = useShoppingActions();
   const currentWeekStart = getWeekStart(useToday(), family.locale);
@@ -41,15 +48,11 @@ export function ShoppingSections({ groups, cartItems }: { groups: AisleGroup[]; 
     clearItems(items, `Cleared ${formatCount(items.length, "item")}`);
 
   return (
-    <FlashList
+    <ScreenList
       data={[...groups, { aisle: CART_TITLE, items: cartItems }].flatMap(buildSectionRows)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      // Otherwise the list would follow a ticked top row down to the cart.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      ListEmptyComponent={emptyView}
       renderItem={({ item: row, index }) =>
         row.type === "item" ? (
           <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
@@ -77,7 +80,6 @@ export function ShoppingSections({ groups, cartItems }: { groups: AisleGroup[]; 
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.lg },
   firstHeadingRow: { paddingBottom: SPACING.md },
   headingRow: { minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.xs },
   heading: { flex: 1 },
