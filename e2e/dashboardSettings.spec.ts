@@ -72,3 +72,19 @@ test("an adult sees when a screen was last on, and removes it", async ({ page, s
   await expect(page.getByText("No wall screens yet")).toBeVisible();
   expect((await screen.send("GET", "/dashboards/view")).status).toBe(401);
 });
+
+test("a removal that ends after Back closes no further screen", async ({ page, server, parent }) => {
+  await pairDashboard(parent, "Kitchen");
+  await openWallScreens(page, server, parent);
+  await pressButton(page, /^Kitchen/);
+  await page.route("**/dashboards/*", async (route) => {
+    if (route.request().method() === "DELETE") await pressButton(page, "Back");
+    await route.continue();
+  });
+  await pressButton(page, "Remove this screen");
+  await pressButton(page, "Remove");
+  await page.getByText("No wall screens yet").waitFor();
+  await pressButton(page, "Back");
+
+  await expect(page.getByRole("heading", { name: "Family & Settings" })).toBeVisible();
+});

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useFocusEffect } from "@react-navigation/native";
 import { createThemedStyles, RADIUS, SPACING, useIsWideWindow } from "@wrenhouse/ui";
 import { useCallback, useState, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useCloseScreen } from "../hooks/useCloseScreen";
 import { useDevice } from "../hooks/useDevice";
 import { useDiscardConfirmation } from "../hooks/useDiscardConfirmation";
 import { IconButton } from "../controls/IconButton";
@@ -41,7 +42,6 @@ export function SheetScreen({
   hasUnsavedInput = false,
 }: Props) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { lifecycle } = useDevice();
   const isDialog = useIsWideWindow();
@@ -52,9 +52,7 @@ export function SheetScreen({
     isDialog,
     isFitted ? Math.ceil(headerHeight + contentHeight + paddingBottom) : undefined,
   );
-  const closeSheet = useCallback(() => {
-    if (navigation.isFocused()) navigation.goBack();
-  }, [navigation]);
+  const closeSheet = useCloseScreen();
   useFocusEffect(useCallback(() => lifecycle.onEscapeKey(closeSheet), [lifecycle, closeSheet]));
   useDiscardConfirmation(hasUnsavedInput);
 

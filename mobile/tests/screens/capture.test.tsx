@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { getPendingResultAsync, launchCameraAsync } from "expo-image-picker";
 import { photos } from "../../src/device/capture/photos";
@@ -39,4 +39,21 @@ test("the picker's copy is deleted once the photo is queued", async () => {
   fireEvent.press(await screen.findByText("Read photo"));
   await screen.findByText("Your photo");
   expect(pickedFile.exists).toBe(false);
+});
+
+test("leaving while the photo is compressed stays on Today", async () => {
+  const compressedFile = new File(Paths.cache, "compressed-late.jpg");
+  compressedFile.create({ intermediates: true });
+  let resolveCompression;
+  const compression = new Promise((resolve) => (resolveCompression = resolve));
+  jest.spyOn(photos, "compressPhoto").mockReturnValueOnce(compression);
+  await renderApp(await createFamily());
+  fireEvent.press(screen.getByLabelText("Capture a photo"));
+  fireEvent.press(await screen.findByText("Choose from library"));
+  fireEvent.press(await screen.findByText("Read photo"));
+  await userEvent.press(screen.getByLabelText("Back"));
+  resolveCompression(compressedFile.uri);
+  await screen.findByText("Photo to read");
+  await userEvent.press(screen.getByText("More"));
+  expect(await screen.findByText("Family & Settings")).toBeOnTheScreen();
 });

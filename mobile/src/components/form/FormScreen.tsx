@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "@wrenhouse/domain";
 import { Text } from "@wrenhouse/ui";
 import { useEffect, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues } from "react-hook-form";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { Button } from "../../controls/Button";
 import { OnlineButton } from "../OnlineButton";
@@ -40,13 +40,13 @@ interface Props<Values extends FieldValues> {
 
 /** Goes back after a successful submit, and asks before leaving with unsaved input. */
 export function FormScreen<Values extends FieldValues>({ frame, form, children }: Props<Values>) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   useDiscardConfirmation((isDirty || frame.hasUnsavedInput === true) && !isSubmitSuccessful);
 
   useEffect(() => {
-    if (isSubmitSuccessful && navigation.isFocused()) navigation.goBack();
-  }, [isSubmitSuccessful, navigation]);
+    if (isSubmitSuccessful) closeScreen();
+  }, [isSubmitSuccessful, closeScreen]);
 
   // The form's own submission can be the cause, and then the screen is about to close.
   const disabledReason = isSubmitting || isSubmitSuccessful ? undefined : frame.disabledReason;

@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import { diffFields, type Collection, type FieldsOf, type InputOf } from "@wrenhouse/domain";
 import { useState, type ComponentType } from "react";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useRecord } from "../../hooks/useRecords";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
@@ -29,7 +29,7 @@ export function RecordEditor<C extends Collection>({
   newRecordValues = {},
   isDeletable,
 }: Props<C>) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { writer } = useSyncEngine();
   const deleteWithUndo = useDeleteWithUndo();
   // Changes are measured against the record as it was opened, so that another person's edits are not sent back.
@@ -48,7 +48,7 @@ export function RecordEditor<C extends Collection>({
 
   const deleteRecord = async () => {
     await deleteWithUndo(collection, recordId, `Deleted the ${noun}`);
-    navigation.goBack();
+    closeScreen();
   };
   const headerActions = isDeletable && (
     <IconButton icon="trash-outline" color="danger" label={`Delete ${noun}`} onPress={deleteRecord} />

@@ -42,7 +42,7 @@ export function ArtworkScreen({ navigation, route }: ScreenProps<"Artwork">) {
   async function keepArtwork(artworkDraft: Draft) {
     await confirmation.mutateAsync(artworkDraft);
     showToast("Added to the album");
-    navigation.popTo("Album");
+    if (navigation.isFocused()) navigation.popTo("Album");
   }
 
   if (draft) return <ArtworkReview draft={draft} onKeep={keepArtwork} />;

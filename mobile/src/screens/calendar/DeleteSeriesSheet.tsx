@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { formatDay, isSeriesOccurrence, type SeriesOccurrence, type SeriesScope } from "@wrenhouse/domain";
 import { useState } from "react";
 import { IconTile } from "../../components/IconTile";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { SheetScreen } from "../../components/SheetScreen";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useHousehold } from "../../hooks/useHousehold";
 import type { ScreenProps } from "../../routeParams";
 import { SERIES_SCOPE_OPTIONS } from "./seriesScopes";
@@ -12,14 +12,14 @@ import { useOccurrence } from "./occurrences/useOccurrences";
 import { useSeriesActions } from "./useSeriesActions";
 
 function ScopeList({ occurrence }: { occurrence: SeriesOccurrence }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { cancelSeries } = useSeriesActions(occurrence);
   const dayText = formatDay(occurrence.originalDay, useHousehold().family.locale);
   const details = { this: `Only ${dayText}`, following: `From ${dayText} on`, all: "Past ones too" };
 
   async function deleteOccurrences(scope: SeriesScope) {
     await cancelSeries(scope);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -41,7 +41,9 @@ export function CaptureScreen({ route, navigation }: ScreenProps<"Capture">) {
   }
 
   async function readPhoto(uri: string) {
-    navigation.replace("PhotoReview", { captureId: await capturePhoto(uri, intent) });
+    const captureId = await capturePhoto(uri, intent);
+    // If the user has left meanwhile, `replace` would remove the screen that they are on.
+    if (navigation.isFocused()) navigation.replace("PhotoReview", { captureId });
   }
 
   const footer = photoUri ? (

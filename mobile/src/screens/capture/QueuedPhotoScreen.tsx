@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { Card, Text, useTheme } from "@wrenhouse/ui";
 import { ActivityIndicator } from "react-native";
 import { Button } from "../../controls/Button";
 import { Row } from "../../components/layout";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Screen } from "../../components/Screen";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useDevice } from "../../hooks/useDevice";
 import { useIsOnline } from "../../hooks/useSyncEngine";
 import { useUploadQueue } from "../../hooks/useUploads";
@@ -13,7 +13,7 @@ import { PhotoPreview } from "./PhotoPreview";
 import { useUploadStatus } from "./useUploadStatus";
 
 function UploadActions({ upload, isUnderWay }: { upload: Upload; isUnderWay: boolean }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { dialogs } = useDevice();
   const queue = useUploadQueue();
 
@@ -24,7 +24,7 @@ function UploadActions({ upload, isUnderWay }: { upload: Upload; isUnderWay: boo
       confirmLabel: "Discard",
     };
     if (!(await dialogs.confirm(question))) return;
-    navigation.goBack();
+    closeScreen();
     await queue.removeUpload(upload.id);
   }
 

@@ -1,17 +1,17 @@
-import { useNavigation } from "@react-navigation/native";
 import { dashboardCollection, type FieldsOf } from "@wrenhouse/domain";
 import { FormScreen, type RecordFormProps } from "../../components/form/FormScreen";
 import { RecordEditor } from "../../components/form/RecordEditor";
 import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { OnlineButton } from "../../components/OnlineButton";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useDevice } from "../../hooks/useDevice";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
 import type { ScreenProps } from "../../routeParams";
 
 /** Bypasses the outbox: a screen that looks removed must already have lost its access. */
 function RemoveDashboardButton({ dashboardId, name }: { dashboardId: string; name: string }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { dialogs } = useDevice();
   const engine = useSyncEngine();
 
@@ -24,7 +24,7 @@ function RemoveDashboardButton({ dashboardId, name }: { dashboardId: string; nam
     if (!isConfirmed) return;
     await engine.connection.request({ method: "DELETE", path: `/dashboards/${dashboardId}` });
     await engine.pull([dashboardCollection]);
-    navigation.goBack();
+    closeScreen();
   }
 
   return <OnlineButton label="Remove this screen" variant="danger" onPress={removeDashboard} />;

@@ -8,6 +8,7 @@ import { OnlineButton } from "../../components/OnlineButton";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { showToast } from "../../toasts";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useDevice } from "../../hooks/useDevice";
 import { useInboxActions } from "../../hooks/useInbox";
@@ -22,6 +23,7 @@ const AUTOMATIC_FORWARDING_STEPS = [
 ];
 
 export function InboxSettingsScreen({ navigation }: ScreenProps<"InboxSettings">) {
+  const closeScreen = useCloseScreen();
   const { dialogs } = useDevice();
   const { session } = useSession();
   const { replaceAddress } = useInboxActions();
@@ -37,7 +39,7 @@ export function InboxSettingsScreen({ navigation }: ScreenProps<"InboxSettings">
     if (!isConfirmed) return;
     await replaceAddress();
     showToast("Your family has a new address");
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -8,6 +8,7 @@ import { Row } from "../../components/layout";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { SheetScreen } from "../../components/SheetScreen";
 import { showUndoToast } from "../../toasts";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useSyncEngine } from "../../hooks/useSyncEngine";
 import type { ScreenProps } from "../../routeParams";
@@ -70,6 +71,7 @@ function PlannedMealOptions({
 }
 
 export function MealSlotSheet({ route: { params: slotKey }, navigation }: ScreenProps<"MealSlot">) {
+  const closeScreen = useCloseScreen();
   const { locale } = useHousehold().family;
   const { setDish } = useMealPlanActions();
   const plannedMeal = usePlannedMeal(slotKey);
@@ -77,7 +79,7 @@ export function MealSlotSheet({ route: { params: slotKey }, navigation }: Screen
 
   async function pickDish(dish: Dish) {
     await setDish(slotKey, dish);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -3,6 +3,7 @@ import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { showToast } from "../../toasts";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
@@ -12,13 +13,14 @@ import { MealWeekGrid } from "./MealWeekGrid";
 import { useMealPlanActions } from "./useMealPlan";
 import { useVisibleWeek } from "./useVisibleWeek";
 
-export function MoveMealScreen({ route: { params: source }, navigation }: ScreenProps<"MoveMeal">) {
+export function MoveMealScreen({ route: { params: source } }: ScreenProps<"MoveMeal">) {
+  const closeScreen = useCloseScreen();
   const { swapDishes } = useMealPlanActions();
   const week = useVisibleWeek(source.date);
 
   async function moveMeal(target: SlotKey) {
     await swapDishes(source, target);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
@@ -33,8 +35,9 @@ export function MoveMealScreen({ route: { params: source }, navigation }: Screen
   );
 }
 
-export function PlanRecipeScreen({ route, navigation }: ScreenProps<"PlanRecipe">) {
+export function PlanRecipeScreen({ route }: ScreenProps<"PlanRecipe">) {
   const { recipeId, servings } = route.params;
+  const closeScreen = useCloseScreen();
   const { dialogs } = useDevice();
   const { locale } = useHousehold().family;
   const { setDish } = useMealPlanActions();
@@ -57,7 +60,7 @@ export function PlanRecipeScreen({ route, navigation }: ScreenProps<"PlanRecipe"
     }
     await setDish(target, { recipeId, note: null, servings });
     showToast(`Planned for ${slotName}`);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -15,6 +15,7 @@ import { FormScreen, type RecordFormProps } from "../../components/form/FormScre
 import { OptionalDateField } from "../../components/form/OptionalDateField";
 import { TextField } from "../../components/form/TextField";
 import { useSchemaForm } from "../../components/form/useSchemaForm";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold, type Household } from "../../hooks/useHousehold";
@@ -28,7 +29,7 @@ function findRoleLockReason(member: Member, { currentMember, members }: Househol
 }
 
 function RemoveMemberButton({ member }: { member: Member }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { dialogs } = useDevice();
   const deleteWithUndo = useDeleteWithUndo();
 
@@ -41,7 +42,7 @@ function RemoveMemberButton({ member }: { member: Member }) {
     });
     if (!isConfirmed) return;
     await deleteWithUndo(memberCollection, member.id, `Removed ${member.displayName}`);
-    navigation.goBack();
+    closeScreen();
   }
 
   return <Button label="Remove from family" variant="danger" onPress={removeMember} />;

@@ -1,13 +1,15 @@
 import { useState } from "react";
 import { IconButton } from "../../controls/IconButton";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import type { ScreenProps } from "../../routeParams";
 import { ShoppingItemForm } from "./ShoppingItemForm";
 import { useShoppingActions } from "./useShoppingActions";
 import { useShoppingList } from "./useShoppingList";
 
 /** Not a RecordEditor, because a row can stand for several records, and removing a planned one only hides it. */
-export function ShoppingItemEditorScreen({ route, navigation }: ScreenProps<"ShoppingItemEditor">) {
+export function ShoppingItemEditorScreen({ route }: ScreenProps<"ShoppingItemEditor">) {
+  const closeScreen = useCloseScreen();
   const { editItem, clearItems } = useShoppingActions();
   const { openItems, cartItems } = useShoppingList();
   const [item] = useState([...openItems, ...cartItems].find(({ id }) => id === route.params.itemId));
@@ -15,7 +17,7 @@ export function ShoppingItemEditorScreen({ route, navigation }: ScreenProps<"Sho
 
   const removeFromList = async () => {
     await clearItems([item], `Removed ${item.name}`);
-    navigation.goBack();
+    closeScreen();
   };
   const headerActions = (
     <IconButton icon="trash-outline" color="danger" label="Remove item" onPress={removeFromList} />
