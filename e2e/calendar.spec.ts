@@ -225,3 +225,13 @@ test("an adult shares the calendar by a private link, and stops", async ({ page,
   await pressButton(page, "Stop");
   await expect.poll(async () => (await fetch(feedUrl)).status).toBe(404);
 });
+
+test("a tap on a switch's label toggles it", async ({ page, server, parent }) => {
+  await openApp(page, server, parent);
+  await openTab(page, "Calendar");
+  await pressButton(page, "Add event");
+  // The row's touch target lies over the label.
+  await page.getByText("All day").filter({ visible: true }).click({ force: true });
+
+  await expect(page.getByRole("switch", { name: "All day" })).toBeChecked();
+});

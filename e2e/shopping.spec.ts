@@ -112,3 +112,12 @@ test.describe("sending to the grocery service", () => {
     await expect(await storePage).toHaveURL(`${server.url}/health?q=eggs`);
   });
 });
+
+test("leaving with an item typed but not added asks first", async ({ page, server, parent }) => {
+  await openList(page, server, parent);
+  await fillField(page, "Add an item", "milk");
+  await pressButton(page, "Back");
+  await pressButton(page, "Keep editing");
+
+  await expect(page.getByRole("textbox", { name: "Add an item" })).toHaveValue("milk");
+});

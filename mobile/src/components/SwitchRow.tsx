@@ -1,5 +1,5 @@
 import { MIN_TOUCH_SIZE, Text, useTheme } from "@wrenhouse/ui";
-import { Switch } from "react-native";
+import { Pressable, StyleSheet, Switch } from "react-native";
 import { Column, Row } from "./layout";
 
 interface Props {
@@ -24,6 +24,8 @@ export function SwitchRow({ label, hint, value, onChange }: Props) {
           </Text>
         )}
       </Column>
+      {/* The switch alone is smaller than a thumb, so the rest of the row toggles it too. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onChange(!value)} style={StyleSheet.absoluteFill} />
       <Switch
         // On a phone, Switch ignores aria-label.
         accessibilityLabel={label}

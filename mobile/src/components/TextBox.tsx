@@ -41,6 +41,6 @@ const useStyles = createThemedStyles((colors) => ({
     outlineColor: colors.accent,
     fontSize: 16,
   },
-  multiline: { minHeight: 104, textAlignVertical: "top" },
-  invalid: { borderColor: colors.danger },
+  multiline: { minHeight: 114, lineHeight: 22, textAlignVertical: "top" },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 }));

@@ -33,6 +33,7 @@ export function BrowserDateTimeInput({ mode, value, onChange, label }: DateTimeI
         borderRadius: RADIUS.control,
         backgroundColor: colors.fill,
         color: colors.text,
+        outlineColor: colors.accent,
         colorScheme: isDark ? "dark" : "light",
         font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
       }}

@@ -9,6 +9,7 @@ import {
 import { Icon, Text } from "@wrenhouse/ui";
 import { useState } from "react";
 import { Chip } from "../../controls/Chip";
+import { EmptyView } from "../../components/EmptyView";
 import { Column, Row } from "../../components/layout";
 import { ListCard, ListRow } from "../../components/ListCard";
 import { TextBox } from "../../components/TextBox";
@@ -48,6 +49,13 @@ export function DishPicker({ onPick, isInSheet }: { onPick: (dish: Dish) => unkn
           />
         )}
       </Row>
+      {recipes.length === 0 && typedNote === "" && (
+        <EmptyView
+          icon="book-outline"
+          title="No recipes yet"
+          message="Type any dish above. Recipes that you add will show here."
+        />
+      )}
       {recipes.length > 0 && (
         <ListCard>
           {recipes.slice(0, MAX_VISIBLE_RECIPE_COUNT).map((recipe) => (

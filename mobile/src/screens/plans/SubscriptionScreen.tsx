@@ -36,7 +36,7 @@ function UsageRow({ title, detail, usedCount, maximum, formatAmount = String }: 
   if (maximum === 0) return <ListRow title={title} trailing={<Pill label="Premium" tone="accent" />} />;
   const label =
     maximum === Infinity
-      ? `${formatAmount(usedCount)}, no limit`
+      ? `${formatAmount(usedCount)} · No limit`
       : `${formatAmount(usedCount)} of ${formatAmount(maximum)}`;
   return (
     <ListRow

@@ -1,8 +1,8 @@
 import { isAdult, MAX_SERVINGS, recipeCollection } from "@wrenhouse/domain";
-import { Card, RADIUS } from "@wrenhouse/ui";
+import { Card, MIN_TOUCH_SIZE, RADIUS } from "@wrenhouse/ui";
 import { useKeepAwake } from "expo-keep-awake";
 import { useState } from "react";
-import { Linking, StyleSheet } from "react-native";
+import { Linking, StyleSheet, View } from "react-native";
 import { Button } from "../../controls/Button";
 import { CountStepper } from "../../controls/CountStepper";
 import { EmptyView } from "../../components/EmptyView";
@@ -95,7 +95,7 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDet
         </Pane>
         <Pane>
           {steps.length > 0 && (
-            <Section title="Steps">
+            <Section title="Steps" trailing={<View style={styles.stepperSpacer} />}>
               <Card>
                 <RecipeSteps steps={steps} />
               </Card>
@@ -110,7 +110,7 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDet
             />
           )}
           {canEdit && (
-            <Button label="Delete recipe" icon="trash-outline" variant="plain" onPress={deleteRecipe} />
+            <Button label="Delete recipe" icon="trash-outline" variant="danger" onPress={deleteRecipe} />
           )}
         </Pane>
       </Panes>
@@ -118,4 +118,8 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<"RecipeDet
   );
 }
 
-const styles = StyleSheet.create({ photo: { aspectRatio: 4 / 3, borderRadius: RADIUS.card } });
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 4 / 3, borderRadius: RADIUS.card },
+  // Gives both headings the same height, so that the panes line up.
+  stepperSpacer: { height: MIN_TOUCH_SIZE },
+});

@@ -4,6 +4,7 @@ import { useRef, useState } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 import { IconButton } from "../../controls/IconButton";
 import { TextBox } from "../../components/TextBox";
+import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { showErrorToast } from "../../toasts";
 import { useShoppingActions } from "./useShoppingActions";
 
@@ -11,6 +12,7 @@ export function AddItemBox() {
   const { addItem } = useShoppingActions();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState("");
+  useDiscardConfirmation(text.trim() !== "");
 
   async function addTypedItems() {
     // The box empties first, so that the next item can be typed while this one is stored.
