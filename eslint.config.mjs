@@ -85,7 +85,9 @@ export default defineConfig(
   forbidImports(["backend/src/{models,adapters}/**/*.ts"], ["**/routes/**", "**/services/**"]),
   forbidImports(["backend/src/reading/**/*.ts"], ["**/routes/**", "**/services/**", "**/models/**"]),
   {
-    files: ["{mobile,dashboard,ui,client}/src/**/*.{ts,tsx}"],
+    files: ["*/src/**/*.{ts,tsx}"],
+    // Their types are mutually recursive: the context lists the rules, whose hooks take the context.
+    ignores: ["backend/src/context.ts", "backend/src/services/records/collectionRules.ts"],
     plugins: { imports: importRules },
     rules: { "imports/no-cycle": "error" },
   },

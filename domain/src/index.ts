@@ -6,6 +6,7 @@ export * from "./collections";
 export * from "./connections";
 export * from "./dashboards";
 export * from "./drafts";
+export * from "./errorResponse";
 export * from "./family";
 export * from "./identity";
 export * from "./inbox";
