@@ -3,21 +3,20 @@ import { summarizeText } from "./support/readText";
 const readMessage = (text) => summarizeText(text, { topic: "Kayaks" });
 
 test("a personal message's only upcoming day is an event that is named after its subject", () => {
-  expect(readMessage("I'm around on Saturday.")).toEqual(["event | Kayaks | 03-13"]);
+  expect(readMessage("I can go on Saturday.")).toEqual(["event | Kayaks | 03-13"]);
 });
 
 test("the same wording from an organization gives nothing", () => {
-  expect(summarizeText("We're around on Saturday.", { topic: "Kayaks", senderName: "Hill Water" })).toEqual(
-    [],
-  );
+  expect(summarizeText("We can go on Saturday.", { topic: "Kayaks", senderName: "Hill Water" })).toEqual([]);
 });
 
 test.each([
   "I won't be there Saturday.",
   "I have a shift on Saturday so that won't work.",
+  "I have a root canal on Saturday.",
   "I had it out on Saturday.",
   "I was worried, but on Saturday they paddled well.",
-])("a day that is declined or past gives nothing: %s", (text) => {
+])("a day that is declined, past or the sender's own gives nothing: %s", (text) => {
   expect(readMessage(text)).toEqual([]);
 });
 
@@ -47,4 +46,11 @@ test.each([
 
 test("a day of the month is in the month that puts it nearest to the date before it", () => {
   expect(readMessage("The race is on April 3. Please RSVP by the 27th.")[1]).toMatch(/03-27$/);
+});
+
+test.each([
+  ["another sender's own to-do gives nothing", "Coach Lee", []],
+  ["a member's own to-do is a task", "", ["task | Register the team | 03-12"]],
+])("%s", (_name, senderName, expected) => {
+  expect(summarizeText("I have to register the team by Friday.", { senderName })).toEqual(expected);
 });

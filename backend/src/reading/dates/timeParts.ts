@@ -62,15 +62,16 @@ export const CLOCK_TIME_FINDERS = [
   createPartFinder(TIME_AFTER_AT, readClockTime),
 ];
 
-const ARRIVAL_WORD = toAlternation("arrive, begin, come, leave, meet, start, by, over, here, there");
-/** "Maybe 6?" */
-const SUGGESTION_WORD = toAlternation("maybe, perhaps, say, like, (?:how|what) about");
+/** "Maybe 6?", "say 4 or 4:30". */
+const APPROXIMATION_WORD = toAlternation("about, like, maybe, perhaps, say");
 const BARE_HOUR = pattern`${HOUR}(?:\.(?<minute>\d\d))?${NOT_A_QUANTITY}`;
 
 /** Numbers that are hours only if no date has claimed them. */
 export const BARE_HOUR_FINDERS = [
-  createPartFinder(pattern`(?<=\b${ARRIVAL_WORD} about )${BARE_HOUR}`, readClockTime),
-  createPartFinder(pattern`(?<=\b${SUGGESTION_WORD} )${BARE_HOUR}(?=\?)`, readClockTime),
+  createPartFinder(
+    pattern`(?<=\b${APPROXIMATION_WORD} )${BARE_HOUR}(?=[.,!?]| (?:and|or|so|if) )`,
+    readClockTime,
+  ),
   createPartFinder(
     pattern`(?<=\b(?:by|before|after|until|till?|around|at about) )${BARE_HOUR}`,
     readClockTime,

@@ -2,7 +2,7 @@ import { createWordSet } from "../text";
 import type { Token } from "./tokens";
 import { isAuxiliary, isPersonalPronoun } from "./wordRoles";
 
-const CLAUSE_CONJUNCTIONS = createWordSet("although, because, but, so, though, while");
+const CLAUSE_CONJUNCTIONS = createWordSet("although, because, but, so, though, unless, while");
 /** These also join nouns or govern them, so they start a clause only after a comma, or before a pronoun or an auxiliary. */
 const AMBIGUOUS_CONJUNCTIONS = createWordSet("and, once, or, since, until");
 

@@ -16,7 +16,7 @@ const LEADING_CONDITION = String.raw`^(?:if(?! you[^,\d]*,)|unless|in case)\b`;
 const BYE_WEEK = String.raw`\bbye\b|, off$|^vs\. no `;
 const REFUSAL = toAlternation(`
   can't(?! wait| believe), cannot, (?:doesn't|won't) work, won't (?:be (?:there|able)|make), unavailable, no good,
-  is (?:out(?! of| at)|bad), skip`);
+  is (?:out(?! of| at)|bad), (?:let's|we'll|will) skip`);
 const REFUSAL_CUE = pattern`\b${REFUSAL}\b`;
 const NOT_AN_EVENT = pattern`${LEADING_CONDITION}|${BYE_WEEK}`;
 const INVITATION_PHRASE = toAlternation(`
@@ -30,6 +30,14 @@ function isDeclined(statement: Statement): boolean {
   const clause = findDayClause(statement);
   const startIndex = statement.tokens.findIndex((token) => token === clause[0]);
   return REFUSAL_CUE.test(joinTokens(statement.tokens.slice(startIndex)));
+}
+
+/** "I have a root canal on Thursday", as opposed to the offer "I can come on Thursday". */
+function isSendersOwnPlan(statement: Statement): boolean {
+  const text = joinTokens(findDayClause(statement));
+  return (
+    /\bi\b/i.test(text) && !/\b(?:your?|we|us|can|could)\b/i.test(text) && !hasEventNoun(statement.tokens)
+  );
 }
 
 function describesPayment({ text, tokens, isTableRow }: Statement, { time, endTime }: When): boolean {
@@ -86,6 +94,7 @@ export function impliesEvent({ statement, after, document }: Passage, when: When
   if ((ownTitle || document.topic) === "" || NOT_AN_EVENT.test(statement.text)) return false;
   // "I can't drive on Friday. Could you take them?" hands the day to the reader.
   if (isDeclined(statement) && !after.some(isRequest)) return false;
+  if (isSendersOwnPlan(statement) && !when.time && !document.text.includes("?")) return false;
   const isAhead = when.day !== undefined && when.day > getReferenceDay(document.context);
   const hasVerb = findDayClause(statement).some((token) => token.role === "verb" || isPersonalPronoun(token));
   return isAhead && hasVerb && !statesLimit(statement, when);

@@ -29,6 +29,8 @@ const TERMS_AND_CONDITIONS = pattern`^(?:\w+ )?${POLICY_TOPIC}\b|free cancellati
 /** "Thanks for coming on Saturday" and "Great game on Saturday" look back, although they have no tense. */
 const PRAISE = pattern`(?:^|, )(?:thanks?\b.* for \w+ing|loved|enjoyed|great|good job|well done|congratulations|what an?)\b[^,;]*$`;
 const BARE_WEEKDAY = pattern`^${WEEKDAY}(?:'s| \w+ing| night)?$`;
+/** "Since the storm on". */
+const ELAPSED_TIME_CUE = pattern`\bsince (?:the|our|my|your) \w+ on$`;
 const FUTURE_DAY = pattern`\b(?:next|coming|tomorrow)\b`;
 const ARRANGEMENT_VERB = toAlternation(
   "added, arranged, got us, lined up, organi[sz]ed, picked up, reserved",
@@ -36,6 +38,7 @@ const ARRANGEMENT_VERB = toAlternation(
 const ARRANGEMENT_CUE = joinAlternatives(
   pattern`(?<!\b(?:thanks|thank you|much|sorry) )\bfor$`, // "I got a table for"
   pattern`\b(?:you|us) (?:up|down) for\b`, // "I signed you up for snacks on"
+  pattern`\b(?:invited|asked \w+ (?:over|to))\b`, // "I asked them over on"
   pattern`\b${ARRANGEMENT_VERB} (?:an?|another|some)\b`, // "We added a game on"
 );
 /** The tagger gives an auxiliary no tense. */
@@ -98,6 +101,7 @@ function isPastDay(tokens: Token[], dayToken: Token, context: ReadingContext): b
   const daysAhead = countDaysBetween(getReferenceDay(context), lastDay);
   if (daysAhead < 0 || hasYear) return daysAhead < 0;
   if (COMMON_FRACTION.test(dayToken.text)) return daysAhead > MAX_DOUBTFUL_DAYS_AHEAD;
+  if (ELAPSED_TIME_CUE.test(getPrecedingWords(tokens, dayToken, 4))) return true;
   if (BARE_WEEKDAY.test(dayToken.text) && isPraise(tokens, dayToken)) return true;
   if (isUpcoming(tokens, dayToken) || !isPastTense(tokens, dayToken)) return daysAhead > MAX_DAYS_AHEAD;
   return daySource !== "date" || daysAhead === 0 || daysAhead > MAX_DOUBTFUL_DAYS_AHEAD;

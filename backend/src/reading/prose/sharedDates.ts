@@ -9,7 +9,7 @@ import { hasDay, isFragment, type Statement } from "./statements";
 import type { Token } from "./tokens";
 
 const PLACE_OR_TIME_WORD = pattern`^(?:at|in|until|to|sharp|\d.*)$`;
-const DATE_REFERENCE = pattern`\b(?:by|before) (?:then|th(?:at|is) date)\b`;
+const DATE_REFERENCE = pattern`\b(?:by|before) (?:then|that$|th(?:at|is) date)\b`;
 const REFERENCE_RADIUS = 3;
 const SERIES_RADIUS = 3;
 const SERIES_START_CUE = pattern`\b(?:first|start\w*|begin\w*)\b`;

@@ -84,7 +84,9 @@ export function readAction(tokens: Token[], verb: Token): string {
 function omitRequester(tokens: Token[]): Token[] {
   const verbIndex = tokens.findIndex(({ word }) => DEMAND_VERBS.has(word));
   const object = tokens.slice(verbIndex + 1);
-  return !object[0] || object[0].word === "to" || OBJECT_PRONOUNS.has(object[0].word) ? tokens : object;
+  const firstWord = object[0]?.word ?? "";
+  const lacksObject = firstWord === "" || firstWord === "to" || SUBJECT_END_WORDS.has(firstWord);
+  return lacksObject || OBJECT_PRONOUNS.has(firstWord) ? tokens : object;
 }
 
 /** What is due: the "Health forms" of "Health forms must be in by Friday" and of "The deadline for health forms". */
@@ -118,12 +120,12 @@ export function readSubject(tokens: Token[]): string {
 }
 
 /** Drops the clauses around the one with the date: "[I am ordering shirts, so] send sizes by Friday [we are late]". */
-export function findDatedClause(tokens: Token[]): Token[] {
+export function findRequestClause(tokens: Token[]): Token[] {
   const dateIndex = tokens.findLastIndex(({ date }) => date?.when.day);
   const startIndex = tokens.findLastIndex((token, index) => {
-    const previous = tokens[index - 1];
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
     const followsBreak = /^(?:so|but)$/.test(token.word)
-      ? previous?.endsPhrase
+      ? previous?.endsPhrase === true || next?.role !== "content"
       : previous?.separator.includes(";");
     return index < dateIndex && followsBreak;
   });

@@ -25,7 +25,7 @@ import { listNounPhrases } from "./nounPhrases";
 import type { Passage, ProseDocument } from "./passage";
 import {
   findActionVerb,
-  findDatedClause,
+  findRequestClause,
   findImperativeVerb,
   readAction,
   readPassiveVerb,
@@ -96,7 +96,7 @@ function appendTopic(title: string, topic: string): string {
 }
 
 function namesThing({ tags }: Token): boolean {
-  return !["Adjective", "Person", "PhrasalVerb"].some((tag) => tags.has(tag));
+  return !["Actor", "Adjective", "Adverb", "Person", "PhrasalVerb"].some((tag) => tags.has(tag));
 }
 
 /** Finds what the "it" or "them" of `clause` stands for: what the words before it ask for, or else name first. */
@@ -166,7 +166,7 @@ function describeTask(passage: Passage, eventTitle: string | undefined): string 
   if (REPLY_CUE.test(statement.text)) return `RSVP for ${eventTitle ?? topic}`;
   if (RECALL_CUE.test(statement.text)) return joinTokens(statement.tokens.filter(({ date }) => !date));
 
-  const clause = findDatedClause(statement.tokens);
+  const clause = findRequestClause(statement.tokens);
   const occasion = eventTitle ?? (namesEvent(topic) && !BILL_NOUN.test(document.text) ? topic : undefined);
   const antecedent = OBJECT_PRONOUN.test(joinTokens(clause)) ? findAntecedent(passage, clause) : undefined;
   const setting = { document, topic, occasion, antecedent };

@@ -4,7 +4,7 @@ import { PAYMENT_NOUNS } from "../vocabulary";
 import { hasEventNoun } from "./nounPhrases";
 import type { Finding, Passage } from "./passage";
 import { findDayClause, hasDay, isFragment, type Statement } from "./statements";
-import { findActionVerb, findDatedClause, findImperativeVerb } from "./taskPhrases";
+import { findActionVerb, findRequestClause, findImperativeVerb } from "./taskPhrases";
 import { MISSING_ITEM_CUE, readTaskTitle, RECALL_CUE, REPLY_CUE, statesExpiry } from "./taskTitles";
 import { getPrecedingWords, joinTokens, type Token } from "./tokens";
 
@@ -26,6 +26,8 @@ const DEADLINE_CUE = pattern`\b${toAlternation(`
   ${CLOSING_NOUN}(?: \\w+){0,4} (?:closes?|(?<!(?:it|that|which) )ends?)`)}\b`;
 /** "Results will be posted by Friday" is the sender's promise, unless it also asks for something. */
 const PROMISE = pattern`(?:\bwill|'ll)\b(?!.*\b(?:need|needed|required?|have to|due)\b)`;
+/** "I have to register the team by Friday". */
+const SENDER_OBLIGATION = pattern`^i (?:have|need) to (?!know|hear|have|get)`;
 const DIRECT_REQUEST = pattern`\b(?:(?:could|can|would) you(?! make it)|you(?:'ll| will| may| might) want to)`;
 const REQUEST_CUE = pattern`\b${toAlternation(`
   please, kindly, needs? to, forget to, remember to, sure to, ${DIRECT_REQUEST.source}, ask that, must,
@@ -49,6 +51,14 @@ export function isRequest({ text, tokens }: Pick<Statement, "text" | "tokens">):
   return (asksForAction || MISSING_ITEM_CUE.test(text) || RECALL_CUE.test(text)) && !COURTESY.test(text);
 }
 
+/** "Bring it on Friday", also after a condition. "Pack 12" is a name. */
+function isOrder(tokens: Token[]): boolean {
+  const startIndex = tokens[0]?.word === "if" ? tokens.findIndex(({ endsPhrase }) => endsPhrase) + 1 : 0;
+  const mainClause = tokens.slice(startIndex);
+  const verb = findActionVerb(mainClause);
+  return verb !== undefined && verb === mainClause[0] && !mainClause[1]?.tags.has("Value");
+}
+
 /** As in "I need to know who is coming by May 1" and "Please buy shoes before our race on May 1". */
 function asksBeforeDate(statement: Statement): boolean {
   const clause = findDayClause(statement);
@@ -64,20 +74,21 @@ export function isTask(statement: Statement): boolean {
   if (asksBeforeDate(statement)) return true;
   if (findActionVerb(tokens) && tokens.some(({ date, word }) => date && word.startsWith("within ")))
     return true;
-  if (hasEventNoun(tokens) || tokens.some(({ date }) => date?.when.time)) return false;
+  // In "Return it at practice on Friday", the event only says where.
+  const announcesEvent = hasEventNoun(tokens.filter((_, index) => tokens[index - 1]?.word !== "at"));
+  if (announcesEvent || tokens.some(({ date }) => date?.when.time)) return false;
   if (isFragment(statement))
     return containsWord(text, PAYMENT_NOUNS) && tokens.some(({ tags }) => tags.has("Money"));
   const dayClause = findDayClause(statement);
-  return (
-    (tokens[0] === findActionVerb(tokens) && !tokens[1]?.tags.has("Value")) ||
-    isRequest({ text: joinTokens(dayClause), tokens: dayClause })
-  );
+  return isOrder(tokens) || isRequest({ text: joinTokens(dayClause), tokens: dayClause });
 }
 
-function isPromise({ tokens }: Statement): boolean {
-  const clause = findDatedClause(tokens);
+/** Whether the writer will do it. With no `senderName` the writer may be a member, whose own to-do counts. */
+function isSendersTask({ statement: { tokens }, document }: Passage): boolean {
+  const clause = findRequestClause(tokens);
   const lead = clause.slice(0, clause.findLastIndex(hasDay));
   const text = joinTokens(lead);
+  if (document.senderName !== "" && SENDER_OBLIGATION.test(text) && !/\byour?\b/i.test(text)) return true;
   return PROMISE.test(text) && !DEADLINE_CUE.test(text) && !REQUEST_CUE.test(text) && !findActionVerb(lead);
 }
 
@@ -85,7 +96,7 @@ function isPromise({ tokens }: Statement): boolean {
 export function readTask(passage: Passage, eventTitle: string | undefined): Finding | undefined {
   const { statement, document } = passage;
   const { context } = document;
-  const title = isPromise(statement) ? "" : readTaskTitle(passage, eventTitle);
+  const title = isSendersTask(passage) ? "" : readTaskTitle(passage, eventTitle);
   if (title === "" || (title.startsWith("Pay") && SETTLED_PAYMENT.test(document.text))) return undefined;
 
   const when: When = (findDeadline(statement) ?? statement.tokens.find(hasDay))?.date?.when ?? {};

@@ -20,6 +20,8 @@ const COMPOUND_TAGS = new Set(["Noun"]);
 const NEIGHBOR_COUNT = 4;
 const POSSESSIVE_SUFFIX = /^['’]s\b/;
 const SENTENCE_START = /^ (?:\p{Lu}|(?:please|i|we|you|it|there)\b)/u;
+/** In writing, "in two hours" is a duration, since the reader cannot know when to count from. */
+const SHORT_OFFSET = /^in \S+ (?:minute|hour)s?$/i;
 const LIST_MARKER = /^\s*(?:\(?\d{1,2}[.)]|[-*•·])\s+/;
 /** Other number words stay, since they may be part of a title. */
 const SPELLED_TIME = joinAlternatives(
@@ -81,6 +83,7 @@ export function tokenizeSentences(line: string, context: ReadingContext): Token[
     .filter(
       (date, index, candidates) => !date.isAmbiguous || isAppendedHour(text, date, candidates[index - 1]),
     )
+    .filter((date) => !SHORT_OFFSET.test(date.text))
     .map((date) => skipCurrentWeekday(date, context));
   return nlp(normalizePunctuation(replaceDates(text, dates))).docs.map((terms) => {
     const tokens: Token[] = [];

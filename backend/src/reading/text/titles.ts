@@ -8,7 +8,7 @@ const LEADING_CONNECTORS = createWordSet("and, or, at, on, from, for, by, to, is
 const TRAILING_CONNECTORS = createWordSet(`
   and, or, at, on, from, for, by, to, is, are, of, as, the, a, an, with, until, till, through, before, between, will, be,
   starting, starts, begins, beginning, this, due, around, about, my, our, but, so`);
-const MINOR_WORDS = createWordSet("a, an, and, at, by, for, in, of, on, or, the, to, vs, with");
+const MINOR_WORDS = createWordSet("a, an, and, at, by, for, from, in, of, on, or, the, to, vs, with");
 const ACRONYMS = createWordSet("pta, pto, ptsa, rsvp, bbq, dmv, hoa, iep, ymca, agm, mri, tv, gp, hvac");
 
 export function capitalize(text: string): string {

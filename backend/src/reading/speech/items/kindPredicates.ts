@@ -37,6 +37,11 @@ function isRemark(clause: Clause): boolean {
   return REMARK_PHRASE.test(restoreText(clause));
 }
 
+function hasPastDay(clause: Clause): boolean {
+  const { day } = getWhen(clause);
+  return day !== undefined && day < getReferenceDay(clause.context);
+}
+
 function isPast({ clause }: ClauseFeatures): boolean {
   return hasTag(restoreText(clause), "PastTense") && !/\b(?:is|are|be)\b/i.test(clause.text);
 }
@@ -71,7 +76,7 @@ export function isMeal({ clause, words, hasDate, hasTime }: ClauseFeatures): boo
       !/^(?:with|at)\b/i.test(dish) &&
       (namesDish(dish) || !(hasTime || SOCIAL_MEAL.test(dish) || REMARK_PHRASE.test(words)))
     );
-  if (!hasDate || isRemark(clause)) return false;
+  if (!hasDate || isRemark(clause) || hasPastDay(clause)) return false;
   if (namesDish(dish)) return cues.COOKING_CUE.test(words) || (!hasTime && dish.split(" ").length <= 3);
   // A dish that no list knows still takes no article: "we are having pierogi", but "we are having a party".
   const namesOccasion =
@@ -121,7 +126,7 @@ export function isPlan(features: ClauseFeatures): boolean {
   if (!hasDate || EMPTY_SUBJECT.test(words)) return false;
   const [{ day }, today] = [getWhen(clause), getReferenceDay(clause.context)];
   if (STARTS_WITH_ADD_VERB.test(words) || cues.BACK_REFERENCE.test(words)) return true;
-  if ((day && day < today) || (isRemark(clause) && !(hasTime && SPOKEN_EVENT_NOUN.test(words)))) return false;
+  if (hasPastDay(clause) || (isRemark(clause) && !(hasTime && SPOKEN_EVENT_NOUN.test(words)))) return false;
   return hasTime || SPOKEN_EVENT_NOUN.test(words) || day !== today || !hasTag(restoreText(clause), "Verb");
 }
 
