@@ -4,14 +4,16 @@ import { useSchemaForm } from "../../components/form/useSchemaForm";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { OnlineButton } from "../../components/OnlineButton";
 import { useChildMode } from "../../hooks/useChildMode";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useDevice } from "../../hooks/useDevice";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useRecord } from "../../hooks/useRecords";
 import type { ScreenProps } from "../../routeParams";
 import { PinField } from "./PinField";
 
-export function PinEditorScreen({ route, navigation }: ScreenProps<"PinEditor">) {
+export function PinEditorScreen({ route }: ScreenProps<"PinEditor">) {
   const { memberId } = route.params;
+  const closeScreen = useCloseScreen();
   const { dialogs } = useDevice();
   const { setPin, removePin } = useChildMode();
   const isOwnPin = useHousehold().currentMember.id === memberId;
@@ -29,7 +31,7 @@ export function PinEditorScreen({ route, navigation }: ScreenProps<"PinEditor">)
       return;
     form.reset();
     await removePin(memberId);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -16,6 +16,7 @@ import { ListCard, ListRow } from "../../components/ListCard";
 import { MissingRecordScreen } from "../../components/MissingRecordScreen";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow, useToday } from "../../hooks/useNow";
 import { useRecord, useRecords } from "../../hooks/useRecords";
@@ -88,6 +89,7 @@ function useReplacingInstance(task: Task | undefined): Task | undefined {
 export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail">) {
   const { family, currentMember } = useHousehold();
   const { deleteTaskWithSuccessors } = useTaskActions();
+  const closeScreen = useCloseScreen();
   const nowMs = useNow();
   const task = useRecord(taskCollection, route.params.taskId);
   const replacingInstance = useReplacingInstance(task);
@@ -106,7 +108,7 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
         icon="trash-outline"
         color="danger"
         label="Delete task"
-        onPress={() => deleteTaskWithSuccessors(task).then(() => navigation.goBack())}
+        onPress={() => deleteTaskWithSuccessors(task).then(closeScreen)}
       />
     </>
   );
