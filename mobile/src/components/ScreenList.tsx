@@ -13,17 +13,19 @@ export const LIST_COLUMN_STYLE: ViewStyle = {
 
 interface Props<Item> extends Omit<FlashListProps<Item>, "contentContainerStyle"> {
   paddingBottom?: number;
+  /** The list fills a pane, which has margins of its own. */
+  isInPane?: boolean;
 }
 
 /** A Screen's `list`. It scrolls from anywhere across the window. */
-export function ScreenList<Item>({ paddingBottom = SPACING.lg, ...listProps }: Props<Item>) {
+export function ScreenList<Item>({ paddingBottom = SPACING.lg, isInPane, ...listProps }: Props<Item>) {
   return (
     <FlashList
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       // By default the list would scroll past a row that arrives at its top, and follow a top row that moves down.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...LIST_COLUMN_STYLE, paddingBottom }}
+      contentContainerStyle={{ ...(isInPane ? { flexGrow: 1 } : LIST_COLUMN_STYLE), paddingBottom }}
       {...listProps}
     />
   );

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import type { Task } from "@wrenhouse/domain";
 import { Avatar, SPACING, Text } from "@wrenhouse/ui";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CardSegment } from "../../components/CardSegment";
 import { FLOATING_BUTTON_CLEARANCE } from "../../controls/FloatingButton";
+import { ScreenList } from "../../components/ScreenList";
 import { Section } from "../../components/Section";
 import { TaskRow } from "./TaskRow";
 import type { TaskSection } from "./taskSections";
@@ -41,11 +41,12 @@ function renderListItem({ item: { section, task } }: { item: ListItem }) {
 
 interface Props {
   sections: TaskSection[];
+  isInPane: boolean;
   header?: ReactElement;
   emptyView: ReactElement;
 }
 
-export function TaskSectionList({ sections, header, emptyView }: Props) {
+export function TaskSectionList({ sections, isInPane, header, emptyView }: Props) {
   const items = useMemo(
     () =>
       sections.flatMap((section): ListItem[] => [
@@ -55,22 +56,20 @@ export function TaskSectionList({ sections, header, emptyView }: Props) {
     [sections],
   );
   return (
-    <FlashList
+    <ScreenList
       data={items}
       renderItem={renderListItem}
       keyExtractor={({ section, task }) => task?.id ?? section.key}
       getItemType={({ task }) => (task ? "task" : "heading")}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyView}
-      // By default the list would scroll past a section or an approval that arrives at its top.
-      maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+      isInPane={isInPane}
+      paddingBottom={FLOATING_BUTTON_CLEARANCE}
     />
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
-  content: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

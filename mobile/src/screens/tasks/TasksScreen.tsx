@@ -42,50 +42,43 @@ function EmptyTasksView({ canManage, hasHistory }: { canManage: boolean; hasHist
   return <EmptyView icon="checkbox" title="No tasks yet" message={message} />;
 }
 
-function GroupedTasks({ canManage, hasSidebar }: { canManage: boolean; hasSidebar: boolean }) {
+export function TasksScreen() {
+  const navigation = useNavigation();
   const household = useHousehold();
   const today = useToday();
   const tasks = useRecords(taskCollection);
+  const canManage = isAdult(household.currentMember);
+  const hasSidebar = useIsWideWindow() && !household.members.every(isAdult);
   const [grouping, setGrouping] = useState<Grouping>(canManage ? "person" : "date");
   const sections = useMemo(
     () => SECTION_BUILDERS[grouping](tasks, household, today),
     [grouping, tasks, household, today],
   );
 
-  return (
-    <View style={styles.body}>
-      <Column isFlexible gap="lg">
-        {canManage && (
-          <SegmentedControl
-            label="Group tasks"
-            options={GROUPING_OPTIONS}
-            value={grouping}
-            onChange={setGrouping}
-          />
-        )}
-        <TaskSectionList
-          key={grouping}
-          sections={sections}
-          header={hasSidebar ? undefined : <ApprovalQueue collapsedCount={1} />}
-          emptyView={<EmptyTasksView canManage={canManage} hasHistory={tasks.length > 0} />}
-        />
-      </Column>
-      {hasSidebar && <TasksSidebar />}
-    </View>
+  const groupingControl = canManage && (
+    <SegmentedControl
+      label="Group tasks"
+      options={GROUPING_OPTIONS}
+      value={grouping}
+      onChange={setGrouping}
+    />
   );
-}
-
-export function TasksScreen() {
-  const navigation = useNavigation();
-  const { members, currentMember } = useHousehold();
-  const canManage = isAdult(currentMember);
-  const hasSidebar = useIsWideWindow() && !members.every(isAdult);
+  const taskList = (
+    <TaskSectionList
+      key={grouping}
+      sections={sections}
+      isInPane={hasSidebar}
+      header={hasSidebar ? undefined : <ApprovalQueue collapsedCount={1} />}
+      emptyView={<EmptyTasksView canManage={canManage} hasHistory={tasks.length > 0} />}
+    />
+  );
   return (
     <Screen
       title="Tasks"
       isTab
       isFullWidth={hasSidebar}
       isScrollable={false}
+      list={!hasSidebar && taskList}
       headerActions={
         <Button
           label="Rewards"
@@ -101,7 +94,17 @@ export function TasksScreen() {
         )
       }
     >
-      <GroupedTasks canManage={canManage} hasSidebar={hasSidebar} />
+      {hasSidebar ? (
+        <View style={styles.body}>
+          <Column isFlexible gap="lg">
+            {groupingControl}
+            {taskList}
+          </Column>
+          <TasksSidebar />
+        </View>
+      ) : (
+        groupingControl
+      )}
     </Screen>
   );
 }
