@@ -1,14 +1,18 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { startLoopbackServer } from "../../../dev/standIns/loopbackServer";
 import { COMPACTION_DELAY_MS } from "../../src/jobs/compaction";
+import { buildCalendar, buildEvent, CONNECTION_TEST_SETTINGS, listEventTitles } from "../connections/support";
 import { createInboxOptions, sendAndWait } from "../inbox/support";
+import { addPhoto } from "../support/album";
 import { setUpServer } from "../support/setUpServer";
 
 let directory;
 const server = setUpServer(async () => {
   directory = mkdtempSync(path.join(tmpdir(), "wrenhouse-compaction-"));
-  return { ...(await createInboxOptions()), databasePath: path.join(directory, "test.sqlite") };
+  const options = await createInboxOptions({}, CONNECTION_TEST_SETTINGS);
+  return { ...options, databasePath: path.join(directory, "test.sqlite") };
 });
 afterEach(() => rmSync(directory, { recursive: true }));
 
@@ -74,6 +78,13 @@ describe("during a compaction", () => {
     });
   }
 
+  function startShortCompactionAtNextCall(adapter, methodName) {
+    jest.spyOn(adapter, methodName).mockImplementationOnce((...parameters) => {
+      startShortCompaction();
+      return adapter[methodName](...parameters);
+    });
+  }
+
   test("a read is answered", async () => {
     await postNote();
     startShortCompaction();
@@ -96,11 +107,30 @@ describe("during a compaction", () => {
   });
 
   test("an email that a worker was already reading is parsed once it ends", async () => {
-    const { workerPool } = server.context.adapters;
-    jest.spyOn(workerPool, "run").mockImplementationOnce((...parameters) => {
-      startShortCompaction();
-      return workerPool.run(...parameters);
-    });
+    startShortCompactionAtNextCall(server.context.adapters.workerPool, "run");
     expect(await sendAndWait(server, parent)).toMatchObject({ status: "parsed" });
+  });
+
+  test("an image that a worker was already encoding is stored once it ends", async () => {
+    startShortCompactionAtNextCall(server.context.adapters.workerPool, "run");
+    await addPhoto(parent);
+    expect(await parent.list("/photos")).toHaveLength(1);
+  });
+
+  test("an image whose files were already being written is stored once it ends", async () => {
+    startShortCompactionAtNextCall(server.context.adapters.mediaFiles, "writeImage");
+    await addPhoto(parent);
+    expect(await parent.list("/photos")).toHaveLength(1);
+  });
+
+  test("a calendar that was already downloading is synced once it ends", async () => {
+    const { adapters } = server.context;
+    const feed = buildCalendar(buildEvent("UID:picnic", "SUMMARY:Picnic", "DTSTART;VALUE=DATE:20270320"));
+    const feedServer = await startLoopbackServer((_request, response) => response.end(feed));
+    startShortCompactionAtNextCall(adapters, "guardedFetch");
+    await parent.post("/connections", { provider: "ics_feed", url: feedServer.url, displayName: "School" });
+    await adapters.calendarSyncQueue.waitUntilIdle();
+    await feedServer.stop();
+    expect(await listEventTitles(parent)).toEqual(["Picnic"]);
   });
 });

@@ -112,6 +112,8 @@ export async function syncConnection(scope: SyncScope): Promise<void> {
     saveOutcome(scope, { ...(await pullEvents(scope)), state: "active", error: null }, SYNC_INTERVAL_MS);
   } catch (error) {
     scope.signal.throwIfAborted();
+    // A compaction that started during the sync refuses its writes, so the sync restarts after it.
+    if (scope.database.isReadOnly) return syncConnection(scope);
     saveFailure(scope, error as Error);
   }
 }

@@ -39,10 +39,12 @@ export async function storeImage<T>(
   const path = IMAGE_PATH_PREFIX + imageId;
   const byteSize = full.byteLength + thumbnail.byteLength;
 
+  await database.waitUntilWritable();
   // The row comes first, so that the cleanup job finds files that a crash left behind.
   reserveImage(database, family.id, imageId, clock.now() + RESERVATION_MS);
   try {
     await adapters.mediaFiles.writeImage(family.id, imageId, image);
+    await database.waitUntilWritable();
     return database.transaction(() => {
       releaseImageReservation(database, imageId);
       return saveRecord({ path, thumbPath: getThumbnailPath(path), byteSize, width, height });
