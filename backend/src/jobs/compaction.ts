@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from "@wrenhouse/domain";
 import type { AppContext } from "../context";
 import { hasCompactionRequestBefore, type compactDatabase } from "../models/compaction";
+import type { Database } from "../models/database";
 import { listErasedIds } from "../models/erasure";
 import { purgeFamily } from "../services/account/deletion";
 import type { Job } from "./scheduler";
@@ -15,15 +16,18 @@ const COMPACTION_TASK = {
   idleTimeoutMs: 0,
 };
 
-async function compactIfDue(context: AppContext): Promise<void> {
-  const { adapters, database, clock, logger } = context;
+/** Covers a deletion that a storage fault interrupted, one that is running, and one that starts meanwhile. */
+async function finishFamilyDeletions(database: Database): Promise<void> {
+  const [familyId] = listErasedIds(database, "families");
+  if (!familyId) return;
+  await purgeFamily(database, familyId);
+  await finishFamilyDeletions(database);
+}
+
+async function compactIfDue({ adapters, database, clock, logger }: AppContext): Promise<void> {
+  // Compaction clears every request, so it must not start while a deleted family still has rows.
+  await finishFamilyDeletions(database);
   if (!hasCompactionRequestBefore(database, clock.now() - COMPACTION_DELAY_MS)) return;
-  // Compaction clears every request, so a deletion that is running, or that a storage fault interrupted, ends first.
-  const [unpurgedFamilyId] = listErasedIds(database, "families");
-  if (unpurgedFamilyId) {
-    await purgeFamily(database, unpurgedFamilyId);
-    return compactIfDue(context);
-  }
 
   logger.info("Compaction started; writes are paused");
   await database.stayReadOnlyDuring(() =>

@@ -1,5 +1,4 @@
 // A family's deletion has committed its first transaction, and none of its batches.
-import { COMPACTION_DELAY_MS } from "../../src/jobs/compaction";
 import { deleteFamilyRowBatch } from "../../src/models/erasure";
 import { repeatRestoredErasures } from "../../src/services/account/restoredErasures";
 import { createInboxOptions, sendEmail } from "../inbox/support";
@@ -23,11 +22,16 @@ async function interruptDeletion() {
   deleteFamilyRowBatch.mockImplementationOnce(() => {
     throw Object.assign(new Error("database or disk is full"), { code: "SQLITE_FULL" });
   });
-  await parent.send("DELETE", `/families/${parent.family.id}?confirm=${parent.family.name}`);
+  const response = await parent.send("DELETE", `/families/${parent.family.id}?confirm=${parent.family.name}`);
   expect(countTaskRows()).toBe(1);
+  return response;
 }
 
 const countTaskRows = () => server.context.database.prepare("SELECT count(*) FROM tasks").pluck().get();
+
+test("the request succeeds, because the deletion can no longer be undone", async () => {
+  expect((await interruptDeletion()).status).toBe(204);
+});
 
 test("its members are signed out", async () => {
   await interruptDeletion();
@@ -70,9 +74,8 @@ test("the next start deletes its remaining rows", async () => {
   expect(countTaskRows()).toBe(0);
 });
 
-test("without a restart, the compaction job deletes its remaining rows", async () => {
+test("without a restart, the next run of the jobs deletes its remaining rows", async () => {
   await interruptDeletion();
-  server.clock.advance(COMPACTION_DELAY_MS);
   await server.runJobs();
   expect(countTaskRows()).toBe(0);
 });

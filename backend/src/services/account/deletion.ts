@@ -78,7 +78,7 @@ export function eraseAccount(account: AccountScope): Promise<void> {
 }
 
 export async function eraseFamily(caller: Caller, familyId: string, typedName: string): Promise<void> {
-  const { database, family } = caller;
+  const { database, family, logger } = caller;
   if (familyId !== family.id) throw new NotFoundError("family");
   if (!isFamilyName(family, typedName))
     throw new ValidationError({ confirm: `Type ${family.name} to confirm` });
@@ -87,5 +87,8 @@ export async function eraseFamily(caller: Caller, familyId: string, typedName: s
   await runErasure(caller, () =>
     revokeFamilyAccess(caller).filter((userId) => listFormerMemberRecords(database, userId).length === 0),
   );
-  await purgeFamily(database, familyId);
+  // The erasure has committed, so a failure here must not tell the caller that the family still exists.
+  await purgeFamily(database, familyId).catch((error: unknown) =>
+    logger.error({ err: error }, "Purging a deleted family failed; the compaction job retries"),
+  );
 }
