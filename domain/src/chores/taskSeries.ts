@@ -19,7 +19,8 @@ import { isTaskOutstanding } from "./taskTransitions";
 /** Limits the instances that are built after a long outage or a jump of the clock. */
 const MAX_CATCH_UP_MS = 90 * DAY_MS;
 
-export type TaskSchedule = Pick<TaskFields, "dueAt" | "repeat" | "weekdays">;
+export const TASK_SCHEDULE_FIELDS = ["dueAt", "repeat", "weekdays"] as const;
+export type TaskSchedule = Pick<TaskFields, (typeof TASK_SCHEDULE_FIELDS)[number]>;
 
 interface Series {
   rule: RecurrenceRule;
@@ -61,7 +62,16 @@ function findNextDueAt(series: Series, nowMs: number): string | null {
   return hasPassed ? findNextDueAt({ ...series, dueDay: day }, nowMs) : dueAt;
 }
 
-function getNextAssigneeId({ assigneeId, rotation }: Task): string | null {
+/** Returns the first `dueAt` on the schedule of `task` that follows its own and has not passed at `timeMs`. */
+export function findUpcomingDueAt(task: Task, timeMs: number, timeZone: string): string | null {
+  const series = findSeries(task, timeZone);
+  return series ? findNextDueAt(series, timeMs) : null;
+}
+
+export function getNextAssigneeId({
+  assigneeId,
+  rotation,
+}: Pick<Task, "assigneeId" | "rotation">): string | null {
   const currentIndex = rotation.findIndex((memberId) => memberId === assigneeId);
   return rotation[currentIndex + 1] ?? rotation[0] ?? assigneeId;
 }
@@ -145,13 +155,18 @@ export function isInstanceMissed(task: Task, today: Day, timeZone: string): bool
   return nextDay !== null && nextDay <= today;
 }
 
-/** Lists the later instances that are deleted together with `task`. */
-export function listOutstandingSuccessors(task: Task, findTask: (id: string) => Task | undefined): Task[] {
+/** Lists the later instances in order, up to the first one that was deleted. */
+export function listSuccessors(task: Task, findTask: (id: string) => Task | undefined): Task[] {
   const findNext = ({ nextInstanceId }: Task) =>
     nextInstanceId === null ? undefined : findTask(nextInstanceId);
   const successors: Task[] = [];
   for (let next = findNext(task); next; next = findNext(next)) successors.push(next);
-  return successors.filter(isTaskOutstanding);
+  return successors;
+}
+
+/** Lists the later instances that are deleted together with `task`. */
+export function listOutstandingSuccessors(task: Task, findTask: (id: string) => Task | undefined): Task[] {
+  return listSuccessors(task, findTask).filter(isTaskOutstanding);
 }
 
 /** Leaves out each instance that is no longer outstanding and whose successor is among `tasks`. */

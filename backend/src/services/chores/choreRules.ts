@@ -4,8 +4,9 @@ import {
   canReadTask,
   diffFields,
   getDayAt,
+  isTaskOutstanding,
   isTaskOverdue,
-  listOutstandingSuccessors,
+  listSuccessors,
   memberCollection,
   NEVER_EDITED,
   taskCollection,
@@ -44,16 +45,21 @@ export const choreRules: CollectionRules<typeof taskCollection> = {
     else reconcileNextInstance(scope, after);
   },
 
-  beforeDelete(scope, task) {
-    const findTask = (id: string) => taskTable.find(scope.database, scope.family.id, id);
-    // Removing the first runs this hook again for the rest.
-    const [successor] = listOutstandingSuccessors(task, findTask);
-    if (successor) removeRecord(scope, choreRules, successor);
-  },
+  beforeDelete: removeOutstandingSuccessors,
 
   findDuplicateId: ({ database, family }, fields) =>
     findOutstandingDuplicate(database, family.id, fields)?.id,
 };
+
+export function listStoredSuccessors({ database, family }: FamilyScope, task: Task): Task[] {
+  return listSuccessors(task, (id) => taskTable.find(database, family.id, id));
+}
+
+export function removeOutstandingSuccessors(scope: FamilyScope, task: Task): void {
+  // Removing the first runs `beforeDelete` for the rest.
+  const successor = listStoredSuccessors(scope, task).find(isTaskOutstanding);
+  if (successor) removeRecord(scope, choreRules, successor);
+}
 
 function isUnusedInstance({ clock, family }: FamilyScope, task: Task): boolean {
   return (

@@ -3,6 +3,7 @@ import {
   canReopenTask,
   getDayAt,
   getDayOf,
+  getDeadlineMs,
   getProgressAfterCompletion,
   getProgressAfterReopening,
   isAdult,
@@ -21,7 +22,8 @@ import { createRecord, deleteRecord, editRecord, isLatestEdit, storeEdit } from 
 import { getRecord } from "../records/recordQueries";
 import { updateRecord } from "../records/recordStore";
 import { catchUpSeries } from "./advanceRepeats";
-import { choreRules } from "./choreRules";
+import { choreRules, listStoredSuccessors } from "./choreRules";
+import { propagateEdit } from "./propagateEdit";
 
 /** A request that arrives this long after its edit time has waited in an outbox. */
 const MIN_OFFLINE_DELAY_MS = MINUTE_MS;
@@ -61,12 +63,22 @@ export function createTask(caller: Caller, body: object): Task {
 
 export function editTask(caller: Caller, id: string, body: object): Task {
   catchUpSeries(caller, id);
-  return editRecord(caller, choreRules, id, body);
+  editRecord(caller, choreRules, id, body);
+  propagateEdit(caller, id, Object.keys(body));
+  return getRecord(caller, choreRules, id);
 }
 
+/** A delete that waited in an outbox also removes the instances that were missed after it was made. */
 export function deleteTask(caller: Caller, id: string): void {
+  const { database, family, editedAtMs } = caller;
   catchUpSeries(caller, id);
+  const task = taskTable.find(database, family.id, id);
+  const successors = task ? listStoredSuccessors(caller, task) : [];
   deleteRecord(caller, choreRules, id);
+  for (const successor of successors) {
+    if (successor.status === "missed" && getDeadlineMs(successor, family.timeZone) >= editedAtMs)
+      deleteRecord(caller, choreRules, successor.id);
+  }
 }
 
 export function completeTask(caller: Caller, id: string, dueDay?: Day): Task {

@@ -96,7 +96,7 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<"TaskDetail"
   if (!task) return <MissingRecordScreen noun="task" />;
 
   const sourceLabel = SOURCE_LABELS[task.source];
-  // Editing a past instance would change no later one, and deleting it would end the series.
+  // A series is edited at its current instance, and deleting a past one would end it.
   const headerActions = isAdult(currentMember) && !replacingInstance && (
     <>
       <IconButton

@@ -1,0 +1,111 @@
+// An edit can wait in an outbox while its series advances. It must then reach the instances that were added meanwhile.
+import {
+  diffFields,
+  findUpcomingDueAt,
+  getDayAt,
+  getDayStart,
+  getDeadlineMs,
+  getNextAssigneeId,
+  isInstanceMissed,
+  isTaskFinished,
+  pickFields,
+  TASK_SCHEDULE_FIELDS,
+  taskCollection,
+  type Task,
+  type TaskFields,
+} from "@wrenhouse/domain";
+import type { Caller } from "../../context";
+import { editRecord, isLatestEdit } from "../records/recordCommands";
+import { getRecord } from "../records/recordQueries";
+import { updateRecord } from "../records/recordStore";
+import { choreRules, listStoredSuccessors, removeOutstandingSuccessors } from "./choreRules";
+
+type Changes = Partial<TaskFields>;
+
+/** The fields that have the same value in each instance, and do not affect its day. */
+const SHARED_FIELDS = ["title", "points", "requiresApproval", "rotation"];
+const ASSIGNMENT_FIELDS = ["assigneeId", "rotation"];
+
+/** An edit of an old instance, such as one that still awaits approval, is meant for that instance alone. */
+function isSeriesEdit({ family, editedAtMs }: Caller, task: Task, next: Task | undefined): boolean {
+  // The app offers no edit of a missed instance, so its sender saw it as open.
+  if (task.status === "open" || task.status === "missed" || !next) return true;
+  const wasNextCompleted = next.completedAt !== null && Date.parse(next.completedAt) <= editedAtMs;
+  return !wasNextCompleted && getDeadlineMs(next, family.timeZone) >= editedAtMs;
+}
+
+/** Skips equal values, because an instance that counts as edited is no longer removed by an undo. */
+function editInstance(caller: Caller, id: string, changes: Changes): void {
+  const differences = diffFields(taskCollection, getRecord(caller, choreRules, id), changes);
+  editRecord(caller, choreRules, id, differences);
+}
+
+function propagateSharedFields(caller: Caller, successors: Task[], changes: Changes): void {
+  const sharedChanges = pickFields(changes, (field) => SHARED_FIELDS.includes(field));
+  for (const successor of successors) {
+    if (!isTaskFinished(successor)) editInstance(caller, successor.id, sharedChanges);
+  }
+}
+
+function propagateAssignee(caller: Caller, task: Task, successors: Task[]): void {
+  let { assigneeId } = task;
+  for (const successor of successors) {
+    assigneeId = getNextAssigneeId({ assigneeId, rotation: task.rotation });
+    if (!isTaskFinished(successor)) editInstance(caller, successor.id, { assigneeId });
+  }
+}
+
+/** Moves only the latest instance. The days of the earlier ones have been used or have passed. */
+function propagateSchedule(caller: Caller, task: Task, successors: Task[], changes: Changes): void {
+  const latest = successors.at(-1);
+  if (!latest || latest.repeat === "none") return;
+  const { repeat = latest.repeat, weekdays = latest.weekdays } = changes;
+  if (repeat === "none") return removeOutstandingSuccessors(caller, task);
+
+  const { timeZone } = caller.family;
+  const today = getDayAt(caller.clock.now(), timeZone);
+  const earliestDay =
+    latest.availableFrom !== null && latest.availableFrom > today ? latest.availableFrom : today;
+  const earliestMs = Math.max(Date.parse(getDayStart(earliestDay, timeZone)), caller.editedAtMs);
+  const dueAt = findUpcomingDueAt({ ...task, repeat, weekdays }, earliestMs, timeZone);
+  editInstance(caller, latest.id, { dueAt, repeat, weekdays });
+}
+
+/** Reopens an instance that was missed only under its old schedule, unless a later one has covered its day. */
+function reopenRescheduledInstance(caller: Caller, task: Task, successors: Task[]): void {
+  const { timeZone } = caller.family;
+  const today = getDayAt(caller.clock.now(), timeZone);
+  if (task.status !== "missed" || isInstanceMissed(task, today, timeZone)) return;
+  const unmovedSuccessors = successors.slice(0, -1);
+  const isCovered = unmovedSuccessors.some(
+    (successor) =>
+      successor.status !== "missed" && getDeadlineMs(successor, timeZone) >= getDeadlineMs(task, timeZone),
+  );
+  if (!isCovered) updateRecord(caller, choreRules, task, { status: "open" });
+}
+
+/**
+ * Applies the caller's stored edit of `editedFields` to the instances after `id`. A finished instance keeps its values,
+ * and a field that has a more recent edit in any of the instances is left out.
+ */
+export function propagateEdit(caller: Caller, id: string, editedFields: string[]): void {
+  const task = getRecord(caller, choreRules, id);
+  const successors = listStoredSuccessors(caller, task);
+  const isSeriesDeleted = (successors.at(-1) ?? task).nextInstanceId !== null;
+  if (isSeriesDeleted || !isSeriesEdit(caller, task, successors[0])) return;
+
+  const isLatestInSeries = (field: string) =>
+    [task, ...successors].every((instance) =>
+      isLatestEdit(caller, choreRules, instance.id, field as keyof Task),
+    );
+  const changes = pickFields(task, (field) => editedFields.includes(field) && isLatestInSeries(field));
+  const isLatestGroupEdit = (fields: readonly string[]) =>
+    fields.some((field) => field in changes) && fields.every(isLatestInSeries);
+
+  propagateSharedFields(caller, successors, changes);
+  if (isLatestGroupEdit(ASSIGNMENT_FIELDS)) propagateAssignee(caller, task, successors);
+  if (isLatestGroupEdit(TASK_SCHEDULE_FIELDS)) {
+    propagateSchedule(caller, task, successors, changes);
+    reopenRescheduledInstance(caller, task, successors);
+  }
+}
