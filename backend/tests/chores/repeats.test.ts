@@ -133,6 +133,13 @@ describe("an adult's changes", () => {
     expect((await home.addTask({ repeat: "weekly", weekdays: [1, 5] })).dueAt).toBe("2027-03-12");
   });
 
+  test("a series from a device whose clock is years slow starts today", async () => {
+    const headers = { "x-edited-at": "2001-01-01T00:00:00Z" };
+    await home.parent.send("POST", "/tasks", { title: "Dishes", repeat: "daily" }, headers);
+    await home.server.runJobs();
+    expect(await home.parent.list("/tasks")).toMatchObject([{ dueAt: "2027-03-10", status: "open" }]);
+  });
+
   test("a skip brings the next instance and pays nothing", async () => {
     await sendAction(home.parent, await addDailyTask(), "skip");
     expect(await home.listDueDates("open")).toEqual(["2027-03-11"]);

@@ -17,7 +17,7 @@ import { getDeadlineMs, isTaskOverdue } from "./taskDeadlines";
 import { isTaskOutstanding } from "./taskTransitions";
 
 /** Limits the instances that are built after a long outage or a jump of the clock. */
-const MAX_CATCH_UP_MS = 90 * DAY_MS;
+export const MAX_CATCH_UP_MS = 90 * DAY_MS;
 
 export const TASK_SCHEDULE_FIELDS = ["dueAt", "repeat", "weekdays"] as const;
 export type TaskSchedule = Pick<TaskFields, (typeof TASK_SCHEDULE_FIELDS)[number]>;

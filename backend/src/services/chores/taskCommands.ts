@@ -10,6 +10,7 @@ import {
   isTaskAvailable,
   isTaskFinished,
   isTaskOutstanding,
+  MAX_CATCH_UP_MS,
   MINUTE_MS,
   toInstant,
   type Day,
@@ -58,7 +59,10 @@ function getTransitionTarget(caller: Caller, id: string, dueDay: Day | undefined
 
 /** Creates the task as of its edit time, so that a series added offline gets the instances that the device showed. */
 export function createTask(caller: Caller, body: object): Task {
-  return createRecord({ ...caller, clock: { now: () => caller.editedAtMs } }, choreRules, body);
+  // An older time comes from a clock that was reset, and would fill the history with missed days.
+  const isEditTimePlausible = caller.clock.now() - caller.editedAtMs <= MAX_CATCH_UP_MS;
+  const clock = isEditTimePlausible ? { now: () => caller.editedAtMs } : caller.clock;
+  return createRecord({ ...caller, clock }, choreRules, body);
 }
 
 export function editTask(caller: Caller, id: string, body: object): Task {
