@@ -3,14 +3,6 @@ import { Outbox } from "./outbox";
 import { RecordCache } from "./recordCache";
 
 const CLOCK_OFFSET_KEY = "clockOffset";
-const LATEST_TIME_KEY = "latestTime";
-
-interface ClockState {
-  /** The server's clock minus the device's. */
-  clockOffsetMs: number;
-  /** The last reading of the MonotonicClock. */
-  latestTimeMs: number;
-}
 
 /** All that a device stores for one member. */
 export class MemberStorage {
@@ -26,21 +18,18 @@ export class MemberStorage {
     this.outbox = new Outbox(createNamespace(storage, "outbox"), () => this.cache.removeStoredCopy());
   }
 
-  /** Loads the cache and the outbox, and returns the stored clock state. */
-  async restore(): Promise<ClockState> {
-    const [[storedOffset, storedTime]] = await Promise.all([
-      this.storage.getMany([CLOCK_OFFSET_KEY, LATEST_TIME_KEY]),
+  /** Loads the cache and the outbox, and returns the stored offset to the server's clock. */
+  async restore(): Promise<{ clockOffsetMs: number }> {
+    const [[storedOffset]] = await Promise.all([
+      this.storage.getMany([CLOCK_OFFSET_KEY]),
       this.cache.restore(),
       this.outbox.restore(),
     ]);
-    return { clockOffsetMs: Number(storedOffset ?? 0), latestTimeMs: Number(storedTime ?? 0) };
+    return { clockOffsetMs: Number(storedOffset ?? 0) };
   }
 
-  storeClockState({ clockOffsetMs, latestTimeMs }: ClockState): Promise<void> {
-    return this.storage.setMany([
-      [CLOCK_OFFSET_KEY, String(clockOffsetMs)],
-      [LATEST_TIME_KEY, String(latestTimeMs)],
-    ]);
+  storeClockOffset(clockOffsetMs: number): Promise<void> {
+    return this.storage.setMany([[CLOCK_OFFSET_KEY, String(clockOffsetMs)]]);
   }
 
   async wipe(): Promise<void> {

@@ -1,3 +1,4 @@
+import type { ServerConnection } from "@wrenhouse/client";
 import {
   familyCollection,
   getDayAt,
@@ -6,9 +7,8 @@ import {
   projectTasks,
   taskCollection,
 } from "@wrenhouse/domain";
-import type { Collection, PulledTask, RecordBase, RecordOf, Task } from "@wrenhouse/domain";
+import type { Clock, Collection, PulledTask, RecordBase, RecordOf, Task } from "@wrenhouse/domain";
 import { shallow } from "zustand/vanilla/shallow";
-import type { MonotonicClock } from "./monotonicClock";
 import type { Outbox } from "./outbox";
 import type { Effect, OutboxEntry } from "./outboxEntry";
 import type { RecordCache } from "./recordCache";
@@ -61,7 +61,8 @@ export class RecordViews {
   constructor(
     private readonly cache: RecordCache,
     private readonly outbox: Outbox,
-    private readonly clock: MonotonicClock,
+    private readonly connection: ServerConnection,
+    private readonly clock: Clock,
     private readonly viewer: { memberId: string; familyId: string },
   ) {}
 
@@ -74,7 +75,8 @@ export class RecordViews {
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {
-    const sources = [this.cache, this.outbox.store, this.clock];
+    // Each retry of an offline device updates the connection's store, so a new day is noticed without a timer.
+    const sources = [this.cache, this.outbox.store, this.connection.store];
     const unsubscribeFunctions = sources.map((source) => source.subscribe(listener));
     return () => {
       for (const unsubscribe of unsubscribeFunctions) unsubscribe();
@@ -107,7 +109,9 @@ export class RecordViews {
     const timeZone = this.getView(familyCollection).recordsById.get(this.viewer.familyId)?.timeZone;
     if (!member || !timeZone) return storedView;
 
-    const nowMs = this.clock.now();
+    // Screens take today from the device's clock, and the server refuses a day that has not come on its own.
+    // A projection past either would leave a child with no chore to check off.
+    const nowMs = Math.min(this.clock.now(), this.connection.getServerTime());
     const inputs = [storedView, member.role, timeZone, getDayAt(nowMs, timeZone)];
     if (this.memoizedTaskView && shallow(this.memoizedTaskView.inputs, inputs))
       return this.memoizedTaskView.view;

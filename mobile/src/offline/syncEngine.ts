@@ -11,7 +11,6 @@ import { pullChangedCollections } from "./catchUp";
 import { CollectionPuller } from "./collectionPuller";
 import { createNamespace, type KeyValueStorage } from "./keyValueStorage";
 import { MemberStorage } from "./memberStorage";
-import { MonotonicClock } from "./monotonicClock";
 import type { Outbox } from "./outbox";
 import { OutboxSender } from "./outboxSender";
 import type { RecordCache } from "./recordCache";
@@ -45,7 +44,6 @@ export class SyncEngine {
   readonly sender: OutboxSender;
 
   private readonly memberStorage: MemberStorage;
-  private readonly monotonicClock: MonotonicClock;
   private readonly pullers: Map<string, { pull: () => Promise<void>; requestPull: () => void }>;
   private readonly retryTimer = new RetryTimer(() => void this.synchronize());
   private closeSocket: (() => void) | undefined;
@@ -68,8 +66,7 @@ export class SyncEngine {
       token: identity.token,
       onUnauthorized: () => this.handleUnauthorized(),
     });
-    this.monotonicClock = new MonotonicClock(this.connection);
-    this.views = new RecordViews(this.cache, this.outbox, this.monotonicClock, identity);
+    this.views = new RecordViews(this.cache, this.outbox, this.connection, clock, identity);
 
     const { connection, outbox, views } = this;
     const onAcknowledged = (collectionName: string) => this.requestPull(collectionName);
@@ -87,9 +84,7 @@ export class SyncEngine {
 
   /** Loads what the device has stored. It needs no network. */
   async restore(): Promise<void> {
-    const { clockOffsetMs, latestTimeMs } = await this.memberStorage.restore();
-    this.connection.store.setState({ clockOffsetMs });
-    this.monotonicClock.advanceTo(latestTimeMs);
+    this.connection.store.setState(await this.memberStorage.restore());
   }
 
   start(): void {
@@ -126,11 +121,10 @@ export class SyncEngine {
       this.runWithRetry(this.sender.sendEntries),
       this.runWithRetry(() => pullChangedCollections(this)),
     ]);
-    if (this.isStopped) return;
-    if (results.every(Boolean)) this.retryTimer.resetDelay();
+    if (!results.every(Boolean) || this.isStopped) return;
+    this.retryTimer.resetDelay();
     const { clockOffsetMs } = this.connection.store.getState();
-    const clockState = { clockOffsetMs, latestTimeMs: this.monotonicClock.now() };
-    await this.runWithRetry(() => this.memberStorage.storeClockState(clockState));
+    await this.runWithRetry(() => this.memberStorage.storeClockOffset(clockOffsetMs));
   });
 
   /** Resolves to whether the cache now holds everything that the server had when this was called. */

@@ -79,6 +79,14 @@ describe("an offline device", () => {
     expect(new Set(tablet.listRecords())).toEqual(new Set(await home.sam.list("/tasks")));
   });
 
+  test("still shows today's chore after its slow clock is corrected", async () => {
+    await addDailyTask();
+    const tablet = await startDevice(home.server, home.sam, { clockSkewMs: -DAY_MS });
+    tablet.network = NETWORKS.offline;
+    tablet.clockSkewMs = 0;
+    expect(listOutstandingDueDates(tablet)).toEqual([WEDNESDAY]);
+  });
+
   test("keeps a Done across a restart", async () => {
     await addDailyTask();
     const tablet = await startOfflineDevice(home.sam);
@@ -257,9 +265,17 @@ describe("a child who changes the device's clock", () => {
     tablet = await startOfflineDevice(home.sam);
   });
 
-  test("cannot reopen a missed chore by setting it back and restarting", async () => {
-    setDay(SATURDAY);
+  test("sees today's chore again after setting it forward and back", async () => {
+    tablet.clockSkewMs = 30 * DAY_MS;
     await tablet.engine.synchronize();
+    tablet.clockSkewMs = 0;
+    await tablet.restart();
+    expect(listOutstandingDueDates(tablet)).toEqual([WEDNESDAY]);
+  });
+
+  test("cannot reopen a chore that the server has marked as missed by setting it back", async () => {
+    await setDayAndRunJobs(SATURDAY);
+    await tablet.reconnect();
     tablet.clockSkewMs = -2 * DAY_MS;
     await tablet.restart();
     expect(listOutstandingDueDates(tablet)).toEqual([SATURDAY]);
