@@ -17,6 +17,8 @@ interface ProjectionContext {
   timeZone: string;
   /** Applies the device's unsent edits to an instance that is not cached. Returns undefined if they delete it. */
   applyPendingEdits: (instance: Task) => Task | undefined;
+  /** The times of the device's unsent edits of a schedule, by task id. */
+  scheduleEditTimes: ReadonlyMap<string, string>;
 }
 
 /** Returns `task` as it is at `nowMs`, followed by the later instances that `member` may read. */
@@ -25,7 +27,11 @@ function advanceInstance(task: Task, context: ProjectionContext): Task[] {
   const { member, nowMs, timeZone } = context;
   const isMissed = isTaskOutstanding(task) && isInstanceMissed(task, getDayAt(nowMs, timeZone), timeZone);
   const current: Task = isMissed ? { ...task, status: "missed" } : task;
-  const next = task.nextInstanceId === null && buildNextInstance(task, nowMs, timeZone);
+  if (task.nextInstanceId !== null) return [current];
+
+  // As on the server, a new schedule has no instances before the time of its edit.
+  const editedAt = context.scheduleEditTimes.get(task.id) ?? task.editedAt;
+  const next = buildNextInstance({ ...task, editedAt }, nowMs, timeZone);
   if (!next) return [current];
 
   const nextReadable = canReadTask(member, next) ? next : findNextTurn(next, member.id, timeZone);

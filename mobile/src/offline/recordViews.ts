@@ -5,6 +5,7 @@ import {
   groupBy,
   memberCollection,
   projectTasks,
+  TASK_SCHEDULE_FIELDS,
   taskCollection,
 } from "@wrenhouse/domain";
 import type { Clock, Collection, PulledTask, RecordBase, RecordOf, Task } from "@wrenhouse/domain";
@@ -51,6 +52,17 @@ function buildView(buckets: Snapshot["buckets"] | undefined, effects: Effect[]):
     else recordsById.delete(effect.recordId);
   }
   return { isLoaded: buckets !== undefined, records: [...recordsById.values()], recordsById };
+}
+
+function getScheduleEditTimes(entries: readonly OutboxEntry[]): Map<string, string> {
+  const editTimes = new Map<string, string>();
+  for (const { effects, editedAt } of entries) {
+    for (const effect of effects) {
+      if (effect.type === "update" && TASK_SCHEDULE_FIELDS.some((field) => field in effect.changes))
+        editTimes.set(effect.recordId, editedAt);
+    }
+  }
+  return editTimes;
 }
 
 /** What screens read: the cache with the outbox's effects laid over it, and repeating tasks advanced to today. */
@@ -119,7 +131,13 @@ export class RecordViews {
     const effectsByRecordId = groupBy(this.listEffects(taskCollection.name), (effect) => effect.recordId);
     const applyPendingEdits = (instance: Task) =>
       (effectsByRecordId.get(instance.id) ?? []).reduce(applyEffect, instance) as Task | undefined;
-    const records = projectTasks(storedView.records, { member, nowMs, timeZone, applyPendingEdits });
+    const records = projectTasks(storedView.records, {
+      member,
+      nowMs,
+      timeZone,
+      applyPendingEdits,
+      scheduleEditTimes: getScheduleEditTimes(this.outbox.entries),
+    });
     const view = { ...storedView, records, recordsById: new Map(records.map((task) => [task.id, task])) };
     this.memoizedTaskView = { inputs, view };
     return view;

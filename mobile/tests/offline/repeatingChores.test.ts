@@ -196,6 +196,16 @@ describe.each([
     expect(await home.listTasks("open")).toEqual([]);
   });
 
+  test("an overdue one-off that was made daily pays from the day of that edit", async () => {
+    const { id } = await home.addTask({ dueAt: WEDNESDAY });
+    const phone = await startOfflineDevice(home.parent);
+    await startDay(FRIDAY);
+    await phone.editTask(id, { repeat: "daily" });
+    await completeEachDay(phone, [FRIDAY, SATURDAY], startDay);
+    await phone.reconnect();
+    expect(await home.listDueDates("done")).toEqual([FRIDAY, SATURDAY]);
+  });
+
   test("a series that was added offline pays for each day", async () => {
     const phone = await startOfflineDevice(home.parent);
     await phone.addTask("Dishes", {
