@@ -52,7 +52,7 @@ describe("a change from Wednesday that arrives on Friday", () => {
   test.each([
     ["stops the repeats", { repeat: "none" }, [WEDNESDAY]],
     ["makes the series weekly", { repeat: "weekly" }, [WEDNESDAY, "2027-03-17"]],
-    ["postpones the series", { dueAt: SATURDAY }, [SATURDAY, "2027-03-14"]],
+    ["postpones the series", { dueAt: SATURDAY }, [SATURDAY]],
   ])("%s", async (_change, changes, expectedDueDates) => {
     await sendWednesdayEdit(changes);
     expect(await home.listDueDates("open")).toEqual(expectedDueDates);
@@ -115,9 +115,14 @@ describe("after the child's Done on Thursday, a change from Wednesday", () => {
     expect(await home.listTasks("done")).toMatchObject([{ assigneeId: home.sam.member.id, points: 10 }]);
   });
 
-  test("adds no second chore for Thursday", async () => {
-    await sendWednesdayEdit({ dueAt: THURSDAY });
-    expect(await home.listDueDates("open")).toEqual([FRIDAY]);
+  test.each([
+    ["stops the repeats", { repeat: "none" }, []],
+    ["makes the series weekly", { repeat: "weekly" }, ["2027-03-17"]],
+    ["postpones the series", { dueAt: SATURDAY }, [SATURDAY, "2027-03-14"]],
+    ["adds no second chore for Thursday", { dueAt: THURSDAY }, [FRIDAY]],
+  ])("%s", async (_change, changes, expectedDueDates) => {
+    await sendWednesdayEdit(changes);
+    expect(await home.listDueDates("open")).toEqual(expectedDueDates);
   });
 
   test("keeps the done instance if it is a delete", async () => {

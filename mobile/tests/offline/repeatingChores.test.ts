@@ -196,6 +196,15 @@ describe.each([
     expect(await home.listTasks("open")).toEqual([]);
   });
 
+  test("a series that was postponed offline pays for its new days", async () => {
+    const { id } = await addDailyTask();
+    const phone = await startOfflineDevice(home.parent);
+    await phone.editTask(id, { dueAt: FRIDAY });
+    await completeEachDay(phone, [FRIDAY, SATURDAY], startDay);
+    await phone.reconnect();
+    expect(await home.listDueDates("done")).toEqual([FRIDAY, SATURDAY]);
+  });
+
   test("an overdue one-off that was made daily pays from the day of that edit", async () => {
     const { id } = await home.addTask({ dueAt: WEDNESDAY });
     const phone = await startOfflineDevice(home.parent);

@@ -15,7 +15,7 @@ import {
   type TaskFields,
 } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
-import { editRecord, isLatestEdit } from "../records/recordCommands";
+import { deleteRecord, editRecord, isLatestEdit } from "../records/recordCommands";
 import { getRecord } from "../records/recordQueries";
 import { updateRecord } from "../records/recordStore";
 import { choreRules, listStoredSuccessors, removeOutstandingSuccessors } from "./choreRules";
@@ -26,10 +26,14 @@ type Changes = Partial<TaskFields>;
 const SHARED_FIELDS = ["title", "points", "requiresApproval", "rotation"];
 const ASSIGNMENT_FIELDS = ["assigneeId", "rotation"];
 
+function isOpenOrMissed({ status }: Task): boolean {
+  return status === "open" || status === "missed";
+}
+
 /** An edit of an old instance, such as one that still awaits approval, is meant for that instance alone. */
 function isSeriesEdit({ family, editedAtMs }: Caller, task: Task, next: Task | undefined): boolean {
   // The app offers no edit of a missed instance, so its sender saw it as open.
-  if (task.status === "open" || task.status === "missed" || !next) return true;
+  if (isOpenOrMissed(task) || !next) return true;
   const wasNextCompleted = next.completedAt !== null && Date.parse(next.completedAt) <= editedAtMs;
   return !wasNextCompleted && getDeadlineMs(next, family.timeZone) >= editedAtMs;
 }
@@ -55,10 +59,24 @@ function propagateAssignee(caller: Caller, task: Task, successors: Task[]): void
   }
 }
 
-/** Moves only the latest instance. The days of the earlier ones have been used or have passed. */
-function propagateSchedule(caller: Caller, task: Task, successors: Task[], changes: Changes): void {
-  const latest = successors.at(-1);
-  if (!latest || latest.repeat === "none") return;
+/** Whether `successor` holds nothing that would be lost by building it again from `task`. */
+function isReplaceable({ family, editedAtMs }: Caller, task: Task, successor: Task): boolean {
+  const differences = diffFields(taskCollection, task, successor);
+  return (
+    isOpenOrMissed(successor) &&
+    getDeadlineMs(successor, family.timeZone) >= editedAtMs &&
+    Date.parse(successor.editedAt) <= editedAtMs &&
+    !SHARED_FIELDS.some((field) => field in differences)
+  );
+}
+
+/** Gives each id the day that the sender's device showed, so that the rest of its outbox finds its instances. */
+function rebuildSuccessors(caller: Caller, task: Task, successors: Task[]): void {
+  for (const successor of successors) deleteRecord(caller, choreRules, successor.id);
+  updateRecord(caller, choreRules, task, { nextInstanceId: null });
+}
+
+function moveLatestInstance(caller: Caller, task: Task, latest: Task, changes: Changes): void {
   const { repeat = latest.repeat, weekdays = latest.weekdays } = changes;
   if (repeat === "none") return removeOutstandingSuccessors(caller, task);
 
@@ -71,12 +89,26 @@ function propagateSchedule(caller: Caller, task: Task, successors: Task[], chang
   editInstance(caller, latest.id, { dueAt, repeat, weekdays });
 }
 
+function propagateSchedule(caller: Caller, task: Task, changes: Changes): void {
+  const successors = listStoredSuccessors(caller, task);
+  const latest = successors.at(-1);
+  if (!latest || latest.repeat === "none") return;
+  if (successors.every((successor) => isReplaceable(caller, task, successor))) {
+    rebuildSuccessors(caller, task, successors);
+  } else {
+    moveLatestInstance(caller, task, latest, changes);
+  }
+}
+
 /** Reopens an instance that was missed only under its old schedule, unless a later one has covered its day. */
-function reopenRescheduledInstance(caller: Caller, task: Task, successors: Task[]): void {
+function reopenRescheduledInstance(caller: Caller, id: string): void {
+  const task = getRecord(caller, choreRules, id);
   const { timeZone } = caller.family;
   const today = getDayAt(caller.clock.now(), timeZone);
   if (task.status !== "missed" || isInstanceMissed(task, today, timeZone)) return;
-  const unmovedSuccessors = successors.slice(0, -1);
+  const unmovedSuccessors = listStoredSuccessors(caller, task).filter(
+    ({ nextInstanceId }) => nextInstanceId !== null,
+  );
   const isCovered = unmovedSuccessors.some(
     (successor) =>
       successor.status !== "missed" && getDeadlineMs(successor, timeZone) >= getDeadlineMs(task, timeZone),
@@ -105,7 +137,7 @@ export function propagateEdit(caller: Caller, id: string, editedFields: string[]
   propagateSharedFields(caller, successors, changes);
   if (isLatestGroupEdit(ASSIGNMENT_FIELDS)) propagateAssignee(caller, task, successors);
   if (isLatestGroupEdit(TASK_SCHEDULE_FIELDS)) {
-    propagateSchedule(caller, task, successors, changes);
-    reopenRescheduledInstance(caller, task, successors);
+    propagateSchedule(caller, task, changes);
+    reopenRescheduledInstance(caller, id);
   }
 }
