@@ -38,6 +38,14 @@ test("an undo after an edit still removes the next instance", async () => {
   expect(await home.listDueDates("open")).toEqual([WEDNESDAY]);
 });
 
+test("repeats can be stopped and restarted after the next instance was edited", async () => {
+  await sendAction(home.sam, task, "complete");
+  await home.parent.patch(`/tasks/${(await getOpenInstance()).id}`, { points: 3 });
+  await home.parent.patch(`/tasks/${task.id}`, { repeat: "none" });
+  await home.parent.patch(`/tasks/${task.id}`, { repeat: "daily" });
+  expect(await home.listDueDates("open")).toEqual([THURSDAY]);
+});
+
 describe("a change from Wednesday that arrives on Friday", () => {
   beforeEach(() => startDay(FRIDAY));
 
@@ -123,6 +131,12 @@ describe("after the child's Done on Thursday, a change from Wednesday", () => {
   ])("%s", async (_change, changes, expectedDueDates) => {
     await sendWednesdayEdit(changes);
     expect(await home.listDueDates("open")).toEqual(expectedDueDates);
+  });
+
+  test("is refused if it restarts the repeats that an earlier one stopped", async () => {
+    await sendWednesdayEdit({ repeat: "none" });
+    const response = await sendWednesdayEdit({ repeat: "daily" });
+    expect(response).toMatchObject({ status: 409, body: { error: { code: "task_series_ended" } } });
   });
 
   test("keeps the done instance if it is a delete", async () => {

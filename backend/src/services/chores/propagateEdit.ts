@@ -8,6 +8,7 @@ import {
   getNextAssigneeId,
   isInstanceMissed,
   isTaskFinished,
+  isTaskOutstanding,
   pickFields,
   TASK_SCHEDULE_FIELDS,
   taskCollection,
@@ -15,6 +16,7 @@ import {
   type TaskFields,
 } from "@wrenhouse/domain";
 import type { Caller } from "../../context";
+import { ConflictError } from "../../errors";
 import { deleteRecord, editRecord, isLatestEdit } from "../records/recordCommands";
 import { getRecord } from "../records/recordQueries";
 import { updateRecord } from "../records/recordStore";
@@ -93,7 +95,8 @@ function propagateSchedule(caller: Caller, task: Task, changes: Changes): void {
   const successors = listStoredSuccessors(caller, task);
   const latest = successors.at(-1);
   if (!latest || latest.repeat === "none") return;
-  if (successors.every((successor) => isReplaceable(caller, task, successor))) {
+  const removesAllSuccessors = changes.repeat === "none" && successors.every(isTaskOutstanding);
+  if (removesAllSuccessors || successors.every((successor) => isReplaceable(caller, task, successor))) {
     rebuildSuccessors(caller, task, successors);
   } else {
     moveLatestInstance(caller, task, latest, changes);
@@ -117,13 +120,15 @@ function reopenRescheduledInstance(caller: Caller, id: string): void {
 }
 
 /**
- * Applies the caller's stored edit of `editedFields` to the instances after `id`. A finished instance keeps its values,
+ * Applies the caller's stored edit of `editedFields` to the later instances. A finished instance keeps its values,
  * and a field that has a more recent edit in any of the instances is left out.
  */
-export function propagateEdit(caller: Caller, id: string, editedFields: string[]): void {
-  const task = getRecord(caller, choreRules, id);
+export function propagateEdit(caller: Caller, taskBeforeEdit: Task, editedFields: string[]): void {
+  const task = getRecord(caller, choreRules, taskBeforeEdit.id);
   const successors = listStoredSuccessors(caller, task);
   const isSeriesDeleted = (successors.at(-1) ?? task).nextInstanceId !== null;
+  if (isSeriesDeleted && taskBeforeEdit.repeat === "none" && task.repeat !== "none")
+    throw new ConflictError("task_series_ended", "This chore has stopped repeating. Add it as a new one.");
   if (isSeriesDeleted || !isSeriesEdit(caller, task, successors[0])) return;
 
   const isLatestInSeries = (field: string) =>
@@ -138,6 +143,6 @@ export function propagateEdit(caller: Caller, id: string, editedFields: string[]
   if (isLatestGroupEdit(ASSIGNMENT_FIELDS)) propagateAssignee(caller, task, successors);
   if (isLatestGroupEdit(TASK_SCHEDULE_FIELDS)) {
     propagateSchedule(caller, task, changes);
-    reopenRescheduledInstance(caller, id);
+    reopenRescheduledInstance(caller, task.id);
   }
 }

@@ -67,8 +67,9 @@ export function createTask(caller: Caller, body: object): Task {
 
 export function editTask(caller: Caller, id: string, body: object): Task {
   catchUpSeries(caller, id);
+  const taskBeforeEdit = getRecord(caller, choreRules, id);
   editRecord(caller, choreRules, id, body);
-  propagateEdit(caller, id, Object.keys(body));
+  propagateEdit(caller, taskBeforeEdit, Object.keys(body));
   return getRecord(caller, choreRules, id);
 }
 
