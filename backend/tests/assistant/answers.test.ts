@@ -33,6 +33,8 @@ beforeAll(async () => {
   await parent.post("/members", { displayName: "Jack" });
   await parent.post("/notes", { text: "Jack helmet size 52" });
   await parent.post("/notes", { text: "Mia's retainer is in the glovebox" });
+  await parent.post("/notes", { text: "Wi-Fi password: heron12" });
+  await parent.post("/notes", { text: "Spare key is under the planter" });
 });
 afterAll(() => server.stop());
 
@@ -68,6 +70,13 @@ test.each([
   "what's the garage code",
 ])("quotes no note for '%s'", async (question) => {
   expect(await getReply(parent, question)).toBe("I can't find anything about that in your plans or notes.");
+});
+
+test.each([
+  ["what's the wifi password for guests", "heron12"],
+  ["where is the spare house key", "planter"],
+])("'%s' finds a note that lacks the question's qualifier", async (question, expected) => {
+  expect(await getReply(parent, question)).toContain(expected);
 });
 
 test("an answer links to its record", async () => {

@@ -128,3 +128,34 @@ test("a day said last applies to each thing before it", () => {
     { start: "2027-03-15T23:00:00.000Z" },
   ]);
 });
+
+test.each([
+  "fencing friday at 5 never mind I'll do it later",
+  "add milk, oh forget it, we already have some",
+])("a request that is withdrawn with a reason yields no draft: %s", (transcript) => {
+  expect(readPayloads(transcript)).toEqual([]);
+});
+
+test.each(["friday at 4 30 kids yoga", "friday at 4 30 day care tour"])(
+  "the minutes of a time do not count the noun after them: %s",
+  (transcript) => {
+    expect(readPayloads(transcript)).toMatchObject([{ start: "2027-03-12T22:30:00.000Z" }]);
+  },
+);
+
+test("'last night' in a title does not set the day", () => {
+  expect(readPayloads("put last night's leftovers for dinner tomorrow")).toMatchObject([
+    { date: "2027-03-11" },
+  ]);
+});
+
+test("an approximate count is not a time", () => {
+  expect(readPayloads("add bananas about 6 and bread")[0]).toMatchObject({
+    kind: "shopping",
+    name: "bananas",
+  });
+});
+
+test("'I forgot' before a to-do that ends in a fact noun yields a task", () => {
+  expect(readPayloads("I forgot I need to change the wifi password")).toMatchObject([{ kind: "task" }]);
+});

@@ -1,4 +1,3 @@
-import { addDays } from "@wrenhouse/domain";
 import { joinAlternatives, pattern, toAlternation } from "../text";
 import { COUNTED_NOUN, STREET_TYPES } from "../vocabulary";
 import { MONTH, SHORT_WEEKDAY } from "./calendarDays";
@@ -62,16 +61,21 @@ export const CLOCK_TIME_FINDERS = [
   createPartFinder(TIME_AFTER_AT, readClockTime),
 ];
 
-/** "Maybe 6?", "say 4 or 4:30". */
+/** After these, "about 6" is an hour. After a noun it is a count: "bananas, about 6". */
+const WORD_BEFORE_HOUR = toAlternation(
+  "arrive, begin, come, leave, meet, start, by, off, over, there, until, till?",
+);
 const APPROXIMATION_WORD = toAlternation("about, like, maybe, perhaps, say");
 const BARE_HOUR = pattern`${HOUR}(?:\.(?<minute>\d\d))?${NOT_A_QUANTITY}`;
 
 /** Numbers that are hours only if no date has claimed them. */
 export const BARE_HOUR_FINDERS = [
   createPartFinder(
-    pattern`(?<=\b${APPROXIMATION_WORD} )${BARE_HOUR}(?=[.,!?]| (?:and|or|so|if) )`,
+    pattern`(?<=\b${WORD_BEFORE_HOUR} ${APPROXIMATION_WORD} |, say )${BARE_HOUR}`,
     readClockTime,
   ),
+  // "Maybe 6?"
+  createPartFinder(pattern`(?<=\b${APPROXIMATION_WORD} )${BARE_HOUR}(?=\?)`, readClockTime),
   createPartFinder(
     pattern`(?<=\b(?:by|before|after|until|till?|around|at about) )${BARE_HOUR}`,
     readClockTime,
@@ -102,11 +106,6 @@ export const DAY_PERIOD_FINDERS = [
     day: today,
     daySource: "relative",
     dayPeriod: period as DayPeriod,
-  })),
-  createPartFinder(pattern`(?<!\b(?:the|our) )\blast night\b`, (_, { today }) => ({
-    day: addDays(today, -1),
-    daySource: "relative",
-    dayPeriod: "night",
   })),
   createPartFinder(pattern`\b(?:in the|at) ${DAY_PERIOD}s?\b`, ({ period }) => ({
     dayPeriod: period as DayPeriod,

@@ -9,8 +9,10 @@ const WITHDRAWAL = toAlternation(
 );
 
 /** After these, a withdrawal's words are part of a sentence: "don't let me forget it". */
-const WORD_BEFORE_VERB = toAlternation("don't, not, me, i, we, will, always");
-const WITHDRAWAL_SUFFIX = pattern`[ ,]+(?:thanks|then|sorry)`;
+const WORD_BEFORE_VERB = toAlternation("don't, not, me, i, we, will, always, to");
+/** Says why the request is no longer needed: "I will call them first", "we already have some". */
+const WITHDRAWAL_REASON = pattern`(?:i|we|s?he|they) (?:will(?! need| be| have)|already)\b[^.,!?]*`;
+const WITHDRAWAL_SUFFIX = pattern`[ ,.]+(?:thanks|then|sorry|${WITHDRAWAL_REASON})`;
 /** Ends a transcript that the speaker gave up on. */
 const ENDS_IN_WITHDRAWAL = pattern`(?<!${WORD_BEFORE_VERB} )\b${WITHDRAWAL}${WITHDRAWAL_SUFFIX}?[.!]*$`;
 

@@ -12,8 +12,10 @@ const POLITE_REQUESTS = String.raw`please, kindly, go ahead and, help me(?! out)
   (?:is it|would it be) (?:possible|okay|ok) (?:for you )?to,
   i (?:need|want|would like) (?:for )?you to, i (?:want|would like) to,
   (?:(?:can|could|may) i|let's|let me)(?= ${REQUEST_VERB}\b)`;
+/** After "I forgot", these words ask for a note: "the garage code". */
+const FORGOTTEN_FACT = String.raw`(?:the|my|our|\S+'s) (?:\S+ ){0,3}${FACT_NOUN}[.!?]?$`;
 const RECOLLECTIONS = String.raw`i just remembered, before i forget, i just (?:found out|heard|reali[sz]ed),
-  i forgot(?! ${QUESTION_WORD}\b| .*\b${FACT_NOUN}$), (?:i )?(?:almost|nearly|totally|completely) forgot`;
+  i forgot(?! ${QUESTION_WORD}\b| ${FORGOTTEN_FACT}), (?:i )?(?:almost|nearly|totally|completely) forgot`;
 const CONTACTED = String.raw`(?:the )?\w+ (?:just )?(?:called|rang|emailed|texted)`;
 /** "The school called and they said that". */
 const REPORTED_SPEECH = `${CONTACTED} (?:and )?(?:they |she |he )?(?:have )?(?:said|says|to say)(?: that)?, (?:the )?\\w+ just called`;

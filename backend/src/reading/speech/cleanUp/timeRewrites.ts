@@ -1,6 +1,6 @@
 import { MONTH } from "../../dates/calendarDays";
 import { joinAlternatives, pattern, toAlternation } from "../../text";
-import { COUNTED_NOUN } from "../../vocabulary";
+import { UNIT_NOUN } from "../../vocabulary";
 import type { Rewrite } from "./rewrites";
 
 const NUMBERED_NOUN = toAlternation("number, room, code, pin, flight, unit");
@@ -61,7 +61,7 @@ const CLOCK_TIME_REWRITES: Rewrite[] = [
     (_, minutes, hour) => formatMinutesBefore(minutes, hour),
   ],
   [pattern`${NOT_IN_A_CODE}\b${HOUR} oh? (\d)\b`, "$1:0$2"], // "4 oh 5"
-  [pattern`${NOT_IN_A_CODE}\b${HOUR} ([1-5]\d)\b(?![ :-]\d| ${COUNTED_NOUN}\b)`, "$1:$2"], // "4 30", not "2 12 packs"
+  [pattern`${NOT_IN_A_CODE}\b${HOUR} ([1-5]\d)\b(?![ :-]\d| ${UNIT_NOUN}\b)`, "$1:$2"], // "4 30", not "2 12 packs"
 ];
 
 /** These state an event's length as "for 2 hours". */

@@ -62,6 +62,9 @@ export const RELATED_WORDS: Record<string, string> = {
   "medicine, medication, meds, drug, antibiotic, food, eat, avoid": "allergic, allergy, intolerant",
   class: "teacher",
   trip: "flight",
+  "house, home, door": "key, wifi, alarm",
+  "guest, visitor": "wifi",
+  "foot, feet": "shoe",
 };
 
 const PHONE_NUMBER = /\d(?:[ ().-]{0,2}\d){6}/;
