@@ -1,4 +1,4 @@
-import { summarizeText } from "./support/readText";
+import { readText, summarizeText } from "./support/readText";
 
 const readMessage = (text) => summarizeText(text, { topic: "Kayaks" });
 
@@ -53,4 +53,50 @@ test.each([
   ["a member's own to-do is a task", "", ["task | Register the team | 03-12"]],
 ])("%s", (_name, senderName, expected) => {
   expect(summarizeText("I have to register the team by Friday.", { senderName })).toEqual(expected);
+});
+
+test.each([
+  ["Brunch on Saturday is cancelled. I will see you at the rink.", "Brunch"],
+  ["I'm afraid the carpool is cancelled on Saturday.", "Carpool"],
+  ["I'm sorry, Saturday is cancelled.", "Hockey game"],
+])("under the subject 'Hockey game', %j cancels %j", (text, title) => {
+  expect(readText(text, { topic: "Hockey game" })).toMatchObject([
+    { payload: { title }, update: { action: "cancel" } },
+  ]);
+});
+
+test("a cancellation does not apply to an event that a later sentence names", () => {
+  expect(summarizeText("I have to cancel Thursday. Enjoy the violin lesson.")).toEqual([]);
+});
+
+test.each([
+  "The picnic is Saturday at 4pm, or indoors if the weather is bad.",
+  "The picnic is Saturday at 4pm, but we'll skip the races.",
+  "The picnic is Saturday at 4pm, and let me know if you can't come.",
+])("a negative remark about something else does not decline the day: %s", (text) => {
+  expect(summarizeText(text)).toEqual(["event | Picnic | 03-13 16:00"]);
+});
+
+test.each(["Saturday is out for me.", "I think we'll skip the picnic on Saturday."])(
+  "a day that is ruled out gives nothing: %s",
+  (text) => {
+    expect(readMessage(text)).toEqual([]);
+  },
+);
+
+test("a time after 'so' does not replace the event's own start", () => {
+  expect(summarizeText("The movie is Friday at 7pm so I'll have them home at 9:30.")).toEqual([
+    "event | Movie | 03-12 19:00",
+  ]);
+});
+
+test("an arrangement in a sentence that continues in the past tense gives nothing", () => {
+  expect(readMessage("I made it for Sunday dinner and everyone loved it.")).toEqual([]);
+});
+
+test("'our place' is the sender's although another sentence names the reader's house", () => {
+  const [event] = readText("Poker is Friday at 8 at our place. I left my chips at your house.", {
+    senderName: "Lee",
+  });
+  expect(event.payload.location).toBe("Lee's place");
 });

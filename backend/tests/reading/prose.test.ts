@@ -226,3 +226,10 @@ test("a series that starts this week does not end with it", () => {
   const [{ payload }] = readText("Choir is every Sunday at 7 pm starting this week.");
   expect(payload.rrule).toBe("FREQ=WEEKLY;BYDAY=SU");
 });
+
+test("a table of outings with prices gives an event for each row", () => {
+  expect(readText("Zoo | April 2 | $12\nAquarium | April 16 | $15")).toMatchObject([
+    { payload: { title: "Zoo", start: "2027-04-02" } },
+    { payload: { title: "Aquarium", start: "2027-04-16" } },
+  ]);
+});

@@ -35,7 +35,7 @@ const OLD_DATE_LEAD_IN = toAlternation(`
 const OLD_DATE_CUE = pattern`\b${OLD_DATE_LEAD_IN}(?: \w+)?(?: for| on| at)?$`;
 
 /** False for "cancelled if it rains" and "if it rains, it is cancelled". */
-function hasUnconditionalCue(text: string, cue: RegExp): boolean {
+export function hasUnconditionalCue(text: string, cue: RegExp): boolean {
   const match = cue.exec(text);
   return (
     match !== null &&

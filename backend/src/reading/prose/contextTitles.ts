@@ -45,7 +45,7 @@ function readNeighborTitle(statement: Statement, document: ProseDocument): strin
 }
 
 /** Lists what the text around a statement is about, likeliest first. */
-export function listContextTitles({ statement, before, after, document }: Passage): string[] {
+export function listContextTitles({ statement, before, document }: Passage): string[] {
   const candidates = before.map((neighbor, index) => {
     const title = readNeighborTitle(neighbor, document);
     const paragraphDistance = statement.paragraphIndex - neighbor.paragraphIndex;
@@ -64,14 +64,18 @@ export function listContextTitles({ statement, before, after, document }: Passag
     ]);
     return { title, score };
   });
-  const laterCandidates = after
+  return [...candidates, { title: document.topic, score: TOPIC_SCORE }]
+    .sort((left, right) => right.score - left.score)
+    .flatMap(({ title }) => title || []);
+}
+
+/** Lists the events that the rest of a statement's paragraph names. */
+export function listLaterTitles({ statement, after, document }: Passage): string[] {
+  return after
     .filter(
       ({ paragraphIndex, tokens }) => paragraphIndex === statement.paragraphIndex && hasEventNoun(tokens),
     )
-    .map(({ tokens }) => ({ title: readSentenceTitle(tokens, document), score: 0 }));
-  return [...candidates, { title: document.topic, score: TOPIC_SCORE }, ...laterCandidates]
-    .sort((left, right) => right.score - left.score)
-    .flatMap(({ title }) => title || []);
+    .flatMap(({ tokens }) => readSentenceTitle(tokens, document) || []);
 }
 
 /** Completes a missing or generic title from the text around it: "Class" becomes "Beginner Judo class". */

@@ -2,9 +2,10 @@ import { isCalendarDay, type When } from "../dates";
 import { findChildIds } from "../names";
 import { containsWord, getReferenceDay, pattern, toAlternation } from "../text";
 import { BILL_NOUN, isSpecificEventNoun, namesEvent, PAYMENT_NOUNS } from "../vocabulary";
+import { hasUnconditionalCue } from "./changes";
 import { hasEventNoun } from "./nounPhrases";
 import type { Passage } from "./passage";
-import { findDayClause, isFragment, type Statement } from "./statements";
+import { findDayClause, hasDay, isFragment, type Statement } from "./statements";
 import { isRequest } from "./tasks";
 import { measureTitleOverlap } from "./titleOverlap";
 import { getPrecedingWords, joinTokens } from "./tokens";
@@ -14,10 +15,15 @@ import { isPersonalPronoun } from "./wordRoles";
 const LEADING_CONDITION = String.raw`^(?:if(?! you[^,\d]*,)|unless|in case)\b`;
 /** A fixture list's row for a week without a game: "Bye", "Off", or "No game" as the opponent. */
 const BYE_WEEK = String.raw`\bbye\b|, off$|^vs\. no `;
+const SKIP_PHRASE = "(?:let's|we'll|will) skip";
 const REFUSAL = toAlternation(`
   can't(?! wait| believe), cannot, (?:doesn't|won't) work, won't (?:be (?:there|able)|make), unavailable, no good,
-  is (?:out(?! of| at)|bad), (?:let's|we'll|will) skip`);
+  ${SKIP_PHRASE} (?:it|that|this)`);
 const REFUSAL_CUE = pattern`\b${REFUSAL}\b`;
+/** "Let's skip [Friday]". */
+const REFUSAL_BEFORE_DAY = pattern`\b${SKIP_PHRASE}\b`;
+/** "[Friday] is out", as opposed to "school is out" and "the weather is bad". */
+const REFUSAL_AFTER_DAY = pattern`^is (?:out(?! of| at)|bad)\b`;
 const NOT_AN_EVENT = pattern`${LEADING_CONDITION}|${BYE_WEEK}`;
 const INVITATION_PHRASE = toAlternation(`
   join us, let's meet, save the date, mark your calendars?, see you, (?:it|this) (?:is|will), it's, it'll, date is`);
@@ -27,9 +33,15 @@ const PROPER_NAME = /^\p{Lu}\S* \p{Lu}/u;
 
 /** A refusal in an earlier clause is about another day: "I can't come then, but Friday works". */
 function isDeclined(statement: Statement): boolean {
-  const clause = findDayClause(statement);
-  const startIndex = statement.tokens.findIndex((token) => token === clause[0]);
-  return REFUSAL_CUE.test(joinTokens(statement.tokens.slice(startIndex)));
+  const { tokens } = statement;
+  const [firstClauseToken] = findDayClause(statement);
+  const startIndex = tokens.findIndex((token) => token === firstClauseToken);
+  const dayEndIndex = tokens.findLastIndex(hasDay) + 1;
+  return (
+    hasUnconditionalCue(joinTokens(tokens.slice(startIndex)), REFUSAL_CUE) ||
+    REFUSAL_BEFORE_DAY.test(joinTokens(tokens.slice(startIndex, dayEndIndex))) ||
+    REFUSAL_AFTER_DAY.test(joinTokens(tokens.slice(dayEndIndex)))
+  );
 }
 
 /** "I have a root canal on Thursday", as opposed to the offer "I can come on Thursday". */
@@ -40,10 +52,9 @@ function isSendersOwnPlan(statement: Statement): boolean {
   );
 }
 
-function describesPayment({ text, tokens, isTableRow }: Statement, { time, endTime }: When): boolean {
+function describesPayment({ text, tokens }: Statement, { time, endTime }: When): boolean {
   const hasAmount = tokens.some(({ tags }) => tags.has("Money"));
-  const isAboutMoney = containsWord(text, PAYMENT_NOUNS) || (isTableRow && hasAmount && !time);
-  return isAboutMoney && (!time || (hasAmount && !endTime));
+  return containsWord(text, PAYMENT_NOUNS) && (!time || (hasAmount && !endTime));
 }
 
 /** The untimed dates of a bill are those of its charges. */

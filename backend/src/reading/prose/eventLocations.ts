@@ -2,13 +2,14 @@ import { MAX_TITLE_LENGTH } from "@wrenhouse/domain";
 import { capitalize, foldText, pattern } from "../text";
 import { namesEvent, STARTS_WITH_TASK_VERB } from "../vocabulary";
 import { hasEventNoun, isPlaceLine, listNounPhrases, listPlaces } from "./nounPhrases";
-import { listDetailStatements, type Passage, type ProseDocument } from "./passage";
+import { listDetailStatements, type Passage } from "./passage";
 import { findDayClause, hasDay, isFragment, type Statement } from "./statements";
 import { joinTokens } from "./tokens";
 import { isCapitalized } from "./wordRoles";
 
 const BARE_HOME = /^(?:house|place)\b/i;
-const OTHER_HOME_OWNER = /\b(?:your|his|her|their)(?= house| place)/i;
+/** Group 1 is set unless the home is the sender's. */
+const HOME_OWNER = /\b(?:my|our|(your|his|her|their)) (?:house|place)\b/i;
 const VENUE_CUE = pattern`\b(?:it|we|address|come|meet)\b`;
 
 function readOwnLocation({ tokens, fields }: Statement): string {
@@ -42,8 +43,9 @@ function isVenueName({ tokens, text, rawText }: Statement, { document }: Passage
 }
 
 /** A noun phrase leaves out the "our" of "at our place". */
-function restoreHomeOwner(location: string, { text, senderName }: ProseDocument): string {
-  const owner = OTHER_HOME_OWNER.exec(text)?.[0] ?? (senderName && `${senderName}'s`);
+function restoreHomeOwner(location: string, { statement, document: { text, senderName } }: Passage): string {
+  const match = HOME_OWNER.exec(statement.text) ?? HOME_OWNER.exec(text);
+  const owner = match?.[1] ?? (senderName && `${senderName}'s`);
   return owner && BARE_HOME.test(location) ? `${owner} ${location}` : location;
 }
 
@@ -71,5 +73,5 @@ export function findLocation(passage: Passage, title: string): string | null {
     isPlaceLine(undatedTokens) ? joinTokens(undatedTokens) : "",
   ];
   const location = candidates.find((candidate) => candidate && foldText(candidate) !== foldText(title));
-  return location ? capitalize(restoreHomeOwner(location, document).slice(0, MAX_TITLE_LENGTH)) : null;
+  return location ? capitalize(restoreHomeOwner(location, passage).slice(0, MAX_TITLE_LENGTH)) : null;
 }

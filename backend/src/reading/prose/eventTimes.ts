@@ -1,6 +1,7 @@
 import { applyImpliedPeriod, mergeWhens, type When } from "../dates";
 import { pattern, toAlternation } from "../text";
 import { PRELIMINARY_TIME_CUE } from "../vocabulary";
+import { hasEventNoun } from "./nounPhrases";
 import { listDetailStatements, type Passage } from "./passage";
 import { hasDay, isDated, isRangeEnd, type Statement } from "./statements";
 import { getPrecedingWords, type Token } from "./tokens";
@@ -21,8 +22,12 @@ function getWhen(tokens: Token[], token: Token): When {
 function isPreliminaryTime(tokens: Token[], token: Token): boolean {
   const cue = getPrecedingWords(tokens, token, CUE_WORD_COUNT);
   const resultIndex = tokens.findLastIndex(({ word }) => word === "so");
+  const [reason, result] = [tokens.slice(0, Math.max(0, resultIndex)), tokens.slice(resultIndex)];
   const isReason =
-    resultIndex > tokens.indexOf(token) && tokens.slice(resultIndex).some(({ date }) => date?.when.time);
+    reason.includes(token) &&
+    !reason.some(hasDay) &&
+    !hasEventNoun(reason) &&
+    result.some(({ date }) => date?.when.time);
   return isReason || PRELIMINARY_TIME_CUE.test(cue) || (!hasDay(token) && /\b(?:by|until|till)$/.test(cue));
 }
 

@@ -18,6 +18,8 @@ const CLOSURE = pattern`\bno school\b|\b(?:is|are|be) closed\b`;
 const SIGN_UP_OPENING = pattern`\b(registration|sign-?ups?|enroll?ment|booking)(?: \S+){0,6} opens?\b`;
 const HOME_GAME = pattern`\b(?:vs|versus)\b`;
 export const OPPONENT = pattern`^(?:vs?\.?|versus|at|@) `;
+/** Group 1 names what is cancelled even if it is no event noun, so that the subject line does not. */
+const CANCELLED_NOUN = pattern`\b(?:my|our|the) (\w+)(?: on(?: \S+){1,3})? (?:is|are|was|got|\w+ been) cancell?ed\b`;
 
 /** The words of a list line other than its date, its place and who it is for. */
 function readFragmentTitle(tokens: Token[], { context, text: documentText }: ProseDocument): string {
@@ -63,6 +65,8 @@ function readProseTitle({ text, tokens }: Statement, document: ProseDocument): s
       : `${signUpNoun} opens for ${subject}`;
   }
   if (title !== "") return title;
+  const cancelledNoun = CANCELLED_NOUN.exec(text)?.[1];
+  if (cancelledNoun) return cancelledNoun;
   const destination = findDestination(tokens);
   if (destination) return `${destination.text} trip`;
   // With no time and no place, "prices will rise on May 1" is news and not a plan.

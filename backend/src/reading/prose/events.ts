@@ -1,7 +1,7 @@
 import { buildEventPayload, listDateWarnings, resolveWhen, type When } from "../dates";
 import { joinAlternatives, pattern, toAlternation, toGlobal } from "../text";
 import { isCancellation, isChange, isPostponement, listOldDates, splitMovedRange } from "./changes";
-import { completeTitle, listContextTitles } from "./contextTitles";
+import { completeTitle, listContextTitles, listLaterTitles } from "./contextTitles";
 import { describesEvent } from "./eventEvidence";
 import { findLocation } from "./eventLocations";
 import { combineDates, completeWhen } from "./eventTimes";
@@ -62,9 +62,11 @@ export function readEvent(
   const continuesPrevious =
     previousEvent && (previousEvent.update ?? (ownTitle === "" && before.length === 0));
   const inheritedTitles = continuesPrevious ? [String(previousEvent.payload.title)] : [];
+  // "I have to cancel Thursday. Enjoy the recital" does not cancel the recital.
+  const laterTitles = schedule.action ? [] : listLaterTitles(passage);
   const title = completeTitle(
     ownTitle,
-    [...inheritedTitles, ...listContextTitles(passage).map(removeUpdateWords)],
+    [...inheritedTitles, ...listContextTitles(passage).map(removeUpdateWords), ...laterTitles],
     document,
   );
   const when = completeWhen(schedule.when, title, passage);

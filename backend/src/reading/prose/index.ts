@@ -63,7 +63,9 @@ function readEvents(passages: Passage[]): Map<Passage, Finding> {
     const event = isCandidate ? readEvent(passage, previousEvent) : undefined;
     if (event) events.set(passage, (previousEvent = event));
   }
-  for (const [passage, { payload }] of events) {
+  for (const [passage, { payload, update }] of events) {
+    // The title selects the event to cancel. Under the subject "Hockey game", "Brunch is cancelled" leaves the game.
+    if (update?.action === "cancel") continue;
     const title = addHeadingToTitle(String(payload.title), passage);
     payload.title = events.size === 1 ? addSourceToTitle(title, passage.document) : title;
   }

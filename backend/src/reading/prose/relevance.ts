@@ -91,9 +91,16 @@ function isPraise(tokens: Token[], dayToken: Token): boolean {
   return PRAISE.test(joinTokens(nextVerb?.tags.has("PastTense") ? tokens.slice(0, endIndex) : tokens));
 }
 
-/** Whatever the tense, "next Friday" is ahead, and so is the day that something was arranged for. */
+/**
+ * Whatever the tense, "next Friday" is ahead. So is the day that something was arranged for, unless the sentence
+ * continues in the past tense: "I made it for Sunday and everyone loved it".
+ */
 function isUpcoming(tokens: Token[], dayToken: Token): boolean {
-  return FUTURE_DAY.test(dayToken.text) || ARRANGEMENT_CUE.test(getPrecedingWords(tokens, dayToken, 10));
+  if (FUTURE_DAY.test(dayToken.text)) return true;
+  return (
+    ARRANGEMENT_CUE.test(getPrecedingWords(tokens, dayToken, 10)) &&
+    !isPastTense(tokens.slice(tokens.indexOf(dayToken)), dayToken)
+  );
 }
 
 function isPastDay(tokens: Token[], dayToken: Token, context: ReadingContext): boolean {
