@@ -58,10 +58,21 @@ test.each([
 test.each([
   ["Brunch on Saturday is cancelled. I will see you at the rink.", "Brunch"],
   ["I'm afraid the carpool is cancelled on Saturday.", "Carpool"],
+  ["My shift on Saturday got cancelled, so I can drive.", "Shift"],
   ["I'm sorry, Saturday is cancelled.", "Hockey game"],
 ])("under the subject 'Hockey game', %j cancels %j", (text, title) => {
   expect(readText(text, { topic: "Hockey game" })).toMatchObject([
     { payload: { title }, update: { action: "cancel" } },
+  ]);
+});
+
+test("a remark about a day is not an event", () => {
+  expect(summarizeText("I miss you all. Looks like snow on Friday.", { topic: "Catching up" })).toEqual([]);
+});
+
+test("a range of grades after a day is not a time", () => {
+  expect(summarizeText("The assembly is on Friday for the upper grades, 3-5.")).toEqual([
+    "event | Assembly | 03-12",
   ]);
 });
 

@@ -81,7 +81,7 @@ export const BARE_HOUR_FINDERS = [
     readClockTime,
   ),
   createPartFinder(
-    pattern`${NUMBER_START}(?<!\b(?:${MONTH}|room|field|grades?|ages?|gate) )${BARE_HOUR}`,
+    pattern`${NUMBER_START}(?<!\b(?:${MONTH}|room|field|grades?,?|ages?,?|gate) )${BARE_HOUR}`,
     readClockTime,
     { isAmbiguous: true },
   ),

@@ -8,7 +8,7 @@ import type { Passage } from "./passage";
 import { findDayClause, hasDay, isFragment, type Statement } from "./statements";
 import { isRequest } from "./tasks";
 import { measureTitleOverlap } from "./titleOverlap";
-import { getPrecedingWords, joinTokens } from "./tokens";
+import { getPrecedingWords, joinTokens, type Token } from "./tokens";
 import { isPersonalPronoun } from "./wordRoles";
 
 /** "If your child is going, come on May 3" limits who attends, and not whether the event happens. */
@@ -100,12 +100,20 @@ export function describesEvent(passage: Passage, when: When, ownTitle: string): 
   return isCalendarDay(when) && (ownTitle !== "" || document.isPersonal || suppliesDate(passage, when));
 }
 
+function namesPerson({ word, tags }: Token): boolean {
+  return tags.has("ProperNoun") || (tags.has("Pronoun") && word !== "it");
+}
+
 /** A parent forwards a personal message for its date, so any clause that looks ahead to a day may be the plan. */
 export function impliesEvent({ statement, after, document }: Passage, when: When, ownTitle: string): boolean {
   if ((ownTitle || document.topic) === "" || NOT_AN_EVENT.test(statement.text)) return false;
   // "I can't drive on Friday. Could you take them?" hands the day to the reader.
   if (isDeclined(statement) && !after.some(isRequest)) return false;
   if (isSendersOwnPlan(statement) && !when.time && !document.text.includes("?")) return false;
+  // "Looks like snow on Friday" names no time, no event and nobody who would take part.
+  const isRemark =
+    !when.time && !namesEvent(`${document.topic} ${ownTitle}`) && !statement.tokens.some(namesPerson);
+  if (isRemark) return false;
   const isAhead = when.day !== undefined && when.day > getReferenceDay(document.context);
   const hasVerb = findDayClause(statement).some((token) => token.role === "verb" || isPersonalPronoun(token));
   return isAhead && hasVerb && !statesLimit(statement, when);

@@ -1,5 +1,5 @@
 import { buildEventPayload, listDateWarnings, resolveWhen, type When } from "../dates";
-import { joinAlternatives, pattern, toAlternation, toGlobal } from "../text";
+import { foldText, joinAlternatives, pattern, toAlternation, toGlobal } from "../text";
 import { isCancellation, isChange, isPostponement, listOldDates, splitMovedRange } from "./changes";
 import { completeTitle, listContextTitles, listLaterTitles } from "./contextTitles";
 import { describesEvent } from "./eventEvidence";
@@ -64,11 +64,13 @@ export function readEvent(
   const inheritedTitles = continuesPrevious ? [String(previousEvent.payload.title)] : [];
   // "I have to cancel Thursday. Enjoy the recital" does not cancel the recital.
   const laterTitles = schedule.action ? [] : listLaterTitles(passage);
-  const title = completeTitle(
-    ownTitle,
-    [...inheritedTitles, ...listContextTitles(passage).map(removeUpdateWords), ...laterTitles],
-    document,
-  );
+  // Under the subject "Hockey game", "My shift is cancelled" does not cancel the game.
+  const cancelsSendersOwnEvent =
+    schedule.action === "cancel" && foldText(statement.text).includes(`my ${foldText(ownTitle)} `);
+  const contextTitles = cancelsSendersOwnEvent
+    ? []
+    : [...inheritedTitles, ...listContextTitles(passage).map(removeUpdateWords), ...laterTitles];
+  const title = completeTitle(ownTitle, contextTitles, document);
   const when = completeWhen(schedule.when, title, passage);
   const isReplacementDate =
     schedule.action === "change" && previousEvent?.update?.action === "cancel" && when.daySource === "date";
