@@ -48,7 +48,7 @@ export function PhotoReviewScreen({ route, navigation }: ScreenProps<"PhotoRevie
 
   async function retakePhoto(intent: CaptureIntent) {
     await Promise.all(drafts.filter(({ status }) => status === "pending").map(discardDraft));
-    navigation.replace("Capture", { intent });
+    if (navigation.isFocused()) navigation.replace("Capture", { intent });
   }
 
   if (upload) return <QueuedPhotoScreen upload={upload} />;
