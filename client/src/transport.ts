@@ -8,7 +8,7 @@ export interface HttpRequest {
   onUploadProgress?: (fraction: number) => void;
 }
 
-export interface HttpResponse {
+interface HttpResponse {
   status: number;
   body: unknown;
   /** Absent when something other than our server answered, such as a proxy or a captive portal. */

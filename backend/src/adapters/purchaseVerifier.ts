@@ -1,4 +1,4 @@
-export interface VerifiedPurchase {
+interface VerifiedPurchase {
   /** Identifies the subscription, and stays the same across its renewals. */
   transactionId: string;
   paidUntilMs: number;

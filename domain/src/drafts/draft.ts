@@ -3,7 +3,7 @@ import { defineCollection, type RecordOf } from "../records";
 
 export const DRAFT_LIFETIME_DAYS = 14;
 
-export const draftKindSchema = z.enum([
+const draftKindSchema = z.enum([
   "event",
   "task",
   "reminder",

@@ -13,7 +13,7 @@ export interface RecordBase {
 
 export type RecordSource = "app" | "external" | "voice" | "photo" | "email";
 
-export interface RecordAuthor {
+interface RecordAuthor {
   memberId: string;
   source: RecordSource;
 }

@@ -2,7 +2,7 @@ const LOCK_NAME = "wrenhouse";
 const UNSAVED_INPUT_LOCK_NAME = "wrenhouse.unsavedInput";
 
 /** Lets one running copy of the app own the outbox and the cache. */
-export interface InstanceLock {
+interface InstanceLock {
   /** Takes the lock from any other holder. `onLost` runs if another instance takes it in turn. */
   acquire: (onLost: () => void) => Promise<void>;
   /** Until the returned function is called, the user is asked before this instance is closed or replaced. */

@@ -12,7 +12,7 @@ export interface Reference {
 }
 
 /** `before` is absent for a create, and `after` for a delete. */
-export interface RecordChange<R> {
+interface RecordChange<R> {
   before?: R;
   after?: R;
 }

@@ -11,7 +11,7 @@ import { FormError } from "./FormError";
 import type { SchemaForm } from "./useSchemaForm";
 
 /** What differs between the uses of one form: adding, editing, and correcting a draft. */
-export interface FormFrame {
+interface FormFrame {
   title: string;
   submitLabel: string;
   needsConnection?: boolean;
