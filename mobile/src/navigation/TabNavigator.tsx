@@ -1,7 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
-import { useIsFocused, type TabNavigationState } from "@react-navigation/native";
+import type { TabNavigationState } from "@react-navigation/native";
 import { Icon, TYPOGRAPHY, useIsWideWindow, useTheme } from "@wrenhouse/ui";
-import { useDeferredValue, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { TabParams } from "../routeParams";
@@ -10,6 +9,7 @@ import { MealsScreen } from "../screens/meals/MealsScreen";
 import { MoreScreen } from "../screens/more/MoreScreen";
 import { TasksScreen } from "../screens/tasks/TasksScreen";
 import { TodayScreen } from "../screens/today/TodayScreen";
+import { BackgroundRenderedTab } from "./BackgroundRenderedTab";
 import { INVISIBLE_STYLE } from "./invisibleStyle";
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -39,12 +39,6 @@ function useTabBarLayout(): BottomTabNavigationOptions {
 
 function getFocusedTabName({ routes, index }: TabNavigationState<TabParams>) {
   return routes[index]?.name;
-}
-
-/** Renders a tab in the background after the first screen has painted, so that its first visit is quick too. */
-function BackgroundRenderedTab({ children }: { children: ReactNode }) {
-  const hasPainted = useDeferredValue(true, false);
-  return useIsFocused() || hasPainted ? children : null;
 }
 
 export function TabNavigator() {
