@@ -19,8 +19,7 @@ function getWhen(tokens: Token[], token: Token): When {
 }
 
 /** "Doors open at 6", "be there by 6" and "it closes at 6, so come at 5" state a 6 that is not the start. */
-function isPreliminaryTime(tokens: Token[], token: Token): boolean {
-  const cue = getPrecedingWords(tokens, token, CUE_WORD_COUNT);
+function isPreliminaryTime(tokens: Token[], token: Token, cue: string): boolean {
   const resultIndex = tokens.findLastIndex(({ word }) => word === "so");
   const [reason, result] = [tokens.slice(0, Math.max(0, resultIndex)), tokens.slice(resultIndex)];
   const isReason =
@@ -47,7 +46,7 @@ export function combineDates(
       if (!time || START_TIME_CUE.test(cue)) main.push(when);
       else if (when.endTime) main.push(main.some((earlier) => earlier.time) ? {} : when);
       else if (hasStartTime && END_TIME_CUE.test(cue)) main.push({ ...untimed, endTime: time });
-      else (isPreliminaryTime(tokens, token) ? preliminary : main).push(when);
+      else (isPreliminaryTime(tokens, token, cue) ? preliminary : main).push(when);
     }
   }
   return mergeWhens([...main, ...preliminary]);

@@ -1,4 +1,4 @@
-import { addDays } from "@wrenhouse/domain";
+import { addDays, WEEK_DAY_COUNT } from "@wrenhouse/domain";
 import nlp from "compromise/two";
 import { convertNumberWords, findDateCandidates, type DatePhrase } from "../dates";
 import {
@@ -63,7 +63,7 @@ function skipCurrentWeekday(date: DatePhrase, context: ReadingContext): DatePhra
   const { day, daySource, lastDay, dayPeriod } = date.when;
   const isCurrentWeekday =
     daySource === "weekday" && !lastDay && !dayPeriod && day === getReferenceDay(context);
-  return isCurrentWeekday ? { ...date, when: { ...date.when, day: addDays(day, 7) } } : date;
+  return isCurrentWeekday ? { ...date, when: { ...date.when, day: addDays(day, WEEK_DAY_COUNT) } } : date;
 }
 
 /** A number is an hour if commas set it off after the day of its sentence: "on Sunday at the pool, 12-3." */
