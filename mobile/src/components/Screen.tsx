@@ -6,6 +6,9 @@ import { FLOATING_BUTTON_CLEARANCE } from "../controls/FloatingButton";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { SyncStatusStrip } from "./SyncStatusStrip";
 
+export const COLUMN_WIDTH_STYLE = { width: "100%", maxWidth: MAX_WIDTH.column, alignSelf: "center" } as const;
+export const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: SPACING.lg } as const;
+
 interface Props extends ScreenHeaderProps {
   children?: ReactNode;
   /** Scrolls itself across the whole window, as a ScreenList does. `children` then stay fixed above it. */
@@ -96,9 +99,9 @@ const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   flexible: { flex: 1 },
   shrinkable: { flexShrink: 1 },
-  columnWidth: { width: "100%", maxWidth: MAX_WIDTH.column, alignSelf: "center" },
+  columnWidth: COLUMN_WIDTH_STYLE,
   fullWidth: { width: "100%", maxWidth: MAX_WIDTH.page, alignSelf: "center" },
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, gap: SPACING.lg },
+  content: { ...CONTENT_STYLE, gap: SPACING.lg },
   aboveList: { flexGrow: 0, paddingBottom: SPACING.lg },
   floatingButtons: {
     position: "absolute",

@@ -1,15 +1,10 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { MAX_WIDTH, SPACING } from "@wrenhouse/ui";
+import { SPACING } from "@wrenhouse/ui";
 import type { ViewStyle } from "react-native";
+import { COLUMN_WIDTH_STYLE, CONTENT_STYLE } from "./Screen";
 
 /** Centers the content of a Screen's `list` in the screen's column. */
-export const LIST_COLUMN_STYLE: ViewStyle = {
-  flexGrow: 1,
-  width: "100%",
-  maxWidth: MAX_WIDTH.column,
-  alignSelf: "center",
-  paddingHorizontal: SPACING.lg,
-};
+export const LIST_COLUMN_STYLE: ViewStyle = { ...COLUMN_WIDTH_STYLE, ...CONTENT_STYLE };
 
 interface Props<Item> extends Omit<FlashListProps<Item>, "contentContainerStyle"> {
   paddingBottom?: number;
